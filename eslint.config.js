@@ -1,0 +1,91 @@
+import js from '@eslint/js';
+import expo from 'eslint-config-expo/flat.js';
+import { defineConfig } from 'eslint/config';
+import globals from 'globals';
+import typescript from 'typescript-eslint';
+
+const SOURCE = ['packages/core/src', 'backend/src', 'demo', 'cli', 'mobile/src'];
+const TESTS = ['**/tests/**', '**/*.test.*'];
+
+/** Imports point one way: cli → demo → backend → core ← mobile. */
+const MAY_IMPORT = {
+  'packages/core/src': [],
+  'backend/src': ['core'],
+  'demo/stand-ins': ['core'],
+  'demo/town': ['core', 'backend'],
+  cli: ['core', 'backend', 'demo'],
+  'mobile/src': ['core'],
+};
+
+const importRule = ([folder, allowed]) => ({
+  files: [`${folder}/**`],
+  ignores: TESTS,
+  rules: {
+    'no-restricted-imports': [
+      'error',
+      {
+        patterns: [
+          {
+            regex: `^@home-delivery/(?!(${allowed.join('|')})(/|$))`,
+            message: 'Imports point one way: cli → demo → backend → core ← mobile.',
+          },
+          {
+            regex: '^(\\.\\./)+(packages|backend|demo|cli|mobile)/',
+            message: 'Import another workspace by its package name.',
+          },
+        ],
+      },
+    ],
+  },
+});
+
+export default defineConfig(
+  { ignores: ['**/dist/', '.cache/', 'backend/src/generated/', 'mobile/.expo/', 'test-results/'] },
+  js.configs.recommended,
+  { files: ['**/*.{ts,tsx}'], extends: [typescript.configs.recommended] },
+  {
+    ignores: ['mobile/src/**', 'packages/core/src/**'],
+    languageOptions: { globals: globals.node },
+  },
+  {
+    files: ['mobile/**'],
+    // Expo's TypeScript block loads its own copy of the plugin, and ours is stricter.
+    extends: [expo.filter((block) => !block.plugins?.['@typescript-eslint'])],
+    // The type checker already does the import plugin's work, far quicker.
+    rules: Object.fromEntries(
+      [
+        'no-unresolved',
+        'named',
+        'namespace',
+        'default',
+        'export',
+        'no-named-as-default',
+        'no-named-as-default-member',
+        'no-duplicates',
+      ].map((rule) => [`import/${rule}`, 'off']),
+    ),
+  },
+  { files: ['mobile/tests/**', 'mobile/**/*.test.*'], languageOptions: { globals: globals.jest } },
+  {
+    files: SOURCE.map((folder) => `${folder}/**/*.{ts,tsx}`),
+    ignores: TESTS,
+    extends: [typescript.configs.strictTypeChecked],
+    languageOptions: {
+      parserOptions: { projectService: true, tsconfigRootDir: import.meta.dirname },
+    },
+    rules: {
+      '@typescript-eslint/restrict-template-expressions': ['error', { allowNumber: true }],
+      '@typescript-eslint/no-confusing-void-expression': ['error', { ignoreArrowShorthand: true }],
+    },
+  },
+  {
+    files: ['**/*.{ts,tsx}'],
+    rules: {
+      '@typescript-eslint/no-unused-vars': [
+        'error',
+        { argsIgnorePattern: '^_', ignoreRestSiblings: true },
+      ],
+    },
+  },
+  Object.entries(MAY_IMPORT).map(importRule),
+);

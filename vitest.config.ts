@@ -1,0 +1,23 @@
+import { defineConfig } from 'vitest/config';
+
+const onDatabase = (dialect: string, include: string[]) => ({
+  extends: true as const,
+  test: { name: dialect, include, env: { TEST_DIALECT: dialect } },
+});
+
+export default defineConfig({
+  test: {
+    testTimeout: 60_000,
+    hookTimeout: 60_000,
+    // Every file builds its own server and database, so files can share loaded modules.
+    isolate: false,
+    setupFiles: ['packages/core/tests/seed.ts'],
+    projects: [
+      { extends: true, test: { name: 'core', include: ['packages/core/tests/**/*.test.ts'] } },
+      onDatabase('sqlite', ['{backend,demo,cli}/tests/**/*.test.ts']),
+      ...(process.env.TEST_POSTGRES_URL
+        ? [onDatabase('postgres', ['backend/tests/**/*.test.ts'])]
+        : []),
+    ],
+  },
+});
