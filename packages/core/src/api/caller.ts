@@ -1,0 +1,89 @@
+import ky, { type KyResponse, type Options } from 'ky';
+import { ApiError, problemSchema, unreachableError } from './problem';
+import type { FileBytes, Route, RouteInput, RouteReply } from './route';
+import { API_PREFIX, type RouteName, type Routes, routes } from './routes';
+
+export const REQUEST_TIMEOUT_MS = 10_000;
+
+type CallOptions = Pick<Options, 'signal' | 'timeout'>;
+
+type Call<R extends Route> =
+  object extends RouteInput<R>
+    ? (input?: RouteInput<R>, options?: CallOptions) => Promise<RouteReply<R>>
+    : (input: RouteInput<R>, options?: CallOptions) => Promise<RouteReply<R>>;
+
+export type Api = { [Name in RouteName]: Call<Routes[Name]> };
+
+export interface ApiOptions {
+  /** The server's address, without `/api`. */
+  origin: () => string;
+  token?: () => string | null | undefined;
+  /** Hears how each call ended, and with which token it was made. */
+  onSettled?: (error: ApiError | null, token: string | null) => void;
+}
+
+interface AnyInput {
+  params?: Record<string, string>;
+  query?: Record<string, string | number | boolean | undefined>;
+  headers?: Record<string, string>;
+  body?: unknown;
+  file?: FileBytes;
+}
+
+export function routeUrl(origin: string, { path }: Route, { params, query }: AnyInput = {}) {
+  const filled = path.replace(/:(\w+)/g, (_, name: string) =>
+    encodeURIComponent(params?.[name] ?? ''),
+  );
+  const search = new URLSearchParams(
+    Object.entries(query ?? {}).flatMap(([name, value]) =>
+      value === undefined ? [] : [[name, String(value)]],
+    ),
+  ).toString();
+  return `${origin}${API_PREFIX}${filled}${search && `?${search}`}`;
+}
+
+async function readReply(route: Route, response: KyResponse): Promise<unknown> {
+  // Anything but a problem reply came from a proxy or a captive portal, so parsing it throws.
+  if (!response.ok) throw new ApiError(problemSchema.parse(await response.json()));
+  if (!route.reply) return undefined;
+  if (route.reply !== 'file') return response.json();
+  return {
+    bytes: new Uint8Array(await response.arrayBuffer()),
+    contentType: response.headers.get('content-type'),
+  };
+}
+
+/** One typed function per route, for the app, the stand-ins and the tests. */
+export function createApi({ origin, token: currentToken, onSettled }: ApiOptions): Api {
+  async function call(route: Route, input: AnyInput = {}, options: CallOptions = {}) {
+    const token = currentToken?.() ?? null;
+    const { file } = input;
+    try {
+      const response = await ky(routeUrl(origin(), route, input), {
+        method: route.method,
+        headers: {
+          ...input.headers,
+          ...(token && { authorization: `Bearer ${token}` }),
+          ...(file && { 'content-type': file.contentType }),
+        },
+        ...(file ? { body: file.bytes } : { json: input.body }),
+        timeout: REQUEST_TIMEOUT_MS,
+        // Whether a call is safe to repeat is its caller's to decide.
+        retry: 0,
+        throwHttpErrors: false,
+        ...options,
+      });
+      const reply = await readReply(route, response);
+      onSettled?.(null, token);
+      return reply;
+    } catch (cause) {
+      if (options.signal?.aborted) throw cause;
+      const error = cause instanceof ApiError ? cause : unreachableError(cause);
+      onSettled?.(error, token);
+      throw error;
+    }
+  }
+
+  const calls = Object.entries(routes).map(([name, route]) => [name, call.bind(null, route)]);
+  return Object.fromEntries(calls) as Api;
+}

@@ -1,0 +1,171 @@
+import { z } from 'zod';
+import {
+  id,
+  idParams,
+  instant,
+  latitude,
+  longitude,
+  pageOf,
+  pageQuery,
+  priceMinor,
+  requiredText,
+  text,
+} from './fields';
+import { route } from './route';
+
+export const CATEGORIES = ['food', 'medicine', 'grocery', 'alcohol'] as const;
+export const categorySchema = z.enum(CATEGORIES);
+export type Category = z.output<typeof categorySchema>;
+
+export const MAX_QUERY_LENGTH = 200;
+export const MAX_PRODUCTS_PER_CALL = 5000;
+
+export const storeSchema = z.object({
+  id: z.string(),
+  name: z.string(),
+  category: categorySchema,
+  lat: z.number(),
+  lng: z.number(),
+  isOpen: z.boolean(),
+  hours: z.string(),
+  timeZone: z.string(),
+  paused: z.boolean(),
+  /** Null when it is closed, or does not close in the coming week. */
+  closesAt: instant.nullable(),
+  /** Null when it is open or paused, or does not open in the coming week. */
+  opensAt: instant.nullable(),
+  offersTakeaway: z.boolean(),
+  deliveryRadiusKm: z.number(),
+  prepMinutes: z.int(),
+  /** 0 while `ratingCount` is 0. */
+  ratingAvg: z.number(),
+  ratingCount: z.int(),
+  address: z.string().nullable(),
+  phone: z.string().nullable(),
+  tags: z.array(z.string()),
+  imageUrl: z.string().nullable(),
+});
+export type Store = z.output<typeof storeSchema>;
+
+export const productSchema = z.object({
+  id: z.string(),
+  storeId: z.string(),
+  name: z.string(),
+  section: z.string(),
+  description: z.string().nullable(),
+  priceMinor: z.int(),
+  currency: z.string(),
+  prescriptionRequired: z.boolean(),
+  ageRestricted: z.boolean(),
+  inStock: z.boolean(),
+  imageUrl: z.string().nullable(),
+});
+export type Product = z.output<typeof productSchema>;
+
+const imageUrl = text(2000).regex(/^(https?:\/\/|\/(?!\/))\S+$/, 'Use a web address or a path');
+
+export const storeInputSchema = z.object({
+  name: requiredText(200),
+  category: categorySchema,
+  lat: latitude,
+  lng: longitude,
+  hours: text(1000),
+  offersTakeaway: z.boolean(),
+  deliveryRadiusKm: z.number().min(0).max(200),
+  timeZone: requiredText(64).optional(),
+  paused: z.boolean().optional(),
+  address: text(300).nullish(),
+  phone: text(40).nullish(),
+  tags: z.array(requiredText(60)).max(30).optional(),
+  imageUrl: imageUrl.nullish(),
+  prepMinutes: z.int().min(0).max(1440).optional(),
+  slotCapacity: z.int().min(0).max(100_000).nullish(),
+  priorRating: z
+    .object({ avg: z.number().min(0).max(5), count: z.int().min(0).max(100_000_000) })
+    .nullish(),
+});
+export type StoreInput = z.output<typeof storeInputSchema>;
+
+export const productInputSchema = z.object({
+  id,
+  name: requiredText(300),
+  section: requiredText(100),
+  priceMinor,
+  currency: text(3),
+  description: text(2000).nullish(),
+  prescriptionRequired: z.boolean().optional(),
+  ageRestricted: z.boolean().optional(),
+  inStock: z.boolean().optional(),
+  imageUrl: imageUrl.nullish(),
+});
+export type ProductInput = z.output<typeof productInputSchema>;
+
+export const catalogRoutes = {
+  getStore: route({
+    method: 'GET',
+    path: '/stores/:id',
+    access: 'customer',
+    summary: 'One store',
+    params: idParams,
+    reply: storeSchema,
+  }),
+  listProducts: route({
+    method: 'GET',
+    path: '/stores/:id/products',
+    access: 'customer',
+    summary: "A store's products by section, or those that match `q`",
+    params: idParams,
+    query: pageQuery.extend({
+      q: text(MAX_QUERY_LENGTH).optional(),
+      section: text(100).optional(),
+    }),
+    reply: pageOf(productSchema).extend({
+      sections: z.array(z.string()),
+      correctedQuery: z.string().nullable(),
+      suggestedQuery: z.string().nullable(),
+    }),
+  }),
+  lookUpProducts: route({
+    method: 'POST',
+    path: '/products/lookup',
+    access: 'customer',
+    summary: 'Products by id as they are today, with their stores; removed ones are left out',
+    body: z.object({ ids: z.array(id).max(2000) }),
+    reply: z.object({ products: z.array(productSchema), stores: z.array(storeSchema) }),
+  }),
+  putStore: route({
+    method: 'PUT',
+    path: '/partner/stores/:id',
+    access: 'store',
+    summary: 'Create a store, or change the fields that are sent',
+    params: idParams,
+    body: storeInputSchema.partial(),
+    reply: storeSchema,
+  }),
+  deleteStore: route({
+    method: 'DELETE',
+    path: '/partner/stores/:id',
+    access: 'store',
+    summary: 'Remove a store and its products',
+    params: idParams,
+  }),
+  putProducts: route({
+    method: 'PUT',
+    path: '/partner/stores/:id/products',
+    access: 'store',
+    summary: 'Create products, or change the fields that are sent',
+    params: idParams,
+    body: z.object({
+      items: z.array(productInputSchema.partial().extend({ id })).max(MAX_PRODUCTS_PER_CALL),
+    }),
+    bodyLimit: 16 * 1024 * 1024,
+    reply: z.object({ count: z.int() }),
+  }),
+  deleteProduct: route({
+    method: 'DELETE',
+    path: '/partner/products/:id',
+    access: 'store',
+    summary: 'Remove a product',
+    params: idParams,
+  }),
+};

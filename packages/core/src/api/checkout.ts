@@ -1,0 +1,191 @@
+import { z } from 'zod';
+import {
+  amountMinor,
+  id,
+  idParams,
+  instant,
+  pageOf,
+  priceMinor,
+  requiredText,
+  sentInstant,
+} from './fields';
+import { fulfilmentSchema, orderSchema } from './orders';
+import { route } from './route';
+
+export const MAX_QTY = 20;
+export const MAX_CART_STORES = 20;
+export const MAX_STORE_LINES = 100;
+export const MAX_PHOTOS_PER_LINE = 10;
+export const MAX_PHOTO_BYTES = 10 * 1024 * 1024;
+
+/** Paying the agent or the counter: the one method that needs no gateway. */
+export const HANDOVER = 'handover';
+
+const checkoutLineSchema = z.object({
+  productId: id,
+  qty: z.int().min(1).max(MAX_QTY),
+  /** The price that the customer saw. */
+  priceMinor,
+  prescriptionIds: z.array(id).max(MAX_PHOTOS_PER_LINE).default([]),
+});
+
+export const checkoutBodySchema = z.object({
+  addressId: id.nullish(),
+  paymentMethodId: requiredText(200),
+  ageConfirmed: z.boolean().default(false),
+  tip: z
+    .union([z.strictObject({ percent: z.int().min(0).max(100) }), z.strictObject({ amountMinor })])
+    .nullish(),
+  expectedTotalMinor: amountMinor.optional(),
+  /** Where the gateway's own page returns to: the phone app, or the web build. */
+  returnTo: z.enum(['app', 'web']).default('web'),
+  stores: z
+    .array(
+      z.object({
+        storeId: id,
+        fulfilment: fulfilmentSchema,
+        pickupAt: sentInstant.nullish(),
+        lines: z.array(checkoutLineSchema).min(1).max(MAX_STORE_LINES),
+      }),
+    )
+    .min(1)
+    .max(MAX_CART_STORES),
+});
+export type CheckoutRequest = z.input<typeof checkoutBodySchema>;
+export type CheckoutBody = z.output<typeof checkoutBodySchema>;
+
+/** In the order in which checkout reports them. */
+export const CHECKOUT_PROBLEM_CODES = [
+  'profile_incomplete',
+  'address_required',
+  'store_closed',
+  'out_of_stock',
+  'out_of_range',
+  'takeaway_not_offered',
+  'slot_unavailable',
+  'under_age',
+  'age_not_confirmed',
+  'prescription_required',
+  'tip_too_high',
+  'method_unavailable',
+] as const;
+
+export const checkoutProblemSchema = z.object({
+  code: z.enum(CHECKOUT_PROBLEM_CODES),
+  storeId: z.string().optional(),
+  productId: z.string().optional(),
+});
+export type CheckoutProblem = z.output<typeof checkoutProblemSchema>;
+
+export const pricesSchema = z.array(z.object({ productId: z.string(), priceMinor: z.int() }));
+
+export const quoteSchema = z.object({
+  orders: z.array(
+    orderSchema.pick({
+      storeId: true,
+      subtotalMinor: true,
+      deliveryFeeMinor: true,
+      tipMinor: true,
+      totalMinor: true,
+    }),
+  ),
+  totalMinor: z.int(),
+  prices: pricesSchema,
+  problems: z.array(checkoutProblemSchema),
+});
+export type Quote = z.output<typeof quoteSchema>;
+
+export const checkoutGroupSchema = z.object({
+  id: z.string(),
+  userId: z.string(),
+  orderIds: z.array(z.string()),
+  paymentRef: z.string(),
+  totalMinor: z.int(),
+  paymentState: z.enum(['pending', 'paid', 'failed', 'refunded']),
+  paymentMethodId: z.string(),
+  actionUrl: z.string().nullable(),
+  orders: z.array(orderSchema),
+});
+export type CheckoutGroup = z.output<typeof checkoutGroupSchema>;
+
+export const paymentMethodSchema = z.object({ id: z.string(), label: z.string() });
+export type PaymentMethod = z.output<typeof paymentMethodSchema>;
+
+export const pickupSlotSchema = z.object({
+  at: instant,
+  available: z.boolean(),
+  /** By the store's calendar. */
+  day: z.enum(['today', 'tomorrow']),
+});
+export type PickupSlot = z.output<typeof pickupSlotSchema>;
+
+export const checkoutRoutes = {
+  listPaymentMethods: route({
+    method: 'GET',
+    path: '/payment-methods',
+    access: 'customer',
+    summary: "The gateway's methods for this customer, and `handover`",
+    reply: pageOf(paymentMethodSchema),
+  }),
+  listPickupSlots: route({
+    method: 'GET',
+    path: '/stores/:id/pickup-slots',
+    access: 'customer',
+    summary: "Today's and tomorrow's pickup slots, in time order",
+    params: idParams,
+    reply: pageOf(pickupSlotSchema).extend({
+      /** When an as-soon-as-possible order would be ready. Null if the store can't take one. */
+      soonestAt: instant.nullable(),
+    }),
+  }),
+  uploadPrescription: route({
+    method: 'POST',
+    path: '/prescriptions',
+    access: 'customer',
+    summary: "Store a prescription photo, sent as the image's bytes",
+    upload: true,
+    bodyLimit: MAX_PHOTO_BYTES,
+    reply: z.object({ id: z.string(), url: z.string() }),
+  }),
+  getPrescription: route({
+    method: 'GET',
+    path: '/prescriptions/:id',
+    access: 'customer',
+    summary: "One of the customer's own photos",
+    params: idParams,
+    reply: 'file',
+  }),
+  quoteCheckout: route({
+    method: 'POST',
+    path: '/checkout/quote',
+    access: 'customer',
+    summary: "A cart at today's prices, with everything that stands in the way of paying",
+    body: checkoutBodySchema,
+    reply: quoteSchema,
+  }),
+  checkout: route({
+    method: 'POST',
+    path: '/checkout',
+    access: 'customer',
+    summary: 'Pay, and create one order per store. Repeating a key never pays twice',
+    headers: z.object({ 'idempotency-key': requiredText(255) }),
+    body: checkoutBodySchema,
+    reply: checkoutGroupSchema,
+  }),
+  getCheckout: route({
+    method: 'GET',
+    path: '/checkout/:id',
+    access: 'customer',
+    summary: 'A checkout as it stands now',
+    params: idParams,
+    reply: checkoutGroupSchema,
+  }),
+  cancelCheckout: route({
+    method: 'POST',
+    path: '/checkout/:id/cancel',
+    access: 'customer',
+    summary: 'Give up on a charge that is still unresolved',
+    params: idParams,
+    reply: checkoutGroupSchema,
+  }),
+};

@@ -1,0 +1,128 @@
+import { z } from 'zod';
+import { FULFILMENTS } from '../rules/fulfilment';
+import { ORDER_STATUSES } from '../rules/order-status';
+import { storeSchema } from './catalog';
+import { idParams, instant, pageOf, pageQuery, text } from './fields';
+import { addressCopySchema } from './places';
+import { reviewSchema } from './reviews';
+import { route } from './route';
+
+export const MAX_ARRIVAL_NOTE_LENGTH = 200;
+
+export const fulfilmentSchema = z.enum(FULFILMENTS);
+export const orderStatusSchema = z.enum(ORDER_STATUSES);
+
+export const orderLineSchema = z.object({
+  productId: z.string(),
+  name: z.string(),
+  qty: z.int(),
+  priceMinor: z.int(),
+  imageUrl: z.string().nullable(),
+  prescriptionRequired: z.boolean(),
+  ageRestricted: z.boolean(),
+});
+export type OrderLine = z.output<typeof orderLineSchema>;
+
+export const agentPositionSchema = z.object({
+  orderId: z.string(),
+  lat: z.number(),
+  lng: z.number(),
+  at: instant,
+});
+export type AgentPosition = z.output<typeof agentPositionSchema>;
+
+const arrivalState = z.enum(['on_my_way', 'here']);
+export const arrivalSchema = z.object({ state: arrivalState, note: z.string() });
+export type Arrival = z.output<typeof arrivalSchema>;
+
+/** The store as it was when the order was placed. */
+export const storeCopySchema = storeSchema.pick({
+  id: true,
+  name: true,
+  category: true,
+  lat: true,
+  lng: true,
+  address: true,
+  phone: true,
+  imageUrl: true,
+  timeZone: true,
+});
+export type StoreCopy = z.output<typeof storeCopySchema>;
+
+export const orderSchema = z.object({
+  id: z.string(),
+  number: z.string(),
+  groupId: z.string(),
+  userId: z.string(),
+  storeId: z.string(),
+  store: storeCopySchema,
+  lines: z.array(orderLineSchema),
+  fulfilment: fulfilmentSchema,
+  addressId: z.string().nullable(),
+  address: addressCopySchema.nullable(),
+  subtotalMinor: z.int(),
+  deliveryFeeMinor: z.int(),
+  tipMinor: z.int(),
+  totalMinor: z.int(),
+  /** What the gateway has confirmed as given back. */
+  refundedMinor: z.int(),
+  /** A cancelled order's refund, while it is on its way. */
+  refundOwedMinor: z.int(),
+  paymentMethodId: z.string(),
+  status: orderStatusSchema,
+  timeline: z.array(z.object({ status: orderStatusSchema, at: instant })),
+  cancelReason: z.string().nullable(),
+  pickupCode: z.string().nullable(),
+  /** The chosen slot. Null for as soon as possible. */
+  pickupAt: instant.nullable(),
+  readyAt: instant.nullable(),
+  /** For a waiting takeaway: the end of the opening in which it can next be collected. */
+  storeClosesAt: instant.nullable(),
+  arrival: arrivalSchema.nullable(),
+  /** Still `ready` a day after it was due. */
+  notCollected: z.boolean(),
+  etaAt: instant.nullable(),
+  agentId: z.string().nullable(),
+  agentName: z.string().nullable(),
+  agentPosition: agentPositionSchema.nullable(),
+  prescriptionPhotoUrls: z.array(z.string()),
+  review: reviewSchema.nullable(),
+  createdAt: instant,
+});
+export type Order = z.output<typeof orderSchema>;
+
+export const orderRoutes = {
+  listOrders: route({
+    method: 'GET',
+    path: '/orders',
+    access: 'customer',
+    summary: "The customer's orders, newest first",
+    query: pageQuery.extend({ tab: z.enum(['active', 'past']).optional() }),
+    reply: pageOf(orderSchema),
+  }),
+  getOrder: route({
+    method: 'GET',
+    path: '/orders/:id',
+    access: 'customer',
+    summary: 'One order',
+    params: idParams,
+    reply: orderSchema,
+  }),
+  cancelOrder: route({
+    method: 'POST',
+    path: '/orders/:id/cancel',
+    access: 'customer',
+    summary: 'Cancel and refund an order that is still placed; else 409 `not_cancellable`',
+    params: idParams,
+    reply: orderSchema,
+  }),
+  announceArrival: route({
+    method: 'POST',
+    path: '/orders/:id/arrival',
+    access: 'customer',
+    summary: 'Tell the store that the customer is on the way, or there',
+    params: idParams,
+    body: z.object({ state: arrivalState, note: text(MAX_ARRIVAL_NOTE_LENGTH).default('') }),
+    reply: orderSchema,
+  }),
+};

@@ -1,0 +1,146 @@
+import { z } from 'zod';
+import {
+  id,
+  idParams,
+  instant,
+  pageOf,
+  pageQuery,
+  point,
+  queryNumber,
+  requiredText,
+  sentInstant,
+  text,
+} from './fields';
+import { messageSchema, messageText } from './messages';
+import { arrivalSchema, orderLineSchema, orderSchema, orderStatusSchema } from './orders';
+import { addressCopySchema } from './places';
+import { route } from './route';
+
+export const MAX_FEED_WAIT_SECONDS = 60;
+
+export const partnerOrderSchema = orderSchema
+  .pick({
+    id: true,
+    number: true,
+    storeId: true,
+    store: true,
+    status: true,
+    fulfilment: true,
+    totalMinor: true,
+    pickupAt: true,
+    readyAt: true,
+    agentId: true,
+    createdAt: true,
+  })
+  .extend({
+    /** The delivery system gets `qty` alone. */
+    lines: z.array(orderLineSchema.partial().required({ qty: true })),
+    collectMinor: z.int(),
+    checkId: z.boolean(),
+    customerName: z.string().nullable(),
+    // For the store system only.
+    prescriptionPhotoUrls: z.array(z.string()).optional(),
+    arrival: arrivalSchema.nullish(),
+    // For the delivery system only.
+    address: addressCopySchema.nullish(),
+    customerPhone: z.string().nullish(),
+    tipMinor: z.int().optional(),
+  });
+export type PartnerOrder = z.output<typeof partnerOrderSchema>;
+
+export const partnerEventSchema = z.object({
+  type: z.enum(['order:status', 'order:arrival', 'chat:message']),
+  orderId: z.string(),
+  at: instant,
+});
+export type PartnerEvent = z.output<typeof partnerEventSchema>;
+
+export const statusReportSchema = z.object({
+  status: orderStatusSchema,
+  readyInMinutes: z.int().min(0).max(2880).optional(),
+  reason: text(200).optional(),
+  pickupCode: text(100).optional(),
+});
+export type StatusReport = z.output<typeof statusReportSchema>;
+
+export const partnerOrderRoutes = {
+  listPartnerOrders: route({
+    method: 'GET',
+    path: '/partner/orders',
+    access: 'partner',
+    summary: 'Orders, newest first. The delivery system sees delivery orders only',
+    query: pageQuery.extend({ status: orderStatusSchema.optional() }),
+    reply: pageOf(partnerOrderSchema),
+  }),
+  getPartnerOrder: route({
+    method: 'GET',
+    path: '/partner/orders/:id',
+    access: 'partner',
+    summary: 'One order, with what this partner needs of it',
+    params: idParams,
+    reply: partnerOrderSchema,
+  }),
+  reportStatus: route({
+    method: 'POST',
+    path: '/partner/orders/:id/status',
+    access: 'partner',
+    summary: 'Move an order one step on, or reject it',
+    params: idParams,
+    body: statusReportSchema,
+    reply: partnerOrderSchema,
+  }),
+  getOrderPrescription: route({
+    method: 'GET',
+    path: '/partner/orders/:id/prescriptions/:photoId',
+    access: 'store',
+    summary: 'A prescription photo of this order',
+    params: z.object({ id, photoId: id }),
+    reply: 'file',
+  }),
+  assignAgent: route({
+    method: 'POST',
+    path: '/partner/orders/:id/agent',
+    access: 'delivery',
+    summary: 'Name the agent, before the order is picked up',
+    params: idParams,
+    body: z.object({ agentId: requiredText(64), name: requiredText(100) }),
+    reply: partnerOrderSchema,
+  }),
+  reportPosition: route({
+    method: 'POST',
+    path: '/partner/orders/:id/position',
+    access: 'delivery',
+    summary: 'Where the agent is',
+    params: idParams,
+    body: point.extend({ at: sentInstant.optional() }),
+  }),
+  listAgentMessages: route({
+    method: 'GET',
+    path: '/partner/orders/:id/messages',
+    access: 'delivery',
+    summary: 'The chat with the customer, oldest first',
+    params: idParams,
+    query: pageQuery,
+    reply: pageOf(messageSchema),
+  }),
+  sendAgentMessage: route({
+    method: 'POST',
+    path: '/partner/orders/:id/messages',
+    access: 'delivery',
+    summary: 'Write to the customer',
+    params: idParams,
+    body: z.object({ text: messageText }),
+    reply: messageSchema,
+  }),
+  listEvents: route({
+    method: 'GET',
+    path: '/partner/events',
+    access: 'partner',
+    summary: 'A durable feed in commit order. With `wait`, an empty answer is held that long',
+    query: pageQuery.pick({ limit: true }).extend({
+      after: text(200).optional(),
+      wait: queryNumber(z.number().min(0).max(MAX_FEED_WAIT_SECONDS)).default(0),
+    }),
+    reply: z.object({ items: z.array(partnerEventSchema), nextCursor: z.string() }),
+  }),
+};

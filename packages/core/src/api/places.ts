@@ -1,0 +1,132 @@
+import { z } from 'zod';
+import {
+  idParams,
+  latitude,
+  longitude,
+  pageOf,
+  pageQuery,
+  pointQuery,
+  requiredText,
+  text,
+} from './fields';
+import { route } from './route';
+
+export const MAX_ADDRESSES = 50;
+export const MAX_LABEL_LENGTH = 30;
+export const MAX_NOTES_LENGTH = 200;
+
+export const addressInputSchema = z.object({
+  label: requiredText(MAX_LABEL_LENGTH, 'Give this address a label'),
+  line: requiredText(200, 'Enter the street and number'),
+  postalCode: requiredText(20, 'Enter the postal code'),
+  city: requiredText(180, 'Enter the city'),
+  lat: latitude,
+  lng: longitude,
+  notes: text(MAX_NOTES_LENGTH).default(''),
+});
+export type AddressInput = z.output<typeof addressInputSchema>;
+
+/** An address without its owner, as an order keeps it. */
+export const addressCopySchema = z.object({
+  label: z.string(),
+  line: z.string(),
+  postalCode: z.string(),
+  city: z.string(),
+  lat: z.number(),
+  lng: z.number(),
+  notes: z.string(),
+});
+export type AddressCopy = z.output<typeof addressCopySchema>;
+
+export const addressSchema = addressCopySchema.extend({ id: z.string(), userId: z.string() });
+export type Address = z.output<typeof addressSchema>;
+
+export const postalPlaceSchema = z.object({
+  postalCode: z.string(),
+  city: z.string(),
+  country: z.string(),
+  lat: z.number(),
+  lng: z.number(),
+});
+export type PostalPlace = z.output<typeof postalPlaceSchema>;
+
+export const MAP_FEATURE_KINDS = [
+  'major',
+  'street',
+  'path',
+  'river',
+  'coast',
+  'water',
+  'park',
+  'building',
+] as const;
+
+const position = z.tuple([z.number(), z.number()]);
+
+export const mapFeatureSchema = z.object({
+  type: z.literal('Feature'),
+  geometry: z.discriminatedUnion('type', [
+    z.object({ type: z.literal('LineString'), coordinates: z.array(position) }),
+    z.object({ type: z.literal('Polygon'), coordinates: z.array(z.array(position)) }),
+  ]),
+  properties: z.object({ kind: z.enum(MAP_FEATURE_KINDS), name: z.string().nullable() }),
+});
+export type MapFeature = z.output<typeof mapFeatureSchema>;
+
+export const placeRoutes = {
+  listAddresses: route({
+    method: 'GET',
+    path: '/addresses',
+    access: 'customer',
+    summary: "The customer's addresses",
+    query: pageQuery,
+    reply: pageOf(addressSchema),
+  }),
+  addAddress: route({
+    method: 'POST',
+    path: '/addresses',
+    access: 'customer',
+    summary: 'Save an address; the first becomes the default',
+    body: addressInputSchema,
+    reply: addressSchema,
+  }),
+  updateAddress: route({
+    method: 'PUT',
+    path: '/addresses/:id',
+    access: 'customer',
+    summary: 'Change an address',
+    params: idParams,
+    body: addressInputSchema,
+    reply: addressSchema,
+  }),
+  deleteAddress: route({
+    method: 'DELETE',
+    path: '/addresses/:id',
+    access: 'customer',
+    summary: 'Delete an address; deleting the default promotes another',
+    params: idParams,
+  }),
+  geocode: route({
+    method: 'GET',
+    path: '/geocode',
+    access: 'customer',
+    summary: 'Places by `postalCode`, or nearest to `lat` and `lng`, best first',
+    query: pageQuery.extend(pointQuery.partial().shape).extend({
+      postalCode: text(40).optional(),
+      country: text(2).optional(),
+    }),
+    reply: pageOf(postalPlaceSchema),
+  }),
+  getMap: route({
+    method: 'GET',
+    path: '/map',
+    access: 'customer',
+    summary: 'Streets, water and parks in `bbox=west,south,east,north`, thinned to suit its size',
+    query: z.object({ bbox: text(200) }),
+    reply: z.object({
+      type: z.literal('FeatureCollection'),
+      features: z.array(mapFeatureSchema),
+      credits: z.array(z.string()),
+    }),
+  }),
+};

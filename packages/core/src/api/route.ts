@@ -1,0 +1,54 @@
+import type { z } from 'zod';
+
+/** Who may call a route. `partner` is either partner system. */
+export type Access = 'anyone' | 'customer' | 'store' | 'delivery' | 'partner';
+
+export interface Route {
+  method: 'GET' | 'POST' | 'PUT' | 'DELETE';
+  /** Relative to `/api`, with `:name` for each of `params`. */
+  path: string;
+  access: Access;
+  summary: string;
+  params?: z.ZodType;
+  query?: z.ZodType;
+  headers?: z.ZodType;
+  body?: z.ZodType;
+  /** The body is a file's bytes, not JSON. */
+  upload?: true;
+  /** The most bytes that the body may have, where that differs from the usual limit. */
+  bodyLimit?: number;
+  /** A route without one answers 204. */
+  reply?: z.ZodType | 'file' | 'redirect';
+}
+
+export const route = <const R extends Route>(definition: R) => definition;
+
+export type RequestPart = 'params' | 'query' | 'headers' | 'body';
+
+/** A request as a handler gets it: checked, with defaults filled in. */
+export type ParsedRequest<R extends Route> = {
+  [Part in RequestPart & keyof R]: z.output<R[Part]>;
+};
+
+/** A request as a caller writes it. A part in which every field is optional can be left out. */
+export type RouteInput<R extends Route> = {
+  [Part in RequestPart & keyof R as object extends z.input<R[Part]> ? never : Part]: z.input<
+    R[Part]
+  >;
+} & { [Part in RequestPart & keyof R]?: z.input<R[Part]> } & (R extends { upload: true }
+    ? { file: FileBytes }
+    : unknown);
+
+export interface FileBytes {
+  bytes: Uint8Array<ArrayBuffer>;
+  contentType: string;
+}
+
+export type RouteReply<R extends Route> = R extends { reply: infer Reply }
+  ? Reply extends z.ZodType
+    ? z.output<Reply>
+    : Reply extends 'file'
+      ? FileBytes
+      : { location: string }
+  : // eslint-disable-next-line @typescript-eslint/no-invalid-void-type -- a handler with nothing to say
+    void;

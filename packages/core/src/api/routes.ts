@@ -1,0 +1,28 @@
+import { accountRoutes } from './accounts';
+import { catalogRoutes } from './catalog';
+import { checkoutRoutes } from './checkout';
+import { messageRoutes } from './messages';
+import { orderRoutes } from './orders';
+import { partnerOrderRoutes } from './partner-orders';
+import { placeRoutes } from './places';
+import { reviewRoutes } from './reviews';
+import { searchRoutes } from './search';
+import { systemRoutes } from './system';
+
+export const API_PREFIX = '/api';
+
+/** The whole HTTP API. The server's validation, the typed caller and the docs all come from it. */
+export const routes = {
+  ...systemRoutes,
+  ...accountRoutes,
+  ...placeRoutes,
+  ...catalogRoutes,
+  ...searchRoutes,
+  ...checkoutRoutes,
+  ...orderRoutes,
+  ...reviewRoutes,
+  ...messageRoutes,
+  ...partnerOrderRoutes,
+};
+export type Routes = typeof routes;
+export type RouteName = keyof Routes;

@@ -1,0 +1,32 @@
+export const FULFILMENTS = ['standard', 'express', 'takeaway'] as const;
+export type Fulfilment = (typeof FULFILMENTS)[number];
+
+export const isDelivery = (fulfilment: Fulfilment) => fulfilment !== 'takeaway';
+
+export const deliversAt = (store: { deliveryRadiusKm: number }, distanceKm: number) =>
+  distanceKm <= store.deliveryRadiusKm;
+
+export interface FeeRules {
+  feeBaseMinor: number;
+  feePerKmMinor: number;
+}
+
+const EXPRESS_FACTOR = 1.5;
+
+export function deliveryFeeMinor(fulfilment: Fulfilment, distanceKm: number, rules: FeeRules) {
+  if (fulfilment === 'takeaway') return 0;
+  const standard = Math.round(rules.feeBaseMinor + rules.feePerKmMinor * distanceKm);
+  return fulfilment === 'express' ? Math.round(standard * EXPRESS_FACTOR) : standard;
+}
+
+const RIDE_MINUTES_PER_KM = 4;
+const SHARED_AGENT_MINUTES = 10;
+
+export const rideMinutes = (distanceKm: number) => Math.ceil(distanceKm * RIDE_MINUTES_PER_KM);
+
+/** Our own estimate, used until the store or the agent reports theirs. */
+export function estimatedMinutes(fulfilment: Fulfilment, prepMinutes: number, distanceKm: number) {
+  if (fulfilment === 'takeaway') return prepMinutes;
+  const wait = fulfilment === 'standard' ? SHARED_AGENT_MINUTES : 0;
+  return prepMinutes + rideMinutes(distanceKm) + wait;
+}

@@ -1,0 +1,21 @@
+import { type CountryCode, parsePhoneNumberFromString } from 'libphonenumber-js/min';
+
+/** E.164 for a number as people type or paste it, national or international. Null if it is none. */
+export function toE164(typed: string, country: string): string | null {
+  // "00" is how most of the world writes "+", also where the region dials out another way.
+  const parsed = parsePhoneNumberFromString(
+    typed.replace(/^\s*00(?!11)/, '+'),
+    country as CountryCode,
+  );
+  return parsed?.isValid() ? parsed.number : null;
+}
+
+export const INVALID_PHONE = 'Enter a valid phone number';
+
+const EARLIEST_BIRTH_DATE = '1900-01-01';
+
+/** Why a real `YYYY-MM-DD` date can't be a birth date, or null if it can. */
+export function birthDateFault(dateOfBirth: string, today: string): string | null {
+  if (dateOfBirth > today) return 'That date is in the future';
+  return dateOfBirth < EARLIEST_BIRTH_DATE ? 'Check the year' : null;
+}
