@@ -1,0 +1,218 @@
+-- CreateTable
+CREATE TABLE "User" (
+    "id" TEXT NOT NULL PRIMARY KEY,
+    "authProvider" TEXT NOT NULL,
+    "providerUserId" TEXT NOT NULL,
+    "providerGrant" TEXT,
+    "name" TEXT NOT NULL,
+    "phone" TEXT NOT NULL DEFAULT '',
+    "dateOfBirth" TEXT,
+    "defaultAddressId" TEXT,
+    "createdAt" DATETIME NOT NULL
+);
+
+-- CreateTable
+CREATE TABLE "Session" (
+    "id" TEXT NOT NULL PRIMARY KEY,
+    "tokenHash" TEXT NOT NULL,
+    "userId" TEXT NOT NULL,
+    "deviceName" TEXT NOT NULL,
+    "createdAt" DATETIME NOT NULL,
+    "lastSeenAt" DATETIME NOT NULL,
+    "expiresAt" DATETIME NOT NULL,
+    CONSTRAINT "Session_userId_fkey" FOREIGN KEY ("userId") REFERENCES "User" ("id") ON DELETE CASCADE ON UPDATE CASCADE
+);
+
+-- CreateTable
+CREATE TABLE "SignIn" (
+    "secretHash" TEXT NOT NULL PRIMARY KEY,
+    "provider" TEXT NOT NULL,
+    "nonce" TEXT NOT NULL,
+    "verifier" TEXT NOT NULL,
+    "callbackUrl" TEXT NOT NULL,
+    "redirectUri" TEXT NOT NULL,
+    "appState" TEXT NOT NULL,
+    "appChallenge" TEXT NOT NULL,
+    "userId" TEXT,
+    "expiresAt" DATETIME NOT NULL,
+    CONSTRAINT "SignIn_userId_fkey" FOREIGN KEY ("userId") REFERENCES "User" ("id") ON DELETE CASCADE ON UPDATE CASCADE
+);
+
+-- CreateTable
+CREATE TABLE "Fact" (
+    "name" TEXT NOT NULL PRIMARY KEY,
+    "value" TEXT NOT NULL
+);
+
+-- CreateTable
+CREATE TABLE "Counter" (
+    "name" TEXT NOT NULL PRIMARY KEY,
+    "value" BIGINT NOT NULL
+);
+
+-- CreateTable
+CREATE TABLE "Store" (
+    "id" TEXT NOT NULL PRIMARY KEY,
+    "name" TEXT NOT NULL,
+    "category" TEXT NOT NULL,
+    "lat" REAL NOT NULL,
+    "lng" REAL NOT NULL,
+    "hours" TEXT NOT NULL,
+    "timeZone" TEXT NOT NULL,
+    "paused" BOOLEAN NOT NULL DEFAULT false,
+    "offersTakeaway" BOOLEAN NOT NULL,
+    "deliveryRadiusKm" REAL NOT NULL,
+    "prepMinutes" INTEGER NOT NULL DEFAULT 15,
+    "slotCapacity" INTEGER,
+    "address" TEXT,
+    "phone" TEXT,
+    "tags" TEXT NOT NULL DEFAULT '[]',
+    "imageUrl" TEXT,
+    "priorRatingAvg" REAL NOT NULL DEFAULT 0,
+    "priorRatingCount" INTEGER NOT NULL DEFAULT 0,
+    "reviewStars" INTEGER NOT NULL DEFAULT 0,
+    "reviewCount" INTEGER NOT NULL DEFAULT 0,
+    "version" BIGINT NOT NULL
+);
+
+-- CreateTable
+CREATE TABLE "Product" (
+    "id" TEXT NOT NULL PRIMARY KEY,
+    "storeId" TEXT NOT NULL,
+    "name" TEXT NOT NULL,
+    "section" TEXT NOT NULL,
+    "description" TEXT,
+    "priceMinor" INTEGER NOT NULL,
+    "prescriptionRequired" BOOLEAN NOT NULL DEFAULT false,
+    "ageRestricted" BOOLEAN,
+    "inStock" BOOLEAN NOT NULL DEFAULT true,
+    "imageUrl" TEXT,
+    CONSTRAINT "Product_storeId_fkey" FOREIGN KEY ("storeId") REFERENCES "Store" ("id") ON DELETE CASCADE ON UPDATE CASCADE
+);
+
+-- CreateTable
+CREATE TABLE "RecentSearch" (
+    "userId" TEXT NOT NULL,
+    "query" TEXT NOT NULL,
+    "at" DATETIME NOT NULL,
+
+    PRIMARY KEY ("userId", "query"),
+    CONSTRAINT "RecentSearch_userId_fkey" FOREIGN KEY ("userId") REFERENCES "User" ("id") ON DELETE CASCADE ON UPDATE CASCADE
+);
+
+-- CreateTable
+CREATE TABLE "CheckoutGroup" (
+    "id" TEXT NOT NULL PRIMARY KEY,
+    "userId" TEXT,
+    "paymentMethodId" TEXT NOT NULL,
+    "paymentRef" TEXT NOT NULL,
+    "paymentState" TEXT NOT NULL,
+    "totalMinor" INTEGER NOT NULL,
+    "createdAt" DATETIME NOT NULL,
+    CONSTRAINT "CheckoutGroup_userId_fkey" FOREIGN KEY ("userId") REFERENCES "User" ("id") ON DELETE SET NULL ON UPDATE CASCADE
+);
+
+-- CreateTable
+CREATE TABLE "Order" (
+    "id" TEXT NOT NULL PRIMARY KEY,
+    "groupId" TEXT NOT NULL,
+    "userId" TEXT,
+    "storeId" TEXT NOT NULL,
+    "fulfilment" TEXT NOT NULL,
+    "status" TEXT NOT NULL,
+    "lines" TEXT NOT NULL,
+    "subtotalMinor" INTEGER NOT NULL,
+    "deliveryFeeMinor" INTEGER NOT NULL,
+    "tipMinor" INTEGER NOT NULL,
+    "createdAt" DATETIME NOT NULL,
+    CONSTRAINT "Order_groupId_fkey" FOREIGN KEY ("groupId") REFERENCES "CheckoutGroup" ("id") ON DELETE RESTRICT ON UPDATE CASCADE,
+    CONSTRAINT "Order_userId_fkey" FOREIGN KEY ("userId") REFERENCES "User" ("id") ON DELETE SET NULL ON UPDATE CASCADE
+);
+
+-- CreateTable
+CREATE TABLE "Review" (
+    "id" TEXT NOT NULL PRIMARY KEY,
+    "orderId" TEXT NOT NULL,
+    "userId" TEXT,
+    "storeId" TEXT NOT NULL,
+    "stars" INTEGER NOT NULL,
+    "text" TEXT NOT NULL,
+    "createdAt" DATETIME NOT NULL,
+    CONSTRAINT "Review_orderId_fkey" FOREIGN KEY ("orderId") REFERENCES "Order" ("id") ON DELETE RESTRICT ON UPDATE CASCADE,
+    CONSTRAINT "Review_userId_fkey" FOREIGN KEY ("userId") REFERENCES "User" ("id") ON DELETE SET NULL ON UPDATE CASCADE
+);
+
+-- CreateTable
+CREATE TABLE "Photo" (
+    "id" TEXT NOT NULL PRIMARY KEY,
+    "userId" TEXT NOT NULL,
+    "bytes" BLOB NOT NULL,
+    "createdAt" DATETIME NOT NULL,
+    CONSTRAINT "Photo_userId_fkey" FOREIGN KEY ("userId") REFERENCES "User" ("id") ON DELETE CASCADE ON UPDATE CASCADE
+);
+
+-- CreateTable
+CREATE TABLE "Address" (
+    "id" TEXT NOT NULL PRIMARY KEY,
+    "userId" TEXT NOT NULL,
+    "label" TEXT NOT NULL,
+    "line" TEXT NOT NULL,
+    "postalCode" TEXT NOT NULL,
+    "city" TEXT NOT NULL,
+    "lat" REAL NOT NULL,
+    "lng" REAL NOT NULL,
+    "notes" TEXT NOT NULL,
+    "createdAt" DATETIME NOT NULL,
+    CONSTRAINT "Address_userId_fkey" FOREIGN KEY ("userId") REFERENCES "User" ("id") ON DELETE CASCADE ON UPDATE CASCADE
+);
+
+-- CreateIndex
+CREATE UNIQUE INDEX "User_authProvider_providerUserId_key" ON "User"("authProvider", "providerUserId");
+
+-- CreateIndex
+CREATE UNIQUE INDEX "Session_tokenHash_key" ON "Session"("tokenHash");
+
+-- CreateIndex
+CREATE INDEX "Session_userId_idx" ON "Session"("userId");
+
+-- CreateIndex
+CREATE INDEX "Session_expiresAt_idx" ON "Session"("expiresAt");
+
+-- CreateIndex
+CREATE INDEX "SignIn_userId_idx" ON "SignIn"("userId");
+
+-- CreateIndex
+CREATE INDEX "SignIn_expiresAt_idx" ON "SignIn"("expiresAt");
+
+-- CreateIndex
+CREATE INDEX "Store_version_idx" ON "Store"("version");
+
+-- CreateIndex
+CREATE INDEX "Product_storeId_idx" ON "Product"("storeId");
+
+-- CreateIndex
+CREATE UNIQUE INDEX "CheckoutGroup_paymentRef_key" ON "CheckoutGroup"("paymentRef");
+
+-- CreateIndex
+CREATE INDEX "CheckoutGroup_userId_idx" ON "CheckoutGroup"("userId");
+
+-- CreateIndex
+CREATE INDEX "Order_userId_createdAt_idx" ON "Order"("userId", "createdAt");
+
+-- CreateIndex
+CREATE INDEX "Order_groupId_idx" ON "Order"("groupId");
+
+-- CreateIndex
+CREATE UNIQUE INDEX "Review_orderId_key" ON "Review"("orderId");
+
+-- CreateIndex
+CREATE INDEX "Review_storeId_createdAt_idx" ON "Review"("storeId", "createdAt");
+
+-- CreateIndex
+CREATE INDEX "Review_userId_idx" ON "Review"("userId");
+
+-- CreateIndex
+CREATE INDEX "Photo_userId_idx" ON "Photo"("userId");
+
+-- CreateIndex
+CREATE INDEX "Address_userId_idx" ON "Address"("userId");

@@ -1,0 +1,62 @@
+enum AuthProvider {
+  google
+  facebook
+  apple
+}
+
+model User {
+  id               String       @id
+  authProvider     AuthProvider
+  providerUserId   String
+  /// What the provider needs to revoke its grant at deletion, encrypted.
+  providerGrant    String?
+  name             String
+  phone            String       @default("")
+  dateOfBirth      String?
+  defaultAddressId String?
+  createdAt        DateTime
+
+  sessions       Session[]
+  signIns        SignIn[]
+  addresses      Address[]
+  recentSearches RecentSearch[]
+  photos         Photo[]
+  groups         CheckoutGroup[]
+  orders         Order[]
+  reviews        Review[]
+
+  @@unique([authProvider, providerUserId])
+}
+
+model Session {
+  id         String   @id
+  tokenHash  String   @unique
+  userId     String
+  user       User     @relation(fields: [userId], references: [id], onDelete: Cascade)
+  deviceName String
+  createdAt  DateTime
+  lastSeenAt DateTime
+  expiresAt  DateTime
+
+  @@index([userId])
+  @@index([expiresAt])
+}
+
+/// A sign-in under way. It is a row so that one server can finish what another began.
+model SignIn {
+  /// The hash of the state sent to the provider, and then of the code sent to the app.
+  secretHash   String       @id
+  provider     AuthProvider
+  nonce        String
+  verifier     String
+  callbackUrl  String
+  redirectUri  String
+  appState     String
+  appChallenge String
+  userId       String?
+  user         User?        @relation(fields: [userId], references: [id], onDelete: Cascade)
+  expiresAt    DateTime
+
+  @@index([userId])
+  @@index([expiresAt])
+}

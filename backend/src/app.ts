@@ -1,0 +1,90 @@
+import fastify, { type FastifyInstance, type FastifyRequest } from 'fastify';
+import { validatorCompiler } from 'fastify-type-provider-zod';
+import type { ZodType } from 'zod';
+import type { SignInProviders } from './clients/sign-in/provider';
+import type { Basics, Context } from './context';
+import { startSweeping } from './jobs/sweep';
+import { paths } from './lib/paths';
+import { answerWithProblem } from './middleware/problems';
+import { addSecurityHeaders } from './middleware/security-headers';
+import { accountHandlers } from './routes/accounts';
+import { catalogHandlers } from './routes/catalog';
+import { serveDocs } from './routes/docs';
+import { orderingHandlers } from './routes/ordering';
+import { placeHandlers } from './routes/places';
+import { serveRoutes } from './routes/router';
+import { serveSockets } from './routes/socket';
+import { type Hints, systemHandlers } from './routes/system';
+import { serveWebBuild } from './routes/web';
+import { createSessionCache } from './services/accounts/sessions';
+import { openCatalog } from './services/catalog/catalog';
+import { openAtlas } from './services/map/atlas';
+import { openOrdering } from './services/orders/ordering';
+
+declare module 'fastify' {
+  interface FastifyInstance {
+    /** The address at which this request's sender reaches the server. */
+    originOf(request: FastifyRequest): string;
+  }
+}
+
+export interface ServerParts extends Basics {
+  providers: SignInProviders;
+  originOf: FastifyInstance['originOf'];
+  hints?: Hints;
+  /** Off, and the background sweep runs only when someone calls it. */
+  sweeps?: boolean;
+}
+
+export interface Server {
+  app: FastifyInstance;
+  context: Context;
+}
+
+/** Builds the server from what it is given. The caller listens, and closes the database last. */
+export async function buildServer(parts: ServerParts): Promise<Server> {
+  const { db, settings, clock, log, providers } = parts;
+  const basics = { db, settings, clock, log };
+  const context: Context = {
+    ...basics,
+    providers,
+    sessions: createSessionCache(),
+    catalog: await openCatalog(basics),
+    atlas: await openAtlas(basics),
+    ordering: await openOrdering(basics),
+  };
+
+  const app: FastifyInstance = fastify({
+    loggerInstance: log,
+    trustProxy: settings.TRUST_PROXY ?? false,
+    frameworkErrors: answerWithProblem,
+  });
+  app.decorate('originOf', parts.originOf);
+  app.setValidatorCompiler(validatorCompiler);
+  // Parsing a reply drops any field that the contract doesn't name.
+  app.setSerializerCompiler<ZodType>(
+    ({ schema }) =>
+      (reply) =>
+        JSON.stringify(schema.parse(reply)),
+  );
+  app.setErrorHandler(answerWithProblem);
+  addSecurityHeaders(app, settings);
+
+  await serveDocs(app);
+  serveRoutes(app, context, {
+    ...systemHandlers(context, parts.hints ?? {}),
+    ...accountHandlers(context),
+    ...placeHandlers(context),
+    ...catalogHandlers(context),
+    ...orderingHandlers(context),
+  });
+  await serveSockets(app, context);
+  await serveWebBuild(app, paths.webBuild);
+
+  const sweeping = parts.sweeps === false ? null : startSweeping(context);
+  app.addHook('onClose', async () => {
+    await sweeping?.stop();
+    await Promise.all([context.ordering.close(), context.atlas.close(), context.catalog.close()]);
+  });
+  return { app, context };
+}

@@ -1,0 +1,13 @@
+import type { Database } from './database';
+
+export interface DatabasePlace {
+  databaseUrl: string | undefined;
+  dataDir: string;
+}
+
+/** Opens and migrates PostgreSQL if there is a URL, and else the embedded database. */
+export async function openDatabase({ databaseUrl, dataDir }: DatabasePlace): Promise<Database> {
+  return databaseUrl
+    ? (await import('./postgres')).openPostgres(databaseUrl)
+    : (await import('./sqlite')).openSqlite(dataDir);
+}

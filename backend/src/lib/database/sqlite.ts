@@ -1,0 +1,83 @@
+import { mkdirSync } from 'node:fs';
+import { join } from 'node:path';
+import { setTimeout as sleep } from 'node:timers/promises';
+import { PrismaBetterSqlite3 } from '@prisma/adapter-better-sqlite3';
+import Sqlite from 'better-sqlite3';
+import pLimit from 'p-limit';
+import { PrismaClient } from '../../generated/sqlite/client';
+import { type Database, runEffects, transact, type Transaction } from './database';
+import { isLockedOut } from './faults';
+import { migrate } from './migrate';
+
+export const sqliteFile = (dataDir: string) => join(dataDir, 'home-delivery.db');
+
+const LOCK_WAIT_MS = 2000;
+const LOCK_RETRY_MS = 3;
+
+async function prepare(file: string) {
+  const connection = new Sqlite(file, { timeout: 30_000 });
+  try {
+    connection.pragma('journal_mode = WAL');
+    connection.exec('BEGIN IMMEDIATE');
+    await migrate('sqlite', {
+      execQuery: (sql) => {
+        const statement = connection.prepare(sql);
+        if (!statement.reader) statement.run();
+        return Promise.resolve({ rows: statement.reader ? statement.all() : [] });
+      },
+      execSqlScript: (sql) => Promise.resolve(void connection.exec(sql)),
+    });
+    connection.exec('COMMIT');
+  } finally {
+    connection.close();
+  }
+}
+
+export async function openSqlite(dataDir: string): Promise<Database> {
+  mkdirSync(dataDir, { recursive: true, mode: 0o700 });
+  const url = sqliteFile(dataDir);
+  await prepare(url);
+
+  // The driver waits for a lock synchronously, which would stall every request. We wait instead.
+  const writer = new PrismaClient({ adapter: new PrismaBetterSqlite3({ url, timeout: 0 }) });
+  await writer.$executeRaw`PRAGMA synchronous = FULL`;
+  // What an account's deletion removes must not stay readable in the file's free pages.
+  await writer.$queryRaw`PRAGMA secure_delete = ON`;
+  const read = new PrismaClient({ adapter: new PrismaBetterSqlite3({ url, readonly: true }) });
+  const oneAtATime = pLimit(1);
+
+  async function transactWhenFree<Result>(
+    work: (tx: Transaction) => Promise<Result>,
+    giveUpAt: number,
+  ) {
+    for (;;) {
+      try {
+        return await transact(writer, holdsEveryLock, async (tx) => {
+          // The adapter's BEGIN is deferred. Writing first takes the file's lock before any read.
+          await tx.$executeRaw`UPDATE "Counter" SET "value" = 0 WHERE 0`;
+          return work(tx);
+        });
+      } catch (error) {
+        if (!isLockedOut(error) || performance.now() > giveUpAt) throw error;
+        await sleep(LOCK_RETRY_MS);
+      }
+    }
+  }
+
+  return {
+    dialect: 'sqlite',
+    read,
+    async write(work) {
+      const giveUpAt = performance.now() + LOCK_WAIT_MS;
+      return runEffects(await oneAtATime(() => transactWhenFree(work, giveUpAt)));
+    },
+    pool: null,
+    async close() {
+      await read.$disconnect();
+      await oneAtATime(() => writer.$disconnect());
+    },
+  };
+}
+
+/** SQLite has one writer at a time. */
+const holdsEveryLock = () => Promise.resolve();

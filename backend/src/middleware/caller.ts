@@ -1,0 +1,41 @@
+import type { Access } from '@home-delivery/core';
+import type { Context } from '../context';
+import { forbidden, unauthorized } from '../lib/errors';
+import { sha256 } from '../lib/ids';
+import { findSession, type Session } from '../services/accounts/sessions';
+
+export type Partner = 'store' | 'delivery';
+
+export interface Callers {
+  anyone: object;
+  customer: { userId: string; session: Session };
+  store: { partner: 'store' };
+  delivery: { partner: 'delivery' };
+  partner: { partner: Partner };
+}
+export type Caller = Callers[Access];
+
+/** Returns the check that says who is calling a route, or refuses them. */
+export function callerCheck(context: Context) {
+  // Keys are looked up by hash, so the time that a comparison takes says nothing about them.
+  const partners = new Map<string, Partner>();
+  const { STORE_SYSTEM_KEY, DELIVERY_SYSTEM_KEY } = context.settings;
+  if (STORE_SYSTEM_KEY) partners.set(sha256(STORE_SYSTEM_KEY), 'store');
+  if (DELIVERY_SYSTEM_KEY) partners.set(sha256(DELIVERY_SYSTEM_KEY), 'delivery');
+
+  return async (access: Access, authorization = ''): Promise<Caller> => {
+    if (access === 'anyone') return {};
+    const token = /^Bearer +(\S+)$/i.exec(authorization)?.[1];
+
+    if (access === 'customer') {
+      const session = token && (await findSession(context, token));
+      if (!session) throw unauthorized();
+      return { userId: session.userId, session };
+    }
+
+    const partner = token && partners.get(sha256(token));
+    if (!partner) throw unauthorized("Send the partner system's key as a bearer token.");
+    if (access !== 'partner' && access !== partner) throw forbidden();
+    return { partner };
+  };
+}

@@ -1,0 +1,120 @@
+import { EventEmitter } from 'node:events';
+import type { Device, PageQuery } from '@home-delivery/core';
+import { LRUCache } from 'lru-cache';
+import type { Basics, Context } from '../../context';
+import { byCreation } from '../../lib/cursor';
+import type { Transaction } from '../../lib/database/database';
+import { notFound } from '../../lib/errors';
+import { newId, newSecret, sha256 } from '../../lib/ids';
+import { DAY, HOUR, later } from '../../lib/time';
+
+export interface Session {
+  id: string;
+  userId: string;
+  expiresAt: Date;
+}
+
+/** A session lasts this long after its last use. */
+const LIFETIME = 90 * DAY;
+/** Short enough that a sign-out on one server reaches the others within a second. */
+const CACHE_MS = 500;
+
+export function createSessionCache() {
+  return {
+    byTokenHash: new LRUCache<string, Promise<Session | null>>({ max: 20_000, ttl: CACHE_MS }),
+    /** `ended` tells the socket server which sessions' connections to close. */
+    events: new EventEmitter<{ ended: [sessionIds: string[]] }>(),
+  };
+}
+export type SessionCache = ReturnType<typeof createSessionCache>;
+
+/** Returns the token, of which only a hash is stored. */
+export async function startSession(tx: Transaction, userId: string, deviceName: string, now: Date) {
+  const token = newSecret();
+  await tx.session.create({
+    data: {
+      id: newId(),
+      tokenHash: sha256(token),
+      userId,
+      deviceName,
+      createdAt: now,
+      lastSeenAt: now,
+      expiresAt: later(now, LIFETIME),
+    },
+  });
+  return token;
+}
+
+async function loadSession({ db, clock, log }: Basics, tokenHash: string) {
+  const session = await db.read.session.findUnique({
+    where: { tokenHash },
+    select: { id: true, userId: true, expiresAt: true, lastSeenAt: true },
+  });
+  const now = clock();
+  if (session && session.expiresAt > now && later(session.lastSeenAt, HOUR) < now) {
+    const data = { lastSeenAt: now, expiresAt: later(now, LIFETIME) };
+    // A read must not wait for this, nor fail with it.
+    db.write((tx) => tx.session.updateMany({ where: { tokenHash }, data })).catch(
+      (err: unknown) => {
+        log.warn({ err }, 'could not extend a session');
+      },
+    );
+  }
+  return session;
+}
+
+export async function findSession(context: Context, token: string): Promise<Session | null> {
+  const { byTokenHash } = context.sessions;
+  const tokenHash = sha256(token);
+  let loading = byTokenHash.get(tokenHash);
+  if (!loading) byTokenHash.set(tokenHash, (loading = loadSession(context, tokenHash)));
+  const session = await loading;
+  return session && session.expiresAt > context.clock() ? session : null;
+}
+
+/** Ends one of the customer's sessions, or all of them. Returns how many there were. */
+export async function endSessions(
+  { sessions }: Context,
+  tx: Transaction,
+  where: { userId: string; id?: string },
+) {
+  const ending = await tx.session.findMany({ where, select: { id: true, tokenHash: true } });
+  await tx.session.deleteMany({ where });
+  tx.afterCommit(() => {
+    for (const { tokenHash } of ending) sessions.byTokenHash.delete(tokenHash);
+    if (ending.length > 0)
+      sessions.events.emit(
+        'ended',
+        ending.map(({ id }) => id),
+      );
+  });
+  return ending.length;
+}
+
+export async function signOutDevice(context: Context, userId: string, id: string) {
+  const ended = await context.db.write((tx) => endSessions(context, tx, { userId, id }));
+  if (ended === 0) throw notFound('device');
+}
+
+export async function listDevices({ db, clock }: Basics, current: Session, query: PageQuery) {
+  const paging = byCreation(query, 'desc');
+  const rows = await db.read.session.findMany({
+    where: { userId: current.userId, expiresAt: { gt: clock() }, ...paging.where },
+    ...paging.window,
+  });
+  return paging.toPage(rows, (row): Device => ({
+    id: row.id,
+    name: row.deviceName,
+    createdAt: row.createdAt.toISOString(),
+    lastSeenAt: row.lastSeenAt.toISOString(),
+    current: row.id === current.id,
+  }));
+}
+
+export async function forgetExpiredSessions({ db, clock }: Basics) {
+  const where = { expiresAt: { lte: clock() } };
+  await db.write(async (tx) => {
+    await tx.session.deleteMany({ where });
+    await tx.signIn.deleteMany({ where });
+  });
+}

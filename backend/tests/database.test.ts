@@ -1,0 +1,52 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+import { expect, test } from 'vitest';
+import { takeNumbers } from '../src/lib/database/counter';
+import { serverForFile } from './support/server';
+
+const server = serverForFile();
+
+test("one request's rollback is invisible to others and undoes none of their writes", async () => {
+  const { db } = server.context;
+  const doomed = db.write(async (tx) => {
+    await tx.fact.create({ data: { name: 'doomed', value: '1' } });
+    await sleep(60);
+    throw new Error('rolled back');
+  });
+  const outcome = expect(doomed).rejects.toThrow('rolled back');
+  await sleep(20);
+
+  expect(await db.read.fact.findUnique({ where: { name: 'doomed' } })).toBeNull();
+  await db.write((tx) => tx.fact.create({ data: { name: 'kept', value: '1' } }));
+  await outcome;
+
+  const facts = await db.read.fact.findMany({ where: { name: { in: ['doomed', 'kept'] } } });
+  expect(facts.map((fact) => fact.name)).toEqual(['kept']);
+});
+
+test('the reading door refuses a write', async () => {
+  const write = server.context.db.read.fact.create({ data: { name: 'sneaked', value: '1' } });
+  await expect(write).rejects.toThrow(/read-?only/i);
+});
+
+test('effects run after a commit, and not after a rollback', async () => {
+  const { db } = server.context;
+  const ran = [];
+  await db.write(async (tx) => tx.afterCommit(() => ran.push('committed')));
+  await db
+    .write(async (tx) => {
+      tx.afterCommit(() => ran.push('rolled back'));
+      throw new Error('no');
+    })
+    .catch(() => {});
+  expect(ran).toEqual(['committed']);
+});
+
+test('a counter gives simultaneous transactions different numbers', async () => {
+  const take = () =>
+    server.context.db.write(async (tx) => {
+      await tx.lock('test');
+      return takeNumbers(tx, 'test');
+    });
+  const numbers = await Promise.all(Array.from({ length: 20 }, take));
+  expect(numbers.sort((a, b) => a - b)).toEqual(Array.from({ length: 20 }, (_, i) => i + 1));
+});
