@@ -1,0 +1,2 @@
+import './lib/polyfills';
+import 'expo-router/entry';
