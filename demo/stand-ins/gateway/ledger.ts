@@ -1,0 +1,84 @@
+import { randomUUID } from 'node:crypto';
+import { sum } from '@home-delivery/core';
+import { CARDS } from './cards';
+import { openJournal } from './journal';
+
+export interface ChargeRequest {
+  customer: string;
+  methodId: string;
+  amountMinor: number;
+  currency: string;
+  returnUrl: string;
+}
+
+export interface Charge extends ChargeRequest {
+  ref: string;
+  state: 'paid' | 'failed' | 'action_required' | 'void';
+  /** The unguessable part of the address at which the customer confirms. */
+  pageId: string;
+}
+
+export interface Refund {
+  ref: string;
+  chargeRef: string;
+  amountMinor: number;
+}
+
+type Entry = { charge: Charge } | { refund: Refund } | { voided: string };
+
+/** The gateway's books. The caller chooses each `ref`, so a repeated call moves no money. */
+export function openLedger(file?: string) {
+  const charges = new Map<string, Charge>();
+  const refunds = new Map<string, Refund>();
+  // A charge can be voided before it arrives, and must then never go through.
+  const voided = new Set<string>();
+
+  const record = openJournal<Entry>(file, (entry) => {
+    if ('charge' in entry) charges.set(entry.charge.ref, entry.charge);
+    else if ('refund' in entry) refunds.set(entry.refund.ref, entry.refund);
+    else voided.add(entry.voided);
+  });
+  const save = (charge: Charge) => record({ charge }).charge;
+
+  function heldMinor(ref: string) {
+    const charge = charges.get(ref);
+    if (charge?.state !== 'paid') return 0;
+    const given = [...refunds.values()].filter((refund) => refund.chargeRef === ref);
+    return charge.amountMinor - sum(given.map((refund) => refund.amountMinor));
+  }
+
+  return {
+    charges: () => [...charges.values()],
+    refunds: () => [...refunds.values()],
+    /** What was taken and not given back. */
+    balanceMinor: () => sum([...charges.keys()].map(heldMinor)),
+    byPage: (pageId: string) => [...charges.values()].find((charge) => charge.pageId === pageId),
+
+    charge(ref: string, request: ChargeRequest): Charge {
+      const outcome = CARDS.find((card) => card.id === request.methodId)?.outcome ?? 'failed';
+      const state = voided.has(ref) ? 'void' : outcome;
+      return charges.get(ref) ?? save({ ...request, ref, state, pageId: randomUUID() });
+    },
+
+    /** The customer's answer on the gateway's page. Only the first one counts. */
+    decide(ref: string, state: 'paid' | 'failed') {
+      const charge = charges.get(ref);
+      if (charge?.state === 'action_required') save({ ...charge, state });
+    },
+
+    void(ref: string) {
+      const charge = charges.get(ref);
+      if (charge) save({ ...charge, state: 'void' });
+      else record({ voided: ref });
+    },
+
+    /** False when the charge doesn't hold that much. */
+    refund(refund: Refund): boolean {
+      if (refunds.has(refund.ref)) return true;
+      if (refund.amountMinor > heldMinor(refund.chargeRef)) return false;
+      record({ refund });
+      return true;
+    },
+  };
+}
+export type Ledger = ReturnType<typeof openLedger>;
