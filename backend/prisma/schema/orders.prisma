@@ -26,15 +26,37 @@ model CheckoutGroup {
   id              String       @id
   userId          String?
   user            User?        @relation(fields: [userId], references: [id], onDelete: SetNull)
+  idempotencyKey  String?
+  requestHash     String?
   paymentMethodId String
-  paymentRef      String       @unique
+  paymentRef      String
   paymentState    PaymentState
   totalMinor      Int
+  returnUrl       String
+  actionUrl       String?
+  /// The orders to place, as JSON, while the charge is unresolved. So no order row is ever unpaid.
+  drafts          String?
+  /// When to ask the gateway next: about the charge while pending, and for its void once failed.
+  gatewayDueAt    DateTime?
   createdAt       DateTime
 
   orders Order[]
+  holds  SlotHold[]
 
-  @@index([userId])
+  @@unique([userId, idempotencyKey])
+  @@index([userId, paymentState])
+  @@index([gatewayDueAt])
+}
+
+/// A place in a pickup slot, kept from checkout until the payment fails or the order is cancelled.
+model SlotHold {
+  groupId String
+  group   CheckoutGroup @relation(fields: [groupId], references: [id])
+  storeId String
+  at      DateTime
+
+  @@id([groupId, storeId])
+  @@index([storeId, at])
 }
 
 model Order {
@@ -44,19 +66,118 @@ model Order {
   userId           String?
   user             User?         @relation(fields: [userId], references: [id], onDelete: SetNull)
   storeId          String
+  addressId        String?
   fulfilment       Fulfilment
   status           OrderStatus
-  /// The order's own copy of its lines, as JSON.
+  /// The order's own copies of its store, lines and address, as JSON.
+  store            String
   lines            String
+  address          String?
+  /// Which prescription photo belongs to which line, as JSON.
+  photos           String
   subtotalMinor    Int
   deliveryFeeMinor Int
   tipMinor         Int
+  totalMinor       Int
+  paymentMethodId  String
+  refundedMinor    Int           @default(0)
+  /// Set while a refund is owed: when to ask the gateway next.
+  refundDueAt      DateTime?
+  cancelReason     String?
+  readyAt          DateTime
+  pickupAt         DateTime?
+  pickupCode       String?
+  wrongCodes       Int           @default(0)
+  codeLockedUntil  DateTime?
+  arrivalState     ArrivalState?
+  arrivalNote      String?
+  agentId          String?
+  agentName        String?
+  /// When a takeaway that is ready starts to count as not collected.
+  lapsesAt         DateTime?
+  closedAt         DateTime?
   createdAt        DateTime
 
-  review Review?
+  events   OrderEvent[]
+  messages Message[]
+  position AgentPosition?
+  review   Review?
 
-  @@index([userId, createdAt])
+  @@unique([storeId, pickupCode])
+  @@index([userId, createdAt, id])
+  @@index([userId, closedAt, createdAt, id])
+  @@index([status, createdAt, id])
+  @@index([createdAt, id])
   @@index([groupId])
+  @@index([refundDueAt])
+}
+
+enum ArrivalState {
+  on_my_way
+  here
+}
+
+enum EventKind {
+  status
+  arrival
+  message
+  /// Anything else that the customer's screen shows, such as a new ready time or a refund.
+  change
+}
+
+enum Notice {
+  unread
+  read
+}
+
+/// The timeline, the notifications, the socket events and the partner feed are all read from here.
+model OrderEvent {
+  /// In commit order.
+  number     BigInt       @id
+  kind       EventKind
+  orderId    String
+  order      Order        @relation(fields: [orderId], references: [id])
+  userId     String?
+  isDelivery Boolean
+  status     OrderStatus?
+  messageId  String?      @unique
+  message    Message?     @relation(fields: [messageId], references: [id], onDelete: Cascade)
+  /// Set on the events that are notifications.
+  notice     Notice?
+  at         DateTime
+
+  @@index([orderId, number])
+  @@index([userId, number])
+  @@index([userId, notice])
+}
+
+/// The agent's last stored position, kept only while the order is open.
+model AgentPosition {
+  orderId String @id
+  order   Order  @relation(fields: [orderId], references: [id])
+  lat     Float
+  lng     Float
+  /// Milliseconds since 1970, which both databases compare the same way in plain SQL.
+  atMs    BigInt
+}
+
+enum SenderRole {
+  customer
+  agent
+}
+
+model Message {
+  id         String     @id
+  orderId    String
+  order      Order      @relation(fields: [orderId], references: [id])
+  senderRole SenderRole
+  text       String
+  clientId   String?
+  createdAt  DateTime
+
+  event OrderEvent?
+
+  @@unique([orderId, clientId])
 }
 
 model Review {
@@ -70,16 +191,19 @@ model Review {
   text      String
   createdAt DateTime
 
-  @@index([storeId, createdAt])
+  @@index([storeId, createdAt, id])
   @@index([userId])
 }
 
 model Photo {
-  id        String   @id
+  id        String    @id
   userId    String
-  user      User     @relation(fields: [userId], references: [id], onDelete: Cascade)
-  bytes     Bytes
+  user      User      @relation(fields: [userId], references: [id], onDelete: Cascade)
+  /// Null once an order uses it.
+  expiresAt DateTime?
   createdAt DateTime
+  bytes     Bytes
 
   @@index([userId])
+  @@index([expiresAt])
 }

@@ -16,6 +16,18 @@ CREATE TYPE "Fulfilment" AS ENUM ('standard', 'express', 'takeaway');
 -- CreateEnum
 CREATE TYPE "OrderStatus" AS ENUM ('placed', 'accepted', 'preparing', 'ready', 'picked_up_by_agent', 'delivered', 'collected', 'cancelled');
 
+-- CreateEnum
+CREATE TYPE "ArrivalState" AS ENUM ('on_my_way', 'here');
+
+-- CreateEnum
+CREATE TYPE "EventKind" AS ENUM ('status', 'arrival', 'message', 'change');
+
+-- CreateEnum
+CREATE TYPE "Notice" AS ENUM ('unread', 'read');
+
+-- CreateEnum
+CREATE TYPE "SenderRole" AS ENUM ('customer', 'agent');
+
 -- CreateTable
 CREATE TABLE "User" (
     "id" TEXT NOT NULL,
@@ -132,13 +144,28 @@ CREATE TABLE "RecentSearch" (
 CREATE TABLE "CheckoutGroup" (
     "id" TEXT NOT NULL,
     "userId" TEXT,
+    "idempotencyKey" TEXT,
+    "requestHash" TEXT,
     "paymentMethodId" TEXT NOT NULL,
     "paymentRef" TEXT NOT NULL,
     "paymentState" "PaymentState" NOT NULL,
     "totalMinor" INTEGER NOT NULL,
+    "returnUrl" TEXT NOT NULL,
+    "actionUrl" TEXT,
+    "drafts" TEXT,
+    "gatewayDueAt" TIMESTAMP(3),
     "createdAt" TIMESTAMP(3) NOT NULL,
 
     CONSTRAINT "CheckoutGroup_pkey" PRIMARY KEY ("id")
+);
+
+-- CreateTable
+CREATE TABLE "SlotHold" (
+    "groupId" TEXT NOT NULL,
+    "storeId" TEXT NOT NULL,
+    "at" TIMESTAMP(3) NOT NULL,
+
+    CONSTRAINT "SlotHold_pkey" PRIMARY KEY ("groupId","storeId")
 );
 
 -- CreateTable
@@ -147,15 +174,72 @@ CREATE TABLE "Order" (
     "groupId" TEXT NOT NULL,
     "userId" TEXT,
     "storeId" TEXT NOT NULL,
+    "addressId" TEXT,
     "fulfilment" "Fulfilment" NOT NULL,
     "status" "OrderStatus" NOT NULL,
+    "store" TEXT NOT NULL,
     "lines" TEXT NOT NULL,
+    "address" TEXT,
+    "photos" TEXT NOT NULL,
     "subtotalMinor" INTEGER NOT NULL,
     "deliveryFeeMinor" INTEGER NOT NULL,
     "tipMinor" INTEGER NOT NULL,
+    "totalMinor" INTEGER NOT NULL,
+    "paymentMethodId" TEXT NOT NULL,
+    "refundedMinor" INTEGER NOT NULL DEFAULT 0,
+    "refundDueAt" TIMESTAMP(3),
+    "cancelReason" TEXT,
+    "readyAt" TIMESTAMP(3) NOT NULL,
+    "pickupAt" TIMESTAMP(3),
+    "pickupCode" TEXT,
+    "wrongCodes" INTEGER NOT NULL DEFAULT 0,
+    "codeLockedUntil" TIMESTAMP(3),
+    "arrivalState" "ArrivalState",
+    "arrivalNote" TEXT,
+    "agentId" TEXT,
+    "agentName" TEXT,
+    "lapsesAt" TIMESTAMP(3),
+    "closedAt" TIMESTAMP(3),
     "createdAt" TIMESTAMP(3) NOT NULL,
 
     CONSTRAINT "Order_pkey" PRIMARY KEY ("id")
+);
+
+-- CreateTable
+CREATE TABLE "OrderEvent" (
+    "number" BIGINT NOT NULL,
+    "kind" "EventKind" NOT NULL,
+    "orderId" TEXT NOT NULL,
+    "userId" TEXT,
+    "isDelivery" BOOLEAN NOT NULL,
+    "status" "OrderStatus",
+    "messageId" TEXT,
+    "notice" "Notice",
+    "at" TIMESTAMP(3) NOT NULL,
+
+    CONSTRAINT "OrderEvent_pkey" PRIMARY KEY ("number")
+);
+
+-- CreateTable
+CREATE TABLE "AgentPosition" (
+    "orderId" TEXT NOT NULL,
+    "lat" DOUBLE PRECISION NOT NULL,
+    "lng" DOUBLE PRECISION NOT NULL,
+    "atMs" BIGINT NOT NULL,
+
+    CONSTRAINT "AgentPosition_pkey" PRIMARY KEY ("orderId")
+);
+
+-- CreateTable
+CREATE TABLE "Message" (
+    "id" TEXT NOT NULL,
+    "orderId" TEXT NOT NULL,
+    "senderRole" "SenderRole" NOT NULL,
+    "text" TEXT NOT NULL,
+    "clientId" TEXT,
+    "createdAt" TIMESTAMP(3) NOT NULL,
+
+    CONSTRAINT "Message_pkey" PRIMARY KEY ("id")
 );
 
 -- CreateTable
@@ -175,8 +259,9 @@ CREATE TABLE "Review" (
 CREATE TABLE "Photo" (
     "id" TEXT NOT NULL,
     "userId" TEXT NOT NULL,
-    "bytes" BYTEA NOT NULL,
+    "expiresAt" TIMESTAMP(3),
     "createdAt" TIMESTAMP(3) NOT NULL,
+    "bytes" BYTEA NOT NULL,
 
     CONSTRAINT "Photo_pkey" PRIMARY KEY ("id")
 );
@@ -222,28 +307,67 @@ CREATE INDEX "Store_version_idx" ON "Store"("version");
 CREATE INDEX "Product_storeId_idx" ON "Product"("storeId");
 
 -- CreateIndex
-CREATE UNIQUE INDEX "CheckoutGroup_paymentRef_key" ON "CheckoutGroup"("paymentRef");
+CREATE INDEX "CheckoutGroup_userId_paymentState_idx" ON "CheckoutGroup"("userId", "paymentState");
 
 -- CreateIndex
-CREATE INDEX "CheckoutGroup_userId_idx" ON "CheckoutGroup"("userId");
+CREATE INDEX "CheckoutGroup_gatewayDueAt_idx" ON "CheckoutGroup"("gatewayDueAt");
 
 -- CreateIndex
-CREATE INDEX "Order_userId_createdAt_idx" ON "Order"("userId", "createdAt");
+CREATE UNIQUE INDEX "CheckoutGroup_userId_idempotencyKey_key" ON "CheckoutGroup"("userId", "idempotencyKey");
+
+-- CreateIndex
+CREATE INDEX "SlotHold_storeId_at_idx" ON "SlotHold"("storeId", "at");
+
+-- CreateIndex
+CREATE INDEX "Order_userId_createdAt_id_idx" ON "Order"("userId", "createdAt", "id");
+
+-- CreateIndex
+CREATE INDEX "Order_userId_closedAt_createdAt_id_idx" ON "Order"("userId", "closedAt", "createdAt", "id");
+
+-- CreateIndex
+CREATE INDEX "Order_status_createdAt_id_idx" ON "Order"("status", "createdAt", "id");
+
+-- CreateIndex
+CREATE INDEX "Order_createdAt_id_idx" ON "Order"("createdAt", "id");
 
 -- CreateIndex
 CREATE INDEX "Order_groupId_idx" ON "Order"("groupId");
 
 -- CreateIndex
+CREATE INDEX "Order_refundDueAt_idx" ON "Order"("refundDueAt");
+
+-- CreateIndex
+CREATE UNIQUE INDEX "Order_storeId_pickupCode_key" ON "Order"("storeId", "pickupCode");
+
+-- CreateIndex
+CREATE UNIQUE INDEX "OrderEvent_messageId_key" ON "OrderEvent"("messageId");
+
+-- CreateIndex
+CREATE INDEX "OrderEvent_orderId_number_idx" ON "OrderEvent"("orderId", "number");
+
+-- CreateIndex
+CREATE INDEX "OrderEvent_userId_number_idx" ON "OrderEvent"("userId", "number");
+
+-- CreateIndex
+CREATE INDEX "OrderEvent_userId_notice_idx" ON "OrderEvent"("userId", "notice");
+
+-- CreateIndex
+CREATE UNIQUE INDEX "Message_orderId_clientId_key" ON "Message"("orderId", "clientId");
+
+-- CreateIndex
 CREATE UNIQUE INDEX "Review_orderId_key" ON "Review"("orderId");
 
 -- CreateIndex
-CREATE INDEX "Review_storeId_createdAt_idx" ON "Review"("storeId", "createdAt");
+CREATE INDEX "Review_storeId_createdAt_id_idx" ON "Review"("storeId", "createdAt", "id");
 
 -- CreateIndex
 CREATE INDEX "Review_userId_idx" ON "Review"("userId");
 
 -- CreateIndex
 CREATE INDEX "Photo_userId_idx" ON "Photo"("userId");
+
+-- CreateIndex
+CREATE INDEX "Photo_expiresAt_idx" ON "Photo"("expiresAt");
 
 -- CreateIndex
 CREATE INDEX "Address_userId_idx" ON "Address"("userId");
@@ -264,10 +388,25 @@ ALTER TABLE "RecentSearch" ADD CONSTRAINT "RecentSearch_userId_fkey" FOREIGN KEY
 ALTER TABLE "CheckoutGroup" ADD CONSTRAINT "CheckoutGroup_userId_fkey" FOREIGN KEY ("userId") REFERENCES "User"("id") ON DELETE SET NULL ON UPDATE CASCADE;
 
 -- AddForeignKey
+ALTER TABLE "SlotHold" ADD CONSTRAINT "SlotHold_groupId_fkey" FOREIGN KEY ("groupId") REFERENCES "CheckoutGroup"("id") ON DELETE RESTRICT ON UPDATE CASCADE;
+
+-- AddForeignKey
 ALTER TABLE "Order" ADD CONSTRAINT "Order_groupId_fkey" FOREIGN KEY ("groupId") REFERENCES "CheckoutGroup"("id") ON DELETE RESTRICT ON UPDATE CASCADE;
 
 -- AddForeignKey
 ALTER TABLE "Order" ADD CONSTRAINT "Order_userId_fkey" FOREIGN KEY ("userId") REFERENCES "User"("id") ON DELETE SET NULL ON UPDATE CASCADE;
+
+-- AddForeignKey
+ALTER TABLE "OrderEvent" ADD CONSTRAINT "OrderEvent_orderId_fkey" FOREIGN KEY ("orderId") REFERENCES "Order"("id") ON DELETE RESTRICT ON UPDATE CASCADE;
+
+-- AddForeignKey
+ALTER TABLE "OrderEvent" ADD CONSTRAINT "OrderEvent_messageId_fkey" FOREIGN KEY ("messageId") REFERENCES "Message"("id") ON DELETE CASCADE ON UPDATE CASCADE;
+
+-- AddForeignKey
+ALTER TABLE "AgentPosition" ADD CONSTRAINT "AgentPosition_orderId_fkey" FOREIGN KEY ("orderId") REFERENCES "Order"("id") ON DELETE RESTRICT ON UPDATE CASCADE;
+
+-- AddForeignKey
+ALTER TABLE "Message" ADD CONSTRAINT "Message_orderId_fkey" FOREIGN KEY ("orderId") REFERENCES "Order"("id") ON DELETE RESTRICT ON UPDATE CASCADE;
 
 -- AddForeignKey
 ALTER TABLE "Review" ADD CONSTRAINT "Review_orderId_fkey" FOREIGN KEY ("orderId") REFERENCES "Order"("id") ON DELETE RESTRICT ON UPDATE CASCADE;

@@ -104,12 +104,28 @@ CREATE TABLE "RecentSearch" (
 CREATE TABLE "CheckoutGroup" (
     "id" TEXT NOT NULL PRIMARY KEY,
     "userId" TEXT,
+    "idempotencyKey" TEXT,
+    "requestHash" TEXT,
     "paymentMethodId" TEXT NOT NULL,
     "paymentRef" TEXT NOT NULL,
     "paymentState" TEXT NOT NULL,
     "totalMinor" INTEGER NOT NULL,
+    "returnUrl" TEXT NOT NULL,
+    "actionUrl" TEXT,
+    "drafts" TEXT,
+    "gatewayDueAt" DATETIME,
     "createdAt" DATETIME NOT NULL,
     CONSTRAINT "CheckoutGroup_userId_fkey" FOREIGN KEY ("userId") REFERENCES "User" ("id") ON DELETE SET NULL ON UPDATE CASCADE
+);
+
+-- CreateTable
+CREATE TABLE "SlotHold" (
+    "groupId" TEXT NOT NULL,
+    "storeId" TEXT NOT NULL,
+    "at" DATETIME NOT NULL,
+
+    PRIMARY KEY ("groupId", "storeId"),
+    CONSTRAINT "SlotHold_groupId_fkey" FOREIGN KEY ("groupId") REFERENCES "CheckoutGroup" ("id") ON DELETE RESTRICT ON UPDATE CASCADE
 );
 
 -- CreateTable
@@ -118,15 +134,70 @@ CREATE TABLE "Order" (
     "groupId" TEXT NOT NULL,
     "userId" TEXT,
     "storeId" TEXT NOT NULL,
+    "addressId" TEXT,
     "fulfilment" TEXT NOT NULL,
     "status" TEXT NOT NULL,
+    "store" TEXT NOT NULL,
     "lines" TEXT NOT NULL,
+    "address" TEXT,
+    "photos" TEXT NOT NULL,
     "subtotalMinor" INTEGER NOT NULL,
     "deliveryFeeMinor" INTEGER NOT NULL,
     "tipMinor" INTEGER NOT NULL,
+    "totalMinor" INTEGER NOT NULL,
+    "paymentMethodId" TEXT NOT NULL,
+    "refundedMinor" INTEGER NOT NULL DEFAULT 0,
+    "refundDueAt" DATETIME,
+    "cancelReason" TEXT,
+    "readyAt" DATETIME NOT NULL,
+    "pickupAt" DATETIME,
+    "pickupCode" TEXT,
+    "wrongCodes" INTEGER NOT NULL DEFAULT 0,
+    "codeLockedUntil" DATETIME,
+    "arrivalState" TEXT,
+    "arrivalNote" TEXT,
+    "agentId" TEXT,
+    "agentName" TEXT,
+    "lapsesAt" DATETIME,
+    "closedAt" DATETIME,
     "createdAt" DATETIME NOT NULL,
     CONSTRAINT "Order_groupId_fkey" FOREIGN KEY ("groupId") REFERENCES "CheckoutGroup" ("id") ON DELETE RESTRICT ON UPDATE CASCADE,
     CONSTRAINT "Order_userId_fkey" FOREIGN KEY ("userId") REFERENCES "User" ("id") ON DELETE SET NULL ON UPDATE CASCADE
+);
+
+-- CreateTable
+CREATE TABLE "OrderEvent" (
+    "number" BIGINT NOT NULL PRIMARY KEY,
+    "kind" TEXT NOT NULL,
+    "orderId" TEXT NOT NULL,
+    "userId" TEXT,
+    "isDelivery" BOOLEAN NOT NULL,
+    "status" TEXT,
+    "messageId" TEXT,
+    "notice" TEXT,
+    "at" DATETIME NOT NULL,
+    CONSTRAINT "OrderEvent_orderId_fkey" FOREIGN KEY ("orderId") REFERENCES "Order" ("id") ON DELETE RESTRICT ON UPDATE CASCADE,
+    CONSTRAINT "OrderEvent_messageId_fkey" FOREIGN KEY ("messageId") REFERENCES "Message" ("id") ON DELETE CASCADE ON UPDATE CASCADE
+);
+
+-- CreateTable
+CREATE TABLE "AgentPosition" (
+    "orderId" TEXT NOT NULL PRIMARY KEY,
+    "lat" REAL NOT NULL,
+    "lng" REAL NOT NULL,
+    "atMs" BIGINT NOT NULL,
+    CONSTRAINT "AgentPosition_orderId_fkey" FOREIGN KEY ("orderId") REFERENCES "Order" ("id") ON DELETE RESTRICT ON UPDATE CASCADE
+);
+
+-- CreateTable
+CREATE TABLE "Message" (
+    "id" TEXT NOT NULL PRIMARY KEY,
+    "orderId" TEXT NOT NULL,
+    "senderRole" TEXT NOT NULL,
+    "text" TEXT NOT NULL,
+    "clientId" TEXT,
+    "createdAt" DATETIME NOT NULL,
+    CONSTRAINT "Message_orderId_fkey" FOREIGN KEY ("orderId") REFERENCES "Order" ("id") ON DELETE RESTRICT ON UPDATE CASCADE
 );
 
 -- CreateTable
@@ -146,8 +217,9 @@ CREATE TABLE "Review" (
 CREATE TABLE "Photo" (
     "id" TEXT NOT NULL PRIMARY KEY,
     "userId" TEXT NOT NULL,
-    "bytes" BLOB NOT NULL,
+    "expiresAt" DATETIME,
     "createdAt" DATETIME NOT NULL,
+    "bytes" BLOB NOT NULL,
     CONSTRAINT "Photo_userId_fkey" FOREIGN KEY ("userId") REFERENCES "User" ("id") ON DELETE CASCADE ON UPDATE CASCADE
 );
 
@@ -191,28 +263,67 @@ CREATE INDEX "Store_version_idx" ON "Store"("version");
 CREATE INDEX "Product_storeId_idx" ON "Product"("storeId");
 
 -- CreateIndex
-CREATE UNIQUE INDEX "CheckoutGroup_paymentRef_key" ON "CheckoutGroup"("paymentRef");
+CREATE INDEX "CheckoutGroup_userId_paymentState_idx" ON "CheckoutGroup"("userId", "paymentState");
 
 -- CreateIndex
-CREATE INDEX "CheckoutGroup_userId_idx" ON "CheckoutGroup"("userId");
+CREATE INDEX "CheckoutGroup_gatewayDueAt_idx" ON "CheckoutGroup"("gatewayDueAt");
 
 -- CreateIndex
-CREATE INDEX "Order_userId_createdAt_idx" ON "Order"("userId", "createdAt");
+CREATE UNIQUE INDEX "CheckoutGroup_userId_idempotencyKey_key" ON "CheckoutGroup"("userId", "idempotencyKey");
+
+-- CreateIndex
+CREATE INDEX "SlotHold_storeId_at_idx" ON "SlotHold"("storeId", "at");
+
+-- CreateIndex
+CREATE INDEX "Order_userId_createdAt_id_idx" ON "Order"("userId", "createdAt", "id");
+
+-- CreateIndex
+CREATE INDEX "Order_userId_closedAt_createdAt_id_idx" ON "Order"("userId", "closedAt", "createdAt", "id");
+
+-- CreateIndex
+CREATE INDEX "Order_status_createdAt_id_idx" ON "Order"("status", "createdAt", "id");
+
+-- CreateIndex
+CREATE INDEX "Order_createdAt_id_idx" ON "Order"("createdAt", "id");
 
 -- CreateIndex
 CREATE INDEX "Order_groupId_idx" ON "Order"("groupId");
 
 -- CreateIndex
+CREATE INDEX "Order_refundDueAt_idx" ON "Order"("refundDueAt");
+
+-- CreateIndex
+CREATE UNIQUE INDEX "Order_storeId_pickupCode_key" ON "Order"("storeId", "pickupCode");
+
+-- CreateIndex
+CREATE UNIQUE INDEX "OrderEvent_messageId_key" ON "OrderEvent"("messageId");
+
+-- CreateIndex
+CREATE INDEX "OrderEvent_orderId_number_idx" ON "OrderEvent"("orderId", "number");
+
+-- CreateIndex
+CREATE INDEX "OrderEvent_userId_number_idx" ON "OrderEvent"("userId", "number");
+
+-- CreateIndex
+CREATE INDEX "OrderEvent_userId_notice_idx" ON "OrderEvent"("userId", "notice");
+
+-- CreateIndex
+CREATE UNIQUE INDEX "Message_orderId_clientId_key" ON "Message"("orderId", "clientId");
+
+-- CreateIndex
 CREATE UNIQUE INDEX "Review_orderId_key" ON "Review"("orderId");
 
 -- CreateIndex
-CREATE INDEX "Review_storeId_createdAt_idx" ON "Review"("storeId", "createdAt");
+CREATE INDEX "Review_storeId_createdAt_id_idx" ON "Review"("storeId", "createdAt", "id");
 
 -- CreateIndex
 CREATE INDEX "Review_userId_idx" ON "Review"("userId");
 
 -- CreateIndex
 CREATE INDEX "Photo_userId_idx" ON "Photo"("userId");
+
+-- CreateIndex
+CREATE INDEX "Photo_expiresAt_idx" ON "Photo"("expiresAt");
 
 -- CreateIndex
 CREATE INDEX "Address_userId_idx" ON "Address"("userId");
