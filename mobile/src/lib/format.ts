@@ -1,0 +1,81 @@
+import { type Currency, moneyFormatter } from '@home-delivery/core';
+import { now } from './clock';
+
+/** An ISO 8601 text, milliseconds since 1970, or a date. */
+type Moment = string | number | Date;
+
+const MILE_COUNTRIES = ['US', 'GB', 'LR', 'MM'];
+const KM_PER_MILE = 1.609344;
+const DAY_MS = 86_400_000;
+const NEAR_DAYS: Record<number, string> = { [-1]: 'Yesterday', 0: 'Today', 1: 'Tomorrow' };
+
+/** Building a formatter costs far more than using one, so each zone's is kept. */
+function inAnyZone(locale: string, options: Intl.DateTimeFormatOptions) {
+  const byZone = new Map<string | undefined, Intl.DateTimeFormat>();
+  function build(timeZone?: string) {
+    try {
+      return new Intl.DateTimeFormat(locale, { ...options, timeZone });
+    } catch {
+      // An older phone doesn't know the newest zones.
+      return new Intl.DateTimeFormat(locale, options);
+    }
+  }
+  return (moment: Moment, zone?: string) => {
+    const formatter = byZone.get(zone) ?? build(zone);
+    byZone.set(zone, formatter);
+    return formatter.format(new Date(moment));
+  };
+}
+
+// Hermes on iOS has no reliable formatToParts(), so the parts are read from a known layout.
+const monthDayYear = inAnyZone('en-US', { year: 'numeric', month: 'numeric', day: 'numeric' });
+
+/** Days since 1970 on the zone's calendar, or on the device's. Equal for moments of one day. */
+export function dayNumber(moment: Moment, zone?: string) {
+  const [month = 1, day, year = 0] = monthDayYear(moment, zone).match(/\d+/g)?.map(Number) ?? [];
+  return Date.UTC(year, month - 1, day) / DAY_MS;
+}
+
+/** `YYYY-MM-DD` in the zone, or on the device. */
+export const calendarDate = (moment: Moment, zone?: string) =>
+  new Date(dayNumber(moment, zone) * DAY_MS).toISOString().slice(0, 10);
+
+export function createFormat(region: Currency & { country: string }, locale: string) {
+  const unit = MILE_COUNTRIES.includes(region.country)
+    ? { label: 'mi', km: KM_PER_MILE }
+    : { label: 'km', km: 1 };
+  const tenths = new Intl.NumberFormat(locale, {
+    minimumFractionDigits: 1,
+    maximumFractionDigits: 1,
+  });
+  const whole = new Intl.NumberFormat(locale, { maximumFractionDigits: 0 });
+  const time = inAnyZone(locale, { hour: 'numeric', minute: '2-digit' });
+  const weekdayAndDate = inAnyZone(locale, { weekday: 'short', day: 'numeric', month: 'short' });
+  const date = inAnyZone(locale, { day: 'numeric', month: 'short', year: 'numeric' });
+
+  function day(moment: Moment, zone?: string) {
+    const daysAhead = dayNumber(moment, zone) - dayNumber(now(), zone);
+    return NEAR_DAYS[daysAhead] ?? (daysAhead < -300 ? date : weekdayAndDate)(moment, zone);
+  }
+
+  return {
+    money: moneyFormatter(region, locale),
+    /** What distances are shown in, and how many kilometres one of it is. */
+    unit,
+    /** "0.4 mi", "14 km" */
+    distance(km: number) {
+      const amount = Math.max(km / unit.km, 0.1);
+      return `${(amount < 9.95 ? tenths : whole).format(amount)} ${unit.label}`;
+    },
+    /** "5:24 PM", "17:24" */
+    time,
+    /** "Today", "Tomorrow", "Yesterday", "Mon, Jan 4" */
+    day,
+    /** "Jan 4, 2027" */
+    date,
+    /** "Today, 5:24 PM" */
+    dayAndTime: (moment: Moment, zone?: string) => `${day(moment, zone)}, ${time(moment, zone)}`,
+  };
+}
+
+export type Format = ReturnType<typeof createFormat>;

@@ -1,0 +1,23 @@
+import { ApiError, createApi } from '@home-delivery/core';
+import { serverOrigin } from '@/stores/server';
+import { endSession, useSession } from '@/stores/session';
+import { markOffline } from './connectivity';
+
+const currentToken = () => useSession.getState().token;
+
+export const api = createApi({
+  origin: serverOrigin,
+  token: currentToken,
+  onSettled(error, token) {
+    if (error?.unreachable) markOffline();
+    // A late refusal of an earlier token says nothing about this session.
+    if (error?.status === 401 && token && token === currentToken()) endSession('expired');
+  },
+});
+
+/** A full address for one that the server gave, which may be relative to its root. */
+export const serverUrl = (url: string) => (url.startsWith('/') ? serverOrigin() + url : url);
+
+/** Words for the customer about anything that a call threw. */
+export const errorMessage = (error: unknown) =>
+  error instanceof ApiError ? error.message : 'Something went wrong. Try again.';

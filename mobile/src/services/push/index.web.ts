@@ -1,0 +1,3 @@
+import { createLocalPushService } from './local-push';
+
+export const pushService = createLocalPushService();

@@ -1,0 +1,36 @@
+import { ApiError } from '@home-delivery/core';
+import { focusManager, QueryClient } from '@tanstack/react-query';
+import { AppState } from 'react-native';
+import { onSignOut } from '@/stores/session';
+import { useConnectivity } from './connectivity';
+
+const isPassingFault = (error: unknown) => error instanceof ApiError && error.status >= 500;
+
+// With `always`, a call made offline fails at once. By default it would wait behind a spinner.
+export const queryClient = new QueryClient({
+  defaultOptions: {
+    queries: {
+      networkMode: 'always',
+      staleTime: 15_000,
+      retry: (failures, error) => failures < 2 && isPassingFault(error),
+    },
+    mutations: { networkMode: 'always' },
+  },
+});
+
+/** Spread into the options of a query whose last answer should be there offline, after a relaunch too. */
+export const SAVED_OFFLINE = { meta: { savedOffline: true }, gcTime: Infinity };
+
+/** Refetches what is on screen, and has the rest refetched when it is next shown. */
+export const catchUp = () => void queryClient.invalidateQueries();
+
+useConnectivity.subscribe(({ online }) => {
+  if (online) catchUp();
+});
+
+focusManager.setEventListener((setFocused) => {
+  const foreground = AppState.addEventListener('change', (state) => setFocused(state === 'active'));
+  return () => foreground.remove();
+});
+
+onSignOut(() => queryClient.clear());
