@@ -18,6 +18,7 @@ import { type Hints, systemHandlers } from './routes/system';
 import { serveWebBuild } from './routes/web';
 import { createSessionCache } from './services/accounts/sessions';
 import { openCatalog } from './services/catalog/catalog';
+import { claimCurrency } from './services/database/currency';
 import { openAtlas } from './services/map/atlas';
 import { openOrdering } from './services/orders/ordering';
 
@@ -45,6 +46,7 @@ export interface Server {
 export async function buildServer(parts: ServerParts): Promise<Server> {
   const { db, settings, clock, log, providers } = parts;
   const basics = { db, settings, clock, log };
+  await claimCurrency(basics);
   const context: Context = {
     ...basics,
     providers,
@@ -56,7 +58,7 @@ export async function buildServer(parts: ServerParts): Promise<Server> {
 
   const app: FastifyInstance = fastify({
     loggerInstance: log,
-    trustProxy: settings.TRUST_PROXY ?? false,
+    trustProxy: settings.TRUST_PROXY,
     frameworkErrors: answerWithProblem,
   });
   app.decorate('originOf', parts.originOf);

@@ -14,6 +14,8 @@ model User {
   phone            String       @default("")
   dateOfBirth      String?
   defaultAddressId String?
+  /// False between the provider's first answer and the app's first session.
+  hasSignedIn      Boolean      @default(false)
   createdAt        DateTime
 
   sessions       Session[]

@@ -1,3 +1,4 @@
+import { createPrivateKey } from 'node:crypto';
 import type { Region } from '@home-delivery/core';
 import { code as currencyByCode } from 'currency-codes';
 import { isSupportedCountry } from 'libphonenumber-js/min';
@@ -20,6 +21,31 @@ const whole = (min: number, max: number) => number(min, max).int('must be a whol
 const partnerKey = z.string().min(32, 'must have 32 characters or more').optional();
 const optional = z.string().optional();
 
+/** Environment files and dashboards often hold a key on one line, with `\n` for each break. */
+const privateKey = z.string().transform((pem, context) => {
+  try {
+    return createPrivateKey(pem.replaceAll('\\n', '\n'));
+  } catch {
+    context.addIssue('must be the text of the .p8 file');
+    return z.NEVER;
+  }
+});
+
+const proxyAddress = z.union([
+  z.ipv4(),
+  z.ipv6(),
+  z.cidrv4(),
+  z.cidrv6(),
+  z.enum(['loopback', 'linklocal', 'uniquelocal']),
+]);
+const proxies = z.string().transform((value, context) => {
+  if (value === 'true' || value === 'false') return value === 'true';
+  const addresses = value.split(',').map((address) => address.trim());
+  if (addresses.every((address) => proxyAddress.safeParse(address).success)) return addresses;
+  context.addIssue("must be the proxy's addresses or ranges, such as 10.0.0.0/8, or true");
+  return z.NEVER;
+});
+
 const environmentSchema = z.object({
   DATABASE_URL: z
     .url({ protocol: /^postgres(ql)?$/, error: 'must start with postgres://' })
@@ -28,7 +54,7 @@ const environmentSchema = z.object({
     .refine((url) => new URL(url).pathname === '/', 'must have no path')
     .transform((url) => new URL(url).origin)
     .optional(),
-  TRUST_PROXY: optional,
+  TRUST_PROXY: proxies.default(false),
   STORE_SYSTEM_KEY: partnerKey,
   DELIVERY_SYSTEM_KEY: partnerKey,
   PAYMENT_GATEWAY_URL: secureUrl.optional(),
@@ -40,7 +66,7 @@ const environmentSchema = z.object({
   APPLE_CLIENT_ID: optional,
   APPLE_TEAM_ID: optional,
   APPLE_KEY_ID: optional,
-  APPLE_PRIVATE_KEY: optional,
+  APPLE_PRIVATE_KEY: privateKey.optional(),
   MAPBOX_TOKEN: z
     .string()
     .startsWith('pk.', 'must be a public token, starting with pk.')

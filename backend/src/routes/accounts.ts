@@ -1,4 +1,32 @@
+import type { Provider } from '@home-delivery/core';
 import type { Context } from '../context';
+import { getProfile, updateProfile } from '../services/accounts/profile';
+import { listDevices, signOutDevice } from '../services/accounts/sessions';
+import { finishSignIn, receiveProviderAnswer, startSignIn } from '../services/accounts/sign-in';
 import type { Handlers } from './router';
 
-export const accountHandlers = (_context: Context) => ({}) satisfies Partial<Handlers>;
+export function accountHandlers(context: Context) {
+  const receive = async (provider: Provider, answer: string | undefined) => ({
+    location: await receiveProviderAnswer(context, provider, new URLSearchParams(answer)),
+  });
+
+  return {
+    startSignIn: async ({ params, query, request }) => ({
+      location: await startSignIn(
+        context,
+        params.provider,
+        request.server.originOf(request),
+        query,
+      ),
+    }),
+    receiveProviderRedirect: ({ params, request }) =>
+      receive(params.provider, request.url.split('?')[1]),
+    receiveProviderForm: ({ params, body }) => receive(params.provider, body.toString()),
+    finishSignIn: ({ params, body }) => finishSignIn(context, params.provider, body),
+    signOut: ({ userId, session }) => signOutDevice(context, userId, session.id),
+    getMe: ({ userId }) => getProfile(context, userId),
+    updateMe: ({ userId, body }) => updateProfile(context, userId, body),
+    listDevices: ({ session, query }) => listDevices(context, session, query),
+    signOutDevice: ({ userId, params }) => signOutDevice(context, userId, params.id),
+  } satisfies Partial<Handlers>;
+}

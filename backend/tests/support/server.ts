@@ -1,4 +1,5 @@
 import { createApi } from '@home-delivery/core';
+import type { FastifyPluginCallback } from 'fastify';
 import { afterAll, beforeAll } from 'vitest';
 import { buildServer, type ServerParts } from '../../src/app';
 import { sweep } from '../../src/jobs/sweep';
@@ -21,12 +22,19 @@ export const testSettings = {
 
 interface Options extends Partial<Omit<ServerParts, 'settings'>> {
   settings?: RawSettings;
+  /** Registered on the server before it listens. */
+  plugin?: FastifyPluginCallback;
   /** Share this database, and leave it in place. */
   place?: Awaited<ReturnType<typeof newDatabasePlace>>;
 }
 
 /** The real server on loopback, on a new database, with a clock that a test can set. */
-export async function startTestServer({ settings: given, place: shared, ...parts }: Options = {}) {
+export async function startTestServer({
+  settings: given,
+  place: shared,
+  plugin,
+  ...parts
+}: Options = {}) {
   const place = shared ?? (await newDatabasePlace());
   const settings = readSettings({ ...testSettings, ...given });
   const db = await openDatabase(place);
@@ -43,6 +51,7 @@ export async function startTestServer({ settings: given, place: shared, ...parts
     sweeps: false,
     ...parts,
   });
+  if (plugin) await app.register(plugin);
   const origin: string = await app.listen({ host: '127.0.0.1', port: 0 });
   const apiWith = (token?: string) => createApi({ origin: () => origin, token: () => token });
 

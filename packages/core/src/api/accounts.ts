@@ -46,6 +46,13 @@ export type Device = z.output<typeof deviceSchema>;
 
 const providerParams = z.object({ provider: providerSchema });
 
+const providerCallback = {
+  path: '/auth/:provider/callback',
+  access: 'anyone',
+  params: providerParams,
+  reply: 'redirect',
+} as const;
+
 export const accountRoutes = {
   startSignIn: route({
     method: 'GET',
@@ -60,6 +67,18 @@ export const accountRoutes = {
       loginHint: text(200).optional(),
     }),
     reply: 'redirect',
+  }),
+  receiveProviderRedirect: route({
+    ...providerCallback,
+    method: 'GET',
+    summary: 'Where Google and Facebook send the browser back to',
+  }),
+  receiveProviderForm: route({
+    ...providerCallback,
+    method: 'POST',
+    summary: 'Where Apple sends the browser back to, with a form',
+    upload: true,
+    bodyLimit: 16 * 1024,
   }),
   finishSignIn: route({
     method: 'POST',

@@ -13,7 +13,7 @@ export interface Route {
   query?: z.ZodType;
   headers?: z.ZodType;
   body?: z.ZodType;
-  /** The body is a file's bytes, not JSON. */
+  /** The body is raw bytes, not JSON. */
   upload?: true;
   /** The most bytes that the body may have, where that differs from the usual limit. */
   bodyLimit?: number;

@@ -1,0 +1,58 @@
+import {
+  birthDateFault,
+  INVALID_PHONE,
+  type ProfileChanges,
+  toE164,
+  type User,
+} from '@home-delivery/core';
+import type { Basics } from '../../context';
+import type { User as UserRow } from '../../generated/sqlite/client';
+import type { Reader } from '../../lib/database/database';
+import { invalid, notFound, unauthorized } from '../../lib/errors';
+import { HOUR, later } from '../../lib/time';
+
+/** How far the calendar's earliest time zone is ahead of UTC. */
+const FURTHEST_AHEAD = 14 * HOUR;
+
+export const toUser = (row: UserRow): User => ({
+  id: row.id,
+  authProvider: row.authProvider,
+  name: row.name,
+  phone: row.phone,
+  dateOfBirth: row.dateOfBirth,
+  defaultAddressId: row.defaultAddressId,
+  createdAt: row.createdAt.toISOString(),
+});
+
+/** A request can outlive the account that made it. */
+export async function requireUser(reader: Reader, id: string) {
+  const user = await reader.user.findUnique({ where: { id } });
+  if (!user) throw unauthorized();
+  return user;
+}
+
+export const getProfile = async ({ db }: Basics, userId: string) =>
+  toUser(await requireUser(db.read, userId));
+
+export function updateProfile(
+  { db, settings, clock }: Basics,
+  userId: string,
+  changes: ProfileChanges,
+) {
+  const phone = changes.phone && toE164(changes.phone, settings.region.country);
+  if (phone === null) throw invalid('phone', INVALID_PHONE);
+
+  const today = later(clock(), FURTHEST_AHEAD).toISOString().slice(0, 10);
+  const fault = changes.dateOfBirth && birthDateFault(changes.dateOfBirth, today);
+  if (fault) throw invalid('dateOfBirth', fault);
+
+  return db.write(async (tx) => {
+    await tx.lock(`user:${userId}`);
+    await requireUser(tx, userId);
+    const id = changes.defaultAddressId;
+    if (id && (await tx.address.count({ where: { id, userId } })) === 0) throw notFound('address');
+    // A customer with addresses always has a default, so null changes nothing.
+    const data = { ...changes, phone, defaultAddressId: id ?? undefined };
+    return toUser(await tx.user.update({ where: { id: userId }, data }));
+  });
+}
