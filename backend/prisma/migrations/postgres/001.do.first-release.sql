@@ -38,6 +38,7 @@ CREATE TABLE "User" (
     "phone" TEXT NOT NULL DEFAULT '',
     "dateOfBirth" TEXT,
     "defaultAddressId" TEXT,
+    "hasSignedIn" BOOLEAN NOT NULL DEFAULT false,
     "createdAt" TIMESTAMP(3) NOT NULL,
 
     CONSTRAINT "User_pkey" PRIMARY KEY ("id")

@@ -8,6 +8,7 @@ CREATE TABLE "User" (
     "phone" TEXT NOT NULL DEFAULT '',
     "dateOfBirth" TEXT,
     "defaultAddressId" TEXT,
+    "hasSignedIn" BOOLEAN NOT NULL DEFAULT false,
     "createdAt" DATETIME NOT NULL
 );
 

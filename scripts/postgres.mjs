@@ -1,0 +1,55 @@
+import { execFile, execFileSync } from 'node:child_process';
+import { once } from 'node:events';
+import { chownSync, existsSync, mkdtempSync, readdirSync, rmSync } from 'node:fs';
+import { createServer } from 'node:net';
+import { tmpdir } from 'node:os';
+import { dirname, join } from 'node:path';
+import { promisify } from 'node:util';
+import { findProgram, installDebianPackage, isRoot } from './run.mjs';
+
+/** Debian keeps PostgreSQL's server programs off the path. */
+const DEBIAN = '/usr/lib/postgresql';
+
+function findPrograms() {
+  const versions = existsSync(DEBIAN) ? readdirSync(DEBIAN).sort((a, b) => b - a) : [];
+  const inDebian = versions.map((version) => join(DEBIAN, version, 'bin/initdb')).find(existsSync);
+  const initdb = inDebian ?? findProgram(['initdb']);
+  return initdb && dirname(initdb);
+}
+
+export async function freePort() {
+  const server = createServer().listen(0, '127.0.0.1');
+  await once(server, 'listening');
+  const { port } = server.address();
+  await promisify(server.close.bind(server))();
+  return port;
+}
+
+/** A throwaway PostgreSQL on loopback, or null if there is none to be had. */
+export async function startPostgres({ durable = false } = {}) {
+  if (!findPrograms()) await installDebianPackage('postgresql');
+  const programs = findPrograms();
+  if (!programs) return null;
+
+  const folder = mkdtempSync(join(tmpdir(), 'home-delivery-postgres-'));
+  // PostgreSQL refuses to run as root.
+  const idOfNobody = (flag) => Number(execFileSync('id', [flag, 'nobody']));
+  const user = isRoot ? { uid: idOfNobody('-u'), gid: idOfNobody('-g') } : {};
+  if (isRoot) chownSync(folder, user.uid, user.gid);
+  const run = (program, ...args) =>
+    promisify(execFile)(join(programs, program), ['-D', 'data', ...args], { cwd: folder, ...user });
+
+  const port = await freePort();
+  const settings = `-p ${port} -h 127.0.0.1 -k ${folder} -c max_connections=500 -c fsync=${durable}`;
+  const start = () => run('pg_ctl', '-l', 'log', '-o', settings, 'start');
+  const halt = () => run('pg_ctl', '-m', 'immediate', 'stop');
+  await run('initdb', '-U', 'postgres', '-A', 'trust', '-E', 'UTF8', '--no-locale', '--no-sync');
+  await start();
+
+  return {
+    url: `postgres://postgres@127.0.0.1:${port}/postgres`,
+    start,
+    halt,
+    remove: () => halt().finally(() => rmSync(folder, { recursive: true, force: true })),
+  };
+}
