@@ -30,8 +30,18 @@ model Store {
   reviewCount      Int      @default(0)
   /// Stamped at every change of the store or its products; other processes follow it.
   version          BigInt
+  /// The version at which its products last changed, so that a review doesn't reload them.
+  productsVersion  BigInt
 
   products Product[]
+
+  @@index([version])
+}
+
+/// What a deleted store leaves behind, so that other processes drop it too.
+model RemovedStore {
+  id      String @id
+  version BigInt
 
   @@index([version])
 }
@@ -49,6 +59,8 @@ model Product {
   ageRestricted        Boolean?
   inStock              Boolean @default(true)
   imageUrl             String?
+  /// Rises in the order in which the partner listed the products.
+  position             BigInt
 
   @@index([storeId])
 }
@@ -56,8 +68,10 @@ model Product {
 model RecentSearch {
   userId String
   user   User     @relation(fields: [userId], references: [id], onDelete: Cascade)
+  /// The query without case or accents, so that "Milk" replaces "milk".
+  folded String
   query  String
   at     DateTime
 
-  @@id([userId, query])
+  @@id([userId, folded])
 }

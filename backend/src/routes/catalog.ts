@@ -1,4 +1,15 @@
 import type { Context } from '../context';
+import { getStore, lookUpProducts } from '../services/catalog/lookup';
+import { deleteProduct, putProducts } from '../services/catalog/product-writes';
+import { deleteStore, putStore } from '../services/catalog/store-writes';
 import type { Handlers } from './router';
 
-export const catalogHandlers = (_context: Context) => ({}) satisfies Partial<Handlers>;
+export const catalogHandlers = (context: Context) =>
+  ({
+    getStore: ({ params }) => getStore(context, params.id),
+    lookUpProducts: ({ body }) => lookUpProducts(context, body.ids),
+    putStore: ({ params, body }) => putStore(context, { ...body, id: params.id }),
+    deleteStore: ({ params }) => deleteStore(context, params.id),
+    putProducts: ({ params, body }) => putProducts(context, params.id, body.items),
+    deleteProduct: ({ params }) => deleteProduct(context, params.id),
+  }) satisfies Partial<Handlers>;

@@ -112,8 +112,17 @@ CREATE TABLE "Store" (
     "reviewStars" INTEGER NOT NULL DEFAULT 0,
     "reviewCount" INTEGER NOT NULL DEFAULT 0,
     "version" BIGINT NOT NULL,
+    "productsVersion" BIGINT NOT NULL,
 
     CONSTRAINT "Store_pkey" PRIMARY KEY ("id")
+);
+
+-- CreateTable
+CREATE TABLE "RemovedStore" (
+    "id" TEXT NOT NULL,
+    "version" BIGINT NOT NULL,
+
+    CONSTRAINT "RemovedStore_pkey" PRIMARY KEY ("id")
 );
 
 -- CreateTable
@@ -128,6 +137,7 @@ CREATE TABLE "Product" (
     "ageRestricted" BOOLEAN,
     "inStock" BOOLEAN NOT NULL DEFAULT true,
     "imageUrl" TEXT,
+    "position" BIGINT NOT NULL,
 
     CONSTRAINT "Product_pkey" PRIMARY KEY ("id")
 );
@@ -135,10 +145,11 @@ CREATE TABLE "Product" (
 -- CreateTable
 CREATE TABLE "RecentSearch" (
     "userId" TEXT NOT NULL,
+    "folded" TEXT NOT NULL,
     "query" TEXT NOT NULL,
     "at" TIMESTAMP(3) NOT NULL,
 
-    CONSTRAINT "RecentSearch_pkey" PRIMARY KEY ("userId","query")
+    CONSTRAINT "RecentSearch_pkey" PRIMARY KEY ("userId","folded")
 );
 
 -- CreateTable
@@ -303,6 +314,9 @@ CREATE INDEX "SignIn_expiresAt_idx" ON "SignIn"("expiresAt");
 
 -- CreateIndex
 CREATE INDEX "Store_version_idx" ON "Store"("version");
+
+-- CreateIndex
+CREATE INDEX "RemovedStore_version_idx" ON "RemovedStore"("version");
 
 -- CreateIndex
 CREATE INDEX "Product_storeId_idx" ON "Product"("storeId");

@@ -73,6 +73,13 @@ CREATE TABLE "Store" (
     "priorRatingCount" INTEGER NOT NULL DEFAULT 0,
     "reviewStars" INTEGER NOT NULL DEFAULT 0,
     "reviewCount" INTEGER NOT NULL DEFAULT 0,
+    "version" BIGINT NOT NULL,
+    "productsVersion" BIGINT NOT NULL
+);
+
+-- CreateTable
+CREATE TABLE "RemovedStore" (
+    "id" TEXT NOT NULL PRIMARY KEY,
     "version" BIGINT NOT NULL
 );
 
@@ -88,16 +95,18 @@ CREATE TABLE "Product" (
     "ageRestricted" BOOLEAN,
     "inStock" BOOLEAN NOT NULL DEFAULT true,
     "imageUrl" TEXT,
+    "position" BIGINT NOT NULL,
     CONSTRAINT "Product_storeId_fkey" FOREIGN KEY ("storeId") REFERENCES "Store" ("id") ON DELETE CASCADE ON UPDATE CASCADE
 );
 
 -- CreateTable
 CREATE TABLE "RecentSearch" (
     "userId" TEXT NOT NULL,
+    "folded" TEXT NOT NULL,
     "query" TEXT NOT NULL,
     "at" DATETIME NOT NULL,
 
-    PRIMARY KEY ("userId", "query"),
+    PRIMARY KEY ("userId", "folded"),
     CONSTRAINT "RecentSearch_userId_fkey" FOREIGN KEY ("userId") REFERENCES "User" ("id") ON DELETE CASCADE ON UPDATE CASCADE
 );
 
@@ -259,6 +268,9 @@ CREATE INDEX "SignIn_expiresAt_idx" ON "SignIn"("expiresAt");
 
 -- CreateIndex
 CREATE INDEX "Store_version_idx" ON "Store"("version");
+
+-- CreateIndex
+CREATE INDEX "RemovedStore_version_idx" ON "RemovedStore"("version");
 
 -- CreateIndex
 CREATE INDEX "Product_storeId_idx" ON "Product"("storeId");

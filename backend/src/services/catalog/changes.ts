@@ -1,0 +1,72 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+import type { Basics, Context } from '../../context';
+import { takeNumbers } from '../../lib/database/counter';
+import type { Transaction } from '../../lib/database/database';
+
+/** A running server, whose index follows the write at once, or a command, which has none. */
+export type CatalogWriter = Basics & Partial<Pick<Context, 'catalog'>>;
+
+export const VERSION_COUNTER = 'catalog';
+
+/** Catalogue writes take turns, so each can read a row, merge into it and write it back. */
+export const lockCatalog = (tx: Transaction) => tx.lock(VERSION_COUNTER);
+
+/** The version to stamp on what this transaction changes. */
+export function nextVersion({ catalog }: CatalogWriter, tx: Transaction) {
+  tx.afterCommit(() => catalog?.catchUp());
+  return takeNumbers(tx, VERSION_COUNTER);
+}
+
+/** Adds a review to a store's rating, or the difference that an edit makes, with `count` 0. */
+export async function addToRating(
+  writer: CatalogWriter,
+  tx: Transaction,
+  storeId: string,
+  { stars, count }: { stars: number; count: number },
+) {
+  await lockCatalog(tx);
+  await tx.store.updateMany({
+    // A store that was removed and made again doesn't hold the stars that an edit takes back.
+    where: { id: storeId, ...(count === 0 && { reviewCount: { gt: 0 } }) },
+    data: {
+      reviewStars: { increment: stars },
+      reviewCount: { increment: count },
+      version: await nextVersion(writer, tx),
+    },
+  });
+}
+
+export interface Tally {
+  created: number;
+  updated: number;
+  unchanged: number;
+}
+
+const BATCH_SIZE = 2000;
+/** Longer than another process waits between its tries for SQLite's write lock. */
+const PAUSE_MS = 5;
+
+/** Writes in short transactions, with a pause after each in which orders get their turn. */
+export async function writeInBatches<Item>(
+  { db }: Basics,
+  items: readonly Item[],
+  write: (tx: Transaction, batch: Item[]) => Promise<Tally>,
+): Promise<Tally> {
+  const total = { created: 0, updated: 0, unchanged: 0 };
+  for (let start = 0; start < items.length; start += BATCH_SIZE) {
+    const tally = await db.write((tx) => write(tx, items.slice(start, start + BATCH_SIZE)));
+    total.created += tally.created;
+    total.updated += tally.updated;
+    total.unchanged += tally.unchanged;
+    await sleep(PAUSE_MS);
+  }
+  return total;
+}
+
+/** A field that is left out keeps its value. Null is a value: it clears the field. */
+export const kept = <Value>(sent: Value | undefined, stored: Value) =>
+  sent === undefined ? stored : sent;
+
+/** Whether `stored` already has every value of `row`. */
+export const holds = <Row extends object>(stored: Row, row: Row) =>
+  (Object.keys(row) as (keyof Row)[]).every((field) => stored[field] === row[field]);

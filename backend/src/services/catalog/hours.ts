@@ -1,0 +1,91 @@
+import { LRUCache } from 'lru-cache';
+import { DAY } from '../../lib/time';
+import { type Interval, wallClockIntervals } from './wall-clock';
+import { stretchesBetween } from './zones';
+
+interface Schedule {
+  hours: string;
+  timeZone: string;
+}
+
+export interface Opening {
+  isOpen: boolean;
+  opensAt: string | null;
+  closesAt: string | null;
+}
+
+/** Hours are expanded in fixed blocks of time, so that stores and requests share the work. */
+const BLOCK = 14 * DAY;
+/** An opening is kept for a day at most, so this always covers the coming week. */
+const LOOK_AHEAD = 8 * DAY;
+
+function* intervalsOfBlock({ hours, timeZone }: Schedule, country: string, start: number) {
+  const onTheWall = wallClockIntervals(hours, country, start - DAY, start + BLOCK + DAY) ?? [];
+  for (const { from, to, offset } of stretchesBetween(timeZone, start, start + BLOCK)) {
+    for (const open of onTheWall) {
+      yield { from: Math.max(open.from - offset, from), to: Math.min(open.to - offset, to) };
+    }
+  }
+}
+
+/**
+ * When the hours say "open" between two moments, in order, joined across midnight and cut off at
+ * both ends. Unreadable hours are never open. `paused` is the caller's to check.
+ */
+export function openIntervals(schedule: Schedule, country: string, from: number, to: number) {
+  const intervals: Interval[] = [];
+  for (let start = Math.floor(from / BLOCK) * BLOCK; start < to; start += BLOCK) {
+    for (const open of intervalsOfBlock(schedule, country, start)) {
+      const part = { from: Math.max(open.from, from), to: Math.min(open.to, to) };
+      if (part.from >= part.to) continue;
+      const last = intervals.at(-1);
+      if (last?.to === part.from) last.to = part.to;
+      else intervals.push(part);
+    }
+  }
+  return intervals;
+}
+
+const CLOSED: Opening = { isOpen: false, opensAt: null, closesAt: null };
+
+/** Remembers its last answer until that changes, so a search can ask for thousands of stores. */
+export class Timetable {
+  private opening = CLOSED;
+  private validFrom = 0;
+  private validUntil = 0;
+
+  constructor(
+    private readonly schedule: Schedule,
+    private readonly country: string,
+  ) {}
+
+  at(now: number): Opening {
+    if (now < this.validFrom || now >= this.validUntil) this.workOut(now);
+    return this.opening;
+  }
+
+  private workOut(now: number) {
+    const horizon = now + LOOK_AHEAD;
+    const [next] = openIntervals(this.schedule, this.country, now, horizon);
+    const isOpen = next?.from === now;
+    const changesAt = (isOpen ? next.to : next?.from) ?? horizon;
+    const change = changesAt < horizon ? new Date(changesAt).toISOString() : null;
+    this.opening = { isOpen, opensAt: isOpen ? null : change, closesAt: isOpen ? change : null };
+    this.validFrom = now;
+    this.validUntil = Math.min(changesAt, now + DAY);
+  }
+}
+
+const timetables = new LRUCache<string, Timetable>({ max: 50_000 });
+
+/** Stores with the same hours in the same zone share one. A paused store's is never open. */
+export function timetableOf(store: Schedule & { paused: boolean }, country: string) {
+  const schedule = { hours: store.paused ? 'off' : store.hours, timeZone: store.timeZone };
+  const key = `${country} ${schedule.timeZone} ${schedule.hours}`;
+  let timetable = timetables.get(key);
+  if (!timetable) timetables.set(key, (timetable = new Timetable(schedule, country)));
+  return timetable;
+}
+
+export const openingOf = (store: Schedule & { paused: boolean }, country: string, now: Date) =>
+  timetableOf(store, country).at(now.getTime());

@@ -1,0 +1,158 @@
+import type { ProductInput } from '@home-delivery/core';
+import { selectTuples, type SqlBoolean, upsertRows } from '../../lib/database/bulk';
+import { takeNumbers } from '../../lib/database/counter';
+import type { Transaction } from '../../lib/database/database';
+import { conflict, invalid, notFound } from '../../lib/errors';
+import {
+  type CatalogWriter,
+  holds,
+  kept,
+  lockCatalog,
+  nextVersion,
+  type Tally,
+  writeInBatches,
+} from './changes';
+import type { ProductRow } from './replies';
+
+type ProductItem = Partial<ProductInput> & { id: string };
+export type ProductChange = ProductItem & { storeId: string };
+
+type Row = Omit<ProductRow, 'position'> & { position: number };
+
+const COLUMNS = `"id", "storeId", "name", "section", "description", "priceMinor",
+  "prescriptionRequired", "ageRestricted", "inStock", "imageUrl", "position"`;
+
+type Tuple = [
+  id: string,
+  storeId: string,
+  name: string,
+  section: string,
+  description: string | null,
+  priceMinor: number,
+  prescriptionRequired: SqlBoolean,
+  ageRestricted: SqlBoolean | null,
+  inStock: SqlBoolean,
+  imageUrl: string | null,
+  position: number,
+];
+
+const toRow = (tuple: Tuple): Row => ({
+  id: tuple[0],
+  storeId: tuple[1],
+  name: tuple[2],
+  section: tuple[3],
+  description: tuple[4],
+  priceMinor: tuple[5],
+  prescriptionRequired: Boolean(tuple[6]),
+  ageRestricted: tuple[7] === null ? null : Boolean(tuple[7]),
+  inStock: Boolean(tuple[8]),
+  imageUrl: tuple[9],
+  position: tuple[10],
+});
+
+async function readRows({ db }: CatalogWriter, tx: Transaction, changes: ProductChange[]) {
+  const values = changes.map(({ id }) => id);
+  const selection = { table: 'Product', columns: COLUMNS, key: 'id', values };
+  const tuples = await selectTuples<Tuple>(db.dialect, tx, selection);
+  return new Map(tuples.map((tuple) => [tuple[0], toRow(tuple)]));
+}
+
+function merge(sent: ProductChange, stored: Row | undefined, index: number, currency: string): Row {
+  const required = <Value>(field: string, value: Value | undefined) => {
+    if (value === undefined) throw invalid(`items/${index}/${field}`, 'A new product needs this');
+    return value;
+  };
+  if (stored && stored.storeId !== sent.storeId) {
+    const detail = `The product id ${sent.id} belongs to another store.`;
+    throw conflict('product_id_taken', detail, { productId: sent.id });
+  }
+  if (required('currency', sent.currency ?? (stored && currency)).toUpperCase() !== currency) {
+    throw invalid(`items/${index}/currency`, `Prices must be in ${currency}`);
+  }
+  return {
+    id: sent.id,
+    storeId: sent.storeId,
+    name: required('name', sent.name ?? stored?.name),
+    section: required('section', sent.section ?? stored?.section),
+    description: kept(sent.description, stored?.description ?? null),
+    priceMinor: required('priceMinor', sent.priceMinor ?? stored?.priceMinor),
+    prescriptionRequired: sent.prescriptionRequired ?? stored?.prescriptionRequired ?? false,
+    ageRestricted: sent.ageRestricted ?? stored?.ageRestricted ?? null,
+    inStock: sent.inStock ?? stored?.inStock ?? true,
+    imageUrl: kept(sent.imageUrl, stored?.imageUrl ?? null),
+    position: stored?.position ?? 0,
+  };
+}
+
+async function placeLast(tx: Transaction, rows: Row[]) {
+  if (rows.length === 0) return;
+  const first = (await takeNumbers(tx, 'product-position', rows.length)) - rows.length + 1;
+  rows.forEach((row, index) => (row.position = first + index));
+}
+
+async function stampProducts(writer: CatalogWriter, tx: Transaction, storeIds: string[]) {
+  const version = await nextVersion(writer, tx);
+  const { count } = await tx.store.updateMany({
+    where: { id: { in: storeIds } },
+    data: { version, productsVersion: version },
+  });
+  if (count < storeIds.length) throw notFound('store');
+}
+
+/** `productCount` is given when all changes are to one store, which has that many products. */
+export async function writeProducts(
+  writer: CatalogWriter,
+  tx: Transaction,
+  changes: ProductChange[],
+  productCount?: number,
+): Promise<Tally> {
+  const { currency } = writer.settings.region;
+  await lockCatalog(tx);
+  const stored = await readRows(writer, tx, changes);
+  const merged = new Map<string, Row>();
+  changes.forEach((sent, index) => {
+    merged.set(sent.id, merge(sent, merged.get(sent.id) ?? stored.get(sent.id), index, currency));
+  });
+
+  const rows = [...merged.values()];
+  const isWholeMenu = stored.size === productCount && changes.every((sent) => sent.section);
+  const isReordered =
+    isWholeMenu && rows.some((row, index) => row.position <= (rows[index - 1]?.position ?? 0));
+  await placeLast(tx, isReordered ? rows : rows.filter((row) => !stored.has(row.id)));
+
+  const changed = rows.filter((row) => {
+    const before = stored.get(row.id);
+    return !before || !holds(before, row);
+  });
+  if (changed.length > 0) {
+    await stampProducts(writer, tx, [...new Set(changed.map((row) => row.storeId))]);
+    await upsertRows(writer.db.dialect, tx, 'Product', changed);
+  }
+  const created = rows.length - stored.size;
+  return { created, updated: changed.length - created, unchanged: rows.length - changed.length };
+}
+
+/** Creates products or changes the fields that are given. Quickest when grouped by store. */
+export const upsertProducts = (writer: CatalogWriter, changes: readonly ProductChange[]) =>
+  writeInBatches(writer, changes, (tx, batch) => writeProducts(writer, tx, batch));
+
+/** All or nothing. New products go last, but a call that lists the whole menu sets its order. */
+export function putProducts(writer: CatalogWriter, storeId: string, items: ProductItem[]) {
+  return writer.db.write(async (tx) => {
+    await lockCatalog(tx);
+    if ((await tx.store.count({ where: { id: storeId } })) === 0) throw notFound('store');
+    const changes = items.map((item) => ({ ...item, storeId }));
+    await writeProducts(writer, tx, changes, await tx.product.count({ where: { storeId } }));
+    return { count: items.length };
+  });
+}
+
+export function deleteProduct(writer: CatalogWriter, id: string) {
+  return writer.db.write(async (tx) => {
+    await lockCatalog(tx);
+    const product = await tx.product.findUnique({ where: { id }, select: { storeId: true } });
+    if (!product) throw notFound('product');
+    await tx.product.delete({ where: { id } });
+    await stampProducts(writer, tx, [product.storeId]);
+  });
+}

@@ -1,0 +1,122 @@
+import type { Point, StoreInput } from '@home-delivery/core';
+import zoneAt from '@photostructure/tz-lookup';
+import { upsertRows } from '../../lib/database/bulk';
+import type { Transaction } from '../../lib/database/database';
+import { invalid, notFound } from '../../lib/errors';
+import {
+  type CatalogWriter,
+  holds,
+  kept,
+  lockCatalog,
+  nextVersion,
+  type Tally,
+  writeInBatches,
+} from './changes';
+import { type StoreRow, toStore } from './replies';
+import { isReadableHours } from './wall-clock';
+import { isTimeZone } from './zones';
+
+export type StoreChange = Partial<StoreInput> & { id: string };
+
+type PartnerFields = Omit<StoreRow, 'reviewStars' | 'reviewCount' | 'version' | 'productsVersion'>;
+
+function required<Value>(field: string, value: Value | undefined): Value {
+  if (value === undefined) throw invalid(field, 'A new store needs this');
+  return value;
+}
+
+/** A zone that came from the position moves with it. One that the partner chose stays. */
+function zoneFor({ lat, lng }: Point, stored: PartnerFields | undefined) {
+  const wasChosen = stored && stored.timeZone !== zoneAt(stored.lat, stored.lng);
+  return wasChosen ? stored.timeZone : zoneAt(lat, lng);
+}
+
+function merge(sent: StoreChange, stored: PartnerFields | undefined): PartnerFields {
+  const lat = required('lat', sent.lat ?? stored?.lat);
+  const lng = required('lng', sent.lng ?? stored?.lng);
+  const rating = kept(
+    sent.priorRating,
+    stored ? { avg: stored.priorRatingAvg, count: stored.priorRatingCount } : null,
+  );
+  return {
+    id: sent.id,
+    name: required('name', sent.name ?? stored?.name),
+    category: required('category', sent.category ?? stored?.category),
+    lat,
+    lng,
+    hours: required('hours', sent.hours ?? stored?.hours),
+    offersTakeaway: required('offersTakeaway', sent.offersTakeaway ?? stored?.offersTakeaway),
+    deliveryRadiusKm: required(
+      'deliveryRadiusKm',
+      sent.deliveryRadiusKm ?? stored?.deliveryRadiusKm,
+    ),
+    timeZone: sent.timeZone ?? zoneFor({ lat, lng }, stored),
+    paused: sent.paused ?? stored?.paused ?? false,
+    prepMinutes: sent.prepMinutes ?? stored?.prepMinutes ?? 15,
+    slotCapacity: kept(sent.slotCapacity, stored?.slotCapacity ?? null),
+    address: kept(sent.address, stored?.address ?? null),
+    phone: kept(sent.phone, stored?.phone ?? null),
+    tags: sent.tags ? JSON.stringify(sent.tags) : (stored?.tags ?? '[]'),
+    imageUrl: kept(sent.imageUrl, stored?.imageUrl ?? null),
+    priorRatingAvg: rating?.avg ?? 0,
+    priorRatingCount: rating?.count ?? 0,
+  };
+}
+
+export async function writeStores(writer: CatalogWriter, tx: Transaction, changes: StoreChange[]) {
+  if (changes.some(({ timeZone }) => timeZone !== undefined && !isTimeZone(timeZone))) {
+    throw invalid('timeZone', 'Use an IANA name, such as Europe/Helsinki');
+  }
+  await lockCatalog(tx);
+  const rows = await tx.store.findMany({ where: { id: { in: changes.map(({ id }) => id) } } });
+  const stored = new Map(rows.map((row) => [row.id, row]));
+
+  const merged = new Map<string, PartnerFields>();
+  for (const sent of changes) {
+    merged.set(sent.id, merge(sent, merged.get(sent.id) ?? stored.get(sent.id)));
+  }
+  const changed = [...merged.values()].filter((row) => {
+    const before = stored.get(row.id);
+    return !before || !holds(before, row);
+  });
+
+  if (changed.length > 0) {
+    const version = await nextVersion(writer, tx);
+    const stamped = changed.map((row) => ({
+      ...row,
+      version,
+      productsVersion: Number(stored.get(row.id)?.productsVersion ?? version),
+    }));
+    await upsertRows(writer.db.dialect, tx, 'Store', stamped);
+  }
+  const created = merged.size - stored.size;
+  return { created, updated: changed.length - created, unchanged: merged.size - changed.length };
+}
+
+/** Creates stores or changes the fields that are given. Unreadable hours mean "closed" here. */
+export const upsertStores = (
+  writer: CatalogWriter,
+  changes: readonly StoreChange[],
+): Promise<Tally> => writeInBatches(writer, changes, (tx, batch) => writeStores(writer, tx, batch));
+
+export async function putStore(writer: CatalogWriter, change: StoreChange) {
+  const { hours, id } = change;
+  if (hours !== undefined && !isReadableHours(hours, writer.settings.region.country)) {
+    throw invalid('hours', 'Use OpenStreetMap opening_hours, such as Mo-Fr 09:00-17:00');
+  }
+  const row = await writer.db.write(async (tx) => {
+    await writeStores(writer, tx, [change]);
+    return tx.store.findUniqueOrThrow({ where: { id } });
+  });
+  return toStore(writer, row);
+}
+
+export function deleteStore(writer: CatalogWriter, id: string) {
+  return writer.db.write(async (tx) => {
+    await lockCatalog(tx);
+    const { count } = await tx.store.deleteMany({ where: { id } });
+    if (count === 0) throw notFound('store');
+    const version = await nextVersion(writer, tx);
+    await tx.removedStore.upsert({ where: { id }, create: { id, version }, update: { version } });
+  });
+}

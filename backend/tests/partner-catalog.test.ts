@@ -1,0 +1,129 @@
+import fc from 'fast-check';
+import { beforeAll, describe, expect, test } from 'vitest';
+import { addToRating } from '../src/services/catalog/changes';
+import { upsertProducts } from '../src/services/catalog/product-writes';
+import { upsertStores } from '../src/services/catalog/store-writes';
+import { addProducts, addStore, storeInput } from './support/catalog';
+import { refusalOf, serverForFile } from './support/server';
+
+const server = serverForFile();
+let api;
+beforeAll(async () => ({ api } = await server.customer()));
+
+const putStore = (id, body) => server.storeSystem.putStore({ params: { id }, body });
+const putProducts = (id, items) =>
+  server.storeSystem.putProducts({ params: { id }, body: { items } });
+const lookUp = async (...products) =>
+  (await api.lookUpProducts({ body: { ids: products.map(({ id }) => id) } })).products;
+
+describe("a partner's store", () => {
+  test('keeps the fields that a change leaves out, and loses those set to null', async () => {
+    const { id } = await addStore(server, { tags: ['Organic'], phone: '555', address: '1 Main' });
+    expect(await putStore(id, { paused: true, phone: null })).toMatchObject({
+      name: 'Corner Grocer',
+      tags: ['Organic'],
+      address: '1 Main',
+      phone: null,
+      isOpen: false,
+    });
+  });
+
+  test('takes its zone from its position, unless the partner chose one', async () => {
+    const helsinki = { lat: 60.17, lng: 24.94 };
+    const { id, timeZone } = await addStore(server);
+    expect(timeZone).toBe('America/New_York');
+    expect((await putStore(id, helsinki)).timeZone).toBe('Europe/Helsinki');
+    await putStore(id, { timeZone: 'Asia/Tokyo' });
+    expect((await putStore(id, { lat: 60.18 })).timeZone).toBe('Asia/Tokyo');
+  });
+
+  test.each([
+    ['hours', { hours: 'whenever we like' }],
+    ['timeZone', { timeZone: 'Mars/Base' }],
+    ['category', { category: undefined }],
+  ])('is refused for its %s, by name', async (field, change) => {
+    expect(await refusalOf(putStore('refused', storeInput(change)))).toMatchObject({
+      status: 400,
+      errors: [{ pointer: `#/${field}` }],
+    });
+  });
+
+  test('is rated by its reviews together with the rating that it brought', async () => {
+    const { context } = server;
+    const { id } = await addStore(server, { priorRating: { avg: 4, count: 3 } });
+    await context.db.write((tx) => addToRating(context, tx, id, { stars: 5, count: 1 }));
+    await putStore(id, { name: 'Renamed' });
+    expect(await api.getStore({ params: { id } })).toMatchObject({
+      ratingAvg: 4.25,
+      ratingCount: 4,
+    });
+  });
+
+  test('takes its products with it when it is removed', async () => {
+    const { id, products } = await addStore(server, { products: ['Milk'] });
+    await server.storeSystem.deleteStore({ params: { id } });
+    expect(await lookUp(...products)).toEqual([]);
+    expect((await refusalOf(api.getStore({ params: { id } }))).status).toBe(404);
+    expect((await refusalOf(addProducts(server, id, ['Milk']))).status).toBe(404);
+  });
+});
+
+describe("a partner's products", () => {
+  test('stay on prescription through a price change', async () => {
+    const { id, products } = await addStore(server, { products: [{ prescriptionRequired: true }] });
+    await putProducts(id, [{ id: products[0].id, priceMinor: 5 }]);
+    expect(await lookUp(...products)).toMatchObject([
+      { priceMinor: 5, prescriptionRequired: true },
+    ]);
+  });
+
+  test('are age-restricted in an alcohol store unless the partner says otherwise', async () => {
+    const { products } = await addStore(server, {
+      category: 'alcohol',
+      products: ['Lager', { name: 'Ice', ageRestricted: false }],
+    });
+    expect((await lookUp(...products)).map((each) => each.ageRestricted)).toEqual([true, false]);
+  });
+
+  test("can't take the id of another store's product, and then none is written", async () => {
+    const [taken] = (await addStore(server, { products: ['Milk'] })).products;
+    const { id } = await addStore(server);
+    const refusal = await refusalOf(addProducts(server, id, [{ id: 'fresh' }, { id: taken.id }]));
+    expect(refusal).toMatchObject({ status: 409, code: 'product_id_taken' });
+    expect(await lookUp({ id: 'fresh' })).toEqual([]);
+  });
+
+  test.each([
+    ['currency', { currency: 'EUR' }],
+    ['priceMinor', { priceMinor: undefined }],
+  ])('are refused for their %s, by name', async (field, product) => {
+    const { id } = await addStore(server);
+    expect(await refusalOf(addProducts(server, id, ['Milk', product]))).toMatchObject({
+      status: 400,
+      errors: [{ pointer: `#/items/1/${field}` }],
+    });
+  });
+});
+
+describe('bulk writes', () => {
+  test('store every value exactly, and change nothing the second time', async () => {
+    const degrees = fc.double({ min: -80, max: 80, noNaN: true }).map((value) => value + 0);
+    const text = fc.string({ unit: 'grapheme', minLength: 1 });
+    const stores = fc
+      .sample(fc.record({ lat: degrees, lng: degrees, name: text }), 2100)
+      .map((given, index) => ({ id: `bulk-${index}`, ...storeInput(given) }));
+    const products = stores.map(({ id, name }) => ({
+      id,
+      storeId: id,
+      name,
+      section: '007',
+      priceMinor: 1,
+      currency: 'USD',
+    }));
+
+    for (const outcome of ['created', 'unchanged']) {
+      expect(await upsertStores(server.context, stores)).toMatchObject({ [outcome]: 2100 });
+      expect(await upsertProducts(server.context, products)).toMatchObject({ [outcome]: 2100 });
+    }
+  });
+});
