@@ -1,4 +1,22 @@
 import type { Context } from '../context';
+import {
+  addAddress,
+  deleteAddress,
+  listAddresses,
+  updateAddress,
+} from '../services/addresses/addresses';
+import { geocode } from '../services/map/geocode';
+import { readMap } from '../services/map/map-features';
+import { findMapStart } from '../services/map/map-start';
 import type { Handlers } from './router';
 
-export const placeHandlers = (_context: Context) => ({}) satisfies Partial<Handlers>;
+export const placeHandlers = (context: Context) =>
+  ({
+    listAddresses: ({ userId, query }) => listAddresses(context, userId, query),
+    addAddress: ({ userId, body }) => addAddress(context, userId, body),
+    updateAddress: ({ userId, params, body }) => updateAddress(context, userId, params.id, body),
+    deleteAddress: ({ userId, params }) => deleteAddress(context, userId, params.id),
+    geocode: ({ query }) => geocode(context, query),
+    getMap: ({ query }) => readMap(context, query.bbox),
+    getMapStart: async () => ({ center: await findMapStart(context) }),
+  }) satisfies Partial<Handlers>;

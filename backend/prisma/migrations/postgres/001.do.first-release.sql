@@ -294,6 +294,36 @@ CREATE TABLE "Address" (
     CONSTRAINT "Address_pkey" PRIMARY KEY ("id")
 );
 
+-- CreateTable
+CREATE TABLE "PostalPlace" (
+    "country" TEXT NOT NULL,
+    "key" TEXT NOT NULL,
+    "city" TEXT NOT NULL,
+    "postalCode" TEXT NOT NULL,
+    "lat" DOUBLE PRECISION NOT NULL,
+    "lng" DOUBLE PRECISION NOT NULL,
+    "accuracy" INTEGER NOT NULL,
+    "strip" INTEGER NOT NULL,
+
+    CONSTRAINT "PostalPlace_pkey" PRIMARY KEY ("country","key","city")
+);
+
+-- CreateTable
+CREATE TABLE "MapShape" (
+    "id" TEXT NOT NULL,
+    "cell" INTEGER NOT NULL,
+    "kind" TEXT NOT NULL,
+    "name" TEXT,
+    "geometry" TEXT NOT NULL,
+    "credit" TEXT NOT NULL,
+    "west" DOUBLE PRECISION NOT NULL,
+    "south" DOUBLE PRECISION NOT NULL,
+    "east" DOUBLE PRECISION NOT NULL,
+    "north" DOUBLE PRECISION NOT NULL,
+
+    CONSTRAINT "MapShape_pkey" PRIMARY KEY ("id")
+);
+
 -- CreateIndex
 CREATE UNIQUE INDEX "User_authProvider_providerUserId_key" ON "User"("authProvider", "providerUserId");
 
@@ -386,6 +416,12 @@ CREATE INDEX "Photo_expiresAt_idx" ON "Photo"("expiresAt");
 
 -- CreateIndex
 CREATE INDEX "Address_userId_idx" ON "Address"("userId");
+
+-- CreateIndex
+CREATE INDEX "PostalPlace_strip_lng_lat_idx" ON "PostalPlace"("strip", "lng", "lat");
+
+-- CreateIndex
+CREATE INDEX "MapShape_cell_west_east_south_north_idx" ON "MapShape"("cell", "west", "east", "south", "north");
 
 -- AddForeignKey
 ALTER TABLE "Session" ADD CONSTRAINT "Session_userId_fkey" FOREIGN KEY ("userId") REFERENCES "User"("id") ON DELETE CASCADE ON UPDATE CASCADE;

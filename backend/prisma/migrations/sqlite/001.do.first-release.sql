@@ -248,6 +248,34 @@ CREATE TABLE "Address" (
     CONSTRAINT "Address_userId_fkey" FOREIGN KEY ("userId") REFERENCES "User" ("id") ON DELETE CASCADE ON UPDATE CASCADE
 );
 
+-- CreateTable
+CREATE TABLE "PostalPlace" (
+    "country" TEXT NOT NULL,
+    "key" TEXT NOT NULL,
+    "city" TEXT NOT NULL,
+    "postalCode" TEXT NOT NULL,
+    "lat" REAL NOT NULL,
+    "lng" REAL NOT NULL,
+    "accuracy" INTEGER NOT NULL,
+    "strip" INTEGER NOT NULL,
+
+    PRIMARY KEY ("country", "key", "city")
+);
+
+-- CreateTable
+CREATE TABLE "MapShape" (
+    "id" TEXT NOT NULL PRIMARY KEY,
+    "cell" INTEGER NOT NULL,
+    "kind" TEXT NOT NULL,
+    "name" TEXT,
+    "geometry" TEXT NOT NULL,
+    "credit" TEXT NOT NULL,
+    "west" REAL NOT NULL,
+    "south" REAL NOT NULL,
+    "east" REAL NOT NULL,
+    "north" REAL NOT NULL
+);
+
 -- CreateIndex
 CREATE UNIQUE INDEX "User_authProvider_providerUserId_key" ON "User"("authProvider", "providerUserId");
 
@@ -340,3 +368,9 @@ CREATE INDEX "Photo_expiresAt_idx" ON "Photo"("expiresAt");
 
 -- CreateIndex
 CREATE INDEX "Address_userId_idx" ON "Address"("userId");
+
+-- CreateIndex
+CREATE INDEX "PostalPlace_strip_lng_lat_idx" ON "PostalPlace"("strip", "lng", "lat");
+
+-- CreateIndex
+CREATE INDEX "MapShape_cell_west_east_south_north_idx" ON "MapShape"("cell", "west", "east", "south", "north");

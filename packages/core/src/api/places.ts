@@ -5,6 +5,7 @@ import {
   longitude,
   pageOf,
   pageQuery,
+  point,
   pointQuery,
   requiredText,
   text,
@@ -60,11 +61,14 @@ export const MAP_FEATURE_KINDS = [
   'park',
   'building',
 ] as const;
+export type MapFeatureKind = (typeof MAP_FEATURE_KINDS)[number];
 
 const position = z.tuple([z.number(), z.number()]);
 
 export const mapFeatureSchema = z.object({
   type: z.literal('Feature'),
+  /** The same in every box that the feature reaches into. */
+  id: z.string(),
   geometry: z.discriminatedUnion('type', [
     z.object({ type: z.literal('LineString'), coordinates: z.array(position) }),
     z.object({ type: z.literal('Polygon'), coordinates: z.array(z.array(position)) }),
@@ -72,6 +76,29 @@ export const mapFeatureSchema = z.object({
   properties: z.object({ kind: z.enum(MAP_FEATURE_KINDS), name: z.string().nullable() }),
 });
 export type MapFeature = z.output<typeof mapFeatureSchema>;
+
+const mapSchema = z.object({
+  type: z.literal('FeatureCollection'),
+  features: z.array(mapFeatureSchema),
+  credits: z.array(z.string()),
+});
+export type MapData = z.output<typeof mapSchema>;
+
+const geocodeQuery = pageQuery.extend(pointQuery.partial().shape).extend({
+  postalCode: text(40).optional(),
+  country: z
+    .string()
+    .regex(/^[A-Za-z]{2}$/, 'Use a two-letter country code, such as US')
+    .toUpperCase()
+    .optional(),
+});
+export type GeocodeQuery = z.output<typeof geocodeQuery>;
+
+const BOX_HINT = 'Use west,south,east,north in degrees';
+const box = text(200)
+  .transform((value) => value.split(',').map((part) => (part.trim() ? Number(part) : NaN)))
+  .pipe(z.tuple([longitude, latitude, longitude, latitude], BOX_HINT))
+  .refine(([, south, , north]) => south <= north, BOX_HINT);
 
 export const placeRoutes = {
   listAddresses: route({
@@ -111,10 +138,7 @@ export const placeRoutes = {
     path: '/geocode',
     access: 'customer',
     summary: 'Places by `postalCode`, or nearest to `lat` and `lng`, best first',
-    query: pageQuery.extend(pointQuery.partial().shape).extend({
-      postalCode: text(40).optional(),
-      country: text(2).optional(),
-    }),
+    query: geocodeQuery,
     reply: pageOf(postalPlaceSchema),
   }),
   getMap: route({
@@ -122,11 +146,14 @@ export const placeRoutes = {
     path: '/map',
     access: 'customer',
     summary: 'Streets, water and parks in `bbox=west,south,east,north`, thinned to suit its size',
-    query: z.object({ bbox: text(200) }),
-    reply: z.object({
-      type: z.literal('FeatureCollection'),
-      features: z.array(mapFeatureSchema),
-      credits: z.array(z.string()),
-    }),
+    query: z.object({ bbox: box }),
+    reply: mapSchema,
+  }),
+  getMapStart: route({
+    method: 'GET',
+    path: '/map/start',
+    access: 'customer',
+    summary: 'Where to open a map for a customer whose whereabouts are unknown',
+    reply: z.object({ center: point.nullable() }),
   }),
 };

@@ -1,0 +1,92 @@
+import type { Box, MapData, MapFeature, MapFeatureKind } from '@home-delivery/core';
+import type { Basics } from '../../context';
+import { Prisma } from '../../generated/sqlite/client';
+import type { Reader } from '../../lib/database/database';
+import { sha256 } from '../../lib/ids';
+import { insertInBatches } from './batches';
+import { boundsOf, type Geometry, isDrawable, mapLines, rounded, thinned } from './geometry';
+import { cellOf, cellsFor, levelOfCell, spanOf } from './grid';
+
+export type MapFeatureInput = Pick<MapFeature, 'geometry' | 'properties'>;
+
+const MAX_FEATURES = 8000;
+/** Detail finer than this share of the box would be under a pixel. */
+const TOLERANCE = 1 / 1024;
+
+interface ShapeRow {
+  id: string;
+  cell: number;
+  kind: MapFeatureKind;
+  name: string | null;
+  geometry: string;
+  credit: string;
+}
+
+/** Adds features, with the credit that any map showing them carries. Repeating it is harmless. */
+export async function saveMapFeatures(
+  { db }: Pick<Basics, 'db'>,
+  features: MapFeatureInput[],
+  credit: string,
+) {
+  const rows = features
+    .filter(({ geometry }) => isDrawable(geometry))
+    .map(({ geometry, properties: { kind, name } }) => {
+      const shape = mapLines(geometry, rounded);
+      const bounds = boundsOf(shape);
+      const content = [kind, name, JSON.stringify(shape), credit];
+      const id = sha256(content.join('\t')).slice(0, 16);
+      return [id, cellOf(kind, bounds), ...content, ...bounds];
+    });
+  await insertInBatches(
+    db,
+    rows,
+    (values) => Prisma.sql`
+      INSERT INTO "MapShape"
+        ("id", "cell", "kind", "name", "geometry", "credit", "west", "south", "east", "north")
+      VALUES ${values} ON CONFLICT ("id") DO NOTHING`,
+  );
+}
+
+async function shapesIn(read: Reader, box: Box, view: Box) {
+  const [west, south, east, north] = box;
+  const rows = await read.$queryRaw<ShapeRow[]>`
+    SELECT "id", "cell", "kind", "name", "geometry", "credit" FROM "MapShape"
+    WHERE "cell" IN (${Prisma.join(cellsFor(box, view))})
+      AND "west" <= ${east} AND "east" >= ${west} AND "south" <= ${north} AND "north" >= ${south}
+    ORDER BY "cell" LIMIT ${MAX_FEATURES + 1}`;
+  const firstLeftOut = rows[MAX_FEATURES];
+  if (!firstLeftOut) return rows;
+  // A whole level of detail less looks better than a level with a hole in it.
+  const coarser = rows.filter(({ cell }) => levelOfCell(cell) < levelOfCell(firstLeftOut.cell));
+  return coarser.length > 0 ? coarser : rows;
+}
+
+/** What is in a box, thinned to suit its size. Its west may lie across the date line. */
+export async function readMap({ db }: Pick<Basics, 'db'>, box: Box): Promise<MapData> {
+  const [west, south, east, north] = box;
+  const wraps = west > east;
+  const view: Box = wraps ? [west, south, east + 360, north] : box;
+  const parts: Box[] = wraps
+    ? [
+        [west, south, 180, north],
+        [-180, south, east, north],
+      ]
+    : [box];
+  const rows = (await Promise.all(parts.map((part) => shapesIn(db.read, part, view)))).flat();
+
+  const tolerance = spanOf(view) * TOLERANCE;
+  return {
+    type: 'FeatureCollection',
+    features: rows.map(({ id, kind, name, geometry }) => ({
+      type: 'Feature',
+      id,
+      geometry: mapLines(JSON.parse(geometry) as Geometry, (line) => thinned(line, tolerance)),
+      properties: { kind, name },
+    })),
+    credits: [...new Set(rows.map((row) => row.credit))],
+  };
+}
+
+/** Whether the built-in map has anything to show. */
+export const hasMap = async ({ db }: Pick<Basics, 'db'>) =>
+  (await db.read.mapShape.findFirst({ select: { id: true } })) !== null;

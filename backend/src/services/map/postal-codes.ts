@@ -1,0 +1,57 @@
+import { boxesAround, type Point, postalCodeKey } from '@home-delivery/core';
+import type { Basics } from '../../context';
+import { Prisma } from '../../generated/sqlite/client';
+import type { Reader } from '../../lib/database/database';
+import { insertInBatches } from './batches';
+import type { PostalRow } from './geonames';
+
+/** Strips of latitude are about 1.1 km high. */
+const stripOf = (lat: number) => Math.floor(lat * 100);
+
+const COLUMNS = Prisma.raw('"country", "postalCode", "city", "lat", "lng", "accuracy"');
+
+/** Adds places, and moves those that are there already. Saving the same rows again is harmless. */
+export async function savePostalCodes({ db }: Pick<Basics, 'db'>, rows: PostalRow[]) {
+  // PostgreSQL refuses a statement that would update one row twice.
+  const distinct = new Map(
+    rows.map(({ country, postalCode, city, lat, lng, accuracy }) => {
+      const key = postalCodeKey(postalCode);
+      const values = [country, postalCode, city, lat, lng, accuracy, key, stripOf(lat)];
+      return [`${country}\t${key}\t${city}`, values];
+    }),
+  );
+  await insertInBatches(
+    db,
+    [...distinct.values()],
+    (values) => Prisma.sql`
+      INSERT INTO "PostalPlace" (${COLUMNS}, "key", "strip") VALUES ${values}
+      ON CONFLICT ("country", "key", "city") DO UPDATE SET
+        "postalCode" = excluded."postalCode", "lat" = excluded."lat", "lng" = excluded."lng",
+        "accuracy" = excluded."accuracy", "strip" = excluded."strip"`,
+  );
+}
+
+export const importedWithKeys = (read: Reader, country: string, keys: string[]) =>
+  read.$queryRaw<PostalRow[]>`
+    SELECT ${COLUMNS} FROM "PostalPlace"
+    WHERE "country" = ${country} AND "key" IN (${Prisma.join(keys)})`;
+
+/** The nearest `count` places in each box around a point. */
+export async function importedAround(read: Reader, point: Point, radiusKm: number, count: number) {
+  const { lat, lng } = point;
+  const eastwardWeight = Math.cos((lat * Math.PI) / 180) ** 2;
+  const found = boxesAround(point, radiusKm).map(([west, south, east, north]) => {
+    const first = stripOf(south);
+    const strips = Array.from({ length: stripOf(north) - first + 1 }, (_, step) => first + step);
+    // Across the date line, the point's longitude is a whole turn away from the box.
+    const from = lng + 360 * Math.round(((west + east) / 2 - lng) / 360);
+    return read.$queryRaw<PostalRow[]>`
+      SELECT ${COLUMNS} FROM "PostalPlace"
+      WHERE "strip" IN (${Prisma.join(strips)}) AND "lng" BETWEEN ${west} AND ${east}
+        AND "lat" BETWEEN ${south} AND ${north}
+      ORDER BY ("lat" - ${lat}) * ("lat" - ${lat})
+        + ("lng" - ${from}) * ("lng" - ${from}) * ${eastwardWeight}
+      LIMIT ${count}`;
+  });
+  return (await Promise.all(found)).flat();
+}
