@@ -1,0 +1,73 @@
+import { fileURLToPath } from 'node:url';
+import AxeBuilder from '@axe-core/playwright';
+import { test as base, expect, type Page } from '@playwright/test';
+import { type DemoServer, type ServerOptions, startDemoServer } from './demo-server';
+import { createWorld, type Customer, type World } from './world';
+
+const ROOT = fileURLToPath(new URL('../..', import.meta.url));
+
+/** The next page that loads is signed in. Only the next, so that a test can sign out and reload. */
+export async function signIn(page: Page, { token }: { token: string }) {
+  await page.addInitScript((token) => {
+    if (!location.protocol.startsWith('http') || localStorage.getItem(`used:${token}`)) return;
+    localStorage.setItem(`used:${token}`, 'yes');
+    localStorage.setItem('session-token', token);
+  }, token);
+}
+
+/** Waits until a reload would work with no network. Needs `serviceWorkers: 'allow'`. */
+export async function waitForOfflineShell(page: Page) {
+  await page.waitForFunction(() => navigator.serviceWorker.controller !== null);
+}
+
+export async function expectAccessible(page: Page) {
+  const wcag22AA = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
+  const { violations } = await new AxeBuilder({ page }).withTags(wcag22AA).analyze();
+  const found = violations.flatMap(({ id, nodes }) =>
+    nodes.map((node) => `${id}: ${node.failureSummary} ${node.html.slice(0, 300)}`),
+  );
+  expect(found).toEqual([]);
+}
+
+interface TestFixtures {
+  world: World;
+  /** A new customer with a complete profile and no address, signed in on `page`. */
+  customer: Customer;
+  pageErrors: Error[];
+}
+
+interface WorkerFixtures {
+  /** For another kind of server: `test.use({ serverOptions })` at the top of a file. */
+  serverOptions: ServerOptions;
+  server: DemoServer;
+}
+
+export const test = base.extend<TestFixtures, WorkerFixtures>({
+  serverOptions: [{}, { scope: 'worker', option: true }],
+  server: [
+    async ({ serverOptions }, use) => {
+      const server = await startDemoServer(ROOT, serverOptions);
+      await use(server);
+      await server.stop();
+    },
+    { scope: 'worker', timeout: 120_000 },
+  ],
+  baseURL: ({ server }, use) => use(server.origin),
+  world: ({ server }, use) => use(createWorld(server)),
+  async customer({ world, page }, use) {
+    const customer = await world.customer();
+    await signIn(page, customer);
+    await use(customer);
+  },
+  pageErrors: [
+    async ({ context }, use) => {
+      const errors: Error[] = [];
+      context.on('weberror', (failure) => errors.push(failure.error()));
+      await use(errors);
+      expect(errors, 'uncaught errors in the page').toEqual([]);
+    },
+    { auto: true },
+  ],
+});
+
+export { expect };

@@ -1,0 +1,47 @@
+import { join } from 'node:path';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import NetInfo from '@react-native-community/netinfo';
+import { act, cleanup, configure } from '@testing-library/react-native';
+import { renderRouter } from 'expo-router/testing-library';
+import * as SecureStore from 'expo-secure-store';
+import { useConnectivity } from '@/services/connectivity';
+import { forgetPersisted } from '@/stores/persisted';
+import { endSession } from '@/stores/session';
+import { createWorld } from '../../../e2e/support/world';
+
+export const server = JSON.parse(process.env.TEST_SERVER);
+
+export const newWorld = () => createWorld(server);
+
+configure({ asyncUtilTimeout: 20_000 });
+
+/** Launches the real app at a page, signed in as the customer if one is given. */
+export async function launchApp(initialUrl = '/', customer?: { token: string }) {
+  if (customer) {
+    await AsyncStorage.setItem('device.installed', 'yes');
+    await SecureStore.setItemAsync('session-token', customer.token);
+  }
+  const app = renderRouter(join(__dirname, '../../src/app'), { initialUrl });
+  await act(async () => {});
+  return app;
+}
+
+/** Cuts off every HTTP call, a test's own included. */
+export function setAirplaneMode(on: boolean) {
+  globalThis.airplaneMode = on;
+  const [onChange] = jest.mocked(NetInfo.addEventListener).mock.lastCall;
+  act(() => onChange({ isConnected: !on }));
+}
+
+beforeEach(() =>
+  AsyncStorage.setItem('device.server', JSON.stringify({ state: { origin: server.origin } })),
+);
+
+afterEach(() => {
+  cleanup();
+  endSession('left');
+  forgetPersisted('device');
+  globalThis.airplaneMode = false;
+  useConnectivity.setState({ online: true });
+  jest.clearAllMocks();
+});

@@ -1,0 +1,86 @@
+// Stand-ins for the native side of the modules that the whole app uses. A test file mocks the
+// others that it needs, such as the camera.
+require('react-native-gesture-handler/jestSetup');
+require('../../src/lib/polyfills');
+
+jest.mock('@react-native-async-storage/async-storage', () =>
+  require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
+jest.mock('@react-native-community/netinfo', () =>
+  require('@react-native-community/netinfo/jest/netinfo-mock'),
+);
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+jest.mock('@sentry/react-native', () => ({ init: jest.fn(), captureException: jest.fn() }));
+
+// FlashList draws no rows until it has measured itself, and nothing here has a size.
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
+  const sized = (height) => () => ({ x: 0, y: 0, width: 390, height });
+  return {
+    ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
+    measureParentSize: sized(844),
+    measureFirstChildLayout: sized(844),
+    measureItemLayout: sized(60),
+  };
+});
+
+jest.mock('expo-secure-store', () => {
+  const keychain = new Map();
+  return {
+    getItemAsync: jest.fn(async (key) => keychain.get(key) ?? null),
+    setItemAsync: jest.fn(async (key, value) => void keychain.set(key, value)),
+    deleteItemAsync: jest.fn(async (key) => void keychain.delete(key)),
+  };
+});
+
+jest.mock('expo-crypto', () => {
+  const crypto = require('node:crypto');
+  return {
+    ...jest.requireActual('expo-crypto/build/Crypto.types'),
+    randomUUID: () => crypto.randomUUID(),
+    getRandomBytes: (count) => new Uint8Array(crypto.randomBytes(count)),
+    digestStringAsync: async (algorithm, text, { encoding = 'hex' } = {}) =>
+      crypto.createHash(algorithm.replace('-', '')).update(text).digest(encoding),
+  };
+});
+
+jest.mock('expo-haptics', () => ({
+  ...jest.requireActual('expo-haptics'),
+  impactAsync: jest.fn(async () => {}),
+  notificationAsync: jest.fn(async () => {}),
+  selectionAsync: jest.fn(async () => {}),
+}));
+
+jest.mock('expo-web-browser', () => ({
+  ...jest.requireActual('expo-web-browser'),
+  openAuthSessionAsync: jest.fn(async () => ({ type: 'cancel' })),
+  openBrowserAsync: jest.fn(async () => ({ type: 'opened' })),
+}));
+
+jest.mock('expo-localization', () => ({ getLocales: () => [{ regionCode: 'US' }] }));
+
+jest.mock('expo-notifications', () => {
+  const done = () => jest.fn(async () => {});
+  const listener = () => jest.fn(() => ({ remove() {} }));
+  return {
+    ...jest.requireActual('expo-notifications/build/Notifications.types'),
+    ...jest.requireActual('expo-notifications/build/NotificationChannelManager.types'),
+    ...jest.requireActual('expo-notifications/build/NotificationPermissions.types'),
+    PermissionStatus: jest.requireActual('expo-modules-core').PermissionStatus,
+    setNotificationHandler: jest.fn(),
+    setNotificationChannelAsync: done(),
+    getPermissionsAsync: jest.fn(async () => ({ status: 'undetermined', granted: false })),
+    requestPermissionsAsync: jest.fn(async () => ({ status: 'granted', granted: true })),
+    scheduleNotificationAsync: done(),
+    cancelScheduledNotificationAsync: done(),
+    cancelAllScheduledNotificationsAsync: done(),
+    dismissNotificationAsync: done(),
+    dismissAllNotificationsAsync: done(),
+    addNotificationReceivedListener: listener(),
+    addNotificationResponseReceivedListener: listener(),
+    getLastNotificationResponse: jest.fn(() => null),
+    clearLastNotificationResponse: jest.fn(),
+  };
+});
