@@ -1,0 +1,34 @@
+import { clsx } from 'clsx';
+import type { PropsWithChildren, Ref } from 'react';
+import { ScrollView, View } from 'react-native';
+
+export interface PageBodyProps extends PropsWithChildren {
+  /** Turn it off for a page that brings its own list or map; it then has no padding either. */
+  scroll?: boolean;
+  /** Turn it off for content that reaches the edges and still scrolls. */
+  padded?: boolean;
+  scrollRef?: Ref<ScrollView>;
+}
+
+/** The padding of a page, for a list that scrolls by itself. The foot clears the cart button. */
+export const PAGE_PADDING = { paddingHorizontal: 20, paddingTop: 16, paddingBottom: 40 } as const;
+
+export function PageBody({ scroll = true, padded = true, scrollRef, children }: PageBodyProps) {
+  return (
+    <View role="main" className="flex-1">
+      {scroll ? (
+        <ScrollView
+          ref={scrollRef}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={{ flexGrow: 1 }}
+        >
+          <View className={clsx('grow', padded && 'gap-3')} style={padded && PAGE_PADDING}>
+            {children}
+          </View>
+        </ScrollView>
+      ) : (
+        children
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,67 @@
+import type { Href } from 'expo-router';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import type { ReactNode } from 'react';
+import { KeyboardAvoidingView, View } from 'react-native';
+import { IconButton } from '@/components/ui/icon-button';
+import { Text } from '@/components/ui/text';
+import { useColors } from '@/theme/use-colors';
+import { goBack } from './go-back';
+import { PageBody, type PageBodyProps } from './page-body';
+import { PageFooter } from './page-footer';
+import { TopBar } from './top-bar';
+import { useDocumentTitle } from './use-document-title';
+
+interface PageProps extends PageBodyProps {
+  title: string;
+  subtitle?: string;
+  /** Between the back button and the title. */
+  leading?: ReactNode;
+  /** At the right of the title. */
+  accessory?: ReactNode;
+  footer?: ReactNode;
+  /** Where Back leads after a deep link, or `false` for a page with no way back. */
+  back?: Href | false;
+  /** Takes over the back button, to ask before typed text is lost. */
+  onBack?: () => void;
+  offlineHint?: string;
+}
+
+/** A pushed page. Its footer rides above the keyboard. */
+export function Page({
+  title,
+  subtitle,
+  leading,
+  accessory,
+  footer,
+  back = '/',
+  onBack,
+  offlineHint,
+  ...body
+}: PageProps) {
+  const { page } = useColors();
+  useDocumentTitle(title);
+
+  return (
+    <KeyboardAvoidingView behavior="padding" style={{ flex: 1, backgroundColor: page }}>
+      <TopBar offlineHint={offlineHint}>
+        {back !== false && (
+          <IconButton icon={ChevronLeft} label="Back" onPress={onBack ?? (() => goBack(back))} />
+        )}
+        {leading}
+        <View className="flex-1 py-1 pl-1">
+          <Text variant={subtitle ? 'row' : 'title'} heading={1} numberOfLines={2}>
+            {title}
+          </Text>
+          {subtitle ? (
+            <Text variant="secondary" numberOfLines={1}>
+              {subtitle}
+            </Text>
+          ) : null}
+        </View>
+        {accessory ? <View className="max-w-[45%] pr-1">{accessory}</View> : null}
+      </TopBar>
+      <PageBody {...body} />
+      <PageFooter>{footer}</PageFooter>
+    </KeyboardAvoidingView>
+  );
+}

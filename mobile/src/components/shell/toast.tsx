@@ -1,0 +1,81 @@
+import type { LucideIcon } from 'lucide-react-native';
+import { useEffect } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { create } from 'zustand';
+import { FadeUp } from '@/components/ui/fade-up';
+import { Icon } from '@/components/ui/icon';
+import { Pressable } from '@/components/ui/pressable';
+import { Text } from '@/components/ui/text';
+import { useAnnouncement } from '@/components/ui/use-announcement';
+import { shadows } from '@/theme/shadows';
+
+const SHOWN_MS = 3500;
+/** Reaching a button takes longer than reading, above all by keyboard or screen reader. */
+const SHOWN_WITH_ACTION_MS = 7000;
+const ABOVE_TAB_BAR = 96;
+
+interface ToastOptions {
+  icon?: LucideIcon;
+  action?: { label: string; onPress: () => void };
+}
+
+const useToast = create<{ toast: (ToastOptions & { message: string }) | null }>(() => ({
+  toast: null,
+}));
+
+const dismiss = () => useToast.setState({ toast: null });
+
+export function showToast(message: string, options?: ToastOptions) {
+  useToast.setState({ toast: { message, ...options } });
+}
+
+/** Mounted once, over every page. */
+export function ToastHost() {
+  const { toast } = useToast();
+  const { bottom } = useSafeAreaInsets();
+  useAnnouncement(toast?.message);
+
+  useEffect(() => {
+    if (!toast) return;
+    const timer = setTimeout(dismiss, toast.action ? SHOWN_WITH_ACTION_MS : SHOWN_MS);
+    return () => clearTimeout(timer);
+  }, [toast]);
+
+  return (
+    <View
+      role="status"
+      aria-live="polite"
+      className="absolute inset-x-6 items-center"
+      pointerEvents={toast?.action ? 'box-none' : 'none'}
+      style={{ bottom: bottom + ABOVE_TAB_BAR }}
+    >
+      {toast && (
+        <FadeUp key={toast.message}>
+          <View
+            className="min-h-12 flex-row items-center gap-3 rounded-sheet bg-toast px-5"
+            style={shadows.floating}
+          >
+            {toast.icon && <Icon icon={toast.icon} size={16} color="white" />}
+            <Text color="white" className="shrink py-3">
+              {toast.message}
+            </Text>
+            {toast.action && (
+              <Pressable
+                className="min-h-11 min-w-11 items-end justify-center"
+                onPress={() => {
+                  dismiss();
+                  toast.action?.onPress();
+                }}
+              >
+                <Text color="brandLight" weight="semibold">
+                  {toast.action.label}
+                </Text>
+              </Pressable>
+            )}
+          </View>
+        </FadeUp>
+      )}
+    </View>
+  );
+}

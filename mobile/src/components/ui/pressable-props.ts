@@ -1,0 +1,7 @@
+import type { Ref } from 'react';
+import type { PressableProps as NativeProps, StyleProp, View, ViewStyle } from 'react-native';
+
+export interface PressableProps extends Omit<NativeProps, 'style'> {
+  style?: StyleProp<ViewStyle>;
+  ref?: Ref<View>;
+}

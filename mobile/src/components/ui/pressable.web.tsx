@@ -1,0 +1,42 @@
+import { clsx } from 'clsx';
+import type { KeyboardEvent } from 'react';
+import { Pressable as NativePressable } from 'react-native';
+import type { PressableProps } from './pressable-props';
+
+const ARROW_STEPS: Partial<Record<string, number>> = {
+  ArrowLeft: -1,
+  ArrowUp: -1,
+  ArrowRight: 1,
+  ArrowDown: 1,
+};
+
+/** React Native for Web gives keys to buttons only; the other roles get theirs here. */
+function handleKey(event: KeyboardEvent<HTMLElement>) {
+  const control = event.currentTarget;
+  const role = control.getAttribute('role') ?? '';
+  if (event.key === ' ') {
+    event.preventDefault();
+    control.click();
+  }
+
+  const step = ARROW_STEPS[event.key];
+  const group = control.closest('[role=radiogroup], [role=tablist]');
+  if (!step || !group) return;
+  event.preventDefault();
+  const peers = [
+    ...group.querySelectorAll<HTMLElement>(`[role=${role}]:not([aria-disabled=true])`),
+  ];
+  peers.at((peers.indexOf(control) + step) % peers.length)?.focus();
+}
+
+/** In a browser the press is a CSS transition, which costs a long list nothing. */
+export function Pressable({ className, role = 'button', ...props }: PressableProps) {
+  return (
+    <NativePressable
+      role={role}
+      className={clsx('pressable', className)}
+      {...(role !== 'button' && { onKeyDown: handleKey })}
+      {...props}
+    />
+  );
+}

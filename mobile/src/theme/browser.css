@@ -1,0 +1,33 @@
+/* Until the app has set its colours, the empty page follows the system's. */
+html {
+  color-scheme: light dark;
+  background: var(--page, Canvas);
+  -webkit-tap-highlight-color: transparent;
+}
+
+body :focus-visible {
+  outline: 2px solid var(--ink);
+  outline-offset: 1px;
+}
+
+/* A field draws its own ring, around its accessory too. */
+body input:focus-visible,
+body textarea:focus-visible {
+  outline: none;
+}
+
+.pressable {
+  transition: scale 220ms cubic-bezier(0.16, 1, 0.3, 1);
+  user-select: none;
+}
+
+.pressable:active:not([aria-disabled='true']) {
+  scale: 0.97;
+  opacity: 0.85;
+}
+
+@media (prefers-reduced-motion: reduce) {
+  .pressable:active:not([aria-disabled='true']) {
+    scale: none;
+  }
+}

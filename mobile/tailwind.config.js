@@ -1,0 +1,41 @@
+const defaults = require('tailwindcss/defaultTheme');
+const { palettes, variableOf } = require('./src/theme/palette.ts');
+
+const mapValues = (object, convert) =>
+  Object.fromEntries(Object.entries(object).map(([key, value]) => [key, convert(value)]));
+const toPixels = (length) => (length.endsWith('rem') ? `${parseFloat(length) * 16}px` : length);
+const type = (size, line) => [`${size / 16}rem`, `${line / 16}rem`];
+
+const roles = Object.keys(palettes.light).map(variableOf);
+
+/** @type {import('tailwindcss').Config} */
+module.exports = {
+  content: ['./src/**/*.{ts,tsx}'],
+  presets: [require('nativewind/preset')],
+  darkMode: 'class',
+  theme: {
+    // Only theme roles exist, so a screen cannot name a colour that ignores dark mode.
+    colors: {
+      transparent: 'transparent',
+      ...Object.fromEntries(roles.map((role) => [role.slice(2), `var(${role})`])),
+    },
+    // Text follows the reader's font size and spacing does not, in a browser as on a phone.
+    spacing: mapValues(defaults.spacing, toPixels),
+    fontSize: {
+      tiny: type(11, 15),
+      small: type(12, 17),
+      label: type(13, 18),
+      body: type(14, 20),
+      item: type(15, 20),
+      row: type(16, 22),
+      heading: type(17, 23),
+      title: type(20, 26),
+      greeting: type(22, 28),
+      figure: type(38, 44),
+    },
+    extend: {
+      borderRadius: { tile: '12px', input: '14px', card: '20px', sheet: '24px' },
+      maxWidth: { column: '520px' },
+    },
+  },
+};
