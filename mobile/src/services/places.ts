@@ -1,0 +1,33 @@
+import type { Point } from '@home-delivery/core';
+import { queryOptions } from '@tanstack/react-query';
+import { api } from './api';
+import { SAVED_OFFLINE } from './query-client';
+
+const RARELY_CHANGES = { staleTime: 10 * 60_000 };
+
+/** Every place of a postal code, best first. */
+export const postalCodeQuery = (postalCode: string) =>
+  queryOptions({
+    queryKey: ['geocode', postalCode.trim()],
+    queryFn: async () => (await api.geocode({ query: { postalCode, limit: 100 } })).items,
+    ...RARELY_CHANGES,
+  });
+
+export const nearestPostalPlaceQuery = ({ lat, lng }: Point) =>
+  queryOptions({
+    queryKey: ['geocode', lat, lng],
+    queryFn: async () => (await api.geocode({ query: { lat, lng, limit: 1 } })).items[0] ?? null,
+    ...RARELY_CHANGES,
+  });
+
+export const coverageQuery = ({ lat, lng }: Point) =>
+  queryOptions({
+    queryKey: ['coverage', lat, lng],
+    queryFn: ({ signal }) => api.getCoverage({ query: { lat, lng } }, { signal }),
+  });
+
+export const mapStartQuery = queryOptions({
+  queryKey: ['map-start'],
+  queryFn: () => api.getMapStart(),
+  ...SAVED_OFFLINE,
+});

@@ -1,0 +1,66 @@
+import type { Address, AddressCopy } from '../api/places';
+import { distanceKm, type Point } from '../rules/geo';
+import { postalCodeKey, postalCodeKeys } from './postal-code';
+
+/** Where a phone is, give or take `accuracyM` metres. */
+export interface Fix extends Point {
+  accuracyM: number;
+}
+
+/** Past this, a fix can't tell a door from its neighbours. */
+const COARSE_FIX_M = 50;
+const AWAY_KM = 1;
+/** Generous, since a postal code's position is only the middle of its area. */
+const FAR_FROM_CODE_KM = 5;
+const SAME_DOOR_KM = 0.1;
+
+export const isCoarse = (fix: Fix) => fix.accuracyM > COARSE_FIX_M;
+
+/** Only when that is so even at the edge of the fix's accuracy. */
+export const isAwayFrom = (fix: Fix, point: Point) =>
+  distanceKm(fix, point) - fix.accuracyM / 1000 > AWAY_KM;
+
+export function nearestOf<Item extends Point>(items: Item[], point: Point): Item | undefined {
+  return [...items].sort((a, b) => distanceKm(point, a) - distanceKm(point, b))[0];
+}
+
+/** The saved address to offer in place of one that the phone is away from, if any is much nearer. */
+export function nearerAddress(fix: Fix, chosen: Address, addresses: Address[]) {
+  const nearest = nearestOf(addresses, fix);
+  return nearest && distanceKm(fix, nearest) < distanceKm(fix, chosen) / 2 ? nearest : undefined;
+}
+
+/** How far a pin is from the nearest place of its postal code, when that looks like a mistake. */
+export function strayDistanceKm(pin: Point, placesOfCode: Point[]): number | null {
+  const nearest = nearestOf(placesOfCode, pin);
+  const km = nearest ? distanceKm(pin, nearest) : 0;
+  return km > FAR_FROM_CODE_KM ? km : null;
+}
+
+/** Whether two spellings can be one code, as `3852 GC` and its listed part `3852` are. */
+export const isSamePostalCode = (a: string, b: string, country: string) =>
+  postalCodeKeys(a, country).includes(postalCodeKey(b)) ||
+  postalCodeKeys(b, country).includes(postalCodeKey(a));
+
+const plain = (line: string) =>
+  line
+    .normalize('NFKD')
+    .toLowerCase()
+    .replace(/[\u0300-\u036f\s.,#'’-]/g, '');
+
+type Door = Pick<AddressCopy, 'line' | 'postalCode'>;
+
+/** The saved address with this line, and the same postal code or nearly the same pin. */
+export function findSameAddress(
+  addresses: Address[],
+  { line, postalCode }: Door,
+  pin: Point | null,
+  country: string,
+) {
+  return addresses.find(
+    (saved) =>
+      plain(saved.line) === plain(line) &&
+      (isSamePostalCode(saved.postalCode, postalCode, country) ||
+        (pin !== null && distanceKm(saved, pin) < SAME_DOOR_KM)),
+  );
+}
