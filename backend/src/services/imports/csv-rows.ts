@@ -1,0 +1,67 @@
+import { pipeline } from 'node:stream';
+import { CsvError, parse } from 'csv-parse';
+import { Cells } from './cells';
+import { type Columns, CSV_OPTIONS, headingKey, readHeader } from './csv-header';
+import type { Entry } from './importer';
+import { CellError, isGarbled, NOT_UTF8 } from './mistakes';
+import type { Source } from './source';
+
+const isBlank = (cell: string) => cell.trim() === '';
+
+function cellsByName<Name extends string>(record: string[], names: (Name | null)[]) {
+  const texts: Partial<Record<Name, string>> = {};
+  record.forEach((cell, index) => {
+    const name = names[index];
+    if (isBlank(cell)) return;
+    if (name === undefined) {
+      throw new CellError(
+        String(index + 1),
+        'there are more cells than headings. Put quotes around a value that holds the separator',
+      );
+    }
+    if (name && isGarbled(cell)) throw new CellError(name, NOT_UTF8);
+    if (name) texts[name] = cell.trim().normalize();
+  });
+  return texts;
+}
+
+/** Reads a CSV file's rows as items. Rows are numbered as a spreadsheet shows them. */
+export async function* readCsv<Name extends string, Item>(
+  source: Source,
+  columns: Columns<Name>,
+  toItem: (cells: Cells<Name>) => Item,
+): AsyncGenerator<Entry<Item>> {
+  const { delimiter, names, row: headerRow } = await readHeader(source, columns);
+  const isHeader = (record: string[]) =>
+    names.every((name, index) => !name || headingKey(record[index] ?? '') === headingKey(name));
+  // Spreadsheets switch to semicolons where the comma is the decimal mark.
+  const decimalMark = delimiter === ';' ? ',' : '.';
+
+  const records: AsyncIterable<string[]> = pipeline(
+    source.bytes(),
+    parse({ ...CSV_OPTIONS, delimiter }),
+    () => undefined,
+  );
+  let row = 0;
+  try {
+    for await (const record of records) {
+      row += 1;
+      // Files that were joined end to end repeat their header.
+      if (row <= headerRow || record.every(isBlank) || isHeader(record)) continue;
+      try {
+        yield {
+          place: `row ${row}`,
+          item: toItem(new Cells(cellsByName(record, names), decimalMark)),
+        };
+      } catch (error) {
+        if (!(error instanceof CellError)) throw error;
+        source.mistakes.add(`row ${row}, column ${error.column}`, error.message);
+      }
+    }
+  } catch (error) {
+    if (!(error instanceof CsvError)) throw error;
+    source.mistakes.stop(
+      `a quote that opens in row ${Number(error.records) + 1} is never closed, or the row is too long.`,
+    );
+  }
+}

@@ -1,0 +1,66 @@
+import { type MapFeatureKind, text } from '@home-delivery/core';
+import type { Basics } from '../../context';
+import { type MapFeatureInput, saveMapFeatures } from '../map/map-features';
+import { type OsmFeature, readFeatures } from './geojson';
+import type { Importer } from './importer';
+
+const CREDIT = '© OpenStreetMap contributors';
+
+/** Each kind of shape, by the `key=value` tags that make it one. */
+type Kinds = [MapFeatureKind, RegExp][];
+
+const LINES: Kinds = [
+  ['major', /^highway=(motorway|trunk|primary|secondary|tertiary)(_link)?$/],
+  ['street', /^highway=(residential|unclassified|living_street|pedestrian|service|road)$/],
+  ['path', /^highway=(footway|path|cycleway|steps|track|bridleway)$/],
+  ['river', /^waterway=(river|stream|canal)$/],
+  ['coast', /^natural=coastline$/],
+];
+
+const AREAS: Kinds = [
+  ['water', /^(natural=(water|bay)|waterway=riverbank|landuse=(reservoir|basin))$/],
+  ['park', /^(leisure=(park|garden|nature_reserve)|landuse=(grass|forest|cemetery)|natural=wood)$/],
+  ['building', /^building=(?!no$)/],
+];
+
+function shapesOf(geometry: OsmFeature['geometry']): MapFeatureInput['geometry'][] {
+  switch (geometry?.type) {
+    case 'LineString':
+    case 'Polygon':
+      return [geometry];
+    case 'MultiLineString':
+      return geometry.coordinates.map((coordinates) => ({ type: 'LineString', coordinates }));
+    case 'MultiPolygon':
+      return geometry.coordinates.map((coordinates) => ({ type: 'Polygon', coordinates }));
+    default:
+      return [];
+  }
+}
+
+const nameSchema = text(200).min(1).nullable().catch(null);
+
+/** The feature's shapes, or why it is left out. */
+function toMapFeatures({ geometry, tags }: OsmFeature): MapFeatureInput[] | string {
+  const shapes = shapesOf(geometry);
+  const pairs = Object.entries(tags).map((pair) => pair.join('='));
+  const kinds = shapes[0]?.type === 'Polygon' ? AREAS : LINES;
+  const [kind] = kinds.find(([, pattern]) => pairs.some((pair) => pattern.test(pair))) ?? [];
+  if (!kind || shapes.length === 0) return 'not a street, water, park or building';
+  if (tags.tunnel === 'yes' || tags.tunnel === 'culvert') return 'underground';
+  const properties = { kind, name: nameSchema.parse(tags.name) };
+  return shapes.map((shape) => ({ geometry: shape, properties }));
+}
+
+export const mapImporter = (basics: Basics): Importer<MapFeatureInput> => ({
+  noun: 'map features',
+
+  async *read(source) {
+    for await (const { place, item: feature } of readFeatures(source)) {
+      const features = toMapFeatures(feature);
+      if (typeof features === 'string') source.note(`skipped: ${features}`);
+      else for (const item of features) yield { place, item };
+    }
+  },
+
+  save: (features) => saveMapFeatures(basics, features, CREDIT).then(() => undefined),
+});

@@ -1,0 +1,99 @@
+import { type Category, id, storeInputSchema, sum } from '@home-delivery/core';
+import type { StoreChange } from '../catalog/store-writes';
+import { isReadableHours } from '../catalog/wall-clock';
+import { type OsmFeature, type Position, readFeatures } from './geojson';
+import type { Entry } from './importer';
+import type { Source } from './source';
+
+/** By tag value. An `amenity` wins over a `shop`: a café that sells tea is still a café. */
+const KINDS: Record<Category, string> = {
+  food: 'restaurant cafe fast_food food_court ice_cream',
+  medicine: 'pharmacy chemist',
+  grocery:
+    'supermarket convenience greengrocer bakery butcher deli cheese seafood health_food confectionery pastry chocolate dairy farm frozen_food tea coffee spices pasta',
+  alcohol: 'alcohol wine beverages',
+};
+const CATEGORY_OF = new Map(
+  Object.entries(KINDS).flatMap(([category, kinds]) =>
+    kinds.split(' ').map((kind) => [kind, category]),
+  ),
+);
+const DRINKING_PLACES = ['bar', 'pub', 'biergarten'];
+
+const storeSchema = storeInputSchema.extend({ id });
+
+function middleOf(geometry: OsmFeature['geometry']): Position | undefined {
+  if (geometry?.type === 'Point') return geometry.coordinates;
+  if (geometry?.type !== 'Polygon' && geometry?.type !== 'MultiPolygon') return undefined;
+  const rings = geometry.type === 'Polygon' ? geometry.coordinates : geometry.coordinates[0];
+  // A ring's last corner repeats its first.
+  const corners = rings?.[0]?.slice(1) ?? [];
+  const mean = (axis: 0 | 1) => sum(corners.map((corner) => corner[axis])) / corners.length;
+  return [mean(0), mean(1)];
+}
+
+const joined = (parts: (string | undefined)[], separator: string) =>
+  parts.filter(Boolean).join(separator);
+
+/** The store's fields, or why the place is left out. */
+function describe({ geometry, tags }: OsmFeature) {
+  const kind = [tags.amenity, tags.shop].find((value) => value && CATEGORY_OF.has(value));
+  if (!kind) {
+    return DRINKING_PLACES.includes(tags.amenity ?? '')
+      ? 'a bar or pub, which sells for drinking there'
+      : 'not a food, medicine, grocery or alcohol store';
+  }
+  if (!tags.name) return 'no name';
+  const [lng, lat] = middleOf(geometry) ?? [];
+  // osmium writes a building twice: as an area, and as the line around it.
+  if (lat === undefined) return 'a line, where a store is a point or an area';
+
+  const street = joined([tags['addr:street'], tags['addr:housenumber']], ' ');
+  const words = [...(tags.cuisine?.split(/[;,]/) ?? []), kind].map((tag) =>
+    tag.trim().replaceAll('_', ' '),
+  );
+  return {
+    name: tags.name,
+    category: CATEGORY_OF.get(kind),
+    lat,
+    lng,
+    offersTakeaway: tags.takeaway !== 'no',
+    address: street ? joined([street, tags['addr:city']], ', ') : undefined,
+    phone: (tags.phone ?? tags['contact:phone'])?.split(';')[0],
+    tags: [...new Set(words.filter(Boolean))],
+  };
+}
+
+export async function* readOsmStores(
+  source: Source,
+  deliveryRadiusKm: number,
+  country: string,
+): AsyncGenerator<Entry<StoreChange>> {
+  for await (const { place, item: feature } of readFeatures(source)) {
+    const fields = describe(feature);
+    if (typeof fields === 'string') {
+      source.note(`skipped: ${fields}`);
+      continue;
+    }
+    if (!feature.id)
+      source.mistakes.stop(`${place} has no id. Export with: osmium export -u type_id`);
+
+    const given = feature.tags.opening_hours;
+    const hours = given && isReadableHours(given, country) ? given : '';
+    const { data, error } = storeSchema.safeParse({
+      ...fields,
+      id: feature.id,
+      hours,
+      deliveryRadiusKm,
+    });
+    const field = error?.issues[0]?.path[0];
+    if (field === 'id') source.mistakes.add(`${place}, id`, error?.issues[0]?.message ?? '');
+    // The operator doesn't write this data, so one odd place must not stop the rest.
+    else if (!data) source.note(`skipped: an unusable value for ${String(field)}`);
+    else {
+      if (!hours)
+        source.note(given ? 'closed: unreadable opening hours' : 'closed: no opening hours');
+      yield { place, item: data };
+    }
+  }
+}

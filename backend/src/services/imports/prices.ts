@@ -1,0 +1,65 @@
+import type { Region } from '@home-delivery/core';
+
+export type DecimalMark = '.' | ',';
+
+/** Gives minor units, or why the text is no price. `usualMark` is what the file's format suggests. */
+export type PriceReader = (text: string, usualMark: DecimalMark) => number | string;
+
+const signKey = (sign: string) => sign.normalize('NFKC').replace(/[.\s]/g, '').toUpperCase();
+
+/** Returns whether a text is the region's currency, by its code or its sign. */
+export function currencyTest({ currency, country }: Region) {
+  const locales = ['en', new Intl.Locale(`und-${country}`).maximize().baseName];
+  const signs = locales.flatMap((locale) =>
+    (['symbol', 'narrowSymbol'] as const).flatMap((currencyDisplay) =>
+      new Intl.NumberFormat(locale, { style: 'currency', currency, currencyDisplay })
+        .formatToParts(1)
+        .filter((part) => part.type === 'currency')
+        .map((part) => signKey(part.value)),
+    ),
+  );
+  const known = new Set([currency, `${currency.slice(0, 2)}${signs[1] ?? ''}`, ...signs]);
+  return (text: string) => text === currency || known.has(signKey(text));
+}
+
+/** A sign, the digits with their marks, the ",-" of a round price, and a sign. */
+const PRICE =
+  /^([^\d.,+−(-]*(?:(?<=\p{L})\.)?)\s*\+?([.,]?\d(?:[\d.,'’\s]*\d)?)(?:[.,][-–]*)?\s*(\D*)$/u;
+/** Thousands in threes, or in India's twos and then a three. */
+const GROUPED = /^(\d*|[1-9]\d{0,2}([.,'’\s])(\d{2,3}\2)*\d{3})$/;
+/** 1.234 and 1,234 are each a thousand and more in some countries, and about one in others. */
+const TWO_READINGS = /^[1-9]\d{0,2}[.,]\d{3}$/;
+
+export function priceReader(region: Region): PriceReader {
+  const { currency, currencyDigits } = region;
+  const isOurCurrency = currencyTest(region);
+
+  /** Where the fraction starts, or null if that can't be known. */
+  function fractionAt(figures: string, usualMark: DecimalMark) {
+    const last = Math.max(figures.lastIndexOf('.'), figures.lastIndexOf(','));
+    const mark = figures.charAt(last);
+    if (last < 0 || figures.indexOf(mark) < last) return figures.length;
+    if (!TWO_READINGS.test(figures)) return last;
+    if (currencyDigits >= 3 && mark === usualMark) return last;
+    return currencyDigits === 0 && mark !== usualMark ? figures.length : null;
+  }
+
+  return (text, usualMark) => {
+    const [, before = '', figures, after = ''] = PRICE.exec(text) ?? [];
+    if (!figures) return 'is not a price';
+    if ([before, after].some((sign) => sign.trim() && !isOurCurrency(sign)))
+      return `is not a price in ${currency}`;
+
+    const at = fractionAt(figures, usualMark);
+    if (at === null) {
+      return `could have a decimal mark or a thousands mark. Write it with no thousands mark and ${currencyDigits} decimals`;
+    }
+    const [whole, fraction] = [figures.slice(0, at), figures.slice(at + 1)];
+    const minor = Number(`0${whole.replace(/\D/g, '')}.${fraction}0e${currencyDigits}`);
+    if (!GROUPED.test(whole) || Number.isNaN(minor)) return 'is not a price';
+    // Spreadsheets write 4.6 as 4.5999999999999996.
+    if (Math.abs(minor - Math.round(minor)) > 1e-6)
+      return `has more decimals than ${currency}, which has ${currencyDigits}`;
+    return Math.round(minor);
+  };
+}

@@ -1,0 +1,86 @@
+import { id, storeInputSchema } from '@home-delivery/core';
+import type { Basics } from '../../context';
+import { type StoreChange, upsertStores } from '../catalog/store-writes';
+import { isReadableHours } from '../catalog/wall-clock';
+import { isTimeZone } from '../catalog/zones';
+import type { Cells } from './cells';
+import { readCsv } from './csv-rows';
+import { startsAsJson } from './geojson';
+import { type Importer, repeatedIdCheck } from './importer';
+import { readOsmStores } from './osm-stores';
+import type { Source } from './source';
+
+const COLUMNS = {
+  required: ['id', 'name', 'category', 'lat', 'lng', 'hours', 'offersTakeaway', 'deliveryRadiusKm'],
+  optional: [
+    'timeZone',
+    'paused',
+    'address',
+    'phone',
+    'tags',
+    'imageUrl',
+    'prepMinutes',
+    'slotCapacity',
+  ],
+} as const;
+type Column = (typeof COLUMNS)[keyof typeof COLUMNS][number];
+
+const rowSchema = storeInputSchema.extend({ id });
+
+function toStore(cells: Cells<Column>, source: Source, country: string) {
+  const store = cells.checked(rowSchema, {
+    id: cells.text('id'),
+    name: cells.text('name'),
+    category: cells.text('category')?.toLowerCase(),
+    lat: cells.number('lat'),
+    lng: cells.number('lng'),
+    hours: cells.text('hours') ?? '',
+    offersTakeaway: cells.flag('offersTakeaway'),
+    deliveryRadiusKm: cells.number('deliveryRadiusKm'),
+    timeZone: cells.text('timeZone'),
+    paused: cells.flag('paused'),
+    address: cells.text('address'),
+    phone: cells.text('phone'),
+    tags: cells.list('tags'),
+    imageUrl: cells.text('imageUrl'),
+    prepMinutes: cells.count('prepMinutes'),
+    slotCapacity: cells.count('slotCapacity'),
+  });
+  if (store.timeZone && !isTimeZone(store.timeZone)) {
+    cells.refuse('timeZone', 'is not an IANA time zone, such as Europe/Helsinki');
+  }
+  if (!store.hours) source.note('closed: no opening hours');
+  else if (!isReadableHours(store.hours, country)) {
+    cells.refuse('hours', 'is not OpenStreetMap opening_hours, such as Mo-Fr 09:00-17:00');
+  }
+  return store;
+}
+
+export function storeImporter(basics: Basics, osmRadiusKm: number): Importer<StoreChange> {
+  const { country } = basics.settings.region;
+  return {
+    noun: 'stores',
+
+    async *read(source) {
+      yield* (await startsAsJson(source))
+        ? readOsmStores(source, osmRadiusKm, country)
+        : readCsv(source, COLUMNS, (cells) => toStore(cells, source, country));
+    },
+
+    check: repeatedIdCheck(),
+
+    async save(stores) {
+      // A file that has no hours for a store must not undo those that its partner has set.
+      const withoutHours = stores.filter((store) => !store.hours).map((store) => store.id);
+      const rows = await basics.db.read.store.findMany({
+        where: { id: { in: withoutHours } },
+        select: { id: true },
+      });
+      const keepHours = new Set(rows.map((row) => row.id));
+      return upsertStores(
+        basics,
+        stores.map((store) => (keepHours.has(store.id) ? { ...store, hours: undefined } : store)),
+      );
+    },
+  };
+}

@@ -1,0 +1,51 @@
+import { expect, test } from 'vitest';
+import { readSettings } from '../src/lib/settings';
+import { priceReader } from '../src/services/imports/prices';
+
+const read = (text, REGION_CURRENCY = 'USD', mark = '.', REGION_COUNTRY = 'US') =>
+  priceReader(readSettings({ REGION_CURRENCY, REGION_COUNTRY }).region)(text, mark);
+
+test.each([
+  ['4.60', 460],
+  ['4,60', 460],
+  ['4.6', 460],
+  ['4', 400],
+  ['.99', 99],
+  ['0', 0],
+  ['1.005e2', 'is not a price'],
+  ['$4.60', 460],
+  ['US$ 4.60', 460],
+  ['4.60 usd', 460],
+  ['4,-', 400],
+  ['4.6000', 460],
+  ['4.5999999999999996', 460],
+  ['1,234.50', 123450],
+  ['1.234,50', 123450],
+  ['1\u202f234,50', 123450],
+  ["1'234.50", 123450],
+  ['1,23,456.00', 12345600],
+  ['-4.60', 'is not a price'],
+  ['(4.60)', 'is not a price'],
+  ['4.6.0', 'is not a price'],
+  ['4 60', 'is not a price'],
+  ['free', 'is not a price'],
+  ['€4.60', 'is not a price in USD'],
+  ['60¢', 'is not a price in USD'],
+  ['0.125', 'has more decimals than USD, which has 2'],
+])('%j in dollars is %j', (text, expected) => {
+  expect(read(text)).toBe(expected);
+});
+
+test('a number with two readings is refused, unless the currency and the file settle it', () => {
+  expect(read('1,234')).toMatch(/decimal mark or a thousands mark/);
+  expect(read('1.250')).toMatch(/decimal mark or a thousands mark/);
+  expect(read('1.250', 'KWD')).toBe(1250);
+  expect(read('1,250', 'KWD', ',')).toBe(1250);
+  expect(read('1,250', 'KWD')).toMatch(/decimal mark or a thousands mark/);
+  expect(read('¥1,200', 'JPY')).toBe(1200);
+});
+
+test("the region's own sign for its currency is known", () => {
+  expect(read('4,60 €', 'EUR', ',', 'FI')).toBe(460);
+  expect(read('kr. 12,50', 'DKK', ',', 'DK')).toBe(1250);
+});
