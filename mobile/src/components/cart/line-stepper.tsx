@@ -1,0 +1,23 @@
+import { MAX_QTY } from '@home-delivery/core';
+import type { ComponentProps } from 'react';
+import { showToast } from '@/components/shell/toast';
+import { Stepper } from '@/components/ui/stepper';
+import { editCartOrExplain } from '@/hooks/use-add-lines';
+import { setQty } from '@/lib/cart/edits';
+import type { CartProduct } from '@/lib/cart/model';
+
+interface LineStepperProps extends Pick<ComponentProps<typeof Stepper>, 'variant' | 'plusRef'> {
+  product: CartProduct;
+  qty: number;
+  onRemoved?: () => void;
+}
+
+export function LineStepper({ product, qty, onRemoved, ...stepper }: LineStepperProps) {
+  function change(wanted: number) {
+    if (!editCartOrExplain((cart) => setQty(cart, product.id, wanted))) return;
+    if (wanted === MAX_QTY) showToast(`You can order up to ${MAX_QTY} of one item`);
+    if (wanted === 0) onRemoved?.();
+  }
+
+  return <Stepper name={product.name} value={qty} max={MAX_QTY} onChange={change} {...stepper} />;
+}

@@ -1,0 +1,27 @@
+import { useMutation } from '@tanstack/react-query';
+import { router } from 'expo-router';
+import { showToast } from '@/components/shell/toast';
+import { type PastLine, planReorder } from '@/lib/cart/refresh';
+import { haptics } from '@/lib/haptics';
+import { api, errorMessage } from '@/services/api';
+import { editCart } from '@/stores/cart';
+import { useAddLines } from './use-add-lines';
+
+/** Puts a past order in the cart at today's prices. The cart then says what is gone or repriced. */
+export function useReorder() {
+  const addLines = useAddLines();
+  const { mutate, isPending } = useMutation({
+    async mutationFn(past: readonly PastLine[]) {
+      const ids = past.map((line) => line.productId);
+      return planReorder(past, await api.lookUpProducts({ body: { ids } }));
+    },
+    onSuccess({ lines, leftOut }) {
+      if (lines.length === 0) return showToast('Nothing from that order is available today');
+      if (addLines(lines)) haptics.success();
+      editCart((cart) => ({ ...cart, leftOut }));
+      router.navigate('/cart');
+    },
+    onError: (error) => showToast(errorMessage(error)),
+  });
+  return { reorder: (past: readonly PastLine[]) => mutate(past), busy: isPending };
+}

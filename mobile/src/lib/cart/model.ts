@@ -1,0 +1,94 @@
+import {
+  checkoutBodySchema,
+  fulfilmentSchema,
+  MAX_QTY,
+  productSchema,
+  storeSchema,
+} from '@home-delivery/core';
+import { z } from 'zod';
+
+/** The cart keeps its own copy of what it shows, so that it opens with no network. */
+export const cartStoreSchema = storeSchema.pick({
+  id: true,
+  name: true,
+  category: true,
+  lat: true,
+  lng: true,
+  isOpen: true,
+  closesAt: true,
+  timeZone: true,
+  offersTakeaway: true,
+  deliveryRadiusKm: true,
+  prepMinutes: true,
+  address: true,
+  imageUrl: true,
+});
+export type CartStore = z.output<typeof cartStoreSchema>;
+
+export const cartProductSchema = productSchema.omit({ section: true, currency: true });
+export type CartProduct = z.output<typeof cartProductSchema>;
+
+/** A damaged entry is dropped alone, so that one bad line never costs the whole cart. */
+const readableOf = <Item>(item: z.ZodType<Item>) =>
+  z
+    .array(item.nullable().catch(null))
+    .transform((items) => items.filter((entry) => entry !== null))
+    .catch([]);
+
+const lineSchema = z.object({
+  product: cartProductSchema,
+  qty: z.int().min(1).max(MAX_QTY).catch(1),
+  photoIds: readableOf(z.string()),
+  /** The price that the customer last saw, until they acknowledge the new one. */
+  wasMinor: z.int().nullable().catch(null),
+});
+export type CartLine = z.output<typeof lineSchema>;
+
+const groupSchema = z
+  .object({
+    store: cartStoreSchema,
+    fulfilment: fulfilmentSchema.catch('standard'),
+    /** Null for as soon as possible. */
+    pickupAt: z.iso.datetime().nullable().catch(null),
+    lines: readableOf(lineSchema),
+  })
+  .refine((group) => group.lines.length > 0);
+export type CartGroup = z.output<typeof groupSchema>;
+
+const tipChoiceSchema = z.union([
+  z.object({ percent: z.int().min(0).max(100) }),
+  z.object({ typed: z.string() }),
+]);
+export type TipChoice = z.output<typeof tipChoiceSchema>;
+
+const paymentSchema = z.object({ body: checkoutBodySchema, sentAt: z.number() });
+
+const outcomeSchema = z.enum(['placed', 'declined', 'cancelled', 'never_arrived']);
+export type Outcome = z.output<typeof outcomeSchema>;
+
+/** Every field has a fallback, so a cart that an older version saved still opens. */
+export const cartSchema = z.object({
+  groups: readableOf(groupSchema),
+  /** The names of what a reorder could not add. */
+  leftOut: readableOf(z.string()),
+  tip: tipChoiceSchema.catch({ percent: 0 }),
+  paymentMethodId: z.string().nullable().catch(null),
+  ageConfirmed: z.boolean().catch(false),
+  /**
+   * The idempotency key under which this cart will be paid. It exists before Pay is pressed, so
+   * two windows that share the cart share the key, and the server lets only one of them pay.
+   */
+  paymentKey: z.string().min(1).nullable().catch(null),
+  /** Set from just before a payment is sent until its outcome is known. It freezes the cart. */
+  payment: paymentSchema.nullable().catch(null),
+  /** How the last payment ended. It is saved, because it may end on any screen or in any window. */
+  outcome: outcomeSchema.nullable().catch(null),
+});
+export type Cart = z.output<typeof cartSchema>;
+
+export const EMPTY_CART = cartSchema.parse({});
+
+export const linesOf = (cart: Pick<Cart, 'groups'>) => cart.groups.flatMap((group) => group.lines);
+
+export const pricedLines = (lines: readonly CartLine[]) =>
+  lines.map(({ product, qty }) => ({ productId: product.id, qty, priceMinor: product.priceMinor }));

@@ -1,0 +1,123 @@
+import type { CheckoutProblem, Fulfilment } from '@home-delivery/core';
+import type { CartGroup, CartLine } from '../cart/model';
+
+export type Fix =
+  | { to: 'edit_profile' | 'add_birth_date' | 'choose_address' | 'choose_method' }
+  | { to: 'confirm_age' | 'drop_tip' | 'retry' }
+  | { to: 'remove'; productIds: string[] }
+  | { to: 'switch'; storeId: string; fulfilment: Fulfilment }
+  | { to: 'choose_time'; storeId: string }
+  | { to: 'add_photo'; productId: string };
+
+/** One reason why Pay is disabled, and the way past it. */
+export interface Obstacle {
+  reason: string;
+  fix?: Fix & { label: string };
+}
+
+export interface Facts {
+  groups: readonly CartGroup[];
+  placeLabel: string;
+  hasBirthDate: boolean;
+  minimumAge: number;
+  /** The largest tip, as the customer reads it. */
+  maxTip: string;
+}
+
+const removal = (lines: readonly CartLine[]): Obstacle['fix'] => ({
+  to: 'remove',
+  productIds: lines.map((line) => line.product.id),
+  label: lines.length === 1 ? 'Remove it' : 'Remove items',
+});
+
+/** A problem with one store of the cart. Null when what it names has left the cart since. */
+export function storeObstacle(
+  { code, productId }: CheckoutProblem,
+  { store, lines, pickupAt }: CartGroup,
+  placeLabel: string,
+): Obstacle | null {
+  const storeId = store.id;
+  const line = lines.find(({ product }) => product.id === productId);
+  switch (code) {
+    case 'store_closed':
+      return { reason: `${store.name} is closed.`, fix: removal(lines) };
+    case 'out_of_stock':
+      return line
+        ? { reason: `${line.product.name} is out of stock.`, fix: removal([line]) }
+        : null;
+    case 'out_of_range':
+      return {
+        reason: `${store.name} doesn't deliver to ${placeLabel}.`,
+        fix: store.offersTakeaway
+          ? { to: 'switch', storeId, fulfilment: 'takeaway', label: 'Switch to takeaway' }
+          : removal(lines),
+      };
+    case 'takeaway_not_offered':
+      return {
+        reason: `${store.name} doesn't offer takeaway.`,
+        fix: { to: 'switch', storeId, fulfilment: 'standard', label: 'Switch to delivery' },
+      };
+    case 'slot_unavailable':
+      return {
+        reason: pickupAt
+          ? `Your pickup time at ${store.name} is no longer available.`
+          : `${store.name} can't have your order ready right away.`,
+        fix: { to: 'choose_time', storeId, label: 'Choose a time' },
+      };
+    case 'prescription_required':
+      return line
+        ? {
+            reason: `${line.product.name} needs a prescription photo.`,
+            fix: { to: 'add_photo', productId: line.product.id, label: 'Add photo' },
+          }
+        : null;
+    default:
+      return null;
+  }
+}
+
+function ageObstacle({ groups, hasBirthDate, minimumAge }: Facts): Obstacle {
+  const restricted = groups.flatMap(({ lines }) => lines.filter((l) => l.product.ageRestricted));
+  return hasBirthDate
+    ? { reason: `Some items are for ages ${minimumAge} and over.`, fix: removal(restricted) }
+    : {
+        reason: 'Some items need your date of birth.',
+        fix: { to: 'add_birth_date', label: 'Add birth date' },
+      };
+}
+
+export function obstacleOf(problem: CheckoutProblem, facts: Facts): Obstacle | null {
+  switch (problem.code) {
+    case 'profile_incomplete':
+      return {
+        reason: 'Stores need your name and phone number.',
+        fix: { to: 'edit_profile', label: 'Add details' },
+      };
+    case 'address_required':
+      return {
+        reason: 'Delivery needs a saved address.',
+        fix: { to: 'choose_address', label: 'Choose address' },
+      };
+    case 'under_age':
+      return ageObstacle(facts);
+    case 'age_not_confirmed':
+      return {
+        reason: `Confirm that you are ${facts.minimumAge} or older.`,
+        fix: { to: 'confirm_age', label: 'Confirm' },
+      };
+    case 'tip_too_high':
+      return {
+        reason: `The tip can be at most ${facts.maxTip}.`,
+        fix: { to: 'drop_tip', label: 'Remove tip' },
+      };
+    case 'method_unavailable':
+      return {
+        reason: "That way of paying isn't available for this order.",
+        fix: { to: 'choose_method', label: 'Choose another' },
+      };
+    default: {
+      const group = facts.groups.find(({ store }) => store.id === problem.storeId);
+      return group ? storeObstacle(problem, group, facts.placeLabel) : null;
+    }
+  }
+}

@@ -1,0 +1,52 @@
+import {
+  type CheckoutBody,
+  HANDOVER,
+  isDelivery,
+  type PaymentMethod,
+  type Region,
+  type Tip,
+} from '@home-delivery/core';
+import { type Cart, type CartGroup } from '../cart/model';
+import { hasDelivery } from '../cart/preview';
+
+export const allowsHandover = (rule: Region['payOnHandover'], groups: readonly CartGroup[]) =>
+  rule === 'all' || (rule === 'takeaway' && !hasDelivery(groups));
+
+/** The customer's last choice while it is on offer, else the gateway's first, else handover. */
+export function methodToUse(offered: readonly PaymentMethod[], chosenId: string | null) {
+  return (
+    offered.find((method) => method.id === chosenId) ??
+    offered.find((method) => method.id !== HANDOVER) ??
+    offered[0] ??
+    null
+  );
+}
+
+interface Choices {
+  addressId: string | null;
+  paymentMethodId: string;
+  tip: Tip | null;
+}
+
+export type Draft = Omit<CheckoutBody, 'expectedTotalMinor' | 'returnTo'>;
+
+export function draftOf(cart: Cart, { addressId, paymentMethodId, tip }: Choices): Draft {
+  const delivered = hasDelivery(cart.groups);
+  return {
+    addressId: delivered ? addressId : null,
+    tip: delivered ? tip : null,
+    paymentMethodId,
+    ageConfirmed: cart.ageConfirmed,
+    stores: cart.groups.map(({ store, fulfilment, pickupAt, lines }) => ({
+      storeId: store.id,
+      fulfilment,
+      pickupAt: isDelivery(fulfilment) ? null : pickupAt,
+      lines: lines.map(({ product, qty, photoIds }) => ({
+        productId: product.id,
+        qty,
+        priceMinor: product.priceMinor,
+        prescriptionIds: product.prescriptionRequired ? photoIds : [],
+      })),
+    })),
+  };
+}

@@ -1,0 +1,66 @@
+import { ApiError } from '@home-delivery/core';
+import { keepPreviousData, useMutation, useQuery } from '@tanstack/react-query';
+import { useShallow } from 'zustand/react/shallow';
+import { linesOf } from '@/lib/cart/model';
+import { applyCatalogue, applyPrices } from '@/lib/cart/refresh';
+import type { Draft } from '@/lib/checkout/request';
+import { editCart, useCart, useCartFrozen } from '@/stores/cart';
+import { api } from './api';
+import { queryClient, SAVED_OFFLINE } from './query-client';
+
+/** Prices, stock, hours and slots change under an open page, so they are asked for again and again. */
+const LIVE = { staleTime: 0, gcTime: 0, refetchInterval: 15_000 };
+const LIVE_KEY = 'checkout';
+
+export const recheckCart = () => queryClient.invalidateQueries({ queryKey: [LIVE_KEY] });
+
+export const isMissing = (error: unknown) => error instanceof ApiError && error.status === 404;
+
+/** Keeps the cart's copies of its products and stores up to date. */
+export function useFreshCart() {
+  const ids = useCart(useShallow((cart) => linesOf(cart).map((line) => line.product.id)));
+  const frozen = useCartFrozen();
+  useQuery({
+    queryKey: [LIVE_KEY, 'catalogue', ids],
+    async queryFn({ signal }) {
+      const catalogue = await api.lookUpProducts({ body: { ids } }, { signal });
+      return editCart((cart) => applyCatalogue(cart, ids, catalogue));
+    },
+    enabled: ids.length > 0 && !frozen,
+    ...LIVE,
+  });
+}
+
+/** The last quote stays, as placeholder data, until the one for a changed draft arrives. */
+export function useQuote(draft: Draft) {
+  const frozen = useCartFrozen();
+  return useQuery({
+    queryKey: [LIVE_KEY, 'quote', draft],
+    async queryFn({ signal }) {
+      const quote = await api.quoteCheckout({ body: draft }, { signal });
+      editCart((cart) => applyPrices(cart, quote.prices));
+      return quote;
+    },
+    enabled: draft.stores.length > 0 && !frozen,
+    placeholderData: keepPreviousData,
+    ...LIVE,
+  });
+}
+
+export const usePickupSlots = (storeId: string) =>
+  useQuery({
+    queryKey: [LIVE_KEY, 'slots', storeId],
+    queryFn: ({ signal }) => api.listPickupSlots({ params: { id: storeId } }, { signal }),
+    ...LIVE,
+  });
+
+export const usePaymentMethods = () =>
+  useQuery({
+    queryKey: [LIVE_KEY, 'methods'],
+    queryFn: async ({ signal }) => (await api.listPaymentMethods({}, { signal })).items,
+    ...SAVED_OFFLINE,
+  });
+
+/** Gives up on an unresolved charge that was begun elsewhere, which blocks any new one. */
+export const useCancelCharge = () =>
+  useMutation({ mutationFn: (id: string) => api.cancelCheckout({ params: { id } }) });

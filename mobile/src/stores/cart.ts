@@ -1,0 +1,33 @@
+import { subtotalOf, sum } from '@home-delivery/core';
+import { getRandomValues } from 'expo-crypto';
+import { useShallow } from 'zustand/react/shallow';
+import { type Cart, cartSchema, EMPTY_CART, linesOf, pricedLines } from '@/lib/cart/model';
+import { persistedStore } from './persisted';
+
+export const useCart = persistedStore({
+  name: 'cart',
+  keptFor: 'customer',
+  schema: cartSchema,
+  initial: EMPTY_CART,
+});
+
+// Browsers hide randomUUID() from a plain-http page, such as a demo on the local network.
+export const newPaymentKey = () => getRandomValues(new Uint32Array(4)).join('-');
+
+/** The way to change the cart. It does nothing, and answers false, while a payment is under way. */
+export function editCart(edit: (cart: Cart) => Cart) {
+  const cart = useCart.getState();
+  if (cart.payment) return false;
+  useCart.setState({ ...edit(cart), paymentKey: cart.paymentKey ?? newPaymentKey() });
+  return true;
+}
+
+export const useCartFrozen = () => useCart((cart) => cart.payment !== null);
+
+export const useCartSummary = () =>
+  useCart(
+    useShallow((cart) => {
+      const lines = pricedLines(linesOf(cart));
+      return { count: sum(lines.map((line) => line.qty)), subtotalMinor: subtotalOf(lines) };
+    }),
+  );
