@@ -1,0 +1,28 @@
+import { useState } from 'react';
+import { Text } from '@/components/ui/text';
+import { useAnnouncement } from '@/components/ui/use-announcement';
+import { receiveMessage } from '@/services/chat';
+import { applyPosition, applyStatus, refreshOrders, useActiveOrders } from '@/services/orders';
+import { useSocketEvent } from '@/services/socket';
+import { statusLook } from './order-words';
+
+/** Mounted once while signed in: keeps every screen's orders and chats up to date. */
+export function OrderEvents() {
+  const [news, setNews] = useState('');
+  useAnnouncement(news);
+  useActiveOrders();
+
+  useSocketEvent('order:status', (change) => {
+    const order = applyStatus(change);
+    if (order) setNews(`${order.store.name} order: ${statusLook(order).label}`);
+  });
+  useSocketEvent('order:changed', () => void refreshOrders());
+  useSocketEvent('agent:position', applyPosition);
+  useSocketEvent('chat:message', receiveMessage);
+
+  return (
+    <Text role="status" aria-live="polite" className="absolute h-px w-px overflow-hidden opacity-0">
+      {news}
+    </Text>
+  );
+}

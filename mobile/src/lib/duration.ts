@@ -1,0 +1,12 @@
+import { MINUTE_MS } from '@home-delivery/core';
+
+/** Rounded up, so that a countdown reaches zero at the moment itself. */
+export const minutesUntil = (moment: number, now: number) =>
+  Math.max(0, Math.ceil((moment - now) / MINUTE_MS));
+
+/** "5 min", "2 h", "1 h 20 min" */
+export function durationText(minutes: number) {
+  if (minutes < 60) return `${minutes} min`;
+  const hours = `${Math.floor(minutes / 60)} h`;
+  return minutes % 60 ? `${hours} ${minutes % 60} min` : hours;
+}

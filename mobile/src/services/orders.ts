@@ -1,0 +1,130 @@
+import type { AgentPosition, Arrival, Order } from '@home-delivery/core';
+import {
+  hashKey,
+  infiniteQueryOptions,
+  queryOptions,
+  replaceEqualDeep,
+  useInfiniteQuery,
+  useMutation,
+  useQuery,
+} from '@tanstack/react-query';
+import { isActive, type StatusChange, withPosition, withStatus } from '@/lib/order-changes';
+import { readAllPages } from '@/lib/pages';
+import { useSavedActiveOrders } from '@/stores/active-orders';
+import { api } from './api';
+import { queryClient, SAVED_OFFLINE } from './query-client';
+
+// An order has one home in the cache: the active list while it is open, its own query after that.
+export const orderKeys = {
+  all: ['orders'],
+  active: ['orders', 'active'],
+  past: ['orders', 'past'],
+  one: (id: string) => ['orders', 'one', id],
+};
+
+const find = (orders: Order[] | null | undefined, id: string) =>
+  orders?.find((order) => order.id === id);
+
+/** The server stores positions in batches, so a fetch can be behind the socket. */
+const keepNewerPositions = (known: Order[] | undefined, fetched: Order[]) =>
+  fetched.map((order) => withPosition(order, find(known, order.id)?.agentPosition));
+
+const activeQuery = queryOptions({
+  queryKey: orderKeys.active,
+  queryFn: ({ signal }) =>
+    readAllPages((page) => api.listOrders({ query: { ...page, tab: 'active' } }, { signal })),
+  initialData: () => useSavedActiveOrders.getState().orders ?? undefined,
+  initialDataUpdatedAt: 0,
+  structuralSharing: (known, fetched) =>
+    replaceEqualDeep(known, keepNewerPositions(known as Order[] | undefined, fetched as Order[])),
+});
+
+const pastQuery = infiniteQueryOptions({
+  queryKey: orderKeys.past,
+  queryFn: ({ pageParam: cursor, signal }) =>
+    api.listOrders({ query: { tab: 'past', cursor: cursor || undefined } }, { signal }),
+  initialPageParam: '',
+  getNextPageParam: (page) => page.nextCursor,
+  ...SAVED_OFFLINE,
+});
+
+const activeOrders = () => queryClient.getQueryData(activeQuery.queryKey);
+
+const pastOrders = () =>
+  queryClient.getQueryData(pastQuery.queryKey)?.pages.flatMap((page) => page.items);
+
+/** Open orders, newest first. They are there offline, from the moment of paying. */
+export const useActiveOrders = () => useQuery(activeQuery);
+
+export const usePastOrders = () =>
+  useInfiniteQuery({ ...pastQuery, select: ({ pages }) => pages.flatMap((page) => page.items) });
+
+export function useOrder(id: string) {
+  const active = useQuery({ ...activeQuery, select: (orders) => find(orders, id) }).data;
+  const query = useQuery({
+    queryKey: orderKeys.one(id),
+    queryFn: ({ signal }) => api.getOrder({ params: { id } }, { signal }),
+    enabled: !active,
+    initialData: () => find(pastOrders(), id),
+    initialDataUpdatedAt: 0,
+    ...SAVED_OFFLINE,
+  });
+  return { order: active ?? query.data, query };
+}
+
+/** Shown until the server's own copy has been fetched. */
+const setAside = (order: Order) =>
+  queryClient.setQueryData(orderKeys.one(order.id), order, { updatedAt: 0 });
+
+queryClient.getQueryCache().subscribe(({ type, query }) => {
+  if (type !== 'updated' || query.queryHash !== hashKey(orderKeys.active)) return;
+  const orders = activeOrders();
+  const saved = useSavedActiveOrders.getState().orders;
+  if (!orders || orders === saved) return;
+  for (const order of saved ?? []) if (!find(orders, order.id)) setAside(order);
+  useSavedActiveOrders.setState({ orders });
+});
+
+/** Drops answers that are under way, since they may have been read before the change. */
+export async function refreshOrders() {
+  await queryClient.cancelQueries({ queryKey: orderKeys.all });
+  await queryClient.invalidateQueries({ queryKey: orderKeys.all });
+}
+
+/** Takes in orders that were just paid for or changed, without waiting for a fetch. */
+export function rememberOrders(orders: Order[]) {
+  const known = activeOrders() ?? [];
+  const added = orders.filter((order) => !find(known, order.id));
+  const updated = known.map((order) => find(orders, order.id) ?? order);
+  queryClient.setQueryData(activeQuery.queryKey, [...added, ...updated].filter(isActive));
+  orders.filter((order) => !isActive(order)).forEach(setAside);
+  void refreshOrders();
+}
+
+/** Returns the order if this was news about one that the app knows. */
+export function applyStatus(change: StatusChange) {
+  const known = find(activeOrders(), change.id);
+  const changed = known && withStatus(known, change);
+  rememberOrders(changed ? [changed] : []);
+  return changed === known ? undefined : changed;
+}
+
+export const applyPosition = (position: AgentPosition) =>
+  void queryClient.setQueryData(activeQuery.queryKey, (orders) =>
+    orders?.map((order) => (order.id === position.orderId ? withPosition(order, position) : order)),
+  );
+
+// A refusal usually means that the order has moved on, so it is read again.
+const CHANGES_AN_ORDER = {
+  onSuccess: (order: Order) => rememberOrders([order]),
+  onError: () => void refreshOrders(),
+};
+
+export const useCancelOrder = (id: string) =>
+  useMutation({ mutationFn: () => api.cancelOrder({ params: { id } }), ...CHANGES_AN_ORDER });
+
+export const useAnnounceArrival = (id: string) =>
+  useMutation({
+    mutationFn: (body: Arrival) => api.announceArrival({ params: { id }, body }),
+    ...CHANGES_AN_ORDER,
+  });

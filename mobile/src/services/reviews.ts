@@ -1,0 +1,28 @@
+import type { Order, ReviewInput } from '@home-delivery/core';
+import { useInfiniteQuery, useMutation } from '@tanstack/react-query';
+import { api } from './api';
+import { refreshOrders, rememberOrders } from './orders';
+import { catchUp, SAVED_OFFLINE } from './query-client';
+
+export const useStoreReviews = (id: string) =>
+  useInfiniteQuery({
+    queryKey: ['reviews', id],
+    queryFn: ({ pageParam: cursor, signal }) =>
+      api.listReviews({ params: { id }, query: { cursor: cursor || undefined } }, { signal }),
+    initialPageParam: '',
+    getNextPageParam: (page) => page.nextCursor,
+    select: ({ pages }) => pages.flatMap((page) => page.items),
+    ...SAVED_OFFLINE,
+  });
+
+export const useSaveReview = (order: Order) =>
+  useMutation({
+    mutationFn: (body: ReviewInput) =>
+      (order.review ? api.updateReview : api.addReview)({ params: { id: order.id }, body }),
+    onSuccess(review) {
+      rememberOrders([{ ...order, review }]);
+      // The store's rating is in every list that shows it, and in the history filters.
+      catchUp();
+    },
+    onError: () => void refreshOrders(),
+  });
