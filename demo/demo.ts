@@ -1,0 +1,95 @@
+import { mkdir } from 'node:fs/promises';
+import type { AddressInfo } from 'node:net';
+import { join } from 'node:path';
+import fastifyStatic from '@fastify/static';
+import { buildServer } from '@home-delivery/backend/app';
+import { openDatabase } from '@home-delivery/backend/lib/database/open';
+import { createLog } from '@home-delivery/backend/lib/log';
+import { paths } from '@home-delivery/backend/lib/paths';
+import type { RawSettings } from '@home-delivery/backend/lib/settings';
+import { claimDatabase } from '@home-delivery/backend/services/database/owner';
+import { demoAddresses } from './addresses';
+import { demoHints } from './hints';
+import { readDemoSettings } from './settings';
+import { startStandInSignIn } from './sign-in';
+import { buildGateway } from './stand-ins/gateway/gateway';
+import { ARTWORK_PREFIX } from './town/artwork';
+
+export interface DemoOptions {
+  /** 0 takes any free port. */
+  port: number;
+  dataDir: string;
+  /** No demo town. */
+  empty?: boolean;
+  /** The stand-in store and agent do nothing by themselves. */
+  manual?: boolean;
+  /** Other devices on the network can connect too. */
+  lan?: boolean;
+  env?: RawSettings;
+}
+
+/** Registers something that was started, so that it is stopped again. */
+type Keep = <Part extends { close(): PromiseLike<unknown> }>(part: Part) => Part;
+
+async function assemble(options: DemoOptions, keep: Keep) {
+  const { port, dataDir, lan = false, env = {} } = options;
+
+  const gateway = keep(
+    await buildGateway({
+      ledgerFile: join(dataDir, 'gateway-ledger.jsonl'),
+      pageOrigin: ({ returnUrl }): string => addresses.seenFrom(returnUrl),
+    }).listen(),
+  );
+  const { settings, keys } = readDemoSettings(env, gateway.settings);
+  const addresses = demoAddresses({
+    lan,
+    publicUrl: settings.PUBLIC_URL,
+    port: () => (app.server.address() as AddressInfo).port,
+  });
+
+  const db = keep(await openDatabase({ databaseUrl: settings.DATABASE_URL, dataDir }));
+  await claimDatabase(db, 'demo');
+  // The gateway keeps its books here even when the database is elsewhere.
+  await mkdir(dataDir, { recursive: true, mode: 0o700 });
+  const signIn = keep(await startStandInSignIn());
+
+  const basics = { db, settings, clock: () => new Date(), log: createLog(settings) };
+  const { app } = await buildServer({
+    ...basics,
+    providers: signIn.providers,
+    originOf: ({ host }): string => addresses.recognise(host) ?? addresses.url(),
+    hints: await demoHints(basics),
+  });
+  keep(app);
+
+  await app.register(signIn.pages);
+  await app.register(gateway.page);
+  await app.register(fastifyStatic, {
+    root: paths.artwork,
+    prefix: ARTWORK_PREFIX,
+    maxAge: '7d',
+    decorateReply: false,
+    suppressWarning: true,
+  });
+
+  await app.listen({ host: lan ? '0.0.0.0' : '127.0.0.1', port });
+  return { url: addresses.url(), lanUrls: addresses.lanUrls(), keys };
+}
+
+/** The real server, with stand-ins for everything outside it and a made-up town to order from. */
+export async function startDemo(options: DemoOptions) {
+  const started: Parameters<Keep>[0][] = [];
+  async function close() {
+    for (const part of started.splice(0).reverse()) await part.close();
+  }
+  try {
+    const demo = await assemble(options, (part) => {
+      started.push(part);
+      return part;
+    });
+    return { ...demo, close };
+  } catch (error) {
+    await close();
+    throw error;
+  }
+}
