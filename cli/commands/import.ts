@@ -1,0 +1,56 @@
+import type { Basics } from '@home-delivery/backend/context';
+import type { Importer } from '@home-delivery/backend/services/imports/importer';
+import { mapImporter } from '@home-delivery/backend/services/imports/map';
+import { postalCodeImporter } from '@home-delivery/backend/services/imports/postal-codes';
+import { productImporter } from '@home-delivery/backend/services/imports/products';
+import {
+  type ImportSummary,
+  runImport,
+  type Stage,
+} from '@home-delivery/backend/services/imports/run-import';
+import { storeImporter } from '@home-delivery/backend/services/imports/stores';
+import { type DataOption, withBasics } from '../basics';
+
+export interface ImportCommandOptions extends DataOption {
+  dryRun: boolean;
+  radiusKm: number;
+}
+
+const IMPORTERS = {
+  stores: (basics: Basics, { radiusKm }: ImportCommandOptions) => storeImporter(basics, radiusKm),
+  products: productImporter,
+  'postal-codes': postalCodeImporter,
+  map: mapImporter,
+};
+export type ImportKind = keyof typeof IMPORTERS;
+
+const BAR_WIDTH = 30;
+const CLEAR_LINE = '\r\u001B[K';
+
+function drawProgress(stage: Stage, fraction: number) {
+  const bar = '█'.repeat(fraction * BAR_WIDTH).padEnd(BAR_WIDTH, '░');
+  process.stderr.write(`${CLEAR_LINE}${stage.padEnd(8)} ${bar} ${Math.floor(fraction * 100)}%`);
+}
+
+function describe({ noun, count, tally, notes }: ImportSummary, dryRun: boolean) {
+  const outcome = tally
+    ? `: ${tally.created} new, ${tally.updated} changed, ${tally.unchanged} unchanged`
+    : '';
+  return [
+    dryRun
+      ? `Checked ${count} ${noun}. Nothing was changed.`
+      : `Imported ${count} ${noun}${outcome}.`,
+    ...[...notes].map(([reason, times]) => `  ${times} ${reason}`),
+  ].join('\n');
+}
+
+export const importFile = (kind: ImportKind, file: string, options: ImportCommandOptions) =>
+  withBasics(options, async (basics) => {
+    const { dryRun } = options;
+    const onProgress = process.stderr.isTTY ? drawProgress : undefined;
+    const importer: Importer<unknown> = await IMPORTERS[kind](basics, options);
+    const summary = await runImport(importer, file, { dryRun, onProgress }).finally(() => {
+      if (onProgress) process.stderr.write(CLEAR_LINE);
+    });
+    console.log(describe(summary, dryRun));
+  });

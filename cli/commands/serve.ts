@@ -1,0 +1,31 @@
+import { buildServer } from '@home-delivery/backend/app';
+import { configuredProviders } from '@home-delivery/backend/clients/sign-in/configured';
+import { isLoopback } from '@home-delivery/backend/lib/settings';
+import { claimDatabase } from '@home-delivery/backend/services/database/owner';
+import { type DataOption, openBasics, operatorSettings } from '../basics';
+import { closeOnStop } from '../stop-signals';
+
+export interface ServeOptions extends DataOption {
+  port: number;
+  host?: string;
+}
+
+export async function serve(options: ServeOptions) {
+  const settings = operatorSettings(['PUBLIC_URL', 'STORE_SYSTEM_KEY', 'DELIVERY_SYSTEM_KEY']);
+  const publicUrl = settings.PUBLIC_URL ?? '';
+  const basics = await openBasics(settings, options);
+  const { db, log } = basics;
+  await claimDatabase(db, 'serve');
+
+  const providers = configuredProviders(settings);
+  const { app } = await buildServer({ ...basics, providers, originOf: () => publicUrl });
+  if (Object.keys(providers).length === 0) {
+    log.warn(
+      'No sign-in provider is set, so nobody can sign in. Set up Google, Facebook or Apple.',
+    );
+  }
+
+  const host = options.host ?? (isLoopback(publicUrl) ? '127.0.0.1' : '0.0.0.0');
+  closeOnStop(() => app.close().then(() => db.close()));
+  await app.listen({ port: options.port, host, listenTextResolver: (url) => `Ready at ${url}` });
+}
