@@ -63,6 +63,8 @@ model Order {
   id               String        @id
   groupId          String
   group            CheckoutGroup @relation(fields: [groupId], references: [id])
+  groupSize        Int
+  groupTotalMinor  Int
   userId           String?
   user             User?         @relation(fields: [userId], references: [id], onDelete: SetNull)
   storeId          String

@@ -184,6 +184,8 @@ CREATE TABLE "SlotHold" (
 CREATE TABLE "Order" (
     "id" TEXT NOT NULL,
     "groupId" TEXT NOT NULL,
+    "groupSize" INTEGER NOT NULL,
+    "groupTotalMinor" INTEGER NOT NULL,
     "userId" TEXT,
     "storeId" TEXT NOT NULL,
     "addressId" TEXT,

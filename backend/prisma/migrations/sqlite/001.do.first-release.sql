@@ -142,6 +142,8 @@ CREATE TABLE "SlotHold" (
 CREATE TABLE "Order" (
     "id" TEXT NOT NULL PRIMARY KEY,
     "groupId" TEXT NOT NULL,
+    "groupSize" INTEGER NOT NULL,
+    "groupTotalMinor" INTEGER NOT NULL,
     "userId" TEXT,
     "storeId" TEXT NOT NULL,
     "addressId" TEXT,

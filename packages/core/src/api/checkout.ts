@@ -119,6 +119,9 @@ export const pickupSlotSchema = z.object({
 });
 export type PickupSlot = z.output<typeof pickupSlotSchema>;
 
+/** The header's standard puts the key in quotes, and most clients don't. */
+const idempotencyKey = requiredText(255).overwrite((key) => key.replace(/^"(.+)"$/, '$1'));
+
 export const checkoutRoutes = {
   listPaymentMethods: route({
     method: 'GET',
@@ -168,7 +171,7 @@ export const checkoutRoutes = {
     path: '/checkout',
     access: 'customer',
     summary: 'Pay, and create one order per store. Repeating a key never pays twice',
-    headers: z.object({ 'idempotency-key': requiredText(255) }),
+    headers: z.object({ 'idempotency-key': idempotencyKey }),
     body: checkoutBodySchema,
     reply: checkoutGroupSchema,
   }),
@@ -178,6 +181,14 @@ export const checkoutRoutes = {
     access: 'customer',
     summary: 'A checkout as it stands now',
     params: idParams,
+    reply: checkoutGroupSchema,
+  }),
+  findCheckout: route({
+    method: 'GET',
+    path: '/checkout/by-key/:key',
+    access: 'customer',
+    summary: 'The checkout made under an `Idempotency-Key`, for a client that lost the reply',
+    params: z.object({ key: idempotencyKey }),
     reply: checkoutGroupSchema,
   }),
   cancelCheckout: route({

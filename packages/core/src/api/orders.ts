@@ -53,6 +53,9 @@ export const orderSchema = z.object({
   id: z.string(),
   number: z.string(),
   groupId: z.string(),
+  /** How many orders its checkout placed, and what they came to together. */
+  groupSize: z.int(),
+  groupTotalMinor: z.int(),
   userId: z.string(),
   storeId: z.string(),
   store: storeCopySchema,

@@ -12,7 +12,13 @@ import {
   text,
 } from './fields';
 import { messageSchema, messageText } from './messages';
-import { arrivalSchema, orderLineSchema, orderSchema, orderStatusSchema } from './orders';
+import {
+  agentPositionSchema,
+  arrivalSchema,
+  orderLineSchema,
+  orderSchema,
+  orderStatusSchema,
+} from './orders';
 import { addressCopySchema } from './places';
 import { route } from './route';
 
@@ -29,12 +35,19 @@ export const partnerOrderSchema = orderSchema
     totalMinor: true,
     pickupAt: true,
     readyAt: true,
+    timeline: true,
     agentId: true,
+    agentName: true,
     createdAt: true,
   })
   .extend({
     /** The delivery system gets `qty` alone. */
-    lines: z.array(orderLineSchema.partial().required({ qty: true })),
+    lines: z.array(
+      orderLineSchema
+        .extend({ prescriptionPhotoUrls: z.array(z.string()) })
+        .partial()
+        .required({ qty: true }),
+    ),
     collectMinor: z.int(),
     checkId: z.boolean(),
     customerName: z.string().nullable(),
@@ -45,6 +58,7 @@ export const partnerOrderSchema = orderSchema
     address: addressCopySchema.nullish(),
     customerPhone: z.string().nullish(),
     tipMinor: z.int().optional(),
+    agentPosition: agentPositionSchema.nullish(),
   });
 export type PartnerOrder = z.output<typeof partnerOrderSchema>;
 
@@ -56,7 +70,7 @@ export const partnerEventSchema = z.object({
 export type PartnerEvent = z.output<typeof partnerEventSchema>;
 
 export const statusReportSchema = z.object({
-  status: orderStatusSchema,
+  status: orderStatusSchema.exclude(['placed']),
   readyInMinutes: z.int().min(0).max(2880).optional(),
   reason: text(200).optional(),
   pickupCode: text(100).optional(),
