@@ -1,7 +1,7 @@
 import type { Point } from '@home-delivery/core';
 import { queryOptions } from '@tanstack/react-query';
 import { api } from './api';
-import { SAVED_OFFLINE } from './query-client';
+import { queryClient, SAVED_OFFLINE } from './query-client';
 
 const RARELY_CHANGES = { staleTime: 10 * 60_000 };
 
@@ -12,6 +12,8 @@ export const postalCodeQuery = (postalCode: string) =>
     queryFn: async () => (await api.geocode({ query: { postalCode, limit: 100 } })).items,
     ...RARELY_CHANGES,
   });
+
+export const findPostalCode = (code: string) => queryClient.fetchQuery(postalCodeQuery(code));
 
 export const nearestPostalPlaceQuery = ({ lat, lng }: Point) =>
   queryOptions({

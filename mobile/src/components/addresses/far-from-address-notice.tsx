@@ -1,0 +1,57 @@
+import { type Address, distanceKm, isAwayFrom, nearerAddress } from '@home-delivery/core';
+import Navigation from 'lucide-react-native/icons/navigation';
+import { View } from 'react-native';
+import { Button } from '@/components/ui/button';
+import { Notice } from '@/components/ui/notice';
+import { useFormat } from '@/hooks/use-format';
+import { useOwnPosition } from '@/hooks/use-own-position';
+import { usePlace } from '@/hooks/use-place';
+import { useAddresses } from '@/services/addresses';
+import { chooseAddress, usePlaceChoice } from '@/stores/place';
+
+/** Speaks up when the phone is far from the chosen address, until the customer has answered. */
+export function FarFromAddressNotice({ onSwitch }: { onSwitch?: () => void }) {
+  const format = useFormat();
+  const own = useOwnPosition();
+  const address = usePlace().place?.address;
+  const { data: addresses = [] } = useAddresses();
+  const keptFrom = usePlaceChoice((choice) => choice.keptFrom);
+
+  if (!own || !address || !isAwayFrom(own, address)) return null;
+  if (keptFrom?.addressId === address.id && !isAwayFrom(own, keptFrom)) return null;
+
+  const nearer = nearerAddress(own, address, addresses);
+  const keep = ({ id }: Address) =>
+    usePlaceChoice.setState({ keptFrom: { addressId: id, lat: own.lat, lng: own.lng } });
+  const howFar = `You're ${format.distance(distanceKm(own, address))} from ${address.label}.`;
+
+  return (
+    <Notice
+      tone="warning"
+      icon={Navigation}
+      title={`${howFar} ${nearer ? `Deliver to ${nearer.label}?` : 'Is that the right address?'}`}
+    >
+      <View className="flex-row flex-wrap gap-x-2">
+        {nearer && (
+          <Button
+            size="small"
+            className="grow"
+            label={`Deliver to ${nearer.label}`}
+            onPress={() => {
+              chooseAddress(nearer);
+              keep(nearer);
+              onSwitch?.();
+            }}
+          />
+        )}
+        <Button
+          size="small"
+          variant="outlined"
+          className="grow"
+          label={`Keep ${address.label}`}
+          onPress={() => keep(address)}
+        />
+      </View>
+    </Notice>
+  );
+}

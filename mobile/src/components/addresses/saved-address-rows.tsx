@@ -1,0 +1,63 @@
+import { type Address, distanceKm } from '@home-delivery/core';
+import { View } from 'react-native';
+import { Text } from '@/components/ui/text';
+import { RadioMark } from '@/components/ui/toggles';
+import { useFormat } from '@/hooks/use-format';
+import { useOwnPosition } from '@/hooks/use-own-position';
+import { usePlace } from '@/hooks/use-place';
+import { haptics } from '@/lib/haptics';
+import { chooseAddress } from '@/stores/place';
+import { iconOfLabel } from './labels';
+import { PlaceRow } from './place-row';
+
+interface SavedAddressRowsProps {
+  addresses: Address[];
+  onChosen: () => void;
+}
+
+/** Each with its distance from the phone, or from the chosen place when the phone's is unknown. */
+export function SavedAddressRows({ addresses, onChosen }: SavedAddressRowsProps) {
+  const format = useFormat();
+  const own = useOwnPosition();
+  const { place } = usePlace();
+  const origin = own ?? place;
+
+  return (
+    <View role="radiogroup" aria-label="Saved addresses" className="gap-2">
+      {addresses.map((address) => {
+        const isChosen = address.id === place?.address?.id;
+        return (
+          <PlaceRow
+            key={address.id}
+            role="radio"
+            aria-checked={isChosen}
+            chosen={isChosen}
+            icon={iconOfLabel(address.label)}
+            title={address.label}
+            subtitle={address.line}
+            trailing={
+              <>
+                {origin && (own ?? !isChosen) && (
+                  <Text variant="secondary" numeric>
+                    {format.distance(distanceKm(origin, address))}
+                  </Text>
+                )}
+                <RadioMark checked={isChosen} />
+              </>
+            }
+            onPress={() => {
+              haptics.light();
+              chooseAddress(address);
+              onChosen();
+            }}
+          />
+        );
+      })}
+      {!own && addresses.length > 1 && (
+        <Text variant="secondary" className="text-center">
+          Distances are from the chosen place.
+        </Text>
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,67 @@
+import type { MapFeatureKind } from '@home-delivery/core';
+import { offsetIn, type Viewpoint, worldSize } from '../camera';
+import type { Size } from '../types';
+import { STEPS, type Tile } from './tiles';
+
+/** Points right of and below the middle of the drawing. */
+export interface Spot {
+  x: number;
+  y: number;
+}
+
+export interface Shape {
+  id: string;
+  kind: MapFeatureKind;
+  name: string | null;
+  lines: Spot[][];
+  bounds: { left: number; top: number; right: number; bottom: number };
+}
+
+function boundsOf(line: Spot[]) {
+  const bounds = { left: Infinity, top: Infinity, right: -Infinity, bottom: -Infinity };
+  for (const { x, y } of line) {
+    bounds.left = Math.min(bounds.left, x);
+    bounds.top = Math.min(bounds.top, y);
+    bounds.right = Math.max(bounds.right, x);
+    bounds.bottom = Math.max(bounds.bottom, y);
+  }
+  return bounds;
+}
+
+/** What reaches into the drawing, each shape once however many tiles hold it. */
+export function shapesIn(tiles: Tile[], view: Viewpoint, { width, height }: Size): Shape[] {
+  const shapes = new Map<string, Shape>();
+  for (const { level, column, row, shapes: held } of tiles) {
+    const corner = offsetIn(view, { x: column / 2 ** level, y: row / 2 ** level });
+    const step = worldSize(view.zoom - level) / STEPS;
+    const place = (line: number[]) =>
+      Array.from({ length: line.length / 2 }, (_, index) => ({
+        x: corner.x + (line[2 * index] ?? 0) * step,
+        y: corner.y + (line[2 * index + 1] ?? 0) * step,
+      }));
+
+    for (const [id, kind, name, steps] of held) {
+      if (shapes.has(id)) continue;
+      const lines = steps.map(place);
+      const bounds = boundsOf(lines[0] ?? []);
+      const isOutside =
+        Math.max(bounds.left, -bounds.right) > width / 2 ||
+        Math.max(bounds.top, -bounds.bottom) > height / 2;
+      if (!isOutside) shapes.set(id, { id, kind, name, lines, bounds });
+    }
+  }
+  return [...shapes.values()];
+}
+
+const tenths = (value: number) => Math.round(value * 10) / 10;
+
+export const pathOf = (line: Spot[]) =>
+  `M${line.map(({ x, y }) => `${tenths(x)} ${tenths(y)}`).join('L')}`;
+
+/** One path per kind, since a phone draws a few long paths far quicker than many short ones. */
+export function pathsByKind(shapes: Shape[]) {
+  const paths: Partial<Record<MapFeatureKind, string>> = {};
+  for (const { kind, lines } of shapes)
+    paths[kind] = (paths[kind] ?? '') + lines.map(pathOf).join('');
+  return paths;
+}

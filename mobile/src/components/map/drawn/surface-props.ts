@@ -1,0 +1,13 @@
+import type { PropsWithChildren } from 'react';
+
+/** The ground of the map, with the ways to move it that are not touch. */
+export interface SurfaceProps extends PropsWithChildren {
+  still: boolean;
+  /** In points. */
+  onPan: (right: number, down: number) => void;
+  /** Around a spot so many points from the middle, if one is given. */
+  onZoom: (steps: number, around?: { right: number; down: number }) => void;
+}
+
+/** How far one key press or screen reader action moves the map, in points. */
+export const NUDGE = 48;

@@ -1,0 +1,135 @@
+import type { Fix, Point } from '@home-delivery/core';
+import { clsx } from 'clsx';
+import {
+  type PropsWithChildren,
+  type Ref,
+  useEffect,
+  useEffectEvent,
+  useImperativeHandle,
+  useRef,
+  useState,
+} from 'react';
+import { type StyleProp, View, type ViewStyle } from 'react-native';
+import { boundsOf, cameraFitting, cameraOn, MIN_ZOOM } from './camera';
+import { useMapColors } from './map-colors';
+import { MapEngine } from './map-engine';
+import { OwnDot } from './pins';
+import type { Camera, CameraChange, EngineHandle, Insets, MapLine, MapMarker, Size } from './types';
+import { ZoomButtons } from './zoom-buttons';
+
+export type { CameraChange, MapLine, MapMarker };
+
+const NEIGHBOURHOOD_ZOOM = 15;
+const WHOLE_WORLD: Camera = { center: { lat: 20, lng: 0 }, zoom: MIN_ZOOM };
+
+export interface MapHandle {
+  moveTo(point: Point, zoom?: number): void;
+  /** Also has the map follow the `fit` points again. */
+  fit(points: Point[]): void;
+}
+
+interface MapViewProps extends PropsWithChildren {
+  /** What the map shows, for a screen reader. */
+  label: string;
+  /** Kept in view as they change, until the customer moves the map. */
+  fit?: Point[];
+  /** In place of `fit`. */
+  center?: Point;
+  zoom?: number;
+  markers?: MapMarker[];
+  lines?: MapLine[];
+  /** The customer's own position: a blue dot in its accuracy circle. */
+  own?: Fix | null;
+  insets?: Insets;
+  /** A picture that can't be moved. */
+  still?: boolean;
+  /** Zooming leaves the middle where it is, for a pin fixed there. */
+  keepsCenter?: boolean;
+  /** Called whenever the map comes to rest. */
+  onCameraChange?: (change: CameraChange) => void;
+  /** A press that is on no marker. */
+  onPress?: () => void;
+  className?: string;
+  style?: StyleProp<ViewStyle>;
+  ref?: Ref<MapHandle>;
+}
+
+/** The app's one map. Its children are laid over it. */
+export function MapView({
+  label,
+  fit = [],
+  center,
+  zoom = NEIGHBOURHOOD_ZOOM,
+  markers = [],
+  lines = [],
+  own = null,
+  insets = {},
+  still = false,
+  keepsCenter = false,
+  onCameraChange,
+  onPress,
+  className,
+  style,
+  ref,
+  children,
+}: MapViewProps) {
+  const { land } = useMapColors();
+  const [size, setSize] = useState<Size | null>(null);
+  // Where the app sent the map while there was no engine yet to move.
+  const [sentTo, setSentTo] = useState<Camera | null>(null);
+  const engine = useRef<EngineHandle>(null);
+  const movedByCustomer = useRef(false);
+  const restingZoom = useRef(zoom);
+
+  function moveTo(camera: Camera) {
+    movedByCustomer.current = false;
+    if (engine.current) engine.current.moveTo(camera);
+    else setSentTo(camera);
+  }
+
+  useImperativeHandle(ref, () => ({
+    moveTo: (point, toZoom) => moveTo(cameraOn(point, toZoom ?? restingZoom.current, insets)),
+    fit(points) {
+      if (size && points.length > 0) moveTo(cameraFitting(points, size, insets));
+    },
+  }));
+
+  const fitted = size && fit.length > 0 ? cameraFitting(fit, size, insets) : null;
+  const asked = fitted ?? (center ? cameraOn(center, zoom, insets) : WHOLE_WORLD);
+  const follow = useEffectEvent(() => {
+    if (!movedByCustomer.current) engine.current?.moveTo(asked);
+  });
+  useEffect(() => follow(), [asked.center.lat, asked.center.lng, asked.zoom]);
+
+  const ownMarker = own && { ...own, id: 'own', label: 'Your position', view: <OwnDot /> };
+
+  return (
+    <View
+      role="group"
+      aria-label={label}
+      className={clsx('overflow-hidden', className)}
+      style={[{ backgroundColor: land }, style]}
+      onLayout={({ nativeEvent: { layout } }) => {
+        // A page that is hidden behind another measures nothing.
+        if (layout.width > 0 && layout.height > 0) setSize(layout);
+      }}
+    >
+      {size && (
+        <MapEngine
+          ref={engine}
+          start={sentTo ?? asked}
+          markers={ownMarker ? [ownMarker, ...markers] : markers}
+          {...{ size, insets, lines, own, still, keepsCenter, onPress }}
+          onCustomerMove={() => (movedByCustomer.current = true)}
+          onRest={(camera) => {
+            restingZoom.current = camera.zoom;
+            const bounds = boundsOf(camera, size);
+            onCameraChange?.({ ...camera, bounds, byCustomer: movedByCustomer.current });
+          }}
+        />
+      )}
+      {!still && <ZoomButtons insets={insets} onZoom={(steps) => engine.current?.zoomBy(steps)} />}
+      {children}
+    </View>
+  );
+}
