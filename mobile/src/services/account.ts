@@ -1,7 +1,8 @@
 import { MAX_PAGE_SIZE, type ProfileChanges } from '@home-delivery/core';
 import { queryOptions, useMutation } from '@tanstack/react-query';
 import { ignore } from '@/lib/ignore';
-import { claimDeviceFor, endSession } from '@/stores/session';
+import { forgetSavedFile, saveJsonFile } from '@/lib/save-file';
+import { claimDeviceFor, endSession, onSignOut, useSession } from '@/stores/session';
 import { api } from './api';
 import { queryClient, SAVED_OFFLINE } from './query-client';
 
@@ -31,7 +32,7 @@ export async function updateMe(changes: ProfileChanges) {
 
 /** Works offline too: the device forgets the token, whether or not the server hears of it. */
 export function signOut() {
-  api.signOut().catch(ignore);
+  if (useSession.getState().token) api.signOut().catch(ignore);
   endSession('left');
 }
 
@@ -43,3 +44,12 @@ export const useSignOutDevice = () =>
 
 export const useDeleteAccount = () =>
   useMutation({ mutationFn: () => api.deleteMe(), onSuccess: () => endSession('left') });
+
+const EXPORT_NAME = 'home-delivery-data.json';
+onSignOut(() => forgetSavedFile(EXPORT_NAME));
+
+export const useDownloadMyData = () =>
+  useMutation({
+    mutationFn: async () =>
+      saveJsonFile(EXPORT_NAME, JSON.stringify(await api.exportMe(), null, 2)),
+  });

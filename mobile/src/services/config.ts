@@ -1,10 +1,14 @@
-import { queryOptions } from '@tanstack/react-query';
+import { useQuery } from '@tanstack/react-query';
 import { api } from './api';
+import { startCrashReports } from './crash-reports';
 import { SAVED_OFFLINE } from './query-client';
 
-export const configQuery = queryOptions({
-  queryKey: ['config'],
-  queryFn: () => api.getConfig(),
-  staleTime: 5 * 60_000,
-  ...SAVED_OFFLINE,
-});
+async function fetchConfig() {
+  const config = await api.getConfig();
+  startCrashReports(config.sentryDsn);
+  return config;
+}
+
+/** For the pages before sign-in. The others have `useConfig()`. */
+export const useConfigQuery = () =>
+  useQuery({ queryKey: ['config'], queryFn: fetchConfig, staleTime: 5 * 60_000, ...SAVED_OFFLINE });

@@ -1,3 +1,4 @@
+import type { OrderNotification } from '@home-delivery/core';
 import { infiniteQueryOptions, useInfiniteQuery } from '@tanstack/react-query';
 import { ignore } from '@/lib/ignore';
 import { api } from './api';
@@ -21,3 +22,6 @@ export const refreshNotifications = () => queryClient.invalidateQueries(notifica
 export function markNotificationsRead(orderId?: string) {
   api.markNotificationsRead({ body: { orderId } }).then(refreshNotifications).catch(ignore);
 }
+
+export const pageAbout = ({ kind, orderId }: Pick<OrderNotification, 'kind' | 'orderId'>) =>
+  kind === 'message' ? `/orders/${orderId}/chat` : `/orders/${orderId}`;

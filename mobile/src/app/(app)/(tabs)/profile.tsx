@@ -1,0 +1,27 @@
+import { AboutRows } from '@/components/account/about-rows';
+import { AccountRows } from '@/components/account/account-rows';
+import { DeleteAccount } from '@/components/account/delete-account';
+import { OperatorNotice } from '@/components/account/operator-notice';
+import { PrivacyRows } from '@/components/account/privacy-rows';
+import { SignOutButton } from '@/components/account/sign-out-button';
+import { UserCard } from '@/components/account/user-card';
+import { TabPage } from '@/components/shell/tab-page';
+import { FadeUp } from '@/components/ui/fade-up';
+import { useConfig } from '@/hooks/use-config';
+
+const BLOCKS = [UserCard, AccountRows, PrivacyRows, AboutRows];
+
+export default function ProfileScreen() {
+  return (
+    <TabPage title="Profile">
+      {BLOCKS.map((Block, index) => (
+        <FadeUp key={index} index={index}>
+          <Block />
+        </FadeUp>
+      ))}
+      <SignOutButton />
+      <DeleteAccount />
+      <OperatorNotice notice={useConfig().notice} />
+    </TabPage>
+  );
+}

@@ -1,0 +1,35 @@
+import { Redirect } from 'expo-router';
+import { useEffect } from 'react';
+import { OrderPushes } from '@/components/notifications/order-pushes';
+import { OrderEvents } from '@/components/orders/order-events';
+import { PageStack } from '@/components/session/page-stack';
+import { SignedIn } from '@/components/session/signed-in';
+import { useMe } from '@/hooks/use-me';
+import { openSocket } from '@/services/socket';
+import { useSession } from '@/stores/session';
+
+/** A page opened by a link has the tabs under it, for the back key. */
+export const unstable_settings = { anchor: '(tabs)' };
+
+function CustomerPages() {
+  const { name, phone } = useMe();
+  const token = useSession((session) => session.token);
+  useEffect(() => (token ? openSocket(token) : undefined), [token]);
+
+  if (!name || !phone) return <Redirect href="/profile/setup" />;
+  return (
+    <>
+      <PageStack />
+      <OrderEvents />
+      <OrderPushes />
+    </>
+  );
+}
+
+export default function SignedInLayout() {
+  return (
+    <SignedIn>
+      <CustomerPages />
+    </SignedIn>
+  );
+}

@@ -1,0 +1,22 @@
+import { useLocalSearchParams } from 'expo-router';
+import { ProfileForm } from '@/components/account/profile-form';
+import { goBack } from '@/components/shell/go-back';
+import { showToast } from '@/components/shell/toast';
+
+export default function ProfileDetailsScreen() {
+  const needsAge = useLocalSearchParams().for === 'age';
+  const back = needsAge ? '/checkout' : '/profile';
+
+  return (
+    <ProfileForm
+      title="Your details"
+      intro={needsAge ? 'Add your date of birth, and carry on with your order.' : undefined}
+      back={back}
+      needsAge={needsAge}
+      onSaved={() => {
+        showToast('Details saved');
+        goBack(back);
+      }}
+    />
+  );
+}

@@ -1,0 +1,45 @@
+import '../../global.css';
+import { QueryClientProvider } from '@tanstack/react-query';
+import type { ErrorBoundaryProps } from 'expo-router';
+import type { PropsWithChildren } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { ErrorScreen } from '@/components/session/error-screen';
+import { PageStack } from '@/components/session/page-stack';
+import { Column } from '@/components/shell/column';
+import { ToastHost } from '@/components/shell/toast';
+import { useLaunch } from '@/hooks/use-launch';
+import { useServiceWorker } from '@/hooks/use-service-worker';
+import { queryClient } from '@/services/query-client';
+import { ThemeProvider } from '@/theme/theme-provider';
+
+function Frame({ children }: PropsWithChildren) {
+  return (
+    <GestureHandlerRootView style={{ flex: 1 }}>
+      <ThemeProvider>
+        <Column>{children}</Column>
+      </ThemeProvider>
+    </GestureHandlerRootView>
+  );
+}
+
+export default function RootLayout() {
+  useServiceWorker();
+  if (!useLaunch()) return null;
+
+  return (
+    <QueryClientProvider client={queryClient}>
+      <Frame>
+        <PageStack />
+        <ToastHost />
+      </Frame>
+    </QueryClientProvider>
+  );
+}
+
+export function ErrorBoundary({ error }: ErrorBoundaryProps) {
+  return (
+    <Frame>
+      <ErrorScreen error={error} />
+    </Frame>
+  );
+}

@@ -1,0 +1,18 @@
+import { Redirect } from 'expo-router';
+import { useEffect, useState } from 'react';
+import { SignInPage } from '@/components/sign-in/sign-in-page';
+import { useServerOrigin } from '@/stores/server';
+import { useSignedIn } from '@/stores/session';
+import { rememberWantedPage, wantedPage } from '@/stores/wanted-page';
+
+function ToWantedPage() {
+  const [href] = useState(wantedPage);
+  useEffect(() => rememberWantedPage('/'), []);
+  return <Redirect href={href} withAnchor={href !== '/'} />;
+}
+
+export default function SignInScreen() {
+  const hasServer = useServerOrigin() !== '';
+  if (useSignedIn()) return <ToWantedPage />;
+  return hasServer ? <SignInPage /> : <Redirect href="/server" />;
+}

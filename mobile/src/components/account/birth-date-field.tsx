@@ -1,0 +1,66 @@
+import { useId } from 'react';
+import { View } from 'react-native';
+import { Field } from '@/components/ui/field';
+import { Text } from '@/components/ui/text';
+import { useAnnouncement } from '@/components/ui/use-announcement';
+import type { TypedDate } from './profile-rules';
+
+const PARTS = [
+  { name: 'day', label: 'Day', placeholder: 'DD', autoComplete: 'birthdate-day' },
+  { name: 'month', label: 'Month', placeholder: 'MM', autoComplete: 'birthdate-month' },
+  { name: 'year', label: 'Year', placeholder: 'YYYY', autoComplete: 'birthdate-year' },
+] as const;
+
+interface BirthDateFieldProps {
+  value: TypedDate;
+  onChange: (value: TypedDate) => void;
+  hint: string;
+  error?: string;
+  autoFocus?: boolean;
+  onSubmit: () => void;
+}
+
+export function BirthDateField({
+  value,
+  onChange,
+  hint,
+  error,
+  autoFocus,
+  onSubmit,
+}: BirthDateFieldProps) {
+  const noteId = useId();
+  useAnnouncement(error);
+
+  return (
+    <View role="group" aria-label="Date of birth" className="gap-1.5">
+      <Text variant="label" aria-hidden>
+        Date of birth
+      </Text>
+      <View className="flex-row gap-2">
+        {PARTS.map(({ name, ...part }) => (
+          <Field
+            key={name}
+            {...part}
+            className={name === 'year' ? 'flex-[1.5]' : 'flex-1'}
+            inputMode="numeric"
+            maxLength={part.placeholder.length}
+            autoFocus={autoFocus && name === 'day'}
+            aria-invalid={Boolean(error)}
+            aria-describedby={noteId}
+            value={value[name]}
+            onChangeText={(typed) => onChange({ ...value, [name]: typed.replace(/\D/g, '') })}
+            onSubmitEditing={onSubmit}
+          />
+        ))}
+      </View>
+      <Text
+        key={error ? 'error' : 'hint'}
+        id={noteId}
+        variant="secondary"
+        {...(error && { role: 'alert', color: 'danger' })}
+      >
+        {error ?? hint}
+      </Text>
+    </View>
+  );
+}

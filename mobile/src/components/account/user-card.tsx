@@ -1,0 +1,34 @@
+import { router } from 'expo-router';
+import Pencil from 'lucide-react-native/icons/pencil';
+import { View } from 'react-native';
+import { PROVIDER_NAMES } from '@/components/sign-in/providers';
+import { Avatar } from '@/components/ui/avatar';
+import { Button } from '@/components/ui/button';
+import { Card } from '@/components/ui/card';
+import { Text } from '@/components/ui/text';
+import { useMe } from '@/hooks/use-me';
+import { showPhone } from '@/lib/phone';
+
+export function UserCard() {
+  const { name, phone, authProvider } = useMe();
+  return (
+    <Card className="flex-row flex-wrap items-center gap-3">
+      <Avatar name={name} size={52} />
+      <View className="min-w-32 flex-1">
+        <Text variant="heading">{name}</Text>
+        <Text variant="secondary" numeric>
+          {showPhone(phone)}
+        </Text>
+        <Text variant="secondary">{`Signed in with ${PROVIDER_NAMES[authProvider]}`}</Text>
+      </View>
+      <Button
+        variant="wash"
+        size="small"
+        icon={Pencil}
+        label="Edit"
+        aria-label="Edit profile"
+        onPress={() => router.push('/profile/details')}
+      />
+    </Card>
+  );
+}

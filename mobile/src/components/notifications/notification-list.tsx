@@ -1,0 +1,90 @@
+import type { OrderNotification } from '@home-delivery/core';
+import { FlashList } from '@shopify/flash-list';
+import { router } from 'expo-router';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
+import Package from 'lucide-react-native/icons/package';
+import { View } from 'react-native';
+import { PAGE_PADDING } from '@/components/shell/page-body';
+import { Card } from '@/components/ui/card';
+import { IconTile } from '@/components/ui/icon-tile';
+import { Text } from '@/components/ui/text';
+import { useFormat } from '@/hooks/use-format';
+import { dayNumber } from '@/lib/format';
+import { markNotificationsRead, pageAbout } from '@/services/notifications';
+
+function NotificationRow({ notification }: { notification: OrderNotification }) {
+  const { kind, orderId, title, body, at, read } = notification;
+  const time = useFormat().time(at);
+
+  function open() {
+    if (!read) markNotificationsRead(orderId);
+    router.push(pageAbout(notification));
+  }
+
+  return (
+    <Card
+      padding="tight"
+      className="flex-row items-center gap-3"
+      selected={!read}
+      aria-label={[!read && 'Unread', title, body, time].filter(Boolean).join(', ')}
+      onPress={open}
+    >
+      <IconTile
+        icon={kind === 'message' ? MessageCircle : Package}
+        tone={read ? 'neutral' : 'brand'}
+      />
+      <View className="flex-1">
+        <Text variant="item" weight={read ? 'medium' : 'semibold'}>
+          {title}
+        </Text>
+        {body ? (
+          <Text variant="secondary" numberOfLines={2}>
+            {body}
+          </Text>
+        ) : null}
+      </View>
+      <View className="max-w-[30%] items-end gap-1.5 self-start">
+        <Text variant="secondary" numeric>
+          {time}
+        </Text>
+        {!read && <View className="h-2 w-2 rounded-full bg-brand" />}
+      </View>
+    </Card>
+  );
+}
+
+interface NotificationListProps {
+  notifications: OrderNotification[];
+  onEndReached: () => void;
+}
+
+export function NotificationList({ notifications, onEndReached }: NotificationListProps) {
+  const format = useFormat();
+  const rows = notifications.map((notification, index) => {
+    const newer = notifications[index - 1];
+    return {
+      notification,
+      startsDay: !newer || dayNumber(newer.at) !== dayNumber(notification.at),
+    };
+  });
+
+  return (
+    <FlashList
+      data={rows}
+      keyExtractor={(row) => row.notification.id}
+      contentContainerStyle={PAGE_PADDING}
+      maintainVisibleContentPosition={{ disabled: true }}
+      onEndReached={onEndReached}
+      renderItem={({ item }) => (
+        <View className="gap-2 pb-2">
+          {item.startsDay && (
+            <Text variant="caption" heading={2} className="px-1 pt-2">
+              {format.day(item.notification.at)}
+            </Text>
+          )}
+          <NotificationRow notification={item.notification} />
+        </View>
+      )}
+    />
+  );
+}

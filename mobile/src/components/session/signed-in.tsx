@@ -1,0 +1,45 @@
+import { useQuery } from '@tanstack/react-query';
+import { Redirect, useUnstableGlobalHref } from 'expo-router';
+import { type PropsWithChildren, useEffect, useState } from 'react';
+import { Button } from '@/components/ui/button';
+import { QueryState } from '@/components/ui/query-state';
+import { ConfigContext } from '@/hooks/use-config';
+import { MeContext } from '@/hooks/use-me';
+import { meQuery, signOut } from '@/services/account';
+import { useConfigQuery } from '@/services/config';
+import { useSession, useSignedIn } from '@/stores/session';
+import { rememberWantedPage } from '@/stores/wanted-page';
+import { BarePage } from './bare-page';
+
+function ToSignIn() {
+  const [wanted] = useState(useUnstableGlobalHref());
+  useEffect(() => {
+    rememberWantedPage(useSession.getState().lastEnding === 'left' ? '/' : wanted);
+  }, [wanted]);
+  return <Redirect href="/sign-in" />;
+}
+
+function WithAccount({ children }: PropsWithChildren) {
+  const me = useQuery(meQuery);
+  const config = useConfigQuery();
+
+  if (!me.data || !config.data) {
+    const awaited = me.data ? config : me;
+    return (
+      <BarePage>
+        <QueryState<unknown> query={awaited} />
+        {awaited.isError && <Button variant="dangerText" label="Sign out" onPress={signOut} />}
+      </BarePage>
+    );
+  }
+  return (
+    <ConfigContext value={config.data}>
+      <MeContext value={me.data}>{children}</MeContext>
+    </ConfigContext>
+  );
+}
+
+/** Shows its children to a signed-in customer, and sends anyone else to Sign-in and back. */
+export function SignedIn({ children }: PropsWithChildren) {
+  return useSignedIn() ? <WithAccount>{children}</WithAccount> : <ToSignIn />;
+}

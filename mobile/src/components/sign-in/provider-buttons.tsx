@@ -1,0 +1,66 @@
+import type { Config, Provider } from '@home-delivery/core';
+import { ActivityIndicator, View } from 'react-native';
+import { Button } from '@/components/ui/button';
+import { Notice } from '@/components/ui/notice';
+import { Pressable } from '@/components/ui/pressable';
+import type { QueryLike } from '@/components/ui/query-state';
+import { Bone, Skeleton } from '@/components/ui/skeleton';
+import { Text } from '@/components/ui/text';
+import { useOnline } from '@/hooks/use-online';
+import { errorMessage } from '@/services/api';
+import { signInWith, useSignInProgress } from '@/services/sign-in';
+import { useColors } from '@/theme/use-colors';
+import { PROVIDER_NAMES, ProviderLogo } from './providers';
+
+function ProviderButton({ provider }: { provider: Provider }) {
+  const { brand } = useColors();
+  const busyWith = useSignInProgress((progress) => progress.busyWith);
+  const isBusy = busyWith === provider;
+  // A second browser session, while one is open, throws on phones.
+  const isOff = !useOnline() || (busyWith !== null && !isBusy);
+
+  return (
+    <Pressable
+      className="min-h-[54px] flex-row items-center gap-2 rounded-full border border-outline bg-card px-5 py-2"
+      disabled={isOff}
+      aria-busy={isBusy}
+      onPress={isBusy ? undefined : () => void signInWith(provider)}
+    >
+      <View aria-hidden className="w-6 items-center">
+        {isBusy ? <ActivityIndicator color={brand} /> : <ProviderLogo provider={provider} />}
+      </View>
+      <Text variant="row" color={isOff ? 'muted' : 'ink'} className="flex-1 text-center">
+        {`Continue with ${PROVIDER_NAMES[provider]}`}
+      </Text>
+    </Pressable>
+  );
+}
+
+/** One button for each provider that this server has set up. */
+export function ProviderButtons({ config }: { config: QueryLike<Config> }) {
+  const providers = config.data?.providers;
+  if (providers?.length === 0) {
+    return <Notice tone="warning" title="Signing in is not set up on this server yet" />;
+  }
+  if (providers) return providers.map((name) => <ProviderButton key={name} provider={name} />);
+  if (config.error) {
+    return (
+      <>
+        <Notice tone="danger" title={errorMessage(config.error)} />
+        <Button
+          variant="outlined"
+          label="Retry"
+          busy={config.isFetching}
+          onPress={() => config.refetch()}
+        />
+      </>
+    );
+  }
+  return (
+    <Skeleton>
+      {Object.keys(PROVIDER_NAMES).map((name) => (
+        <Bone key={name} className="h-[54px]" />
+      ))}
+    </Skeleton>
+  );
+}
