@@ -29,7 +29,7 @@ export class Cells<Name extends string> {
 
   /** For positions and radii, which never reach a thousand: a comma is a decimal mark. */
   number(name: Name) {
-    const text = this.texts[name]?.replace(',', '.').replace('−', '-');
+    const text = this.texts[name]?.normalize('NFKC').replace(',', '.').replace('−', '-');
     if (text === undefined) return undefined;
     return /^[+-]?(\d+\.?\d*|\.\d+)(e[+-]?\d+)?$/i.test(text)
       ? Number(text)

@@ -20,7 +20,7 @@ function cellsByName<Name extends string>(record: string[], names: (Name | null)
       );
     }
     if (name && isGarbled(cell)) throw new CellError(name, NOT_UTF8);
-    if (name) texts[name] = cell.trim().normalize();
+    if (name) texts[name] = cell.trim().normalize().replaceAll('\u00A0', ' ');
   });
   return texts;
 }

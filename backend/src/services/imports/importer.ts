@@ -13,19 +13,9 @@ export interface Importer<Item> {
   /** What the items are called in the summary. */
   noun: string;
   read(source: Source): AsyncIterable<Entry<Item>>;
-  /** Adds the mistakes that only show beside other rows, or beside the database. */
-  check?(entries: Entry<Item>[], mistakes: Mistakes): Promise<void> | void;
+  /** Where items have ids, none may stand in the file twice. */
+  idOf?(item: Item): string;
+  /** Adds the mistakes that only show beside what is in the database. */
+  check?(entries: Entry<Item>[], mistakes: Mistakes): Promise<void>;
   save(items: Item[]): Promise<Tally | undefined>;
-}
-
-/** Returns a check that no id stands in the file twice. */
-export function repeatedIdCheck() {
-  const seen = new Set<string>();
-  return (entries: Entry<{ id: string }>[], mistakes: Mistakes) => {
-    for (const { place, item } of entries) {
-      if (seen.has(item.id))
-        mistakes.add(`${place}, column id`, `${item.id} is in an earlier row too`);
-      seen.add(item.id);
-    }
-  };
 }

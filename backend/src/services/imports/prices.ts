@@ -30,6 +30,13 @@ const GROUPED = /^(\d*|[1-9]\d{0,2}([.,'’\s])(\d{2,3}\2)*\d{3})$/;
 /** 1.234 and 1,234 are each a thousand and more in some countries, and about one in others. */
 const TWO_READINGS = /^[1-9]\d{0,2}[.,]\d{3}$/;
 
+/** Spells out 1.24040E+03, but not 1.24E+03, from which a spreadsheet has dropped digits. */
+function inPlainDigits(text: string, decimals: number) {
+  const [, fraction, exponent] = /^\d[.,](\d+)E([+-]?\d+)$/i.exec(text) ?? [];
+  const isExact = fraction && fraction.length - Number(exponent) >= decimals;
+  return isExact ? Number(text.replace(',', '.')).toFixed(9) : text.normalize('NFKC');
+}
+
 export function priceReader(region: Region): PriceReader {
   const { currency, currencyDigits } = region;
   const isOurCurrency = currencyTest(region);
@@ -45,7 +52,8 @@ export function priceReader(region: Region): PriceReader {
   }
 
   return (text, usualMark) => {
-    const [, before = '', figures, after = ''] = PRICE.exec(text) ?? [];
+    const [, before = '', figures, after = ''] =
+      PRICE.exec(inPlainDigits(text, currencyDigits)) ?? [];
     if (!figures) return 'is not a price';
     if ([before, after].some((sign) => sign.trim() && !isOurCurrency(sign)))
       return `is not a price in ${currency}`;

@@ -5,7 +5,7 @@ import { type ProductChange, upsertProducts } from '../catalog/product-writes';
 import { checkCurrency, claimCurrency } from '../database/currency';
 import type { Cells } from './cells';
 import { readCsv } from './csv-rows';
-import { type Importer, repeatedIdCheck } from './importer';
+import type { Importer } from './importer';
 import { currencyTest, priceReader } from './prices';
 
 const COLUMNS = {
@@ -22,7 +22,6 @@ export async function productImporter(basics: Basics): Promise<Importer<ProductC
   const { region } = basics.settings;
   const readPrice = priceReader(region);
   const isOurCurrency = currencyTest(region);
-  const checkIds = repeatedIdCheck();
   const storeIds = new Set(
     (await db.read.store.findMany({ select: { id: true } })).map((store) => store.id),
   );
@@ -57,9 +56,9 @@ export async function productImporter(basics: Basics): Promise<Importer<ProductC
   return {
     noun: 'products',
     read: (source) => readCsv(source, COLUMNS, toProduct),
+    idOf: (product) => product.id,
 
     async check(entries, mistakes) {
-      checkIds(entries, mistakes);
       const values = entries.map(({ item }) => item.id);
       const selection = { table: 'Product', columns: '"id", "storeId"', key: 'id', values };
       const owners = new Map(await selectTuples<[string, string]>(db.dialect, db.read, selection));

@@ -30,9 +30,16 @@ async function* inBatches<Item>(items: AsyncIterable<Item>) {
 }
 
 async function checkFile<Item>(importer: Importer<Item>, source: Source) {
+  const ids = new Set<string>();
   let count = 0;
   for await (const entries of inBatches(importer.read(source))) {
     count += entries.length;
+    for (const { place, item } of entries) {
+      const id = importer.idOf?.(item);
+      if (id === undefined) continue;
+      if (ids.has(id)) source.mistakes.add(`${place}, column id`, `${id} is in an earlier row too`);
+      ids.add(id);
+    }
     await importer.check?.(entries, source.mistakes);
   }
   source.mistakes.throwIfAny();

@@ -6,7 +6,7 @@ import { isTimeZone } from '../catalog/zones';
 import type { Cells } from './cells';
 import { readCsv } from './csv-rows';
 import { startsAsJson } from './geojson';
-import { type Importer, repeatedIdCheck } from './importer';
+import type { Importer } from './importer';
 import { readOsmStores } from './osm-stores';
 import type { Source } from './source';
 
@@ -67,7 +67,7 @@ export function storeImporter(basics: Basics, osmRadiusKm: number): Importer<Sto
         : readCsv(source, COLUMNS, (cells) => toStore(cells, source, country));
     },
 
-    check: repeatedIdCheck(),
+    idOf: (store) => store.id,
 
     async save(stores) {
       // A file that has no hours for a store must not undo those that its partner has set.
