@@ -1,10 +1,72 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import type { Context } from '../context';
+import { MINUTE, SECOND } from '../lib/time';
 import { forgetExpiredSessions } from '../services/accounts/sessions';
+import { closeDeadSockets } from '../services/events/sockets';
+import { cancelUnansweredOrder, findUnansweredOrders } from '../services/orders/moves';
+import { findDueCharges, finishCharge } from '../services/payments/charges';
+import { findOwedRefunds, sendRefund } from '../services/payments/refunds';
+import { deleteUnusedPhotos } from '../services/prescriptions/photos';
 
+type Work = (context: Context, stopping?: AbortSignal) => Promise<void>;
+
+const BATCH_SIZE = 20;
+
+/** Works until nothing is due. Handling a row must make it no longer due, or throw. */
+const forEachDue =
+  <Row>(
+    find: (context: Context, take: number) => Promise<Row[]>,
+    handle: (context: Context, row: Row) => Promise<void>,
+  ): Work =>
+  async (context, stopping) => {
+    while (!stopping?.aborted) {
+      const rows = await find(context, BATCH_SIZE);
+      const outcomes = await Promise.allSettled(rows.map((row) => handle(context, row)));
+      for (const outcome of outcomes) if (outcome.status === 'rejected') throw outcome.reason;
+      if (rows.length < BATCH_SIZE) return;
+    }
+  };
+
+/** Everything that is pending, owed or overdue. Any number of servers may run these at once. */
+const CHORES: Record<string, [everyMs: number, work: Work]> = {
+  positions: [SECOND / 2, ({ ordering }) => ordering.positions.save()],
+  'unanswered orders': [SECOND, forEachDue(findUnansweredOrders, cancelUnansweredOrder)],
+  charges: [SECOND, forEachDue(findDueCharges, finishCharge)],
+  refunds: [SECOND, forEachDue(findOwedRefunds, sendRefund)],
+  sockets: [30 * SECOND, closeDeadSockets],
+  sessions: [10 * MINUTE, forgetExpiredSessions],
+  photos: [10 * MINUTE, deleteUnusedPhotos],
+};
+
+/** Does every chore once. */
 export async function sweep(context: Context) {
-  await forgetExpiredSessions(context);
+  for (const [, work] of Object.values(CHORES)) await work(context);
 }
 
-export function startSweeping(_context: Context) {
-  return { stop: () => Promise.resolve() };
+/** Repeats each chore at its own pace, so that a slow gateway holds up nothing else. */
+export function startSweeping(context: Context) {
+  const stopper = new AbortController();
+  const { signal } = stopper;
+
+  const running = Object.entries(CHORES).map(async ([chore, [everyMs, work]]) => {
+    let wasFailing = false;
+    while (!signal.aborted) {
+      try {
+        await work(context, signal);
+        wasFailing = false;
+      } catch (err) {
+        // Once for each outage, not once a second.
+        if (!wasFailing) context.log.error({ err, chore }, 'a background chore failed');
+        wasFailing = true;
+      }
+      await sleep(everyMs, null, { signal, ref: false }).catch(() => null);
+    }
+  });
+
+  return {
+    async stop() {
+      stopper.abort();
+      await Promise.all(running);
+    },
+  };
 }

@@ -1,0 +1,25 @@
+import type { Context } from '../../context';
+import { listAgentMessages, sendToCustomer } from '../../services/chat/messages';
+import { readFeed } from '../../services/events/feed';
+import {
+  assignAgent,
+  getPartnerOrder,
+  listPartnerOrders,
+  reportStatus,
+} from '../../services/orders/partner-orders';
+import { reportPosition } from '../../services/orders/positions';
+import { readOrderPhoto } from '../../services/prescriptions/photos';
+import type { Handlers } from '../router';
+
+export const partnerOrderHandlers = (context: Context) =>
+  ({
+    listPartnerOrders: ({ partner, query }) => listPartnerOrders(context, partner, query),
+    getPartnerOrder: ({ partner, params }) => getPartnerOrder(context, partner, params.id),
+    reportStatus: ({ partner, params, body }) => reportStatus(context, partner, params.id, body),
+    getOrderPrescription: ({ params }) => readOrderPhoto(context, params.id, params.photoId),
+    assignAgent: ({ params, body }) => assignAgent(context, params.id, body),
+    reportPosition: ({ params, body }) => reportPosition(context, params.id, body),
+    listAgentMessages: ({ params, query }) => listAgentMessages(context, params.id, query),
+    sendAgentMessage: ({ params, body }) => sendToCustomer(context, params.id, body.text),
+    listEvents: ({ partner, query }) => readFeed(context, partner, query),
+  }) satisfies Partial<Handlers>;

@@ -1,0 +1,65 @@
+import { type ChatSend, isDelivery, type Message, type PageQuery } from '@home-delivery/core';
+import type { Basics, Context } from '../../context';
+import type { Message as MessageRow } from '../../generated/sqlite/client';
+import { byCreation } from '../../lib/cursor';
+import { conflict } from '../../lib/errors';
+import { newId } from '../../lib/ids';
+import { appendEvents } from '../events/append';
+import { findOrder, isPrivateNow, lockOrder, type OrderKey, seenBy } from '../orders/order-row';
+
+export const toMessage = ({ createdAt, ...message }: MessageRow): Message => ({
+  ...message,
+  sentAt: createdAt.toISOString(),
+});
+
+type Said = Pick<MessageRow, 'senderRole' | 'text' | 'clientId'>;
+
+function addMessage(context: Context, key: OrderKey, said: Said) {
+  return context.db.write(async (tx) => {
+    const order = await lockOrder(tx, key);
+    const { clientId, senderRole } = said;
+    // A retry gets its answer even if the order has closed since the first try.
+    const sent =
+      clientId && (await tx.message.findFirst({ where: { orderId: order.id, clientId } }));
+    if (sent) return toMessage(sent);
+    if (order.closedAt || !isDelivery(order.fulfilment)) {
+      throw conflict('chat_closed', 'Chat is open only while a delivery is under way.');
+    }
+
+    const message = await tx.message.create({
+      data: { id: newId(), orderId: order.id, createdAt: context.clock(), ...said },
+    });
+    await appendEvents(context, tx, [order], {
+      kind: 'message',
+      messageId: message.id,
+      notice: senderRole === 'agent' ? 'unread' : null,
+    });
+    return toMessage(message);
+  });
+}
+
+export const sendToAgent = (context: Context, userId: string, { orderId, ...said }: ChatSend) =>
+  addMessage(context, { id: orderId, userId }, { ...said, senderRole: 'customer' });
+
+export const sendToCustomer = (context: Context, id: string, text: string) =>
+  addMessage(context, { id, ...seenBy('delivery') }, { text, senderRole: 'agent', clientId: null });
+
+async function pageOfMessages({ db }: Basics, orderId: string, query: PageQuery) {
+  const paging = byCreation(query, 'asc');
+  const rows = await db.read.message.findMany({
+    where: { orderId, ...paging.where },
+    ...paging.window,
+  });
+  return paging.toPage(rows, toMessage);
+}
+
+export async function listMessages(basics: Basics, userId: string, id: string, query: PageQuery) {
+  await findOrder(basics.db.read, { id, userId });
+  return pageOfMessages(basics, id, query);
+}
+
+export async function listAgentMessages(basics: Basics, id: string, query: PageQuery) {
+  const order = await findOrder(basics.db.read, { id, ...seenBy('delivery') });
+  if (isPrivateNow(order, basics.clock())) return { items: [], nextCursor: null };
+  return pageOfMessages(basics, id, query);
+}

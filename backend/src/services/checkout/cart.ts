@@ -1,0 +1,110 @@
+import {
+  type Address,
+  type CheckoutBody,
+  distanceKm,
+  isDelivery,
+  type OrderLine,
+  type StoreBasket,
+} from '@home-delivery/core';
+import type { Basics } from '../../context';
+import { invalid, notFound, unauthorized } from '../../lib/errors';
+import { isAgeRestricted, type ProductRow, type StoreRow } from '../catalog/replies';
+import { keptAt } from '../prescriptions/photos';
+
+export interface CartLine extends OrderLine {
+  seenPriceMinor: number;
+  inStock: boolean;
+  photoIds: string[];
+}
+
+export interface Basket extends StoreBasket {
+  store: StoreRow;
+  pickupAt: Date | null;
+  lines: CartLine[];
+}
+
+/** What the customer asks for, joined to what the database says of it now. */
+export interface Cart {
+  customer: { name: string; phone: string; dateOfBirth: string | null };
+  address: Address | null;
+  baskets: Basket[];
+}
+
+type AskedStore = CheckoutBody['stores'][number];
+
+function refuseRepeats(stores: AskedStore[]) {
+  const firstRepeat = (ids: string[]) => ids.findIndex((id, index) => ids.indexOf(id) < index);
+  const store = firstRepeat(stores.map(({ storeId }) => storeId));
+  if (store >= 0) throw invalid(`stores/${store}/storeId`, 'List each store once');
+  for (const [index, { lines }] of stores.entries()) {
+    const line = firstRepeat(lines.map(({ productId }) => productId));
+    if (line >= 0)
+      throw invalid(`stores/${index}/lines/${line}/productId`, 'List each product once');
+  }
+}
+
+function toLine(asked: AskedStore['lines'][number], store: StoreRow, found?: ProductRow): CartLine {
+  // A product that is gone keeps the price that was seen, so it reads as missing, not as repriced.
+  const product = found?.storeId === store.id ? found : undefined;
+  return {
+    productId: asked.productId,
+    name: product?.name ?? '',
+    qty: asked.qty,
+    priceMinor: product?.priceMinor ?? asked.priceMinor,
+    imageUrl: product?.imageUrl ?? null,
+    prescriptionRequired: product?.prescriptionRequired ?? false,
+    ageRestricted: product ? isAgeRestricted(product.ageRestricted, store.category) : false,
+    seenPriceMinor: asked.priceMinor,
+    inStock: product?.inStock ?? false,
+    // The store gets a photo only for a line that needs one.
+    photoIds: product?.prescriptionRequired ? [...new Set(asked.prescriptionIds)] : [],
+  };
+}
+
+async function assertOwnPhotos({ db, clock }: Basics, userId: string, ids: string[]) {
+  if (ids.length === 0) return;
+  const own = await db.read.photo.findMany({
+    where: { userId, ...keptAt(clock()) },
+    select: { id: true },
+  });
+  const ownIds = new Set(own.map(({ id }) => id));
+  if (!ids.every((id) => ownIds.has(id))) throw notFound('photo');
+}
+
+export async function readCart(basics: Basics, userId: string, body: CheckoutBody): Promise<Cart> {
+  refuseRepeats(body.stores);
+  const { read } = basics.db;
+  const { addressId } = body;
+  const lines = body.stores.flatMap((store) => store.lines);
+  const [customer, address, stores, products] = await Promise.all([
+    read.user.findUnique({
+      where: { id: userId },
+      select: { name: true, phone: true, dateOfBirth: true },
+    }),
+    addressId ? read.address.findUnique({ where: { id: addressId } }) : null,
+    read.store.findMany({ where: { id: { in: body.stores.map(({ storeId }) => storeId) } } }),
+    read.product.findMany({ where: { id: { in: lines.map(({ productId }) => productId) } } }),
+    assertOwnPhotos(
+      basics,
+      userId,
+      lines.flatMap((line) => line.prescriptionIds),
+    ),
+  ]);
+  if (!customer) throw unauthorized();
+  if (addressId && address?.userId !== userId) throw notFound('address');
+
+  const productsById = new Map(products.map((product) => [product.id, product]));
+  const baskets = body.stores.map(({ storeId, fulfilment, pickupAt, lines }): Basket => {
+    const store = stores.find(({ id }) => id === storeId);
+    if (!store) throw notFound('store');
+    return {
+      storeId,
+      store,
+      fulfilment,
+      distanceKm: address ? distanceKm(store, address) : 0,
+      pickupAt: pickupAt && !isDelivery(fulfilment) ? new Date(pickupAt) : null,
+      lines: lines.map((line) => toLine(line, store, productsById.get(line.productId))),
+    };
+  });
+  return { customer, address, baskets };
+}

@@ -1,0 +1,33 @@
+import {
+  addressCopySchema,
+  isDelivery,
+  orderLineSchema,
+  type Quote,
+  storeCopySchema,
+} from '@home-delivery/core';
+import type { LinePhoto } from '../orders/order-row';
+import type { OrderDraft } from '../orders/place';
+import type { Cart } from './cart';
+
+/** One order for each store, with its own copy of all that could later be edited or deleted. */
+export function draftOrders({ address, baskets }: Cart, quote: Quote): OrderDraft[] {
+  return baskets.flatMap(({ store, fulfilment, pickupAt, lines }) => {
+    const price = quote.orders.find(({ storeId }) => storeId === store.id);
+    if (!price) return [];
+    const destination = isDelivery(fulfilment) ? address : null;
+    const photos = lines.flatMap(({ productId, photoIds }) =>
+      photoIds.map((photoId): LinePhoto => ({ productId, photoId })),
+    );
+    return {
+      ...price,
+      fulfilment,
+      pickupAt: pickupAt?.toISOString() ?? null,
+      prepMinutes: store.prepMinutes,
+      addressId: destination?.id ?? null,
+      address: destination && JSON.stringify(addressCopySchema.parse(destination)),
+      store: JSON.stringify(storeCopySchema.parse(store)),
+      lines: JSON.stringify(lines.map((line) => orderLineSchema.parse(line))),
+      photos: JSON.stringify(photos),
+    };
+  });
+}

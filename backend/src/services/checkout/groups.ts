@@ -1,0 +1,61 @@
+import type { CheckoutGroup } from '@home-delivery/core';
+import type { Context } from '../../context';
+import type { CheckoutGroup as GroupRow } from '../../generated/sqlite/client';
+import { conflict, notFound } from '../../lib/errors';
+import { ORDER_PARTS, type OrderWithParts, viewFor } from '../orders/customer-view';
+import { giveUpCharge, pursueCharge } from '../payments/charges';
+
+type GroupKey = { userId: string } & ({ id: string } | { idempotencyKey: string });
+
+export async function toGroup(
+  context: Context,
+  group: GroupRow & { orders: OrderWithParts[] },
+): Promise<CheckoutGroup> {
+  const { id, userId, paymentRef, totalMinor, paymentState, paymentMethodId, actionUrl } = group;
+  // Ids are made in the cart's order.
+  const rows = group.orders.toSorted((a, b) => (a.id < b.id ? -1 : 1));
+  return {
+    id,
+    userId: userId ?? '',
+    orderIds: rows.map((order) => order.id),
+    paymentRef,
+    totalMinor,
+    paymentState,
+    paymentMethodId,
+    actionUrl,
+    orders: rows.map(await viewFor(context, rows)),
+  };
+}
+
+async function findGroup({ db }: Context, where: GroupKey) {
+  const group = await db.read.checkoutGroup.findFirst({ where });
+  if (!group) throw notFound('checkout');
+  return group;
+}
+
+async function withOrders(context: Context, group: GroupRow) {
+  // An unresolved group shows no orders, even if it has been paid since it was read.
+  const orders = group.drafts
+    ? []
+    : await context.db.read.order.findMany({ where: { groupId: group.id }, include: ORDER_PARTS });
+  return toGroup(context, { ...group, orders });
+}
+
+export const readCheckout = async (context: Context, key: GroupKey) =>
+  withOrders(context, await findGroup(context, key));
+
+/** A customer who is back from the gateway's page should not have to wait for the sweep. */
+export async function getCheckout(context: Context, key: GroupKey) {
+  const group = await findGroup(context, key);
+  if (!group.actionUrl) return withOrders(context, group);
+  await pursueCharge(context, group);
+  return readCheckout(context, key);
+}
+
+export async function cancelCheckout(context: Context, userId: string, id: string) {
+  await findGroup(context, { userId, id });
+  if (!(await giveUpCharge(context, id))) {
+    throw conflict('not_cancellable', 'This payment is no longer waiting to be confirmed.');
+  }
+  return readCheckout(context, { userId, id });
+}

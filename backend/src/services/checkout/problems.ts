@@ -1,0 +1,88 @@
+import {
+  CHECKOUT_PROBLEM_CODES,
+  type CheckoutProblem,
+  deliversAt,
+  isDelivery,
+  isOfAge,
+} from '@home-delivery/core';
+import type { Basics } from '../../context';
+import { againstRule } from '../../lib/errors';
+import { openingOf } from '../catalog/hours';
+import { localDate } from '../catalog/zones';
+import { hasRoom, slotTimes, soonestPickup } from '../pickup/slots';
+import type { Basket, Cart } from './cart';
+
+type Code = CheckoutProblem['code'];
+
+const DETAILS: Record<Code, string> = {
+  profile_incomplete: 'Add your name and phone number to your profile first.',
+  address_required: 'Choose an address for the delivery.',
+  store_closed: 'A store in your cart is closed.',
+  out_of_stock: 'An item in your cart is out of stock.',
+  out_of_range: 'A store in your cart does not deliver to this address.',
+  takeaway_not_offered: 'A store in your cart does not offer takeaway.',
+  slot_unavailable: 'That pickup time is not available. Choose another.',
+  under_age: 'You must be of legal age to order alcohol',
+  age_not_confirmed: 'Confirm that you are of legal age.',
+  prescription_required: 'Add a photo of your prescription.',
+  tip_too_high: 'A tip can be at most half of the subtotal.',
+  method_unavailable: "That payment method can't be used for this order.",
+};
+
+export function assertNoProblems(problems: CheckoutProblem[]) {
+  const [first] = problems;
+  if (first) throw againstRule(first.code, DETAILS[first.code], { problems });
+}
+
+/** The problems whose condition holds. */
+export const problemsWhere = (
+  conditions: Partial<Record<Code, boolean>>,
+  about?: Omit<CheckoutProblem, 'code'>,
+): CheckoutProblem[] =>
+  CHECKOUT_PROBLEM_CODES.filter((code) => conditions[code]).map((code) => ({ code, ...about }));
+
+export const inReportingOrder = (problems: CheckoutProblem[]) =>
+  CHECKOUT_PROBLEM_CODES.flatMap((code) => problems.filter((problem) => problem.code === code));
+
+async function canPickUp({ db, clock, settings }: Basics, { store, pickupAt }: Basket) {
+  const { country } = settings.region;
+  if (!pickupAt) return soonestPickup(store, country, clock()) !== null;
+  const isOffered = slotTimes(store, country, clock()).includes(pickupAt.getTime());
+  return isOffered && hasRoom(db.read, store, pickupAt);
+}
+
+export async function basketProblems(
+  basics: Basics,
+  { customer }: Cart,
+  basket: Basket,
+  ageConfirmed: boolean,
+) {
+  const { store, storeId, lines } = basket;
+  const { country, minimumAge } = basics.settings.region;
+  const now = basics.clock();
+  const { isOpen } = openingOf(store, country, now);
+  const isTakeaway = !isDelivery(basket.fulfilment);
+  const underAge =
+    lines.some((line) => line.ageRestricted) &&
+    !isOfAge(localDate(store.timeZone, now), customer.dateOfBirth, minimumAge);
+
+  const ofStore = {
+    store_closed: !isOpen,
+    out_of_range: !isTakeaway && !deliversAt(store, basket.distanceKm),
+    takeaway_not_offered: isTakeaway && !store.offersTakeaway,
+    slot_unavailable:
+      isTakeaway && isOpen && store.offersTakeaway && !(await canPickUp(basics, basket)),
+  };
+  const ofLines = lines.flatMap((line) =>
+    problemsWhere(
+      {
+        out_of_stock: !line.inStock,
+        under_age: line.ageRestricted && underAge,
+        age_not_confirmed: line.ageRestricted && !ageConfirmed,
+        prescription_required: line.prescriptionRequired && line.photoIds.length === 0,
+      },
+      { storeId, productId: line.productId },
+    ),
+  );
+  return [...problemsWhere(ofStore, { storeId }), ...ofLines];
+}

@@ -1,0 +1,41 @@
+import { isDelivery } from '@home-delivery/core';
+import type { Basics, Context } from '../../context';
+import type { Order, OrderEvent } from '../../generated/sqlite/client';
+import { takeNumbers } from '../../lib/database/counter';
+import type { Transaction } from '../../lib/database/database';
+
+export const EVENT_COUNTER = 'order-events';
+
+/** A server, or a command in another process, whose events the servers find a moment later. */
+export type EventWriter = Basics & Partial<Pick<Context, 'ordering'>>;
+
+type NewEvent = Pick<OrderEvent, 'kind'> &
+  Partial<Pick<OrderEvent, 'status' | 'messageId' | 'notice'>>;
+
+/**
+ * Records one event for each order. Call it last in the transaction: every other writer of events
+ * waits from here until the commit, which is what puts the numbers in commit order.
+ */
+export async function appendEvents(
+  { clock, ordering }: EventWriter,
+  tx: Transaction,
+  orders: Pick<Order, 'id' | 'userId' | 'fulfilment'>[],
+  event: NewEvent,
+): Promise<OrderEvent[]> {
+  const first = (await takeNumbers(tx, EVENT_COUNTER, orders.length)) - orders.length + 1;
+  const at = clock();
+  const data = orders.map((order, index) => ({
+    number: BigInt(first + index),
+    orderId: order.id,
+    userId: order.userId,
+    isDelivery: isDelivery(order.fulfilment),
+    status: null,
+    messageId: null,
+    notice: null,
+    at,
+    ...event,
+  }));
+  await tx.orderEvent.createMany({ data });
+  tx.afterCommit(() => void ordering?.tail.catchUp());
+  return data;
+}

@@ -1,0 +1,74 @@
+import { randomInt } from 'node:crypto';
+import type { PartnerEvent } from '@home-delivery/core';
+import { z } from 'zod';
+import type { Basics, Context } from '../../context';
+import type { EventKind, Prisma } from '../../generated/sqlite/client';
+import { readCursor, writeCursor } from '../../lib/cursor';
+import type { Reader } from '../../lib/database/database';
+import { conflict } from '../../lib/errors';
+import { SECOND } from '../../lib/time';
+import type { Partner } from '../../middleware/caller';
+import { EVENT_COUNTER } from './append';
+
+/** Changed by a restore, after which the same event numbers come to mean other events. */
+const EPOCH_COUNTER = 'feed-epoch';
+
+const SEEN_BY: Record<Partner, Prisma.OrderEventWhereInput> = {
+  store: { kind: { in: ['status', 'arrival'] } },
+  delivery: { kind: { in: ['status', 'message'] }, isDelivery: true },
+};
+
+const typeOf = (kind: EventKind): PartnerEvent['type'] =>
+  kind === 'message' ? 'chat:message' : kind === 'arrival' ? 'order:arrival' : 'order:status';
+
+const cursorSchema = z.tuple([z.int().min(0), z.int().min(0)]);
+
+async function startingPoint(read: Reader, cursor: string | undefined) {
+  const given = readCursor(cursorSchema, cursor);
+  const counters = await read.counter.findMany({
+    where: { name: { in: [EPOCH_COUNTER, EVENT_COUNTER] } },
+  });
+  const valueOf = (name: string) => Number(counters.find((row) => row.name === name)?.value ?? 0);
+  const [epoch, after] = given ?? [valueOf(EPOCH_COUNTER), 0];
+  if (epoch !== valueOf(EPOCH_COUNTER) || after > valueOf(EVENT_COUNTER)) {
+    throw conflict('cursor_reset', 'The data was restored. Read the feed again from the start.');
+  }
+  return { epoch, after };
+}
+
+export async function readFeed(
+  { db, ordering: { tail } }: Context,
+  partner: Partner,
+  query: { after?: string; limit: number; wait: number },
+) {
+  const giveUpAt = performance.now() + query.wait * SECOND;
+  const { epoch, after } = await startingPoint(db.read, query.after);
+
+  for (;;) {
+    const from = tail.position();
+    const events = await db.read.orderEvent.findMany({
+      where: { number: { gt: after }, ...SEEN_BY[partner] },
+      select: { number: true, kind: true, orderId: true, at: true },
+      orderBy: { number: 'asc' },
+      take: query.limit,
+    });
+    if (events.length === 0 && (await tail.movesPast(from, giveUpAt - performance.now()))) continue;
+    return {
+      items: events.map(({ kind, orderId, at }) => ({
+        type: typeOf(kind),
+        orderId,
+        at: at.toISOString(),
+      })),
+      nextCursor: writeCursor([epoch, Number(events.at(-1)?.number ?? after)]),
+    };
+  }
+}
+
+/** Makes every cursor given out so far answer `cursor_reset`. */
+export async function resetFeedCursors({ db }: Pick<Basics, 'db'>) {
+  // Random, since restoring one backup twice must not give the same epoch twice.
+  const epoch = { name: EPOCH_COUNTER, value: randomInt(1, 2 ** 48) };
+  await db.write((tx) =>
+    tx.counter.upsert({ where: { name: epoch.name }, create: epoch, update: epoch }),
+  );
+}

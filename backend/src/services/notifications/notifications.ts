@@ -1,0 +1,68 @@
+import type { OrderNotification, OrderStatus, PageQuery } from '@home-delivery/core';
+import { z } from 'zod';
+import type { Basics } from '../../context';
+import type { Prisma } from '../../generated/sqlite/client';
+import { readCursor, toPage } from '../../lib/cursor';
+import { storeOf } from '../orders/order-row';
+
+export const NOTIFICATION_PARTS = {
+  order: { select: { store: true, pickupCode: true, cancelReason: true, agentName: true } },
+  message: true,
+} satisfies Prisma.OrderEventInclude;
+
+type NotifyingEvent = Prisma.OrderEventGetPayload<{ include: typeof NOTIFICATION_PARTS }>;
+
+// A notification can show on a locked screen, so none names a product or the pickup code.
+function wordingOf({ status, order, message }: NotifyingEvent): [title: string, body: string] {
+  const store = storeOf(order).name;
+  const agent = order.agentName ?? 'Your agent';
+  if (!status) return [`${agent} sent a message`, message?.text ?? ''];
+  const wordings: Record<OrderStatus, [string, string]> = {
+    placed: ['Order placed', `We sent your order to ${store}.`],
+    accepted: ['Order accepted', `${store} accepted your order.`],
+    preparing: ['Being prepared', `${store} is preparing your order.`],
+    ready: ['Ready for pickup', `Show your pickup code at ${store}.`],
+    picked_up_by_agent: ['On the way', `${agent} picked up your order from ${store}.`],
+    delivered: ['Delivered', `Your order from ${store} has arrived.`],
+    collected: ['Collected', `You picked up your order from ${store}.`],
+    cancelled: ['Order cancelled', `${store}: ${order.cancelReason ?? ''}`],
+  };
+  return wordings[status];
+}
+
+export function toNotification(event: NotifyingEvent): OrderNotification {
+  const [title, body] = wordingOf(event);
+  return {
+    id: String(event.number),
+    orderId: event.orderId,
+    kind: event.status ? 'status' : 'message',
+    title,
+    body,
+    at: event.at.toISOString(),
+    read: event.notice === 'read',
+  };
+}
+
+export async function listNotifications({ db }: Basics, userId: string, query: PageQuery) {
+  const before = readCursor(z.int().min(1), query.cursor);
+  const [events, unread] = await Promise.all([
+    db.read.orderEvent.findMany({
+      where: { userId, notice: { not: null }, ...(before && { number: { lt: before } }) },
+      include: NOTIFICATION_PARTS,
+      orderBy: { number: 'desc' },
+      take: query.limit + 1,
+    }),
+    db.read.orderEvent.count({ where: { userId, notice: 'unread' } }),
+  ]);
+  return { ...toPage(events, query.limit, ({ number }) => Number(number), toNotification), unread };
+}
+
+/** Marks one order's notifications as read, or all of the customer's. */
+export async function markNotificationsRead({ db }: Basics, userId: string, orderId?: string) {
+  await db.write((tx) =>
+    tx.orderEvent.updateMany({
+      where: { userId, orderId, notice: 'unread' },
+      data: { notice: 'read' },
+    }),
+  );
+}

@@ -1,0 +1,84 @@
+import {
+  type AgentPosition,
+  distanceKm,
+  estimatedMinutes,
+  isDelivery,
+  type Order,
+  rideMinutes,
+} from '@home-delivery/core';
+import type { Context } from '../../context';
+import type { Prisma } from '../../generated/sqlite/client';
+import { later, MINUTE } from '../../lib/time';
+import { closingTimesFor } from '../pickup/closing';
+import { photoUrl } from '../prescriptions/photos';
+import { toReview } from '../reviews/reviews';
+import {
+  addressOf,
+  arrivalOf,
+  commonPartsOf,
+  linesOf,
+  photoIdsOf,
+  photosOf,
+  STEPS,
+  storeOf,
+} from './order-row';
+
+export const ORDER_PARTS = {
+  events: STEPS,
+  position: true,
+  review: true,
+} satisfies Prisma.OrderInclude;
+
+export type OrderWithParts = Prisma.OrderGetPayload<{ include: typeof ORDER_PARTS }>;
+
+/** From the ready time until the agent sets off, and then from where the agent last was. */
+function etaOf(order: OrderWithParts, position: AgentPosition | null): Date {
+  const address = addressOf(order);
+  if (!isDelivery(order.fulfilment) || !address) return order.readyAt;
+  const routeKm = distanceKm(storeOf(order), address);
+  const pickedUp = order.events.find(({ status }) => status === 'picked_up_by_agent');
+  if (!pickedUp)
+    return later(order.readyAt, estimatedMinutes(order.fulfilment, 0, routeKm) * MINUTE);
+
+  // An earlier position is from the agent's way to the store.
+  const [since, leftKm] =
+    position && new Date(position.at) >= pickedUp.at
+      ? [new Date(position.at), distanceKm(position, address)]
+      : [pickedUp.at, routeKm];
+  return later(since, rideMinutes(leftKm) * MINUTE);
+}
+
+/** Returns the function that shows any of these orders to its customer. */
+export async function viewFor(context: Context, orders: OrderWithParts[]) {
+  const closingTimeOf = await closingTimesFor(context, orders);
+  const now = context.clock();
+
+  return (order: OrderWithParts): Order => {
+    const agentPosition = context.ordering.positions.of(order);
+    return {
+      ...commonPartsOf(order),
+      groupId: order.groupId,
+      groupSize: order.groupSize,
+      groupTotalMinor: order.groupTotalMinor,
+      userId: order.userId ?? '',
+      lines: linesOf(order),
+      addressId: order.addressId,
+      address: addressOf(order),
+      subtotalMinor: order.subtotalMinor,
+      deliveryFeeMinor: order.deliveryFeeMinor,
+      tipMinor: order.tipMinor,
+      refundedMinor: order.refundedMinor,
+      refundOwedMinor: order.refundDueAt ? order.totalMinor : 0,
+      paymentMethodId: order.paymentMethodId,
+      cancelReason: order.cancelReason,
+      pickupCode: order.pickupCode,
+      storeClosesAt: closingTimeOf(order),
+      arrival: arrivalOf(order),
+      notCollected: !order.closedAt && order.lapsesAt !== null && order.lapsesAt <= now,
+      etaAt: order.closedAt ? null : etaOf(order, agentPosition).toISOString(),
+      agentPosition,
+      prescriptionPhotoUrls: photoIdsOf(photosOf(order)).map(photoUrl),
+      review: order.review && toReview(order.review),
+    };
+  };
+}

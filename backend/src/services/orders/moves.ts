@@ -1,0 +1,107 @@
+import {
+  type Actor,
+  canMove,
+  HANDOVER,
+  isDelivery,
+  isOpenStatus,
+  type OrderStatus,
+} from '@home-delivery/core';
+import type { Basics } from '../../context';
+import type { Order } from '../../generated/sqlite/client';
+import type { Transaction } from '../../lib/database/database';
+import { conflict } from '../../lib/errors';
+import { DAY, later, MINUTE } from '../../lib/time';
+import { appendEvents, type EventWriter } from '../events/append';
+import { settleGroup } from '../payments/settle-group';
+import { lockOrder } from './order-row';
+
+const CANCEL_REASONS: Partial<Record<Actor, string>> = {
+  customer: 'You cancelled this order.',
+  store: 'The store could not take this order.',
+  timeout: 'The store did not answer in time.',
+};
+
+interface Move {
+  to: OrderStatus;
+  by: Actor;
+  reason?: string;
+  readyAt?: Date;
+}
+
+export const invalidTransition = (order: Order, to: OrderStatus) =>
+  conflict('invalid_transition', `This order is ${order.status}, so it can't become ${to}.`);
+
+function changesOf(order: Order, { to, by, reason, readyAt }: Move, now: Date): Partial<Order> {
+  if (to === 'cancelled') {
+    const wasCharged = order.paymentMethodId !== HANDOVER && order.totalMinor > 0;
+    return {
+      cancelReason: reason || CANCEL_REASONS[by],
+      refundDueAt: wasCharged ? now : null,
+      closedAt: now,
+    };
+  }
+  if (to === 'ready') {
+    const dueAt = order.pickupAt && order.pickupAt > now ? order.pickupAt : now;
+    return { readyAt: now, lapsesAt: later(dueAt, DAY) };
+  }
+  return isOpenStatus(to) ? { readyAt } : { closedAt: now };
+}
+
+/** The one way in which a locked order's status changes: one update and one event. */
+export async function moveOrder(writer: EventWriter, tx: Transaction, order: Order, move: Move) {
+  const { id, status, groupId, storeId } = order;
+  if (!canMove(order, move.to, move.by)) throw invalidTransition(order, move.to);
+  const changes = changesOf(order, move, writer.clock());
+  await tx.order.update({
+    where: { id, status },
+    data: { ...changes, status: move.to },
+    select: { id: true },
+  });
+
+  if (changes.closedAt) {
+    const cancelled = move.to === 'cancelled';
+    if (isDelivery(order.fulfilment)) await tx.agentPosition.deleteMany({ where: { orderId: id } });
+    if (cancelled && order.pickupAt) await tx.slotHold.deleteMany({ where: { groupId, storeId } });
+    if (cancelled || order.paymentMethodId === HANDOVER) await settleGroup(tx, order);
+  }
+  await appendEvents(writer, tx, [order], { kind: 'status', status: move.to, notice: 'unread' });
+}
+
+/** Changes something other than a locked order's status, and has the customer's app look again. */
+export async function changeOrder(
+  writer: EventWriter,
+  tx: Transaction,
+  order: Order,
+  data: Partial<Order>,
+  kind: 'change' | 'arrival' = 'change',
+) {
+  await tx.order.update({ where: { id: order.id }, data, select: { id: true } });
+  await appendEvents(writer, tx, [order], { kind });
+}
+
+/** The operator's way out for an order that can't be completed. A server sends the refund. */
+export function cancelAsOperator(writer: EventWriter, id: string, reason: string) {
+  return writer.db.write(async (tx) => {
+    const order = await lockOrder(tx, { id });
+    await moveOrder(writer, tx, order, { to: 'cancelled', by: 'operator', reason });
+  });
+}
+
+export function findUnansweredOrders({ db, clock, settings }: Basics, take: number) {
+  const placedBy = later(clock(), -settings.STORE_ANSWER_MINUTES * MINUTE);
+  return db.read.order.findMany({
+    where: { status: 'placed', createdAt: { lte: placedBy } },
+    select: { id: true },
+    orderBy: { createdAt: 'asc' },
+    take,
+  });
+}
+
+export function cancelUnansweredOrder(writer: EventWriter, { id }: { id: string }) {
+  return writer.db.write(async (tx) => {
+    const order = await lockOrder(tx, { id });
+    // The store, or another server's sweep, may have come first.
+    if (order.status !== 'placed') return;
+    await moveOrder(writer, tx, order, { to: 'cancelled', by: 'timeout' });
+  });
+}

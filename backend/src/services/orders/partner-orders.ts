@@ -1,0 +1,87 @@
+import {
+  canMove,
+  mayEverSet,
+  type OrderStatus,
+  type PageQuery,
+  type StatusReport,
+} from '@home-delivery/core';
+import type { Context } from '../../context';
+import { byCreation } from '../../lib/cursor';
+import { conflict, forbidden } from '../../lib/errors';
+import { later, MINUTE } from '../../lib/time';
+import type { Partner } from '../../middleware/caller';
+import { checkPickupCode } from '../pickup/codes';
+import { changeOrder, invalidTransition, moveOrder } from './moves';
+import { assertOpen, found, lockOrder, seenBy } from './order-row';
+import { PARTNER_ORDER_PARTS, toPartnerOrder } from './partner-view';
+
+export async function listPartnerOrders(
+  context: Context,
+  partner: Partner,
+  { status, ...query }: PageQuery & { status?: OrderStatus },
+) {
+  const paging = byCreation(query, 'desc');
+  const rows = await context.db.read.order.findMany({
+    where: { status, ...seenBy(partner), ...paging.where },
+    include: PARTNER_ORDER_PARTS,
+    ...paging.window,
+  });
+  return paging.toPage(rows, (row) => toPartnerOrder(context, partner, row));
+}
+
+export async function getPartnerOrder(context: Context, partner: Partner, id: string) {
+  const row = await context.db.read.order.findUnique({
+    where: { id, ...seenBy(partner) },
+    include: PARTNER_ORDER_PARTS,
+  });
+  return toPartnerOrder(context, partner, found(row));
+}
+
+/** The store's estimate of the ready time. It counts only until the order is ready. */
+function estimateIn({ status, readyInMinutes }: StatusReport, now: Date) {
+  const counts = readyInMinutes !== undefined && (status === 'accepted' || status === 'preparing');
+  return counts ? later(now, readyInMinutes * MINUTE) : undefined;
+}
+
+export async function reportStatus(
+  context: Context,
+  by: Partner,
+  id: string,
+  report: StatusReport,
+) {
+  const { status: to, reason, pickupCode = '' } = report;
+  if (!mayEverSet(by, to)) throw forbidden();
+
+  const refusal = await context.db.write(async (tx) => {
+    const order = await lockOrder(tx, { id, ...seenBy(by) });
+    const isRepeat = order.status === to;
+    if (!isRepeat && !canMove(order, to, by)) throw invalidTransition(order, to);
+    if (to === 'picked_up_by_agent' && !order.agentId) {
+      throw conflict('invalid_transition', 'Name the agent before the order is picked up.');
+    }
+    const now = context.clock();
+    // Returned, since throwing would roll back the count of wrong codes.
+    const wrongCode = to === 'collected' && (await checkPickupCode(tx, order, pickupCode, now));
+    if (wrongCode) return wrongCode;
+
+    const readyAt = estimateIn(report, now);
+    if (!isRepeat) await moveOrder(context, tx, order, { to, by, reason, readyAt });
+    else if (readyAt) await changeOrder(context, tx, order, { readyAt });
+  });
+  if (refusal) throw refusal;
+  return getPartnerOrder(context, by, id);
+}
+
+export async function assignAgent(
+  context: Context,
+  id: string,
+  { agentId, name }: { agentId: string; name: string },
+) {
+  await context.db.write(async (tx) => {
+    const order = await lockOrder(tx, { id, ...seenBy('delivery') });
+    if (order.agentId === agentId && order.agentName === name) return;
+    assertOpen(order);
+    await changeOrder(context, tx, order, { agentId, agentName: name });
+  });
+  return getPartnerOrder(context, 'delivery', id);
+}

@@ -1,0 +1,63 @@
+import { HANDOVER, type PartnerOrder, routes, routeUrl } from '@home-delivery/core';
+import type { Context } from '../../context';
+import type { Prisma } from '../../generated/sqlite/client';
+import type { Partner } from '../../middleware/caller';
+import {
+  addressOf,
+  arrivalOf,
+  commonPartsOf,
+  isPrivateNow,
+  type LinePhoto,
+  linesOf,
+  photoIdsOf,
+  photosOf,
+  STEPS,
+} from './order-row';
+
+export const PARTNER_ORDER_PARTS = {
+  events: STEPS,
+  position: true,
+  user: { select: { name: true, phone: true } },
+} satisfies Prisma.OrderInclude;
+
+/** An order with only what this partner's job needs, for only as long as it needs it. */
+export function toPartnerOrder(
+  { clock, ordering }: Context,
+  partner: Partner,
+  order: Prisma.OrderGetPayload<{ include: typeof PARTNER_ORDER_PARTS }>,
+): PartnerOrder {
+  const personal = isPrivateNow(order, clock()) ? null : order;
+  const lines = linesOf(order);
+  const common = {
+    ...commonPartsOf(order),
+    collectMinor: order.paymentMethodId === HANDOVER ? order.totalMinor : 0,
+    checkId: lines.some((line) => line.ageRestricted),
+    customerName: personal?.user?.name ?? null,
+  };
+
+  if (partner === 'delivery') {
+    return {
+      ...common,
+      lines: lines.map(({ qty }) => ({ qty })),
+      address: personal && addressOf(personal),
+      customerPhone: personal?.user?.phone ?? null,
+      tipMinor: order.tipMinor,
+      agentPosition: ordering.positions.of(order),
+    };
+  }
+
+  const photos = personal ? photosOf(personal) : [];
+  const urlsOf = (some: LinePhoto[]) =>
+    photoIdsOf(some).map((photoId) =>
+      routeUrl('', routes.getOrderPrescription, { params: { id: order.id, photoId } }),
+    );
+  return {
+    ...common,
+    lines: lines.map((line) => ({
+      ...line,
+      prescriptionPhotoUrls: urlsOf(photos.filter((photo) => photo.productId === line.productId)),
+    })),
+    prescriptionPhotoUrls: urlsOf(photos),
+    arrival: personal && arrivalOf(personal),
+  };
+}

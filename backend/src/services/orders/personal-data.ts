@@ -1,0 +1,88 @@
+import { HANDOVER } from '@home-delivery/core';
+import type { Context } from '../../context';
+import type { Reader, Transaction } from '../../lib/database/database';
+import { toMessage } from '../chat/messages';
+import { NOTIFICATION_PARTS, toNotification } from '../notifications/notifications';
+import { UNRESOLVED } from '../payments/charges';
+import { photoUrl } from '../prescriptions/photos';
+import { toReview } from '../reviews/reviews';
+import { ORDER_PARTS, viewFor } from './customer-view';
+import { activeAt } from './order-row';
+
+/** Whether an order or a payment is open. Ask while holding the lock `user:<id>`. */
+export async function isCustomerBusy(read: Reader, userId: string, now: Date) {
+  // Charges first: one that is paid between the two reads has become orders by the second.
+  const charges = await read.checkoutGroup.count({ where: { userId, ...UNRESOLVED } });
+  return charges > 0 || (await read.order.count({ where: { userId, ...activeAt(now) } })) > 0;
+}
+
+/** Leaves a customer's orders, owed refunds and stars, and nothing that says whose they were. */
+export async function anonymiseOrders(tx: Transaction, userId: string) {
+  const where = { userId };
+  await tx.message.deleteMany({ where: { order: where } });
+  await tx.agentPosition.deleteMany({ where: { order: where } });
+  await tx.photo.deleteMany({ where });
+  await tx.review.updateMany({ where, data: { userId: null, text: '' } });
+
+  // A gateway's id for a method can stand for one person's card.
+  const byCard = {
+    where: { userId, paymentMethodId: { not: HANDOVER } },
+    data: { paymentMethodId: 'erased' },
+  };
+  await tx.order.updateMany(byCard);
+  await tx.order.updateMany({
+    where,
+    data: {
+      userId: null,
+      addressId: null,
+      address: null,
+      photos: '[]',
+      arrivalNote: null,
+      cancelReason: null,
+    },
+  });
+  await tx.checkoutGroup.updateMany(byCard);
+  await tx.checkoutGroup.updateMany({
+    where,
+    data: { userId: null, idempotencyKey: null, requestHash: null },
+  });
+  await tx.orderEvent.updateMany({ where, data: { userId: null, notice: null } });
+}
+
+/** All that buying has stored about a customer, oldest first. */
+export async function exportOrders(context: Context, userId: string) {
+  const { read } = context.db;
+  const where = { userId };
+  const orderBy = { createdAt: 'asc' } as const;
+  const [checkouts, orders, messages, reviews, photos, notices] = await Promise.all([
+    read.checkoutGroup.findMany({
+      where,
+      orderBy,
+      select: {
+        id: true,
+        paymentRef: true,
+        paymentMethodId: true,
+        paymentState: true,
+        totalMinor: true,
+        createdAt: true,
+      },
+    }),
+    read.order.findMany({ where, orderBy, include: ORDER_PARTS }),
+    read.message.findMany({ where: { order: where }, orderBy }),
+    read.review.findMany({ where, orderBy }),
+    read.photo.findMany({ where, orderBy, select: { id: true, createdAt: true } }),
+    read.orderEvent.findMany({
+      where: { userId, notice: { not: null } },
+      orderBy: { number: 'asc' },
+      include: NOTIFICATION_PARTS,
+    }),
+  ]);
+  return {
+    checkouts,
+    orders: orders.map(await viewFor(context, orders)),
+    messages: messages.map(toMessage),
+    reviews: reviews.map(toReview),
+    prescriptions: photos.map((photo) => ({ ...photo, url: photoUrl(photo.id) })),
+    notifications: notices.map(toNotification),
+  };
+}

@@ -1,0 +1,67 @@
+import { isDelivery } from '@home-delivery/core';
+import type { CheckoutGroup, Order } from '../../generated/sqlite/client';
+import type { Transaction } from '../../lib/database/database';
+import { newId } from '../../lib/ids';
+import { later, MINUTE } from '../../lib/time';
+import { appendEvents, type EventWriter } from '../events/append';
+import { newPickupCode } from '../pickup/codes';
+import { keepPhotosUntil } from '../prescriptions/photos';
+import type { OrderWithParts } from './customer-view';
+import { photoIdsOf, photosOf } from './order-row';
+
+/** All that checkout decides about an order, in a form that survives being stored as JSON. */
+export type OrderDraft = Pick<
+  Order,
+  | 'storeId'
+  | 'addressId'
+  | 'fulfilment'
+  | 'store'
+  | 'lines'
+  | 'address'
+  | 'photos'
+  | 'subtotalMinor'
+  | 'deliveryFeeMinor'
+  | 'tipMinor'
+  | 'totalMinor'
+> & { pickupAt: string | null; prepMinutes: number };
+
+export const photoIdsIn = (drafts: OrderDraft[]) => photoIdsOf(drafts.flatMap(photosOf));
+
+/** Sends a checkout's orders to their stores. It writes events, so it comes last. */
+export async function placeOrders(
+  writer: EventWriter,
+  tx: Transaction,
+  group: CheckoutGroup,
+  drafts: OrderDraft[],
+): Promise<OrderWithParts[]> {
+  const now = writer.clock();
+  const orders = drafts.map(({ prepMinutes, ...draft }) => {
+    const pickupAt = draft.pickupAt === null ? null : new Date(draft.pickupAt);
+    const preparedAt = later(now, prepMinutes * MINUTE);
+    return {
+      ...draft,
+      id: newId(),
+      groupId: group.id,
+      groupSize: drafts.length,
+      groupTotalMinor: group.totalMinor,
+      userId: group.userId,
+      paymentMethodId: group.paymentMethodId,
+      status: 'placed' as const,
+      pickupAt,
+      pickupCode: isDelivery(draft.fulfilment) ? null : newPickupCode(),
+      readyAt: pickupAt && pickupAt > preparedAt ? pickupAt : preparedAt,
+      createdAt: now,
+    };
+  });
+
+  const rows = await tx.order.createManyAndReturn({ data: orders });
+  await keepPhotosUntil(tx, photoIdsIn(drafts), null);
+  const placed = { kind: 'status', status: 'placed', notice: 'unread' } as const;
+  const events = await appendEvents(writer, tx, orders, placed);
+  return rows.map((row) => ({
+    ...row,
+    events: events.filter((event) => event.orderId === row.id),
+    position: null,
+    review: null,
+  }));
+}

@@ -1,0 +1,25 @@
+import { HANDOVER, isHandedOver } from '@home-delivery/core';
+import type { Order, PaymentState } from '../../generated/sqlite/client';
+import type { Transaction } from '../../lib/database/database';
+
+type Outcome = Pick<Order, 'status' | 'closedAt' | 'refundDueAt'>;
+
+function finalState(paymentMethodId: string, orders: Outcome[]): PaymentState | null {
+  if (orders.some((order) => !order.closedAt || order.refundDueAt)) return null;
+  const anyHandedOver = orders.some((order) => isHandedOver(order.status));
+  if (paymentMethodId === HANDOVER) return anyHandedOver ? 'paid' : 'failed';
+  return anyHandedOver ? null : 'refunded';
+}
+
+/** Gives a checkout its last payment state, if this order was the last that it waited for. */
+export async function settleGroup(tx: Transaction, { groupId, paymentMethodId }: Order) {
+  // Without the lock, two orders that end at once would each see the other as still open.
+  await tx.lock(`group:${groupId}`);
+  const orders = await tx.order.findMany({
+    where: { groupId },
+    select: { status: true, closedAt: true, refundDueAt: true },
+  });
+  const paymentState = finalState(paymentMethodId, orders);
+  if (paymentState)
+    await tx.checkoutGroup.updateMany({ where: { id: groupId }, data: { paymentState } });
+}

@@ -1,0 +1,66 @@
+import type { PickupSlot } from '@home-delivery/core';
+import type { Basics } from '../../context';
+import type { Reader } from '../../lib/database/database';
+import { notFound } from '../../lib/errors';
+import { later, MINUTE } from '../../lib/time';
+import { openingOf, openIntervals } from '../catalog/hours';
+import type { StoreRow } from '../catalog/replies';
+import { startOfLocalDay } from '../catalog/zones';
+
+/** Every zone is a whole number of quarter hours from UTC, so these are the store's own too. */
+const SLOT_MS = 15 * MINUTE;
+
+type Schedule = Pick<StoreRow, 'hours' | 'timeZone' | 'prepMinutes' | 'paused'>;
+
+const preparedAt = (store: Schedule, now: Date) => later(now, store.prepMinutes * MINUTE);
+
+/** The quarter hours of today and tomorrow at which the store is open and could have an order ready. */
+export function slotTimes(store: Schedule, country: string, now: Date): number[] {
+  if (store.paused) return [];
+  const earliest = preparedAt(store, now).getTime();
+  const end = startOfLocalDay(store.timeZone, now, 2).getTime();
+  const times = [];
+  for (const { from, to } of openIntervals(store, country, earliest, end)) {
+    for (let at = Math.ceil(from / SLOT_MS) * SLOT_MS; at < to; at += SLOT_MS) times.push(at);
+  }
+  return times;
+}
+
+/** When an as-soon-as-possible order would be ready. Null if the store would be closed by then. */
+export function soonestPickup(store: Schedule, country: string, now: Date) {
+  const at = preparedAt(store, now);
+  const isOpenThen = openIntervals(store, country, at.getTime(), at.getTime() + 1).length > 0;
+  return isOpenThen && openingOf(store, country, now).isOpen ? at : null;
+}
+
+export async function hasRoom(read: Reader, { id, slotCapacity }: StoreRow, at: Date) {
+  if (slotCapacity === null) return true;
+  return (await read.slotHold.count({ where: { storeId: id, at } })) < slotCapacity;
+}
+
+async function holdsBySlot(read: Reader, store: StoreRow, now: Date) {
+  if (store.slotCapacity === null) return new Map<number, number>();
+  const where = { storeId: store.id, at: { gte: now } };
+  const counts = await read.slotHold.groupBy({ by: ['at'], where, _count: true });
+  return new Map(counts.map(({ at, _count }) => [at.getTime(), _count]));
+}
+
+export async function listPickupSlots({ db, clock, settings }: Basics, id: string) {
+  const store = await db.read.store.findUnique({ where: { id } });
+  if (!store) throw notFound('store');
+  if (!store.offersTakeaway) return { items: [], nextCursor: null, soonestAt: null };
+
+  const now = clock();
+  const { country } = settings.region;
+  const holds = await holdsBySlot(db.read, store, now);
+  const tomorrow = startOfLocalDay(store.timeZone, now, 1).getTime();
+  return {
+    items: slotTimes(store, country, now).map((at): PickupSlot => ({
+      at: new Date(at).toISOString(),
+      available: (holds.get(at) ?? 0) < (store.slotCapacity ?? Infinity),
+      day: at < tomorrow ? 'today' : 'tomorrow',
+    })),
+    nextCursor: null,
+    soonestAt: soonestPickup(store, country, now)?.toISOString() ?? null,
+  };
+}

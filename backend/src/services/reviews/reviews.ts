@@ -1,0 +1,87 @@
+import {
+  isHandedOver,
+  type PageQuery,
+  type PublicReview,
+  type Review,
+  REVIEW_EDIT_DAYS,
+  type ReviewInput,
+} from '@home-delivery/core';
+import type { Basics, Context } from '../../context';
+import type { Review as ReviewRow } from '../../generated/sqlite/client';
+import { byCreation } from '../../lib/cursor';
+import type { Transaction } from '../../lib/database/database';
+import { conflict, notFound } from '../../lib/errors';
+import { newId } from '../../lib/ids';
+import { DAY, later } from '../../lib/time';
+import { addToRating } from '../catalog/changes';
+import { appendEvents } from '../events/append';
+import { lockOrder } from '../orders/order-row';
+
+export const toReview = (row: ReviewRow): Review => ({
+  ...row,
+  userId: row.userId ?? '',
+  createdAt: row.createdAt.toISOString(),
+});
+
+async function lockReview(tx: Transaction, userId: string, orderId: string) {
+  // The account's deletion takes this lock too, so no text can be added behind its back.
+  await tx.lock(`user:${userId}`);
+  const order = await lockOrder(tx, { id: orderId, userId });
+  if (!isHandedOver(order.status)) {
+    throw conflict('not_reviewable', 'You can rate the store once you have your order.');
+  }
+  return { order, review: await tx.review.findUnique({ where: { orderId } }) };
+}
+
+export function addReview(context: Context, userId: string, orderId: string, input: ReviewInput) {
+  return context.db.write(async (tx) => {
+    const { order, review } = await lockReview(tx, userId, orderId);
+    if (review) throw conflict('already_reviewed', 'You have reviewed this order already.');
+    const { storeId } = order;
+    const added = await tx.review.create({
+      data: { id: newId(), orderId, userId, storeId, createdAt: context.clock(), ...input },
+    });
+    await addToRating(context, tx, storeId, { stars: input.stars, count: 1 });
+    await appendEvents(context, tx, [order], { kind: 'change' });
+    return toReview(added);
+  });
+}
+
+export function updateReview(
+  context: Context,
+  userId: string,
+  orderId: string,
+  input: ReviewInput,
+) {
+  return context.db.write(async (tx) => {
+    const { order, review } = await lockReview(tx, userId, orderId);
+    if (!review) throw notFound('review');
+    if (context.clock() > later(review.createdAt, REVIEW_EDIT_DAYS * DAY)) {
+      throw conflict('review_closed', `A review can be changed for ${REVIEW_EDIT_DAYS} days.`);
+    }
+    const changed = await tx.review.update({ where: { orderId }, data: input });
+    await addToRating(context, tx, order.storeId, { stars: input.stars - review.stars, count: 0 });
+    await appendEvents(context, tx, [order], { kind: 'change' });
+    return toReview(changed);
+  });
+}
+
+export async function listReviews({ db }: Basics, storeId: string, query: PageQuery) {
+  const paging = byCreation(query, 'desc');
+  const [storeCount, rows] = await Promise.all([
+    db.read.store.count({ where: { id: storeId } }),
+    db.read.review.findMany({
+      where: { storeId, ...paging.where },
+      include: { user: { select: { name: true } } },
+      ...paging.window,
+    }),
+  ]);
+  if (storeCount === 0) throw notFound('store');
+  return paging.toPage(rows, ({ id, stars, text, createdAt, user }): PublicReview => ({
+    id,
+    stars,
+    text,
+    createdAt: createdAt.toISOString(),
+    authorName: user?.name.match(/\S+/)?.[0] ?? null,
+  }));
+}
