@@ -38,3 +38,4 @@ export function demoAddresses({ lan, publicUrl, port }: Options) {
     loopback: () => `http://127.0.0.1:${port()}`,
   };
 }
+export type DemoAddresses = ReturnType<typeof demoAddresses>;

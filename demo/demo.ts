@@ -9,11 +9,19 @@ import { paths } from '@home-delivery/backend/lib/paths';
 import type { RawSettings } from '@home-delivery/backend/lib/settings';
 import { claimDatabase } from '@home-delivery/backend/services/database/owner';
 import { demoAddresses } from './addresses';
-import { demoHints } from './hints';
+import { standInPartners } from './partners';
 import { readDemoSettings } from './settings';
 import { startStandInSignIn } from './sign-in';
 import { buildGateway } from './stand-ins/gateway/gateway';
 import { ARTWORK_PREFIX } from './town/artwork';
+import { findExamplePlace } from './town/example-place';
+import { hookTown } from './town/town';
+
+const NOTICE = {
+  text: 'This is a demo. Nothing is charged or delivered.',
+  linkLabel: "See the store's side",
+  url: '/demo',
+};
 
 export interface DemoOptions {
   /** 0 takes any free port. */
@@ -26,13 +34,15 @@ export interface DemoOptions {
   /** Other devices on the network can connect too. */
   lan?: boolean;
   env?: RawSettings;
+  /** Multiplies every wait of the stand-in store and agent. */
+  pace?: number;
 }
 
 /** Registers something that was started, so that it is stopped again. */
 type Keep = <Part extends { close(): PromiseLike<unknown> }>(part: Part) => Part;
 
 async function assemble(options: DemoOptions, keep: Keep) {
-  const { port, dataDir, lan = false, env = {} } = options;
+  const { port, dataDir, lan = false, manual = false, env = {}, pace = 1 } = options;
 
   const gateway = keep(
     await buildGateway({
@@ -54,14 +64,19 @@ async function assemble(options: DemoOptions, keep: Keep) {
   const signIn = keep(await startStandInSignIn());
 
   const basics = { db, settings, clock: () => new Date(), log: createLog(settings) };
-  const { app } = await buildServer({
+  const example = await findExamplePlace(basics);
+  const isInRegion = example.country === settings.region.country;
+  const { app, context } = await buildServer({
     ...basics,
     providers: signIn.providers,
     originOf: ({ host }): string => addresses.recognise(host) ?? addresses.url(),
-    hints: await demoHints(basics),
+    hints: { notice: NOTICE, examplePostalCode: isInRegion ? example.postalCode : null },
   });
   keep(app);
+  if (!options.empty) hookTown({ app, context }, example);
 
+  const partners = standInPartners(basics, { addresses, keys, manual });
+  await app.register(partners.pages);
   await app.register(signIn.pages);
   await app.register(gateway.page);
   await app.register(fastifyStatic, {
@@ -73,6 +88,7 @@ async function assemble(options: DemoOptions, keep: Keep) {
   });
 
   await app.listen({ host: lan ? '0.0.0.0' : '127.0.0.1', port });
+  partners.start(pace).forEach(keep);
   return { url: addresses.url(), lanUrls: addresses.lanUrls(), keys };
 }
 

@@ -1,7 +1,7 @@
-import formBody from '@fastify/formbody';
 import { moneyFormatter } from '@home-delivery/core';
 import { code as currencyByCode } from 'currency-codes';
 import type { FastifyPluginAsync } from 'fastify';
+import { readForms } from '../web/forms';
 import { html } from '../web/html';
 import { sendPage } from '../web/page';
 import type { Charge, Ledger } from './ledger';
@@ -31,14 +31,11 @@ function question({ amountMinor, currency }: Charge) {
 export const confirmPage =
   (ledger: Ledger): FastifyPluginAsync =>
   async (app) => {
-    if (!app.hasContentTypeParser('application/x-www-form-urlencoded')) {
-      await app.register(formBody);
-    }
+    await readForms(app);
 
     app.route<Visit>({
       method: ['GET', 'POST'],
       url: `${CONFIRM_PATH}/:pageId`,
-      schema: { hide: true },
       handler({ method, params, body }, reply) {
         const charge = ledger.byPage(params.pageId);
         if (!charge) {

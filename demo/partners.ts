@@ -1,0 +1,37 @@
+import type { Basics } from '@home-delivery/backend/context';
+import { createApi } from '@home-delivery/core';
+import type { DemoAddresses } from './addresses';
+import { counterPages } from './stand-ins/counter/counter';
+import { startAgent } from './stand-ins/partners/agent';
+import { agentMoves } from './stand-ins/partners/agent-moves';
+import { startStore } from './stand-ins/partners/store';
+import { storeRecords } from './store-records';
+import { wayBetween } from './town/map/way';
+
+interface Options {
+  addresses: DemoAddresses;
+  keys: { store: string; delivery: string };
+  manual: boolean;
+}
+
+/** The stand-in store and agent: the pages on which a person plays them, and their own routines. */
+export function standInPartners(basics: Basics, { addresses, keys, manual }: Options) {
+  const storeApi = createApi({ origin: addresses.loopback, token: () => keys.store });
+  const deliveryApi = createApi({ origin: addresses.loopback, token: () => keys.delivery });
+  const agent = agentMoves(deliveryApi, wayBetween);
+
+  return {
+    pages: counterPages({
+      storeApi,
+      deliveryApi,
+      agent,
+      manual,
+      records: storeRecords(basics),
+      currency: basics.settings.region,
+      isOwnHost: (host) => addresses.recognise(host) !== undefined,
+    }),
+    /** Call this once the server listens. */
+    start: (pace: number) =>
+      manual ? [] : [startStore(storeApi, pace), startAgent(deliveryApi, agent, pace)],
+  };
+}

@@ -1,0 +1,121 @@
+import type { Message, OrderStatus, PartnerOrder } from '@home-delivery/core';
+import { html } from '../web/html';
+import { button, form } from './forms';
+
+export interface OrderView {
+  /** As the store system sees it. */
+  order: PartnerOrder;
+  /** What only the delivery system sees. Null for a takeaway. */
+  delivery: { address: PartnerOrder['address']; messages: Message[] } | null;
+}
+
+const STATUS_WORDS: Partial<Record<OrderStatus, string>> = {
+  placed: 'New',
+  accepted: 'Accepted',
+  preparing: 'Preparing',
+  ready: 'Waiting for pickup',
+  picked_up_by_agent: 'On the way',
+};
+const FULFILMENT_WORDS = {
+  standard: 'Delivery',
+  express: 'Express delivery',
+  takeaway: 'Takeaway',
+};
+const ARRIVAL_WORDS = { on_my_way: 'The customer is on the way', here: 'The customer is here' };
+
+const timeAt = (moment: string, timeZone: string) =>
+  new Date(moment).toLocaleString('en-GB', {
+    timeZone,
+    weekday: 'short',
+    hour: '2-digit',
+    minute: '2-digit',
+  });
+
+function nextStep({ status, fulfilment }: PartnerOrder) {
+  switch (status) {
+    case 'placed':
+      return html`${button('accept', 'Accept', 'main')}${button('reject', 'Reject', 'danger')}`;
+    case 'accepted':
+      return button('prepare', 'Start preparing', 'main');
+    case 'preparing':
+      return fulfilment === 'takeaway'
+        ? button('set-out', 'Mark ready', 'main')
+        : button('pick-up', 'Hand to the agent', 'main');
+    case 'ready':
+      return html`<label class="grow">
+          Pickup code
+          <input name="code" required autocomplete="off" autocapitalize="characters" />
+        </label>
+        ${button('hand-over', 'Hand over', 'main')}`;
+    default:
+      return html`${button('deliver', 'Mark delivered', 'main')}${button('ride', 'Ride halfway')}`;
+  }
+}
+
+const readyTimeForm = ({ id, status }: PartnerOrder) =>
+  form(
+    id,
+    html`<input type="hidden" name="status" value="${status}" />
+      <label class="grow">
+        Ready in (minutes)<input name="minutes" type="number" min="0" max="2880" required />
+      </label>
+      ${button('revise', 'Set ready time')}`,
+  );
+
+function deliverySide(
+  { id }: PartnerOrder,
+  { address, messages }: NonNullable<OrderView['delivery']>,
+) {
+  const lines = messages.map(
+    ({ senderRole, text }) =>
+      html`<li><b>${senderRole === 'agent' ? 'Agent' : 'Customer'}:</b> ${text}</li>`,
+  );
+  return html`<h3>The agent's side</h3>
+    ${address && html`<p>${address.line}, ${address.city} ${address.notes && html`<q>${address.notes}</q>`}</p>`}
+    ${
+      lines.length > 0 &&
+      html`<ul aria-label="Chat">
+        ${lines}
+      </ul>`
+    }
+    ${form(
+      id,
+      html`<label class="grow">
+          Message to the customer<input name="text" required maxlength="500" autocomplete="off" />
+        </label>
+        ${button('say', 'Send')}`,
+    )}`;
+}
+
+export function orderCard({ order, delivery }: OrderView, money: (minor: number) => string) {
+  const { id, store, status, pickupAt, readyAt, arrival, collectMinor } = order;
+  const isInKitchen = status === 'accepted' || status === 'preparing';
+  const facts = [
+    FULFILMENT_WORDS[order.fulfilment],
+    order.customerName,
+    collectMinor > 0 ? `Collect ${money(collectMinor)}` : `${money(order.totalMinor)} paid`,
+    order.checkId && 'Check ID',
+    pickupAt && `Pickup ${timeAt(pickupAt, store.timeZone)}`,
+    isInKitchen && readyAt && `Ready ${timeAt(readyAt, store.timeZone)}`,
+  ];
+  const photos = (order.prescriptionPhotoUrls ?? []).map((url, index) => {
+    const href = `/demo/orders/${id}/prescriptions/${url.split('/').at(-1) ?? ''}`;
+    return html`<li><a href="${href}">Prescription photo ${index + 1}</a></li>`;
+  });
+
+  return html`<article id="order-${id}" class="card stack" aria-labelledby="title-${id}">
+    <div>
+      <div class="row">
+        <h2 id="title-${id}" class="grow">${store.name} · ${order.number}</h2>
+        <span class="tag">${STATUS_WORDS[status]}</span>
+      </div>
+      <p class="secondary">${facts.filter(Boolean).join(' · ')}</p>
+    </div>
+    ${arrival && html`<p class="notice">${ARRIVAL_WORDS[arrival.state]}${arrival.note && `: ${arrival.note}`}</p>`}
+    <ul>
+      ${order.lines.map(({ qty, name }) => html`<li>${qty} × ${name}</li>`)} ${photos}
+    </ul>
+    ${form(id, nextStep(order))} ${isInKitchen && readyTimeForm(order)}
+    ${delivery && deliverySide(order, delivery)}
+  </article>`;
+}

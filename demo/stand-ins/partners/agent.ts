@@ -1,0 +1,46 @@
+import { type Api, isOpenStatus, type PartnerOrder } from '@home-delivery/core';
+import type { AgentMoves } from './agent-moves';
+import { greeting, replyTo } from './replies';
+import { type Clock, startWorker } from './worker';
+
+const SECONDS_AT_STORE = 30;
+const SECONDS_RIDING = 60;
+const SECONDS_BETWEEN_POSITIONS = 2;
+const SECONDS_TYPING = 2;
+
+/** The delivery system: an agent collects each order, rides to the door, and answers the chat. */
+export function startAgent(api: Api, moves: AgentMoves, pace: number) {
+  async function ride(order: PartnerOrder, clock: Clock) {
+    for (let seconds = 0; seconds < SECONDS_RIDING; seconds += SECONDS_BETWEEN_POSITIONS) {
+      await moves.reportPosition(order, (seconds + SECONDS_BETWEEN_POSITIONS) / SECONDS_RIDING);
+      await clock.wait(SECONDS_BETWEEN_POSITIONS);
+    }
+  }
+
+  async function takeNextStep(order: PartnerOrder, clock: Clock) {
+    if (order.status === 'preparing') {
+      const assigned = await moves.assign(order);
+      await clock.wait(SECONDS_AT_STORE);
+      await moves.pickUp(assigned);
+    } else if (order.status === 'picked_up_by_agent') {
+      await ride(order, clock);
+      await moves.deliver(order);
+    }
+  }
+
+  async function chat(order: PartnerOrder, clock: Clock) {
+    // Nobody is sent for an order that its store has yet to accept.
+    if (!isOpenStatus(order.status) || order.status === 'placed') return;
+    await clock.wait(SECONDS_TYPING);
+    const last = (await moves.readChat(order)).at(-1);
+    if (last?.senderRole === 'customer') await moves.say(order, replyTo(last.text));
+    if (!last && order.status === 'picked_up_by_agent') {
+      await moves.say(order, greeting(order.customerName));
+    }
+  }
+
+  return startWorker(api, pace, [
+    { stage: ({ status }) => status, task: takeNextStep },
+    { task: chat },
+  ]);
+}

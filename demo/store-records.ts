@@ -1,0 +1,29 @@
+import type { Basics } from '@home-delivery/backend/context';
+import { getStore } from '@home-delivery/backend/services/catalog/lookup';
+import { toProduct, toStore } from '@home-delivery/backend/services/catalog/replies';
+import type { StoreRecords } from './stand-ins/counter/parts';
+
+const MOST_SHOWN = 100;
+
+function named<Row extends { name: string }>(rows: Row[], name: string) {
+  const found = rows.filter((row) => row.name.toLowerCase().includes(name.toLowerCase()));
+  return { shown: found.slice(0, MOST_SHOWN), total: found.length };
+}
+
+/** The stand-in store system has no records of its own, so it borrows the server's. */
+export const storeRecords = (basics: Basics): StoreRecords => ({
+  getStore: (id) => getStore(basics, id),
+
+  async findStores(name) {
+    const rows = await basics.db.read.store.findMany({ orderBy: { name: 'asc' } });
+    const { shown, total } = named(rows, name);
+    return { stores: shown.map((row) => toStore(basics, row)), total };
+  },
+
+  async findProducts(storeId, name) {
+    const store = await getStore(basics, storeId);
+    const query = { where: { storeId }, orderBy: { position: 'asc' } } as const;
+    const { shown, total } = named(await basics.db.read.product.findMany(query), name);
+    return { products: shown.map((row) => toProduct(basics, row, store)), total };
+  },
+});

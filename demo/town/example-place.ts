@@ -1,0 +1,30 @@
+import type { Basics } from '@home-delivery/backend/context';
+import { BUILT_IN_COUNTRY } from '@home-delivery/backend/services/map/built-in-codes';
+import { findMapStart } from '@home-delivery/backend/services/map/map-start';
+import { importedAround } from '@home-delivery/backend/services/map/postal-codes';
+import type { PostalPlace } from '@home-delivery/core';
+
+const PORTLAND = {
+  postalCode: '97205',
+  city: 'Portland',
+  country: 'US',
+  lat: 45.5207,
+  lng: -122.6888,
+};
+const NEAR_KM = 25;
+
+/**
+ * Where the demo starts a newcomer off. Outside the United States only imported postal codes
+ * work, so it is one of those, near the imported stores if there are any.
+ */
+export async function findExamplePlace(basics: Basics): Promise<PostalPlace> {
+  const { country } = basics.settings.region;
+  if (country === BUILT_IN_COUNTRY) return PORTLAND;
+  const start = await findMapStart(basics);
+  const near = start ? await importedAround(basics.db.read, start, NEAR_KM, 1) : [];
+  return (
+    near.find((place) => place.country === country) ??
+    (await basics.db.read.postalPlace.findFirst({ where: { country } })) ??
+    PORTLAND
+  );
+}
