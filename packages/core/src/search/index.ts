@@ -1,1 +1,3 @@
-export {};
+export * from './filters';
+export * from './match';
+export * from './text';
