@@ -22,16 +22,18 @@ export const storeInput = (given: Partial<StoreInput> = {}): StoreInput => ({
 
 type GivenProduct = string | Partial<ProductInput>;
 
+export const productInput = ({ settings }: TestServer['context'], given: GivenProduct) => ({
+  id: newId(),
+  name: 'Whole milk',
+  section: 'Everyday',
+  priceMinor: 1000,
+  currency: settings.region.currency,
+  ...(typeof given === 'string' ? { name: given } : given),
+});
+
 /** Adds products, each given by its name or by the fields that matter, and returns them in full. */
 export async function addProducts(server: TestServer, storeId: string, given: GivenProduct[]) {
-  const items = given.map((product) => ({
-    id: newId(),
-    name: 'Whole milk',
-    section: 'Everyday',
-    priceMinor: 1000,
-    currency: server.context.settings.region.currency,
-    ...(typeof product === 'string' ? { name: product } : product),
-  }));
+  const items = given.map((product) => productInput(server.context, product));
   await server.storeSystem.putProducts({ params: { id: storeId }, body: { items } });
   return items.map((item) => ({ ...item, storeId }));
 }

@@ -19,26 +19,25 @@ interface Selection {
   /** Selects the rows whose `key` column holds one of `values`. */
   key: string;
   values: readonly string[];
-  /** A further SQL condition. */
-  and?: string;
 }
 
 /** Reads rows as tuples, in no particular order. */
 export async function selectTuples<Tuple>(
   dialect: Dialect,
   reader: Reader,
-  { table, columns, key, values, and = 'true' }: Selection,
+  { table, columns, key, values }: Selection,
 ): Promise<Tuple[]> {
+  if (values.length === 0) return [];
   const [{ json }] = await (dialect === 'sqlite'
     ? reader.$queryRawUnsafe<[{ json: string }]>(
         `SELECT json_group_array(json_array(${columns})) AS "json" FROM "${table}"
-         WHERE "${key}" IN (SELECT value FROM json_each(?)) AND ${and}`,
+         WHERE "${key}" IN (SELECT value FROM json_each(?))`,
         JSON.stringify(values),
       )
     : reader.$queryRawUnsafe<[{ json: string }]>(
         `SELECT coalesce(json_agg(json_build_array(${columns})), '[]')::text AS "json"
          FROM "${table}"
-         WHERE "${key}" = ANY(ARRAY(SELECT json_array_elements_text($1::json))) AND ${and}`,
+         WHERE "${key}" = ANY(ARRAY(SELECT json_array_elements_text($1::json)))`,
         JSON.stringify(values),
       ));
   return JSON.parse(json) as Tuple[];

@@ -12,6 +12,7 @@ import {
   type Tally,
   writeInBatches,
 } from './changes';
+import { groupBy } from './group-by';
 import type { ProductRow } from './replies';
 
 type ProductItem = Partial<ProductInput> & { id: string };
@@ -114,7 +115,10 @@ export async function writeProducts(
     merged.set(sent.id, merge(sent, merged.get(sent.id) ?? stored.get(sent.id), index, currency));
   });
 
-  const rows = [...merged.values()];
+  // A section's products are numbered together, so it keeps its place when its first one goes.
+  const rows = [
+    ...groupBy(merged.values(), (row) => `${row.storeId} ${row.section}`).values(),
+  ].flat();
   const isWholeMenu = stored.size === productCount && changes.every((sent) => sent.section);
   const isReordered =
     isWholeMenu && rows.some((row, index) => row.position <= (rows[index - 1]?.position ?? 0));

@@ -118,6 +118,7 @@ export const catalogRoutes = {
     query: pageQuery.extend({
       q: text(MAX_QUERY_LENGTH).optional(),
       section: text(100).optional(),
+      fromSection: text(100).optional().describe('Start at this section, and go on past it'),
     }),
     reply: pageOf(productSchema).extend({
       sections: z.array(z.string()),

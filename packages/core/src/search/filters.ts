@@ -65,11 +65,14 @@ export function filterTest(
 
 export const OFTEN_ORDER_COUNT = 3;
 
+/** In kilometres, for regions that use them and for those that use miles: 1, 2, 3 and 5. */
+export const DISTANCE_CHOICES = { km: [1, 3, 5, 10], miles: [1.6, 3.2, 4.8, 8] } as const;
+
 /** The values that the app offers for each filter, and that `/search/counts` counts. */
 export const FILTER_CHOICES = {
   category: CATEGORIES,
   minRating: [3, 4, 4.5],
-  maxKm: [1, 3, 5, 10],
+  maxKm: [...DISTANCE_CHOICES.km, ...DISTANCE_CHOICES.miles],
   openNow: [true],
   takeaway: [true],
   delivers: [true],

@@ -1,0 +1,19 @@
+import type { Context } from '../context';
+import { listBuyAgain, listOrderAgain } from '../services/search/again';
+import { forgetSearches, listRecentSearches, recordSearch } from '../services/search/recent';
+import { planList } from '../services/search/shopping-list';
+import { countStores, getCoverage, listStores } from '../services/search/stores';
+import type { Handlers } from './router';
+
+export const searchHandlers = (context: Context) =>
+  ({
+    listStores: ({ userId, query }) => listStores(context, userId, query),
+    countStores: ({ userId, query }) => countStores(context, userId, query),
+    getCoverage: ({ query }) => getCoverage(context, query),
+    planList: ({ userId, body }) => planList(context, userId, body),
+    listRecentSearches: ({ userId, query }) => listRecentSearches(context, userId, query),
+    recordSearch: ({ userId, body }) => recordSearch(context, userId, body.query),
+    forgetSearches: ({ userId, query }) => forgetSearches(context, userId, query.query),
+    listOrderAgain: ({ userId, query }) => listOrderAgain(context, userId, query),
+    listBuyAgain: ({ userId, query }) => listBuyAgain(context, userId, query),
+  }) satisfies Partial<Handlers>;

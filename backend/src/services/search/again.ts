@@ -1,0 +1,62 @@
+import type { OrderLine, PageQuery, Point } from '@home-delivery/core';
+import type { Context } from '../../context';
+import { readCursor, toPage } from '../../lib/cursor';
+import { FLAG } from '../catalog/shelf';
+import { Cards } from './cards';
+import { habitOf, purchasesOf } from './history';
+import { firstRanked, positionOf, rankSchema } from './ranked-page';
+import { viewpointOf } from './viewpoint';
+
+const ORDERED_BEFORE = { previouslyOrdered: true };
+
+export async function listOrderAgain(context: Context, userId: string, query: Point & PageQuery) {
+  const after = readCursor(rankSchema, query.cursor);
+  const view = await viewpointOf(context, userId, query);
+  const known = view.listed(ORDERED_BEFORE).flatMap((candidate) => {
+    const { history, store } = candidate;
+    return history ? { first: -habitOf(history), second: 0, id: store.id, candidate, history } : [];
+  });
+
+  const cards = new Cards(context);
+  const ranked = firstRanked(known, query.limit + 1, after);
+  const { items, nextCursor } = toPage(ranked, query.limit, positionOf, (each) => each);
+  const orders = await context.db.read.order.findMany({
+    where: { id: { in: items.map(({ history }) => history.lastOrderId) } },
+    select: { id: true, createdAt: true, subtotalMinor: true, lines: true },
+  });
+  return {
+    items: items.flatMap(({ candidate, history }) => {
+      const order = orders.find(({ id }) => id === history.lastOrderId);
+      if (!order) return [];
+      const lines = JSON.parse(order.lines) as OrderLine[];
+      const lastOrder = { ...order, createdAt: order.createdAt.toISOString(), lines };
+      return { ...cards.store(candidate), lastOrder };
+    }),
+    nextCursor,
+  };
+}
+
+/** Leaves out what can't be bought from here today: removed, out of stock or out of range. */
+export async function listBuyAgain(context: Context, userId: string, query: Point & PageQuery) {
+  const after = readCursor(rankSchema, query.cursor);
+  const purchases = await purchasesOf(context, userId);
+  const view = await viewpointOf(context, userId, query);
+  const stores = new Map(view.listed(ORDERED_BEFORE).map((each) => [each.store.id, each]));
+
+  const onSale = purchases.flatMap(({ productId, storeId, times, lastAt }) => {
+    const candidate = stores.get(storeId);
+    const slot = candidate?.shelf.slotOf(productId);
+    if (!candidate || slot === undefined || candidate.shelf.has(slot, FLAG.outOfStock)) return [];
+    return { first: -times, second: -lastAt, id: productId, candidate, slot, times };
+  });
+
+  const cards = new Cards(context);
+  const ranked = firstRanked(onSale, query.limit + 1, after);
+  return cards.finish(
+    toPage(ranked, query.limit, positionOf, ({ candidate, slot, times }) => ({
+      product: cards.product(candidate, slot),
+      store: cards.store(candidate),
+      times,
+    })),
+  );
+}

@@ -1,0 +1,92 @@
+import {
+  deliversAt,
+  deliveryFeeMinor,
+  estimatedMinutes,
+  type ListedStore,
+  type Product,
+} from '@home-delivery/core';
+import type { Context } from '../../context';
+import { selectTuples } from '../../lib/database/bulk';
+import { isAgeRestricted } from '../catalog/replies';
+import { FLAG } from '../catalog/shelf';
+import type { IndexedStore } from '../catalog/store-index';
+import type { Candidate } from './viewpoint';
+
+export function etaMinutesOf({ store, distanceKm }: Candidate, forPickup: boolean) {
+  const fulfilment = forPickup || !deliversAt(store, distanceKm) ? 'takeaway' : 'standard';
+  return estimatedMinutes(fulfilment, store.prepMinutes, distanceKm);
+}
+
+type Details = [id: string, description: string | null, imageUrl: string | null];
+
+/** Makes the stores and products of one reply from the index. */
+export class Cards {
+  private readonly lexicon;
+  private readonly now;
+  private readonly undetailed: Product[] = [];
+
+  /** Make it in the same turn as the search, so that both see the same index. */
+  constructor(private readonly context: Context) {
+    this.lexicon = context.catalog.index.lexicon;
+    this.now = context.clock().getTime();
+  }
+
+  store(candidate: Candidate, forPickup = false, matches: Product[] = []): ListedStore {
+    const { store, distanceKm, history } = candidate;
+    const { isOpen, opensAt, closesAt } = candidate.timetable.at(this.now);
+    const delivers = deliversAt(store, distanceKm);
+    const { region } = this.context.settings;
+    return Object.assign({}, store, {
+      isOpen,
+      opensAt,
+      closesAt,
+      distanceKm,
+      etaMinutes: isOpen ? etaMinutesOf(candidate, forPickup) : null,
+      delivers,
+      deliveryFeeMinor: delivers ? deliveryFeeMinor('standard', distanceKm, region) : null,
+      matches,
+      history: history && {
+        orderCount: history.orderCount,
+        lastOrderedAt: new Date(history.lastOrderedAt).toISOString(),
+      },
+    });
+  }
+
+  product({ store, shelf }: Pick<IndexedStore, 'store' | 'shelf'>, slot: number): Product {
+    const saidRestricted = shelf.has(slot, FLAG.saidRestricted | FLAG.saidUnrestricted)
+      ? shelf.has(slot, FLAG.saidRestricted)
+      : null;
+    const product = {
+      id: shelf.id(slot),
+      storeId: store.id,
+      name: this.lexicon.name(shelf.nameId(slot)).text,
+      section: shelf.section(slot),
+      description: null,
+      priceMinor: shelf.priceMinor(slot),
+      currency: this.context.settings.region.currency,
+      prescriptionRequired: shelf.has(slot, FLAG.prescription),
+      ageRestricted: isAgeRestricted(saidRestricted, store.category),
+      inStock: !shelf.has(slot, FLAG.outOfStock),
+      imageUrl: null,
+    };
+    if (shelf.hasDetails) this.undetailed.push(product);
+    return product;
+  }
+
+  /** Returns the reply, once its products have their descriptions and pictures: one query at most. */
+  async finish<Reply>(reply: Reply): Promise<Reply> {
+    if (this.undetailed.length === 0) return reply;
+    const { dialect, read } = this.context.db;
+    const rows = await selectTuples<Details>(dialect, read, {
+      table: 'Product',
+      columns: '"id", "description", "imageUrl"',
+      key: 'id',
+      values: this.undetailed.map(({ id }) => id),
+    });
+    const byId = new Map(rows.map((row) => [row[0], row]));
+    for (const product of this.undetailed) {
+      [, product.description = null, product.imageUrl = null] = byId.get(product.id) ?? [];
+    }
+    return reply;
+  }
+}

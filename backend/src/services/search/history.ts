@@ -1,0 +1,120 @@
+import type { OrderLine, StoreHistory } from '@home-delivery/core';
+import { LRUCache } from 'lru-cache';
+import type { Context } from '../../context';
+import type { Reader } from '../../lib/database/database';
+import { DAY, MINUTE } from '../../lib/time';
+
+export interface KnownStore extends StoreHistory {
+  lastOrderId: string;
+  /** The orders there, each counting half as much per `HALF_LIFE` before the last one. */
+  weight: number;
+}
+
+export interface Purchase {
+  productId: string;
+  storeId: string;
+  /** How many orders had it. */
+  times: number;
+  lastAt: number;
+}
+
+interface History {
+  /** The number of the customer's latest order event when this was read. */
+  stamp: string;
+  stores: Promise<Map<string, KnownStore>>;
+  purchases?: Promise<Purchase[]>;
+}
+
+export const createHistoryCache = () =>
+  new LRUCache<string, History>({ max: 10_000, ttl: 10 * MINUTE });
+export type HistoryCache = ReturnType<typeof createHistoryCache>;
+
+const HALF_LIFE = 30 * DAY;
+
+/** How often and how lately, in one number whose order among stores doesn't change with time. */
+export const habitOf = ({ weight, lastOrderedAt }: KnownStore) =>
+  Math.log2(weight) + lastOrderedAt / HALF_LIFE;
+
+const standingOrders = (userId: string) => ({
+  where: { userId, status: { not: 'cancelled' as const } },
+  orderBy: [{ createdAt: 'desc' as const }, { id: 'desc' as const }],
+});
+
+async function readStores(read: Reader, userId: string) {
+  const orders = await read.order.findMany({
+    ...standingOrders(userId),
+    select: { id: true, storeId: true, status: true, createdAt: true },
+  });
+  const reviews = await read.review.findMany({
+    where: { userId },
+    orderBy: [{ createdAt: 'asc' }, { id: 'asc' }],
+    select: { storeId: true, stars: true },
+  });
+  const latestStars = new Map(reviews.map(({ storeId, stars }) => [storeId, stars]));
+
+  const stores = new Map<string, KnownStore>();
+  for (const { id, storeId, status, createdAt } of orders) {
+    const known = stores.get(storeId) ?? {
+      orderCount: 0,
+      lastOrderedAt: createdAt.getTime(),
+      pickedUp: false,
+      myRating: latestStars.get(storeId) ?? null,
+      lastOrderId: id,
+      weight: 0,
+    };
+    known.orderCount += 1;
+    known.pickedUp ||= status === 'collected';
+    known.weight += 2 ** ((createdAt.getTime() - known.lastOrderedAt) / HALF_LIFE);
+    stores.set(storeId, known);
+  }
+  return stores;
+}
+
+async function readPurchases(read: Reader, userId: string) {
+  const orders = await read.order.findMany({
+    ...standingOrders(userId),
+    select: { storeId: true, lines: true, createdAt: true },
+  });
+  const purchases = new Map<string, Purchase>();
+  for (const { storeId, lines, createdAt } of orders) {
+    for (const { productId } of JSON.parse(lines) as OrderLine[]) {
+      const earlier = purchases.get(productId);
+      if (earlier) earlier.times += 1;
+      else purchases.set(productId, { productId, storeId, times: 1, lastAt: createdAt.getTime() });
+    }
+  }
+  return [...purchases.values()];
+}
+
+/** A failed read is not kept. */
+function forgetOnFailure<Value>({ catalog }: Context, userId: string, reading: Promise<Value>) {
+  reading.catch(() => catalog.histories.delete(userId));
+  return reading;
+}
+
+/**
+ * Each order, move and review writes an event, so one probe of an index tells whether the kept
+ * history is current, whichever server made the change.
+ */
+async function currentHistory(context: Context, userId: string) {
+  const { read } = context.db;
+  const [{ latest }] = await read.$queryRaw<[{ latest: bigint | number | null }]>`
+    SELECT max("number") AS "latest" FROM "OrderEvent" WHERE "userId" = ${userId}`;
+  const stamp = String(latest);
+  let history = context.catalog.histories.get(userId);
+  if (history?.stamp !== stamp) {
+    history = { stamp, stores: forgetOnFailure(context, userId, readStores(read, userId)) };
+    context.catalog.histories.set(userId, history);
+  }
+  return history;
+}
+
+/** The stores that the customer has ordered from, by id. */
+export const knownStoresOf = async (context: Context, userId: string) =>
+  (await currentHistory(context, userId)).stores;
+
+export async function purchasesOf(context: Context, userId: string) {
+  const history = await currentHistory(context, userId);
+  history.purchases ??= forgetOnFailure(context, userId, readPurchases(context.db.read, userId));
+  return history.purchases;
+}

@@ -1,0 +1,58 @@
+import { id, type PageQuery, termsOf } from '@home-delivery/core';
+import { z } from 'zod';
+import type { Context } from '../../context';
+import { readCursor, toPage } from '../../lib/cursor';
+import { notFound } from '../../lib/errors';
+import type { Shelf } from '../catalog/shelf';
+import { Cards } from './cards';
+import { interpret, type Scope } from './interpret';
+
+/** The last product's id, and its place in the list in case it is gone by the next page. */
+const cursorSchema = z.tuple([id, z.int().min(0)]);
+
+type ProductQuery = PageQuery & { q?: string; section?: string; fromSection?: string };
+
+function startOf(shelf: Shelf, slots: number[], { cursor, fromSection }: ProductQuery) {
+  const after = readCursor(cursorSchema, cursor);
+  if (!after) {
+    return fromSection
+      ? Math.max(
+          0,
+          slots.findIndex((slot) => shelf.section(slot) === fromSection),
+        )
+      : 0;
+  }
+  const place = slots.indexOf(shelf.slotOf(after[0]) ?? -1);
+  return place < 0 ? after[1] : place + 1;
+}
+
+/** A store's page: its products in its own order, or those that match `q`, best first. */
+export function listProducts(context: Context, storeId: string, query: ProductQuery) {
+  const { q = '', section, limit } = query;
+  const { index } = context.catalog;
+  const indexed = index.get(storeId);
+  if (!indexed) throw notFound('store');
+  const { shelf } = indexed;
+
+  const terms = termsOf(q);
+  const products = { labels: [], shelf };
+  const scope: Scope = { lexicon: index.lexicon, someStore: (test) => test(products), skipped: 0 };
+  const text = terms.length > 0 ? interpret(scope, terms) : undefined;
+  const found = text?.matcher.products(products).map(({ slot }) => slot) ?? shelf.slots();
+  const slots = section ? found.filter((slot) => shelf.section(slot) === section) : found;
+
+  const cards = new Cards(context);
+  const start = startOf(shelf, slots, query);
+  const page = toPage(
+    slots.slice(start, start + limit + 1),
+    limit,
+    (slot) => [shelf.id(slot), start + limit - 1],
+    (slot) => cards.product(indexed, slot),
+  );
+  return cards.finish({
+    ...page,
+    sections: shelf.sections,
+    correctedQuery: text?.correctedQuery ?? null,
+    suggestedQuery: text?.suggestedQuery ?? null,
+  });
+}

@@ -1,0 +1,132 @@
+import {
+  activeFilters,
+  choiceKey,
+  type Coverage,
+  FILTER_CHOICES,
+  FILTER_NAMES,
+  type PageQuery,
+  type Point,
+  type Sort,
+  type StoreFilters,
+  termsOf,
+} from '@home-delivery/core';
+import { z } from 'zod';
+import type { Context } from '../../context';
+import { readCursor, toPage } from '../../lib/cursor';
+import { HOUR } from '../../lib/time';
+import { FLAG } from '../catalog/shelf';
+import { Cards } from './cards';
+import { interpret } from './interpret';
+import { type Matcher, readingOf } from './matcher';
+import { firstRanked, positionOf, rankSchema } from './ranked-page';
+import { type Hit, promoteRunnersUp, toHit } from './ranking';
+import { type Candidate, Viewpoint, viewpointOf } from './viewpoint';
+
+type Search = Point & StoreFilters & { q?: string };
+
+const MAX_MATCHES = 3;
+const WIDEST_CHOICE_KM = Math.max(...FILTER_CHOICES.maxKm);
+
+/** A filter that hides what the words find is no reason to correct them. */
+function interpretNearby(view: Viewpoint, search: Search, listed: Candidate[]) {
+  const terms = termsOf(search.q ?? '');
+  if (terms.length === 0) return undefined;
+  const isListed = view.testFor(search);
+  const someStore = (test: (store: Candidate) => boolean) =>
+    listed.some(test) || view.nearby().some((store) => !isListed(store) && test(store));
+  return interpret({ lexicon: view.index.lexicon, someStore, skipped: FLAG.outOfStock }, terms);
+}
+
+/** Returns a count of what the search would find with some of its filters changed. */
+function counterFor(view: Viewpoint, search: Search, matcher: Matcher | undefined) {
+  const reachable = view.reachable(search, WIDEST_CHOICE_KM);
+  const found = matcher ? reachable.filter((store) => matcher.score(store) > 0) : reachable;
+  return (change: StoreFilters) => {
+    const passes = view.testFor({ ...search, ...change });
+    let count = 0;
+    for (const candidate of found) if (passes(candidate)) count += 1;
+    return count;
+  };
+}
+
+function filterToLoosen(view: Viewpoint, search: Search, matcher: Matcher | undefined) {
+  const active = activeFilters(search);
+  if (active.length === 0) return null;
+  const countWith = counterFor(view, search, matcher);
+  const [best] = active
+    .map((filter) => ({ filter, total: countWith({ [filter]: undefined }) }))
+    .sort((a, b) => b.total - a.total);
+  return best?.total ? best : null;
+}
+
+/** The best products, but each correction's best comes before a second of any. */
+function slotsToShow(matcher: Matcher, candidate: Candidate) {
+  const found = matcher.products(candidate);
+  const leads = found.filter(
+    ({ score }, at) => readingOf(score) !== readingOf(found[at - 1]?.score ?? 0),
+  );
+  const shown = new Set([...leads, ...found.slice(0, MAX_MATCHES)].map(({ slot }) => slot));
+  return [...shown].slice(0, MAX_MATCHES);
+}
+
+/** Later pages rank as of the first page's moment, so a store that closes doesn't come twice. */
+const cursorSchema = z.tuple([rankSchema, z.number()]);
+
+export async function listStores(
+  context: Context,
+  userId: string,
+  search: Search & PageQuery & { sort: Sort },
+) {
+  const now = context.clock().getTime();
+  const [after, began = now] = readCursor(cursorSchema, search.cursor) ?? [];
+  const rankedAt = Math.abs(now - began) < HOUR ? began : now;
+  const view = await viewpointOf(context, userId, search, rankedAt);
+
+  const listed = view.listed(search);
+  const text = interpretNearby(view, search, listed);
+  const forPickup = search.takeaway === true;
+  const hits: Hit[] = [];
+  for (const candidate of listed) {
+    const score = text?.matcher.score(candidate) ?? 0;
+    if (!text || score > 0) hits.push(toHit(candidate, score, search.sort, forPickup));
+  }
+  if (text?.correctedQuery && search.sort === 'best') promoteRunnersUp(hits);
+
+  const cards = new Cards(context);
+  const toCard = ({ candidate }: Hit) => {
+    const slots = text ? slotsToShow(text.matcher, candidate) : [];
+    const matches = slots.map((slot) => cards.product(candidate, slot));
+    return cards.store(candidate, forPickup, matches);
+  };
+  const ranked = firstRanked(hits, search.limit + 1, after);
+  return cards.finish({
+    ...toPage(ranked, search.limit, (hit) => [positionOf(hit), rankedAt], toCard),
+    total: hits.length,
+    correctedQuery: text?.correctedQuery ?? null,
+    suggestedQuery: text?.suggestedQuery ?? null,
+    loosen: hits.length === 0 ? filterToLoosen(view, search, text?.matcher) : null,
+  });
+}
+
+export async function countStores(context: Context, userId: string, search: Search) {
+  const view = await viewpointOf(context, userId, search);
+  const text = interpretNearby(view, search, view.listed(search));
+  const countWith = counterFor(view, search, text?.matcher);
+  const choices = FILTER_NAMES.flatMap((name) =>
+    FILTER_CHOICES[name].map(
+      (value) => [choiceKey(name, value), countWith({ [name]: value })] as const,
+    ),
+  );
+  return { total: countWith({}), choices: Object.fromEntries(choices) };
+}
+
+export function getCoverage(context: Context, point: Point): Coverage {
+  const view = new Viewpoint(context, point, context.clock().getTime());
+  const countBy = (filters: StoreFilters) => {
+    const counts = { food: 0, medicine: 0, grocery: 0, alcohol: 0 };
+    for (const { store } of view.nearby().filter(view.testFor(filters)))
+      counts[store.category] += 1;
+    return counts;
+  };
+  return { delivery: countBy({ delivers: true }), takeaway: countBy({ takeaway: true }) };
+}
