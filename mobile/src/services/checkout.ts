@@ -47,10 +47,11 @@ export function useQuote(draft: Draft) {
   });
 }
 
-export const usePickupSlots = (storeId: string) =>
+export const usePickupSlots = (storeId: string, enabled: boolean) =>
   useQuery({
     queryKey: [LIVE_KEY, 'slots', storeId],
     queryFn: ({ signal }) => api.listPickupSlots({ params: { id: storeId } }, { signal }),
+    enabled,
     ...LIVE,
   });
 

@@ -1,5 +1,5 @@
 import { subtotalOf, sum } from '@home-delivery/core';
-import { getRandomValues } from 'expo-crypto';
+import { getRandomBytes } from 'expo-crypto';
 import { useShallow } from 'zustand/react/shallow';
 import { type Cart, cartSchema, EMPTY_CART, linesOf, pricedLines } from '@/lib/cart/model';
 import { persistedStore } from './persisted';
@@ -12,7 +12,7 @@ export const useCart = persistedStore({
 });
 
 // Browsers hide randomUUID() from a plain-http page, such as a demo on the local network.
-export const newPaymentKey = () => getRandomValues(new Uint32Array(4)).join('-');
+export const newPaymentKey = () => getRandomBytes(16).join('-');
 
 /** The way to change the cart. It does nothing, and answers false, while a payment is under way. */
 export function editCart(edit: (cart: Cart) => Cart) {

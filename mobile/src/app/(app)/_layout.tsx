@@ -1,5 +1,6 @@
 import { Redirect } from 'expo-router';
 import { useEffect } from 'react';
+import { PaymentWatcher } from '@/components/checkout/payment-watcher';
 import { OrderPushes } from '@/components/notifications/order-pushes';
 import { OrderEvents } from '@/components/orders/order-events';
 import { PageStack } from '@/components/session/page-stack';
@@ -22,6 +23,7 @@ function CustomerPages() {
       <PageStack />
       <OrderEvents />
       <OrderPushes />
+      <PaymentWatcher />
     </>
   );
 }

@@ -1,5 +1,6 @@
 import type { CheckoutProblem, Fulfilment } from '@home-delivery/core';
-import type { CartGroup, CartLine } from '../cart/model';
+import { removeLines, setFulfilment } from '../cart/edits';
+import type { Cart, CartGroup, CartLine } from '../cart/model';
 
 export type Fix =
   | { to: 'edit_profile' | 'add_birth_date' | 'choose_address' | 'choose_method' }
@@ -119,5 +120,21 @@ export function obstacleOf(problem: CheckoutProblem, facts: Facts): Obstacle | n
       const group = facts.groups.find(({ store }) => store.id === problem.storeId);
       return group ? storeObstacle(problem, group, facts.placeLabel) : null;
     }
+  }
+}
+
+/** The fixes that are no more than a change to the cart. The others lead to a page or a sheet. */
+export function applyFix(cart: Cart, fix: Fix): Cart {
+  switch (fix.to) {
+    case 'remove':
+      return removeLines(cart, fix.productIds);
+    case 'switch':
+      return setFulfilment(cart, fix.storeId, fix.fulfilment);
+    case 'confirm_age':
+      return { ...cart, ageConfirmed: true };
+    case 'drop_tip':
+      return { ...cart, tip: { percent: 0 } };
+    default:
+      return cart;
   }
 }

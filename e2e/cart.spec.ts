@@ -1,0 +1,131 @@
+import {
+  button,
+  feeRow,
+  fillCart,
+  groupsOf,
+  ordersOf,
+  payButton,
+  saveCart,
+  shown,
+} from './support/cart';
+import { expect, expectAccessible, test } from './support/fixtures';
+
+test('Check 4: multi-store order', async ({ page, world, customer }) => {
+  await customer.address();
+  const grocer = await world.store({ name: 'Green Basket' });
+  const pharmacy = await world.store({
+    name: 'Willow Pharmacy',
+    category: 'medicine',
+    km: 2,
+    products: [{ name: 'Plasters', priceMinor: 460 }],
+  });
+
+  await page.goto(`/stores/${grocer.id}`);
+  await button(page, 'Add Oat milk').click();
+  await button(page, 'One more Oat milk').click();
+  await page.goto(`/stores/${pharmacy.id}`);
+  await button(page, 'Add Plasters').click();
+  await button(page, /View cart/).click();
+
+  await expect(shown(page, '3 items · 2 stores')).toBeVisible();
+  await expect(page.getByRole('group', { name: 'Green Basket' })).toContainText('$20.00Subtotal');
+  await page
+    .getByRole('group', { name: 'Willow Pharmacy' })
+    .getByRole('radio', { name: 'Express $5.85' })
+    .click();
+  await expectAccessible(page);
+  await button(page, 'Checkout $33.35').click();
+  await button(page, 'Pay $33.35').dblclick();
+
+  await expect(page).toHaveURL('/orders');
+  await expect(shown(page, '$33.35')).toBeVisible();
+  const orders = await ordersOf(customer);
+  const group = await customer.api.getCheckout({ params: { id: orders[0].groupId } });
+  expect(orders.map((order) => order.totalMinor).sort()).toEqual([1045, 2290]);
+  expect(group).toMatchObject({ paymentState: 'paid', totalMinor: 3335, orders: { length: 2 } });
+  await expect(page.getByRole('tab', { name: 'Cart', exact: true })).toBeVisible();
+});
+
+test('another address changes the fees at once, and a store out of range offers takeaway', async ({
+  page,
+  context,
+  world,
+  customer,
+}) => {
+  await customer.address();
+  const work = await customer.address({ label: 'Work', ...world.north(5) });
+  const grocer = await world.store({ name: 'Green Basket', offersTakeaway: false });
+  const baker = await world.store({ name: 'Early Loaf', deliveryRadiusKm: 2 });
+  await fillCart(page, customer, grocer, baker);
+  await context.grantPermissions(['geolocation']);
+  await context.setGeolocation({ latitude: work.lat, longitude: work.lng });
+
+  await page.goto('/checkout');
+  await expect(feeRow(page, 'Delivery')).toContainText('$2.90 + $2.90');
+  await expect(shown(page, "You're 3.1 mi from Home. Deliver to Work?")).toBeVisible();
+  await button(page, 'Deliver to Work').click();
+  await expect(feeRow(page, 'Delivery')).toContainText('$5.90');
+  await expect(shown(page, "Early Loaf doesn't deliver to Work.")).toBeVisible();
+  await expect(payButton(page)).toBeDisabled();
+
+  await page.goto('/cart');
+  await expect(page.getByRole('radio', { name: 'Takeaway Not offered' })).toBeDisabled();
+  await expect(page.getByRole('radio', { name: 'Express Too far' })).toBeDisabled();
+  await button(page, 'Switch to takeaway').click();
+  await button(page, 'Checkout $25.90').click();
+  await button(page, 'Pay $25.90').click();
+
+  await expect(page).toHaveURL('/orders');
+  expect((await ordersOf(customer)).find((order) => order.storeId === grocer.id)).toMatchObject({
+    addressId: work.id,
+    deliveryFeeMinor: 590,
+  });
+});
+
+test('Reorder fills the cart, and says what is gone and what has a new price', async ({
+  page,
+  world,
+  customer,
+}) => {
+  const store = await world.store({
+    products: [{ name: 'Oat milk' }, { name: 'Rye bread' }, { name: 'Figs' }],
+  });
+  const [milk, , figs] = store.products;
+  const order = await customer.order(store, { until: 'delivered' });
+  await world.storeSystem.deleteProduct({ params: { id: figs.id } });
+  await world.storeSystem.putProducts({
+    params: { id: store.id },
+    body: { items: [{ id: milk.id, priceMinor: 1100 }] },
+  });
+
+  await page.goto(`/orders/${order.id}`);
+  await button(page, /Reorder/).click();
+
+  await expect(shown(page, '2 items · 1 store')).toBeVisible();
+  await expect(page.getByRole('status').filter({ hasText: 'No longer available' })).toContainText(
+    'Figs',
+  );
+  await expect(shown(page, 'Oat milk was $10.00 and is now $11.00.')).toBeVisible();
+});
+
+test('a damaged saved cart keeps what can be read, and marks a product that has vanished', async ({
+  page,
+  world,
+  customer,
+}) => {
+  await customer.address();
+  const store = await world.store({ products: [{ name: 'Oat milk' }, { name: 'Figs' }] });
+  const [group] = await groupsOf(customer, [{ ...store, qty: 19 }]);
+  const lines = [...group.lines, { product: 'lost' }, null];
+  await saveCart(page, { groups: [7, { ...group, fulfilment: 'drone', lines }], tip: 'large' });
+  await world.storeSystem.deleteProduct({ params: { id: store.products[1].id } });
+
+  await page.goto('/cart');
+  await expect(shown(page, 'Out of stock')).toBeVisible();
+  await button(page, 'Remove Figs').click();
+  await button(page, 'One more Oat milk').click();
+
+  await expect(shown(page, 'You can order up to 20 of one item')).toBeVisible();
+  await expect(button(page, 'One more Oat milk')).toBeDisabled();
+  await expect(button(page, 'Checkout $202.90')).toBeVisible();
+});

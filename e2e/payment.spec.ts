@@ -1,0 +1,93 @@
+import { button, chooseMethod, fillCart, ordersOf, payButton, shown } from './support/cart';
+import { expect, test } from './support/fixtures';
+
+const CONFIRMING = 'Your payment is being confirmed';
+
+test.beforeEach(async ({ page, world, customer }) => {
+  await customer.address();
+  await fillCart(page, customer, await world.store());
+  await page.goto('/checkout');
+});
+
+test('a declined card keeps the cart, and another card then pays', async ({ page, customer }) => {
+  await chooseMethod(page, 'Test card that is declined');
+  await payButton(page).click();
+  await expect(shown(page, "Your payment didn't go through")).toBeVisible();
+  expect(await ordersOf(customer)).toEqual([]);
+
+  await chooseMethod(page, 'Test card that pays');
+  await button(page, 'Pay $12.90').click();
+  await expect(page).toHaveURL('/orders');
+  expect(await ordersOf(customer)).toHaveLength(1);
+});
+
+test("backing out of the gateway's page keeps the cart, and confirming there pays", async ({
+  page,
+  customer,
+}) => {
+  await chooseMethod(page, 'Test card that asks you to confirm');
+  await payButton(page).click();
+  await expect(button(page, 'Confirm payment')).toBeVisible();
+  await page.goBack();
+  await expect(shown(page, 'Payment cancelled')).toBeVisible();
+  expect(await ordersOf(customer)).toEqual([]);
+
+  await button(page, 'Pay $12.90').click();
+  await button(page, 'Confirm payment').click();
+  await expect(page).toHaveURL('/orders');
+  expect(await ordersOf(customer)).toHaveLength(1);
+});
+
+test('a lost reply is never offered for payment again, and resolves after a relaunch', async ({
+  page,
+  customer,
+}) => {
+  await page.route('**/api/checkout/by-key/*', (route) => route.abort());
+  await page.route('**/api/checkout', async (route) => {
+    await route.fetch();
+    await route.abort();
+  });
+
+  await payButton(page).click();
+  await expect(shown(page, CONFIRMING)).toBeVisible();
+  await page.reload();
+  await expect(shown(page, CONFIRMING)).toBeVisible();
+  await expect(payButton(page)).toBeHidden();
+
+  await page.unrouteAll();
+  await expect(page).toHaveURL('/orders');
+  expect(await ordersOf(customer)).toHaveLength(1);
+});
+
+test('a payment that never arrived is sent again by a relaunch on any page', async ({
+  page,
+  customer,
+}) => {
+  await page.route('**/api/checkout', (route) => route.abort());
+  await payButton(page).click();
+  await expect(shown(page, CONFIRMING)).toBeVisible();
+  await page.goto('about:blank');
+  await page.unrouteAll();
+
+  await page.goto('/');
+
+  await expect(shown(page, 'Order placed')).toBeVisible();
+  expect(await ordersOf(customer)).toHaveLength(1);
+});
+
+test('two tabs share one cart, and pay for it once', async ({ page, context, customer }) => {
+  const other = await context.newPage();
+  await other.goto('/cart');
+  await button(other, 'One more Oat milk').click();
+  await button(other, 'Checkout').click();
+  for (const tab of [page, other]) await expect(button(tab, 'Pay $22.90')).toBeEnabled();
+
+  // Both tabs press Pay at one agreed moment, before either can hear of the other.
+  const moment = Date.now() + 300;
+  const pressAt = (pay: HTMLElement, at: number) =>
+    void setTimeout(() => pay.click(), at - Date.now());
+  await Promise.all([page, other].map((tab) => payButton(tab).evaluate(pressAt, moment)));
+
+  for (const tab of [page, other]) await expect(tab).toHaveURL('/orders');
+  expect(await ordersOf(customer)).toMatchObject([{ totalMinor: 2290 }]);
+});

@@ -1,0 +1,81 @@
+import { button, chooseMethod, feeRow, fillCart, ordersOf, payButton, shown } from './support/cart';
+import { expect, expectAccessible, test } from './support/fixtures';
+
+test('Check 8: takeaway', async ({ page, world, customer }) => {
+  await customer.address();
+  await fillCart(page, customer, await world.store());
+
+  await page.goto('/cart');
+  await page.getByRole('radio', { name: 'Takeaway Free' }).click();
+  await expect(shown(page, 'You save $2.90 by picking up')).toBeVisible();
+  await button(page, 'Checkout $10.00').click();
+
+  await expect(feeRow(page, 'Delivery')).toContainText('$0.00');
+  await expect(feeRow(page, 'Tip')).toContainText('$0.00');
+  await expect(shown(page, '12 Market Street')).toBeVisible();
+  await expect(shown(page, '48 Alder Street')).toBeHidden();
+  await expect(page.getByRole('radiogroup', { name: 'Tip' })).toBeHidden();
+  await button(page, 'Pay $10.00').click();
+
+  await expect(page).toHaveURL('/orders');
+  const [order] = await ordersOf(customer);
+  expect(order).toMatchObject({ deliveryFeeMinor: 0, tipMinor: 0, addressId: null });
+  await expect(shown(page, String(order.pickupCode))).toBeVisible();
+});
+
+test('a takeaway needs no saved address, and can be paid at the counter', async ({
+  page,
+  world,
+  customer,
+}) => {
+  await fillCart(page, customer, await world.store());
+
+  await page.goto('/cart');
+  await button(page, 'Checkout').click();
+  await expect(shown(page, 'Delivery needs a saved address.')).toBeVisible();
+  await expect(payButton(page)).toBeDisabled();
+
+  await button(page, 'Back').click();
+  await page.getByRole('radio', { name: 'Takeaway' }).click();
+  await button(page, 'Checkout').click();
+  await chooseMethod(page, 'Pay at the counter');
+  await button(page, 'Pay $10.00 at the counter').click();
+
+  await expect(page).toHaveURL('/orders');
+  expect(await ordersOf(customer)).toMatchObject([{ paymentMethodId: 'handover' }]);
+});
+
+test('a pickup time that has passed or filled is asked for again, with the cart intact', async ({
+  page,
+  world,
+  customer,
+}) => {
+  const store = await world.store({ slotCapacity: 1 });
+  const { items } = await customer.api.listPickupSlots({ params: { id: store.id } });
+  const [noon, quarterPast] = items.filter((slot) => slot.day === 'tomorrow').slice(-48);
+  const passed = new Date(Date.parse(items[0].at) - 2 * 3_600_000).toISOString();
+  await fillCart(page, customer, { ...store, fulfilment: 'takeaway', pickupAt: passed });
+  const lost = shown(page, 'Your pickup time at Corner Market is no longer available.');
+
+  await page.goto('/checkout');
+  await expect(lost).toBeVisible();
+  await expect(payButton(page)).toBeDisabled();
+  await button(page, 'Choose a time').click();
+  await page.getByRole('tab', { name: 'Tomorrow' }).click();
+  await page.getByRole('radio', { name: '12:00 PM' }).click();
+  await button(page, 'Pick up tomorrow at 12:00 PM').click();
+  await expect(payButton(page)).toBeEnabled();
+
+  await (await world.customer()).order(store, { fulfilment: 'takeaway', pickupAt: noon.at });
+  await payButton(page).click();
+  await expect(lost).toBeVisible();
+  await button(page, 'Choose a time').click();
+  await expect(page.getByRole('radio', { name: '12:00 PM Full' })).toBeDisabled();
+  await expectAccessible(page);
+  await page.getByRole('radio', { name: '12:15 PM' }).click();
+  await button(page, 'Pick up tomorrow at 12:15 PM').click();
+  await button(page, 'Pay $10.00').click();
+
+  await expect(page).toHaveURL('/orders');
+  expect(await ordersOf(customer)).toMatchObject([{ pickupAt: quarterPast.at }]);
+});

@@ -1,0 +1,73 @@
+import { sum } from '@home-delivery/core';
+import { router } from 'expo-router';
+import { View } from 'react-native';
+import { Page } from '@/components/shell/page';
+import { Button } from '@/components/ui/button';
+import { FadeUp } from '@/components/ui/fade-up';
+import { Text } from '@/components/ui/text';
+import { useConfig } from '@/hooks/use-config';
+import { useFormat } from '@/hooks/use-format';
+import { usePlace } from '@/hooks/use-place';
+import { hasDelivery, previewPrice } from '@/lib/cart/preview';
+import { plural } from '@/lib/plural';
+import { useFreshCart } from '@/services/checkout';
+import { useCart, useCartFrozen, useCartSummary } from '@/stores/cart';
+import { EmptyCart } from './empty-cart';
+import { GroupCard } from './group-card';
+import { LeftOutNotice, OnHoldNotice, PricesUpdatedNotice } from './notices';
+
+export function CartScreen() {
+  const groups = useCart((cart) => cart.groups);
+  const { count } = useCartSummary();
+  useFreshCart();
+
+  if (groups.length === 0) return <EmptyCart title="Cart" />;
+  return (
+    <Page
+      title="Cart"
+      offlineHint="Your cart is saved on this device."
+      accessory={
+        <Text variant="label" weight="regular" color="muted" className="text-right">
+          {`${plural(count, 'item')} · ${plural(groups.length, 'store')}`}
+        </Text>
+      }
+      footer={<CartFooter />}
+    >
+      <OnHoldNotice />
+      <LeftOutNotice />
+      <PricesUpdatedNotice />
+      {groups.map((group, index) => (
+        <FadeUp key={group.store.id} index={index}>
+          <GroupCard group={group} />
+        </FadeUp>
+      ))}
+    </Page>
+  );
+}
+
+function CartFooter() {
+  const groups = useCart((cart) => cart.groups);
+  const frozen = useCartFrozen();
+  const { money } = useFormat();
+  const { place } = usePlace();
+  const { orders, totalMinor } = previewPrice(groups, place, null, useConfig());
+  const items = `Items ${money(sum(orders.map((order) => order.subtotalMinor)))}`;
+  const fees = money(sum(orders.map((order) => order.deliveryFeeMinor)));
+  const [costs, note] = hasDelivery(groups)
+    ? [`${items} + delivery ${place ? fees : `from ${fees}`}`, 'Tip at checkout']
+    : [items, 'No fees'];
+  const toCheckout = () => router.navigate('/checkout');
+
+  if (frozen) return <Button size="large" label="See the payment" onPress={toCheckout} />;
+  return (
+    <>
+      <View className="flex-row flex-wrap justify-between gap-x-3">
+        <Text variant="secondary" numeric className="shrink">
+          {costs}
+        </Text>
+        <Text variant="secondary">{note}</Text>
+      </View>
+      <Button size="large" label="Checkout" amount={money(totalMinor)} onPress={toCheckout} />
+    </>
+  );
+}

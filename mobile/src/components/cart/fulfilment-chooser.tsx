@@ -1,0 +1,56 @@
+import { deliveryFeeMinor, type Fulfilment, FULFILMENTS, isDelivery } from '@home-delivery/core';
+import PiggyBank from 'lucide-react-native/icons/piggy-bank';
+import { Notice } from '@/components/ui/notice';
+import { SegmentedControl } from '@/components/ui/segmented-control';
+import { Text } from '@/components/ui/text';
+import { editCartOrExplain } from '@/hooks/use-add-lines';
+import { useConfig } from '@/hooks/use-config';
+import { useFormat } from '@/hooks/use-format';
+import { usePlace } from '@/hooks/use-place';
+import { setFulfilment } from '@/lib/cart/edits';
+import type { CartGroup } from '@/lib/cart/model';
+import { distanceTo, refusalOf } from '@/lib/cart/preview';
+
+const LABELS = { standard: 'Standard', express: 'Express', takeaway: 'Takeaway' };
+const REFUSALS = { out_of_range: 'Too far', takeaway_not_offered: 'Not offered' };
+
+export function FulfilmentChooser({ group: { store, fulfilment } }: { group: CartGroup }) {
+  const config = useConfig();
+  const { money, distance } = useFormat();
+  const { place } = usePlace();
+  const feeOf = (way: Fulfilment) =>
+    money(deliveryFeeMinor(way, distanceTo(store, place) ?? 0, config));
+
+  const options = FULFILMENTS.map((value) => {
+    const refusal = refusalOf(store, value, place);
+    const price = !isDelivery(value) ? 'Free' : place ? feeOf(value) : `From ${feeOf(value)}`;
+    const detail = refusal ? REFUSALS[refusal] : price;
+    return { value, label: LABELS[value], detail, disabled: refusal !== null };
+  });
+
+  return (
+    <>
+      <SegmentedControl
+        label={`How to get your order from ${store.name}`}
+        options={options}
+        value={fulfilment}
+        onChange={(way) => editCartOrExplain((cart) => setFulfilment(cart, store.id, way))}
+      />
+      {!isDelivery(fulfilment) &&
+        place &&
+        (refusalOf(store, 'standard', place) ? (
+          <Text variant="secondary">
+            {store.deliveryRadiusKm > 0
+              ? `Takeaway only: this store delivers within ${distance(store.deliveryRadiusKm)}.`
+              : "Takeaway only: this store doesn't deliver."}
+          </Text>
+        ) : (
+          <Notice
+            tone="success"
+            icon={PiggyBank}
+            title={`You save ${feeOf('standard')} by picking up`}
+          />
+        ))}
+    </>
+  );
+}

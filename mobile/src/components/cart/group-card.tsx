@@ -1,0 +1,108 @@
+import { estimatedMinutes, isDelivery, subtotalOf } from '@home-delivery/core';
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { View } from 'react-native';
+import { Button } from '@/components/ui/button';
+import { Card } from '@/components/ui/card';
+import { Divider } from '@/components/ui/divider';
+import { ListRow } from '@/components/ui/list-row';
+import { Notice } from '@/components/ui/notice';
+import { Picture } from '@/components/ui/picture';
+import { Text } from '@/components/ui/text';
+import { editCartOrExplain } from '@/hooks/use-add-lines';
+import { useFormat } from '@/hooks/use-format';
+import { usePlace } from '@/hooks/use-place';
+import { type CartGroup, pricedLines } from '@/lib/cart/model';
+import { distanceTo, problemsOf, refusalOf } from '@/lib/cart/preview';
+import { applyFix, storeObstacle } from '@/lib/checkout/obstacles';
+import { FulfilmentChooser } from './fulfilment-chooser';
+import { LineRow } from './line-row';
+import { PickupTimeRow } from './pickup-time-row';
+import { PickupTimeSheet } from './pickup-time-sheet';
+
+export function GroupCard({ group }: { group: CartGroup }) {
+  const [isChoosingTime, setChoosingTime] = useState(false);
+  const { store, lines, fulfilment } = group;
+  const isPickup = !isDelivery(fulfilment);
+
+  return (
+    <Card
+      padding="rows"
+      role="group"
+      aria-label={store.name}
+      className={isPickup ? 'pb-1' : 'pb-4'}
+    >
+      <GroupHeader group={group} />
+      <Divider />
+      <View className="py-2">
+        {lines.map((line) => (
+          <LineRow key={line.product.id} line={line} category={store.category} />
+        ))}
+      </View>
+      <View className="gap-2">
+        <FulfilmentChooser group={group} />
+        <StoreProblem group={group} />
+      </View>
+      {isPickup && <PickupTimeRow group={group} onPress={() => setChoosingTime(true)} />}
+      <PickupTimeSheet
+        group={group}
+        visible={isChoosingTime}
+        onClose={() => setChoosingTime(false)}
+      />
+    </Card>
+  );
+}
+
+function useHandoverText({ store, fulfilment }: CartGroup) {
+  const { place } = usePlace();
+  const { distance } = useFormat();
+  const km = distanceTo(store, place);
+  if (!store.isOpen) return 'Closed';
+  if (!place || km === null) return isDelivery(fulfilment) ? 'Delivery' : 'You pick up';
+  if (!isDelivery(fulfilment)) return `You pick up · ${distance(km)}`;
+  if (refusalOf(store, fulfilment, place)) return `${distance(km)} away`;
+  return `To ${place.label} in about ${estimatedMinutes(fulfilment, store.prepMinutes, km)} min`;
+}
+
+function GroupHeader({ group }: { group: CartGroup }) {
+  const { store, lines } = group;
+  const { money } = useFormat();
+  return (
+    <ListRow
+      role="link"
+      className="py-3.5"
+      title={store.name}
+      subtitle={useHandoverText(group)}
+      leading={<Picture category={store.category} imageUrl={store.imageUrl} size={40} />}
+      trailing={
+        <View className="items-end">
+          <Text variant="row" weight="bold" numeric>
+            {money(subtotalOf(pricedLines(lines)))}
+          </Text>
+          <Text variant="secondary">Subtotal</Text>
+        </View>
+      }
+      onPress={() => router.navigate(`/stores/${store.id}`)}
+    />
+  );
+}
+
+/** A line that is out of stock says so itself. */
+function StoreProblem({ group }: { group: CartGroup }) {
+  const { place } = usePlace();
+  const problem = problemsOf(group, place).find(({ productId }) => productId === undefined);
+  const obstacle = problem && storeObstacle(problem, group, place?.label ?? 'you');
+  if (!obstacle?.fix) return null;
+
+  const { reason, fix } = obstacle;
+  return (
+    <Notice tone="warning" title={reason}>
+      <Button
+        variant="outlined"
+        size="small"
+        label={fix.label}
+        onPress={() => editCartOrExplain((cart) => applyFix(cart, fix))}
+      />
+    </Notice>
+  );
+}

@@ -1,0 +1,51 @@
+import type { Category } from '@home-delivery/core';
+import Trash from 'lucide-react-native/icons/trash-2';
+import { View } from 'react-native';
+import { IconButton } from '@/components/ui/icon-button';
+import { Picture } from '@/components/ui/picture';
+import { Tag } from '@/components/ui/tag';
+import { Text } from '@/components/ui/text';
+import { editCartOrExplain } from '@/hooks/use-add-lines';
+import { useConfig } from '@/hooks/use-config';
+import { useFormat } from '@/hooks/use-format';
+import { removeLines } from '@/lib/cart/edits';
+import type { CartLine } from '@/lib/cart/model';
+import { LineStepper } from './line-stepper';
+
+export function LineRow({ line, category }: { line: CartLine; category: Category }) {
+  const { product, qty } = line;
+  const { money } = useFormat();
+  const { minimumAge } = useConfig();
+  const detail = qty > 1 ? `${money(product.priceMinor)} each` : product.description;
+
+  return (
+    <View className="flex-row flex-wrap items-center justify-end gap-x-3 py-1">
+      <Picture category={category} imageUrl={product.imageUrl} size={40} />
+      <View className="grow basis-[5.5rem]">
+        <Text weight="medium" color={product.inStock ? 'ink' : 'muted'}>
+          {product.name}
+        </Text>
+        <View className="flex-row flex-wrap items-center gap-x-1.5 gap-y-0.5">
+          <Text variant="secondary" numberOfLines={1} className="shrink">
+            <Text color="ink" weight="bold" numeric>
+              {money(qty * product.priceMinor)}
+            </Text>
+            {detail ? ` · ${detail}` : ''}
+          </Text>
+          {!product.inStock && <Tag tone="danger" label="Out of stock" />}
+          {product.prescriptionRequired && <Tag tone="info" label="Prescription" />}
+          {product.ageRestricted && <Tag tone="age" label={`${minimumAge}+`} />}
+        </View>
+      </View>
+      {product.inStock ? (
+        <LineStepper product={product} qty={qty} />
+      ) : (
+        <IconButton
+          icon={Trash}
+          label={`Remove ${product.name}`}
+          onPress={() => editCartOrExplain((cart) => removeLines(cart, [product.id]))}
+        />
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,54 @@
+import type { CheckoutProblem } from '@home-delivery/core';
+import { View } from 'react-native';
+import { Button } from '@/components/ui/button';
+import { Notice } from '@/components/ui/notice';
+import { Tag } from '@/components/ui/tag';
+import { Text } from '@/components/ui/text';
+import { removeLines } from '@/lib/cart/edits';
+import type { CartGroup } from '@/lib/cart/model';
+import { editCart } from '@/stores/cart';
+
+interface BlockedLinesProps {
+  groups: CartGroup[];
+  problems: CheckoutProblem[];
+}
+
+/** The lines of closed stores, and those that are out of stock. */
+export function BlockedLines({ groups, problems }: BlockedLinesProps) {
+  const blocked = groups.flatMap(({ store, lines }) =>
+    lines.flatMap(({ product }) => {
+      const problem = problems.find(({ code, storeId, productId }) =>
+        code === 'store_closed'
+          ? storeId === store.id
+          : code === 'out_of_stock' && productId === product.id,
+      );
+      const why = problem?.code === 'store_closed' ? 'Store closed' : 'Out of stock';
+      return problem ? { ...product, why } : [];
+    }),
+  );
+
+  if (blocked.length === 0) return null;
+  const ids = blocked.map(({ id }) => id);
+  return (
+    <Notice tone="danger" title="These can't be ordered now">
+      <View role="list" className="gap-1.5">
+        {blocked.map(({ id, name, why }) => (
+          <View
+            key={id}
+            role="listitem"
+            className="flex-row flex-wrap items-center justify-between gap-x-3"
+          >
+            <Text className="shrink">{name}</Text>
+            <Tag tone="danger" label={why} />
+          </View>
+        ))}
+      </View>
+      <Button
+        variant="outlined"
+        size="small"
+        label="Remove from cart"
+        onPress={() => editCart((cart) => removeLines(cart, ids))}
+      />
+    </Notice>
+  );
+}

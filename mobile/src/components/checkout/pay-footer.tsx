@@ -1,0 +1,53 @@
+import { HANDOVER } from '@home-delivery/core';
+import Lock from 'lucide-react-native/icons/lock';
+import { View } from 'react-native';
+import { Button } from '@/components/ui/button';
+import { Text } from '@/components/ui/text';
+import { useAnnouncement } from '@/components/ui/use-announcement';
+import type { Checkout } from '@/hooks/use-checkout';
+import { useFormat } from '@/hooks/use-format';
+import { hasDelivery } from '@/lib/cart/preview';
+import type { Fix, Obstacle } from '@/lib/checkout/obstacles';
+import { useCartFrozen } from '@/stores/cart';
+import { PaymentSetback } from './payment-setback';
+
+export function PayFooter({ checkout, onFix }: { checkout: Checkout; onFix: (fix: Fix) => void }) {
+  const { groups, price, method } = checkout;
+  const { money } = useFormat();
+  const isSending = useCartFrozen();
+  const obstacle = isSending ? null : checkout.obstacle;
+  const later = hasDelivery(groups) ? ' on handover' : ' at the counter';
+
+  return (
+    <>
+      {obstacle ? <Reason {...obstacle} onFix={onFix} /> : <PaymentSetback />}
+      <Button
+        size="large"
+        icon={Lock}
+        label={`Pay ${money(price.totalMinor)}${method?.id === HANDOVER ? later : ''}`}
+        busy={isSending}
+        disabled={obstacle !== null}
+        onPress={() => void checkout.pay()}
+      />
+    </>
+  );
+}
+
+function Reason({ reason, fix, onFix }: Obstacle & { onFix: (fix: Fix) => void }) {
+  useAnnouncement(reason);
+  return (
+    <View className="flex-row flex-wrap items-center justify-end gap-x-3">
+      <Text
+        variant="label"
+        weight="medium"
+        color={fix ? 'ink' : 'muted'}
+        role="status"
+        aria-live="polite"
+        className={fix ? 'grow basis-32' : 'grow text-center'}
+      >
+        {reason}
+      </Text>
+      {fix && <Button variant="wash" size="small" label={fix.label} onPress={() => onFix(fix)} />}
+    </View>
+  );
+}

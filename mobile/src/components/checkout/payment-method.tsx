@@ -1,0 +1,72 @@
+import { HANDOVER, isDelivery, type PaymentMethod } from '@home-delivery/core';
+import Banknote from 'lucide-react-native/icons/banknote';
+import CreditCard from 'lucide-react-native/icons/credit-card';
+import { View } from 'react-native';
+import { Divided } from '@/components/ui/divider';
+import { Sheet } from '@/components/ui/sheet';
+import { Text } from '@/components/ui/text';
+import { Radio } from '@/components/ui/toggles';
+import type { Checkout } from '@/hooks/use-checkout';
+import type { CartGroup } from '@/lib/cart/model';
+import { hasDelivery } from '@/lib/cart/preview';
+import type { Fix } from '@/lib/checkout/obstacles';
+import { editCart } from '@/stores/cart';
+import { ChangeRow } from './change-row';
+
+function describe({ id, label }: PaymentMethod, groups: CartGroup[]) {
+  if (id !== HANDOVER) return { icon: CreditCard, title: label, subtitle: 'Charged now' };
+  const title = !hasDelivery(groups)
+    ? 'Pay at the counter'
+    : groups.every((group) => isDelivery(group.fulfilment))
+      ? 'Pay the agent'
+      : 'Pay on handover';
+  return { icon: Banknote, title, subtitle: 'Nothing is charged now' };
+}
+
+const NO_METHOD = { icon: CreditCard, title: 'Payment method' };
+
+export function MethodCard({ checkout, onFix }: { checkout: Checkout; onFix: (fix: Fix) => void }) {
+  const { method, groups } = checkout;
+  return (
+    <ChangeRow
+      {...(method ? describe(method, groups) : NO_METHOD)}
+      verb={method ? 'Change' : 'Choose'}
+      onPress={() => onFix({ to: 'choose_method' })}
+    />
+  );
+}
+
+interface MethodSheetProps {
+  checkout: Checkout;
+  visible: boolean;
+  onClose: () => void;
+}
+
+export function MethodSheet({ checkout, visible, onClose }: MethodSheetProps) {
+  const { methods, method, groups, handoverAllowed } = checkout;
+
+  function choose(paymentMethodId: string) {
+    editCart((cart) => ({ ...cart, paymentMethodId }));
+    onClose();
+  }
+
+  return (
+    <Sheet visible={visible} title="Payment method" onClose={onClose}>
+      {methods.length === 0 && <Text color="muted">No way to pay is available just now.</Text>}
+      <View role="radiogroup" aria-label="Payment method">
+        <Divided>
+          {methods.map((offered) => (
+            <Radio
+              key={offered.id}
+              {...describe(offered, groups)}
+              {...(offered.id === HANDOVER &&
+                !handoverAllowed && { disabled: true, subtitle: 'Only for takeaway orders' })}
+              checked={offered.id === method?.id}
+              onChange={() => choose(offered.id)}
+            />
+          ))}
+        </Divided>
+      </View>
+    </Sheet>
+  );
+}

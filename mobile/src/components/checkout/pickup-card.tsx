@@ -1,0 +1,38 @@
+import type { CheckoutProblem } from '@home-delivery/core';
+import IdCard from 'lucide-react-native/icons/id-card';
+import { PickupPlace } from '@/components/cart/pickup-place';
+import { PickupTimeRow } from '@/components/cart/pickup-time-row';
+import { Card } from '@/components/ui/card';
+import { Divider } from '@/components/ui/divider';
+import { Notice } from '@/components/ui/notice';
+import type { CartGroup } from '@/lib/cart/model';
+import type { Fix } from '@/lib/checkout/obstacles';
+
+interface PickupCardProps {
+  group: CartGroup;
+  problems: CheckoutProblem[];
+  onFix: (fix: Fix) => void;
+}
+
+export function PickupCard({ group, problems, onFix }: PickupCardProps) {
+  const { store, lines } = group;
+  const needsId = lines.some(
+    ({ product }) => product.ageRestricted || product.prescriptionRequired,
+  );
+  const refused = problems.some(
+    ({ code, storeId }) => code === 'slot_unavailable' && storeId === store.id,
+  );
+
+  return (
+    <Card padding="rows" role="group" aria-label={`Pickup at ${store.name}`} className="pt-3">
+      <PickupPlace store={store} />
+      {needsId && <Notice icon={IdCard} title="Bring your ID to the counter" className="mt-3" />}
+      <Divider className="mt-3" />
+      <PickupTimeRow
+        group={group}
+        refused={refused}
+        onPress={() => onFix({ to: 'choose_time', storeId: store.id })}
+      />
+    </Card>
+  );
+}

@@ -1,0 +1,41 @@
+import type { CheckoutProblem } from '@home-delivery/core';
+import { Card } from '@/components/ui/card';
+import { Divided } from '@/components/ui/divider';
+import { type CartGroup, linesOf } from '@/lib/cart/model';
+import type { Fix } from '@/lib/checkout/obstacles';
+import { AgeCheck } from './age-check';
+import { PrescriptionRow } from './prescription-row';
+
+interface RequirementsCardProps {
+  groups: CartGroup[];
+  problems: CheckoutProblem[];
+  onFix: (fix: Fix) => void;
+}
+
+/** Prescription photos and the age check, for a cart that needs them. */
+export function RequirementsCard({ groups, problems, onFix }: RequirementsCardProps) {
+  const prescribed = linesOf({ groups }).filter(({ product }) => product.prescriptionRequired);
+  const restricted = groups.filter(({ lines }) => lines.some((line) => line.product.ageRestricted));
+  if (prescribed.length === 0 && restricted.length === 0) return null;
+
+  return (
+    <Card padding="rows">
+      <Divided>
+        {prescribed.map((line) => (
+          <PrescriptionRow
+            key={line.product.id}
+            line={line}
+            onAdd={() => onFix({ to: 'add_photo', productId: line.product.id })}
+          />
+        ))}
+        {restricted.length > 0 && (
+          <AgeCheck
+            groups={restricted}
+            refused={problems.some(({ code }) => code === 'under_age')}
+            onAddBirthDate={() => onFix({ to: 'add_birth_date' })}
+          />
+        )}
+      </Divided>
+    </Card>
+  );
+}
