@@ -15,8 +15,8 @@ export const postalCodeQuery = (postalCode: string) =>
 
 export const findPostalCode = (code: string) => queryClient.fetchQuery(postalCodeQuery(code));
 
-export const nearestPostalPlaceQuery = ({ lat, lng }: Point) =>
-  queryOptions({
+export const findPostalPlaceNear = ({ lat, lng }: Point) =>
+  queryClient.fetchQuery({
     queryKey: ['geocode', lat, lng],
     queryFn: async () => (await api.geocode({ query: { lat, lng, limit: 1 } })).items[0] ?? null,
     ...RARELY_CHANGES,

@@ -3,8 +3,7 @@ import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import { ActivityIndicator } from 'react-native';
 import { useLocate } from '@/hooks/use-locate';
 import { ignore } from '@/lib/ignore';
-import { nearestPostalPlaceQuery } from '@/services/places';
-import { queryClient } from '@/services/query-client';
+import { findPostalPlaceNear } from '@/services/places';
 import { chooseSpot, type Spot, usePlaceChoice } from '@/stores/place';
 import { useColors } from '@/theme/use-colors';
 import { LocateFailureNotice } from './locate-failure-notice';
@@ -16,7 +15,7 @@ const LABEL = 'Current location';
 async function browseFrom({ lat, lng }: Point) {
   const spot: Spot = { source: 'position', lat, lng, label: LABEL, line: 'Not a saved address' };
   chooseSpot(spot);
-  const near = await queryClient.fetchQuery(nearestPostalPlaceQuery(spot)).catch(ignore);
+  const near = await findPostalPlaceNear(spot).catch(ignore);
   if (near && usePlaceChoice.getState().spot === spot) {
     chooseSpot({ ...spot, line: `Near ${near.city} ${near.postalCode}` });
   }

@@ -1,0 +1,94 @@
+import { strayDistanceKm } from '@home-delivery/core';
+import { useEffect, useRef, useState } from 'react';
+import { useWatch } from 'react-hook-form';
+import { View } from 'react-native';
+import { Button } from '@/components/ui/button';
+import { FormField } from '@/components/ui/form-field';
+import { Notice } from '@/components/ui/notice';
+import { useFormat } from '@/hooks/use-format';
+import { PlaceChoices, usePostalCodeInput } from '../postal-code-input';
+import type { PinApi } from './use-pin';
+import type { AddressFormApi } from './values';
+
+const TYPING_PAUSE_MS = 400;
+
+/** The postal code and the city, with whatever the code's lookup has to say. */
+export function AreaFields({ form, pinning }: { form: AddressFormApi; pinning: PinApi }) {
+  const { control } = form;
+  const { pin, lookup } = pinning;
+  const format = useFormat();
+  const [code, city] = useWatch({ control, name: ['postalCode', 'city'] });
+  // Half a code is not a wrong one, so a miss is reported only once the typing is over.
+  const [isTyping, setTyping] = useState(false);
+  const [isFinding, setFinding] = useState(false);
+  const pause = useRef<ReturnType<typeof setTimeout>>(undefined);
+  useEffect(() => () => clearTimeout(pause.current), []);
+
+  function finishTyping(options?: { insist: boolean }) {
+    clearTimeout(pause.current);
+    setTyping(false);
+    return pinning.lookUp(options);
+  }
+  function find() {
+    if (!code.trim()) return void form.trigger('postalCode', { shouldFocus: true });
+    setFinding(true);
+    void finishTyping({ insist: true }).finally(() => setFinding(false));
+  }
+  const input = usePostalCodeInput(find, isFinding);
+
+  const places = lookup?.code === code.trim() ? lookup.places : undefined;
+  const strayKm = pin && places ? strayDistanceKm(pin, places) : null;
+
+  return (
+    <>
+      <View className="flex-row flex-wrap gap-3">
+        <FormField
+          {...input}
+          control={control}
+          name="postalCode"
+          className="min-w-[10.5rem] flex-1"
+          onChangeText={(text) => {
+            pinning.noteTyped('postalCode', text);
+            setTyping(true);
+            clearTimeout(pause.current);
+            pause.current = setTimeout(() => void pinning.lookUp(), TYPING_PAUSE_MS);
+          }}
+          onBlur={() => isTyping && void finishTyping()}
+        />
+        <FormField
+          control={control}
+          name="city"
+          label="City"
+          autoComplete="postal-address-locality"
+          enterKeyHint="next"
+          className="min-w-[6rem] flex-1"
+          onChangeText={(text) => pinning.noteTyped('city', text)}
+          onSubmitEditing={() => form.setFocus('line')}
+        />
+      </View>
+      {!isTyping && places !== undefined && !places?.length && (
+        <Notice
+          tone="warning"
+          title={places ? "We don't know that postal code" : "We couldn't look that code up"}
+          message="You can still use it. Move the map to place the pin."
+        />
+      )}
+      {places && places.length > 1 && (
+        <PlaceChoices places={places} chosenCity={city} onChoose={pinning.choosePlace} />
+      )}
+      {strayKm !== null && (
+        <Notice tone="warning" title={`The pin is ${format.distance(strayKm)} from ${code.trim()}`}>
+          <View className="-my-2 flex-row flex-wrap gap-x-5 pl-7">
+            <Button variant="text" size="small" label="Move the pin there" onPress={find} />
+            <Button
+              variant="text"
+              size="small"
+              label="Use the pin's code"
+              onPress={pinning.trustPin}
+            />
+          </View>
+        </Notice>
+      )}
+    </>
+  );
+}

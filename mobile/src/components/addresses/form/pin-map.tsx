@@ -1,0 +1,92 @@
+import { distanceKm, type Fix, type Point } from '@home-delivery/core';
+import LocateFixed from 'lucide-react-native/icons/locate-fixed';
+import { type Ref, useRef, useState } from 'react';
+import { View } from 'react-native';
+import { type CameraChange, type MapHandle, MapView } from '@/components/map/map-view';
+import { DropPin } from '@/components/map/pins';
+import { Button } from '@/components/ui/button';
+import { Icon } from '@/components/ui/icon';
+import { Tag } from '@/components/ui/tag';
+import { Text } from '@/components/ui/text';
+import { useFormat } from '@/hooks/use-format';
+import { iconOfLabel } from '../labels';
+import { useMapStart } from './use-map-start';
+import { DOOR_ZOOM, type PinApi } from './use-pin';
+
+/** Less than this is a zoom, which moves the middle only by rounding. */
+const LEAST_MOVE_KM = 0.0002;
+const FEET_PER_METRE = 3.281;
+
+function Accuracy({ fix }: { fix: Fix }) {
+  const { distance, unit } = useFormat();
+  const { accuracyM } = fix;
+  const short =
+    unit.label === 'mi'
+      ? `${Math.ceil(accuracyM * FEET_PER_METRE)} ft`
+      : `${Math.ceil(accuracyM)} m`;
+  return <Tag tone="info" label={`GPS ±${accuracyM < 300 ? short : distance(accuracyM / 1000)}`} />;
+}
+
+interface PinMapProps {
+  pinning: PinApi;
+  /** Chooses the pin's icon. */
+  label: string;
+  ref: Ref<MapHandle>;
+}
+
+/** The pin stays in the middle, and the map moves under it. */
+export function PinMap({ pinning, label, ref }: PinMapProps) {
+  const { pin, fix, locating } = pinning;
+  const guess = useMapStart();
+  // A better guess may come late, and must not pull the map from under a pin.
+  const [start, setStart] = useState(pin ?? guess);
+  if (!pin && (guess?.lat !== start?.lat || guess?.lng !== start?.lng)) setStart(guess);
+  const [zoom] = useState(pin ? DOOR_ZOOM : undefined);
+  const lastCenter = useRef<Point | null>(null);
+
+  function noteRest({ center, byCustomer }: CameraChange) {
+    const hasMoved = !lastCenter.current || distanceKm(lastCenter.current, center) > LEAST_MOVE_KM;
+    lastCenter.current = center;
+    if (byCustomer && hasMoved) pinning.moveByHand(center);
+  }
+
+  return (
+    <MapView
+      ref={ref}
+      label="The pin of this address"
+      className="h-[236px]"
+      center={start}
+      zoom={zoom}
+      own={fix}
+      keepsCenter
+      onCameraChange={noteRest}
+    >
+      <View pointerEvents="none" className="absolute inset-x-0 bottom-1/2 items-center">
+        <DropPin color={pin ? 'brand' : 'control'}>
+          <Icon icon={iconOfLabel(label)} size={18} color="onBrand" />
+        </DropPin>
+      </View>
+      <View pointerEvents="none" className="absolute inset-x-4 top-3 items-center">
+        <View className="rounded-full bg-toast px-3 py-1">
+          <Text variant="secondary" weight="semibold" color="white" maxFontSizeMultiplier={1.4}>
+            Move the map to your door
+          </Text>
+        </View>
+      </View>
+      {fix && pin?.placedBy === 'fix' && (
+        <View pointerEvents="none" className="absolute inset-x-0 top-1/2 items-center pt-6">
+          <Accuracy fix={fix} />
+        </View>
+      )}
+      <Button
+        variant="outlined"
+        size="small"
+        icon={LocateFixed}
+        label="Use my location"
+        busy={locating.busy}
+        className="absolute bottom-2 right-3"
+        onPress={locating.start}
+      />
+    </MapView>
+  );
+}

@@ -1,0 +1,38 @@
+import { isCoarse } from '@home-delivery/core';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import { Notice } from '@/components/ui/notice';
+import { LocateFailureNotice } from '../locate-failure-notice';
+import { CoverageNotice } from './coverage-notice';
+import type { PinApi } from './use-pin';
+
+interface PinNoticesProps {
+  pinning: PinApi;
+  /** Saving was tried without a pin. */
+  isMissed: boolean;
+}
+
+export function PinNotices({ pinning: { pin, fix, locating }, isMissed }: PinNoticesProps) {
+  return (
+    <>
+      {locating.failure && <LocateFailureNotice failure={locating.failure} />}
+      {fix && isCoarse(fix) && pin?.placedBy === 'fix' && (
+        <Notice
+          tone="warning"
+          title="Check the pin"
+          message="Your location is only approximate. Move the map to your door."
+        />
+      )}
+      {pin ? (
+        <CoverageNotice pin={pin} />
+      ) : (
+        <Notice
+          tone={isMissed ? 'danger' : 'neutral'}
+          icon={MapPin}
+          title={isMissed ? 'Place the pin first' : 'Where is it?'}
+          message="Enter a postal code, use your location or move the map."
+          className="min-h-[65px] justify-center"
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,54 @@
+import type { Address } from '@home-delivery/core';
+import { useMutation } from '@tanstack/react-query';
+import Trash from 'lucide-react-native/icons/trash-2';
+import { showToast } from '@/components/shell/toast';
+import { useMe } from '@/hooks/use-me';
+import { useOnline } from '@/hooks/use-online';
+import { haptics } from '@/lib/haptics';
+import { updateMe } from '@/services/account';
+import { addAddress, deleteAddress } from '@/services/addresses';
+import { errorMessage } from '@/services/api';
+import { chooseAddress, usePlaceChoice } from '@/stores/place';
+
+/** Why addresses can't be changed just now, or `null` when they can. */
+export const useReadOnlyReason = () =>
+  useOnline() ? null : 'Addresses can be changed once you are back online.';
+
+const showFailure = (error: unknown) => showToast(errorMessage(error));
+
+/** Saves a deleted address again, with the roles that it had. */
+async function restore({ id, userId, ...input }: Address, wasDefault: boolean) {
+  const restored = await addAddress(input);
+  if (usePlaceChoice.getState().addressId === id) chooseAddress(restored);
+  if (wasDefault) await updateMe({ defaultAddressId: restored.id });
+}
+
+function offerUndo(message: string, undo: () => Promise<void>) {
+  const tryUndo = () => void undo().catch((error: unknown) => offerUndo(errorMessage(error), undo));
+  showToast(message, { icon: Trash, action: { label: 'Undo', onPress: tryUndo } });
+}
+
+export function useDeleteAddress() {
+  const { defaultAddressId } = useMe();
+  return useMutation({
+    async mutationFn(address: Address) {
+      await deleteAddress(address.id);
+      haptics.warning();
+      offerUndo(`"${address.label}" deleted`, () =>
+        restore(address, address.id === defaultAddressId),
+      );
+    },
+    onError: showFailure,
+  });
+}
+
+/** The new default also becomes the chosen place, so that Home agrees with the list. */
+export const useMakeDefault = () =>
+  useMutation({
+    async mutationFn(address: Address) {
+      haptics.light();
+      await updateMe({ defaultAddressId: address.id });
+      chooseAddress(address);
+    },
+    onError: showFailure,
+  });
