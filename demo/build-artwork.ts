@@ -4,7 +4,7 @@ import { paths } from '@home-delivery/backend/lib/paths';
 import { icons } from '@iconify-json/fluent-emoji';
 import sharp from 'sharp';
 import { artworkFile } from './town/artwork';
-import { DIRECTORY } from './town/directory';
+import { ART_IN_USE } from './town/directory';
 
 /** Sharp at three times the size of a list's picture, and good enough for a store's header. */
 const PIXELS = 256;
@@ -20,14 +20,7 @@ async function render(art: string) {
     .toFile(join(paths.artwork, artworkFile(art)));
 }
 
-const inUse = new Set(
-  DIRECTORY.flatMap(({ trade, art = trade.art }) => [
-    art,
-    ...Object.values(trade.menu).flatMap((items) => items.map(([, , , itemArt]) => itemArt)),
-  ]),
-);
-
 await rm(paths.artwork, { recursive: true, force: true });
 await mkdir(paths.artwork, { recursive: true });
-await Promise.all([...inUse].map(render));
-console.log(`Drew ${inUse.size} pictures for the demo town.`);
+await Promise.all([...ART_IN_USE].map(render));
+console.log(`Drew ${ART_IN_USE.size} pictures for the demo town.`);

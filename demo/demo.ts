@@ -11,7 +11,7 @@ import { claimDatabase } from '@home-delivery/backend/services/database/owner';
 import { demoAddresses } from './addresses';
 import { standInPartners } from './partners';
 import { readDemoSettings } from './settings';
-import { startStandInSignIn } from './sign-in';
+import { isReturningCustomer, startStandInSignIn } from './sign-in';
 import { buildGateway } from './stand-ins/gateway/gateway';
 import { ARTWORK_PREFIX } from './town/artwork';
 import { findExamplePlace } from './town/example-place';
@@ -42,7 +42,7 @@ export interface DemoOptions {
 type Keep = <Part extends { close(): PromiseLike<unknown> }>(part: Part) => Part;
 
 async function assemble(options: DemoOptions, keep: Keep) {
-  const { port, dataDir, lan = false, manual = false, env = {}, pace = 1 } = options;
+  const { port, dataDir, lan = false, empty = false, manual = false, env = {}, pace = 1 } = options;
 
   const gateway = keep(
     await buildGateway({
@@ -73,7 +73,7 @@ async function assemble(options: DemoOptions, keep: Keep) {
     hints: { notice: NOTICE, examplePostalCode: isInRegion ? example.postalCode : null },
   });
   keep(app);
-  if (!options.empty) hookTown({ app, context }, example);
+  hookTown({ app, context }, { empty, example, isReturningCustomer });
 
   const partners = standInPartners(basics, { addresses, keys, manual });
   await app.register(partners.pages);

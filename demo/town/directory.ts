@@ -120,3 +120,10 @@ export const DIRECTORY: Listing[] = [
   list('Ferry Inn Off-Sales', taproom, 1.9, 3.4, longDays, local, { markup: -10 }),
   list('Little Tiki', bottleShop, 2.3, null, late, { art: 'tropical-drink', markup: 5 }),
 ];
+
+export const ART_IN_USE = new Set(
+  DIRECTORY.flatMap(({ trade, art = trade.art }) => [
+    art,
+    ...Object.values(trade.menu).flatMap((items) => items.map(([, , , itemArt]) => itemArt)),
+  ]),
+);

@@ -4,6 +4,7 @@ import { writeProducts } from '@home-delivery/backend/services/catalog/product-w
 import { writeStores } from '@home-delivery/backend/services/catalog/store-writes';
 import { boxesAround, distanceKm, type Point } from '@home-delivery/core';
 import { nth } from './chance';
+import { writeReviews } from './reviews';
 import { storesOf, type Town, TOWN_ID_PREFIX, TOWN_REACH_KM } from './stores';
 
 const FACT = 'demo-towns';
@@ -52,6 +53,7 @@ async function found(context: Context, tx: Transaction, { lat, lng }: Point, tow
     tx,
     stocked.flatMap(({ products }) => products),
   );
+  await writeReviews(tx, stocked, context.clock());
 
   const fact = { name: FACT, value: JSON.stringify([...towns, town]) };
   await tx.fact.upsert({ where: { name: FACT }, create: fact, update: fact });
@@ -82,4 +84,3 @@ export function townFinder(context: Context) {
     return town;
   };
 }
-export type TownFinder = ReturnType<typeof townFinder>;

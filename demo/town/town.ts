@@ -1,26 +1,61 @@
 import type { Server } from '@home-delivery/backend/app';
-import { API_PREFIX, type Box, type Point, type Route, routes } from '@home-delivery/core';
+import { sha256 } from '@home-delivery/backend/lib/ids';
+import {
+  API_PREFIX,
+  type Box,
+  type Point,
+  type PostalPlace,
+  type Route,
+  type RouteReply,
+  type Routes,
+  routes,
+} from '@home-delivery/core';
 import type { FastifyRequest } from 'fastify';
 import { townFinder } from './founding';
 import { mapDrawer } from './map/draw';
+import { furnishAccount } from './returning-customer';
 
-const isFor = (request: FastifyRequest, ...candidates: Route[]) =>
+interface Options {
+  /** No stores and no streets. The returning customer still has a profile and addresses. */
+  empty: boolean;
+  example: PostalPlace;
+  isReturningCustomer: (providerUserId: string) => boolean;
+}
+
+const isFor = ({ method, routeOptions }: FastifyRequest, ...candidates: Route[]) =>
   candidates.some(
-    ({ method, path }) =>
-      request.method === method && request.routeOptions.url === API_PREFIX + path,
+    (route) => method === route.method && routeOptions.url === API_PREFIX + route.path,
   );
 
 /** Makes a town appear wherever a customer looks, just before the server answers them. */
-export function hookTown({ app, context }: Server, example: Point) {
+export function hookTown(
+  { app, context }: Server,
+  { empty, example, isReturningCustomer }: Options,
+) {
   const townAt = townFinder(context);
   const drawMap = mapDrawer(context);
+  const { listStores, countStores, getCoverage, planList, getMap, getMapStart } = routes;
 
   // By now the caller is known to be signed in, and the request has been checked and parsed.
   app.addHook('preHandler', async (request) => {
-    const { listStores, countStores, getCoverage, planList, getMap, getMapStart } = routes;
+    if (empty) return;
     if (isFor(request, listStores, countStores, getCoverage)) await townAt(request.query as Point);
     else if (isFor(request, planList)) await townAt(request.body as Point);
     else if (isFor(request, getMapStart)) await townAt(example);
     else if (isFor(request, getMap)) await drawMap((request.query as { bbox: Box }).bbox);
+  });
+
+  app.addHook('preSerialization', async (request, _reply, answer) => {
+    if (!isFor(request, routes.finishSignIn)) return answer;
+    const { token, isNew } = answer as RouteReply<Routes['finishSignIn']>;
+    if (!isNew) return answer;
+    const { user } = await context.db.read.session.findUniqueOrThrow({
+      where: { tokenHash: sha256(token) },
+      select: { user: true },
+    });
+    if (!isReturningCustomer(user.providerUserId)) return answer;
+
+    await furnishAccount(context, user.id, example, empty ? null : await townAt(example));
+    return { token, isNew: false };
   });
 }

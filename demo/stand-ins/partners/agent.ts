@@ -1,26 +1,29 @@
 import { type Api, isOpenStatus, type PartnerOrder } from '@home-delivery/core';
 import type { AgentMoves } from './agent-moves';
 import { greeting, replyTo } from './replies';
-import { type Clock, startWorker } from './worker';
+import { type Clock, lastStepAt, startWorker } from './worker';
 
 const SECONDS_AT_STORE = 30;
 const SECONDS_RIDING = 60;
 const SECONDS_BETWEEN_POSITIONS = 2;
+const SECONDS_AT_DOOR = 3;
 const SECONDS_TYPING = 2;
 
 /** The delivery system: an agent collects each order, rides to the door, and answers the chat. */
 export function startAgent(api: Api, moves: AgentMoves, pace: number) {
   async function ride(order: PartnerOrder, clock: Clock) {
-    for (let seconds = 0; seconds < SECONDS_RIDING; seconds += SECONDS_BETWEEN_POSITIONS) {
-      await moves.reportPosition(order, (seconds + SECONDS_BETWEEN_POSITIONS) / SECONDS_RIDING);
+    for (let share = 0; share < 1;) {
       await clock.wait(SECONDS_BETWEEN_POSITIONS);
+      share = Math.min(1, clock.secondsSince(lastStepAt(order)) / SECONDS_RIDING);
+      await moves.reportPosition(order, share);
     }
+    await clock.wait(SECONDS_AT_DOOR);
   }
 
   async function takeNextStep(order: PartnerOrder, clock: Clock) {
     if (order.status === 'preparing') {
       const assigned = await moves.assign(order);
-      await clock.wait(SECONDS_AT_STORE);
+      await clock.waitUntil(lastStepAt(order), SECONDS_AT_STORE);
       await moves.pickUp(assigned);
     } else if (order.status === 'picked_up_by_agent') {
       await ride(order, clock);
@@ -40,7 +43,7 @@ export function startAgent(api: Api, moves: AgentMoves, pace: number) {
   }
 
   return startWorker(api, pace, [
-    { stage: ({ status }) => status, task: takeNextStep },
-    { task: chat },
+    { on: 'new status', task: takeNextStep },
+    { on: 'any event', task: chat },
   ]);
 }

@@ -3,31 +3,34 @@ import { type Api, ApiError, type PartnerOrder } from '@home-delivery/core';
 import { followOrders } from './feed';
 
 const RETRY_SECONDS = 1;
-/** A timer can't be set much further ahead than this. */
-const LONGEST_WAIT_MS = 2 ** 31 - 1;
 
-/** Waiting ends with an error when the task is no longer wanted. */
-export interface Clock {
-  /** Scaled by the pace. */
-  wait(seconds: number): Promise<void>;
-  /** Until a moment, give or take some seconds that are scaled by the pace. */
-  waitUntil(moment: string, seconds?: number): Promise<void>;
-}
-
-export interface Duty {
-  /** A task goes on while this stays the same. Without one, every event starts it anew. */
-  stage?: (order: PartnerOrder) => string;
-  task: (order: PartnerOrder, clock: Clock) => Promise<unknown>;
-}
-
-function clockFor(pace: number, signal: AbortSignal): Clock {
-  const pause = (ms: number) =>
-    sleep(Math.min(Math.max(ms, 0), LONGEST_WAIT_MS), undefined, { signal });
+/** Seconds are scaled by the pace. Waiting ends with an error when the task is no longer wanted. */
+function clockFor(pace: number, signal: AbortSignal) {
+  const pause = (ms: number) => sleep(Math.max(ms, 0), undefined, { signal });
+  const second = pace * 1000;
   return {
-    wait: (seconds) => pause(seconds * pace * 1000),
-    waitUntil: (moment, seconds = 0) =>
-      pause(Date.parse(moment) + seconds * pace * 1000 - Date.now()),
+    wait: (seconds: number) => pause(seconds * second),
+    waitUntil: (moment: string, seconds = 0) =>
+      pause(Date.parse(moment) + seconds * second - Date.now()),
+    secondsSince: (moment: string) => (Date.now() - Date.parse(moment)) / second,
   };
+}
+export type Clock = ReturnType<typeof clockFor>;
+
+/** When the order reached its present status. Timing by this carries on across a restart. */
+export const lastStepAt = ({ timeline, createdAt }: PartnerOrder) =>
+  timeline.at(-1)?.at ?? createdAt;
+
+interface Duty {
+  /** What makes the task start anew. */
+  on: 'new status' | 'any event';
+  task: (order: PartnerOrder, clock: Clock) => Promise<void>;
+}
+
+interface Running {
+  status: PartnerOrder['status'];
+  control: AbortController;
+  done: Promise<void>;
 }
 
 /** A refusal means that someone else moved the order first, and the feed will say how. */
@@ -47,15 +50,13 @@ async function persevere(task: () => Promise<unknown>, signal: AbortSignal) {
 /** Follows the feed, and keeps one task of each duty going for each order. */
 export function startWorker(api: Api, pace: number, duties: Duty[]) {
   const shift = new AbortController();
-  const tasks = new Map<
-    string,
-    { stage?: string; control: AbortController; done: Promise<void> }
-  >();
+  const tasks = new Map<string, Running>();
 
   function attend(order: PartnerOrder, duty: Duty, index: number) {
     const key = `${order.id} ${index}`;
-    const [stage, running] = [duty.stage?.(order), tasks.get(key)];
-    if (shift.signal.aborted || (stage && stage === running?.stage)) return;
+    const running = tasks.get(key);
+    const goesOn = duty.on === 'new status' && running?.status === order.status;
+    if (shift.signal.aborted || goesOn) return;
     running?.control.abort();
 
     const control = new AbortController();
@@ -63,7 +64,7 @@ export function startWorker(api: Api, pace: number, duties: Duty[]) {
     const done = persevere(task, control.signal).then(() => {
       if (!control.signal.aborted) tasks.delete(key);
     });
-    tasks.set(key, { stage, control, done });
+    tasks.set(key, { status: order.status, control, done });
   }
 
   const following = followOrders(

@@ -3,6 +3,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { signInByHint } from '@home-delivery/backend/tests/support/sign-in';
 import { createApi } from '@home-delivery/core';
+import { afterAll, beforeAll } from 'vitest';
 import { type DemoOptions, startDemo } from '../../demo';
 
 /** A demo on a free port and a new data folder. */
@@ -21,6 +22,7 @@ export async function startTestDemo(options: Partial<DemoOptions> = {}) {
     url: () => demo.url,
     apiWith,
     storeSystem: () => apiWith(demo.keys.store),
+    deliverySystem: () => apiWith(demo.keys.delivery),
     signIn: async (hint: string) => apiWith((await signInByHint(demo.url, hint)).token),
     async restart(changes: Partial<DemoOptions> = {}) {
       await demo.close();
@@ -33,3 +35,11 @@ export async function startTestDemo(options: Partial<DemoOptions> = {}) {
   };
 }
 export type TestDemo = Awaited<ReturnType<typeof startTestDemo>>;
+
+/** One demo for the tests of a file or a `describe`. */
+export function sharedDemo(options: Partial<DemoOptions> = {}) {
+  const demo = {} as TestDemo;
+  beforeAll(async () => void Object.assign(demo, await startTestDemo(options)));
+  afterAll(() => demo.stop());
+  return demo;
+}

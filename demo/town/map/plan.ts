@@ -13,7 +13,7 @@ export const BANK_HALF_WIDTH = 0.68;
 
 const STREETS = `Station Road, Baker's Row, Cooper Street, Castle Road, Hazel Street, Weaver Lane,
   Bridge Street, Orchard Lane, Chapel Street, Market Road, Wren Street, Tanner Lane, Harbour Road,
-  Maple Street, Dyer's Walk, Alder Street, Rowan Street, Potter Lane, Mill Road, Finch Street,
+  Maple Street, Dyer's Walk, Rowan Street, Alder Street, Potter Lane, Mill Road, Finch Street,
   Garden Row, Ferry Road, Birch Street, Lantern Lane`.split(/,\s+/);
 
 const AVENUES = `Foundry, Elm, Kiln, Meadow, Juniper, Quarry, Beacon, Larch, Heron, Granary, Cedar,

@@ -1,0 +1,85 @@
+import type { Context } from '@home-delivery/backend/context';
+import { Refusal } from '@home-delivery/backend/lib/errors';
+import { newId } from '@home-delivery/backend/lib/ids';
+import { DAY, HOUR, later, MINUTE } from '@home-delivery/backend/lib/time';
+import { lookUpProducts } from '@home-delivery/backend/services/catalog/lookup';
+import { checkOut } from '@home-delivery/backend/services/checkout/checkout';
+import { markNotificationsRead } from '@home-delivery/backend/services/notifications/notifications';
+import { moveOrder } from '@home-delivery/backend/services/orders/moves';
+import { lockOrder } from '@home-delivery/backend/services/orders/order-row';
+import { assignAgent } from '@home-delivery/backend/services/orders/partner-orders';
+import { addReview } from '@home-delivery/backend/services/reviews/reviews';
+import {
+  type Actor,
+  type Address,
+  checkoutBodySchema,
+  HANDOVER,
+  mayEverSet,
+  type OrderStatus,
+  statusPath,
+} from '@home-delivery/core';
+import { chance } from './chance';
+import { productIdOf, storeIdOf, type Town } from './stores';
+import { type Visit, VISITS } from './visits';
+
+const MINUTES_PER_STEP = 7;
+
+async function placeOrder(context: Context, town: Town, home: Address, visit: Visit) {
+  const storeId = storeIdOf(town, visit.store);
+  const ids = visit.items.map((name) => productIdOf(storeId, name));
+  const { products } = await lookUpProducts(context, ids);
+  const lines = products
+    .filter((product) => product.inStock)
+    .map(({ id, priceMinor }) => ({
+      productId: id,
+      priceMinor,
+      qty: ids.filter((other) => other === id).length,
+    }));
+  if (lines.length === 0) return undefined;
+
+  const body = checkoutBodySchema.parse({
+    addressId: home.id,
+    paymentMethodId: HANDOVER,
+    ageConfirmed: true,
+    tip: { percent: 10 },
+    stores: [{ storeId, fulfilment: visit.fulfilment ?? 'standard', lines }],
+  });
+  const { orders } = await checkOut(context, home.userId, body, { key: newId(), returnUrl: '' });
+  return orders[0];
+}
+
+async function relive(present: Context, town: Town, home: Address, visit: Visit) {
+  let time = later(present.clock(), -visit.daysAgo * DAY - chance(visit.daysAgo) * 3 * HOUR);
+  const context = { ...present, clock: () => time };
+  const order = await placeOrder(context, town, home, visit);
+  if (!order) return;
+
+  const { id } = order;
+  function move(to: OrderStatus, by: Actor) {
+    time = later(time, MINUTES_PER_STEP * MINUTE);
+    return context.db.write(async (tx) =>
+      moveOrder(context, tx, await lockOrder(tx, { id }), { to, by }),
+    );
+  }
+  if (visit.cancelled) return move('cancelled', 'customer');
+
+  if (order.address) await assignAgent(context, id, { agentId: 'sam', name: 'Sam' });
+  for (const to of statusPath(order.fulfilment).slice(1)) {
+    await move(to, mayEverSet('store', to) ? 'store' : 'delivery');
+  }
+  if (visit.review) await addReview(context, home.userId, id, visit.review);
+}
+
+/** Takes each past order through the real services, with the clock turned back. */
+export async function writeHistory(context: Context, town: Town, home: Address) {
+  // These orders were paid on handover, whatever the region allows today.
+  const then: Context = { ...context, settings: { ...context.settings, PAY_ON_HANDOVER: 'all' } };
+
+  for (const visit of VISITS) {
+    await relive(then, town, home, visit).catch((error: unknown) => {
+      // Someone may have closed that store since, which only makes the history shorter.
+      if (!(error instanceof Refusal)) throw error;
+    });
+  }
+  await markNotificationsRead(context, home.userId);
+}

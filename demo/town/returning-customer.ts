@@ -1,0 +1,42 @@
+import type { Context } from '@home-delivery/backend/context';
+import { later, MINUTE } from '@home-delivery/backend/lib/time';
+import { updateProfile } from '@home-delivery/backend/services/accounts/profile';
+import { addAddress } from '@home-delivery/backend/services/addresses/addresses';
+import { recordSearch } from '@home-delivery/backend/services/search/recent';
+import type { PostalPlace } from '@home-delivery/core';
+import { writeHistory } from './history';
+import { plotIn, type Town } from './stores';
+import { SEARCHES } from './visits';
+
+const PROFILE = { name: 'Maya Lindqvist', phone: '+12025550142', dateOfBirth: '1991-04-12' };
+const HOME = { label: 'Home', km: 0, door: 'Apt 3B', notes: 'Gate code at side door' };
+const WORK = { label: 'Work', km: 2.2, door: 'Floor 4', notes: 'Leave at reception' };
+
+async function furnish(context: Context, userId: string, place: PostalPlace, town: Town | null) {
+  function saveAddress({ label, km, door, notes }: typeof HOME) {
+    const { address, lat, lng } = plotIn(place, km, Math.PI / 3);
+    const { postalCode, city } = place;
+    const line = `${address}, ${door}`;
+    return addAddress(context, userId, { label, line, postalCode, city, lat, lng, notes });
+  }
+
+  await updateProfile(context, userId, PROFILE);
+  const home = await saveAddress(HOME);
+  await saveAddress(WORK);
+  if (!town) return;
+
+  await writeHistory(context, town, home);
+  for (const [index, query] of SEARCHES.entries()) {
+    const at = later(context.clock(), (index - SEARCHES.length) * MINUTE);
+    await recordSearch({ ...context, clock: () => at }, userId, query);
+  }
+}
+
+/**
+ * Gives a new account a past. It is all one transaction, because the sweep would cancel an order
+ * that it found still unanswered after months.
+ */
+export const furnishAccount = (...[context, ...rest]: Parameters<typeof furnish>) =>
+  context.db.write((tx) =>
+    furnish({ ...context, db: { ...context.db, read: tx, write: (work) => work(tx) } }, ...rest),
+  );
