@@ -16,6 +16,7 @@ import { Pressable } from '@/components/ui/pressable';
 import { Text } from '@/components/ui/text';
 import { haptics } from '@/lib/haptics';
 import { plural } from '@/lib/plural';
+import { useCartSummary } from '@/stores/cart';
 import { motion } from '@/theme/motion';
 
 type TabBarProps = Parameters<NonNullable<ComponentProps<typeof Tabs>['tabBar']>>[0];
@@ -56,7 +57,8 @@ function Tab(props: { label: string; icon: LucideIcon; isActive: boolean; onPres
   );
 }
 
-function CartButton({ count }: { count: number }) {
+function CartButton() {
+  const { count } = useCartSummary();
   return (
     <Pressable
       role="tab"
@@ -82,12 +84,7 @@ function CartButton({ count }: { count: number }) {
   );
 }
 
-export function TabBar({
-  state,
-  navigation,
-  insets,
-  cartCount,
-}: TabBarProps & { cartCount: number }) {
+export function TabBar({ state, navigation, insets }: TabBarProps) {
   function tab(name: string, label: string, icon: LucideIcon) {
     const route = state.routes.find((candidate) => candidate.name.split('/')[0] === name);
     function open() {
@@ -113,7 +110,7 @@ export function TabBar({
       <View role="tablist" aria-label="Main" className="flex-row">
         {tab('index', 'Home', House)}
         {tab('search', 'Search', Search)}
-        <CartButton count={cartCount} />
+        <CartButton />
         {tab('orders', 'Orders', ReceiptText)}
         {tab('profile', 'Profile', User)}
       </View>

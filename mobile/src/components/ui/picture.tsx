@@ -16,6 +16,7 @@ interface PictureProps {
   /** For a picture that is wider than `size`, its height. */
   width?: DimensionValue;
   radius?: number;
+  artSize?: number;
 }
 
 /** The picture of a store or a product, on its category's colour. */
@@ -25,13 +26,14 @@ export function Picture({
   size = 44,
   width = size,
   radius = Math.min(16, size * 0.28),
+  artSize = size * 0.68,
 }: PictureProps) {
   const colors = useColors();
   const [brokenUrl, setBrokenUrl] = useState<string | null>(null);
   const url = imageUrl && imageUrl !== brokenUrl ? imageUrl : null;
   // The server's own pictures are cut-out artwork; one from elsewhere is a photograph.
   const isPhoto = url !== null && !url.startsWith('/');
-  const side = isPhoto ? '100%' : size * 0.68;
+  const side = isPhoto ? '100%' : artSize;
 
   return (
     <LinearGradient

@@ -1,3 +1,4 @@
+import { shownRating } from '@home-delivery/core';
 import Star from 'lucide-react-native/icons/star';
 import { View } from 'react-native';
 import { haptics } from '@/lib/haptics';
@@ -59,7 +60,7 @@ interface RatingProps {
 
 /** A star and the average, or "New" for a store that nobody has rated. */
 export function Rating({ average, count, showCount }: RatingProps) {
-  const score = average.toFixed(1);
+  const score = shownRating(average).toFixed(1);
   return (
     <View
       accessible

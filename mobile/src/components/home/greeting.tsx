@@ -1,0 +1,18 @@
+import { Text } from '@/components/ui/text';
+import { useMe } from '@/hooks/use-me';
+import { useNow } from '@/hooks/use-now';
+
+function partOfDay(hour: number) {
+  if (hour >= 5 && hour < 12) return 'morning';
+  return hour >= 12 && hour < 17 ? 'afternoon' : 'evening';
+}
+
+export function Greeting() {
+  const [firstName] = useMe().name.split(' ');
+  const hour = new Date(useNow(60_000)).getHours();
+  return (
+    <Text variant="greeting" heading={1} numberOfLines={2}>
+      {`Good ${partOfDay(hour)}${firstName ? `, ${firstName}` : ''}`}
+    </Text>
+  );
+}

@@ -1,0 +1,86 @@
+import type { ListedStore, Point } from '@home-delivery/core';
+import Supercluster from 'supercluster';
+import type { CameraChange, MapMarker } from '@/components/map/map-view';
+import { DropPin, RoundPin } from '@/components/map/pins';
+import { Icon } from '@/components/ui/icon';
+import { Picture } from '@/components/ui/picture';
+import { Text } from '@/components/ui/text';
+import { CATEGORY_LOOKS } from '@/theme/categories';
+import { pointOf } from '@/services/stores';
+
+/** Far enough apart, in points, that each pin can be hit with a thumb. */
+const CLUSTER_RADIUS = 44;
+const DEEPEST_ZOOM = 17;
+
+type Clusters = Supercluster<{ store: ListedStore }, object>;
+
+export function clusterStores(stores: ListedStore[]): Clusters {
+  const clusters: Clusters = new Supercluster({ radius: CLUSTER_RADIUS, maxZoom: DEEPEST_ZOOM });
+  return clusters.load(
+    stores.map((store) => ({
+      type: 'Feature',
+      properties: { store },
+      geometry: { type: 'Point', coordinates: [store.lng, store.lat] },
+    })),
+  );
+}
+
+interface Choosing {
+  chosen: ListedStore | undefined;
+  onChoose: (store: ListedStore) => void;
+  onZoom: (point: Point, zoom: number) => void;
+}
+
+function storePin(store: ListedStore, { chosen, onChoose }: Choosing): MapMarker {
+  const { id, name, category, imageUrl } = store;
+  const { label, icon } = CATEGORY_LOOKS[category];
+  const pin = { ...pointOf(store), id, label: `${name}, ${label}`, onPress: () => onChoose(store) };
+  if (id === chosen?.id) {
+    const picture = <Picture category={category} imageUrl={imageUrl} size={30} radius={15} />;
+    return { ...pin, anchor: 'bottom', view: <DropPin color={category}>{picture}</DropPin> };
+  }
+  const glyph = <Icon icon={icon} size={15} color={category === 'alcohol' ? 'white' : 'onBrand'} />;
+  return { ...pin, view: <RoundPin color={category}>{glyph}</RoundPin> };
+}
+
+function clusterPin(clusters: Clusters, id: number, count: number, at: Point, choosing: Choosing) {
+  function open() {
+    const apartAt = clusters.getClusterExpansionZoom(id);
+    if (apartAt <= DEEPEST_ZOOM) return choosing.onZoom(at, apartAt + 0.2);
+    // Stores in one building never come apart, so each press steps to the next of them.
+    const stores = clusters.getLeaves(id, Infinity).map((leaf) => leaf.properties.store);
+    const next =
+      stores[(stores.findIndex((store) => store.id === choosing.chosen?.id) + 1) % count];
+    if (next) choosing.onChoose(next);
+  }
+  const view = (
+    <RoundPin color="ink" size={count > 9 ? 40 : 34}>
+      <Text variant="label" weight="bold" color="card" allowFontScaling={false}>
+        {String(count)}
+      </Text>
+    </RoundPin>
+  );
+  return { ...at, id: `cluster-${id}`, label: `${count} stores`, onPress: open, view };
+}
+
+/** A pin for each store in view, or one with a count where several are too close together. */
+export function storePins(
+  clusters: Clusters,
+  camera: CameraChange,
+  choosing: Choosing,
+): MapMarker[] {
+  const zoom = Math.min(Math.round(camera.zoom), DEEPEST_ZOOM);
+  const pins = clusters.getClusters([...camera.bounds], zoom).map(({ geometry, properties }) => {
+    if ('store' in properties) return storePin(properties.store, choosing);
+    const [lng = 0, lat = 0] = geometry.coordinates;
+    return clusterPin(
+      clusters,
+      properties.cluster_id,
+      properties.point_count,
+      { lat, lng },
+      choosing,
+    );
+  });
+  const isChosen = (pin: MapMarker) => Number(pin.id === choosing.chosen?.id);
+  return pins.sort((a, b) => isChosen(a) - isChosen(b));
+}

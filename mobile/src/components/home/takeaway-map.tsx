@@ -1,0 +1,130 @@
+import type { Category, ListedStore, Point } from '@home-delivery/core';
+import List from 'lucide-react-native/icons/list';
+import LocateFixed from 'lucide-react-native/icons/locate-fixed';
+import { useEffect, useRef, useState } from 'react';
+import { View } from 'react-native';
+import { type CameraChange, type MapHandle, MapView } from '@/components/map/map-view';
+import { OwnDot } from '@/components/map/pins';
+import { TravelModeChooser } from '@/components/pickup/travel-mode-chooser';
+import { openStore } from '@/components/stores/open-store';
+import { TakeawaySummary, TravelFact } from '@/components/stores/store-card';
+import { Button } from '@/components/ui/button';
+import { Card } from '@/components/ui/card';
+import { IconButton } from '@/components/ui/icon-button';
+import { Notice } from '@/components/ui/notice';
+import { SurfaceContext } from '@/components/ui/surface';
+import type { Place } from '@/hooks/use-place';
+import { errorMessage } from '@/services/api';
+import { itemsOf, pointOf, useStoreListing } from '@/services/stores';
+import { CategoryChips } from './category-chips';
+import { ModeSwitch } from './mode-switch';
+import { clusterStores, storePins } from './store-pins';
+
+const MOST_PINS = 1000;
+const NEAREST_IN_VIEW = 12;
+const COVERED = { top: 56, bottom: 184 };
+
+/** The open takeaway stores, nearest first, a page after another until the map has enough. */
+function useTakeawayStores(place: Point, category: Category | undefined) {
+  const filters = { category, takeaway: true, openNow: true };
+  const listing = useStoreListing(place, { filters, sort: 'distance' }, { limit: 100 });
+  const stores = itemsOf(listing.data);
+  const { hasNextPage, isFetching, isError, fetchNextPage } = listing;
+  const wantsMore = hasNextPage && !isFetching && !isError && stores.length < MOST_PINS;
+  useEffect(() => {
+    if (wantsMore) void fetchNextPage();
+  }, [wantsMore, stores.length, fetchNextPage]);
+  return { listing, stores, clusters: clusterStores(stores) };
+}
+
+function ChosenStore({ store }: { store: ListedStore }) {
+  return (
+    <Card role="group" aria-label={store.name} padding="tight" className="gap-2">
+      <TakeawaySummary store={store} />
+      <View className="flex-row flex-wrap items-center gap-x-2.5 gap-y-1">
+        <TravelModeChooser />
+        <TravelFact distanceKm={store.distanceKm} plain />
+        <Button label="See menu" className="ml-auto" onPress={() => openStore(store)} />
+      </View>
+    </Card>
+  );
+}
+
+export function TakeawayMap({ place, onShowList }: { place: Place; onShowList: () => void }) {
+  const map = useRef<MapHandle>(null);
+  const [category, setCategory] = useState<Category>();
+  const [camera, setCamera] = useState<CameraChange>();
+  const [chosenId, setChosenId] = useState<string>();
+  const { listing, stores, clusters } = useTakeawayStores(place, category);
+  const chosen = stores.find((store) => store.id === chosenId) ?? stores[0];
+  const total = listing.data?.pages[0]?.total;
+  const start = pointOf(place);
+  const nearest = [start, ...stores.slice(0, NEAREST_IN_VIEW)];
+
+  const pins = camera
+    ? storePins(clusters, camera, {
+        chosen,
+        onChoose: (store) => setChosenId(store.id),
+        onZoom: (point, zoom) => map.current?.moveTo(point, zoom),
+      })
+    : [];
+
+  return (
+    <>
+      <View className="gap-1 border-b border-outline bg-card px-5 pb-1.5 pt-3">
+        <SurfaceContext value="card">
+          <ModeSwitch />
+        </SurfaceContext>
+        <CategoryChips value={category} onChange={setCategory} />
+      </View>
+      <MapView
+        ref={map}
+        label="Takeaway stores near you"
+        className="flex-1"
+        fit={nearest}
+        insets={COVERED}
+        markers={[{ ...start, id: 'start', label: place.label, view: <OwnDot /> }, ...pins]}
+        lines={chosen ? [{ id: 'way', points: [start, chosen], color: 'ink' }] : []}
+        onCameraChange={setCamera}
+      >
+        <Button
+          variant="outlined"
+          size="small"
+          icon={List}
+          label={total ? `List of ${total}` : 'List'}
+          className="absolute left-5 top-2"
+          busy={listing.isPending}
+          onPress={onShowList}
+        />
+        <IconButton
+          variant="floating"
+          color="info"
+          icon={LocateFixed}
+          label="Show the nearest stores"
+          className="absolute right-4 top-2"
+          onPress={() => map.current?.fit(nearest)}
+        />
+        <View className="absolute inset-x-5 bottom-9">
+          {chosen && <ChosenStore store={chosen} />}
+          {total === 0 && (
+            <Notice title="Nothing is open for takeaway" message="Try another category." />
+          )}
+          {listing.isError && !chosen && (
+            <Notice
+              tone="danger"
+              title={errorMessage(listing.error)}
+              action={
+                <Button
+                  variant="text"
+                  size="small"
+                  label="Retry"
+                  onPress={() => void listing.refetch()}
+                />
+              }
+            />
+          )}
+        </View>
+      </MapView>
+    </>
+  );
+}

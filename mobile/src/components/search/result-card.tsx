@@ -1,0 +1,69 @@
+import type { ListedStore } from '@home-delivery/core';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import Clock from 'lucide-react-native/icons/clock';
+import History from 'lucide-react-native/icons/history';
+import { View } from 'react-native';
+import { Fact } from '@/components/stores/fact';
+import { ProductRow } from '@/components/stores/product-row';
+import { Card } from '@/components/ui/card';
+import { Divider } from '@/components/ui/divider';
+import { Icon } from '@/components/ui/icon';
+import { Picture } from '@/components/ui/picture';
+import { Pressable } from '@/components/ui/pressable';
+import { Rating } from '@/components/ui/stars';
+import { Tag } from '@/components/ui/tag';
+import { Text } from '@/components/ui/text';
+import { useFormat } from '@/hooks/use-format';
+import { joinFacts } from '@/lib/join-facts';
+import { arrivalText, historyText, openingText } from '@/lib/store-texts';
+
+interface ResultCardProps {
+  store: ListedStore;
+  isPickup: boolean;
+  asked: string;
+  onOpen: (store: ListedStore) => void;
+}
+
+export function ResultCard({ store, isPickup, asked, onOpen }: ResultCardProps) {
+  const format = useFormat();
+  const { history, matches } = store;
+
+  return (
+    <Card role="group" aria-label={store.name} padding="tight" className="mb-3 gap-2">
+      <Pressable className="flex-row items-center gap-3 rounded-tile" onPress={() => onOpen(store)}>
+        <Picture category={store.category} imageUrl={store.imageUrl} size={46} />
+        <View className="flex-1 gap-0.5">
+          <View className="flex-row flex-wrap items-center justify-between gap-x-2 gap-y-0.5">
+            <Text variant="row" numberOfLines={2} className="max-w-full">
+              {store.name}
+            </Text>
+            {!store.delivers && <Tag tone="info" label="Takeaway only" />}
+            {!store.isOpen && store.opensAt !== null && (
+              <Tag tone="warning" icon={Clock} label={openingText(store, format)} />
+            )}
+          </View>
+          <View className="flex-row flex-wrap items-center gap-x-1">
+            <Rating average={store.ratingAvg} count={store.ratingCount} />
+            <Text variant="secondary" className="max-w-full">
+              {`· ${joinFacts(format.distance(store.distanceKm), arrivalText(store, isPickup, format))}`}
+            </Text>
+          </View>
+        </View>
+        {store.delivers && store.isOpen && <Icon icon={ChevronRight} color="muted" />}
+      </Pressable>
+      {history && (
+        <View className="rounded-[9px] bg-brand-wash px-2.5 py-1.5">
+          <Fact icon={History} color="brandInk" text={historyText(history, format)} />
+        </View>
+      )}
+      {!history && matches.length > 0 && <Divider />}
+      {matches.length > 0 && (
+        <View>
+          {matches.map((product) => (
+            <ProductRow key={product.id} product={product} store={store} asked={asked} />
+          ))}
+        </View>
+      )}
+    </Card>
+  );
+}

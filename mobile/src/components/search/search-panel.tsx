@@ -1,0 +1,94 @@
+import { activeFilters, type Point } from '@home-delivery/core';
+import ListChecks from 'lucide-react-native/icons/list-checks';
+import { useRef, useState } from 'react';
+import { type TextInput, View } from 'react-native';
+import { Chip } from '@/components/ui/chip';
+import { IconButton } from '@/components/ui/icon-button';
+import { Rail } from '@/components/ui/rail';
+import { SearchField } from '@/components/ui/search-field';
+import { useSearchCriteria } from '@/hooks/use-search-criteria';
+import { joinList } from '@/lib/search/search-text';
+import { recordSearch, useRecentSearches } from '@/services/recent-searches';
+import { useNearbyStores } from '@/services/stores';
+import { FilterBar } from './filter-bar';
+import { ListSheet } from './list-sheet';
+import { SearchResults } from './search-results';
+import { SearchStart } from './search-start';
+import { ShoppingList } from './shopping-list';
+import { useListPaste } from './use-list-paste';
+
+function ListItems({ items, onChange }: { items: string[]; onChange: (text: string) => void }) {
+  const without = (item: string) => joinList(items.filter((other) => other !== item));
+  return (
+    <Rail>
+      {items.map((item) => (
+        <Chip key={item} selected label={item} onRemove={() => onChange(without(item))} />
+      ))}
+    </Rail>
+  );
+}
+
+/** One field for a store, a product or a whole list. What shows under it follows what it holds. */
+export function SearchPanel({ place }: { place: Point }) {
+  const { text, setText, asked, filters, sort, refine } = useSearchCriteria();
+  const recent = useRecentSearches();
+  const field = useRef<TextInput>(null);
+  const [isWritingList, setWritingList] = useState(false);
+  useListPaste(field, setText);
+  useNearbyStores(place);
+
+  const q = asked.kind === 'words' ? asked.words : '';
+  const criteria = { q, filters, sort };
+  const isAsking = q !== '' || sort !== 'best' || activeFilters(filters).length > 0;
+  const writeList = () => setWritingList(true);
+  function submit(query: string) {
+    setText(query);
+    recordSearch(query);
+  }
+
+  return (
+    <>
+      <View className="gap-2 px-5 pb-1 pt-3">
+        <SearchField
+          ref={field}
+          label="Search stores, products or a list"
+          placeholder="Stores, products or a list"
+          {...(asked.kind === 'list' && { icon: ListChecks })}
+          value={text}
+          error={asked.kind === 'refused' ? asked.reason : null}
+          accessory={
+            <IconButton
+              variant="plain"
+              color="brandInk"
+              icon={ListChecks}
+              label="Write a shopping list"
+              onPress={writeList}
+            />
+          }
+          onChangeText={setText}
+          onSubmitEditing={() => submit(text)}
+        />
+        {asked.kind === 'words' && (
+          <FilterBar place={place} criteria={criteria} onRefine={refine} />
+        )}
+        {asked.kind === 'list' && <ListItems items={asked.items} onChange={setText} />}
+      </View>
+      {asked.kind === 'list' && (
+        <ShoppingList place={place} items={asked.items} onChangeText={setText} />
+      )}
+      {asked.kind === 'words' && isAsking && (
+        <SearchResults place={place} criteria={criteria} onRefine={refine} onChangeText={setText} />
+      )}
+      {asked.kind === 'words' && !isAsking && (
+        <SearchStart
+          place={place}
+          recent={recent}
+          onSearch={submit}
+          onRefine={refine}
+          onWriteList={writeList}
+        />
+      )}
+      <ListSheet visible={isWritingList} onSearch={submit} onClose={() => setWritingList(false)} />
+    </>
+  );
+}

@@ -1,0 +1,13 @@
+import type { Product } from '@home-delivery/core';
+import { Tag } from '@/components/ui/tag';
+import { useConfig } from '@/hooks/use-config';
+
+export function ProductTags({ product }: { product: Product }) {
+  const { minimumAge } = useConfig();
+  return (
+    <>
+      {product.prescriptionRequired && <Tag tone="info" label="Prescription" />}
+      {product.ageRestricted && <Tag tone="age" label={`${minimumAge}+`} />}
+    </>
+  );
+}

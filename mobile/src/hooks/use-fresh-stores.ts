@@ -1,0 +1,27 @@
+import { useFocusEffect } from 'expo-router';
+import { useCallback } from 'react';
+import { queryClient } from '@/services/query-client';
+import { storeKeys } from '@/services/saved-catalog';
+import { useSocketEvent } from '@/services/socket';
+
+const REFRESH_MS = 60_000;
+
+const refresh = () =>
+  void queryClient.refetchQueries(
+    { queryKey: storeKeys.all, type: 'active', stale: true },
+    { cancelRefetch: false },
+  );
+
+/** A tab stays mounted for hours, while stores open and close and orders join the history. */
+export function useFreshStores() {
+  useSocketEvent('order:status', () => {
+    void queryClient.invalidateQueries({ queryKey: storeKeys.all, refetchType: 'none' });
+  });
+  useFocusEffect(
+    useCallback(() => {
+      refresh();
+      const timer = setInterval(refresh, REFRESH_MS);
+      return () => clearInterval(timer);
+    }, []),
+  );
+}

@@ -1,0 +1,127 @@
+import {
+  activeFilters,
+  deliversAt,
+  deliveryFeeMinor,
+  distanceKm,
+  estimatedMinutes,
+  type FilterName,
+  filterTest,
+  gradeProduct,
+  gradeStore,
+  type ListedStore,
+  phraseOf,
+  type Point,
+  type Product,
+  type Region,
+  type Sort,
+  type StoreFilters,
+  type Term,
+  termsOf,
+} from '@home-delivery/core';
+import { now } from '@/lib/clock';
+import type { Criteria } from './criteria';
+
+export interface SavedCatalog {
+  stores: ListedStore[];
+  productsOf: Map<string, Product[]>;
+}
+
+const SHOWN_MATCHES = 3;
+const AS_TYPED = { nextCursor: null, correctedQuery: null, suggestedQuery: null };
+
+const ORDERS: Record<Sort, (store: ListedStore) => number> = {
+  best: () => 0,
+  distance: (store) => store.distanceKm,
+  rating: (store) => -store.ratingAvg,
+  eta: (store) => store.etaMinutes ?? Number.MAX_SAFE_INTEGER,
+};
+
+/** A listed store doesn't carry the customer's reviews or pickups, so offline these are skipped. */
+export const needsServer = (name: FilterName) =>
+  name === 'minMyRating' || name === 'pickedUpBefore';
+
+function withoutServer(filters: StoreFilters): StoreFilters {
+  if (!activeFilters(filters).some(needsServer)) return filters;
+  return { ...filters, minMyRating: undefined, pickedUpBefore: undefined, previouslyOrdered: true };
+}
+
+/** A saved store as it would be listed at this moment, from this point. */
+function seenFrom(
+  point: Point,
+  store: ListedStore,
+  isPickup: boolean,
+  region: Region,
+): ListedStore {
+  const km = distanceKm(point, store);
+  const delivers = deliversAt(store, km);
+  const hasPassed = (at: string | null) => at !== null && Date.parse(at) <= now();
+  const isOpen = store.isOpen ? !hasPassed(store.closesAt) : hasPassed(store.opensAt);
+  const way = delivers && !isPickup ? 'standard' : 'takeaway';
+  return {
+    ...store,
+    ...(isOpen !== store.isOpen && { isOpen, opensAt: null, closesAt: null }),
+    distanceKm: km,
+    delivers,
+    deliveryFeeMinor: delivers ? deliveryFeeMinor('standard', km, region) : null,
+    etaMinutes: isOpen ? estimatedMinutes(way, store.prepMinutes, km) : null,
+  };
+}
+
+function matching(products: Product[], terms: Term[]) {
+  return products
+    .map((product) => ({ product, grade: gradeProduct(phraseOf(product.name), terms) }))
+    .filter(({ grade }) => grade > 0)
+    .sort((a, b) => b.grade - a.grade);
+}
+
+function graded(store: ListedStore, products: Product[], terms: Term[]) {
+  if (terms.length === 0) return { store: { ...store, matches: [] }, grade: 1 };
+  const found = matching(products, terms).slice(0, SHOWN_MATCHES);
+  const labels = [store.name, ...store.tags].map((label) => phraseOf(label));
+  return {
+    store: { ...store, matches: found.map(({ product }) => product) },
+    grade: Math.max(gradeStore(labels, terms), found[0]?.grade ?? 0),
+  };
+}
+
+/** The server's rules for matching and filtering, over what is saved. Typos are not corrected. */
+export function searchStoresOffline(
+  { stores, productsOf }: SavedCatalog,
+  point: Point,
+  { q = '', filters, sort = 'best' }: Criteria,
+  region: Region,
+) {
+  if (stores.length === 0) return null;
+  const terms = termsOf(q);
+  const passes = filterTest(withoutServer(filters), { ...region, now: now() });
+  const isListed = (store: ListedStore) => {
+    const history = store.history && {
+      orderCount: store.history.orderCount,
+      lastOrderedAt: Date.parse(store.history.lastOrderedAt),
+      pickedUp: false,
+      myRating: null,
+    };
+    return passes({ ...store, store, history });
+  };
+
+  const items: ListedStore[] = stores
+    .map((store) => seenFrom(point, store, filters.takeaway === true, region))
+    .filter(isListed)
+    .map((store) => graded(store, productsOf.get(store.id) ?? [], terms))
+    .filter(({ grade }) => grade > 0)
+    .sort(
+      (a, b) =>
+        ORDERS[sort](a.store) - ORDERS[sort](b.store) ||
+        b.grade - a.grade ||
+        Number(b.store.isOpen) - Number(a.store.isOpen) ||
+        (b.store.history?.orderCount ?? 0) - (a.store.history?.orderCount ?? 0) ||
+        a.store.distanceKm - b.store.distanceKm,
+    )
+    .map(({ store }) => store);
+  return { ...AS_TYPED, items, total: items.length, loosen: null };
+}
+
+export function searchProductsOffline(products: Product[], q: string) {
+  const items = matching(products, termsOf(q)).map(({ product }) => product);
+  return { ...AS_TYPED, items, sections: [] };
+}

@@ -1,0 +1,100 @@
+import { ApiError, type Point, type Store } from '@home-delivery/core';
+import { keepPreviousData, skipToken, useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import { useConfig } from '@/hooks/use-config';
+import type { Criteria } from '@/lib/search/criteria';
+import { searchProductsOffline, searchStoresOffline } from '@/lib/search/offline';
+import { api } from './api';
+import { isOnline } from './connectivity';
+import { SAVED_OFFLINE } from './query-client';
+import { newestById, savedCatalog, savedProducts, savedStores, storeKeys } from './saved-catalog';
+
+export const pointOf = ({ lat, lng }: Point) => ({ lat, lng });
+
+const FIRST_PAGE = undefined as string | undefined;
+
+/** The server's answer or, when it can't be reached, one worked out from what this device has. */
+async function orOffline<Reply>(ask: () => Promise<Reply>, offline: () => Reply | null) {
+  const saved = isOnline() ? null : offline();
+  if (saved) return { ...saved, isOffline: true };
+  try {
+    return { ...(await ask()), isOffline: false };
+  } catch (error) {
+    const fallback = error instanceof ApiError && error.unreachable ? offline() : null;
+    if (!fallback) throw error;
+    return { ...fallback, isOffline: true };
+  }
+}
+
+interface ListingOptions {
+  limit?: number;
+  /** Keeps the answer across a relaunch. Otherwise the last answer stays until the next is there. */
+  saved?: boolean;
+}
+
+/** Each search has its own key, so a slow answer can never take the place of a newer one. */
+export function useStoreListing(
+  place: Point | null,
+  criteria: Criteria,
+  { limit = 20, saved }: ListingOptions = {},
+) {
+  const config = useConfig();
+  const point = place && pointOf(place);
+  const { q, sort, filters } = criteria;
+  const query = point && { ...point, ...filters, ...(q && { q }), sort, limit };
+
+  return useInfiniteQuery({
+    initialPageParam: FIRST_PAGE,
+    ...(saved && SAVED_OFFLINE),
+    queryKey: [...storeKeys.listings, query],
+    queryFn: query
+      ? ({ pageParam: cursor, signal }) =>
+          orOffline(
+            () => api.listStores({ query: { ...query, cursor } }, { signal }),
+            () => (cursor ? null : searchStoresOffline(savedCatalog(), query, criteria, config)),
+          )
+      : skipToken,
+    placeholderData: saved ? undefined : keepPreviousData,
+    getNextPageParam: (page) => page.nextCursor,
+  });
+}
+
+/** A broad sample of what is near, which is what an offline search has to work with. */
+export const useNearbyStores = (place: Point | null) =>
+  useStoreListing(place, { filters: {} }, { limit: 100, saved: true });
+
+export function useStore(id: string) {
+  return useQuery({
+    ...SAVED_OFFLINE,
+    queryKey: [...storeKeys.details, id],
+    queryFn: ({ signal }) => api.getStore({ params: { id } }, { signal }),
+    // The list that led here already knows the store, so its page opens at once, and offline.
+    initialData: (): Store | undefined => savedStores().find((store) => store.id === id),
+    initialDataUpdatedAt: 0,
+  });
+}
+
+export function useProducts(id: string, view: { q?: string; fromSection?: string }) {
+  const { q, fromSection } = view;
+  return useInfiniteQuery({
+    initialPageParam: FIRST_PAGE,
+    ...(!q && SAVED_OFFLINE),
+    queryKey: [...storeKeys.products, id, { q, fromSection }],
+    queryFn: ({ pageParam: cursor, signal }) =>
+      orOffline(
+        () =>
+          api.listProducts(
+            { params: { id }, query: { q, fromSection, cursor, limit: 60 } },
+            { signal },
+          ),
+        () => (q && !cursor ? searchProductsOffline(savedProducts().get(id) ?? [], q) : null),
+      ),
+    getNextPageParam: (page) => page.nextCursor,
+    placeholderData: keepPreviousData,
+  });
+}
+export type ProductListing = ReturnType<typeof useProducts>;
+
+/** Every loaded page as one list. A row that moved between two requests is listed once. */
+export function itemsOf<Item extends { id: string }>(data?: { pages: { items: Item[] }[] }) {
+  return newestById(data?.pages.flatMap((page) => page.items) ?? []);
+}
