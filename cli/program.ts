@@ -1,24 +1,10 @@
-import { Argument, Command, InvalidArgumentError, Option } from 'commander';
+import { Argument, Command } from 'commander';
+import type { BackupOptions } from './commands/backup';
 import type { DemoOptions } from './commands/demo';
 import type { ImportCommandOptions, ImportKind } from './commands/import';
+import type { CancelOptions } from './commands/orders';
 import type { ServeOptions } from './commands/serve';
-
-function parsePort(text: string) {
-  if (/^\d+$/.test(text) && Number(text) <= 65_535) return Number(text);
-  throw new InvalidArgumentError('Use a number from 0 to 65535.');
-}
-
-function parseRadius(text: string) {
-  const km = Number(text.replace(',', '.'));
-  if (text.trim() && km >= 0 && km <= 200) return km;
-  throw new InvalidArgumentError('Use a number from 0 to 200.');
-}
-
-const portOption = () =>
-  new Option('--port <number>', 'the port to listen on').argParser(parsePort).default(3000);
-
-const dataOption = (folder = 'data/server') =>
-  new Option('--data <folder>', "the embedded database's folder").default(folder);
+import { dataOption, parseRadius, parseReason, portOption } from './options';
 
 export const program = new Command('home-delivery')
   .description('The backend and web app of Home Delivery. Settings come from the environment.')
@@ -57,4 +43,36 @@ program
   .option('--radius-km <km>', 'the delivery radius of stores from OpenStreetMap', parseRadius, 3)
   .action(async (kind: ImportKind, file: string, options: ImportCommandOptions) =>
     (await import('./commands/import')).importFile(kind, file, options),
+  );
+
+program
+  .command('orders')
+  .description('step in on an order')
+  .command('cancel')
+  .description('cancel and refund an order at any open status')
+  .argument('<id>')
+  .requiredOption('--reason <text>', 'why, as the customer will read it', parseReason)
+  .addOption(dataOption())
+  .action(async (id: string, options: CancelOptions) =>
+    (await import('./commands/orders')).cancelOrder(id, options),
+  );
+
+program
+  .command('backup')
+  .description('copy the embedded database, photos included, also while a server runs')
+  .argument('<file>')
+  .addOption(dataOption())
+  .option('--force', 'replace the file if it exists')
+  .action(async (file: string, options: BackupOptions) =>
+    (await import('./commands/backup')).backupCommand(file, options),
+  );
+
+program
+  .command('restore')
+  .description('make a backup the embedded database')
+  .argument('<file>')
+  .addOption(dataOption())
+  .option('--force', 'replace the data that is there')
+  .action(async (file: string, options: BackupOptions) =>
+    (await import('./commands/backup')).restoreCommand(file, options),
   );

@@ -1,9 +1,10 @@
-import fastify, { type FastifyInstance, type FastifyRequest } from 'fastify';
+import fastify, { type FastifyInstance, type FastifyRequest, LogController } from 'fastify';
 import { validatorCompiler } from 'fastify-type-provider-zod';
 import type { ZodType } from 'zod';
 import type { SignInProviders } from './clients/sign-in/provider';
 import type { Basics, Context } from './context';
 import { startSweeping } from './jobs/sweep';
+import { logRequest } from './lib/log';
 import { paths } from './lib/paths';
 import { answerWithProblem } from './middleware/problems';
 import { addSecurityHeaders } from './middleware/security-headers';
@@ -19,7 +20,7 @@ import { serveWebBuild } from './routes/web';
 import { createSessionCache } from './services/accounts/sessions';
 import { openCatalog } from './services/catalog/catalog';
 import { claimCurrency } from './services/database/currency';
-import { openAtlas } from './services/map/atlas';
+import { createAtlas } from './services/map/atlas';
 import { openOrdering } from './services/orders/ordering';
 
 declare module 'fastify' {
@@ -52,12 +53,13 @@ export async function buildServer(parts: ServerParts): Promise<Server> {
     providers,
     sessions: createSessionCache(),
     catalog: await openCatalog(basics),
-    atlas: await openAtlas(basics),
+    atlas: createAtlas(),
     ordering: await openOrdering(basics),
   };
 
   const app: FastifyInstance = fastify({
     loggerInstance: log,
+    logController: new LogController({ disableRequestLogging: true }),
     trustProxy: settings.TRUST_PROXY,
     frameworkErrors: answerWithProblem,
   });
@@ -70,6 +72,7 @@ export async function buildServer(parts: ServerParts): Promise<Server> {
         JSON.stringify(schema.parse(reply)),
   );
   app.setErrorHandler(answerWithProblem);
+  app.addHook('onResponse', logRequest);
   addSecurityHeaders(app, settings);
 
   await serveDocs(app);
@@ -86,7 +89,7 @@ export async function buildServer(parts: ServerParts): Promise<Server> {
   const sweeping = parts.sweeps === false ? null : startSweeping(context);
   app.addHook('onClose', async () => {
     await sweeping?.stop();
-    await Promise.all([context.ordering.close(), context.atlas.close(), context.catalog.close()]);
+    await Promise.all([context.ordering.close(), context.catalog.close()]);
   });
   return { app, context };
 }

@@ -83,6 +83,20 @@ test('Apple is asked for a form post, with %20 between scopes and no PKCE', asyn
   expect(page.searchParams.has('code_challenge')).toBe(false);
 });
 
+test.each(['apple', 'facebook'])("deleting an account revokes %s's grant", async (provider) => {
+  const { token } = await signInThroughPage(server.origin, provider, 'Returning customer');
+  expect(standIn.authority.approvals).toContain(`${provider}:returning`);
+  const stored = JSON.stringify(await server.context.db.read.user.findMany());
+  for (const refreshToken of standIn.authority.refreshTokens.keys())
+    expect(stored).not.toContain(refreshToken);
+
+  await server.apiWith(token).deleteMe();
+  expect(standIn.authority.approvals).not.toContain(`${provider}:returning`);
+  const again = await signInThroughPage(server.origin, provider, 'Returning customer');
+  expect(again.isNew).toBe(true);
+  expect((await server.apiWith(again.token).getMe()).name).toBe('Maya Lindqvist');
+});
+
 test('the same hint is the same person', async () => {
   expect((await signInByHint(server.origin, 'kim')).isNew).toBe(true);
   expect((await signInByHint(server.origin, 'kim')).isNew).toBe(false);

@@ -2,6 +2,7 @@ import { buildServer } from '@home-delivery/backend/app';
 import { configuredProviders } from '@home-delivery/backend/clients/sign-in/configured';
 import { isLoopback } from '@home-delivery/backend/lib/settings';
 import { claimDatabase } from '@home-delivery/backend/services/database/owner';
+import { hasMap } from '@home-delivery/backend/services/map/map-features';
 import { type DataOption, openBasics, operatorSettings } from '../basics';
 import { closeOnStop } from '../stop-signals';
 
@@ -23,6 +24,12 @@ export async function serve(options: ServeOptions) {
     log.warn(
       'No sign-in provider is set, so nobody can sign in. Set up Google, Facebook or Apple.',
     );
+  }
+
+  if (!(await hasMap(basics))) {
+    // Mapbox serves the phone app only.
+    const who = settings.MAPBOX_TOKEN ? 'Customers in a browser' : 'Customers';
+    log.warn(`${who} will have no map to place their pin on. Run \`import map\`.`);
   }
 
   const host = options.host ?? (isLoopback(publicUrl) ? '127.0.0.1' : '0.0.0.0');

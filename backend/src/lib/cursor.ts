@@ -5,12 +5,16 @@ import { invalid } from './errors';
 export const writeCursor = (position: unknown) =>
   Buffer.from(JSON.stringify(position)).toString('base64url');
 
-export function readCursor<Position>(schema: z.ZodType<Position>, cursor: string | undefined) {
+export function readCursor<Position>(
+  schema: z.ZodType<Position>,
+  cursor: string | undefined,
+  field = 'cursor',
+) {
   if (!cursor) return undefined;
   try {
     return schema.parse(JSON.parse(Buffer.from(cursor, 'base64url').toString()));
   } catch {
-    throw invalid('cursor', 'Use the nextCursor of the previous page');
+    throw invalid(field, 'Use the nextCursor of the previous page');
   }
 }
 

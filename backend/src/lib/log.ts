@@ -1,4 +1,4 @@
-import type { FastifyBaseLogger, FastifyRequest } from 'fastify';
+import type { FastifyBaseLogger, onResponseHookHandler } from 'fastify';
 import { type DestinationStream, pino } from 'pino';
 import type { Settings } from './settings';
 
@@ -15,11 +15,13 @@ function describeError(error: unknown): unknown {
   };
 }
 
-/** JSON lines. A request is logged by its route, since URLs hold positions, searches and codes. */
-export function createLog({ LOG_LEVEL }: Settings, to?: DestinationStream): FastifyBaseLogger {
-  const req = (request: FastifyRequest) => ({
-    method: request.method,
-    route: request.routeOptions.url,
-  });
-  return pino({ level: LOG_LEVEL, serializers: { req, err: describeError } }, to);
-}
+/** JSON lines. Fastify's own lines about a request would show its URL, so they are left off. */
+export const createLog = ({ LOG_LEVEL }: Settings, to?: DestinationStream): FastifyBaseLogger =>
+  pino({ level: LOG_LEVEL, serializers: { err: describeError } }, to);
+
+/** One line a request, by its route: URLs hold positions, searches and sign-in codes. */
+export const logRequest: onResponseHookHandler = ({ log, method, routeOptions }, reply, done) => {
+  const ms = Math.round(reply.elapsedTime);
+  log.info({ method, route: routeOptions.url, status: reply.statusCode, ms }, 'answered');
+  done();
+};

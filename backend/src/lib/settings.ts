@@ -22,14 +22,17 @@ const partnerKey = z.string().min(32, 'must have 32 characters or more').optiona
 const optional = z.string().optional();
 
 /** Environment files and dashboards often hold a key on one line, with `\n` for each break. */
-const privateKey = z.string().transform((pem, context) => {
+function readKey(pem: string) {
   try {
     return createPrivateKey(pem.replaceAll('\\n', '\n'));
   } catch {
-    context.addIssue('must be the text of the .p8 file');
-    return z.NEVER;
+    return null;
   }
-});
+}
+const privateKey = z
+  .string()
+  .transform(readKey)
+  .refine((key) => key?.asymmetricKeyType === 'ec', 'must be the text of the .p8 file');
 
 const proxyAddress = z.union([
   z.ipv4(),
@@ -38,13 +41,15 @@ const proxyAddress = z.union([
   z.cidrv6(),
   z.enum(['loopback', 'linklocal', 'uniquelocal']),
 ]);
-const proxies = z.string().transform((value, context) => {
-  if (value === 'true' || value === 'false') return value === 'true';
-  const addresses = value.split(',').map((address) => address.trim());
-  if (addresses.every((address) => proxyAddress.safeParse(address).success)) return addresses;
-  context.addIssue("must be the proxy's addresses or ranges, such as 10.0.0.0/8, or true");
-  return z.NEVER;
-});
+const proxies = z.union([
+  z.stringbool({ truthy: ['true'], falsy: ['false'] }),
+  z
+    .string()
+    .transform((list) => list.split(/\s*,\s*/))
+    .refine((list) => list.every((each) => proxyAddress.safeParse(each).success), {
+      error: "must be the proxy's addresses or ranges, such as 10.0.0.0/8, or true",
+    }),
+]);
 
 const environmentSchema = z.object({
   DATABASE_URL: z

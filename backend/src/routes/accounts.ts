@@ -1,11 +1,14 @@
 import type { Provider } from '@home-delivery/core';
 import type { Context } from '../context';
+import { rateLimit } from '../middleware/rate-limits';
+import { deleteAccount, exportAccount } from '../services/accounts/personal-data';
 import { getProfile, updateProfile } from '../services/accounts/profile';
 import { listDevices, signOutDevice } from '../services/accounts/sessions';
 import { finishSignIn, receiveProviderAnswer, startSignIn } from '../services/accounts/sign-in';
 import type { Handlers } from './router';
 
 export function accountHandlers(context: Context) {
+  const limitExports = rateLimit(context.settings, 'export');
   const receive = async (provider: Provider, answer: string | undefined) => ({
     location: await receiveProviderAnswer(context, provider, new URLSearchParams(answer)),
   });
@@ -26,6 +29,8 @@ export function accountHandlers(context: Context) {
     signOut: ({ userId, session }) => signOutDevice(context, userId, session.id),
     getMe: ({ userId }) => getProfile(context, userId),
     updateMe: ({ userId, body }) => updateProfile(context, userId, body),
+    deleteMe: ({ userId }) => deleteAccount(context, userId),
+    exportMe: ({ userId }) => limitExports(userId).then(() => exportAccount(context, userId)),
     listDevices: ({ session, query }) => listDevices(context, session, query),
     signOutDevice: ({ userId, params }) => signOutDevice(context, userId, params.id),
   } satisfies Partial<Handlers>;

@@ -1,8 +1,9 @@
 import { extname, sep } from 'node:path';
 import fastifyStatic from '@fastify/static';
-import { API_PREFIX } from '@home-delivery/core';
 import type { FastifyInstance } from 'fastify';
 import { notFound } from '../lib/errors';
+
+const NOT_THE_APP = /^\/(api|docs|demo)(\/|$)/;
 
 /** Expo puts a hash of the content in these files' names. */
 const isVersioned = (file: string) => /\/(_expo\/static|assets)\//.test(file.replaceAll(sep, '/'));
@@ -24,8 +25,7 @@ export async function serveWebBuild(app: FastifyInstance, root: string) {
     const wantsPage = request.headers.accept?.includes('text/html') === true || !extname(path);
     const isRead = request.method === 'GET' || request.method === 'HEAD';
     const isShell = path === '/' || path === '/index.html';
-    if (!isRead || !wantsPage || isShell || path.startsWith(`${API_PREFIX}/`))
-      throw notFound('page');
+    if (!isRead || !wantsPage || isShell || NOT_THE_APP.test(path)) throw notFound('page');
     return reply.sendFile('index.html');
   });
 }

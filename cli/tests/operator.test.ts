@@ -1,0 +1,124 @@
+import { copyFileSync, existsSync, readdirSync, truncateSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { openSqlite } from '@home-delivery/backend/lib/database/sqlite';
+import { claimDatabase } from '@home-delivery/backend/services/database/owner';
+import { scratchFolder } from '@home-delivery/backend/tests/support/files';
+import {
+  addShop,
+  addShopper,
+  advance,
+  at,
+  basket,
+  connectSocket,
+  shopForFile,
+} from '@home-delivery/backend/tests/support/orders';
+import { addSeasonedCustomer } from '@home-delivery/backend/tests/support/seasoned-customer';
+import { refusalOf } from '@home-delivery/backend/tests/support/server';
+import Sqlite from 'better-sqlite3';
+import { expect, test } from 'vitest';
+import { PRODUCTION, runCommand, startCommand } from './support/command';
+
+const { server, gateway } = shopForFile();
+const refusal = (text) => ({ code: 1, stderr: expect.stringContaining(text) });
+
+function inScratchFolder() {
+  const cwd = scratchFolder();
+  const run = (...args) => runCommand(args, { cwd, env: PRODUCTION });
+  return { cwd, run, backUp: () => run('backup', 'copy.db', '--data', server.place.dataDir) };
+}
+
+test("a running server's backup brings everything back, and resets the partners' cursors", async () => {
+  const { cwd, run, backUp } = inScratchFolder();
+  const customer = await addSeasonedCustomer(server);
+  const { nextCursor } = await server.storeSystem.listEvents();
+  expect((await backUp()).code).toBe(0);
+  expect((await run('restore', 'copy.db')).code).toBe(0);
+
+  const restored = await startCommand(['serve'], { cwd, env: PRODUCTION });
+  const api = restored.apiWith(customer.token);
+  expect(await api.exportMe()).toEqual({
+    ...(await customer.api.exportMe()),
+    exportedAt: expect.any(String),
+  });
+  expect(await api.getPrescription(at(customer.photo))).toEqual(
+    await customer.api.getPrescription(at(customer.photo)),
+  );
+  expect(
+    (await refusalOf(restored.storeSystem.listEvents({ query: { after: nextCursor } }))).code,
+  ).toBe('cursor_reset');
+
+  expect(await run('restore', 'copy.db', '--force')).toMatchObject(refusal('Stop it first'));
+  await restored.stop('SIGKILL');
+  expect(await run('restore', 'copy.db')).toMatchObject(refusal('already holds data'));
+  expect((await run('restore', 'copy.db', '--force')).code).toBe(0);
+  expect(await backUp()).toMatchObject(refusal('exists'));
+});
+
+test("a damaged, a newer and a demo's backup are each refused", async () => {
+  const { cwd, run, backUp } = inScratchFolder();
+  await backUp();
+  const variant = (name, change) => {
+    copyFileSync(join(cwd, 'copy.db'), join(cwd, name));
+    change(join(cwd, name));
+    return name;
+  };
+  const withSql = (sql) => (file) => new Sqlite(file).exec(sql).close();
+
+  for (const damage of [
+    (file) => truncateSync(file, 20_000),
+    (file) => writeFileSync(file, 'notes'),
+  ]) {
+    expect(await run('restore', variant('damaged.db', damage))).toMatchObject(
+      refusal('not a whole home-delivery backup'),
+    );
+  }
+  const newer = variant('newer.db', withSql('INSERT INTO schemaversion (version) VALUES (999)'));
+  expect(await run('restore', newer)).toMatchObject(refusal('A newer version'));
+  expect(readdirSync(join(cwd, 'data/server'))).toEqual([]);
+
+  const demos = variant('demo.db', withSql(`INSERT INTO "Fact" VALUES ('owner', 'demo')`));
+  await run('restore', demos, '--data', 'other');
+  expect(await run('serve', '--data', 'other')).toMatchObject(refusal('made by the demo'));
+
+  const production = await openSqlite(join(cwd, 'live'));
+  await claimDatabase(production, 'serve').finally(() => production.close());
+  expect(await run('restore', demos, '--data', 'live', '--force')).toMatchObject(
+    refusal("can't replace production data"),
+  );
+});
+
+test('backing up a folder with no database is an error, not an empty backup', async () => {
+  const { cwd, run } = inScratchFolder();
+  expect(await run('backup', 'copy.db')).toMatchObject(refusal('There is no database'));
+  expect(existsSync(join(cwd, 'copy.db'))).toBe(false);
+});
+
+test('the operator cancels an order that is under way, and the customer hears why and is refunded', async () => {
+  const { run } = inScratchFolder();
+  const customer = await addShopper(server);
+  const order = await customer.order(basket(await addShop(server)));
+  await advance(server, order, 'picked_up_by_agent');
+  const { heard } = await connectSocket(server, customer.token);
+  const cancel = () =>
+    run(
+      'orders',
+      'cancel',
+      order.id,
+      '--reason',
+      'The ID check failed',
+      '--data',
+      server.place.dataDir,
+    );
+
+  expect((await cancel()).code).toBe(0);
+  await expect
+    .poll(() => heard('order:status'), { timeout: 10_000 })
+    .toContainEqual(expect.objectContaining({ status: 'cancelled' }));
+  await server.sweep();
+  expect(await customer.reread(order)).toMatchObject({
+    cancelReason: expect.stringContaining('The ID check failed'),
+    refundedMinor: order.totalMinor,
+  });
+  expect(gateway.ledger.refunds()).toHaveLength(1);
+  expect((await cancel()).code).toBe(1);
+});

@@ -1,0 +1,68 @@
+// Installs the project from a tarball and from git, and runs `demo` and `serve` from each.
+import assert from 'node:assert/strict';
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { mkdirSync, mkdtempSync, readdirSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { createInterface } from 'node:readline';
+import { pathToFileURL } from 'node:url';
+import { ROOT, succeeds } from './run.mjs';
+
+const SETTINGS = {
+  PUBLIC_URL: 'http://localhost:3000',
+  STORE_SYSTEM_KEY: 's'.repeat(32),
+  DELIVERY_SYSTEM_KEY: 'd'.repeat(32),
+};
+
+const scratch = mkdtempSync(join(tmpdir(), 'home-delivery-package-'));
+process.on('exit', () => rmSync(scratch, { recursive: true, force: true }));
+
+async function addressPrintedBy(server) {
+  for await (const line of createInterface(server.stdout)) {
+    const address = /Ready at (http[^\s"]+)/.exec(line)?.[1];
+    if (address) return address;
+  }
+  assert.fail('The server ended before it was ready');
+}
+
+async function checkServes(program, command, paths) {
+  const server = spawn(program, [command, '--port', '0'], {
+    cwd: mkdtempSync(join(scratch, 'elsewhere-')),
+    env: { PATH: process.env.PATH, ...SETTINGS },
+    stdio: ['ignore', 'pipe', 'inherit'],
+  });
+  const ended = once(server, 'exit');
+  try {
+    const address = await addressPrintedBy(server);
+    const page = await (await fetch(`${address}/orders`)).text();
+    const script = /<script[^>]* src="([^"]+)"/.exec(page)?.[1];
+    for (const path of [script, '/api/health', '/docs', ...paths]) {
+      assert.equal((await fetch(address + path)).status, 200, `${command} answers ${path}`);
+    }
+  } finally {
+    server.kill();
+    await ended;
+  }
+}
+
+async function checkInstall(name, source) {
+  const prefix = join(scratch, name);
+  mkdirSync(prefix);
+  assert(
+    await succeeds(`npm install --loglevel=error --prefix "${prefix}" "${source}"`, {
+      cwd: prefix,
+    }),
+  );
+  const program = join(prefix, 'node_modules/.bin/home-delivery');
+  await checkServes(program, 'demo', ['/demo', '/demo/art/pizza.webp']);
+  await checkServes(program, 'serve', []);
+  console.log(`Installed from ${name}: demo and serve both run, with the web app.`);
+}
+
+assert(await succeeds(`npm pack --silent --pack-destination "${scratch}"`));
+const [tarball] = readdirSync(scratch);
+await Promise.all([
+  checkInstall('tarball', join(scratch, tarball)),
+  checkInstall('git', `git+${pathToFileURL(ROOT).href.replace(/\/$/, '')}`),
+]);
