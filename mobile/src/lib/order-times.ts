@@ -9,11 +9,13 @@ export const closingTime = ({ storeClosesAt }: Order) =>
   storeClosesAt ? Date.parse(storeClosesAt) : null;
 
 /** Once the agent is under way, each position gives a fresher estimate than the last fetch did. */
-export function arrivalTime({ status, agentPosition, address, etaAt, createdAt }: Order) {
-  if (status !== 'picked_up_by_agent' || !agentPosition || !address) {
-    return Date.parse(etaAt ?? createdAt);
-  }
-  return Date.parse(agentPosition.at) + rideMinutes(distanceKm(agentPosition, address)) * MINUTE_MS;
+export function arrivalTime(order: Order) {
+  const { agentPosition: agent, address } = order;
+  const setOffAt = reachedAt(order, 'picked_up_by_agent');
+  // An earlier position is from the agent's way to the store.
+  return agent && address && setOffAt && agent.at >= setOffAt
+    ? Date.parse(agent.at) + rideMinutes(distanceKm(agent, address)) * MINUTE_MS
+    : Date.parse(order.etaAt ?? order.createdAt);
 }
 
 export const dueTime = (order: Order) =>
@@ -21,3 +23,7 @@ export const dueTime = (order: Order) =>
 
 export const lastStepTime = (order: Order) =>
   Date.parse(order.timeline.at(-1)?.at ?? order.createdAt);
+
+/** When the order is ready and its store is open. */
+export const collectableTime = (order: Order) =>
+  Math.max(readyTime(order), Date.parse(order.createdAt));

@@ -1,4 +1,4 @@
-import type { AgentPosition, Arrival, Order } from '@home-delivery/core';
+import { type AgentPosition, type Arrival, type Order, isDelivery } from '@home-delivery/core';
 import {
   hashKey,
   infiniteQueryOptions,
@@ -55,6 +55,10 @@ const pastOrders = () =>
 
 /** Open orders, newest first. They are there offline, from the moment of paying. */
 export const useActiveOrders = () => useQuery(activeQuery);
+
+const takeawaysOf = (orders: Order[]) => orders.filter((order) => !isDelivery(order.fulfilment));
+
+export const useWaitingPickups = () => useQuery({ ...activeQuery, select: takeawaysOf });
 
 export const usePastOrders = () =>
   useInfiniteQuery({ ...pastQuery, select: ({ pages }) => pages.flatMap((page) => page.items) });

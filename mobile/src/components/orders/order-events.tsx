@@ -1,8 +1,9 @@
 import { useState } from 'react';
+import { usePickupReminders } from '@/components/pickup/use-pickup-reminders';
 import { Text } from '@/components/ui/text';
 import { useAnnouncement } from '@/components/ui/use-announcement';
 import { receiveMessage } from '@/services/chat';
-import { applyPosition, applyStatus, refreshOrders, useActiveOrders } from '@/services/orders';
+import { applyPosition, applyStatus, refreshOrders } from '@/services/orders';
 import { useSocketEvent } from '@/services/socket';
 import { statusLook } from './order-words';
 
@@ -10,7 +11,7 @@ import { statusLook } from './order-words';
 export function OrderEvents() {
   const [news, setNews] = useState('');
   useAnnouncement(news);
-  useActiveOrders();
+  usePickupReminders();
 
   useSocketEvent('order:status', (change) => {
     const order = applyStatus(change);

@@ -1,0 +1,20 @@
+import { isDelivery } from '@home-delivery/core';
+import { useLocalSearchParams } from 'expo-router';
+import { useEffect } from 'react';
+import { DeliveryPage } from '@/components/orders/delivery-page';
+import { OrderPending } from '@/components/orders/order-pending';
+import { PassPage } from '@/components/pickup/pass-page';
+import { markNotificationsRead } from '@/services/notifications';
+import { useOrder } from '@/services/orders';
+
+export default function OrderScreen() {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const { order, query } = useOrder(id);
+  const status = order?.status;
+  useEffect(() => {
+    if (status) markNotificationsRead(id);
+  }, [id, status]);
+
+  if (!order) return <OrderPending title="Order" query={query} />;
+  return isDelivery(order.fulfilment) ? <DeliveryPage order={order} /> : <PassPage order={order} />;
+}

@@ -1,0 +1,98 @@
+import type { ChatError, Message } from '@home-delivery/core';
+import { clsx } from 'clsx';
+import Check from 'lucide-react-native/icons/check';
+import type { PropsWithChildren } from 'react';
+import { View } from 'react-native';
+import { Button } from '@/components/ui/button';
+import { Icon } from '@/components/ui/icon';
+import { Text } from '@/components/ui/text';
+import { trySending, type UnsentMessage } from '@/services/chat';
+import { removeUnsent } from '@/stores/outbox';
+
+interface BubbleProps extends PropsWithChildren {
+  text: string;
+  /** The agent's name. The customer's own messages have none. */
+  from?: string;
+}
+
+/** Children go under the bubble. */
+function Bubble({ text, from, children }: BubbleProps) {
+  return (
+    <View
+      role="article"
+      aria-label={`From ${from ?? 'you'}`}
+      className={clsx('max-w-[80%] gap-1', from ? 'items-start self-start' : 'items-end self-end')}
+    >
+      <View
+        className={clsx(
+          'max-w-full rounded-2xl px-3.5 py-2.5',
+          from ? 'rounded-tl-md border border-outline bg-card' : 'rounded-tr-md bg-brand',
+        )}
+      >
+        <Text selectable variant="item" weight="regular" color={from ? 'ink' : 'onBrand'}>
+          {text}
+        </Text>
+      </View>
+      <View className="max-w-full flex-row flex-wrap items-center justify-end gap-x-1 px-1">
+        {children}
+      </View>
+    </View>
+  );
+}
+
+interface StoredBubbleProps {
+  message: Message;
+  agentName: string;
+  time: string;
+}
+
+export function StoredBubble({ message, agentName, time }: StoredBubbleProps) {
+  const isMine = message.senderRole === 'customer';
+  return (
+    <Bubble text={message.text} from={isMine ? undefined : agentName}>
+      <Text variant="tiny" weight="regular" color="muted" numeric>
+        {isMine ? `${time} · Sent` : time}
+      </Text>
+      {isMine && <Icon icon={Check} size={12} color="muted" />}
+    </Bubble>
+  );
+}
+
+const FAILURES: Partial<Record<ChatError, string>> = {
+  chat_closed: 'Not sent: the chat has closed',
+  too_fast: 'Not sent: wait a moment',
+  invalid: "Not sent: we can't accept this text",
+};
+
+export function UnsentBubble({ message, canSend }: { message: UnsentMessage; canSend: boolean }) {
+  const { text, state, clientId } = message;
+  if (state === 'sending') {
+    return (
+      <Bubble text={text}>
+        <Text variant="tiny" weight="regular" color="muted">
+          Sending…
+        </Text>
+      </Bubble>
+    );
+  }
+  return (
+    <Bubble text={text}>
+      <Text role="alert" variant="tiny" color="danger" className="max-w-full pr-1">
+        {FAILURES[state] ?? 'Not sent'}
+      </Text>
+      <Button
+        variant="text"
+        size="small"
+        label="Retry"
+        disabled={!canSend}
+        onPress={() => void trySending(message)}
+      />
+      <Button
+        variant="dangerText"
+        size="small"
+        label="Remove"
+        onPress={() => removeUnsent(clientId)}
+      />
+    </Bubble>
+  );
+}

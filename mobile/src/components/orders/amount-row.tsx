@@ -1,0 +1,24 @@
+import { View } from 'react-native';
+import { Text, type TextProps } from '@/components/ui/text';
+import { useFormat } from '@/hooks/use-format';
+
+interface AmountRowProps {
+  label: string;
+  minor: number;
+  isTotal?: boolean;
+}
+
+export function AmountRow({ label, minor, isTotal }: AmountRowProps) {
+  const { money } = useFormat();
+  const total: TextProps | null = isTotal ? { variant: 'row', weight: 'bold', color: 'ink' } : null;
+  return (
+    <View accessible className="flex-row items-center justify-between gap-3">
+      <Text color="muted" className="shrink" {...total}>
+        {label}
+      </Text>
+      <Text weight="medium" numeric {...total}>
+        {money(minor)}
+      </Text>
+    </View>
+  );
+}

@@ -1,0 +1,54 @@
+import { HANDOVER, type Order, canMove } from '@home-delivery/core';
+import { useState } from 'react';
+import { Button } from '@/components/ui/button';
+import { ConfirmSheet } from '@/components/ui/confirm-sheet';
+import { useFormat } from '@/hooks/use-format';
+import { useOnline } from '@/hooks/use-online';
+import { haptics } from '@/lib/haptics';
+import { errorMessage } from '@/services/api';
+import { useCancelOrder } from '@/services/orders';
+
+/** The sheet outlives the button, so that it can say so if the store accepts first. */
+export function CancelOrder({ order }: { order: Order }) {
+  const format = useFormat();
+  const isOnline = useOnline();
+  const [isAsking, setAsking] = useState(false);
+  const cancel = useCancelOrder(order.id);
+  const mayCancel = canMove(order, 'cancelled', 'customer');
+  const offline = isOnline ? null : "You can cancel once you're back online.";
+  const money =
+    order.paymentMethodId === HANDOVER
+      ? 'Nothing has been charged.'
+      : `You get ${format.money(order.totalMinor)} back.`;
+
+  function close() {
+    setAsking(false);
+    cancel.reset();
+  }
+
+  return (
+    <>
+      {mayCancel && (
+        <Button
+          variant="danger"
+          label="Cancel"
+          disabledReason={offline}
+          onPress={() => setAsking(true)}
+        />
+      )}
+      <ConfirmSheet
+        danger
+        visible={isAsking && order.status !== 'cancelled'}
+        title="Cancel this order?"
+        message={order.groupSize > 1 ? `${money} Your other orders go ahead.` : money}
+        confirmLabel="Cancel order"
+        cancelLabel="Keep order"
+        busy={cancel.isPending}
+        error={mayCancel && cancel.error ? errorMessage(cancel.error) : null}
+        disabledReason={mayCancel ? offline : `${order.store.name} has already accepted it.`}
+        onConfirm={() => cancel.mutate(undefined, { onSuccess: () => haptics.warning() })}
+        onClose={close}
+      />
+    </>
+  );
+}

@@ -1,0 +1,46 @@
+import { type Order, isHandedOver, statusPath } from '@home-delivery/core';
+import { Card } from '@/components/ui/card';
+import { Timeline, type TimelineStep } from '@/components/ui/timeline';
+import { ReviewCard } from '@/components/reviews/review-card';
+import { useFormat } from '@/hooks/use-format';
+import type { Format } from '@/lib/format';
+import { reachedAt } from '@/lib/order-changes';
+import { CancelOrder } from './cancel-order';
+import { CancellationNotice } from './cancellation-notice';
+import { STATUS_LOOKS } from './order-words';
+import { Receipt } from './receipt';
+
+function timelineSteps(order: Order, format: Format) {
+  const path =
+    order.status === 'cancelled'
+      ? order.timeline.map((step) => step.status)
+      : statusPath(order.fulfilment);
+  const latest = path.indexOf(order.status);
+  const latestState =
+    order.status === 'cancelled' ? 'failed' : isHandedOver(order.status) ? 'done' : 'current';
+
+  return path.map((status, index): TimelineStep => {
+    const at = reachedAt(order, status);
+    return {
+      label: STATUS_LOOKS[status].label,
+      time: at && format.time(at, order.store.timeZone),
+      state: index === latest ? latestState : index < latest ? 'done' : 'upcoming',
+    };
+  });
+}
+
+/** What a delivery and a takeaway both show, under their own heads. */
+export function OrderDetails({ order }: { order: Order }) {
+  const format = useFormat();
+  return (
+    <>
+      {order.status === 'cancelled' && <CancellationNotice order={order} />}
+      <Card padding="none" className="px-2 py-3.5">
+        <Timeline steps={timelineSteps(order, format)} />
+      </Card>
+      {order.review && <ReviewCard title="Your review" review={order.review} />}
+      <Receipt order={order} />
+      <CancelOrder order={order} />
+    </>
+  );
+}

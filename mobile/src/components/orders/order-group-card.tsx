@@ -1,0 +1,34 @@
+import { View } from 'react-native';
+import { Card } from '@/components/ui/card';
+import { Divided } from '@/components/ui/divider';
+import { Text } from '@/components/ui/text';
+import { useFormat } from '@/hooks/use-format';
+import type { OrderGroup } from '@/lib/order-groups';
+import { plural } from '@/lib/plural';
+import { OrderRow } from './order-row';
+
+export function OrderGroupCard({ group, isPast }: { group: OrderGroup; isPast: boolean }) {
+  const format = useFormat();
+  const [{ createdAt, groupSize, groupTotalMinor, store }] = group;
+  const when = format.dayAndTime(createdAt, store.timeZone);
+  const stores = `${group.length < groupSize ? `${group.length} of ` : ''}${plural(groupSize, 'store')}`;
+
+  return (
+    <Card padding="rows" role="group" aria-label={`${when}, ${stores}`}>
+      <Divided>
+        <View className="flex-row flex-wrap items-center justify-between gap-x-3 py-3">
+          <Text weight="semibold" heading={2} className="max-w-full">
+            {when}
+            <Text color="muted" weight="regular">{` · ${stores}`}</Text>
+          </Text>
+          <Text variant="row" weight="bold" numeric>
+            {format.money(groupTotalMinor)}
+          </Text>
+        </View>
+        {group.map((order) => (
+          <OrderRow key={order.id} order={order} offersReorder={isPast} />
+        ))}
+      </Divided>
+    </Card>
+  );
+}

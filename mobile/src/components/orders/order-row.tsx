@@ -1,0 +1,82 @@
+import { type Order, isDelivery } from '@home-delivery/core';
+import { router } from 'expo-router';
+import QrCode from 'lucide-react-native/icons/qr-code';
+import { View } from 'react-native';
+import { PickupCode } from '@/components/pickup/pickup-code';
+import { Button } from '@/components/ui/button';
+import { Picture } from '@/components/ui/picture';
+import { Pressable } from '@/components/ui/pressable';
+import { ProgressSegments } from '@/components/ui/progress-segments';
+import { Tag } from '@/components/ui/tag';
+import { Text } from '@/components/ui/text';
+import { useFormat } from '@/hooks/use-format';
+import { now } from '@/lib/clock';
+import type { Format } from '@/lib/format';
+import { isActive } from '@/lib/order-changes';
+import { dueTime, lastStepTime } from '@/lib/order-times';
+import { clockText, itemsText, joinFacts, progressOf, statusLook } from './order-words';
+import { ReorderButton } from './reorder-button';
+
+function whenText(order: Order, format: Format) {
+  if (!isActive(order)) return `At ${format.time(lastStepTime(order), order.store.timeZone)}`;
+  const due = clockText(dueTime(order), order, format, now());
+  if (order.status === 'ready') return `Ready since ${due}`;
+  if (order.status === 'picked_up_by_agent') return `Arrives ${due}`;
+  if (isDelivery(order.fulfilment)) return `Arrives about ${due}`;
+  return order.pickupAt ? `Pick up ${due}` : `Ready about ${due}`;
+}
+
+export function OrderRow({ order, offersReorder }: { order: Order; offersReorder: boolean }) {
+  const format = useFormat();
+  const { store, pickupCode } = order;
+  const open = () => router.push(`/orders/${order.id}`);
+  const showsCode = isActive(order) && pickupCode;
+
+  return (
+    <View>
+      <Pressable role="link" className="gap-3 pb-1 pt-3.5" onPress={open}>
+        <View className="flex-row items-center gap-3">
+          <Picture category={store.category} imageUrl={store.imageUrl} />
+          <View className="flex-1 gap-0.5">
+            <View className="flex-row flex-wrap items-center justify-between gap-x-2">
+              <Text variant="row" className="max-w-full">
+                {store.name}
+              </Text>
+              <Tag {...statusLook(order)} />
+            </View>
+            <Text variant="secondary" numeric>
+              {joinFacts(whenText(order, format), itemsText(order), format.money(order.totalMinor))}
+            </Text>
+          </View>
+        </View>
+        {isActive(order) && <ProgressSegments {...progressOf(order)} />}
+      </Pressable>
+      <View className="min-h-3 flex-row flex-wrap items-center justify-between gap-x-3">
+        {showsCode && (
+          <>
+            <View className="flex-row flex-wrap items-center gap-x-2">
+              <Text variant="secondary">Pickup code</Text>
+              <PickupCode code={pickupCode} />
+            </View>
+            <Button
+              variant="text"
+              size="small"
+              icon={QrCode}
+              label="Show pass"
+              aria-label={`Show pass for ${store.name}`}
+              onPress={open}
+            />
+          </>
+        )}
+        {offersReorder && (
+          <>
+            <Text variant="secondary" numberOfLines={1} className="flex-1">
+              {order.lines.map((line) => line.name).join(', ')}
+            </Text>
+            <ReorderButton order={order} variant="wash" size="small" className="mb-1.5" />
+          </>
+        )}
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,18 @@
+import { HANDOVER, type Order } from '@home-delivery/core';
+import { clockText } from '@/components/orders/order-words';
+import type { Format } from '@/lib/format';
+import { closingTime } from '@/lib/order-times';
+
+export function paymentText({ paymentMethodId, status, totalMinor }: Order, format: Format) {
+  const amount = format.money(totalMinor);
+  if (status === 'cancelled') return amount;
+  const isDue = paymentMethodId === HANDOVER && status !== 'collected';
+  return isDue ? `${amount} to pay at the counter` : `${amount} paid`;
+}
+
+/** "Closes 21:00", "Opens Tomorrow, 9:00", or nothing for a store that stays open. */
+export function hoursText(order: Order, format: Format, now: number) {
+  const closesAt = closingTime(order);
+  if (closesAt === null) return null;
+  return `${closesAt > now ? 'Closes' : 'Closed at'} ${clockText(closesAt, order, format, now)}`;
+}

@@ -1,0 +1,42 @@
+import type { Order, Point } from '@home-delivery/core';
+import { MapView } from '@/components/map/map-view';
+import { OwnDot, RoundPin } from '@/components/map/pins';
+import { Text } from '@/components/ui/text';
+import type { OrderStop } from '@/lib/pickups';
+import { useScheme } from '@/theme/use-colors';
+
+export function StopPin({ order, number }: { order: Order; number: number }) {
+  const { category } = order.store;
+  // The light theme's violet is the one pin too dark for dark figures.
+  const isDeep = useScheme() === 'light' && category === 'alcohol';
+  return (
+    <RoundPin color={category}>
+      <Text weight="bold" color={isDeep ? 'white' : 'onBrand'} numeric>
+        {String(number)}
+      </Text>
+    </RoundPin>
+  );
+}
+
+export function RunMap({ from, stops }: { from: Point; stops: OrderStop[] }) {
+  const way = [from, ...stops];
+  const start = { id: 'start', lat: from.lat, lng: from.lng, label: 'Start', view: <OwnDot /> };
+  const pins = stops.map(({ order, lat, lng }, index) => ({
+    id: order.id,
+    lat,
+    lng,
+    label: `Stop ${index + 1}: ${order.store.name}`,
+    view: <StopPin order={order} number={index + 1} />,
+  }));
+
+  return (
+    <MapView
+      still
+      label="Map of your pickup run"
+      className="h-[230px]"
+      fit={way}
+      markers={[start, ...pins]}
+      lines={[{ id: 'way', points: way, color: 'ink' }]}
+    />
+  );
+}

@@ -1,0 +1,53 @@
+import type { Order } from '@home-delivery/core';
+import { setStringAsync } from 'expo-clipboard';
+import ShareIcon from 'lucide-react-native/icons/share';
+import { Share } from 'react-native';
+import { itemsText } from '@/components/orders/order-words';
+import { showToast } from '@/components/shell/toast';
+import { Button } from '@/components/ui/button';
+import { useFormat } from '@/hooks/use-format';
+import type { Format } from '@/lib/format';
+import { closingTime, readyTime } from '@/lib/order-times';
+import { paymentText } from './pass-words';
+
+/** Dates are written out, since the message may be read on another day. */
+function passText(order: Order, code: string, format: Format) {
+  const { name, address, phone, lat, lng, timeZone } = order.store;
+  const when = (at: number) => `${format.date(at, timeZone)}, ${format.time(at, timeZone)}`;
+  const closesAt = closingTime(order);
+  return [
+    `Please collect my order from ${name}.`,
+    `Pickup code: ${code}`,
+    `Order ${order.number}: ${itemsText(order)}, ${paymentText(order, format)}`,
+    `Ready: ${when(readyTime(order))}`,
+    closesAt && `Store closes: ${when(closesAt)}`,
+    `Where: ${address ?? `${lat.toFixed(5)}, ${lng.toFixed(5)}`}`,
+    phone && `Phone: ${phone}`,
+  ]
+    .filter(Boolean)
+    .join('\n');
+}
+
+async function shareOrCopy(message: string) {
+  try {
+    await Share.share({ message });
+  } catch (error) {
+    // A browser rejects when its share sheet is dismissed, and also when it has none.
+    if (error instanceof Error && error.name === 'AbortError') return;
+    const isCopied = await setStringAsync(message);
+    showToast(isCopied ? 'Pass copied. Paste it into a message.' : "The pass couldn't be shared");
+  }
+}
+
+export function SharePass({ order, code }: { order: Order; code: string }) {
+  const format = useFormat();
+  return (
+    <Button
+      variant="wash"
+      size="small"
+      icon={ShareIcon}
+      label="Share pass"
+      onPress={() => void shareOrCopy(passText(order, code, format))}
+    />
+  );
+}

@@ -1,0 +1,27 @@
+import type { PublicReview } from '@home-delivery/core';
+import { View } from 'react-native';
+import { Card } from '@/components/ui/card';
+import { Stars } from '@/components/ui/stars';
+import { Text } from '@/components/ui/text';
+import { useFormat } from '@/hooks/use-format';
+
+interface ReviewCardProps {
+  title: string;
+  review: Omit<PublicReview, 'authorName'>;
+}
+
+export function ReviewCard({ title, review }: ReviewCardProps) {
+  const format = useFormat();
+  return (
+    <Card role="article" className="items-start gap-1.5">
+      <View className="flex-row flex-wrap items-center justify-between gap-x-3 self-stretch">
+        <Text variant="item" className="max-w-full">
+          {title}
+        </Text>
+        <Text variant="secondary">{format.day(review.createdAt)}</Text>
+      </View>
+      <Stars value={review.stars} />
+      {review.text ? <Text className="max-w-full">{review.text}</Text> : null}
+    </Card>
+  );
+}
