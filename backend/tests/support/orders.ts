@@ -7,6 +7,7 @@ import {
   statusPath,
 } from '@home-delivery/core';
 import { startTestGateway, type TestGateway } from '@home-delivery/demo/tests/support/gateway';
+import sharp from 'sharp';
 import { io } from 'socket.io-client';
 import { afterAll, afterEach, beforeAll, onTestFinished } from 'vitest';
 import { newId } from '../../src/lib/ids';
@@ -150,3 +151,17 @@ export const outcomeOf = (call: Promise<unknown>): Promise<string> =>
     () => 'ok',
     (error) => error.problem?.code ?? Promise.reject(error),
   );
+
+/** The cursor after all that has happened so far. */
+export async function endOfFeed(partner: Api, after?: string): Promise<string> {
+  const { items, nextCursor } = await partner.listEvents({ query: { after, limit: 100 } });
+  return items.length > 0 ? endOfFeed(partner, nextCursor) : nextCursor;
+}
+
+export const blankImage = (width: number, height: number) =>
+  sharp({ create: { width, height, channels: 3, background: 'white' } });
+
+export async function uploadPhoto(api: Api, given?: Buffer) {
+  const bytes = new Uint8Array(given ?? (await blankImage(8, 8).png().toBuffer()));
+  return api.uploadPrescription({ file: { bytes, contentType: 'image/jpeg' } });
+}

@@ -24,7 +24,7 @@ const typeOf = (kind: EventKind): PartnerEvent['type'] =>
 const cursorSchema = z.tuple([z.int().min(0), z.int().min(0)]);
 
 async function startingPoint(read: Reader, cursor: string | undefined) {
-  const given = readCursor(cursorSchema, cursor);
+  const given = readCursor(cursorSchema, cursor, 'after');
   const counters = await read.counter.findMany({
     where: { name: { in: [EPOCH_COUNTER, EVENT_COUNTER] } },
   });

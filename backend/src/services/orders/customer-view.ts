@@ -9,7 +9,7 @@ import {
 import type { Context } from '../../context';
 import type { Prisma } from '../../generated/sqlite/client';
 import { later, MINUTE } from '../../lib/time';
-import { closingTimesFor } from '../pickup/closing';
+import { pickupWindowsFor } from '../pickup/windows';
 import { photoUrl } from '../prescriptions/photos';
 import { toReview } from '../reviews/reviews';
 import {
@@ -50,7 +50,7 @@ function etaOf(order: OrderWithParts, position: AgentPosition | null): Date {
 
 /** Returns the function that shows any of these orders to its customer. */
 export async function viewFor(context: Context, orders: OrderWithParts[]) {
-  const closingTimeOf = await closingTimesFor(context, orders);
+  const pickupWindowOf = await pickupWindowsFor(context, orders);
   const now = context.clock();
 
   return (order: OrderWithParts): Order => {
@@ -72,7 +72,7 @@ export async function viewFor(context: Context, orders: OrderWithParts[]) {
       paymentMethodId: order.paymentMethodId,
       cancelReason: order.cancelReason,
       pickupCode: order.pickupCode,
-      storeClosesAt: closingTimeOf(order),
+      ...pickupWindowOf(order),
       arrival: arrivalOf(order),
       notCollected: !order.closedAt && order.lapsesAt !== null && order.lapsesAt <= now,
       etaAt: order.closedAt ? null : etaOf(order, agentPosition).toISOString(),

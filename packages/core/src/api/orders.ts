@@ -81,6 +81,8 @@ export const orderSchema = z.object({
   readyAt: instant.nullable(),
   /** For a waiting takeaway: the end of the opening in which it can next be collected. */
   storeClosesAt: instant.nullable(),
+  /** The start of that opening. Null once it has begun. */
+  storeOpensAt: instant.nullable(),
   arrival: arrivalSchema.nullable(),
   /** Still `ready` a day after it was due. */
   notCollected: z.boolean(),
