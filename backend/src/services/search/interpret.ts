@@ -62,9 +62,14 @@ function guessesFor(scope: Scope, typed: Term[]): Guess[] {
   return guesses.filter((guess) => guess.typos > 0);
 }
 
-/** With one more typo than the best guess, a runner-up has to be as likely in every other way. */
-const isPlausible = (guess: Guess, best: Guess) =>
-  guess.typos === best.typos || (guess.typos === best.typos + 1 && guess.doubt <= best.doubt);
+/** A typo more weighs as much as a word that is a hundred times rarer. */
+const DOUBT_PER_TYPO = 2;
+
+/** The guesses that are as near as the best one, or as likely in every other way. */
+const runnersUpTo = (best: Guess, others: Guess[]) =>
+  others
+    .filter((guess) => guess.typos === best.typos || guess.doubt <= best.doubt)
+    .sort((a, b) => (a.typos - b.typos) * DOUBT_PER_TYPO + a.doubt - b.doubt);
 
 const textOf = (guess: Guess | undefined) => guess?.terms.map(({ text }) => text).join(' ') ?? null;
 
@@ -74,20 +79,24 @@ const textOf = (guess: Guess | undefined) => guess?.terms.map(({ text }) => text
  */
 export function interpret(scope: Scope, typed: Term[]): Interpretation {
   const { lexicon, skipped } = scope;
-  if (typed.length > MAX_CORRECTED_TERMS || finds(scope, typed, skipped)) {
-    const matcher = new Matcher(lexicon, [typed], skipped);
-    return { matcher, correctedQuery: null, suggestedQuery: null };
-  }
+  const asTyped = (suggestedQuery: string | null) => ({
+    matcher: new Matcher(lexicon, [typed], skipped),
+    correctedQuery: null,
+    suggestedQuery,
+  });
+  if (typed.length > MAX_CORRECTED_TERMS || finds(scope, typed, skipped)) return asTyped(null);
 
   const overTheCounter = skipped | FLAG.prescription;
-  const applied: Guess[] = [];
   let offered: Guess | undefined;
-  for (const guess of guessesFor(scope, typed)) {
+  const applied: Guess[] = [];
+  let guesses = guessesFor(scope, typed);
+  for (let guess = guesses.shift(); guess; guess = guesses.shift()) {
     if (applied.length === MAX_READINGS || (offered && guess.typos > offered.typos)) break;
-    if (applied[0] && !isPlausible(guess, applied[0])) continue;
-    if (finds(scope, guess.terms, overTheCounter)) applied.push(guess);
-    else if (!offered && finds(scope, guess.terms, skipped)) offered = guess;
+    if (finds(scope, guess.terms, overTheCounter)) {
+      if (applied.push(guess) === 1) guesses = runnersUpTo(guess, guesses);
+    } else if (!offered && finds(scope, guess.terms, skipped)) offered = guess;
   }
+  if (applied.length === 0) return asTyped(textOf(offered));
   const readings = applied.map(({ terms }) => terms);
   return {
     matcher: new Matcher(lexicon, readings, overTheCounter),

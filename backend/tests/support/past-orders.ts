@@ -1,0 +1,61 @@
+import { type OrderStatus, subtotalOf } from '@home-delivery/core';
+import type { Basics } from '../../src/context';
+import { newId } from '../../src/lib/ids';
+import { appendEvents } from '../../src/services/events/append';
+
+interface PastOrder {
+  store: { id: string; name: string; category: string; lat: number; lng: number };
+  products?: { id: string; name: string; priceMinor: number }[];
+  status: OrderStatus;
+  at: Date;
+  stars?: number;
+}
+
+function rowOf(userId: string, { store, products = [], status, at }: PastOrder) {
+  const { id: storeId, name, category, lat, lng } = store;
+  const blanks = { address: null, phone: null, imageUrl: null, timeZone: 'UTC' };
+  const lines = products.map(({ id: productId, name, priceMinor }) => ({
+    ...{ productId, name, priceMinor, qty: 1 },
+    ...{ imageUrl: null, prescriptionRequired: false, ageRestricted: false },
+  }));
+  return {
+    id: newId(),
+    groupId: newId(),
+    userId,
+    storeId,
+    fulfilment: status === 'collected' ? ('takeaway' as const) : ('standard' as const),
+    status,
+    store: JSON.stringify({ id: storeId, name, category, lat, lng, ...blanks }),
+    lines: JSON.stringify(lines),
+    photos: '[]',
+    subtotalMinor: subtotalOf(lines),
+    deliveryFeeMinor: 0,
+    tipMinor: 0,
+    totalMinor: subtotalOf(lines),
+    groupSize: 1,
+    groupTotalMinor: subtotalOf(lines),
+    paymentMethodId: 'handover',
+    readyAt: at,
+    closedAt: at,
+    createdAt: at,
+  };
+}
+
+/** Writes finished orders straight to the database, for histories too long to order one by one. */
+export async function addPastOrders(basics: Basics, userId: string, given: PastOrder[]) {
+  const orders = given.map((order) => rowOf(userId, order));
+  const groups = orders.map(({ groupId: id, totalMinor, paymentMethodId, createdAt }) => ({
+    ...{ id, userId, totalMinor, paymentMethodId, createdAt },
+    ...{ paymentRef: id, paymentState: 'paid' as const, returnUrl: '' },
+  }));
+  const reviews = orders.flatMap(({ id, storeId, createdAt }, at) => {
+    const stars = given[at]?.stars;
+    return stars ? { id, orderId: id, userId, storeId, stars, text: '', createdAt } : [];
+  });
+  await basics.db.write(async (tx) => {
+    await tx.checkoutGroup.createMany({ data: groups });
+    await tx.order.createMany({ data: orders });
+    await tx.review.createMany({ data: reviews });
+    await appendEvents(basics, tx, orders, { kind: 'status', status: 'placed' });
+  });
+}
