@@ -59,18 +59,30 @@ test('a lost reply is never offered for payment again, and resolves after a rela
   expect(await ordersOf(customer)).toHaveLength(1);
 });
 
-test('a payment that never arrived is sent again by a relaunch on any page', async ({
+test('a payment that never arrived is dropped if it is old, and sent again if not', async ({
   page,
   customer,
 }) => {
-  await page.route('**/api/checkout', (route) => route.abort());
-  await payButton(page).click();
-  await expect(shown(page, CONFIRMING)).toBeVisible();
-  await page.goto('about:blank');
-  await page.unrouteAll();
+  async function payInATunnel() {
+    await page.route('**/api/checkout', (route) => route.abort());
+    await payButton(page).click();
+    await expect(shown(page, CONFIRMING)).toBeVisible();
+    await page.goto('/api/health');
+    await page.unrouteAll();
+  }
 
+  await payInATunnel();
+  await page.evaluate(() => {
+    const saved = JSON.parse(localStorage['customer.cart']);
+    saved.state.payment.sentAt -= 8 * 3_600_000;
+    localStorage['customer.cart'] = JSON.stringify(saved);
+  });
+  await page.goto('/checkout');
+  await expect(shown(page, 'Your payment never reached us')).toBeVisible();
+  expect(await ordersOf(customer)).toEqual([]);
+
+  await payInATunnel();
   await page.goto('/');
-
   await expect(shown(page, 'Order placed')).toBeVisible();
   expect(await ordersOf(customer)).toHaveLength(1);
 });
@@ -90,4 +102,40 @@ test('two tabs share one cart, and pay for it once', async ({ page, context, cus
 
   for (const tab of [page, other]) await expect(tab).toHaveURL('/orders');
   expect(await ordersOf(customer)).toMatchObject([{ totalMinor: 2290 }]);
+});
+
+test('a device with no room left can still change its cart and pay', async ({ page, customer }) => {
+  await expect(payButton(page)).toBeEnabled();
+  await page.evaluate(() => {
+    Storage.prototype.setItem = () => {
+      throw new DOMException('No room', 'QuotaExceededError');
+    };
+  });
+
+  await page.getByRole('radio', { name: '10%' }).click();
+  await button(page, 'Pay $13.90').click();
+
+  await expect(page).toHaveURL('/orders');
+  expect(await ordersOf(customer)).toHaveLength(1);
+});
+
+test('a charge left open on another device blocks this one until it is cancelled', async ({
+  page,
+  world,
+  customer,
+}) => {
+  const { id: storeId, products } = await world.store();
+  const lines = [{ productId: products[0].id, qty: 1, priceMinor: 1000 }];
+  await customer.api.checkout({
+    headers: { 'idempotency-key': 'from-another-device' },
+    body: { paymentMethodId: 'test-confirm', stores: [{ storeId, fulfilment: 'takeaway', lines }] },
+  });
+
+  await payButton(page).click();
+  await button(page, 'Cancel that payment').click();
+  await expect(shown(page, 'Another payment of yours')).toBeHidden();
+  await payButton(page).click();
+
+  await expect(page).toHaveURL('/orders');
+  expect(await ordersOf(customer)).toMatchObject([{ totalMinor: 1290 }]);
 });

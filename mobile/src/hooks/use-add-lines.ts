@@ -31,6 +31,6 @@ export function useAddLines() {
       else cart = addLine(cart, line, { mode, place });
     }
     if (firstLimit) showToast(firstLimit);
-    return editCartOrExplain(() => cart) && !firstLimit;
+    return editCartOrExplain(() => ({ ...cart, outcome: null })) && !firstLimit;
   };
 }

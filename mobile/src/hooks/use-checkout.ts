@@ -32,8 +32,8 @@ export function useCheckout() {
   const { groups } = cart;
   const config = useConfig();
   const { money } = useFormat();
-  const { dateOfBirth } = useMe();
-  const { place } = usePlace();
+  const me = useMe();
+  const { place, loading: placeIsLoading } = usePlace();
   const online = useOnline();
   const methods = usePaymentMethods();
   useFreshCart();
@@ -42,14 +42,14 @@ export function useCheckout() {
   const offered = methods.data?.filter(({ id }) => id !== HANDOVER || handoverAllowed) ?? [];
   const method = methodToUse(offered, cart.paymentMethodId);
   const tip = readTip(cart.tip, config.currencyDigits);
-  const addressId = place?.address?.id ?? null;
-  const draft = draftOf(cart, { addressId, paymentMethodId: method?.id ?? HANDOVER, tip });
-  const quote = useQuote(draft);
+  const address = place?.address ?? null;
+  const draft = draftOf(cart, { address, paymentMethodId: method?.id ?? HANDOVER, tip });
+  const quote = useQuote(draft, me, address);
 
   // The preview answers a tap at once, and offline. The quote replaces it as soon as it can.
   const preview = previewPrice(groups, place, tip, config);
   const quoted = quote.isError ? undefined : quote.data;
-  const isPriced = !quote.isPlaceholderData && (addressId !== null || !hasDelivery(groups));
+  const isPriced = !quote.isPlaceholderData && (address !== null || !hasDelivery(groups));
   const price = quoted && isPriced ? quoted : preview;
   const problems: CheckoutProblem[] =
     quoted?.problems ?? groups.flatMap((group) => problemsOf(group, place));
@@ -57,13 +57,13 @@ export function useCheckout() {
   const facts = {
     groups,
     placeLabel: place?.label ?? 'you',
-    hasBirthDate: dateOfBirth !== null,
+    hasBirthDate: me.dateOfBirth !== null,
     minimumAge: config.minimumAge,
     maxTip: money(preview.maxTipMinor),
   };
   const obstacles = [
     !online && OFFLINE,
-    methods.isPending && CHECKING,
+    (methods.isPending || placeIsLoading) && CHECKING,
     !methods.data && failure(methods.error),
     ...problems.map((problem) => obstacleOf(problem, facts)),
     hasDelivery(groups) && tip === null && UNREADABLE_TIP,

@@ -1,4 +1,4 @@
-import { ApiError } from '@home-delivery/core';
+import { type Address, ApiError, type User } from '@home-delivery/core';
 import { keepPreviousData, useMutation, useQuery } from '@tanstack/react-query';
 import { useShallow } from 'zustand/react/shallow';
 import { linesOf } from '@/lib/cart/model';
@@ -31,11 +31,14 @@ export function useFreshCart() {
   });
 }
 
-/** The last quote stays, as placeholder data, until the one for a changed draft arrives. */
-export function useQuote(draft: Draft) {
+/**
+ * The last quote stays, as placeholder data, until the next one arrives. The server also reads the
+ * profile and the address, so an edit to either asks again.
+ */
+export function useQuote(draft: Draft, me: User, address: Address | null) {
   const frozen = useCartFrozen();
   return useQuery({
-    queryKey: [LIVE_KEY, 'quote', draft],
+    queryKey: [LIVE_KEY, 'quote', draft, me, address],
     async queryFn({ signal }) {
       const quote = await api.quoteCheckout({ body: draft }, { signal });
       editCart((cart) => applyPrices(cart, quote.prices));

@@ -75,9 +75,9 @@ async function send(key: string, body: CheckoutBody) {
     follow(key, await api.checkout({ headers: { 'idempotency-key': key }, body }));
   } catch (error) {
     if (!isRefusal(error)) return;
-    usePaymentProgress.setState({ refusal: error });
     release(key, null);
     await recheckCart();
+    usePaymentProgress.setState({ refusal: error });
   }
 }
 
@@ -94,7 +94,7 @@ async function whileDoing(doing: Progress['doing'], work: () => Promise<void>) {
 
 export async function pay(body: CheckoutBody) {
   const cart = useCart.getState();
-  if (cart.payment || cart.groups.length === 0) return;
+  if (cart.payment || cart.groups.length === 0 || usePaymentProgress.getState().doing) return;
   const key = cart.paymentKey ?? newPaymentKey();
   usePaymentProgress.setState(IDLE);
   await whileDoing('sending', async () => {

@@ -1,4 +1,5 @@
 import { subtotalOf, sum } from '@home-delivery/core';
+import { replaceEqualDeep } from '@tanstack/react-query';
 import { getRandomBytes } from 'expo-crypto';
 import { useShallow } from 'zustand/react/shallow';
 import { type Cart, cartSchema, EMPTY_CART, linesOf, pricedLines } from '@/lib/cart/model';
@@ -18,7 +19,10 @@ export const newPaymentKey = () => getRandomBytes(16).join('-');
 export function editCart(edit: (cart: Cart) => Cart) {
   const cart = useCart.getState();
   if (cart.payment) return false;
-  useCart.setState({ ...edit(cart), paymentKey: cart.paymentKey ?? newPaymentKey() });
+  // What is unchanged keeps its identity, so a refresh that brings no news renders and saves nothing.
+  const edited = replaceEqualDeep(cart, edit(cart));
+  if (edited !== cart)
+    useCart.setState({ ...edited, paymentKey: cart.paymentKey ?? newPaymentKey() });
   return true;
 }
 

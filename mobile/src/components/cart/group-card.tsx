@@ -1,11 +1,10 @@
 import { estimatedMinutes, isDelivery, subtotalOf } from '@home-delivery/core';
-import { router } from 'expo-router';
 import { useState } from 'react';
 import { View } from 'react-native';
+import { openStore } from '@/components/stores/open-store';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { Divider } from '@/components/ui/divider';
-import { ListRow } from '@/components/ui/list-row';
 import { Notice } from '@/components/ui/notice';
 import { Picture } from '@/components/ui/picture';
 import { Text } from '@/components/ui/text';
@@ -19,6 +18,7 @@ import { FulfilmentChooser } from './fulfilment-chooser';
 import { LineRow } from './line-row';
 import { PickupTimeRow } from './pickup-time-row';
 import { PickupTimeSheet } from './pickup-time-sheet';
+import { WrappingRow } from './wrapping-row';
 
 export function GroupCard({ group }: { group: CartGroup }) {
   const [isChoosingTime, setChoosingTime] = useState(false);
@@ -67,23 +67,20 @@ function useHandoverText({ store, fulfilment }: CartGroup) {
 function GroupHeader({ group }: { group: CartGroup }) {
   const { store, lines } = group;
   const { money } = useFormat();
+  const handover = useHandoverText(group);
   return (
-    <ListRow
+    <WrappingRow
       role="link"
-      className="py-3.5"
       title={store.name}
-      subtitle={useHandoverText(group)}
+      subtitle={handover}
       leading={<Picture category={store.category} imageUrl={store.imageUrl} size={40} />}
-      trailing={
-        <View className="items-end">
-          <Text variant="row" weight="bold" numeric>
-            {money(subtotalOf(pricedLines(lines)))}
-          </Text>
-          <Text variant="secondary">Subtotal</Text>
-        </View>
-      }
-      onPress={() => router.navigate(`/stores/${store.id}`)}
-    />
+      onPress={() => openStore(store)}
+    >
+      <Text variant="row" weight="bold" numeric>
+        {money(subtotalOf(pricedLines(lines)))}
+      </Text>
+      <Text variant="secondary">Subtotal</Text>
+    </WrappingRow>
   );
 }
 

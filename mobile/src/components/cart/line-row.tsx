@@ -19,14 +19,14 @@ export function LineRow({ line, category }: { line: CartLine; category: Category
   const detail = qty > 1 ? `${money(product.priceMinor)} each` : product.description;
 
   return (
-    <View className="flex-row flex-wrap items-center justify-end gap-x-3 py-1">
+    <View className="flex-row flex-wrap items-center justify-end gap-x-3 py-1.5">
       <Picture category={category} imageUrl={product.imageUrl} size={40} />
       <View className="grow basis-[5.5rem]">
         <Text weight="medium" color={product.inStock ? 'ink' : 'muted'}>
           {product.name}
         </Text>
         <View className="flex-row flex-wrap items-center gap-x-1.5 gap-y-0.5">
-          <Text variant="secondary" numberOfLines={1} className="shrink">
+          <Text variant="secondary" numberOfLines={2} className="shrink">
             <Text color="ink" weight="bold" numeric>
               {money(qty * product.priceMinor)}
             </Text>

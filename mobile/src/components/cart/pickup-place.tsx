@@ -1,6 +1,5 @@
 import Clock from 'lucide-react-native/icons/clock';
 import { View } from 'react-native';
-import { joinFacts } from '@/components/orders/order-words';
 import { travelText } from '@/components/pickup/travel';
 import { Picture } from '@/components/ui/picture';
 import { Tag } from '@/components/ui/tag';
@@ -10,6 +9,7 @@ import { useNow } from '@/hooks/use-now';
 import { usePlace } from '@/hooks/use-place';
 import type { CartStore } from '@/lib/cart/model';
 import { distanceTo } from '@/lib/cart/preview';
+import { joinFacts } from '@/lib/join-facts';
 import { useTravelMode } from '@/stores/travel-mode';
 
 /** A closing time further off than this would read as today's. */

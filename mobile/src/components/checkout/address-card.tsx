@@ -1,16 +1,16 @@
-import MapPin from 'lucide-react-native/icons/map-pin';
+import { iconOfLabel } from '@/components/addresses/labels';
 import { usePlace } from '@/hooks/use-place';
 import type { Fix } from '@/lib/checkout/obstacles';
-import { ChangeRow } from './change-row';
+import { ChoiceCard } from './choice-card';
 
 export function AddressCard({ onFix }: { onFix: (fix: Fix) => void }) {
   const address = usePlace().place?.address;
   return (
-    <ChangeRow
-      icon={MapPin}
+    <ChoiceCard
+      icon={iconOfLabel(address?.label ?? '')}
       title={address?.label ?? 'Delivery address'}
       subtitle={address?.line ?? 'The agent needs a door to come to'}
-      verb={address ? 'Change' : 'Choose'}
+      isChosen={Boolean(address)}
       onPress={() => onFix({ to: 'choose_address' })}
     />
   );

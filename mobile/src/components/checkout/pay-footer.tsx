@@ -1,5 +1,6 @@
 import { HANDOVER } from '@home-delivery/core';
 import Lock from 'lucide-react-native/icons/lock';
+import { useEffect } from 'react';
 import { View } from 'react-native';
 import { Button } from '@/components/ui/button';
 import { Text } from '@/components/ui/text';
@@ -8,15 +9,23 @@ import type { Checkout } from '@/hooks/use-checkout';
 import { useFormat } from '@/hooks/use-format';
 import { hasDelivery } from '@/lib/cart/preview';
 import type { Fix, Obstacle } from '@/lib/checkout/obstacles';
-import { useCartFrozen } from '@/stores/cart';
+import { forgetRefusal, usePaymentProgress } from '@/services/payment';
 import { PaymentSetback } from './payment-setback';
 
 export function PayFooter({ checkout, onFix }: { checkout: Checkout; onFix: (fix: Fix) => void }) {
   const { groups, price, method } = checkout;
   const { money } = useFormat();
-  const isSending = useCartFrozen();
+  const { doing, refusal } = usePaymentProgress();
+  const isSending = doing === 'sending';
   const obstacle = isSending ? null : checkout.obstacle;
   const later = hasDelivery(groups) ? ' on handover' : ' at the counter';
+
+  // Most refusals come back in the next quote, which can say the same thing with its fix.
+  const isSuperseded = refusal !== null && obstacle?.fix !== undefined;
+  useEffect(() => {
+    if (isSuperseded) forgetRefusal();
+  }, [isSuperseded]);
+  useEffect(() => forgetRefusal, []);
 
   return (
     <>
@@ -43,7 +52,7 @@ function Reason({ reason, fix, onFix }: Obstacle & { onFix: (fix: Fix) => void }
         color={fix ? 'ink' : 'muted'}
         role="status"
         aria-live="polite"
-        className={fix ? 'grow basis-32' : 'grow text-center'}
+        className={fix ? 'grow basis-[8rem]' : 'grow text-center'}
       >
         {reason}
       </Text>

@@ -11,7 +11,7 @@ import type { CartGroup } from '@/lib/cart/model';
 import { hasDelivery } from '@/lib/cart/preview';
 import type { Fix } from '@/lib/checkout/obstacles';
 import { editCart } from '@/stores/cart';
-import { ChangeRow } from './change-row';
+import { ChoiceCard } from './choice-card';
 
 function describe({ id, label }: PaymentMethod, groups: CartGroup[]) {
   if (id !== HANDOVER) return { icon: CreditCard, title: label, subtitle: 'Charged now' };
@@ -28,9 +28,9 @@ const NO_METHOD = { icon: CreditCard, title: 'Payment method' };
 export function MethodCard({ checkout, onFix }: { checkout: Checkout; onFix: (fix: Fix) => void }) {
   const { method, groups } = checkout;
   return (
-    <ChangeRow
+    <ChoiceCard
       {...(method ? describe(method, groups) : NO_METHOD)}
-      verb={method ? 'Change' : 'Choose'}
+      isChosen={method !== null}
       onPress={() => onFix({ to: 'choose_method' })}
     />
   );

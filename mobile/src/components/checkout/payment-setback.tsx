@@ -32,8 +32,7 @@ export function PaymentSetback() {
       />
     );
   }
-  // A refusal against a rule comes back in the quote, which shows it with its fix.
-  if (!refusal || refusal.status === 422) return null;
+  if (!refusal) return null;
 
   const { groupId } = refusal.problem;
   if (typeof groupId === 'string') return <EarlierCharge groupId={groupId} />;

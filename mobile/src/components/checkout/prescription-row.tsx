@@ -21,7 +21,7 @@ export function PrescriptionRow({ line, onAdd }: { line: CartLine; onAdd: () => 
       aria-label={`Prescription for ${product.name}`}
       className="flex-row flex-wrap items-center gap-3 py-3.5"
     >
-      <View className="grow basis-32">
+      <View className="grow basis-[8rem]">
         <Text variant="item">Prescription photo</Text>
         <Text variant="secondary">{product.name}</Text>
         <View className="flex-row items-center gap-1">

@@ -59,11 +59,10 @@ const changeGroup = (cart: Cart, storeId: string, change: Partial<CartGroup>) =>
 export const changeLines = (cart: Cart, change: (line: CartLine) => CartLine | null) =>
   withGroups(
     cart,
-    cart.groups.map((group) => {
-      const lines = group.lines.flatMap((line) => change(line) ?? []);
-      const untouched = group.lines.every((line, index) => line === lines[index]);
-      return untouched ? group : { ...group, lines };
-    }),
+    cart.groups.map((group) => ({
+      ...group,
+      lines: group.lines.flatMap((line) => change(line) ?? []),
+    })),
   );
 
 const changeLine = (cart: Cart, productId: string, change: (line: CartLine) => CartLine | null) =>

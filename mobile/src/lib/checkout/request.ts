@@ -1,4 +1,5 @@
 import {
+  type Address,
   type CheckoutBody,
   HANDOVER,
   isDelivery,
@@ -6,7 +7,7 @@ import {
   type Region,
   type Tip,
 } from '@home-delivery/core';
-import { type Cart, type CartGroup } from '../cart/model';
+import type { Cart, CartGroup } from '../cart/model';
 import { hasDelivery } from '../cart/preview';
 
 export const allowsHandover = (rule: Region['payOnHandover'], groups: readonly CartGroup[]) =>
@@ -23,17 +24,17 @@ export function methodToUse(offered: readonly PaymentMethod[], chosenId: string 
 }
 
 interface Choices {
-  addressId: string | null;
+  address: Address | null;
   paymentMethodId: string;
   tip: Tip | null;
 }
 
 export type Draft = Omit<CheckoutBody, 'expectedTotalMinor' | 'returnTo'>;
 
-export function draftOf(cart: Cart, { addressId, paymentMethodId, tip }: Choices): Draft {
+export function draftOf(cart: Cart, { address, paymentMethodId, tip }: Choices): Draft {
   const delivered = hasDelivery(cart.groups);
   return {
-    addressId: delivered ? addressId : null,
+    addressId: delivered && address ? address.id : null,
     tip: delivered ? tip : null,
     paymentMethodId,
     ageConfirmed: cart.ageConfirmed,

@@ -1,0 +1,111 @@
+import { MAX_CART_STORES, MAX_QTY, MAX_STORE_LINES } from '@home-delivery/core';
+import { addLine, limitReached, lineOf, setQty } from '@/lib/cart/edits';
+import { EMPTY_CART } from '@/lib/cart/model';
+import { applyPrices } from '@/lib/cart/refresh';
+import { allowsHandover } from '@/lib/checkout/request';
+import { readAmount } from '@/lib/checkout/tip';
+
+const HERE = { lat: 45, lng: 7 };
+const DELIVERY = { mode: 'delivery', place: HERE } as const;
+
+function line(storeId = 's', id = 'p', storeFields = {}) {
+  const store = {
+    ...HERE,
+    id: storeId,
+    name: 'Corner Market',
+    category: 'grocery',
+    isOpen: true,
+    closesAt: null,
+    timeZone: 'UTC',
+    offersTakeaway: true,
+    deliveryRadiusKm: 5,
+    prepMinutes: 15,
+    address: null,
+    imageUrl: null,
+    ...storeFields,
+  } as const;
+  const product = {
+    id,
+    storeId,
+    name: 'Oat milk',
+    description: null,
+    priceMinor: 1000,
+    prescriptionRequired: false,
+    ageRestricted: false,
+    inStock: true,
+    imageUrl: null,
+  };
+  return { store, product, qty: 1 };
+}
+
+const cartOf = (lines, shopper = DELIVERY) =>
+  lines.reduce((cart, added) => addLine(cart, added, shopper), EMPTY_CART);
+
+const times = (length, make) => Array.from({ length }, (_, index) => make(String(index)));
+
+test.each([
+  ['takeaway mode', 'takeaway', {}, 'takeaway'],
+  ['takeaway mode, at a store without it', 'takeaway', { offersTakeaway: false }, 'standard'],
+  ['delivery mode', 'delivery', {}, 'standard'],
+  ['delivery mode, at a store out of range', 'delivery', { lat: 46 }, 'takeaway'],
+])('in %s a new store starts out right', (_, mode, store, fulfilment) => {
+  const cart = cartOf([line('s', 'p', store)], { mode, place: HERE });
+  expect(cart.groups[0].fulfilment).toBe(fulfilment);
+});
+
+test('adding the same order twice adds it once, and never past the largest quantity', () => {
+  const three = { ...line(), qty: 3 };
+  expect(lineOf(cartOf([three, three]), three.product).qty).toBe(3);
+  expect(lineOf(cartOf([{ ...three, qty: 99 }]), three.product).qty).toBe(MAX_QTY);
+});
+
+test('a full cart names the limit, and still takes more of what it holds', () => {
+  const manyStores = cartOf(times(MAX_CART_STORES, (id) => line(id, id)));
+  const manyLines = cartOf(times(MAX_STORE_LINES, (id) => line('s', id)));
+  expect(limitReached(manyStores, line())).toMatch('20 stores');
+  expect(limitReached(manyLines, line())).toMatch('100 different items');
+  expect(limitReached(manyLines, line('s', '0'))).toBeNull();
+});
+
+test('a tip and an age confirmation end with the last line', () => {
+  const cart = { ...cartOf([line()]), tip: { percent: 15 }, ageConfirmed: true };
+  expect(setQty(cart, 'p', 0)).toEqual(EMPTY_CART);
+});
+
+test('a price that changes twice is compared with the one that the customer saw', () => {
+  const wasAfter = (...prices) =>
+    prices.reduce(
+      (cart, priceMinor) => applyPrices(cart, [{ productId: 'p', priceMinor }]),
+      cartOf([line()]),
+    ).groups[0].lines[0].wasMinor;
+  expect(wasAfter(1100, 1200)).toBe(1000);
+  expect(wasAfter(1100, 1000)).toBeNull();
+});
+
+test('where only takeaways may be paid on handover, one delivery rules it out', () => {
+  const [collected, delivered] = cartOf([line('far', 'a', { lat: 46 }), line()]).groups;
+  expect(allowsHandover('takeaway', [collected])).toBe(true);
+  expect(allowsHandover('takeaway', [collected, delivered])).toBe(false);
+});
+
+test.each([
+  ['2', 2, 200],
+  ['2.5', 2, 250],
+  ['2,50 €', 2, 250],
+  ['$ .75', 2, 75],
+  ['3.', 2, 300],
+  ['Rs. 40', 2, 4000],
+  ['1.15', 2, 115],
+  ['1,000.50', 2, 100050],
+  ['1 000', 0, 1000],
+  ['¥1,000', 0, 1000],
+  ['1.250', 3, 1250],
+  ['2.555', 2, null],
+  ['2.5', 0, null],
+  ['-2', 2, null],
+  ['1e3', 2, null],
+  ['1.2.3', 2, null],
+  ['$', 2, null],
+])('a tip typed as "%s", with %i decimals, is %s', (typed, digits, amountMinor) => {
+  expect(readAmount(typed, digits)).toBe(amountMinor);
+});
