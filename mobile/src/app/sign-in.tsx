@@ -1,5 +1,6 @@
 import { Redirect } from 'expo-router';
 import { useEffect, useState } from 'react';
+import { OVER_THE_TABS } from '@/components/session/page-stack';
 import { SignInPage } from '@/components/sign-in/sign-in-page';
 import { useServerOrigin } from '@/stores/server';
 import { useSignedIn } from '@/stores/session';
@@ -8,7 +9,7 @@ import { rememberWantedPage, wantedPage } from '@/stores/wanted-page';
 function ToWantedPage() {
   const [href] = useState(wantedPage);
   useEffect(() => rememberWantedPage('/'), []);
-  return <Redirect href={href} withAnchor={href !== '/'} />;
+  return <Redirect href={href} {...OVER_THE_TABS} />;
 }
 
 export default function SignInScreen() {

@@ -1,17 +1,8 @@
 import { useNavigation } from 'expo-router';
-import { type NavigationAction, usePreventRemove } from 'expo-router/react-navigation';
-import { useEffect, useRef, useState } from 'react';
-import { Platform } from 'react-native';
+import { usePreventRemove } from 'expo-router/react-navigation';
+import { useRef, useState } from 'react';
 import { ConfirmSheet } from '@/components/ui/confirm-sheet';
-
-function useAskBeforeUnload(isDirty: boolean) {
-  useEffect(() => {
-    if (!isDirty || Platform.OS !== 'web') return;
-    const ask = (event: Event) => event.preventDefault();
-    window.addEventListener('beforeunload', ask);
-    return () => window.removeEventListener('beforeunload', ask);
-  }, [isDirty]);
-}
+import { useBrowserExit } from './use-browser-exit';
 
 /**
  * Asks before a page with unsaved edits is left, by any way back or by closing the tab. Render
@@ -20,17 +11,19 @@ function useAskBeforeUnload(isDirty: boolean) {
 export function useUnsavedGuard(isDirty: boolean) {
   const navigation = useNavigation();
   const isAllowed = useRef(false);
-  const [heldBack, setHeldBack] = useState<NavigationAction | null>(null);
-
-  useAskBeforeUnload(isDirty);
-  usePreventRemove(isDirty, ({ data }) => {
-    if (isAllowed.current) navigation.dispatch(data.action);
-    else setHeldBack(data.action);
-  });
+  const [heldBack, setHeldBack] = useState<{ leave: () => void } | null>(null);
 
   function allowLeaving() {
     isAllowed.current = true;
   }
+
+  function ask(leave: () => void) {
+    if (isAllowed.current) leave();
+    else setHeldBack({ leave });
+  }
+
+  usePreventRemove(isDirty, ({ data }) => ask(() => navigation.dispatch(data.action)));
+  useBrowserExit(isDirty, ask);
 
   const discardSheet = (
     <ConfirmSheet
@@ -43,7 +36,8 @@ export function useUnsavedGuard(isDirty: boolean) {
       onClose={() => setHeldBack(null)}
       onConfirm={() => {
         setHeldBack(null);
-        if (heldBack) navigation.dispatch(heldBack);
+        allowLeaving();
+        heldBack?.leave();
       }}
     />
   );

@@ -21,7 +21,7 @@ type AppSocket = Socket<ServerEvents, ClientEvents>;
 type Listener = (event: string, payload: unknown) => void;
 
 const listeners = new Set<Listener>();
-const useLink = create<{ socket: AppSocket | null }>(() => ({ socket: null }));
+export const useSocketLink = create<{ socket: AppSocket | null }>(() => ({ socket: null }));
 
 /** Socket.IO reconnects by itself after a lost link, but not after the server turned it away. */
 function comeBackAfterRefusals(socket: AppSocket) {
@@ -53,11 +53,11 @@ export function openSocket(token: string) {
     for (const listener of listeners) listener(event, payload);
   });
   socket.on('connect', () => {
-    useLink.setState({ socket });
+    useSocketLink.setState({ socket });
     // The server keeps nothing for an absent socket.
     catchUp();
   });
-  socket.on('disconnect', () => useLink.setState({ socket: null }));
+  socket.on('disconnect', () => useSocketLink.setState({ socket: null }));
   const stopComingBack = comeBackAfterRefusals(socket);
   // A dead link can look alive for 45 s, and a new one shouldn't wait out a back-off.
   const stopFollowing = useConnectivity.subscribe(({ online }) => {
@@ -73,7 +73,7 @@ export function openSocket(token: string) {
 
 export function useSocketConnected() {
   const online = useOnline();
-  return useLink((link) => link.socket !== null) && online;
+  return useSocketLink((link) => link.socket !== null) && online;
 }
 
 /** Calls the newest `handler` for each such event, while the component is mounted. */
@@ -93,7 +93,7 @@ export function useSocketEvent<Event extends keyof ServerEvents>(
 
 /** Never rejects. After `unavailable` the message may have arrived, so repeat its `clientId`. */
 export async function sendChat(message: ChatSend): Promise<ChatAck> {
-  const answer = useLink
+  const answer = useSocketLink
     .getState()
     .socket?.timeout(REQUEST_TIMEOUT_MS)
     .emitWithAck('chat:send', message);

@@ -1,10 +1,11 @@
 import { join } from 'node:path';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import NetInfo from '@react-native-community/netinfo';
-import { act, cleanup, configure } from '@testing-library/react-native';
+import { act, cleanup, configure, waitFor } from '@testing-library/react-native';
 import { renderRouter } from 'expo-router/testing-library';
 import * as SecureStore from 'expo-secure-store';
 import { useConnectivity } from '@/services/connectivity';
+import { useSocketLink } from '@/services/socket';
 import { forgetPersisted } from '@/stores/persisted';
 import { endSession } from '@/stores/session';
 import { createWorld } from '../../../e2e/support/world';
@@ -25,6 +26,10 @@ export async function launchApp(initialUrl = '/', customer?: { token: string }) 
   await act(async () => {});
   return app;
 }
+
+/** The server sends nothing to a socket that isn't there yet. */
+export const socketIsOpen = () =>
+  waitFor(() => expect(useSocketLink.getState().socket).not.toBeNull());
 
 /** Cuts off every HTTP call, a test's own included. */
 export function setAirplaneMode(on: boolean) {

@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import { ProfileForm } from '@/components/account/profile-form';
+import { OVER_THE_TABS } from '@/components/session/page-stack';
 import { SignedIn } from '@/components/session/signed-in';
 import { Button } from '@/components/ui/button';
 import { signOut } from '@/services/account';
@@ -12,7 +13,7 @@ export default function ProfileSetupScreen() {
         title="Profile setup"
         intro="Welcome. Tell us who the orders are for, and then where to bring them."
         back={false}
-        onSaved={() => router.replace('/addresses', { withAnchor: true })}
+        onSaved={() => router.replace('/addresses', OVER_THE_TABS)}
       >
         <Button variant="text" label="Use another account" onPress={signOut} />
       </ProfileForm>

@@ -1,15 +1,18 @@
 import { useId } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { Field } from '@/components/ui/field';
 import { Text } from '@/components/ui/text';
 import { useAnnouncement } from '@/components/ui/use-announcement';
 import type { TypedDate } from './profile-rules';
 
 const PARTS = [
-  { name: 'day', label: 'Day', placeholder: 'DD', autoComplete: 'birthdate-day' },
-  { name: 'month', label: 'Month', placeholder: 'MM', autoComplete: 'birthdate-month' },
-  { name: 'year', label: 'Year', placeholder: 'YYYY', autoComplete: 'birthdate-year' },
+  { name: 'day', label: 'Day', placeholder: 'DD' },
+  { name: 'month', label: 'Month', placeholder: 'MM' },
+  { name: 'year', label: 'Year', placeholder: 'YYYY' },
 ] as const;
+
+// Browsers and phones name these autofill hints differently.
+const AUTOFILL = (Platform.OS === 'web' ? 'bday' : 'birthdate') as 'birthdate';
 
 interface BirthDateFieldProps {
   value: TypedDate;
@@ -43,6 +46,7 @@ export function BirthDateField({
             {...part}
             className={name === 'year' ? 'flex-[1.5]' : 'flex-1'}
             inputMode="numeric"
+            autoComplete={`${AUTOFILL}-${name}`}
             maxLength={part.placeholder.length}
             autoFocus={autoFocus && name === 'day'}
             aria-invalid={Boolean(error)}

@@ -1,4 +1,5 @@
 import { DarkTheme, DefaultTheme, Stack, ThemeProvider } from 'expo-router';
+import { Platform } from 'react-native';
 import { useColors, useScheme } from '@/theme/use-colors';
 
 /** A stack whose pages draw their own bars, on the page colour while one is loading. */
@@ -11,3 +12,9 @@ export function PageStack() {
     </ThemeProvider>
   );
 }
+
+/**
+ * For entering the signed-in pages from outside them: puts the tabs under the page, for the back
+ * key. A browser has its own history, and would show the option in the address.
+ */
+export const OVER_THE_TABS = { withAnchor: Platform.OS !== 'web' || undefined };
