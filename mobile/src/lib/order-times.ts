@@ -26,4 +26,4 @@ export const lastStepTime = (order: Order) =>
 
 /** When the order is ready and its store is open. */
 export const collectableTime = (order: Order) =>
-  Math.max(readyTime(order), Date.parse(order.createdAt));
+  Math.max(readyTime(order), Date.parse(order.storeOpensAt ?? order.createdAt));

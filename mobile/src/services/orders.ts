@@ -3,7 +3,6 @@ import {
   hashKey,
   infiniteQueryOptions,
   queryOptions,
-  replaceEqualDeep,
   useInfiniteQuery,
   useMutation,
   useQuery,
@@ -25,18 +24,21 @@ export const orderKeys = {
 const find = (orders: Order[] | null | undefined, id: string) =>
   orders?.find((order) => order.id === id);
 
-/** The server stores positions in batches, so a fetch can be behind the socket. */
-const keepNewerPositions = (known: Order[] | undefined, fetched: Order[]) =>
-  fetched.map((order) => withPosition(order, find(known, order.id)?.agentPosition));
+const activeOrders = () => queryClient.getQueryData<Order[]>(orderKeys.active);
 
 const activeQuery = queryOptions({
   queryKey: orderKeys.active,
-  queryFn: ({ signal }) =>
-    readAllPages((page) => api.listOrders({ query: { ...page, tab: 'active' } }, { signal })),
+  async queryFn({ signal }) {
+    const orders = await readAllPages((page) =>
+      api.listOrders({ query: { ...page, tab: 'active' } }, { signal }),
+    );
+    // The server stores positions in batches, so a fetch can be behind the socket.
+    return orders.map((order) =>
+      withPosition(order, find(activeOrders(), order.id)?.agentPosition),
+    );
+  },
   initialData: () => useSavedActiveOrders.getState().orders ?? undefined,
   initialDataUpdatedAt: 0,
-  structuralSharing: (known, fetched) =>
-    replaceEqualDeep(known, keepNewerPositions(known as Order[] | undefined, fetched as Order[])),
 });
 
 const pastQuery = infiniteQueryOptions({
@@ -47,8 +49,6 @@ const pastQuery = infiniteQueryOptions({
   getNextPageParam: (page) => page.nextCursor,
   ...SAVED_OFFLINE,
 });
-
-const activeOrders = () => queryClient.getQueryData(activeQuery.queryKey);
 
 const pastOrders = () =>
   queryClient.getQueryData(pastQuery.queryKey)?.pages.flatMap((page) => page.items);

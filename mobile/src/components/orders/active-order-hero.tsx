@@ -8,10 +8,11 @@ import { Pressable } from '@/components/ui/pressable';
 import { ProgressSegments } from '@/components/ui/progress-segments';
 import { Text } from '@/components/ui/text';
 import { useNow } from '@/hooks/use-now';
+import { joinFacts } from '@/lib/join-facts';
 import { dueTime } from '@/lib/order-times';
 import { useActiveOrders } from '@/services/orders';
 import { shadows } from '@/theme/shadows';
-import { countdownText, joinFacts, progressOf } from './order-words';
+import { countdownText, progressOf } from './order-words';
 
 /** The open order that is due first, or nothing. */
 export function ActiveOrderHero() {

@@ -13,7 +13,7 @@ export function AmountRow({ label, minor, isTotal }: AmountRowProps) {
   const total: TextProps | null = isTotal ? { variant: 'row', weight: 'bold', color: 'ink' } : null;
   return (
     <View accessible className="flex-row items-center justify-between gap-3">
-      <Text color="muted" className="shrink" {...total}>
+      <Text color="muted" className="min-w-0 flex-1" {...total}>
         {label}
       </Text>
       <Text weight="medium" numeric {...total}>

@@ -7,10 +7,11 @@ import { useFormat } from '@/hooks/use-format';
 import { useNow } from '@/hooks/use-now';
 import { durationText, minutesUntil } from '@/lib/duration';
 import type { Format } from '@/lib/format';
+import { joinFacts } from '@/lib/join-facts';
 import { isActive } from '@/lib/order-changes';
 import { arrivalTime, lastStepTime } from '@/lib/order-times';
 import { useSocketConnected } from '@/services/socket';
-import { clockText, joinFacts, statusLook } from './order-words';
+import { clockText, statusLook } from './order-words';
 
 const LIVE_FOR_MS = 60_000;
 
@@ -48,7 +49,12 @@ export function DeliveryHero({ order }: { order: Order }) {
         {above}
       </Text>
       <View className="flex-row flex-wrap items-end justify-between gap-x-3">
-        <Text variant="figure" heading={2} numeric className="max-w-full">
+        <Text
+          variant={isActive(order) ? 'figure' : 'greeting'}
+          heading={2}
+          numeric
+          className="max-w-full"
+        >
           {figure}
         </Text>
         {isActive(order) && order.agentPosition && (

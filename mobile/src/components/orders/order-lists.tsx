@@ -1,34 +1,23 @@
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
+import { FlashList } from '@shopify/flash-list';
 import { router } from 'expo-router';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import { View } from 'react-native';
 import { PickupRunLink } from '@/components/pickup/pickup-run-link';
 import { PAGE_PADDING } from '@/components/shell/page-body';
 import { EmptyState } from '@/components/ui/empty-state';
+import { PagedList } from '@/components/ui/paged-list';
 import { QueryState } from '@/components/ui/query-state';
 import { groupByCheckout, type OrderGroup } from '@/lib/order-groups';
 import { useActiveOrders, usePastOrders } from '@/services/orders';
 import { OrderGroupCard } from './order-group-card';
-import { pagingProps } from './paging';
 
 const Gap = () => <View className="h-3" />;
 
-function GroupList({
-  isPast = false,
-  ...list
-}: { isPast?: boolean } & Omit<FlashListProps<OrderGroup>, 'renderItem'>) {
-  return (
-    <FlashList
-      keyExtractor={([first]) => first.groupId}
-      renderItem={({ item }) => <OrderGroupCard group={item} isPast={isPast} />}
-      ItemSeparatorComponent={Gap}
-      // A new order comes in at the top, where it should be seen.
-      maintainVisibleContentPosition={{ disabled: true }}
-      contentContainerStyle={{ ...PAGE_PADDING, paddingTop: 12 }}
-      {...list}
-    />
-  );
-}
+const GROUP_LIST = {
+  keyExtractor: ([first]: OrderGroup) => first.groupId,
+  ItemSeparatorComponent: Gap,
+  contentContainerStyle: { ...PAGE_PADDING, paddingTop: 12 },
+};
 
 function NoOrders({ title, hint }: { title: string; hint: string }) {
   const action = { label: 'Browse stores', onPress: () => router.navigate('/') };
@@ -40,7 +29,11 @@ export function ActiveOrders() {
   const past = usePastOrders();
   const empty = <NoOrders title="No active orders" hint="Once you pay, follow your order here." />;
   return (
-    <GroupList
+    <FlashList
+      {...GROUP_LIST}
+      // A new order comes in at the top, where it should be seen.
+      maintainVisibleContentPosition={{ disabled: true }}
+      renderItem={({ item }) => <OrderGroupCard group={item} isPast={false} />}
       data={groupByCheckout(active.data ?? [], past.data)}
       ListHeaderComponent={<PickupRunLink className="mb-3" />}
       ListEmptyComponent={<QueryState query={active}>{() => empty}</QueryState>}
@@ -52,11 +45,12 @@ export function PastOrders() {
   const past = usePastOrders();
   const empty = <NoOrders title="No past orders" hint="Finished orders stay here to reorder." />;
   return (
-    <GroupList
-      isPast
+    <PagedList
+      {...GROUP_LIST}
+      paging={past}
+      renderItem={({ item }) => <OrderGroupCard group={item} isPast />}
       data={groupByCheckout(past.data ?? [])}
       ListEmptyComponent={<QueryState query={past}>{() => empty}</QueryState>}
-      {...pagingProps(past)}
     />
   );
 }

@@ -1,4 +1,4 @@
-import { type Order, isDelivery } from '@home-delivery/core';
+import type { Order } from '@home-delivery/core';
 import { router } from 'expo-router';
 import QrCode from 'lucide-react-native/icons/qr-code';
 import { View } from 'react-native';
@@ -11,20 +11,10 @@ import { Tag } from '@/components/ui/tag';
 import { Text } from '@/components/ui/text';
 import { useFormat } from '@/hooks/use-format';
 import { now } from '@/lib/clock';
-import type { Format } from '@/lib/format';
+import { joinFacts } from '@/lib/join-facts';
 import { isActive } from '@/lib/order-changes';
-import { dueTime, lastStepTime } from '@/lib/order-times';
-import { clockText, itemsText, joinFacts, progressOf, statusLook } from './order-words';
+import { itemsText, progressOf, statusLook, whenText } from './order-words';
 import { ReorderButton } from './reorder-button';
-
-function whenText(order: Order, format: Format) {
-  if (!isActive(order)) return `At ${format.time(lastStepTime(order), order.store.timeZone)}`;
-  const due = clockText(dueTime(order), order, format, now());
-  if (order.status === 'ready') return `Ready since ${due}`;
-  if (order.status === 'picked_up_by_agent') return `Arrives ${due}`;
-  if (isDelivery(order.fulfilment)) return `Arrives about ${due}`;
-  return order.pickupAt ? `Pick up ${due}` : `Ready about ${due}`;
-}
 
 export function OrderRow({ order, offersReorder }: { order: Order; offersReorder: boolean }) {
   const format = useFormat();
@@ -45,7 +35,11 @@ export function OrderRow({ order, offersReorder }: { order: Order; offersReorder
               <Tag {...statusLook(order)} />
             </View>
             <Text variant="secondary" numeric>
-              {joinFacts(whenText(order, format), itemsText(order), format.money(order.totalMinor))}
+              {joinFacts(
+                whenText(order, format, now()),
+                itemsText(order),
+                format.money(order.totalMinor),
+              )}
             </Text>
           </View>
         </View>

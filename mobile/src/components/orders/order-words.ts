@@ -1,7 +1,8 @@
 import { type Order, type OrderStatus, isDelivery, statusPath } from '@home-delivery/core';
 import { durationText, minutesUntil } from '@/lib/duration';
 import { dayNumber, type Format } from '@/lib/format';
-import { dueTime } from '@/lib/order-times';
+import { isActive } from '@/lib/order-changes';
+import { dueTime, lastStepTime } from '@/lib/order-times';
 import { plural } from '@/lib/plural';
 import type { Tone } from '@/theme/tones';
 
@@ -30,10 +31,22 @@ export const itemsText = ({ lines }: Order) =>
     'item',
   );
 
-/** A time on the store's clock, with its day unless that is today: "19:45", "Tomorrow, 9:00". */
+/** A time on the store's clock, with its day unless that is today: "19:45", "9:00 tomorrow". */
 export function clockText(moment: number, { store }: Order, format: Format, now: number) {
-  const isToday = dayNumber(moment, store.timeZone) === dayNumber(now, store.timeZone);
-  return (isToday ? format.time : format.dayAndTime)(moment, store.timeZone);
+  const daysApart = Math.abs(dayNumber(moment, store.timeZone) - dayNumber(now, store.timeZone));
+  const time = format.time(moment, store.timeZone);
+  if (daysApart === 0) return time;
+  const day = format.day(moment, store.timeZone);
+  return `${time} ${daysApart === 1 ? day.toLowerCase() : `on ${day}`}`;
+}
+
+export function whenText(order: Order, format: Format, now: number) {
+  if (!isActive(order)) return `At ${format.time(lastStepTime(order), order.store.timeZone)}`;
+  const due = clockText(dueTime(order), order, format, now);
+  if (order.status === 'ready') return `Ready since ${due}`;
+  if (order.status === 'picked_up_by_agent') return `Arrives ${due}`;
+  if (isDelivery(order.fulfilment)) return `Arrives about ${due}`;
+  return order.pickupAt ? `Pick up at ${due}` : `Ready about ${due}`;
 }
 
 /** An open order in a few words: "Arriving in 5 min", "Ready for pickup". */
@@ -44,5 +57,4 @@ export function countdownText(order: Order, now: number) {
   return minutes > 0 ? `${verb} in ${durationText(minutes)}` : `${verb} soon`;
 }
 
-export const joinFacts = (...facts: (string | false | null | undefined)[]) =>
-  facts.filter(Boolean).join(' · ');
+export { joinFacts } from '@/lib/join-facts';

@@ -6,8 +6,9 @@ import { ListRow } from '@/components/ui/list-row';
 import { Picture } from '@/components/ui/picture';
 import { Text } from '@/components/ui/text';
 import { useFormat } from '@/hooks/use-format';
+import { joinFacts } from '@/lib/join-facts';
 import { AmountRow } from './amount-row';
-import { itemsText, joinFacts } from './order-words';
+import { itemsText } from './order-words';
 
 const FEE_LABELS = { standard: 'Standard delivery', express: 'Express delivery' };
 
@@ -31,11 +32,7 @@ export function Receipt({ order }: { order: Order }) {
             leading={<Picture category={order.store.category} imageUrl={line.imageUrl} size={40} />}
             title={line.name}
             subtitle={`${line.qty} × ${money(line.priceMinor)}`}
-            trailing={
-              <Text weight="semibold" numeric>
-                {money(line.qty * line.priceMinor)}
-              </Text>
-            }
+            value={money(line.qty * line.priceMinor)}
           />
         ))}
       </View>

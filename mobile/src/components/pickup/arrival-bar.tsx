@@ -51,7 +51,7 @@ export function ArrivalBar({ order }: { order: Order }) {
           weight="regular"
           color={arrival ? 'success' : 'muted'}
           numberOfLines={2}
-          className="shrink"
+          className="shrink text-center"
         >
           {statusLine(arrival, isOnline)}
         </Text>

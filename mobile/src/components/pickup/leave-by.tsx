@@ -1,8 +1,8 @@
 import { View } from 'react-native';
-import { joinFacts } from '@/components/orders/order-words';
 import { Text } from '@/components/ui/text';
 import { useFormat } from '@/hooks/use-format';
 import { durationText, minutesUntil } from '@/lib/duration';
+import { joinFacts } from '@/lib/join-facts';
 import { useTravelMode } from '@/stores/travel-mode';
 import { TRAVEL_WORDS } from './travel';
 import { TravelModeChooser } from './travel-mode-chooser';

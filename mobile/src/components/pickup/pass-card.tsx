@@ -4,7 +4,7 @@ import Clock from 'lucide-react-native/icons/clock';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import { View } from 'react-native';
 import Svg, { Line } from 'react-native-svg';
-import { countdownText, itemsText, joinFacts, statusLook } from '@/components/orders/order-words';
+import { countdownText, itemsText, statusLook, whenText } from '@/components/orders/order-words';
 import { BrandGradient } from '@/components/ui/brand-gradient';
 import { Card } from '@/components/ui/card';
 import { Icon } from '@/components/ui/icon';
@@ -12,6 +12,7 @@ import { Picture } from '@/components/ui/picture';
 import { Text } from '@/components/ui/text';
 import { useFormat } from '@/hooks/use-format';
 import { useNow } from '@/hooks/use-now';
+import { joinFacts } from '@/lib/join-facts';
 import { isActive } from '@/lib/order-changes';
 import { useColors } from '@/theme/use-colors';
 import { PassStore } from './pass-store';
@@ -33,6 +34,11 @@ function PassHead({ order }: { order: Order }) {
         <Text variant="title" heading={2} color={ink} numeric>
           {isWaiting ? countdownText(order, now) : statusLook(order).label}
         </Text>
+        {isWaiting && order.status !== 'ready' && (
+          <Text variant="label" color={ink} numeric>
+            {whenText(order, format, now)}
+          </Text>
+        )}
         <Text variant="label" color={ink} numeric>
           {joinFacts(itemsText(order), paymentText(order, format))}
         </Text>

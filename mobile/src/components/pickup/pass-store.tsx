@@ -1,13 +1,13 @@
 import { type Order, distanceKm } from '@home-delivery/core';
 import Phone from 'lucide-react-native/icons/phone';
 import { Linking, View } from 'react-native';
-import { joinFacts } from '@/components/orders/order-words';
 import { showToast } from '@/components/shell/toast';
 import { Button } from '@/components/ui/button';
 import { Text } from '@/components/ui/text';
 import { useFormat } from '@/hooks/use-format';
 import { useNow } from '@/hooks/use-now';
 import { useTripStart } from '@/hooks/use-trip-start';
+import { joinFacts } from '@/lib/join-facts';
 import { isActive } from '@/lib/order-changes';
 import { useTravelMode } from '@/stores/travel-mode';
 import { OpenInMaps } from './open-in-maps';

@@ -27,9 +27,11 @@ export function PassTiming({ order }: { order: Order }) {
           message="Take a quicker way, or ask the store to keep your order."
         />
       )}
-      <Card padding="none">
-        <LeaveBy trip={trip} time={clockText(trip.leaveAt, order, format, now)} now={now} />
-      </Card>
+      {!order.arrival && (
+        <Card padding="none">
+          <LeaveBy trip={trip} time={clockText(trip.leaveAt, order, format, now)} now={now} />
+        </Card>
+      )}
     </>
   );
 }

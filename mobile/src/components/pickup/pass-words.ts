@@ -10,8 +10,10 @@ export function paymentText({ paymentMethodId, status, totalMinor }: Order, form
   return isDue ? `${amount} to pay at the counter` : `${amount} paid`;
 }
 
-/** "Closes 21:00", "Opens Tomorrow, 9:00", or nothing for a store that stays open. */
+/** "Closes 21:00", "Opens 9:00 tomorrow", or nothing for a store that stays open. */
 export function hoursText(order: Order, format: Format, now: number) {
+  const opensAt = Date.parse(order.storeOpensAt ?? '');
+  if (opensAt > now) return `Opens ${clockText(opensAt, order, format, now)}`;
   const closesAt = closingTime(order);
   if (closesAt === null) return null;
   return `${closesAt > now ? 'Closes' : 'Closed at'} ${clockText(closesAt, order, format, now)}`;

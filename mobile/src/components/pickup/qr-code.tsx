@@ -27,7 +27,7 @@ export function QrCode({ text, label }: { text: string; label: string }) {
   // Whole points for each module keep the edges sharp.
   const side = modules * Math.floor(LARGEST_SIDE / modules);
   return (
-    <View accessible role="img" aria-label={label} className="rounded-tile bg-white">
+    <View accessible role="img" aria-label={label} className="mt-1 rounded-tile bg-white">
       <Svg width={side} height={side} viewBox={`0 0 ${modules} ${modules}`}>
         <Path d={path} fill={palettes.light.ink} />
       </Svg>
