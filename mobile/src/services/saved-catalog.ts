@@ -2,6 +2,8 @@ import type { ListedStore, Page, Product } from '@home-delivery/core';
 import type { InfiniteData, QueryKey } from '@tanstack/react-query';
 import { queryClient } from './query-client';
 
+const KEPT_PAGES = 3;
+
 export const storeKeys = {
   all: ['stores'],
   listings: ['stores', 'listing'],
@@ -36,6 +38,20 @@ export function savedProducts() {
     byStore.set(product.storeId, products);
   }
   return byStore;
+}
+
+/** A listing is refetched page by page, so one that was read to its end is cut back on leaving. */
+export function trimProducts(storeId: string) {
+  queryClient.setQueriesData<InfiniteData<unknown>>(
+    { queryKey: [...storeKeys.products, storeId] },
+    (data) =>
+      data && data.pages.length > KEPT_PAGES
+        ? {
+            pages: data.pages.slice(0, KEPT_PAGES),
+            pageParams: data.pageParams.slice(0, KEPT_PAGES),
+          }
+        : undefined,
+  );
 }
 
 export const savedCatalog = () => ({ stores: savedStores(), productsOf: savedProducts() });

@@ -31,3 +31,9 @@ body textarea:focus-visible {
     scale: none;
   }
 }
+
+/* Tailwind's reset would otherwise win, with a grey that is too faint to read. */
+body input::placeholder,
+body textarea::placeholder {
+  color: var(--muted);
+}

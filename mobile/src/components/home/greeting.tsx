@@ -11,7 +11,7 @@ export function Greeting() {
   const [firstName] = useMe().name.split(' ');
   const hour = new Date(useNow(60_000)).getHours();
   return (
-    <Text variant="greeting" heading={1} numberOfLines={2}>
+    <Text variant="greeting" heading={1} numberOfLines={3}>
       {`Good ${partOfDay(hour)}${firstName ? `, ${firstName}` : ''}`}
     </Text>
   );

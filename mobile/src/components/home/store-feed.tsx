@@ -59,7 +59,7 @@ export function StoreFeed({ place, onShowMap }: { place: Point; onShowMap: () =>
         <ActiveOrderHero />
         <OrderAgainRail place={place} />
         {isPickup ? (
-          <View className="flex-row flex-wrap items-center gap-x-1 pb-1">
+          <View className="flex-row flex-wrap items-center gap-x-2 pb-2">
             <View className="max-w-full grow">
               <SectionHeader title={`${label} to pick up`} />
             </View>

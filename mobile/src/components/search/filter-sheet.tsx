@@ -69,7 +69,8 @@ export function FilterSheet({ visible, place, criteria, onApply, onClose }: Filt
         label={shortLabel ?? label}
         aria-label={count === undefined ? label : `${label}, ${plural(count, 'store')}`}
         leading={leading}
-        count={count}
+        // Brackets keep a count apart from a label that is a number itself.
+        count={count !== undefined && (shortLabel ? `(${count})` : String(count))}
         selected={isOn}
         onPress={toggle}
       />
@@ -81,7 +82,7 @@ export function FilterSheet({ visible, place, criteria, onApply, onClose }: Filt
   }
 
   const footer = (
-    <View className="flex-row gap-2.5">
+    <View className="flex-row flex-wrap gap-2.5">
       <Button
         variant="quiet"
         size="large"
@@ -95,7 +96,7 @@ export function FilterSheet({ visible, place, criteria, onApply, onClose }: Filt
       <Button
         size="large"
         label={counts ? `Show ${plural(counts.total, 'store')}` : 'Show stores'}
-        className="shrink grow-[2]"
+        className="grow-[2]"
         onPress={() => {
           onApply({ filters, sort });
           onClose();

@@ -9,6 +9,7 @@ import { Tag } from '@/components/ui/tag';
 import { Text } from '@/components/ui/text';
 import { useFormat } from '@/hooks/use-format';
 import { coverText, type PlanLine, priceOf, type Swaps } from '@/lib/search/plans';
+import { useColors } from '@/theme/use-colors';
 import { PlanStopRows } from './plan-stop';
 
 interface PlanProps {
@@ -28,10 +29,11 @@ interface PlanCardProps extends PlanProps {
 export function PlanCard({ plan, isBest, swaps, mode, isStale, onSwap, onAdd }: PlanCardProps) {
   const { money } = useFormat();
   const { itemsMinor, feesMinor, totalMinor } = priceOf(plan, swaps, mode);
+  const { brand } = useColors();
   const isPickup = mode === 'takeaway';
 
   return (
-    <Card selected>
+    <Card style={{ borderColor: brand }}>
       <View className="flex-row flex-wrap items-center justify-between gap-x-2">
         <Text variant="heading" heading={2} className="max-w-full">
           {coverText(plan)}

@@ -1,5 +1,5 @@
 import Check from 'lucide-react-native/icons/check';
-import Repeat from 'lucide-react-native/icons/arrow-left-right';
+import Swap from 'lucide-react-native/icons/arrow-left-right';
 import { View } from 'react-native';
 import { ProductTags } from '@/components/stores/product-tags';
 import { Icon } from '@/components/ui/icon';
@@ -30,19 +30,23 @@ function Pick({
   const content = (
     <>
       <Icon icon={Check} size={14} color="success" strokeWidth={2.6} />
-      <Text variant="secondary" numberOfLines={2} className="w-1/5">
-        {line.wanted}
-      </Text>
-      <View className="flex-1 flex-row flex-wrap items-center gap-x-1.5">
-        <Text numberOfLines={2} className="max-w-full">
-          {product.name}
+      <View className="flex-1 flex-row flex-wrap items-center justify-end gap-x-2 py-1">
+        <Text variant="secondary" numberOfLines={2} className="mr-auto w-[3.75rem]">
+          {line.wanted}
         </Text>
-        <ProductTags product={product} />
+        <View className="shrink grow basis-[5rem] flex-row flex-wrap items-center gap-x-1.5">
+          <Text numberOfLines={2} className="max-w-full">
+            {product.name}
+          </Text>
+          <ProductTags product={product} />
+        </View>
+        <View className="flex-row items-center gap-2">
+          {canSwap && <Icon icon={Swap} size={14} color="brandInk" />}
+          <Text weight="bold" numeric>
+            {price}
+          </Text>
+        </View>
       </View>
-      {canSwap && <Icon icon={Repeat} size={14} color="brandInk" />}
-      <Text weight="bold" numeric>
-        {price}
-      </Text>
     </>
   );
 

@@ -79,7 +79,7 @@ export function SearchResults({ place, ...search }: SearchResultsProps) {
       <View className="flex-row items-center gap-3">
         <SpellingNote answer={answer} onAccept={onChangeText} />
         {answer.total > 0 && (
-          <Text variant="secondary" role="status" aria-live="polite" className="ml-auto">
+          <Text variant="secondary" role="status" aria-live="polite" className="ml-auto shrink-0">
             {plural(answer.total, 'store')}
           </Text>
         )}

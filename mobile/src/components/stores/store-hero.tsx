@@ -1,10 +1,38 @@
 import type { Store } from '@home-delivery/core';
+import { Image } from 'expo-image';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Picture } from '@/components/ui/picture';
+import { isArtwork, Picture } from '@/components/ui/picture';
+import { serverUrl } from '@/services/api';
+import { useProducts } from '@/services/stores';
 import { StoreInfo } from './store-info';
 
 const HEIGHT = 184;
+
+/** Two of the store's products, leaning away from its own artwork. */
+function Wares({ store }: { store: Store }) {
+  const products = useProducts(store.id, {}).data?.pages[0]?.items ?? [];
+  const urls = products.flatMap(({ imageUrl }) =>
+    imageUrl && imageUrl !== store.imageUrl && isArtwork(imageUrl) ? [imageUrl] : [],
+  );
+
+  return [...new Set(urls)].slice(0, 2).map((url, index) => {
+    const side = index === 0 ? -1 : 1;
+    const transform = [
+      { translateX: side * 98 },
+      { translateY: 22 },
+      { rotate: `${side * 12}deg` },
+    ];
+    return (
+      <Image
+        key={url}
+        accessibilityLabel=""
+        source={{ uri: serverUrl(url) }}
+        style={{ position: 'absolute', width: 56, height: 56, transform }}
+      />
+    );
+  });
+}
 
 export function StoreHero({ store }: { store: Store }) {
   const { top } = useSafeAreaInsets();
@@ -14,10 +42,13 @@ export function StoreHero({ store }: { store: Store }) {
         category={store.category}
         imageUrl={store.imageUrl}
         size={HEIGHT + top}
-        artSize={112}
+        artSize={108}
         width="100%"
         radius={0}
-      />
+      >
+        <View className="absolute -bottom-12 h-52 w-52 rounded-full bg-card opacity-40" />
+        <Wares store={store} />
+      </Picture>
       <View className="-mt-7 px-5 pb-2">
         <StoreInfo store={store} />
       </View>

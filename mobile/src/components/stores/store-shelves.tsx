@@ -1,5 +1,6 @@
 import type { Store } from '@home-delivery/core';
 import type { FlashListRef } from '@shopify/flash-list';
+import { clsx } from 'clsx';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import PackageOpen from 'lucide-react-native/icons/package-open';
@@ -40,14 +41,22 @@ export function StoreShelves({ store, onSearch }: { store: Store; onSearch: () =
     <View role="main" className="flex-1">
       <View
         pointerEvents="box-none"
-        className={`absolute inset-x-0 top-0 z-10 ${isPinned ? 'border-b border-outline bg-card' : ''}`}
+        className={clsx(
+          'absolute inset-x-0 top-0 z-10',
+          isPinned ? 'border-b border-outline bg-card' : 'bg-transparent',
+        )}
         style={{ paddingTop: top }}
       >
-        <View pointerEvents="box-none" className="h-14 flex-row items-center gap-3 px-4">
+        <View
+          pointerEvents="box-none"
+          className="h-14 flex-row items-center justify-between gap-3 px-4"
+        >
           <IconButton variant={buttons} icon={ChevronLeft} label="Back" onPress={() => goBack()} />
-          <Text variant="title" numberOfLines={1} aria-hidden className="flex-1">
-            {isPinned ? store.name : ''}
-          </Text>
+          {isPinned && (
+            <Text variant="title" numberOfLines={1} aria-hidden className="flex-1">
+              {store.name}
+            </Text>
+          )}
           <IconButton
             variant={buttons}
             icon={Search}

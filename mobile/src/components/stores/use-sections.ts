@@ -1,6 +1,7 @@
 import type { FlashListRef } from '@shopify/flash-list';
 import { type RefObject, useEffect, useRef, useState } from 'react';
 import type { NativeScrollEvent } from 'react-native';
+import { trimProducts } from '@/services/saved-catalog';
 import { itemsOf, useProducts } from '@/services/stores';
 import { type ShelfRow, shelve } from './product-list';
 
@@ -21,6 +22,7 @@ export function useSections(
   const sections = products.data?.pages[0]?.sections;
   const [knownSections, setKnownSections] = useState(sections ?? []);
   if (sections && sections !== knownSections) setKnownSections(sections);
+  useEffect(() => () => trimProducts(storeId), [storeId]);
 
   const rows = shelve(itemsOf(products.data), { bySection: true });
   const headings = rows.flatMap((row, index) =>

@@ -60,6 +60,11 @@ export function Button({
     ? ({ fill: isBare ? '' : 'bg-track', ink: 'muted' } as const)
     : VARIANTS[variant];
   const measure = SIZES[size];
+  const words = (
+    <Text variant={measure.text} color={ink} className={clsx('shrink', !amount && 'text-center')}>
+      {label}
+    </Text>
+  );
 
   return (
     <View className={clsx('max-w-full gap-2', className)}>
@@ -78,28 +83,26 @@ export function Button({
       >
         <View
           className={clsx(
-            'flex-row items-center justify-center rounded-full py-1.5',
+            'flex-row items-center justify-center rounded-[27px] py-1.5',
             measure.box,
             !isBare && measure.sides,
             fill,
           )}
           style={isLit && size !== 'small' && shadows.glow}
         >
-          {isLit && <BrandGradient radius={999} />}
+          {isLit && <BrandGradient radius={27} />}
           {busy && <ActivityIndicator aria-hidden color={colors[ink]} size="small" />}
           {!busy && icon && <Icon icon={icon} size={measure.icon} color={ink} />}
-          <Text
-            variant={measure.text}
-            color={ink}
-            className={amount ? 'flex-1' : 'shrink text-center'}
-          >
-            {label}
-          </Text>
           {amount ? (
-            <Text variant={measure.text} color={ink} weight="bold" numeric>
-              {amount}
-            </Text>
-          ) : null}
+            <View className="flex-1 flex-row flex-wrap justify-between gap-x-2">
+              {words}
+              <Text variant={measure.text} color={ink} weight="bold" numeric>
+                {amount}
+              </Text>
+            </View>
+          ) : (
+            words
+          )}
         </View>
       </Pressable>
     </View>

@@ -20,7 +20,7 @@ interface ChipProps {
   icon?: LucideIcon;
   leading?: ReactNode;
   trailing?: ReactNode;
-  count?: number;
+  count?: string | false;
   disabled?: boolean;
   'aria-label'?: string;
   className?: string;
@@ -81,11 +81,11 @@ export function Chip({
         >
           {label}
         </Text>
-        {count !== undefined && (
+        {count ? (
           <Text variant="label" weight="medium" color={softInk} numeric>
-            {String(count)}
+            {count}
           </Text>
-        )}
+        ) : null}
         {trailing}
         {!onPress && cross}
       </Pressable>

@@ -1,12 +1,15 @@
 import type { Category } from '@home-delivery/core';
 import { Image } from 'expo-image';
 import { LinearGradient } from 'expo-linear-gradient';
-import { useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import type { DimensionValue } from 'react-native';
 import { serverUrl } from '@/services/api';
 import { CATEGORY_LOOKS } from '@/theme/categories';
 import { mix } from '@/theme/palette';
 import { useColors } from '@/theme/use-colors';
+
+/** The server's own pictures are cut-out artwork; one from elsewhere is a photograph. */
+export const isArtwork = (url: string) => url.startsWith('/');
 
 interface PictureProps {
   category: Category;
@@ -17,6 +20,8 @@ interface PictureProps {
   width?: DimensionValue;
   radius?: number;
   artSize?: number;
+  /** Drawn behind the artwork. */
+  children?: ReactNode;
 }
 
 /** The picture of a store or a product, on its category's colour. */
@@ -27,12 +32,12 @@ export function Picture({
   width = size,
   radius = Math.min(16, size * 0.28),
   artSize = size * 0.68,
+  children,
 }: PictureProps) {
   const colors = useColors();
   const [brokenUrl, setBrokenUrl] = useState<string | null>(null);
   const url = imageUrl && imageUrl !== brokenUrl ? imageUrl : null;
-  // The server's own pictures are cut-out artwork; one from elsewhere is a photograph.
-  const isPhoto = url !== null && !url.startsWith('/');
+  const isPhoto = url !== null && !isArtwork(url);
   const side = isPhoto ? '100%' : artSize;
 
   return (
@@ -50,6 +55,7 @@ export function Picture({
         justifyContent: 'center',
       }}
     >
+      {!isPhoto && children}
       <Image
         alt=""
         accessibilityLabel=""

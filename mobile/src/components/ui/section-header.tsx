@@ -9,7 +9,7 @@ interface SectionHeaderProps {
 
 export function SectionHeader({ title, action }: SectionHeaderProps) {
   return (
-    <View className="min-h-11 flex-row flex-wrap items-center justify-between gap-x-3">
+    <View className="min-h-11 flex-row flex-wrap content-center items-center justify-between gap-x-3">
       <Text variant="row" heading={2} className="shrink">
         {title}
       </Text>
