@@ -32,8 +32,7 @@ export function demoAddresses({ lan, publicUrl, port }: Options) {
     url,
     lanUrls,
     recognise,
-    /** Where whoever holds this link reaches the demo. A link into the app belongs to a phone. */
-    seenFrom: (link: string) => recognise(new URL(link).host) ?? publicUrl ?? lanUrls()[0] ?? url(),
+    originFor: (host = '') => recognise(host) ?? url(),
     /** For the stand-ins, which run on this machine. */
     loopback: () => `http://127.0.0.1:${port()}`,
   };

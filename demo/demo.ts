@@ -44,10 +44,12 @@ type Keep = <Part extends { close(): PromiseLike<unknown> }>(part: Part) => Part
 async function assemble(options: DemoOptions, keep: Keep) {
   const { port, dataDir, lan = false, empty = false, manual = false, env = {}, pace = 1 } = options;
 
+  // The gateway's page is shown at whichever address that customer's device uses.
+  const hostOfCustomer = new Map<string, string>();
   const gateway = keep(
     await buildGateway({
       ledgerFile: join(dataDir, 'gateway-ledger.jsonl'),
-      pageOrigin: ({ returnUrl }): string => addresses.seenFrom(returnUrl),
+      pageOrigin: ({ customer }): string => addresses.originFor(hostOfCustomer.get(customer)),
     }).listen(),
   );
   const { settings, keys } = readDemoSettings(env, gateway.settings);
@@ -69,10 +71,14 @@ async function assemble(options: DemoOptions, keep: Keep) {
   const { app, context } = await buildServer({
     ...basics,
     providers: signIn.providers,
-    originOf: ({ host }): string => addresses.recognise(host) ?? addresses.url(),
+    originOf: ({ host }): string => addresses.originFor(host),
     hints: { notice: NOTICE, examplePostalCode: isInRegion ? example.postalCode : null },
   });
   keep(app);
+  app.addHook('preHandler', ({ caller, host }, _reply, next) => {
+    if (caller && 'userId' in caller) hostOfCustomer.set(caller.userId, host);
+    next();
+  });
   hookTown({ app, context }, { empty, example, isReturningCustomer });
 
   const partners = standInPartners(basics, { addresses, keys, manual });

@@ -50,6 +50,12 @@ describe('the demo town', () => {
     expect(items[0]).toMatchObject({ authorName: expect.any(String), text: expect.any(String) });
   });
 
+  it('shows the store system the orders behind those reviews', async () => {
+    await storesAt(await demo.signIn('visitor'), HOME);
+    const { items } = await demo.storeSystem().listPartnerOrders({ query: { limit: 100 } });
+    expect(new Set(items.map((order) => order.status))).toEqual(new Set(['collected']));
+  });
+
   it('gives the next town along its own store names', async () => {
     const api = await demo.signIn('visitor');
     await storesAt(api, { lat: 10, lng: 10 });

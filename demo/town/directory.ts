@@ -99,7 +99,7 @@ export const DIRECTORY: Listing[] = [
   list('The Cheese Cave', deli, 2.3, 4.9, daytime, { art: 'cheese-wedge', markup: 18 }),
   list('Dash Grocer', cornerShop, 1.1, 4.3, deliveryOnly, { art: 'banana', markup: 10 }),
   list('Meadow Wholefoods', supermarket, 1.8, 4.6, longDays, { art: 'avocado', markup: 20 }),
-  list('Bridge Street Stores', cornerShop, 2.4, null, { art: 'basket', markup: 4 }),
+  list('Wicker Basket', cornerShop, 2.4, null, { art: 'basket', markup: 4 }),
 
   list('Beacon Pharmacy', pharmacy, 1.6, 4.4, { art: 'pill_190', markup: 6 }),
   list('Clover Health', drugstore, 1, 4.2, longDays, { art: 'four-leaf-clover', markup: -12 }),

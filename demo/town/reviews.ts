@@ -64,19 +64,29 @@ function groupOf({ id, userId, product, createdAt }: Written) {
 }
 
 function orderOf({ id, userId, storeId, store, product, createdAt }: Written) {
-  const { priceMinor, name, imageUrl } = product;
-  const rules = { prescriptionRequired: false, ageRestricted: store.category === 'alcohol' };
+  const { id: productId, name, priceMinor, imageUrl, prescriptionRequired } = product;
+  const rules = { prescriptionRequired, ageRestricted: store.category === 'alcohol' };
   return {
-    ...{ id, userId, storeId, groupId: id, groupSize: 1, paymentMethodId: HANDOVER },
-    ...({ fulfilment: 'takeaway', status: 'collected', photos: '[]' } as const),
+    id,
+    userId,
+    storeId,
+    groupId: id,
+    groupSize: 1,
+    groupTotalMinor: priceMinor,
+    paymentMethodId: HANDOVER,
+    fulfilment: 'takeaway',
+    status: 'collected',
     store: JSON.stringify({ ...store, timeZone: 'UTC' }),
-    lines: JSON.stringify([
-      { productId: product.id, name, qty: 1, priceMinor, imageUrl, ...rules },
-    ]),
-    ...{ subtotalMinor: priceMinor, deliveryFeeMinor: 0, tipMinor: 0 },
-    ...{ totalMinor: priceMinor, groupTotalMinor: priceMinor },
-    ...{ createdAt, readyAt: createdAt, closedAt: createdAt },
-  };
+    lines: JSON.stringify([{ productId, name, qty: 1, priceMinor, imageUrl, ...rules }]),
+    photos: '[]',
+    subtotalMinor: priceMinor,
+    deliveryFeeMinor: 0,
+    tipMinor: 0,
+    totalMinor: priceMinor,
+    createdAt,
+    readyAt: createdAt,
+    closedAt: createdAt,
+  } as const;
 }
 
 /**

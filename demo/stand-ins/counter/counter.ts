@@ -30,7 +30,7 @@ function send(reply: FastifyReply, { title, body }: Page, notice?: Markup | '') 
   });
   const page = html`<header class="row">
       <b class="grow">Demo: the store's and agent's side</b>
-      <nav class="row">${tabs}<a class="button" href="/">Open the app</a></nav>
+      <nav class="row">${tabs}<a class="button" href="/">App</a></nav>
     </header>
     <main class="stack">
       <h1>${title}</h1>

@@ -20,7 +20,7 @@ export async function storesPage({ records }: CounterParts, query: string) {
       html`<li class="card row">
         <div class="grow">
           <h2><a href="/demo/stores/${store.id}">${store.name}</a></h2>
-          <p class="secondary">${stateOf(store)} · ${store.hours}</p>
+          <p class="secondary">${stateOf(store)}${store.address && ` · ${store.address}`}</p>
         </div>
         ${pauseForm(store)}
       </li>`,

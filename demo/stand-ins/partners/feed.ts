@@ -2,7 +2,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { type Api, MAX_PAGE_SIZE, OPEN_STATUSES, type PartnerOrder } from '@home-delivery/core';
 
 const LONG_POLL_SECONDS = 25;
-const RETRY_MS = 1000;
+export const RETRY_MS = 1000;
 
 /** Every order that hasn't ended, or the newest `limit` at each status. */
 export async function listOpenOrders(api: Api, limit = Infinity) {

@@ -1,8 +1,6 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { type Api, ApiError, type PartnerOrder } from '@home-delivery/core';
-import { followOrders } from './feed';
-
-const RETRY_SECONDS = 1;
+import { followOrders, RETRY_MS } from './feed';
 
 /** Seconds are scaled by the pace. Waiting ends with an error when the task is no longer wanted. */
 function clockFor(pace: number, signal: AbortSignal) {
@@ -33,17 +31,18 @@ interface Running {
   done: Promise<void>;
 }
 
-/** A refusal means that someone else moved the order first, and the feed will say how. */
-const isWorthRetrying = (error: unknown) =>
-  error instanceof ApiError && (error.unreachable || error.status >= 500);
-
-async function persevere(task: () => Promise<unknown>, signal: AbortSignal) {
-  try {
-    await task();
-  } catch (error) {
-    if (!isWorthRetrying(error)) return;
-    await sleep(RETRY_SECONDS * 1000, undefined, { signal }).catch(() => undefined);
-    if (!signal.aborted) await persevere(task, signal);
+async function persevere(task: () => Promise<void>, signal: AbortSignal) {
+  for (let pause = 0; ; pause = RETRY_MS) {
+    try {
+      await sleep(pause, undefined, { signal });
+      await task();
+      return;
+    } catch (error) {
+      if (signal.aborted) return;
+      if (!(error instanceof ApiError)) throw error;
+      // A refusal means that someone else moved the order first, and the feed will say how.
+      if (!error.unreachable && error.status < 500) return;
+    }
   }
 }
 

@@ -14,6 +14,7 @@ export const STYLES = `
 * { box-sizing: border-box; margin: 0; min-width: 0; }
 body { background: var(--page); color: var(--text); font: 1rem/1.45 system-ui, sans-serif; overflow-wrap: anywhere; }
 main, body > header { max-width: 46rem; margin: 0 auto; padding: 20px; }
+body > header { padding-bottom: 0; }
 main.narrow { max-width: 26rem; padding-top: 10vh; }
 h1 { font-size: 1.4rem; }
 h2, h3 { font-size: 1.05rem; }
@@ -23,7 +24,7 @@ ul { padding: 0; list-style: none; }
 .stack { display: grid; gap: 14px; }
 .row { display: flex; flex-wrap: wrap; align-items: center; gap: 10px; }
 .row.fields { align-items: end; }
-.grow { flex: 1 1 10rem; }
+.grow { flex: 1 1 8rem; }
 .card { background: var(--card); border: 1px solid var(--outline); border-radius: 20px; padding: 18px; }
 .secondary, label { color: var(--secondary); font-size: 0.875rem; }
 .figure { font-size: 2.4rem; font-weight: 700; font-variant-numeric: tabular-nums; }
@@ -42,5 +43,6 @@ button.danger { color: var(--danger); }
 label { display: grid; gap: 4px; }
 label.check { display: flex; align-items: center; gap: 8px; min-height: 44px; }
 input { min-height: 44px; width: 100%; padding: 0 14px; border: 1px solid var(--outline); border-radius: 14px; background: var(--quiet); color: var(--text); font: 1rem system-ui, sans-serif; }
+input[type='search'] { background: var(--card); }
 input[type='checkbox'] { width: 24px; min-height: 24px; accent-color: #f97015; }
 `;
