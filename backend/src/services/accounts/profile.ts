@@ -1,10 +1,5 @@
-import {
-  birthDateFault,
-  INVALID_PHONE,
-  type ProfileChanges,
-  toE164,
-  type User,
-} from '@home-delivery/core';
+import { birthDateFault, type ProfileChanges, type User } from '@home-delivery/core';
+import { INVALID_PHONE, toE164 } from '@home-delivery/core/phone';
 import type { Basics } from '../../context';
 import type { User as UserRow } from '../../generated/sqlite/client';
 import type { Reader } from '../../lib/database/database';

@@ -1,10 +1,5 @@
-import {
-  birthDateFault,
-  INVALID_PHONE,
-  profileChangesSchema,
-  toE164,
-  type User,
-} from '@home-delivery/core';
+import { birthDateFault, profileChangesSchema, type User } from '@home-delivery/core';
+import { INVALID_PHONE, toE164 } from '@home-delivery/core/phone';
 import { z } from 'zod';
 import { showPhone } from '@/lib/phone';
 

@@ -1,3 +1,4 @@
+// Imported as `@home-delivery/core/phone`, so that the app loads the numbering plans on demand.
 import { type CountryCode, parsePhoneNumberFromString } from 'libphonenumber-js/min';
 
 /** E.164 for a number as people type or paste it, national or international. Null if it is none. */
@@ -11,11 +12,3 @@ export function toE164(typed: string, country: string): string | null {
 }
 
 export const INVALID_PHONE = 'Enter a valid phone number';
-
-const EARLIEST_BIRTH_DATE = '1900-01-01';
-
-/** Why a real `YYYY-MM-DD` date can't be a birth date, or null if it can. */
-export function birthDateFault(dateOfBirth: string, today: string): string | null {
-  if (dateOfBirth > today) return 'That date is in the future';
-  return dateOfBirth < EARLIEST_BIRTH_DATE ? 'Check the year' : null;
-}
