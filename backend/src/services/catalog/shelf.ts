@@ -90,9 +90,13 @@ export class Shelf {
     return this.sections[this.cell(2, slot) >> FLAG_BITS] ?? '';
   }
 
+  flags(slot: number) {
+    return this.cell(2, slot) & ((1 << FLAG_BITS) - 1);
+  }
+
   /** Whether the product has any of these flags. */
   has(slot: number, flags: number) {
-    return (this.cell(2, slot) & flags) !== 0;
+    return (this.flags(slot) & flags) !== 0;
   }
 
   id(slot: number) {

@@ -1,11 +1,14 @@
-import { boxesAround, type Point } from '@home-delivery/core';
+import { boxesAround, distanceKm, type Point } from '@home-delivery/core';
 import KDBush from 'kdbush';
+import { addHolder, removeHolder } from './holders';
 import { type Timetable, timetableOf } from './hours';
 import { Lexicon, type Name } from './lexicon';
 import { factsOf, type StoreFacts, type StoreRow } from './replies';
 import { Shelf, type ShelfTuple } from './shelf';
 
 export interface IndexedStore {
+  /** Its place in the index, by which a search keeps what it knows in plain arrays. */
+  number: number;
   store: StoreFacts;
   timetable: Timetable;
   /** Its name, and then its tags. */
@@ -15,25 +18,36 @@ export interface IndexedStore {
   productsVersion: number;
 }
 
-/** Names that nothing uses any more are allowed up to this many, plus one per name in use. */
-const SPARE_NAMES = 50_000;
+/** Unused names and numbers are allowed up to this many, plus one per name in use. */
+const SPARE_ENTRIES = 50_000;
 
-function plantTree(stores: IndexedStore[]) {
+function plantTree(stores: (IndexedStore | undefined)[]) {
   const tree = new KDBush(stores.length);
+  const degrees = new Float64Array(2 * stores.length);
   let widestKm = 0;
-  for (const { store } of stores) {
-    tree.add(store.lng, store.lat);
-    widestKm = Math.max(widestKm, store.deliveryRadiusKm);
+  for (const [number, indexed] of stores.entries()) {
+    const { lat, lng, deliveryRadiusKm } = indexed?.store ?? NOWHERE;
+    tree.add(lng, lat);
+    degrees[2 * number] = lat;
+    degrees[2 * number + 1] = lng;
+    widestKm = Math.max(widestKm, deliveryRadiusKm);
   }
-  return { tree: tree.finish(), stores, widestKm };
+  return { tree: tree.finish(), degrees, widestKm };
 }
+
+/** Where the tree keeps the number of a removed store: off the map. */
+const NOWHERE = { lat: 1000, lng: 1000, deliveryRadiusKm: 0 };
 
 const hasSameReach = (a: StoreFacts, b: StoreFacts) =>
   a.lat === b.lat && a.lng === b.lng && a.deliveryRadiusKm === b.deliveryRadiusKm;
 
+const namesOf = ({ labels, shelf }: IndexedStore) => labels.length + shelf.size;
+
 /** Every store and product, in memory: by id, by position and by word. */
 export class StoreIndex {
   readonly lexicon = new Lexicon();
+  /** By number. A removed store leaves a gap. */
+  readonly stores: (IndexedStore | undefined)[] = [];
   /** Every change up to this version of the catalogue is in. */
   version = 0;
   private readonly byId = new Map<string, IndexedStore>();
@@ -47,9 +61,9 @@ export class StoreIndex {
     return this.byId.get(id);
   }
 
-  /** The lexicon never forgets a name, so after many renamings it pays to start afresh. */
+  /** Names and numbers are never given back, so after many changes it pays to start afresh. */
   get isCluttered() {
-    return this.lexicon.size > 2 * this.namesInUse + SPARE_NAMES;
+    return Math.max(this.lexicon.size, this.stores.length) > 2 * this.namesInUse + SPARE_ENTRIES;
   }
 
   /** The largest delivery radius of any store. */
@@ -57,14 +71,17 @@ export class StoreIndex {
     return this.positions().widestKm;
   }
 
-  /** Every store within `radiusKm`, and some a little farther. */
-  around(point: Point, radiusKm: number): IndexedStore[] {
-    const { tree, stores } = this.positions();
-    const found: IndexedStore[] = [];
-    for (const box of boxesAround(point, radiusKm)) {
-      for (const at of tree.range(...box)) if (stores[at]) found.push(stores[at]);
-    }
-    return found;
+  /** The numbers of every store within `radiusKm`, and of some a little farther. */
+  around(point: Point, radiusKm: number): number[] {
+    const { tree } = this.positions();
+    return ([] as number[]).concat(
+      ...boxesAround(point, radiusKm).map((box) => tree.range(...box)),
+    );
+  }
+
+  kmTo(point: Point, number: number) {
+    const { degrees } = this.positions();
+    return distanceKm({ lat: degrees[2 * number] ?? 0, lng: degrees[2 * number + 1] ?? 0 }, point);
   }
 
   /** Without `products`, the store keeps those that it has. */
@@ -72,6 +89,7 @@ export class StoreIndex {
     const before = this.byId.get(row.id);
     const store = factsOf(row);
     const indexed: IndexedStore = {
+      number: before?.number ?? this.stores.length,
       store,
       timetable: timetableOf(store, this.country),
       labels: [store.name, ...store.tags].map((label) => this.lexicon.intern(label)),
@@ -79,23 +97,30 @@ export class StoreIndex {
       version: Number(row.version),
       productsVersion: Number(row.productsVersion),
     };
-    this.namesInUse += namesOf(indexed) - (before ? namesOf(before) : 0);
+    if (before) this.release(before);
     if (!before || !hasSameReach(before.store, store)) this.planted = undefined;
-    this.byId.set(row.id, before ? Object.assign(before, indexed) : indexed);
+    addHolder(this.lexicon, indexed);
+    this.namesInUse += namesOf(indexed);
+    this.stores[indexed.number] = indexed;
+    this.byId.set(row.id, indexed);
   }
 
   /** A store that was made again after `version` stays. */
   remove(id: string, version: number) {
     const indexed = this.byId.get(id);
     if (!indexed || indexed.version > version) return;
+    this.release(indexed);
+    this.stores[indexed.number] = undefined;
     this.byId.delete(id);
-    this.namesInUse -= namesOf(indexed);
     this.planted = undefined;
   }
 
+  private release(indexed: IndexedStore) {
+    removeHolder(this.lexicon, indexed);
+    this.namesInUse -= namesOf(indexed);
+  }
+
   private positions() {
-    return (this.planted ??= plantTree([...this.byId.values()]));
+    return (this.planted ??= plantTree(this.stores));
   }
 }
-
-const namesOf = ({ labels, shelf }: IndexedStore) => labels.length + shelf.size;

@@ -1,7 +1,7 @@
 import type { Term } from '@home-delivery/core';
-import type { Lexicon } from '../catalog/lexicon';
 import { FLAG } from '../catalog/shelf';
-import { Matcher, MAX_READINGS, type Reading, type Searchable } from './matcher';
+import type { StoreIndex } from '../catalog/store-index';
+import { Matcher, MAX_READINGS, type Reading } from './matcher';
 import { byLikelihood, correctionsOf } from './spelling';
 
 export interface Interpretation {
@@ -11,9 +11,9 @@ export interface Interpretation {
 }
 
 export interface Scope {
-  lexicon: Lexicon;
-  /** Whether any store nearby passes the test. */
-  someStore: (test: (store: Searchable) => boolean) => boolean;
+  index: StoreIndex;
+  /** Whether the matcher finds anything nearby. */
+  finds: (matcher: Matcher) => boolean;
   /** Flags of the products that don't count. */
   skipped: number;
 }
@@ -24,14 +24,13 @@ interface Guess {
   doubt: number;
 }
 
-/** Each guess can cost a pass over every shelf nearby, and so can each word. */
+/** These bound the work that one query can ask for. */
 const MAX_GUESSES = 12;
 const MAX_CORRECTED_TERMS = 8;
 
-function finds({ lexicon, someStore }: Scope, terms: Reading, skipped: number) {
-  if (terms.some((term) => lexicon.wordsMatching(term).length === 0)) return false;
-  const matcher = new Matcher(lexicon, [terms], skipped);
-  return someStore((store) => matcher.score(store) > 0);
+function finds(scope: Scope, terms: Reading, skipped: number) {
+  if (terms.some((term) => scope.index.lexicon.wordsMatching(term).length === 0)) return false;
+  return scope.finds(new Matcher(scope.index, [terms], skipped));
 }
 
 /** Readings with each word that finds nothing corrected, the likeliest first. */
@@ -41,7 +40,7 @@ function guessesFor(scope: Scope, typed: Term[]): Guess[] {
     const isRight = typed.length > 1 && finds(scope, [term], scope.skipped);
     const options = isRight
       ? [{ term, typos: 0, doubt: 0 }]
-      : correctionsOf(scope.lexicon, term, term.isPrefix && at === typed.length - 1).map(
+      : correctionsOf(scope.index.lexicon, term, term.isPrefix && at === typed.length - 1).map(
           ({ word: { text, stem }, typos, doubt }) => ({
             term: { text, stem, isPrefix: false },
             typos,
@@ -78,9 +77,9 @@ const textOf = (guess: Guess | undefined) => guess?.terms.map(({ text }) => text
  * leads to a prescription medicine, since look-alike names are different drugs: it is only offered.
  */
 export function interpret(scope: Scope, typed: Term[]): Interpretation {
-  const { lexicon, skipped } = scope;
+  const { index, skipped } = scope;
   const asTyped = (suggestedQuery: string | null) => ({
-    matcher: new Matcher(lexicon, [typed], skipped),
+    matcher: new Matcher(index, [typed], skipped),
     correctedQuery: null,
     suggestedQuery,
   });
@@ -99,7 +98,7 @@ export function interpret(scope: Scope, typed: Term[]): Interpretation {
   if (applied.length === 0) return asTyped(textOf(offered));
   const readings = applied.map(({ terms }) => terms);
   return {
-    matcher: new Matcher(lexicon, readings, overTheCounter),
+    matcher: new Matcher(index, readings, overTheCounter),
     correctedQuery: textOf(applied[0]),
     suggestedQuery: textOf(offered),
   };

@@ -1,11 +1,13 @@
 import { GRADE, gradeProduct, gradeStore, hasTerm, type Term } from '@home-delivery/core';
+import { AS_LABEL, storeNumberOf } from '../catalog/holders';
 import type { Lexicon, Name } from '../catalog/lexicon';
 import type { Shelf } from '../catalog/shelf';
+import type { StoreIndex } from '../catalog/store-index';
 
 /** One way to read a query: as it was typed, or with its typos corrected. */
 export type Reading = Term[];
 
-export interface Searchable {
+interface Searchable {
   labels: Name[];
   shelf: Shelf;
 }
@@ -25,68 +27,109 @@ const HAS_NO_TERM = 0;
 const NOT_GRADED = 1;
 const HAS_SOME_TERMS = 2;
 
-/**
- * Scores stores and products for a query. It marks the names that have any of its words, so going
- * through a shelf costs one look-up per product, and grades a name when it first meets it.
- */
+/** Added to a store's score while its own name and tags are still to be graded. */
+const LABELS_DUE = 128;
+
+/** Scores stores and products for a query, grading each name once, when it is first needed. */
 export class Matcher {
+  private readonly lexicon: Lexicon;
+  /** The ids of the names that have any of the query's words. */
+  private readonly nameIds: number[] = [];
+  /** By name id. */
   private readonly marks: Uint8Array;
-  /** No name has any of the query's words. */
-  private readonly isHopeless: boolean;
+  /** By store number. */
+  private storeScores: Uint8Array | undefined;
 
   /** Products with any of the `skipped` flags don't count. */
   constructor(
-    private readonly lexicon: Lexicon,
+    private readonly index: StoreIndex,
     private readonly readings: Reading[],
     private readonly skipped: number,
   ) {
+    const { lexicon } = index;
+    this.lexicon = lexicon;
     this.marks = new Uint8Array(lexicon.size);
-    const words = new Set(readings.flat().flatMap((term) => lexicon.wordsMatching(term)));
-    for (const { nameIds } of words) for (const id of nameIds) this.marks[id] = NOT_GRADED;
-    this.isHopeless = words.size === 0;
+    for (const word of new Set(readings.flat().flatMap((term) => lexicon.wordsMatching(term)))) {
+      for (const id of word.nameIds) {
+        if (this.marks[id] === HAS_NO_TERM) this.nameIds.push(id);
+        this.marks[id] = NOT_GRADED;
+      }
+    }
+  }
+
+  /** Whether any of the stores with these numbers matches. Stops at the first. */
+  findsAny(isInScope: (number: number) => boolean) {
+    return this.nameIds.some((id) =>
+      this.lexicon.name(id).holders.some((holder) => {
+        const number = storeNumberOf(holder);
+        return holder & AS_LABEL
+          ? isInScope(number) && this.scoreByLabels(number, 0) > 0
+          : !(holder & this.skipped) && this.scoreName(id) > 0 && isInScope(number);
+      }),
+    );
   }
 
   /** The store's best score, by its own name and tags or by a product. */
-  score({ labels, shelf }: Searchable): number {
-    if (this.isHopeless) return 0;
-    let best = 0;
-    for (let slot = this.next(shelf, 0); slot >= 0; slot = this.next(shelf, slot + 1)) {
-      best = Math.max(best, this.scoreProduct(shelf, slot));
-    }
-    if (!this.marksAny(labels)) return best;
-
-    this.readings.forEach((terms, reading) => {
-      best = Math.max(best, scoreOf(reading, gradeStore(labels, terms)));
-    });
-    return best || (this.shared(labels, shelf)[0]?.score ?? 0);
+  score(number: number): number {
+    const scores = (this.storeScores ??= this.scoreStores());
+    const score = scores[number] ?? 0;
+    if (score < LABELS_DUE) return score;
+    return (scores[number] = this.scoreByLabels(number, score - LABELS_DUE));
   }
 
   /** The store's matching products, best first: by score, then the shorter name. */
   products({ labels, shelf }: Searchable) {
     const found: { slot: number; score: number }[] = [];
     for (let slot = this.next(shelf, 0); slot >= 0; slot = this.next(shelf, slot + 1)) {
-      const score = this.scoreProduct(shelf, slot);
+      const score = this.scoreName(shelf.nameId(slot));
       if (score > 0) found.push({ slot, score });
     }
     const lengthAt = (slot: number) => this.lexicon.name(shelf.nameId(slot)).length;
-    const matches =
-      found.length === 0 && this.marksAny(labels) ? this.shared(labels, shelf) : found;
+    const matches = found.length === 0 ? this.shared(labels, shelf) : found;
     return matches.sort((a, b) => b.score - a.score || lengthAt(a.slot) - lengthAt(b.slot));
   }
 
-  /** The first slot from `start` whose product has any of the words, or -1. */
-  next(shelf: Shelf, start: number) {
-    const { marks } = this;
-    const { cells, size } = shelf;
-    for (let slot = start; slot < size; slot += 1) {
-      if (marks[cells[slot] ?? 0] !== HAS_NO_TERM && !shelf.has(slot, this.skipped)) return slot;
-    }
-    return -1;
+  /** By store number: the score of its best product. */
+  scoreShelves() {
+    return this.scoreStores().map((score) => score % LABELS_DUE);
   }
 
-  /** For a slot that `next` gave. */
-  scoreProduct(shelf: Shelf, slot: number) {
-    const id = shelf.nameId(slot);
+  /** The slot of the cheapest product with this score, or -1. */
+  cheapest(shelf: Shelf, score: number) {
+    let pick = -1;
+    for (let slot = this.next(shelf, 0); slot >= 0; slot = this.next(shelf, slot + 1)) {
+      if (this.scoreName(shelf.nameId(slot)) !== score) continue;
+      if (pick < 0 || shelf.priceMinor(slot) < shelf.priceMinor(pick)) pick = slot;
+    }
+    return pick;
+  }
+
+  private scoreStores() {
+    const scores = new Uint8Array(this.index.stores.length);
+    const labelled: number[] = [];
+    for (const id of this.nameIds) {
+      const score = this.scoreName(id);
+      for (const holder of this.lexicon.name(id).holders) {
+        const number = storeNumberOf(holder);
+        if (holder & AS_LABEL) labelled.push(number);
+        else if (!(holder & this.skipped) && score > (scores[number] ?? 0)) scores[number] = score;
+      }
+    }
+    for (const number of labelled) scores[number] = (scores[number] ?? 0) | LABELS_DUE;
+    return scores;
+  }
+
+  private scoreByLabels(number: number, byProducts: number) {
+    const indexed = this.index.stores[number];
+    if (!indexed) return 0;
+    const best = this.readings.reduce(
+      (most, terms, reading) => Math.max(most, scoreOf(reading, gradeStore(indexed.labels, terms))),
+      byProducts,
+    );
+    return best || (this.shared(indexed.labels, indexed.shelf)[0]?.score ?? 0);
+  }
+
+  private scoreName(id: number) {
     if (this.marks[id] === NOT_GRADED) this.marks[id] = this.grade(this.lexicon.name(id));
     const mark = this.marks[id] ?? HAS_NO_TERM;
     return mark > HAS_SOME_TERMS ? mark : 0;
@@ -100,9 +143,14 @@ export class Matcher {
     return HAS_SOME_TERMS;
   }
 
-  private marksAny(labels: Name[]) {
-    for (const { id } of labels) if (this.marks[id] !== HAS_NO_TERM) return true;
-    return false;
+  /** The first slot from `start` whose product has any of the words, or -1. */
+  private next(shelf: Shelf, start: number) {
+    const { marks } = this;
+    const { cells, size } = shelf;
+    for (let slot = start; slot < size; slot += 1) {
+      if (marks[cells[slot] ?? 0] !== HAS_NO_TERM && !shelf.has(slot, this.skipped)) return slot;
+    }
+    return -1;
   }
 
   /** Products that have the words which the store's own name and tags lack. */

@@ -36,7 +36,11 @@ export function listProducts(context: Context, storeId: string, query: ProductQu
 
   const terms = termsOf(q);
   const products = { labels: [], shelf };
-  const scope: Scope = { lexicon: index.lexicon, someStore: (test) => test(products), skipped: 0 };
+  const scope: Scope = {
+    index,
+    skipped: 0,
+    finds: (matcher) => matcher.products(products).length > 0,
+  };
   const text = terms.length > 0 ? interpret(scope, terms) : undefined;
   const found = text?.matcher.products(products).map(({ slot }) => slot) ?? shelf.slots();
   const slots = section ? found.filter((slot) => shelf.section(slot) === section) : found;

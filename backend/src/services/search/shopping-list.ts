@@ -16,9 +16,10 @@ const MAX_ALTERNATIVES = 5;
 
 interface StoreOffer extends Offer {
   candidate: Candidate;
-  /** The store's place in each wish's `picks`. */
-  at: number;
 }
+
+const nearestFirst = (a: StoreOffer, b: StoreOffer) =>
+  a.candidate.distanceKm - b.candidate.distanceKm;
 
 /** Each item goes to the chosen store that sells it cheapest. */
 function toStops(cards: Cards, chosen: StoreOffer[], wishes: Wish[], forPickup: boolean) {
@@ -26,11 +27,11 @@ function toStops(cards: Cards, chosen: StoreOffer[], wishes: Wish[], forPickup: 
     chosen.reduce((a, b) => ((b.prices[item] ?? 0) < (a.prices[item] ?? 0) ? b : a)),
   );
   return chosen.map((offer) => {
-    const { candidate, at } = offer;
+    const { candidate } = offer;
     const toLine = (wish: Wish) => {
-      const pick = wish.picks[at] ?? 0;
+      const pick = wish.pickAt(candidate);
       const product = cards.product(candidate, pick);
-      const others = wish.choices(candidate).filter((slot) => slot !== pick);
+      const others = wish.choicesAt(candidate).filter((slot) => slot !== pick);
       const alternatives = others
         .slice(0, MAX_ALTERNATIVES)
         .map((slot) => cards.product(candidate, slot));
@@ -52,32 +53,31 @@ export async function planList(
 ) {
   const view = await viewpointOf(context, userId, list);
   const forPickup = list.mode === 'takeaway';
-  const nearby = view.nearby();
-  const stores = nearby
-    .filter(view.testFor({ openNow: true, takeaway: forPickup, delivers: !forPickup }))
-    .sort((a, b) => a.distanceKm - b.distanceKm);
+  const nearby = view.listed({});
+  const stores = nearby.filter(
+    view.testFor({ openNow: true, takeaway: forPickup, delivers: !forPickup }),
+  );
 
-  const wishes = list.wanted.map((wanted) => toWish(view.index.lexicon, wanted, stores, nearby));
-  const onOffer = wishes.filter((wish) => wish.picks.some((slot) => slot >= 0));
+  const wishes = list.wanted.map((wanted) => toWish(view, wanted, stores, nearby));
+  const onOffer = wishes.filter((wish) => stores.some((store) => wish.pickAt(store) >= 0));
   const missing = wishes.filter((wish) => !onOffer.includes(wish)).map((wish) => wish.wanted);
 
   const fulfilment = forPickup ? 'takeaway' : 'standard';
   const offers = stores
-    .map((candidate, at): StoreOffer => ({
+    .map((candidate): StoreOffer => ({
       candidate,
-      at,
       feeMinor: deliveryFeeMinor(fulfilment, candidate.distanceKm, context.settings.region),
-      prices: onOffer.map(({ picks }) => {
-        const slot = picks[at] ?? -1;
+      prices: onOffer.map((wish) => {
+        const slot = wish.pickAt(candidate);
         return slot < 0 ? Infinity : candidate.shelf.priceMinor(slot);
       }),
     }))
-    .filter(({ prices }) => prices.some(Number.isFinite));
+    .filter(({ prices }) => prices.some(Number.isFinite))
+    .sort(nearestFirst);
 
   const cards = new Cards(context);
   const toPlan = (chosen: StoreOffer[]): ListPlan => {
-    const nearestFirst = chosen.toSorted((a, b) => a.at - b.at);
-    const stops = toStops(cards, nearestFirst, onOffer, forPickup);
+    const stops = toStops(cards, chosen.toSorted(nearestFirst), onOffer, forPickup);
     const prices = stops.flatMap(({ lines }) => lines.map(({ product }) => product.priceMinor));
     return { stops, missing, totalMinor: sum(prices) + sum(chosen.map((each) => each.feeMinor)) };
   };

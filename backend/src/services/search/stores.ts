@@ -25,22 +25,15 @@ import { type Candidate, Viewpoint, viewpointOf } from './viewpoint';
 type Search = Point & StoreFilters & { q?: string };
 
 const MAX_MATCHES = 3;
-const WIDEST_CHOICE_KM = Math.max(...FILTER_CHOICES.maxKm);
 
-/** A filter that hides what the words find is no reason to correct them. */
-function interpretNearby(view: Viewpoint, search: Search, listed: Candidate[]) {
+function interpretNearby(view: Viewpoint, search: Search) {
   const terms = termsOf(search.q ?? '');
-  if (terms.length === 0) return undefined;
-  const isListed = view.testFor(search);
-  const someStore = (test: (store: Candidate) => boolean) =>
-    listed.some(test) || view.nearby().some((store) => !isListed(store) && test(store));
-  return interpret({ lexicon: view.index.lexicon, someStore, skipped: FLAG.outOfStock }, terms);
+  return terms.length > 0 ? interpret(view.scopeFor(search, FLAG.outOfStock), terms) : undefined;
 }
 
 /** Returns a count of what the search would find with some of its filters changed. */
 function counterFor(view: Viewpoint, search: Search, matcher: Matcher | undefined) {
-  const reachable = view.reachable(search, WIDEST_CHOICE_KM);
-  const found = matcher ? reachable.filter((store) => matcher.score(store) > 0) : reachable;
+  const found = view.reachable(search, matcher);
   return (change: StoreFilters) => {
     const passes = view.testFor({ ...search, ...change });
     let count = 0;
@@ -82,14 +75,11 @@ export async function listStores(
   const rankedAt = Math.abs(now - began) < HOUR ? began : now;
   const view = await viewpointOf(context, userId, search, rankedAt);
 
-  const listed = view.listed(search);
-  const text = interpretNearby(view, search, listed);
+  const text = interpretNearby(view, search);
   const forPickup = search.takeaway === true;
-  const hits: Hit[] = [];
-  for (const candidate of listed) {
-    const score = text?.matcher.score(candidate) ?? 0;
-    if (!text || score > 0) hits.push(toHit(candidate, score, search.sort, forPickup));
-  }
+  const hits = view
+    .listed(search, text?.matcher)
+    .map((each) => toHit(each, text?.matcher.score(each.number) ?? 0, search.sort, forPickup));
   if (text?.correctedQuery && search.sort === 'best') promoteRunnersUp(hits);
 
   const cards = new Cards(context);
@@ -110,7 +100,7 @@ export async function listStores(
 
 export async function countStores(context: Context, userId: string, search: Search) {
   const view = await viewpointOf(context, userId, search);
-  const text = interpretNearby(view, search, view.listed(search));
+  const text = interpretNearby(view, search);
   const countWith = counterFor(view, search, text?.matcher);
   const choices = FILTER_NAMES.flatMap((name) =>
     FILTER_CHOICES[name].map(
@@ -122,10 +112,10 @@ export async function countStores(context: Context, userId: string, search: Sear
 
 export function getCoverage(context: Context, point: Point): Coverage {
   const view = new Viewpoint(context, point, context.clock().getTime());
+  const nearby = view.listed({});
   const countBy = (filters: StoreFilters) => {
     const counts = { food: 0, medicine: 0, grocery: 0, alcohol: 0 };
-    for (const { store } of view.nearby().filter(view.testFor(filters)))
-      counts[store.category] += 1;
+    for (const { store } of nearby.filter(view.testFor(filters))) counts[store.category] += 1;
     return counts;
   };
   return { delivery: countBy({ delivers: true }), takeaway: countBy({ takeaway: true }) };

@@ -1,5 +1,5 @@
 import {
-  distanceKm,
+  FILTER_CHOICES,
   filterTest,
   needsHistory,
   type Point,
@@ -9,9 +9,11 @@ import {
 import type { Context } from '../../context';
 import type { IndexedStore, StoreIndex } from '../catalog/store-index';
 import { type KnownStore, knownStoresOf } from './history';
+import type { Scope } from './interpret';
+import type { Matcher } from './matcher';
 
 export interface Candidate
-  extends StoreInView, Pick<IndexedStore, 'labels' | 'shelf' | 'timetable'> {
+  extends StoreInView, Pick<IndexedStore, 'number' | 'labels' | 'shelf' | 'timetable'> {
   store: IndexedStore['store'];
   history: KnownStore | null;
 }
@@ -20,37 +22,48 @@ export interface Candidate
 export class Viewpoint {
   readonly index: StoreIndex;
   private readonly takeawayRadiusKm: number;
-  private unfiltered: Candidate[] | undefined;
+  /** By store number. */
+  private readonly known = new Map<number, KnownStore>();
 
   constructor(
     { catalog, settings }: Context,
     private readonly point: Point,
     private readonly now: number,
-    private readonly known: ReadonlyMap<string, KnownStore> = new Map(),
+    known: ReadonlyMap<string, KnownStore> = new Map(),
   ) {
     this.index = catalog.index;
     this.takeawayRadiusKm = settings.region.takeawayRadiusKm;
+    known.forEach((history, id) => {
+      const indexed = this.index.get(id);
+      if (indexed) this.known.set(indexed.number, history);
+    });
   }
 
   testFor(filters: StoreFilters) {
     return filterTest(filters, { now: this.now, takeawayRadiusKm: this.takeawayRadiusKm });
   }
 
-  /** The stores that are listed under these filters. */
-  listed(filters: StoreFilters): Candidate[] {
-    const pool = needsHistory(filters) ? this.orderedFrom() : this.within(filters.maxKm);
-    return this.select(pool, this.testFor(filters));
+  /** The stores that are listed under these filters, and match the text if there is one. */
+  listed(filters: StoreFilters, matcher?: Matcher): Candidate[] {
+    const pool = needsHistory(filters) ? [...this.known.keys()] : this.within(filters.maxKm);
+    return this.select(pool, matcher, this.testFor(filters));
   }
 
-  /** The stores that are listed without any filter. */
-  nearby(): Candidate[] {
-    return (this.unfiltered ??= this.listed({}));
+  /** Every match that could be listed once one of the filters is added, changed or removed. */
+  reachable({ maxKm = 0 }: StoreFilters, matcher?: Matcher): Candidate[] {
+    const around = this.within(Math.max(maxKm, ...FILTER_CHOICES.maxKm, this.usualReachKm));
+    const pool = [...around.filter((number) => !this.known.has(number)), ...this.known.keys()];
+    return this.select(pool, matcher, () => true);
   }
 
-  /** Every store that could be listed once one of the filters is added, changed or removed. */
-  reachable({ maxKm = 0 }: StoreFilters, widestChoiceKm: number): Candidate[] {
-    const around = this.within(Math.max(maxKm, widestChoiceKm, this.usualReachKm));
-    return this.select(new Set([...around, ...this.orderedFrom()]), () => true);
+  /** Where a word has to find nothing before it is corrected. A filter that hides it is no reason. */
+  scopeFor(filters: StoreFilters, skipped: number): Scope {
+    const tests = [this.testFor({}), this.testFor(filters)];
+    const isInScope = (number: number) => {
+      const candidate = this.see(number);
+      return candidate !== undefined && tests.some((passes) => passes(candidate));
+    };
+    return { index: this.index, skipped, finds: (matcher) => matcher.findsAny(isInScope) };
   }
 
   private get usualReachKm() {
@@ -61,23 +74,33 @@ export class Viewpoint {
     return this.index.around(this.point, radiusKm);
   }
 
-  private orderedFrom() {
-    return [...this.known.keys()].flatMap((id) => this.index.get(id) ?? []);
+  private see(number: number): Candidate | undefined {
+    const indexed = this.index.stores[number];
+    if (!indexed) return undefined;
+    const { store, labels, shelf, timetable } = indexed;
+    return {
+      number,
+      store,
+      labels,
+      shelf,
+      timetable,
+      distanceKm: this.index.kmTo(this.point, number),
+      isOpen: timetable.at(this.now).isOpen,
+      history: this.known.get(number) ?? null,
+    };
   }
 
-  private select(pool: Iterable<IndexedStore>, passes: (candidate: Candidate) => boolean) {
+  private select(
+    pool: number[],
+    matcher: Matcher | undefined,
+    passes: (each: Candidate) => boolean,
+  ) {
     const selected: Candidate[] = [];
-    for (const { store, labels, shelf, timetable } of pool) {
-      const candidate = {
-        store,
-        labels,
-        shelf,
-        timetable,
-        distanceKm: distanceKm(store, this.point),
-        isOpen: timetable.at(this.now).isOpen,
-        history: this.known.get(store.id) ?? null,
-      };
-      if (passes(candidate)) selected.push(candidate);
+    const matching = matcher ? pool.filter((number) => matcher.score(number) > 0) : pool;
+    // In the order of their numbers, stores lie close together in memory.
+    for (const number of new Int32Array(matching).sort()) {
+      const candidate = this.see(number);
+      if (candidate && passes(candidate)) selected.push(candidate);
     }
     return selected;
   }
