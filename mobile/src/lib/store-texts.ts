@@ -37,7 +37,10 @@ export function kindText({ tags, category }: Store) {
 }
 
 /** The store's closing time, when that is within a day. */
-export function closingTime({ closesAt, timeZone }: Store, format: Format) {
+export function closingTime(
+  { closesAt, timeZone }: Pick<Store, 'closesAt' | 'timeZone'>,
+  format: Format,
+) {
   return closesAt && Date.parse(closesAt) - now() < DAY_MS ? format.time(closesAt, timeZone) : null;
 }
 

@@ -33,6 +33,8 @@ body textarea:focus-visible {
 }
 
 /* Tailwind's reset would otherwise win, with a grey that is too faint to read. */
+body input:placeholder-shown,
+body textarea:placeholder-shown,
 body input::placeholder,
 body textarea::placeholder {
   color: var(--muted);

@@ -18,7 +18,7 @@ import { errorMessage } from '@/services/api';
 import { itemsOf, pointOf, useStoreListing } from '@/services/stores';
 import { CategoryChips } from './category-chips';
 import { ModeSwitch } from './mode-switch';
-import { clusterStores, storePins } from './store-pins';
+import { useStorePins } from './use-store-pins';
 
 const MOST_PINS = 1000;
 const NEAREST_IN_VIEW = 12;
@@ -34,7 +34,7 @@ function useTakeawayStores(place: Point, category: Category | undefined) {
   useEffect(() => {
     if (wantsMore) void fetchNextPage();
   }, [wantsMore, stores.length, fetchNextPage]);
-  return { listing, stores, clusters: clusterStores(stores) };
+  return { listing, stores };
 }
 
 function ChosenStore({ store }: { store: ListedStore }) {
@@ -55,19 +55,17 @@ export function TakeawayMap({ place, onShowList }: { place: Place; onShowList: (
   const [category, setCategory] = useState<Category>();
   const [camera, setCamera] = useState<CameraChange>();
   const [chosenId, setChosenId] = useState<string>();
-  const { listing, stores, clusters } = useTakeawayStores(place, category);
+  const { listing, stores } = useTakeawayStores(place, category);
   const chosen = stores.find((store) => store.id === chosenId) ?? stores[0];
   const total = listing.data?.pages[0]?.total;
   const start = pointOf(place);
   const nearest = [start, ...stores.slice(0, NEAREST_IN_VIEW)];
 
-  const pins = camera
-    ? storePins(clusters, camera, {
-        chosen,
-        onChoose: (store) => setChosenId(store.id),
-        onZoom: (point, zoom) => map.current?.moveTo(point, zoom),
-      })
-    : [];
+  const pins = useStorePins(stores, camera, {
+    chosen,
+    onChoose: (store) => setChosenId(store.id),
+    onZoom: (point, zoom) => map.current?.moveTo(point, zoom),
+  });
 
   return (
     <>

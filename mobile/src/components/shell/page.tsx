@@ -48,17 +48,19 @@ export function Page({
           <IconButton icon={ChevronLeft} label="Back" onPress={onBack ?? (() => goBack(back))} />
         )}
         {leading}
-        <View className="flex-1 py-1 pl-1">
-          <Text variant={subtitle ? 'row' : 'title'} heading={1} numberOfLines={2}>
-            {title}
-          </Text>
-          {subtitle ? (
-            <Text variant="secondary" numberOfLines={1}>
-              {subtitle}
+        <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-2 p-1">
+          <View className="max-w-full shrink grow basis-[7rem]">
+            <Text variant={subtitle ? 'row' : 'title'} heading={1} numberOfLines={2}>
+              {title}
             </Text>
-          ) : null}
+            {subtitle ? (
+              <Text variant="secondary" numberOfLines={1}>
+                {subtitle}
+              </Text>
+            ) : null}
+          </View>
+          {accessory ? <View className="max-w-full">{accessory}</View> : null}
         </View>
-        {accessory ? <View className="max-w-[45%] pr-1">{accessory}</View> : null}
       </TopBar>
       <PageBody {...body} />
       <PageFooter>{footer}</PageFooter>

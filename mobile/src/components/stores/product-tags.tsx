@@ -2,7 +2,11 @@ import type { Product } from '@home-delivery/core';
 import { Tag } from '@/components/ui/tag';
 import { useConfig } from '@/hooks/use-config';
 
-export function ProductTags({ product }: { product: Product }) {
+export function ProductTags({
+  product,
+}: {
+  product: Pick<Product, 'prescriptionRequired' | 'ageRestricted'>;
+}) {
   const { minimumAge } = useConfig();
   return (
     <>

@@ -1,6 +1,6 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import { type Ref, useEffect, useImperativeHandle, useRef } from 'react';
-import { ActivityIndicator, View } from 'react-native';
+import { ActivityIndicator, Platform, View } from 'react-native';
 import { useColors } from '@/theme/use-colors';
 import { Button } from './button';
 
@@ -52,6 +52,8 @@ export function PagedList<Item>({ paging, topKey, ref, ...list }: PagedListProps
     <FlashList
       ref={rows}
       keyboardShouldPersistTaps="handled"
+      // A browser would also drop the focus when the list returns to its top by itself.
+      keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}
       maintainVisibleContentPosition={{ disabled: true }}
       onEndReached={loadMore}
       onEndReachedThreshold={2}

@@ -1,4 +1,5 @@
 import type { ListedStore, Point } from '@home-delivery/core';
+import { useMemo } from 'react';
 import Supercluster from 'supercluster';
 import type { CameraChange, MapMarker } from '@/components/map/map-view';
 import { DropPin, RoundPin } from '@/components/map/pins';
@@ -14,7 +15,7 @@ const DEEPEST_ZOOM = 17;
 
 type Clusters = Supercluster<{ store: ListedStore }, object>;
 
-export function clusterStores(stores: ListedStore[]): Clusters {
+function clusterStores(stores: ListedStore[]): Clusters {
   const clusters: Clusters = new Supercluster({ radius: CLUSTER_RADIUS, maxZoom: DEEPEST_ZOOM });
   return clusters.load(
     stores.map((store) => ({
@@ -46,7 +47,10 @@ function storePin(store: ListedStore, { chosen, onChoose }: Choosing): MapMarker
 function clusterPin(clusters: Clusters, id: number, count: number, at: Point, choosing: Choosing) {
   function open() {
     const apartAt = clusters.getClusterExpansionZoom(id);
-    if (apartAt <= DEEPEST_ZOOM) return choosing.onZoom(at, apartAt + 0.2);
+    if (apartAt <= DEEPEST_ZOOM) {
+      choosing.onZoom(at, apartAt + 0.2);
+      return;
+    }
     // Stores in one building never come apart, so each press steps to the next of them.
     const stores = clusters.getLeaves(id, Infinity).map((leaf) => leaf.properties.store);
     const next =
@@ -64,11 +68,13 @@ function clusterPin(clusters: Clusters, id: number, count: number, at: Point, ch
 }
 
 /** A pin for each store in view, or one with a count where several are too close together. */
-export function storePins(
-  clusters: Clusters,
-  camera: CameraChange,
+export function useStorePins(
+  stores: ListedStore[],
+  camera: CameraChange | undefined,
   choosing: Choosing,
 ): MapMarker[] {
+  const clusters = useMemo(() => clusterStores(stores), [stores]);
+  if (!camera) return [];
   const zoom = Math.min(Math.round(camera.zoom), DEEPEST_ZOOM);
   const pins = clusters.getClusters([...camera.bounds], zoom).map(({ geometry, properties }) => {
     if ('store' in properties) return storePin(properties.store, choosing);

@@ -1,0 +1,57 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { readSearchText } from '@/lib/search/search-text';
+import { hoursText } from '@/lib/store-texts';
+import { launchApp, newWorld, setAirplaneMode } from './support/app';
+
+const press = async (role: string, name: string | RegExp) =>
+  fireEvent.press(await screen.findByRole(role, { name }));
+
+test('a customer searches with a typo, filters by history, adds, and goes on offline', async () => {
+  const world = newWorld();
+  const products = [{ name: 'Sourdough loaf', priceMinor: 420 }];
+  const known = await world.store({ name: 'Green Basket', products });
+  await world.store({ name: 'Daybreak Market', products });
+  const customer = await world.customer();
+  await customer.order(known, { until: 'delivered' });
+
+  await launchApp('/', customer);
+  await screen.findByText('Daybreak Market');
+  await press('tab', 'Search');
+  const field = await screen.findByLabelText('Search stores, products or a list');
+  fireEvent.changeText(field, 'sourdogh');
+  await screen.findByText('Showing results for sourdough');
+  expect(screen.getByText('2 stores')).toBeOnTheScreen();
+
+  await press('button', 'Filters');
+  await press('checkbox', 'Previously ordered, 1 store');
+  await press('button', 'Show 1 store');
+  await screen.findByText('1 store');
+  await press('button', 'Add Sourdough loaf');
+  await screen.findByRole('tab', { name: 'Cart, 1 item' });
+
+  setAirplaneMode(true);
+  fireEvent.changeText(field, 'basket');
+  await screen.findByText('Searching saved stores only');
+  await press('button', /^Green Basket/);
+  await screen.findByText('Not saved on this device');
+  expect(await screen.findByRole('button', { name: /^View cart · 1 item/ })).toBeOnTheScreen();
+});
+
+test.each([
+  ['milk, bread', ['milk', 'bread']],
+  ['milk,2 eggs;Milk', ['Milk', '2 eggs']],
+  ['1. cola 1,5 l\n2. crisps\n', ['cola 1,5 l', 'crisps']],
+  ['牛奶、面包', ['牛奶', '面包']],
+])('%j is a shopping list', (text, items) => {
+  expect(readSearchText(text)).toEqual({ kind: 'list', items });
+});
+
+test.each(['cola 1,5 l', 'milk,', ''])('%j is one search', (words) => {
+  expect(readSearchText(words)).toEqual({ kind: 'words', words });
+});
+
+test('opening hours are written out for people', () => {
+  expect(hoursText('Mo-Fr 08:00-20:00; Su,PH off')).toBe(
+    'Mon–Fri 08:00–20:00 · Sun, holidays closed',
+  );
+});
