@@ -1,5 +1,5 @@
 import sharp from 'sharp';
-import { button, feeRow, fillCart, ordersOf, payButton, shown } from './support/cart';
+import { button, feeRow, fillCart, ordersOf, payButton, payJustAfter, shown } from './support/cart';
 import { expect, expectAccessible, test, waitForOfflineShell } from './support/fixtures';
 
 const LAGER = { name: 'Lager', ageRestricted: true };
@@ -162,14 +162,14 @@ test('a new price, a closed store and a sold-out item each stop the payment', as
   await page.goto('/checkout');
   await expect(button(page, 'Pay $35.80')).toBeEnabled();
 
-  await restock({ id: milk.id, priceMinor: 1200 });
-  await payButton(page).click();
+  await payJustAfter(page, () => restock({ id: milk.id, priceMinor: 1200 }));
   await expect(shown(page, 'Prices updated')).toBeVisible();
   await expect(button(page, 'Pay $37.80')).toBeEnabled();
 
-  await restock({ id: figs.id, inStock: false });
-  await world.storeSystem.putStore({ params: { id: baker.id }, body: { paused: true } });
-  await payButton(page).click();
+  await payJustAfter(page, async () => {
+    await restock({ id: figs.id, inStock: false });
+    await world.storeSystem.putStore({ params: { id: baker.id }, body: { paused: true } });
+  });
   const marked = page.getByRole('alert').getByRole('listitem');
   await expect(marked).toHaveText(['FigsOut of stock', 'Rye breadStore closed']);
   await expect(payButton(page)).toBeDisabled();

@@ -1,4 +1,13 @@
-import { button, chooseMethod, feeRow, fillCart, ordersOf, payButton, shown } from './support/cart';
+import {
+  button,
+  chooseMethod,
+  feeRow,
+  fillCart,
+  ordersOf,
+  payButton,
+  payJustAfter,
+  shown,
+} from './support/cart';
 import { expect, expectAccessible, test } from './support/fixtures';
 
 test('Check 8: takeaway', async ({ page, world, customer }) => {
@@ -23,20 +32,33 @@ test('Check 8: takeaway', async ({ page, world, customer }) => {
   await expect(shown(page, String(order.pickupCode))).toBeVisible();
 });
 
-test('a takeaway needs no saved address, and can be paid at the counter', async ({
+test('a takeaway needs no saved address, from browsing to paying at the counter', async ({
   page,
+  context,
   world,
   customer,
 }) => {
-  await fillCart(page, customer, await world.store());
+  await world.store();
+  await context.grantPermissions(['geolocation']);
+  await context.setGeolocation({ latitude: world.here.lat, longitude: world.here.lng });
 
-  await page.goto('/cart');
-  await button(page, 'Checkout').click();
-  await expect(shown(page, 'Delivery needs a saved address.')).toBeVisible();
-  await expect(payButton(page)).toBeDisabled();
+  await page.goto('/');
+  await button(page, 'Find takeaway nearby').click();
+  await page.getByRole('dialog').getByText('Current location').click();
+  await button(page, /^Corner Market/).click();
+  await button(page, 'Add Oat milk').click();
+  await button(page, /View cart/).click();
+  await expect(page.getByRole('radio', { name: 'Takeaway Free' })).toBeChecked();
 
-  await button(page, 'Back').click();
-  await page.getByRole('radio', { name: 'Takeaway' }).click();
+  await test.step('a delivery would need one', async () => {
+    await page.getByRole('radio', { name: 'Standard' }).click();
+    await button(page, 'Checkout').click();
+    await expect(shown(page, 'Delivery needs a saved address.')).toBeVisible();
+    await expect(payButton(page)).toBeDisabled();
+    await button(page, 'Back').click();
+    await page.getByRole('radio', { name: 'Takeaway Free' }).click();
+  });
+
   await button(page, 'Checkout').click();
   await chooseMethod(page, 'Pay at the counter');
   await button(page, 'Pay $10.00 at the counter').click();
@@ -66,8 +88,8 @@ test('a pickup time that has passed or filled is asked for again, with the cart 
   await button(page, 'Pick up tomorrow at 12:00 PM').click();
   await expect(payButton(page)).toBeEnabled();
 
-  await (await world.customer()).order(store, { fulfilment: 'takeaway', pickupAt: noon.at });
-  await payButton(page).click();
+  const rival = await world.customer();
+  await payJustAfter(page, () => rival.order(store, { fulfilment: 'takeaway', pickupAt: noon.at }));
   await expect(lost).toBeVisible();
   await button(page, 'Choose a time').click();
   await expect(page.getByRole('radio', { name: '12:00 PM Full' })).toBeDisabled();

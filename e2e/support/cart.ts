@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { Fulfilment, Product } from '@home-delivery/core';
-import type { Page } from '@playwright/test';
+import type { Page, Route } from '@playwright/test';
 import type { Customer } from './world';
 
 interface Basket {
@@ -60,3 +60,10 @@ export async function chooseMethod(page: Page, name: string) {
 }
 
 export const ordersOf = async ({ api }: Customer) => (await api.listOrders()).items;
+
+/** Taps Pay, and lets something change in the store while the request is on its way. */
+export async function payJustAfter(page: Page, change: () => Promise<unknown>) {
+  const delay = (route: Route) => change().then(() => route.continue());
+  await page.route('**/api/checkout', delay, { times: 1 });
+  await payButton(page).click();
+}

@@ -7,7 +7,7 @@ import { launchApp, newWorld } from './support/app';
 const mockResize = jest.fn();
 
 jest.mock('expo-camera', () => {
-  const { useEffect, useEffectEvent, useImperativeHandle } = require('react');
+  const { useEffect, useEffectEvent, useImperativeHandle } = jest.requireActual('react');
   return {
     useCameraPermissions: () => [{ granted: true }],
     CameraView: function CameraView({ ref, onCameraReady }) {
@@ -34,6 +34,9 @@ async function press(name: string | RegExp, role = 'button') {
   fireEvent.press(await screen.findByRole(role, { name, disabled: false, busy: false }));
 }
 
+/** Inside `act`, since the app goes on rendering while the server answers. */
+const ordersOf = ({ api }) => act(async () => (await api.listOrders()).items);
+
 async function startAtCheckout(product = {}) {
   const world = newWorld();
   const customer = await world.customer();
@@ -43,7 +46,7 @@ async function startAtCheckout(product = {}) {
   await press('Add Oat milk');
   await press(/View cart/);
   await press(/^Checkout/);
-  return { app, orders: async () => (await customer.api.listOrders()).items };
+  return { app, orders: () => ordersOf(customer) };
 }
 
 test('one payment orders a delivery from one store and a takeaway from another', async () => {
@@ -64,13 +67,13 @@ test('one payment orders a delivery from one store and a takeaway from another',
   act(() => router.push(`/stores/${pizzeria.id}`));
   await press('Add Margherita');
   await press(/View cart/);
-  await press(/^Takeaway\s*Free/, 'radio');
+  await press('Takeaway', 'radio');
   await press(/^Checkout/);
   await press('10%', 'radio');
   await press('Pay $37.40');
 
   await waitFor(() => expect(app.getPathname()).toBe('/orders'));
-  const { items } = await customer.api.listOrders();
+  const items = await ordersOf(customer);
   const [delivery, takeaway] = [grocer, pizzeria].map(({ id }) =>
     items.find((order) => order.storeId === id),
   );

@@ -16,7 +16,10 @@ export function useReorder() {
       return planReorder(past, await api.lookUpProducts({ body: { ids } }));
     },
     onSuccess({ lines, leftOut }) {
-      if (lines.length === 0) return showToast('Nothing from that order is available today');
+      if (lines.length === 0) {
+        showToast('Nothing from that order is available today');
+        return;
+      }
       if (addLines(lines)) haptics.success();
       editCart((cart) => ({ ...cart, leftOut }));
       router.navigate('/cart');

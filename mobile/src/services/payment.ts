@@ -87,6 +87,8 @@ const find = (key: string) =>
     throw error;
   });
 
+const isBusy = () => usePaymentProgress.getState().doing !== null;
+
 async function whileDoing(doing: Progress['doing'], work: () => Promise<void>) {
   usePaymentProgress.setState({ doing });
   await work().finally(() => usePaymentProgress.setState({ doing: null }));
@@ -94,7 +96,7 @@ async function whileDoing(doing: Progress['doing'], work: () => Promise<void>) {
 
 export async function pay(body: CheckoutBody) {
   const cart = useCart.getState();
-  if (cart.payment || cart.groups.length === 0 || usePaymentProgress.getState().doing) return;
+  if (cart.payment || cart.groups.length === 0 || isBusy()) return;
   const key = cart.paymentKey ?? newPaymentKey();
   usePaymentProgress.setState(IDLE);
   await whileDoing('sending', async () => {
@@ -108,23 +110,25 @@ export async function pay(body: CheckoutBody) {
 /** Asks what became of the open payment, and sends it again if it never arrived. */
 export async function checkPayment() {
   const payment = openPayment();
-  if (!payment || usePaymentProgress.getState().doing) return;
-  const group = await find(payment.key);
-  if (group) return follow(payment.key, group);
-  if (openPayment()?.key !== payment.key || usePaymentProgress.getState().doing) return;
-  if (Math.abs(now() - payment.sentAt) > RESEND_WITHIN_MS) release(payment.key, 'never_arrived');
-  else await whileDoing('resending', () => send(payment.key, payment.body));
+  if (!payment || isBusy()) return;
+  const { key, body, sentAt } = payment;
+  const group = await find(key);
+  if (openPayment()?.key !== key || isBusy()) return;
+
+  if (group) follow(key, group);
+  else if (Math.abs(now() - sentAt) > RESEND_WITHIN_MS) release(key, 'never_arrived');
+  else await whileDoing('resending', () => send(key, body));
 }
 
 /** The server is asked first: Android reports some finished visits to the gateway as backed out. */
 export async function cancelPayment() {
   const key = openPayment()?.key;
-  if (key === undefined || usePaymentProgress.getState().doing) return;
+  if (key === undefined || isBusy()) return;
   await whileDoing('cancelling', async () => {
     const group = await find(key);
-    if (!group) return release(key, 'cancelled');
-    const unresolved = group.paymentState === 'pending' && group.orders.length === 0;
-    follow(key, unresolved ? await api.cancelCheckout({ params: { id: group.id } }) : group);
+    if (!group) release(key, 'cancelled');
+    else if (group.paymentState !== 'pending' || group.orders.length > 0) follow(key, group);
+    else follow(key, await api.cancelCheckout({ params: { id: group.id } }));
   });
 }
 

@@ -16,10 +16,10 @@ const REFUSALS = { out_of_range: 'Too far', takeaway_not_offered: 'Not offered' 
 
 export function FulfilmentChooser({ group: { store, fulfilment } }: { group: CartGroup }) {
   const config = useConfig();
-  const { money, distance } = useFormat();
+  const format = useFormat();
   const { place } = usePlace();
   const feeOf = (way: Fulfilment) =>
-    money(deliveryFeeMinor(way, distanceTo(store, place) ?? 0, config));
+    format.money(deliveryFeeMinor(way, distanceTo(store, place) ?? 0, config));
 
   const options = FULFILMENTS.map((value) => {
     const refusal = refusalOf(store, value, place);
@@ -41,7 +41,7 @@ export function FulfilmentChooser({ group: { store, fulfilment } }: { group: Car
         (refusalOf(store, 'standard', place) ? (
           <Text variant="secondary">
             {store.deliveryRadiusKm > 0
-              ? `Takeaway only: this store delivers within ${distance(store.deliveryRadiusKm)}.`
+              ? `Takeaway only: this store delivers within ${format.distance(store.deliveryRadiusKm)}.`
               : "Takeaway only: this store doesn't deliver."}
           </Text>
         ) : (

@@ -55,12 +55,12 @@ export function GroupCard({ group }: { group: CartGroup }) {
 
 function useHandoverText({ store, fulfilment }: CartGroup) {
   const { place } = usePlace();
-  const { distance } = useFormat();
+  const format = useFormat();
   const km = distanceTo(store, place);
   if (!store.isOpen) return 'Closed';
   if (!place || km === null) return isDelivery(fulfilment) ? 'Delivery' : 'You pick up';
-  if (!isDelivery(fulfilment)) return `You pick up · ${distance(km)}`;
-  if (refusalOf(store, fulfilment, place)) return `${distance(km)} away`;
+  if (!isDelivery(fulfilment)) return `You pick up · ${format.distance(km)}`;
+  if (refusalOf(store, fulfilment, place)) return `${format.distance(km)} away`;
   return `To ${place.label} in about ${estimatedMinutes(fulfilment, store.prepMinutes, km)} min`;
 }
 

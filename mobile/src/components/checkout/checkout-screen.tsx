@@ -16,7 +16,7 @@ export function CheckoutScreen() {
   return wasPlaced ? <ToOrders /> : <EmptyCart title="Checkout" />;
 }
 
-/** Takes Cart and Checkout off the stack, so that Back from Orders doesn't return to them. */
+/** Takes Cart and Checkout off the stack, so that the phone's back key doesn't return to them. */
 const goToOrders = () => router.dismissTo('/orders');
 
 function ToOrders() {

@@ -21,16 +21,20 @@ export function useFixes() {
   function onFix(fix: Fix) {
     switch (fix.to) {
       case 'edit_profile':
-        return router.navigate('/profile/details');
+        router.navigate('/profile/details');
+        break;
       case 'add_birth_date':
-        return router.navigate('/profile/details?for=age');
+        router.navigate('/profile/details?for=age');
+        break;
       case 'retry':
-        return catchUp();
+        catchUp();
+        break;
       case 'choose_address':
       case 'choose_method':
       case 'choose_time':
       case 'add_photo':
-        return setOpened({ fix, visible: true });
+        setOpened({ fix, visible: true });
+        break;
       default:
         editCart((cart) => applyFix(cart, fix));
     }

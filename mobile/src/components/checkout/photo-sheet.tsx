@@ -2,13 +2,12 @@ import { ApiError } from '@home-delivery/core';
 import { launchImageLibraryAsync } from 'expo-image-picker';
 import Camera from 'lucide-react-native/icons/camera';
 import Images from 'lucide-react-native/icons/images';
-import { lazy, Suspense, useState } from 'react';
+import { useState } from 'react';
 import { View } from 'react-native';
 import { Button } from '@/components/ui/button';
 import { Notice } from '@/components/ui/notice';
 import { Pressable } from '@/components/ui/pressable';
 import { Sheet } from '@/components/ui/sheet';
-import { Bone, Skeleton } from '@/components/ui/skeleton';
 import { Text } from '@/components/ui/text';
 import { useOnline } from '@/hooks/use-online';
 import { attachPhoto } from '@/lib/cart/edits';
@@ -16,9 +15,8 @@ import { type CartGroup, type CartLine, linesOf } from '@/lib/cart/model';
 import { haptics } from '@/lib/haptics';
 import { useAddPrescriptionPhoto } from '@/services/prescriptions';
 import { editCart } from '@/stores/cart';
+import { CameraOnDemand } from './camera-on-demand';
 import { PrescriptionPhoto } from './prescription-photo';
-
-const Viewfinder = lazy(async () => ({ default: (await import('./viewfinder')).Viewfinder }));
 
 const UNREADABLE = "That file isn't a photo we can read. Choose another, or take one.";
 
@@ -77,15 +75,7 @@ function NewPhoto({ productId, onAdded }: { productId: string; onAdded: () => vo
         </Notice>
       )}
       {isCameraOn ? (
-        <Suspense
-          fallback={
-            <Skeleton>
-              <Bone className="h-80" />
-            </Skeleton>
-          }
-        >
-          <Viewfinder onTaken={send} />
-        </Suspense>
+        <CameraOnDemand onTaken={send} />
       ) : (
         <Button
           icon={Camera}

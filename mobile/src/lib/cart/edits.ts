@@ -29,12 +29,12 @@ export interface NewLine {
 }
 
 /** What decides between delivery and takeaway for a store that is new to the cart. */
-export interface Shopper {
+interface Shopper {
   mode: ShoppingMode;
   place: Point | null;
 }
 
-export const groupOf = (cart: Cart, storeId: string) =>
+const groupOf = (cart: Cart, storeId: string) =>
   cart.groups.find((group) => group.store.id === storeId);
 
 export const lineOf = (cart: Cart, product: Pick<CartProduct, 'id' | 'storeId'>) =>

@@ -88,7 +88,8 @@ export type Cart = z.output<typeof cartSchema>;
 
 export const EMPTY_CART = cartSchema.parse({});
 
-export const linesOf = (cart: Pick<Cart, 'groups'>) => cart.groups.flatMap((group) => group.lines);
+export const linesOf = ({ groups }: { groups: readonly CartGroup[] }) =>
+  groups.flatMap((group) => group.lines);
 
 export const pricedLines = (lines: readonly CartLine[]) =>
   lines.map(({ product, qty }) => ({ productId: product.id, qty, priceMinor: product.priceMinor }));

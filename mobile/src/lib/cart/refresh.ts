@@ -3,7 +3,7 @@ import { changeLines, type NewLine } from './edits';
 import { type Cart, type CartLine, cartProductSchema, cartStoreSchema } from './model';
 
 /** Products as they are today, with their stores. What was removed is missing. */
-export interface Catalogue {
+interface Catalogue {
   products: Product[];
   stores: Store[];
 }

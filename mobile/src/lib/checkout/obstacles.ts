@@ -1,6 +1,6 @@
 import type { CheckoutProblem, Fulfilment } from '@home-delivery/core';
 import { removeLines, setFulfilment } from '../cart/edits';
-import type { Cart, CartGroup, CartLine } from '../cart/model';
+import { type Cart, type CartGroup, type CartLine, linesOf } from '../cart/model';
 
 export type Fix =
   | { to: 'edit_profile' | 'add_birth_date' | 'choose_address' | 'choose_method' }
@@ -16,7 +16,7 @@ export interface Obstacle {
   fix?: Fix & { label: string };
 }
 
-export interface Facts {
+interface Facts {
   groups: readonly CartGroup[];
   placeLabel: string;
   hasBirthDate: boolean;
@@ -78,13 +78,13 @@ export function storeObstacle(
 }
 
 function ageObstacle({ groups, hasBirthDate, minimumAge }: Facts): Obstacle {
-  const restricted = groups.flatMap(({ lines }) => lines.filter((l) => l.product.ageRestricted));
+  const restricted = linesOf({ groups }).filter((line) => line.product.ageRestricted);
+  const [only, another] = restricted;
+  const subject = only && !another ? `${only.product.name} is` : 'Some items are';
+  const reason = `${subject} for ages ${minimumAge} and over.`;
   return hasBirthDate
-    ? { reason: `Some items are for ages ${minimumAge} and over.`, fix: removal(restricted) }
-    : {
-        reason: 'Some items need your date of birth.',
-        fix: { to: 'add_birth_date', label: 'Add birth date' },
-      };
+    ? { reason, fix: removal(restricted) }
+    : { reason, fix: { to: 'add_birth_date', label: 'Add birth date' } };
 }
 
 export function obstacleOf(problem: CheckoutProblem, facts: Facts): Obstacle | null {

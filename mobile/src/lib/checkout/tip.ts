@@ -2,7 +2,7 @@ import { MAX_AMOUNT_MINOR, type Tip } from '@home-delivery/core';
 import type { TipChoice } from '../cart/model';
 
 /** Digits with their separators, and a currency's sign or code on either side. */
-const TYPED_AMOUNT = /^(?:[^\d.,\-−]*|[A-Za-z]+\.)([\d.,]+)[^\d\-−]*$/;
+const TYPED_AMOUNT = /^(?:[A-Za-z]+\.|[^\d.,\-−]*)([\d.,]+)[^\d\-−]*$/;
 const GROUPED = /^[1-9]\d{0,2}([.,]\d{3})+$/;
 
 /** An amount as people type it: `2`, `2.5`, `2,50 €`, `$1,000.00`. Null when it is not one. */
