@@ -1,4 +1,4 @@
-import { MAX_PRICE_MINOR } from '@home-delivery/core';
+import { MAX_CART_STORES, MAX_PRICE_MINOR, MAX_STORE_LINES } from '@home-delivery/core';
 import { describe, expect, test } from 'vitest';
 import { addProducts, kmNorth } from './support/catalog';
 import {
@@ -81,6 +81,19 @@ describe('paying', () => {
     const given = { addressId: undefined, tip: { amountMinor: 999_999 } };
     const order = await maya.order(takeaway(await shopSelling(2000)), given);
     expect(order).toMatchObject({ totalMinor: 2000, tipMinor: 0, address: null });
+  });
+
+  test('takes the largest cart that the limits allow', async () => {
+    const products = Array(MAX_STORE_LINES).fill('Milk');
+    const stores = await Promise.all(
+      Array.from({ length: MAX_CART_STORES }, () => addShop(server, { products })),
+    );
+
+    const { orders } = await (await addShopper(server)).pay(stores.map((store) => basket(store)));
+
+    expect(orders.map(({ storeId, lines }) => [storeId, lines.length])).toEqual(
+      stores.map(({ id }) => [id, MAX_STORE_LINES]),
+    );
   });
 
   test('needs no charge for a cart that costs nothing', async () => {

@@ -222,6 +222,25 @@ test.runIf(postgresUrl)('positions and sign-outs cross from one server to anothe
   expect(await phone.closed).toBe('io server disconnect');
 });
 
+test.runIf(postgresUrl)(
+  'the link between servers comes back after its connection drops',
+  async () => {
+    const { order, phone } = await setUp();
+    const other = await anotherServer();
+    onTestFinished(() => other.stop());
+
+    const dropped = await server.context.db.pool!.query(`
+    SELECT pg_terminate_backend(pid, 5000) FROM pg_stat_activity
+    WHERE datname = current_database() AND query LIKE 'LISTEN%'`);
+
+    expect(dropped.rowCount).toBe(2);
+    await eventually(async () => {
+      await postPosition(order, 0.5, undefined, other);
+      return phone.heard('agent:position');
+    }).not.toEqual([]);
+  },
+);
+
 test('a stop answers long polls, finishes a checkout under way, and lets sockets reconnect', async () => {
   const stopping = await anotherServer();
   const [store, maya] = [await addShop(stopping), await addShopper(stopping)];

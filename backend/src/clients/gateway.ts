@@ -1,3 +1,6 @@
+import http, { type IncomingMessage, type RequestOptions } from 'node:http';
+import https from 'node:https';
+import { text } from 'node:stream/consumers';
 import { type PaymentMethod, paymentMethodSchema } from '@home-delivery/core';
 import { z } from 'zod';
 import type { Basics } from '../context';
@@ -26,6 +29,18 @@ interface Charge {
   returnUrl: string;
 }
 
+/** On Node's own client, which takes a fraction of the processor time that `fetch` does. */
+async function exchangeJson(url: URL, options: RequestOptions, body?: object): Promise<unknown> {
+  const response = await new Promise<IncomingMessage>((resolve, reject) => {
+    const request = (url.protocol === 'https:' ? https : http).request(url, options, resolve);
+    request.on('error', reject).end(body && JSON.stringify(body));
+  });
+  const answer = await text(response);
+  const { statusCode = 0 } = response;
+  if (statusCode >= 300) throw new Error(`The gateway answered ${statusCode}`);
+  return JSON.parse(answer);
+}
+
 /**
  * The operator's payment gateway, or null without one. No call throws: null means that the outcome
  * is unknown. Every call is safe to repeat, so the cure for that is to ask again.
@@ -42,16 +57,12 @@ export function createGateway({ settings, log }: Basics) {
     body?: object,
   ) {
     try {
-      const response = await fetch(`${base}${path}`, {
+      const options = {
         method,
         headers: { authorization, ...(body && { 'content-type': 'application/json' }) },
-        body: body && JSON.stringify(body),
-        redirect: 'error',
         signal: AbortSignal.timeout(method === 'GET' ? METHODS_TIMEOUT_MS : GATEWAY_TIMEOUT_MS),
-      });
-      const text = await response.text();
-      if (!response.ok) throw new Error(`The gateway answered ${response.status}`);
-      return answer.parse(JSON.parse(text));
+      };
+      return answer.parse(await exchangeJson(new URL(`${base}${path}`), options, body));
     } catch (err) {
       log.warn(
         { err, call: `${method} ${path.replace(/\?.*/, '')}` },

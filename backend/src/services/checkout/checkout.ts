@@ -56,7 +56,7 @@ async function holdSlots(tx: Transaction, groupId: string, { baskets }: Cart) {
     if (!at) continue;
     await tx.lock(`slots:${storeId}`);
     if (!(await hasRoom(tx, store, at))) assertNoProblems([{ code: 'slot_unavailable', storeId }]);
-    await tx.slotHold.createMany({ data: { groupId, storeId, at } });
+    await tx.slotHold.create({ data: { groupId, storeId, at } });
   }
 }
 
@@ -98,7 +98,7 @@ export async function checkOut(
       assertPricesAsSeen(cart, quote, body.expectedTotalMinor);
       assertNoProblems(quote.problems);
 
-      await tx.checkoutGroup.createMany({ data: group });
+      await tx.checkoutGroup.create({ data: group, select: { id: true } });
       await holdSlots(tx, id, cart);
       if (!isCharged) return { orders: await placeOrders(context, tx, group, drafts) };
       await keepPhotosUntil(tx, photoIdsIn(drafts), later(now, UNUSED_PHOTO_MS));

@@ -35,7 +35,8 @@ export async function appendEvents(
     at,
     ...event,
   }));
-  await tx.orderEvent.createMany({ data });
+  // Prisma compiles each `createMany` afresh, which costs more than a few cached `create`s.
+  for (const row of data) await tx.orderEvent.create({ data: row, select: { kind: true } });
   tx.afterCommit(() => void ordering?.tail.catchUp());
   return data;
 }

@@ -8,8 +8,14 @@ import { toMessage } from '../chat/messages';
 import { NOTIFICATION_PARTS, toNotification } from '../notifications/notifications';
 import type { EventHead } from './tail';
 
+/** An agent's position, and the customer who is to see it. */
+export interface Sighting {
+  userId: string;
+  position: AgentPosition;
+}
+
 interface BetweenServers {
-  position: (userId: string, position: AgentPosition) => void;
+  sightings: (sightings: Sighting[]) => void;
 }
 
 export type Sockets = Server<ClientEvents, ServerEvents, BetweenServers, Session>;

@@ -5,7 +5,7 @@ const BATCH_SIZE = 500;
 /** How long an event that another process wrote can go unnoticed. */
 const POLL_MS = 200;
 
-export type EventHead = Pick<OrderEvent, 'number' | 'userId'>;
+export type EventHead = Pick<OrderEvent, 'number' | 'userId' | 'orderId' | 'status'>;
 
 /** Follows the event table, whoever writes to it, and hands each event to `onEvents` once. */
 export async function openTail(
@@ -21,7 +21,7 @@ export async function openTail(
     while (!stopped) {
       const events = await db.read.orderEvent.findMany({
         where: { number: { gt: position } },
-        select: { number: true, userId: true },
+        select: { number: true, userId: true, orderId: true, status: true },
         orderBy: { number: 'asc' },
         take: BATCH_SIZE,
       });

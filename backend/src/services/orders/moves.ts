@@ -60,6 +60,7 @@ export async function moveOrder(writer: EventWriter, tx: Transaction, order: Ord
 
   if (changes.closedAt) {
     const cancelled = move.to === 'cancelled';
+    tx.afterCommit(() => writer.ordering?.positions.forget(id));
     if (isDelivery(order.fulfilment)) await tx.agentPosition.deleteMany({ where: { orderId: id } });
     if (cancelled && order.pickupAt) await tx.slotHold.deleteMany({ where: { groupId, storeId } });
     if (cancelled || order.paymentMethodId === HANDOVER) await settleGroup(tx, order);

@@ -20,7 +20,7 @@ export const arrivalOf = ({ arrivalState: state, arrivalNote }: Order): Arrival 
   state && { state, note: arrivalNote ?? '' };
 
 /** An order's id, with what limits it to those who may see it. */
-export type OrderKey = Prisma.OrderWhereUniqueInput & { id: string };
+export type OrderKey = { id: string; userId?: string } & ReturnType<typeof seenBy>;
 
 export const seenBy = (partner: Partner) =>
   partner === 'delivery' ? ({ fulfilment: { not: 'takeaway' } } as const) : {};
@@ -35,8 +35,10 @@ export const findOrder = async (read: Reader, where: OrderKey) =>
 
 /** The order as it will stay until the transaction ends. */
 export async function lockOrder(tx: Transaction, where: OrderKey) {
-  await tx.lock(`order:${where.id}`);
-  return findOrder(tx, where);
+  // An update that changes nothing locks and reads the row in one query, on both databases.
+  const data = { wrongCodes: { increment: 0 } };
+  const [order = null] = await tx.order.updateManyAndReturn({ where, data });
+  return found(order);
 }
 
 export function assertOpen({ closedAt }: Pick<Order, 'closedAt'>) {

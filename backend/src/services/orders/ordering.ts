@@ -1,4 +1,4 @@
-import type { PaymentMethod } from '@home-delivery/core';
+import { isOpenStatus, type PaymentMethod } from '@home-delivery/core';
 import { LRUCache } from 'lru-cache';
 import { createGateway, type Gateway } from '../../clients/gateway';
 import type { Basics } from '../../context';
@@ -20,8 +20,13 @@ export interface Ordering {
 
 export async function openOrdering(basics: Basics): Promise<Ordering> {
   const sockets = await openSockets(basics);
-  const tail = await openTail(basics, (events) => tellCustomers(basics, sockets, events));
   const positions = createPositions(basics, sockets);
+  const tail = await openTail(basics, (events) => {
+    for (const { orderId, status } of events) {
+      if (status && !isOpenStatus(status)) positions.forget(orderId);
+    }
+    return tellCustomers(basics, sockets, events);
+  });
   return {
     gateway: createGateway(basics),
     methods: new LRUCache({ max: 10_000, ttl: 10 * MINUTE }),

@@ -1,12 +1,12 @@
-import { HANDOVER } from '@home-delivery/core';
+import { HANDOVER, MAX_PAGE_SIZE, type Page, type PageQuery } from '@home-delivery/core';
 import type { Context } from '../../context';
 import type { Reader, Transaction } from '../../lib/database/database';
 import { toMessage } from '../chat/messages';
-import { NOTIFICATION_PARTS, toNotification } from '../notifications/notifications';
+import { listNotifications } from '../notifications/notifications';
 import { UNRESOLVED } from '../payments/charges';
 import { photoUrl } from '../prescriptions/photos';
 import { toReview } from '../reviews/reviews';
-import { ORDER_PARTS, viewFor } from './customer-view';
+import { listOrders } from './customer-orders';
 import { activeAt } from './order-row';
 
 /** Whether an order or a payment is open. Ask while holding the lock `user:<id>`. */
@@ -49,12 +49,24 @@ export async function anonymiseOrders(tx: Transaction, userId: string) {
   await tx.orderEvent.updateMany({ where, data: { userId: null, notice: null } });
 }
 
-/** All that buying has stored about a customer, oldest first. */
+/** In pages, since SQLite can't join more than a thousand rows to their parts at once. */
+async function readAll<Item>(list: (query: PageQuery) => Promise<Page<Item>>) {
+  const all: Item[] = [];
+  let cursor: string | undefined;
+  do {
+    const page = await list({ limit: MAX_PAGE_SIZE, cursor });
+    all.push(...page.items);
+    cursor = page.nextCursor ?? undefined;
+  } while (cursor);
+  return all;
+}
+
+/** All that buying has stored about a customer. */
 export async function exportOrders(context: Context, userId: string) {
   const { read } = context.db;
   const where = { userId };
   const orderBy = { createdAt: 'asc' } as const;
-  const [checkouts, orders, messages, reviews, photos, notices] = await Promise.all([
+  const [checkouts, orders, messages, reviews, photos, notifications] = await Promise.all([
     read.checkoutGroup.findMany({
       where,
       orderBy,
@@ -67,22 +79,18 @@ export async function exportOrders(context: Context, userId: string) {
         createdAt: true,
       },
     }),
-    read.order.findMany({ where, orderBy, include: ORDER_PARTS }),
+    readAll((query) => listOrders(context, userId, query)),
     read.message.findMany({ where: { order: where }, orderBy }),
     read.review.findMany({ where, orderBy }),
     read.photo.findMany({ where, orderBy, select: { id: true, createdAt: true } }),
-    read.orderEvent.findMany({
-      where: { userId, notice: { not: null } },
-      orderBy: { number: 'asc' },
-      include: NOTIFICATION_PARTS,
-    }),
+    readAll((query) => listNotifications(context, userId, query)),
   ]);
   return {
     checkouts,
-    orders: orders.map(await viewFor(context, orders)),
+    orders,
     messages: messages.map(toMessage),
     reviews: reviews.map(toReview),
     prescriptions: photos.map((photo) => ({ ...photo, url: photoUrl(photo.id) })),
-    notifications: notices.map(toNotification),
+    notifications,
   };
 }

@@ -54,7 +54,8 @@ export async function placeOrders(
     };
   });
 
-  const rows = await tx.order.createManyAndReturn({ data: orders });
+  const rows = [];
+  for (const data of orders) rows.push(await tx.order.create({ data }));
   await keepPhotosUntil(tx, photoIdsIn(drafts), null);
   const placed = { kind: 'status', status: 'placed', notice: 'unread' } as const;
   const events = await appendEvents(writer, tx, orders, placed);

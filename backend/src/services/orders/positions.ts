@@ -4,47 +4,73 @@ import type { Basics, Context } from '../../context';
 import type { AgentPosition as PositionRow } from '../../generated/sqlite/client';
 import { storePositions } from '../../lib/database/store-positions';
 import { MINUTE } from '../../lib/time';
-import { customerRoom, type Sockets } from '../events/sockets';
-import { assertOpen, found, seenBy } from './order-row';
+import { customerRoom, type Sighting, type Sockets } from '../events/sockets';
+import { createOrderReader } from './tracked-orders';
 
 const ROWS_PER_STATEMENT = 200;
+/** As many as surely fit the 8,000 bytes of one PostgreSQL notification. */
+const SIGHTINGS_PER_MESSAGE = 25;
+const RELAY_DELAY_MS = 20;
 
 const toPosition = ({ atMs, ...position }: PositionRow): AgentPosition => ({
   ...position,
   at: new Date(Number(atMs)).toISOString(),
 });
 
+/** Returns the function that passes a sighting to the other servers, several to a message. */
+function createRelay(sockets: Sockets) {
+  const waiting: Sighting[] = [];
+  function send() {
+    while (waiting.length > 0) {
+      sockets.serverSideEmit('sightings', waiting.splice(0, SIGHTINGS_PER_MESSAGE));
+    }
+  }
+  return (sighting: Sighting) => {
+    if (waiting.push(sighting) === 1) setTimeout(send, RELAY_DELAY_MS);
+  };
+}
+
 /** Positions go to the customer at once, and to the database in batches. */
 export function createPositions({ db }: Basics, sockets: Sockets) {
-  const recent = new LRUCache<string, AgentPosition>({ max: 50_000, ttl: 10 * MINUTE });
+  /** The last of each order under way. It spares the next report from reading the database. */
+  const recent = new LRUCache<string, Sighting>({ max: 50_000, ttl: MINUTE });
   const unsaved = new Map<string, AgentPosition>();
+  const readOrder = createOrderReader(db.read);
+  const relay = db.pool && createRelay(sockets);
 
   function latest(orderId: string, stored: PositionRow | null) {
-    const [heard, saved] = [recent.get(orderId), stored && toPosition(stored)];
+    const heard = recent.get(orderId)?.position;
+    const saved = stored && toPosition(stored);
     return heard && !(saved && saved.at > heard.at) ? heard : saved;
   }
 
-  function show(userId: string, position: AgentPosition, stored: PositionRow | null = null) {
+  function show({ userId, position }: Sighting, stored: PositionRow | null = null) {
     if (position.at < (latest(position.orderId, stored)?.at ?? '')) return false;
-    recent.set(position.orderId, position);
+    recent.set(position.orderId, { userId, position });
     sockets.local.to(customerRoom(userId)).emit('agent:position', position);
     return true;
   }
-  sockets.on('position', (userId, position) => void show(userId, position));
+  sockets.on('sightings', (sightings) => {
+    for (const sighting of sightings) show(sighting);
+  });
 
   return {
     /** An open order's position: the newer of the stored one and the last that was heard. */
     of: (order: { id: string; closedAt: Date | null; position: PositionRow | null }) =>
       order.closedAt ? null : latest(order.id, order.position),
 
-    async report(userId: string, position: AgentPosition) {
+    async report(position: AgentPosition) {
       const { orderId } = position;
-      const stored = recent.has(orderId)
-        ? null
-        : await db.read.agentPosition.findUnique({ where: { orderId } });
-      if (!show(userId, position, stored)) return;
+      const known = recent.get(orderId);
+      const { userId, stored } = known ? { ...known, stored: null } : await readOrder(orderId);
+      if (!show({ userId, position }, stored)) return;
       unsaved.set(orderId, position);
-      if (db.pool) sockets.serverSideEmit('position', userId, position);
+      relay?.({ userId, position });
+    },
+
+    /** For an order that has closed. */
+    forget(orderId: string) {
+      recent.delete(orderId);
     },
 
     async save() {
@@ -56,26 +82,19 @@ export function createPositions({ db }: Basics, sockets: Sockets) {
           await storePositions(tx, saving.slice(from, from + ROWS_PER_STATEMENT));
         }
       });
-      for (const each of saving)
-        if (unsaved.get(each.orderId) === each) unsaved.delete(each.orderId);
+      for (const saved of saving) {
+        if (unsaved.get(saved.orderId) === saved) unsaved.delete(saved.orderId);
+      }
     },
   };
 }
 export type Positions = ReturnType<typeof createPositions>;
 
-export async function reportPosition(
-  { db, clock, ordering }: Context,
-  id: string,
+export function reportPosition(
+  { clock, ordering }: Context,
+  orderId: string,
   { lat, lng, at }: Point & { at?: string },
 ) {
   const moment = Math.min(at ? Date.parse(at) : Infinity, clock().getTime());
-  const order = found(
-    await db.read.order.findUnique({
-      where: { id, ...seenBy('delivery') },
-      select: { userId: true, closedAt: true },
-    }),
-  );
-  assertOpen(order);
-  const position = { orderId: id, lat, lng, at: new Date(moment).toISOString() };
-  if (order.userId) await ordering.positions.report(order.userId, position);
+  return ordering.positions.report({ orderId, lat, lng, at: new Date(moment).toISOString() });
 }

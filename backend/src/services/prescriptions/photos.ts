@@ -28,7 +28,8 @@ export async function uploadPhoto({ db, clock }: Basics, userId: string, upload:
     ) {
       throw againstRule('too_many_photos', 'You have added too many photos today.');
     }
-    await tx.photo.createMany({
+    await tx.photo.create({
+      select: { id: true },
       data: { id, userId, bytes, createdAt: now, expiresAt: later(now, UNUSED_PHOTO_MS) },
     });
   });
