@@ -13,10 +13,10 @@ export const postalCodeQuery = (postalCode: string) =>
     ...RARELY_CHANGES,
   });
 
-export const findPostalCode = (code: string) => queryClient.fetchQuery(postalCodeQuery(code));
+export const findPostalCode = (code: string) => queryClient.query(postalCodeQuery(code));
 
 export const findPostalPlaceNear = ({ lat, lng }: Point) =>
-  queryClient.fetchQuery({
+  queryClient.query({
     queryKey: ['geocode', lat, lng],
     queryFn: async () => (await api.geocode({ query: { lat, lng, limit: 1 } })).items[0] ?? null,
     ...RARELY_CHANGES,

@@ -5,7 +5,7 @@ export const MIN_ZOOM = 1;
 export const MAX_ZOOM = 19;
 const CLOSEST_FIT = 16;
 /** Room for a pin above the highest point, and for the zoom buttons at the side. */
-const FIT_MARGIN = { sides: 64, top: 56, bottom: 40 };
+const FIT_MARGIN = { sides: 76, top: 56, bottom: 40 };
 const MERCATOR_LIMIT = 85.05;
 const RADIANS = Math.PI / 180;
 

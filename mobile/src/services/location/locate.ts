@@ -15,14 +15,14 @@ export type LocateFailure = 'denied' | 'blocked' | 'off' | 'silent';
 /** The system's call has no time limit of its own, and can hang for good. */
 const PATIENCE_MS = 8000;
 /** Without this, Expo accepts a browser's cached position of any age. */
-const RECENT = { maximumAge: 5000 };
+const FRESH = { maximumAge: 0 };
 /** The codes of a browser's `GeolocationPositionError`. */
 const BROWSER_FAILURES: Partial<Record<string, LocateFailure>> = { 1: 'denied', 2: 'off' };
 
 async function readPosition(options: LocationOptions): Promise<Fix | LocateFailure> {
   try {
     if (!(await hasServicesEnabledAsync())) return 'off';
-    const { coords } = await getCurrentPositionAsync({ ...options, ...RECENT });
+    const { coords } = await getCurrentPositionAsync({ ...options, ...FRESH });
     return { lat: coords.latitude, lng: coords.longitude, accuracyM: coords.accuracy ?? 0 };
   } catch (error) {
     return BROWSER_FAILURES[String((Object(error) as { code?: unknown }).code)] ?? 'silent';

@@ -1,7 +1,7 @@
 import { strayDistanceKm } from '@home-delivery/core';
 import { useEffect, useRef, useState } from 'react';
 import { useWatch } from 'react-hook-form';
-import { View } from 'react-native';
+import { Platform, type TextInputProps, View } from 'react-native';
 import { Button } from '@/components/ui/button';
 import { FormField } from '@/components/ui/form-field';
 import { Notice } from '@/components/ui/notice';
@@ -11,6 +11,11 @@ import type { PinApi } from './use-pin';
 import type { AddressFormApi } from './values';
 
 const TYPING_PAUSE_MS = 400;
+/** React Native's types have only Android's name for it. */
+const CITY_AUTOFILL = Platform.select({
+  web: 'address-level2',
+  default: 'postal-address-locality',
+}) as TextInputProps['autoComplete'];
 
 /** The postal code and the city, with whatever the code's lookup has to say. */
 export function AreaFields({ form, pinning }: { form: AddressFormApi; pinning: PinApi }) {
@@ -59,7 +64,8 @@ export function AreaFields({ form, pinning }: { form: AddressFormApi; pinning: P
           control={control}
           name="city"
           label="City"
-          autoComplete="postal-address-locality"
+          autoComplete={CITY_AUTOFILL}
+          textContentType="addressCity"
           enterKeyHint="next"
           className="min-w-[6rem] flex-1"
           onChangeText={(text) => pinning.noteTyped('city', text)}

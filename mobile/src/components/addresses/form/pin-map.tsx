@@ -11,20 +11,25 @@ import { Text } from '@/components/ui/text';
 import { useFormat } from '@/hooks/use-format';
 import { iconOfLabel } from '../labels';
 import { useMapStart } from './use-map-start';
-import { DOOR_ZOOM, type PinApi } from './use-pin';
+import { AREA_ZOOM, DOOR_ZOOM, type PinApi } from './use-pin';
 
 /** Less than this is a zoom, which moves the middle only by rounding. */
 const LEAST_MOVE_KM = 0.0002;
 const FEET_PER_METRE = 3.281;
 
 function Accuracy({ fix }: { fix: Fix }) {
-  const { distance, unit } = useFormat();
+  const format = useFormat();
   const { accuracyM } = fix;
   const short =
-    unit.label === 'mi'
+    format.unit.label === 'mi'
       ? `${Math.ceil(accuracyM * FEET_PER_METRE)} ft`
       : `${Math.ceil(accuracyM)} m`;
-  return <Tag tone="info" label={`GPS ±${accuracyM < 300 ? short : distance(accuracyM / 1000)}`} />;
+  return (
+    <Tag
+      tone="info"
+      label={`GPS ±${accuracyM < 300 ? short : format.distance(accuracyM / 1000)}`}
+    />
+  );
 }
 
 interface PinMapProps {
@@ -41,7 +46,7 @@ export function PinMap({ pinning, label, ref }: PinMapProps) {
   // A better guess may come late, and must not pull the map from under a pin.
   const [start, setStart] = useState(pin ?? guess);
   if (!pin && (guess?.lat !== start?.lat || guess?.lng !== start?.lng)) setStart(guess);
-  const [zoom] = useState(pin ? DOOR_ZOOM : undefined);
+  const [zoom] = useState(pin ? DOOR_ZOOM : AREA_ZOOM);
   const lastCenter = useRef<Point | null>(null);
 
   function noteRest({ center, byCustomer }: CameraChange) {
@@ -74,7 +79,7 @@ export function PinMap({ pinning, label, ref }: PinMapProps) {
         </View>
       </View>
       {fix && pin?.placedBy === 'fix' && (
-        <View pointerEvents="none" className="absolute inset-x-0 top-1/2 items-center pt-6">
+        <View pointerEvents="none" className="absolute bottom-1/2 left-1/2 pl-9">
           <Accuracy fix={fix} />
         </View>
       )}

@@ -30,7 +30,7 @@ export function PinNotices({ pinning: { pin, fix, locating }, isMissed }: PinNot
           icon={MapPin}
           title={isMissed ? 'Place the pin first' : 'Where is it?'}
           message="Enter a postal code, use your location or move the map."
-          className="min-h-[65px] justify-center"
+          className="min-h-[82px] justify-center"
         />
       )}
     </>

@@ -14,8 +14,8 @@ import { ignore } from '@/lib/ignore';
 import { findPostalCode, findPostalPlaceNear } from '@/services/places';
 import { type AddressFormApi, fill } from './values';
 
-export const DOOR_ZOOM = 16.5;
-const AREA_ZOOM = 15;
+export const DOOR_ZOOM = 16;
+export const AREA_ZOOM = 14.7;
 
 /** A pin put down by `code` is only the middle of an area, so anything else may replace it. */
 export interface Pin extends Point {
@@ -112,24 +112,24 @@ export function usePin(form: AddressFormApi, map: RefObject<MapHandle | null>, s
     lookup,
     locating,
     lookUp,
-    noteTyped(name: 'postalCode' | 'city', text: string) {
+    noteTyped: (name: 'postalCode' | 'city', text: string) => {
       now.current.typed[name] = text.trim() !== '';
       // The saved city went with the saved code.
       if (name === 'postalCode' && form.getValues('city') === saved?.city) {
         now.current.typed.city = false;
       }
     },
-    moveByHand(point: Point) {
+    moveByHand: (point: Point) => {
       locating.cancel();
       void followPin(put(point, 'hand'));
     },
-    choosePlace(place: PostalPlace) {
+    choosePlace: (place: PostalPlace) => {
       now.current.typed.city = false;
       fill(form, 'city', place.city);
       if (now.current.pin?.placedBy !== 'hand' && now.current.pin?.placedBy !== 'fix') goTo(place);
     },
     /** Gives up the typed code and city for those of the pin. */
-    trustPin() {
+    trustPin: () => {
       now.current.typed = { postalCode: false, city: false };
       if (now.current.pin) void followPin(now.current.pin);
     },

@@ -4,7 +4,7 @@ import type { Shape, Spot } from './shapes';
 
 export const LABEL_SIZE = 11;
 const LETTER_WIDTH = 6;
-const REPEAT_EVERY = 300;
+const REPEAT_EVERY = 240;
 const MIN_GAP = 26;
 /** How far a street may bend, in radians, and still carry a straight name. */
 const MAX_BEND = 0.2;

@@ -5,6 +5,13 @@ import { kmPerPoint } from '../camera';
 import type { Camera } from '../types';
 
 const LONGEST_BAR = 72;
+/** It keeps its size when text is enlarged, as the street names do, or it would hide the map. */
+const SMALL_PRINT = {
+  variant: 'tiny',
+  color: 'muted',
+  allowFontScaling: false,
+  style: { fontSize: 11, lineHeight: 15 },
+} as const;
 const SHORT_UNITS = { km: { label: 'm', km: 0.001 }, mi: { label: 'ft', km: 0.0003048 } };
 
 /** The largest of 1, 2, 5, 10, 20 and so on that is at most `amount`. */
@@ -25,7 +32,6 @@ export function Legend({ camera, credits, bottom }: LegendProps) {
   const mostKm = LONGEST_BAR * kmPerPoint(camera);
   const unit = mostKm >= long.km ? long : SHORT_UNITS[long.label === 'mi' ? 'mi' : 'km'];
   const amount = roundDown(mostKm / unit.km);
-  const small = { variant: 'tiny', color: 'muted', maxFontSizeMultiplier: 1.2 } as const;
 
   return (
     <View
@@ -40,12 +46,12 @@ export function Legend({ camera, credits, bottom }: LegendProps) {
         className="border-x border-b border-muted pl-1"
         style={{ width: (amount * unit.km) / kmPerPoint(camera) }}
       >
-        <Text {...small} color="trackInk" weight="medium" className="w-20">
+        <Text {...SMALL_PRINT} color="trackInk" weight="medium" className="w-20">
           {`${amount} ${unit.label}`}
         </Text>
       </View>
       {credits.length > 0 && (
-        <Text {...small} weight="regular" className="rounded bg-card px-1">
+        <Text {...SMALL_PRINT} weight="regular" className="rounded bg-card px-1">
           {credits.join(' · ')}
         </Text>
       )}

@@ -8,7 +8,9 @@ import { pathsByKind, shapesIn } from './shapes';
 import type { Tile } from './tiles';
 
 /** A browser would set SVG text in a serif. */
-const FONT = Platform.select({ web: 'inherit' });
+const FONT = Platform.select({
+  web: '-apple-system, BlinkMacSystemFont, Segoe UI, Roboto, Helvetica, Arial, sans-serif',
+});
 
 /** Streets widen more slowly than the map grows, so they stay visible from far away. */
 const streetWidth = (zoom: number) => clamp(4.5 * 2 ** ((zoom - 14) * 0.72), 0.8, 46);

@@ -1,5 +1,11 @@
 import { Gesture } from 'react-native-gesture-handler';
-import { Easing, type SharedValue, useSharedValue, withTiming } from 'react-native-reanimated';
+import {
+  Easing,
+  ReduceMotion,
+  type SharedValue,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { motion } from '@/theme/motion';
 import { panned, type Viewpoint, zoomed } from '../camera';
@@ -9,12 +15,15 @@ const COAST = { duration: 450, easing: Easing.out(Easing.cubic) };
 /** A flick carries the map as far as it would go in this many seconds. */
 const COAST_SECONDS = 0.15;
 const FLICK_SPEED = 300;
-const CLICK_AFTER_DRAG_MS = 200;
+/** Under the distance at which a page starts to scroll, so that the map wins the drag. */
+const TAP_SLOP = 6;
+const DRAG_ECHO = { duration: 200, reduceMotion: ReduceMotion.Never };
 
 /** Drag, flick, pinch and double tap. They run on the UI thread. */
 export function useTouch(live: SharedValue<Viewpoint>, props: Omit<EngineProps, 'ref'>) {
   const { size, still, keepsCenter, onCustomerMove, onPress } = props;
-  const draggedAt = useSharedValue(0);
+  /** 1 during a drag, and fading to 0 just after it. */
+  const dragging = useSharedValue(0);
 
   const zoomedAt = (steps: number, x: number, y: number) => {
     'worklet';
@@ -25,13 +34,21 @@ export function useTouch(live: SharedValue<Viewpoint>, props: Omit<EngineProps, 
 
   const drag = Gesture.Pan()
     .enabled(!still)
-    .minDistance(3)
+    .minDistance(TAP_SLOP)
     .maxPointers(keepsCenter ? 1 : 2)
     .averageTouches(true)
-    .onStart(() => scheduleOnRN(onCustomerMove))
-    .onChange(({ changeX, changeY }) => live.set(panned(live.get(), -changeX, -changeY)))
+    .onStart(() => {
+      'worklet';
+      dragging.set(1);
+      scheduleOnRN(onCustomerMove);
+    })
+    .onChange(({ changeX, changeY }) => {
+      'worklet';
+      live.set(panned(live.get(), -changeX, -changeY));
+    })
     .onEnd(({ velocityX, velocityY }, wasReleased) => {
-      draggedAt.set(Date.now());
+      'worklet';
+      dragging.set(withTiming(0, DRAG_ECHO));
       // A pin that is being placed must stop under the finger.
       if (!wasReleased || keepsCenter || Math.hypot(velocityX, velocityY) < FLICK_SPEED) return;
       const end = panned(live.get(), -velocityX * COAST_SECONDS, -velocityY * COAST_SECONDS);
@@ -40,30 +57,34 @@ export function useTouch(live: SharedValue<Viewpoint>, props: Omit<EngineProps, 
 
   const pinch = Gesture.Pinch()
     .enabled(!still)
-    .onStart(() => scheduleOnRN(onCustomerMove))
+    .onStart(() => {
+      'worklet';
+      scheduleOnRN(onCustomerMove);
+    })
     .onChange(({ scaleChange, focalX, focalY }) => {
+      'worklet';
       if (scaleChange > 0) live.set(zoomedAt(Math.log2(scaleChange), focalX, focalY));
     });
 
-  const { normal } = motion;
   const doubleTap = Gesture.Tap()
     .enabled(!still)
     .numberOfTaps(2)
-    .maxDistance(16)
+    .maxDistance(2 * TAP_SLOP)
     .onStart(({ x, y }) => {
+      'worklet';
       scheduleOnRN(onCustomerMove);
-      live.set(withTiming({ ...zoomedAt(1, x, y) }, normal));
+      live.set(withTiming({ ...zoomedAt(1, x, y) }, motion.normal));
     });
 
   const tap = Gesture.Tap()
     .runOnJS(true)
-    .maxDistance(3)
+    .maxDistance(TAP_SLOP)
     .onStart(() => onPress?.());
 
   return {
     moves: Gesture.Simultaneous(drag, pinch),
     taps: Gesture.Simultaneous(doubleTap, tap),
     /** A mouse that drags the map by a marker ends with a click on that marker. */
-    wasJustDragged: () => Date.now() - draggedAt.get() < CLICK_AFTER_DRAG_MS,
+    wasJustDragged: () => dragging.get() > 0,
   };
 }
