@@ -21,20 +21,24 @@ interface Holdings {
 function forEachHolder(
   lexicon: Lexicon,
   { number, labels, shelf }: Holdings,
-  visit: (holders: number[], holder: number) => void,
+  visit: (name: Name, holder: number) => void,
 ) {
   const base = number << FLAG_BITS;
-  for (const label of labels) visit(label.holders, base | AS_LABEL);
+  for (const label of labels) visit(label, base | AS_LABEL);
   for (let slot = 0; slot < shelf.size; slot += 1) {
     const flags = shelf.flags(slot) & (FLAG.outOfStock | FLAG.prescription);
-    visit(lexicon.name(shelf.nameId(slot)).holders, base | flags);
+    visit(lexicon.name(shelf.nameId(slot)), base | flags);
   }
 }
 
 export const addHolder = (lexicon: Lexicon, store: Holdings) =>
-  forEachHolder(lexicon, store, (holders, holder) => holders.push(holder));
+  forEachHolder(lexicon, store, (name, holder) => {
+    // Most stores' names have one holder, and a first push would make room for seventeen.
+    if (name.holders.length === 0) name.holders = [holder];
+    else name.holders.push(holder);
+  });
 
 export const removeHolder = (lexicon: Lexicon, store: Holdings) =>
-  forEachHolder(lexicon, store, (holders, holder) => {
+  forEachHolder(lexicon, store, ({ holders }, holder) => {
     holders.splice(holders.lastIndexOf(holder), 1);
   });

@@ -12,8 +12,8 @@ const typosAllowed = ({ length }: string) => (length >= 6 ? 2 : length >= 4 ? 1 
 const SHORTEST_UNFINISHED = 5;
 
 /** Insertions, deletions, changes and swaps of neighbours. Gives up at `limit + 1`. */
-export function typosBetween(a: string, b: string, limit: number, i = 0, j = 0): number {
-  while (i < a.length && a[i] === b[j]) [i, j] = [i + 1, j + 1];
+function typosBetween(a: string, b: string, limit: number, i = 0, j = 0): number {
+  for (; i < a.length && a.charCodeAt(i) === b.charCodeAt(j); i += 1) j += 1;
   const gap = Math.abs(a.length - i - (b.length - j));
   if (i === a.length || j === b.length) return Math.min(gap, limit + 1);
   if (limit === 0 || gap > limit) return limit + 1;
@@ -36,34 +36,40 @@ function hasFewBits(bits: number, limit: number) {
   return (limit === 1 ? rest : rest & (rest - 1)) === 0;
 }
 
-function* wordsNear(lexicon: Lexicon, typed: string): Generator<[KnownWord, number]> {
-  const limit = typosAllowed(typed);
+type Near = [word: KnownWord, typos: number];
+
+/** Words of these lengths that lack at most `limit` of the typed letters: a quick first sieve. */
+function sift(lexicon: Lexicon, typed: string, limit: number, shortest: number, longest?: number) {
   const typedBits = letterBits(typed);
-  for (let length = typed.length - limit; limit > 0 && length <= typed.length + limit; length++) {
-    const { words = [], bits = [] } = lexicon.spellings[length] ?? {};
+  const isWhole = longest !== undefined;
+  const passed: KnownWord[] = [];
+  lexicon.spellings.slice(shortest, longest && longest + 1).forEach((sameLength) => {
+    const { words = [], bits = [] } = sameLength ?? {};
     for (let at = 0; at < bits.length; at += 1) {
       const own = bits[at] ?? 0;
-      if (!hasFewBits(own & ~typedBits, limit) || !hasFewBits(typedBits & ~own, limit)) continue;
+      if (!hasFewBits(typedBits & ~own, limit)) continue;
       const word = words[at];
-      const typos = word ? typosBetween(typed, word.text, limit) : Infinity;
-      if (word && typos <= limit) yield [word, typos];
+      if (word && (!isWhole || hasFewBits(own & ~typedBits, limit))) passed.push(word);
     }
-  }
+  });
+  return passed;
+}
+
+function wordsNear(lexicon: Lexicon, typed: string): Near[] {
+  const limit = typosAllowed(typed);
+  if (limit === 0) return [];
+  return sift(lexicon, typed, limit, typed.length - limit, typed.length + limit)
+    .map((word): Near => [word, typosBetween(typed, word.text, limit)])
+    .filter((near) => near[1] <= limit);
 }
 
 /** Longer words that begin one typo away, for a word that is still being typed. */
-function* wordsBegunNear(lexicon: Lexicon, typed: string): Generator<[KnownWord, number]> {
-  if (typed.length < SHORTEST_UNFINISHED) return;
-  const typedBits = letterBits(typed);
+function wordsBegunNear(lexicon: Lexicon, typed: string): Near[] {
+  if (typed.length < SHORTEST_UNFINISHED) return [];
   const cuts = [typed.length - 1, typed.length, typed.length + 1];
-  for (const { words = [], bits = [] } of lexicon.spellings
-    .slice(typed.length + 1)
-    .flatMap((each) => each ?? [])) {
-    for (const [at, word] of words.entries()) {
-      if (!hasFewBits(typedBits & ~(bits[at] ?? 0), 1)) continue;
-      if (cuts.some((cut) => typosBetween(typed, word.text.slice(0, cut), 1) <= 1)) yield [word, 1];
-    }
-  }
+  return sift(lexicon, typed, 1, typed.length + 1)
+    .filter(({ text }) => cuts.some((cut) => typosBetween(typed, text.slice(0, cut), 1) <= 1))
+    .map((word) => [word, 1]);
 }
 
 /** Roughly how a word sounds: people mostly misspell vowels, doubled letters and c, k and s. */
@@ -92,9 +98,9 @@ export const byLikelihood = (a: Omit<Correction, 'word'>, b: Omit<Correction, 'w
 /** The catalogue's words that the term may have been meant as, the nearest first. */
 export function correctionsOf(lexicon: Lexicon, term: Term, isUnfinished: boolean): Correction[] {
   if (isNumber(term.text)) return [];
-  const near = [...wordsNear(lexicon, term.text)];
-  if (near.length === 0 && term.stem !== term.text) near.push(...wordsNear(lexicon, term.stem));
-  if (near.length === 0 && isUnfinished) near.push(...wordsBegunNear(lexicon, term.text));
+  let near = wordsNear(lexicon, term.text);
+  if (near.length === 0 && term.stem !== term.text) near = wordsNear(lexicon, term.stem);
+  if (near.length === 0 && isUnfinished) near = wordsBegunNear(lexicon, term.text);
 
   const stems = new Set([term.stem]);
   return near

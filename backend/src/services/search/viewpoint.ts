@@ -18,12 +18,31 @@ export interface Candidate
   history: KnownStore | null;
 }
 
+const numbered = new WeakMap<
+  object,
+  { stores: object; count: number; known: Map<number, KnownStore> }
+>();
+
+/** Kept while the history is, until a store is added and may have taken over a known id. */
+function byStoreNumber(byId: ReadonlyMap<string, KnownStore>, index: StoreIndex) {
+  const { stores } = index;
+  const kept = numbered.get(byId);
+  if (kept?.stores === stores && kept.count === stores.length) return kept.known;
+  const known = new Map<number, KnownStore>();
+  byId.forEach((history, id) => {
+    const indexed = index.get(id);
+    if (indexed) known.set(indexed.number, history);
+  });
+  numbered.set(byId, { stores, count: stores.length, known });
+  return known;
+}
+
 /** The stores as one customer sees them, from one place, at one moment. */
 export class Viewpoint {
   readonly index: StoreIndex;
   private readonly takeawayRadiusKm: number;
   /** By store number. */
-  private readonly known = new Map<number, KnownStore>();
+  private readonly known: ReadonlyMap<number, KnownStore>;
 
   constructor(
     { catalog, settings }: Context,
@@ -33,10 +52,7 @@ export class Viewpoint {
   ) {
     this.index = catalog.index;
     this.takeawayRadiusKm = settings.region.takeawayRadiusKm;
-    known.forEach((history, id) => {
-      const indexed = this.index.get(id);
-      if (indexed) this.known.set(indexed.number, history);
-    });
+    this.known = byStoreNumber(known, this.index);
   }
 
   testFor(filters: StoreFilters) {
