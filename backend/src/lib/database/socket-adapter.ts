@@ -21,7 +21,9 @@ export function createSocketAdapter(pool: Pool, log: FastifyBaseLogger) {
     return client.once('end', () => client.release()).once('drain', onListening);
   }
 
-  const adapter = createAdapter({ connect, query: pool.query.bind(pool) } as Pool, {
+  // These two are all that the adapter uses of a pool.
+  const lender = { connect, query: pool.query.bind(pool) } as unknown as Pool;
+  const adapter = createAdapter(lender, {
     cleanupInterval: NEVER_MS,
     errorHandler: (err: Error) => log.warn({ err }, 'could not reach the other servers'),
   });
