@@ -1,3 +1,4 @@
+import { maxHeaderSize } from 'node:http';
 import fastify, { type FastifyInstance, type FastifyRequest, LogController } from 'fastify';
 import { validatorCompiler } from 'fastify-type-provider-zod';
 import type { ZodType } from 'zod';
@@ -6,8 +7,9 @@ import type { Basics, Context } from './context';
 import { startSweeping } from './jobs/sweep';
 import { logRequest } from './lib/log';
 import { paths } from './lib/paths';
-import { answerWithProblem } from './middleware/problems';
+import { answerBrokenRequest, answerWithProblem } from './middleware/problems';
 import { addSecurityHeaders } from './middleware/security-headers';
+import { ARRIVAL_LIMITS, hangUpOnEndlessBody } from './middleware/slow-senders';
 import { accountHandlers } from './routes/accounts';
 import { catalogHandlers } from './routes/catalog';
 import { serveDocs } from './routes/docs';
@@ -62,6 +64,10 @@ export async function buildServer(parts: ServerParts): Promise<Server> {
     logController: new LogController({ disableRequestLogging: true }),
     trustProxy: settings.TRUST_PROXY,
     frameworkErrors: answerWithProblem,
+    clientErrorHandler: answerBrokenRequest,
+    // Each route's schema limits its own parameters, and says which one is too long.
+    routerOptions: { maxParamLength: maxHeaderSize },
+    ...ARRIVAL_LIMITS,
   });
   app.decorate('originOf', parts.originOf);
   app.setValidatorCompiler(validatorCompiler);
@@ -73,6 +79,7 @@ export async function buildServer(parts: ServerParts): Promise<Server> {
   );
   app.setErrorHandler(answerWithProblem);
   app.addHook('onResponse', logRequest);
+  app.addHook('onResponse', hangUpOnEndlessBody);
   addSecurityHeaders(app, settings);
 
   await serveDocs(app);

@@ -1,6 +1,5 @@
 import http, { type IncomingMessage, type RequestOptions } from 'node:http';
 import https from 'node:https';
-import { text } from 'node:stream/consumers';
 import { type PaymentMethod, paymentMethodSchema } from '@home-delivery/core';
 import { z } from 'zod';
 import type { Basics } from '../context';
@@ -9,6 +8,8 @@ import { SECOND } from '../lib/time';
 /** Checkout may wait for both, and together they stay under the app's own 10 seconds. */
 const METHODS_TIMEOUT_MS = 2 * SECOND;
 export const GATEWAY_TIMEOUT_MS = 7 * SECOND;
+
+const MAX_ANSWER_BYTES = 256 * 1024;
 
 const methodsAnswer = z.object({ items: z.array(paymentMethodSchema) });
 const chargeAnswer = z.discriminatedUnion('state', [
@@ -29,13 +30,25 @@ interface Charge {
   returnUrl: string;
 }
 
+/** With a limit, so that a gateway gone wrong can't fill the memory. */
+async function readText(response: AsyncIterable<Buffer>) {
+  const chunks: Buffer[] = [];
+  let length = 0;
+  for await (const chunk of response) {
+    length += chunk.length;
+    if (length > MAX_ANSWER_BYTES) throw new Error("The gateway's answer is too long");
+    chunks.push(chunk);
+  }
+  return new TextDecoder().decode(Buffer.concat(chunks));
+}
+
 /** On Node's own client, which takes a fraction of the processor time that `fetch` does. */
 async function exchangeJson(url: URL, options: RequestOptions, body?: object): Promise<unknown> {
   const response = await new Promise<IncomingMessage>((resolve, reject) => {
     const request = (url.protocol === 'https:' ? https : http).request(url, options, resolve);
     request.on('error', reject).end(body && JSON.stringify(body));
   });
-  const answer = await text(response);
+  const answer = await readText(response);
   const { statusCode = 0 } = response;
   if (statusCode >= 300) throw new Error(`The gateway answered ${statusCode}`);
   return JSON.parse(answer);

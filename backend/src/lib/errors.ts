@@ -34,7 +34,9 @@ export const againstRule = (code: string, detail: string, members?: Members) =>
   new Refusal(422, code, detail, members);
 
 export const unavailable = () =>
-  new Refusal(503, 'unavailable', "We can't do that just now. Try again in a moment.");
+  new Refusal(503, 'unavailable', "We can't do that just now. Try again in a moment.", {
+    retryAfterSeconds: 2,
+  });
 
 /** A mistake in a command, a setting or a file. The command line prints it without a stack. */
 export class OperatorError extends Error {

@@ -1,6 +1,5 @@
 import { APP_SCHEME, PAYMENT_RETURN_PATH } from '@home-delivery/core';
 import type { Context } from '../context';
-import { rateLimit } from '../middleware/rate-limits';
 import { listMessages } from '../services/chat/messages';
 import { checkOut } from '../services/checkout/checkout';
 import { cancelCheckout, getCheckout } from '../services/checkout/groups';
@@ -19,15 +18,11 @@ import { addReview, listReviews, updateReview } from '../services/reviews/review
 import { partnerOrderHandlers } from './partner/orders';
 import type { Handlers } from './router';
 
-function checkoutHandlers(context: Context) {
-  const limitUploads = rateLimit(context.settings, 'upload');
-  return {
+const checkoutHandlers = (context: Context) =>
+  ({
     listPaymentMethods: ({ userId }) => listPaymentMethods(context, userId),
     listPickupSlots: ({ params }) => listPickupSlots(context, params.id),
-    async uploadPrescription({ userId, body }) {
-      await limitUploads(userId);
-      return uploadPhoto(context, userId, body);
-    },
+    uploadPrescription: ({ userId, body }) => uploadPhoto(context, userId, body),
     getPrescription: ({ userId, params }) => readOwnPhoto(context, userId, params.id),
     quoteCheckout: ({ userId, body }) => quoteCheckout(context, userId, body),
     checkout({ userId, body, headers, request }) {
@@ -40,8 +35,7 @@ function checkoutHandlers(context: Context) {
     findCheckout: ({ userId, params }) =>
       getCheckout(context, { userId, idempotencyKey: params.key }),
     cancelCheckout: ({ userId, params }) => cancelCheckout(context, userId, params.id),
-  } satisfies Partial<Handlers>;
-}
+  }) satisfies Partial<Handlers>;
 
 const orderHandlers = (context: Context) =>
   ({

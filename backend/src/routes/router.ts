@@ -10,9 +10,8 @@ import {
 } from '@home-delivery/core';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import type { Context } from '../context';
-import { Refusal } from '../lib/errors';
-import { type Caller, callerCheck, type Callers } from '../middleware/caller';
-import { rateLimit } from '../middleware/rate-limits';
+import { admission } from '../middleware/admission';
+import type { Caller, Callers } from '../middleware/caller';
 import { routeSchema } from './route-schema';
 
 declare module 'fastify' {
@@ -33,7 +32,24 @@ export type Handlers = {
   ) => RouteReply<Routes[Name]> | Promise<RouteReply<Routes[Name]>>;
 };
 
-const UNLIMITED: readonly Route[] = [routes.getHealth, routes.getLiveness];
+type BodyKind = 'json' | 'bytes' | 'none';
+
+const bodyKindOf = (route: Route): BodyKind =>
+  route.upload ? 'bytes' : route.body ? 'json' : 'none';
+
+/** Makes a scope read bodies in this way. Only JSON has to say what type it is. */
+function readBodiesAs(kind: BodyKind, scope: FastifyInstance) {
+  if (kind === 'json') return;
+  scope.removeAllContentTypeParsers();
+  if (kind === 'bytes') {
+    scope.addContentTypeParser('*', { parseAs: 'buffer' }, (_request, bytes, parsed) => {
+      parsed(null, bytes);
+    });
+  } else {
+    // Many clients name a type on every POST, with or without a body.
+    scope.addContentTypeParser('*', (_request, _unread, parsed) => parsed(null));
+  }
+}
 
 function send(route: Route, reply: FastifyReply, result: unknown) {
   reply.header('cache-control', 'no-store');
@@ -45,23 +61,8 @@ function send(route: Route, reply: FastifyReply, result: unknown) {
 }
 
 /** Serves the route table: checks who is calling, parses the request, and calls its handler. */
-export function serveRoutes(app: FastifyInstance, context: Context, handlers: Partial<Handlers>) {
-  const identify = callerCheck(context);
-  const limitCustomer = rateLimit(context.settings, 'customer');
-  const limitAddress = rateLimit(context.settings, 'address');
-
-  async function admit(route: Route, request: FastifyRequest) {
-    const caller = await identify(route.access, request.headers.authorization).catch(
-      async (error: unknown) => {
-        if (error instanceof Refusal && error.status === 401) await limitAddress(request.ip);
-        throw error;
-      },
-    );
-    if ('userId' in caller) await limitCustomer(caller.userId);
-    else if (route.access === 'anyone' && !UNLIMITED.includes(route))
-      await limitAddress(request.ip);
-    request.caller = caller;
-  }
+export function serveRoutes(app: FastifyInstance, context: Context, handlers: Handlers) {
+  const admit = admission(context);
 
   function serve(scope: FastifyInstance, name: RouteName) {
     const route: Route = routes[name];
@@ -71,7 +72,9 @@ export function serveRoutes(app: FastifyInstance, context: Context, handlers: Pa
       url: API_PREFIX + route.path,
       schema: routeSchema(name, route),
       ...(route.bodyLimit && { bodyLimit: route.bodyLimit }),
-      onRequest: (request) => admit(route, request),
+      async onRequest(request, reply) {
+        request.caller = await admit(route, request, reply);
+      },
       async handler(request, reply) {
         const { params, query, headers, caller } = request;
         const body = route.upload ? (request.body ?? Buffer.alloc(0)) : request.body;
@@ -84,18 +87,13 @@ export function serveRoutes(app: FastifyInstance, context: Context, handlers: Pa
     });
   }
 
-  const names = Object.keys(handlers) as RouteName[];
-  const isUpload = (name: RouteName) => 'upload' in routes[name];
-
   app.decorateRequest('caller', null);
-  for (const name of names) if (!isUpload(name)) serve(app, name);
-  void app.register((uploads, _options, done) => {
-    // An upload is judged by its content, whatever type it claims to be.
-    uploads.removeAllContentTypeParsers();
-    uploads.addContentTypeParser('*', { parseAs: 'buffer' }, (_request, bytes, parsed) => {
-      parsed(null, bytes);
+  const names = Object.keys(routes) as RouteName[];
+  for (const kind of ['json', 'bytes', 'none'] as const) {
+    void app.register((scope, _options, done) => {
+      readBodiesAs(kind, scope);
+      for (const name of names) if (bodyKindOf(routes[name]) === kind) serve(scope, name);
+      done();
     });
-    for (const name of names.filter(isUpload)) serve(uploads, name);
-    done();
-  });
+  }
 }

@@ -1,8 +1,10 @@
-import { extname, sep } from 'node:path';
+import { existsSync } from 'node:fs';
+import { extname, join, sep } from 'node:path';
 import fastifyStatic from '@fastify/static';
 import type { FastifyInstance } from 'fastify';
 import { notFound } from '../lib/errors';
 
+const SHELL = 'index.html';
 const NOT_THE_APP = /^\/(api|docs|demo)(\/|$)/;
 
 /** Expo puts a hash of the content in these files' names. */
@@ -24,8 +26,9 @@ export async function serveWebBuild(app: FastifyInstance, root: string) {
     const [path = ''] = request.url.split('?');
     const wantsPage = request.headers.accept?.includes('text/html') === true || !extname(path);
     const isRead = request.method === 'GET' || request.method === 'HEAD';
-    const isShell = path === '/' || path === '/index.html';
-    if (!isRead || !wantsPage || isShell || NOT_THE_APP.test(path)) throw notFound('page');
-    return reply.sendFile('index.html');
+    if (!isRead || !wantsPage || NOT_THE_APP.test(path)) throw notFound('page');
+    // Looked for each time, since the web build can come and go under a running server.
+    if (!existsSync(join(root, SHELL))) throw notFound('page');
+    return reply.sendFile(SHELL);
   });
 }

@@ -10,10 +10,19 @@ export const isLockedOut = mentions(/SQLITE_BUSY|database is locked/);
 
 export const isDeadlock = mentions(/deadlock detected|TransactionWriteConflict/);
 
+const OUTAGE_SIGNS = [
+  /SQLITE_(BUSY|FULL|IOERR|CANTOPEN|READONLY)|database is locked/,
+  /\bE(CONN(REFUSED|RESET)|PIPE|TIMEDOUT|(HOST|NET)UNREACH|NOTFOUND|AI_AGAIN)\b/,
+  /DatabaseNotReachable|ConnectionClosed|SocketTimeout|TooManyConnections/,
+  /Connection terminated|connection error|timeout exceeded/,
+  // Prisma gave up on a transaction that took too long.
+  /code: 'P2028'/,
+  // PostgreSQL's classes for connections, resources, shutdowns and disks; a held lock; a standby.
+  /originalCode: '(08|53|57|58|55P03|25006|25P03)/,
+];
+
 /** The database is locked, full, restarting or out of reach: worth trying again later. */
-export const isOutage = mentions(
-  /SQLITE_(BUSY|FULL|IOERR|CANTOPEN|READONLY)|database is locked|ECONNREFUSED|ECONNRESET|DatabaseNotReachable|ConnectionClosed|SocketTimeout|Connection terminated|connection error|timeout exceeded|Query read timeout|originalCode: '(08|53|55P03|57)/,
-);
+export const isOutage = mentions(new RegExp(OUTAGE_SIGNS.map(({ source }) => source).join('|')));
 
 const hasCode = (code: string) => (error: unknown) =>
   error instanceof Error && 'code' in error && error.code === code;

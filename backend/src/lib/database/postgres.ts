@@ -1,3 +1,4 @@
+import type { Socket } from 'node:net';
 import { PrismaPg } from '@prisma/adapter-pg';
 import pg from 'pg';
 import { PrismaClient as PostgresClient } from '../../generated/postgres/client';
@@ -7,6 +8,9 @@ import { isDeadlock } from './faults';
 import { migrate } from './migrate';
 
 const CONNECT_TIMEOUT_MS = 3000;
+/** Both are under the 10 seconds that the app waits for an answer. */
+const LOCK_TIMEOUT_MS = 7000;
+const SILENCE_TIMEOUT_MS = 8000;
 const MAX_TRIES = 3;
 
 function openPool(connectionString: string, config: pg.PoolConfig) {
@@ -18,6 +22,17 @@ function openPool(connectionString: string, config: pg.PoolConfig) {
   // A connection that drops would end the process if nobody listened. The pool replaces it.
   const ignore = () => undefined;
   return pool.on('error', ignore).on('connect', (client) => client.on('error', ignore));
+}
+
+/** A pool whose queries fail, and don't hang, when the database is locked or stops answering. */
+function openQueryPool(url: string, max: number, setting: string) {
+  const socketOf = (client: pg.PoolClient) => client.connection.stream as Socket;
+  const options = `-c lock_timeout=${LOCK_TIMEOUT_MS} -c ${setting}`;
+  // The driver's own `query_timeout` would put a connection back with its transaction still open.
+  return openPool(url, { max, options })
+    .on('connect', (client) => socketOf(client).on('timeout', () => socketOf(client).destroy()))
+    .on('acquire', (client) => socketOf(client).setTimeout(SILENCE_TIMEOUT_MS))
+    .on('release', (_error, client) => socketOf(client).setTimeout(0));
 }
 
 async function prepare(pool: pg.Pool) {
@@ -40,10 +55,15 @@ const clientOn = (pool: pg.Pool) =>
   new PostgresClient({ adapter: new PrismaPg(pool) }) as unknown as PrismaClient;
 
 export async function openPostgres(url: string): Promise<Database> {
-  const writers = openPool(url, { max: 10 });
-  const readers = openPool(url, { max: 8, options: '-c default_transaction_read_only=on' });
-  const pool = openPool(url, { max: 4 });
-  await prepare(writers);
+  // A server that vanishes in mid-transaction must not keep its locks from the others.
+  const writers = openQueryPool(
+    url,
+    10,
+    `idle_in_transaction_session_timeout=${SILENCE_TIMEOUT_MS}`,
+  );
+  const readers = openQueryPool(url, 8, 'default_transaction_read_only=on');
+  const pool = openPool(url, { max: 4, keepAlive: true });
+  await prepare(pool);
   const writer = clientOn(writers);
 
   return {

@@ -2,6 +2,7 @@ import { type CheckoutBody, HANDOVER, type Quote } from '@home-delivery/core';
 import type { Context } from '../../context';
 import type { CheckoutGroup } from '../../generated/sqlite/client';
 import type { Transaction } from '../../lib/database/database';
+import { isOutage } from '../../lib/database/faults';
 import { againstRule, conflict } from '../../lib/errors';
 import { newId, sha256 } from '../../lib/ids';
 import { later } from '../../lib/time';
@@ -60,6 +61,20 @@ async function holdSlots(tx: Transaction, groupId: string, { baskets }: Cart) {
   }
 }
 
+/** The card may be charged by the time that the database fails, so that is no plain refusal. */
+async function charge(context: Context, userId: string, group: CheckoutGroup) {
+  try {
+    const placed = await pursueCharge(context, group);
+    return await (placed
+      ? toGroup(context, placed)
+      : readCheckout(context, { userId, id: group.id }));
+  } catch (err) {
+    if (!isOutage(err)) throw err;
+    context.log.error({ err }, "could not record a charge's outcome");
+    return toGroup(context, { ...group, orders: [] });
+  }
+}
+
 /**
  * Writes a pending group under its key, calls the gateway outside any transaction, and then
  * writes the result. Whatever interrupts that, the sweep finishes from the pending group.
@@ -106,7 +121,5 @@ export async function checkOut(
     }),
   );
   if (earlier) return readCheckout(context, { userId, id: earlier.id });
-
-  const placed = orders ? { ...group, orders } : await pursueCharge(context, group);
-  return placed ? toGroup(context, placed) : readCheckout(context, { userId, id });
+  return orders ? toGroup(context, { ...group, orders }) : charge(context, userId, group);
 }

@@ -4,6 +4,7 @@ import {
   id,
   idParams,
   instant,
+  listOf,
   pageOf,
   priceMinor,
   requiredText,
@@ -26,7 +27,7 @@ const checkoutLineSchema = z.object({
   qty: z.int().min(1).max(MAX_QTY),
   /** The price that the customer saw. */
   priceMinor,
-  prescriptionIds: z.array(id).max(MAX_PHOTOS_PER_LINE).default([]),
+  prescriptionIds: listOf(id, { max: MAX_PHOTOS_PER_LINE }).default([]),
 });
 
 export const checkoutBodySchema = z.object({
@@ -39,17 +40,15 @@ export const checkoutBodySchema = z.object({
   expectedTotalMinor: amountMinor.optional(),
   /** Where the gateway's own page returns to: the phone app, or the web build. */
   returnTo: z.enum(['app', 'web']).default('web'),
-  stores: z
-    .array(
-      z.object({
-        storeId: id,
-        fulfilment: fulfilmentSchema,
-        pickupAt: sentInstant.nullish(),
-        lines: z.array(checkoutLineSchema).min(1).max(MAX_STORE_LINES),
-      }),
-    )
-    .min(1)
-    .max(MAX_CART_STORES),
+  stores: listOf(
+    z.object({
+      storeId: id,
+      fulfilment: fulfilmentSchema,
+      pickupAt: sentInstant.nullish(),
+      lines: listOf(checkoutLineSchema, { min: 1, max: MAX_STORE_LINES }),
+    }),
+    { min: 1, max: MAX_CART_STORES },
+  ),
 });
 export type CheckoutRequest = z.input<typeof checkoutBodySchema>;
 export type CheckoutBody = z.output<typeof checkoutBodySchema>;

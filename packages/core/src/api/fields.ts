@@ -14,6 +14,16 @@ export const text = (max: number) =>
 export const requiredText = (max: number, whenEmpty = 'Fill this in') =>
   text(max).min(1, whenEmpty);
 
+/** Zod checks every item before the length, so a list that is far too long is cut short first. */
+export const listOf = <Item extends z.ZodType>(
+  item: Item,
+  { min = 0, max, tooMany }: { min?: number; max: number; tooMany?: string },
+) =>
+  z.preprocess(
+    (sent: z.input<Item>[]) => (Array.isArray(sent) ? sent.slice(0, max + 1) : sent),
+    z.array(item).min(min).max(max, tooMany),
+  );
+
 export const id = z
   .string()
   .regex(/^[A-Za-z0-9._-]{1,64}$/, 'Use 1 to 64 of A-Z, a-z, 0-9, dot, underscore and hyphen');
@@ -33,8 +43,8 @@ export const point = z.object({ lat: latitude, lng: longitude });
 export const instant = z.string().meta({ format: 'date-time' });
 /** A moment that we are sent, with any offset. */
 export const sentInstant = z.iso
-  .datetime({ offset: true })
-  .refine((value) => /^2\d{3}-/.test(value), 'Use a year from 2000 to 2999');
+  .datetime({ offset: true, abort: true })
+  .refine((value) => Date.parse(value) >= 0, 'Use a time from 1970 on');
 
 export const queryNumber = <Schema extends z.ZodType<number>>(schema: Schema) =>
   z.preprocess(
