@@ -42,8 +42,9 @@ export function Composer({ orderId, canSend }: { orderId: string; canSend: boole
           value={draft}
           error={typed ? error?.issues[0]?.message : null}
           returnKeyType="send"
-          // The web build knows only the older name for keeping the focus.
-          {...{ submitBehavior: 'submit', blurOnSubmit: false }}
+          submitBehavior="submit"
+          // eslint-disable-next-line @typescript-eslint/no-deprecated -- the web knows no newer name
+          blurOnSubmit={false}
           onChangeText={(changed) => setDraft(orderId, changed)}
           onSubmitEditing={send}
         />

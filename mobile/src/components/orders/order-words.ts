@@ -56,5 +56,3 @@ export function countdownText(order: Order, now: number) {
   const verb = isDelivery(order.fulfilment) ? 'Arriving' : 'Ready';
   return minutes > 0 ? `${verb} in ${durationText(minutes)}` : `${verb} soon`;
 }
-
-export { joinFacts } from '@/lib/join-facts';

@@ -10,9 +10,9 @@ import { MINUTE_MS, travelMinutes } from './travel';
 
 export { COUNTER_MINUTES, type PickupStop, type RunStart };
 
-export const MAX_RUN_STOPS = 20;
+const MAX_RUN_STOPS = 20;
 /** An order due this long after the first belongs to another trip. */
-export const RUN_WINDOW_HOURS = 3;
+const RUN_WINDOW_HOURS = 3;
 /** Setting off later than necessary never brings a visit nearer to closing time than this. */
 const CLOSING_MARGIN_MS = 10 * MINUTE_MS;
 
