@@ -20,12 +20,12 @@ export function SavedAddressRows({ addresses, onChosen }: SavedAddressRowsProps)
   const format = useFormat();
   const own = useOwnPosition();
   const { place } = usePlace();
-  const origin = own ?? place;
 
   return (
     <View role="radiogroup" aria-label="Saved addresses" className="gap-2">
       {addresses.map((address) => {
         const isChosen = address.id === place?.address?.id;
+        const from = own ?? (isChosen ? null : place);
         return (
           <PlaceRow
             key={address.id}
@@ -35,16 +35,8 @@ export function SavedAddressRows({ addresses, onChosen }: SavedAddressRowsProps)
             icon={iconOfLabel(address.label)}
             title={address.label}
             subtitle={address.line}
-            trailing={
-              <>
-                {origin && (own ?? !isChosen) && (
-                  <Text variant="secondary" numeric>
-                    {format.distance(distanceKm(origin, address))}
-                  </Text>
-                )}
-                <RadioMark checked={isChosen} />
-              </>
-            }
+            value={from ? format.distance(distanceKm(from, address)) : undefined}
+            trailing={<RadioMark checked={isChosen} />}
             onPress={() => {
               haptics.light();
               chooseAddress(address);

@@ -47,8 +47,6 @@ interface MapViewProps extends PropsWithChildren {
   keepsCenter?: boolean;
   /** Called whenever the map comes to rest. */
   onCameraChange?: (change: CameraChange) => void;
-  /** A press that is on no marker. */
-  onPress?: () => void;
   className?: string;
   style?: StyleProp<ViewStyle>;
   ref?: Ref<MapHandle>;
@@ -67,7 +65,6 @@ export function MapView({
   still = false,
   keepsCenter = false,
   onCameraChange,
-  onPress,
   className,
   style,
   ref,
@@ -119,7 +116,7 @@ export function MapView({
           ref={engine}
           start={sentTo ?? asked}
           markers={ownMarker ? [ownMarker, ...markers] : markers}
-          {...{ size, insets, lines, own, still, keepsCenter, onPress }}
+          {...{ size, insets, lines, own, still, keepsCenter }}
           onCustomerMove={() => (movedByCustomer.current = true)}
           onRest={(camera) => {
             restingZoom.current = camera.zoom;

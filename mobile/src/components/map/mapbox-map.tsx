@@ -72,7 +72,6 @@ function ReadyMap({ ref, start, markers, lines, own, still, insets, ...props }: 
       logoPosition={{ bottom, left: 8 }}
       attributionPosition={{ bottom, left: 96 }}
       scaleBarPosition={{ bottom: bottom + 28, left: 8 }}
-      onPress={props.onPress}
       onCameraChanged={({ properties, gestures }) => {
         zoomNow.current = properties.zoom;
         if (gestures.isGestureActive) props.onCustomerMove();

@@ -60,7 +60,6 @@ export interface EngineProps {
   own: Fix | null;
   still: boolean;
   keepsCenter: boolean;
-  onPress?: () => void;
   onCustomerMove: () => void;
   onRest: (camera: Camera) => void;
 }

@@ -1,10 +1,10 @@
 import type { Fix } from '@home-delivery/core';
 import { queryOptions } from '@tanstack/react-query';
 import {
-  Accuracy,
   getCurrentPositionAsync,
   getForegroundPermissionsAsync,
   hasServicesEnabledAsync,
+  LocationAccuracy,
   type LocationOptions,
 } from 'expo-location';
 import { queryClient } from '../query-client';
@@ -45,7 +45,7 @@ export const ownPositionQuery = queryOptions({
     const permission = await getForegroundPermissionsAsync().catch(() => null);
     if (!permission?.granted) return null;
     const outcome = await readPositionInTime({
-      accuracy: Accuracy.Balanced,
+      accuracy: LocationAccuracy.Balanced,
       mayShowUserSettingsDialog: false,
     });
     return typeof outcome === 'string' ? null : outcome;
@@ -56,7 +56,7 @@ export const ownPositionQuery = queryOptions({
 export async function locate(): Promise<Fix | LocateFailure> {
   const answer = await locationPermission.ask().catch(() => 'denied' as const);
   if (answer !== 'allowed') return answer;
-  const outcome = await readPositionInTime({ accuracy: Accuracy.High });
+  const outcome = await readPositionInTime({ accuracy: LocationAccuracy.High });
   if (typeof outcome !== 'string') queryClient.setQueryData(ownPositionQuery.queryKey, outcome);
   return outcome;
 }

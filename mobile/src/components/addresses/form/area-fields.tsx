@@ -51,7 +51,7 @@ export function AreaFields({ form, pinning }: { form: AddressFormApi; pinning: P
           {...input}
           control={control}
           name="postalCode"
-          className="min-w-[10.5rem] flex-1"
+          className="shrink grow basis-[10.5rem]"
           onChangeText={(text) => {
             pinning.noteTyped('postalCode', text);
             setTyping(true);
@@ -67,7 +67,7 @@ export function AreaFields({ form, pinning }: { form: AddressFormApi; pinning: P
           autoComplete={CITY_AUTOFILL}
           textContentType="addressCity"
           enterKeyHint="next"
-          className="min-w-[6rem] flex-1"
+          className="shrink grow basis-[9rem]"
           onChangeText={(text) => pinning.noteTyped('city', text)}
           onSubmitEditing={() => form.setFocus('line')}
         />

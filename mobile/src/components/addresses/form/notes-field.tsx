@@ -24,6 +24,8 @@ export function NotesField({ form }: { form: AddressFormApi }) {
         label="Delivery notes"
         placeholder="For the agent: gate code, which bell"
         counter={MAX_NOTES_LENGTH}
+        multiline
+        style={{ minHeight: 64 }}
       />
       <View className="flex-row flex-wrap gap-x-1.5">
         {PHRASES.map((phrase) => {

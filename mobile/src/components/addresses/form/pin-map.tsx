@@ -2,6 +2,7 @@ import { distanceKm, type Fix, type Point } from '@home-delivery/core';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import { type Ref, useRef, useState } from 'react';
 import { View } from 'react-native';
+import { MAP_LETTERING } from '@/components/map/lettering';
 import { type CameraChange, type MapHandle, MapView } from '@/components/map/map-view';
 import { DropPin } from '@/components/map/pins';
 import { Button } from '@/components/ui/button';
@@ -73,7 +74,7 @@ export function PinMap({ pinning, label, ref }: PinMapProps) {
       </View>
       <View pointerEvents="none" className="absolute inset-x-4 top-3 items-center">
         <View className="rounded-full bg-toast px-3 py-1">
-          <Text variant="secondary" weight="semibold" color="white" maxFontSizeMultiplier={1.4}>
+          <Text {...MAP_LETTERING} color="white">
             Move the map to your door
           </Text>
         </View>
@@ -89,7 +90,7 @@ export function PinMap({ pinning, label, ref }: PinMapProps) {
         icon={LocateFixed}
         label="Use my location"
         busy={locating.busy}
-        className="absolute bottom-2 right-3"
+        className="absolute bottom-[18px] right-3"
         onPress={locating.start}
       />
     </MapView>

@@ -29,7 +29,7 @@ export function PinNotices({ pinning: { pin, fix, locating }, isMissed }: PinNot
           tone={isMissed ? 'danger' : 'neutral'}
           icon={MapPin}
           title={isMissed ? 'Place the pin first' : 'Where is it?'}
-          message="Enter a postal code, use your location or move the map."
+          message="Use a postal code, your location or the map."
           className="min-h-[82px] justify-center"
         />
       )}

@@ -17,7 +17,7 @@ import { useTouch } from './use-touch';
 export function DrawnMap({ ref, ...props }: EngineProps) {
   const { size, insets, markers, lines, own, still, keepsCenter, onCustomerMove } = props;
   const { live, drawn, steer } = useCamera(props);
-  const { moves, taps, wasJustDragged } = useTouch(live, props);
+  const { moves, doubleTap, wasJustDragged } = useTouch(live, props);
   const reach = { width: size.width + 2 * OVERDRAW, height: size.height + 2 * OVERDRAW };
   const tiles = useTiles(tilesFor(drawn, reach));
 
@@ -46,7 +46,7 @@ export function DrawnMap({ ref, ...props }: EngineProps) {
     <Surface still={still} onPan={pan} onZoom={zoom}>
       <GestureDetector gesture={moves} touchAction={still ? 'auto' : 'none'}>
         <View collapsable={false} style={StyleSheet.absoluteFill}>
-          <GestureDetector gesture={taps} touchAction={still ? 'auto' : 'none'}>
+          <GestureDetector gesture={doubleTap} touchAction={still ? 'auto' : 'none'}>
             <View collapsable={false} style={StyleSheet.absoluteFill} />
           </GestureDetector>
           {/* A new view gets a new drawing, so that picture and position change in one frame. */}

@@ -2,16 +2,10 @@ import { View } from 'react-native';
 import { Text } from '@/components/ui/text';
 import { useFormat } from '@/hooks/use-format';
 import { kmPerPoint } from '../camera';
+import { MAP_LETTERING } from '../lettering';
 import type { Camera } from '../types';
 
 const LONGEST_BAR = 72;
-/** It keeps its size when text is enlarged, as the street names do, or it would hide the map. */
-const SMALL_PRINT = {
-  variant: 'tiny',
-  color: 'muted',
-  allowFontScaling: false,
-  style: { fontSize: 11, lineHeight: 15 },
-} as const;
 const SHORT_UNITS = { km: { label: 'm', km: 0.001 }, mi: { label: 'ft', km: 0.0003048 } };
 
 /** The largest of 1, 2, 5, 10, 20 and so on that is at most `amount`. */
@@ -36,22 +30,20 @@ export function Legend({ camera, credits, bottom }: LegendProps) {
   return (
     <View
       pointerEvents="none"
-      className="absolute left-3 max-w-[52%] items-start gap-0.5"
-      style={{ bottom: bottom + 6 }}
+      className="absolute inset-x-3 items-start gap-1"
+      style={{ bottom: bottom + 4 }}
     >
-      <View
-        accessible
-        role="img"
-        aria-label={`Scale: ${amount} ${unit.label}`}
-        className="border-x border-b border-muted pl-1"
-        style={{ width: (amount * unit.km) / kmPerPoint(camera) }}
-      >
-        <Text {...SMALL_PRINT} color="trackInk" weight="medium" className="w-20">
+      <View accessible role="img" aria-label={`Scale: ${amount} ${unit.label}`}>
+        <Text {...MAP_LETTERING} color="trackInk" weight="medium">
           {`${amount} ${unit.label}`}
         </Text>
+        <View
+          className="h-1 border-x border-b border-muted"
+          style={{ width: (amount * unit.km) / kmPerPoint(camera) }}
+        />
       </View>
       {credits.length > 0 && (
-        <Text {...SMALL_PRINT} weight="regular" className="rounded bg-card px-1">
+        <Text {...MAP_LETTERING} color="muted" weight="regular" className="rounded bg-card px-1">
           {credits.join(' · ')}
         </Text>
       )}

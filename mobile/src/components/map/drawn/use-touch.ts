@@ -21,7 +21,7 @@ const DRAG_ECHO = { duration: 200, reduceMotion: ReduceMotion.Never };
 
 /** Drag, flick, pinch and double tap. They run on the UI thread. */
 export function useTouch(live: SharedValue<Viewpoint>, props: Omit<EngineProps, 'ref'>) {
-  const { size, still, keepsCenter, onCustomerMove, onPress } = props;
+  const { size, still, keepsCenter, onCustomerMove } = props;
   /** 1 during a drag, and fading to 0 just after it. */
   const dragging = useSharedValue(0);
 
@@ -76,14 +76,9 @@ export function useTouch(live: SharedValue<Viewpoint>, props: Omit<EngineProps, 
       live.set(withTiming({ ...zoomedAt(1, x, y) }, motion.normal));
     });
 
-  const tap = Gesture.Tap()
-    .runOnJS(true)
-    .maxDistance(TAP_SLOP)
-    .onStart(() => onPress?.());
-
   return {
     moves: Gesture.Simultaneous(drag, pinch),
-    taps: Gesture.Simultaneous(doubleTap, tap),
+    doubleTap,
     /** A mouse that drags the map by a marker ends with a click on that marker. */
     wasJustDragged: () => dragging.get() > 0,
   };
