@@ -7,7 +7,7 @@ const onDatabase = (dialect: string, include: string[]) => ({
 
 export default defineConfig({
   test: {
-    testTimeout: 60_000,
+    testTimeout: process.env.LONG_FAULT_RUN ? 60 * 60_000 : 60_000,
     hookTimeout: 60_000,
     // Every file builds its own server and database, so files can share loaded modules.
     isolate: false,
@@ -16,7 +16,7 @@ export default defineConfig({
       { extends: true, test: { name: 'core', include: ['packages/core/tests/**/*.test.ts'] } },
       onDatabase('sqlite', ['{backend,demo,cli}/tests/**/*.test.ts']),
       ...(process.env.TEST_POSTGRES_URL
-        ? [onDatabase('postgres', ['backend/tests/**/*.test.ts'])]
+        ? [onDatabase('postgres', ['backend/tests/**/*.test.ts', 'cli/tests/faults/*.test.ts'])]
         : []),
     ],
   },

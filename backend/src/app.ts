@@ -8,7 +8,7 @@ import { startSweeping } from './jobs/sweep';
 import { logRequest } from './lib/log';
 import { paths } from './lib/paths';
 import { answerBrokenRequest, answerWithProblem } from './middleware/problems';
-import { addSecurityHeaders } from './middleware/security-headers';
+import { securityHeaders } from './middleware/security-headers';
 import { ARRIVAL_LIMITS, hangUpOnEndlessBody } from './middleware/slow-senders';
 import { accountHandlers } from './routes/accounts';
 import { catalogHandlers } from './routes/catalog';
@@ -59,11 +59,14 @@ export async function buildServer(parts: ServerParts): Promise<Server> {
     ordering: await openOrdering(basics),
   };
 
+  const secure = securityHeaders(settings);
   const app: FastifyInstance = fastify({
     loggerInstance: log,
     logController: new LogController({ disableRequestLogging: true }),
     trustProxy: settings.TRUST_PROXY,
-    frameworkErrors: answerWithProblem,
+    // These come before any hook has run.
+    frameworkErrors: (error, request, reply) =>
+      secure(request, reply, () => answerWithProblem(error, request, reply)),
     clientErrorHandler: answerBrokenRequest,
     // Each route's schema limits its own parameters, and says which one is too long.
     routerOptions: { maxParamLength: maxHeaderSize },
@@ -80,7 +83,7 @@ export async function buildServer(parts: ServerParts): Promise<Server> {
   app.setErrorHandler(answerWithProblem);
   app.addHook('onResponse', logRequest);
   app.addHook('onResponse', hangUpOnEndlessBody);
-  addSecurityHeaders(app, settings);
+  app.addHook('onRequest', secure);
 
   await serveDocs(app);
   serveRoutes(app, context, {

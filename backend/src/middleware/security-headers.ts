@@ -1,4 +1,4 @@
-import type { FastifyInstance } from 'fastify';
+import type { FastifyReply, FastifyRequest } from 'fastify';
 import helmet from 'helmet';
 import type { Settings } from '../lib/settings';
 
@@ -27,15 +27,16 @@ function headersWith(settings: Settings, scripts: string[]) {
   });
 }
 
-export function addSecurityHeaders(app: FastifyInstance, settings: Settings) {
+/** Returns the hook that sets the headers. */
+export function securityHeaders(settings: Settings) {
   const strict = headersWith(settings, ["'self'"]);
   // The API reference starts itself with an inline script, and shows nobody's data.
   const forDocs = headersWith(settings, ["'self'", "'unsafe-inline'"]);
 
-  app.addHook('onRequest', (request, reply, done) => {
+  return (request: FastifyRequest, reply: FastifyReply, done: () => void) => {
     const setHeaders = request.routeOptions.url?.startsWith('/docs') ? forDocs : strict;
     setHeaders(request.raw, reply.raw, () => {
       done();
     });
-  });
+  };
 }

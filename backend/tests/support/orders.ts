@@ -16,14 +16,17 @@ import { addStore, kmNorth } from './catalog';
 import { startTestServer, type TestServer } from './server';
 
 /** One server and its gateway for a whole test file. Each test starts with both in good order. */
-export function shopForFile(settings: RawSettings = {}) {
+export function shopForFile(
+  settings: RawSettings = {},
+  parts: Parameters<typeof startTestServer>[0] = {},
+) {
   const server = {} as TestServer;
   const gateway = {} as TestGateway;
   beforeAll(async () => {
     Object.assign(gateway, await startTestGateway());
     Object.assign(
       server,
-      await startTestServer({ settings: { ...gateway.settings, ...settings } }),
+      await startTestServer({ ...parts, settings: { ...gateway.settings, ...settings } }),
     );
   });
   afterEach(() => {

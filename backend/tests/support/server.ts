@@ -3,6 +3,7 @@ import type { FastifyPluginCallback } from 'fastify';
 import { afterAll, beforeAll } from 'vitest';
 import { buildServer, type ServerParts } from '../../src/app';
 import { sweep } from '../../src/jobs/sweep';
+import type { Database } from '../../src/lib/database/database';
 import { openDatabase } from '../../src/lib/database/open';
 import { newId } from '../../src/lib/ids';
 import { createLog } from '../../src/lib/log';
@@ -26,6 +27,20 @@ interface Options extends Partial<Omit<ServerParts, 'settings'>> {
   plugin?: FastifyPluginCallback;
   /** Share this database, and leave it in place. */
   place?: Awaited<ReturnType<typeof newDatabasePlace>>;
+}
+
+type Profile = { name?: string; phone?: string; dateOfBirth?: string | null };
+
+/** A signed-in customer with a complete profile. */
+export async function addCustomer(db: Database, now = new Date(), profile: Profile = {}) {
+  const id = newId();
+  const token = await db.write(async (tx) => {
+    const identity = { id, authProvider: 'google', providerUserId: newId() } as const;
+    const details = { name: 'Maya Okafor', phone: '+12025550123', dateOfBirth: '1990-05-17' };
+    await tx.user.create({ data: { ...identity, ...details, ...profile, createdAt: now } });
+    return startSession(tx, id, 'Test phone', now);
+  });
+  return { id, token };
 }
 
 /** The real server on loopback, on a new database, with a clock that a test can set. */
@@ -72,16 +87,9 @@ export async function startTestServer({
       fixedTime = new Date(clock().getTime() + minutes * 60_000);
     },
     sweep: () => sweep(context),
-    /** A signed-in customer with a complete profile. */
-    async customer(profile: { name?: string; phone?: string; dateOfBirth?: string | null } = {}) {
-      const id = newId();
-      const token = await db.write(async (tx) => {
-        const identity = { id, authProvider: 'google', providerUserId: newId() } as const;
-        const details = { name: 'Maya Okafor', phone: '+12025550123', dateOfBirth: '1990-05-17' };
-        await tx.user.create({ data: { ...identity, ...details, ...profile, createdAt: clock() } });
-        return startSession(tx, id, 'Test phone', clock());
-      });
-      return { id, token, api: apiWith(token) };
+    async customer(profile?: Profile) {
+      const customer = await addCustomer(db, clock(), profile);
+      return { ...customer, api: apiWith(customer.token) };
     },
     async stop() {
       await app.close();

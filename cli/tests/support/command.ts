@@ -49,6 +49,7 @@ export async function startCommand(args: string[], surroundings: Surroundings) {
   const apiWith = (token?: string) => createApi({ origin: () => origin, token: () => token });
   return {
     origin,
+    pid: child.pid,
     output,
     apiWith,
     storeSystem: apiWith(STORE_KEY),

@@ -4,7 +4,6 @@ import {
   id,
   idParams,
   instant,
-  listOf,
   pageOf,
   priceMinor,
   requiredText,
@@ -27,7 +26,7 @@ const checkoutLineSchema = z.object({
   qty: z.int().min(1).max(MAX_QTY),
   /** The price that the customer saw. */
   priceMinor,
-  prescriptionIds: listOf(id, { max: MAX_PHOTOS_PER_LINE }).default([]),
+  prescriptionIds: z.array(id).max(MAX_PHOTOS_PER_LINE).default([]),
 });
 
 export const checkoutBodySchema = z.object({
@@ -40,15 +39,17 @@ export const checkoutBodySchema = z.object({
   expectedTotalMinor: amountMinor.optional(),
   /** Where the gateway's own page returns to: the phone app, or the web build. */
   returnTo: z.enum(['app', 'web']).default('web'),
-  stores: listOf(
-    z.object({
-      storeId: id,
-      fulfilment: fulfilmentSchema,
-      pickupAt: sentInstant.nullish(),
-      lines: listOf(checkoutLineSchema, { min: 1, max: MAX_STORE_LINES }),
-    }),
-    { min: 1, max: MAX_CART_STORES },
-  ),
+  stores: z
+    .array(
+      z.object({
+        storeId: id,
+        fulfilment: fulfilmentSchema,
+        pickupAt: sentInstant.nullish(),
+        lines: z.array(checkoutLineSchema).min(1).max(MAX_STORE_LINES),
+      }),
+    )
+    .min(1)
+    .max(MAX_CART_STORES),
 });
 export type CheckoutRequest = z.input<typeof checkoutBodySchema>;
 export type CheckoutBody = z.output<typeof checkoutBodySchema>;

@@ -14,16 +14,6 @@ export const text = (max: number) =>
 export const requiredText = (max: number, whenEmpty = 'Fill this in') =>
   text(max).min(1, whenEmpty);
 
-/** Zod checks every item before the length, so a list that is far too long is cut short first. */
-export const listOf = <Item extends z.ZodType>(
-  item: Item,
-  { min = 0, max, tooMany }: { min?: number; max: number; tooMany?: string },
-) =>
-  z.preprocess(
-    (sent: z.input<Item>[]) => (Array.isArray(sent) ? sent.slice(0, max + 1) : sent),
-    z.array(item).min(min).max(max, tooMany),
-  );
-
 export const id = z
   .string()
   .regex(/^[A-Za-z0-9._-]{1,64}$/, 'Use 1 to 64 of A-Z, a-z, 0-9, dot, underscore and hyphen');

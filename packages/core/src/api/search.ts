@@ -2,7 +2,6 @@ import { z } from 'zod';
 import { categorySchema, MAX_QUERY_LENGTH, productSchema, storeSchema } from './catalog';
 import {
   instant,
-  listOf,
   pageOf,
   pageQuery,
   point,
@@ -140,11 +139,10 @@ export const searchRoutes = {
     summary:
       'The fewest open stores that cover a shopping list, and a cheaper plan if there is one',
     body: point.extend({
-      wanted: listOf(requiredText(MAX_QUERY_LENGTH), {
-        min: 1,
-        max: MAX_LIST_ITEMS,
-        tooMany: `A list can have up to ${MAX_LIST_ITEMS} items`,
-      }),
+      wanted: z
+        .array(requiredText(MAX_QUERY_LENGTH))
+        .min(1)
+        .max(MAX_LIST_ITEMS, `A list can have up to ${MAX_LIST_ITEMS} items`),
       mode: z.enum(SHOPPING_MODES),
     }),
     reply: z.object({ plans: z.array(listPlanSchema) }),

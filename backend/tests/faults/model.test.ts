@@ -1,0 +1,165 @@
+import { FULFILMENTS, HANDOVER } from '@home-delivery/core';
+import fc from 'fast-check';
+import { expect, test } from 'vitest';
+import {
+  addShop,
+  addShopper,
+  AGENT,
+  at,
+  basket,
+  outcomeOf,
+  report,
+  shopForFile,
+} from '../support/orders';
+import { checkLedger } from './support/ledger';
+import { JOBS, model, nextStatus, owedMinor } from './support/model';
+import { showFigures, sized } from './support/run';
+
+const { server, gateway } = shopForFile({ STORE_ANSWER_MINUTES: '30' });
+const seen = new Set<string>();
+let stepCount = 0;
+
+async function same(what: string, call: Promise<unknown>, expected: string) {
+  expect(await outcomeOf(call), what).toBe(expected);
+  seen.add(`${what}: ${expected}`);
+}
+
+const reportAs = (by, order, status) =>
+  same(
+    status,
+    report(by === 'store' ? server.storeSystem : server.deliverySystem, order, {
+      status,
+      pickupCode: order.pickupCode ?? undefined,
+    }),
+    model.report(order, by, status),
+  );
+
+/** What can be done to an order, each checked against the model's answer. */
+const ACTIONS = {
+  cancel: ({ api }, order) => same('cancel', api.cancelOrder(at(order)), model.cancel(order)),
+  review: ({ api }, order) =>
+    same('review', api.addReview({ ...at(order), body: { stars: 5 } }), model.review(order)),
+  arrive: ({ api }, order) =>
+    same(
+      'arrive',
+      api.announceArrival({ ...at(order), body: { state: 'here' } }),
+      model.arrive(order),
+    ),
+  assignAgent: (_, order) =>
+    same(
+      'agent',
+      server.deliverySystem.assignAgent({ ...at(order), body: AGENT }),
+      model.assignAgent(order),
+    ),
+  message: (_, order) =>
+    same(
+      'message',
+      server.deliverySystem.sendAgentMessage({ ...at(order), body: { text: 'Hi' } }),
+      model.message(order),
+    ),
+  anyReport: (_, order, { by, status }) => reportAs(by, order, status),
+  nextReport(_, order) {
+    const status = nextStatus(order);
+    return reportAs(JOBS.store.includes(status) ? 'store' : 'delivery', order, status);
+  },
+};
+
+function takePlaced(world, { orders, paymentMethodId }) {
+  for (const { id, fulfilment, totalMinor, pickupCode } of orders) {
+    const kind = { isTakeaway: fulfilment === 'takeaway', byCard: paymentMethodId !== HANDOVER };
+    world.orders.push({ id, totalMinor, pickupCode, ...kind, steps: ['placed'] });
+  }
+}
+
+async function pay(world, { fulfilments, paymentMethodId, isReplyLost }) {
+  const cart = fulfilments.map((fulfilment, index) => basket(world.shops[index], { fulfilment }));
+  if (isReplyLost) gateway.misbehave('drop-reply');
+  const paying = world.maya.pay(cart, { paymentMethodId });
+  await same('pay', paying, world.pending ? 'payment_pending' : 'ok');
+  gateway.recover();
+  if (world.pending) return;
+
+  const group = await paying;
+  if (isReplyLost && paymentMethodId !== HANDOVER) world.pending = group;
+  const isPlaced = !world.pending && paymentMethodId !== 'test-declined';
+  expect(group.orders).toHaveLength(isPlaced ? cart.length : 0);
+  takePlaced(world, group);
+}
+
+async function giveUp(world) {
+  if (world.pending) await same('give up', world.maya.api.cancelCheckout(at(world.pending)), 'ok');
+  world.pending = null;
+}
+
+/** Long enough for a payment to settle, or for it and every unanswered order to lapse. */
+async function wait(world, { isLong }) {
+  server.passMinutes(isLong ? 31 : 0.2);
+  await server.sweep();
+  if (isLong) world.orders.forEach(model.cancel);
+  if (!world.pending) return;
+  const group = await world.maya.rereadGroup(world.pending);
+  expect(group.paymentState).toBe(
+    group.paymentMethodId === 'test-ok' && !isLong ? 'paid' : 'failed',
+  );
+  takePlaced(world, group);
+  world.pending = null;
+}
+
+function act(world, { action, which, ...details }) {
+  const order = world.orders.at(-1 - (which % world.orders.length));
+  return order && ACTIONS[action](world.maya, order, details);
+}
+
+const STEPS = { pay, giveUp, wait, act };
+const stepOf = (kind, weight, fields = {}) => ({
+  weight,
+  arbitrary: fc.record({ kind: fc.constant(kind), ...fields }),
+});
+const actOn = (weight, action) =>
+  stepOf('act', weight, {
+    action,
+    which: fc.nat(1),
+    by: fc.constantFrom('store', 'delivery'),
+    status: fc.constantFrom(...JOBS.store, ...JOBS.delivery),
+  });
+const anyStep = fc.oneof(
+  stepOf('pay', 4, {
+    fulfilments: fc.array(fc.constantFrom(...FULFILMENTS), { minLength: 1, maxLength: 2 }),
+    paymentMethodId: fc.constantFrom('test-ok', 'test-ok', 'test-declined', HANDOVER),
+    isReplyLost: fc.constantFrom(false, false, true),
+  }),
+  stepOf('giveUp', 1),
+  stepOf('wait', 2, { isLong: fc.boolean() }),
+  actOn(16, fc.constantFrom(...Object.keys(ACTIONS))),
+  actOn(12, fc.constant('nextReport')),
+  actOn(3, fc.constant('assignAgent')),
+);
+
+test('random steps by a customer, a store and an agent end as the model says', async () => {
+  const shops = [await addShop(server), await addShop(server)];
+  const story = fc.array(anyStep, { maxLength: 80, size: 'max' });
+
+  const property = fc.asyncProperty(story, async (steps) => {
+    const world = { shops, maya: await addShopper(server), orders: [], pending: null };
+    for (const step of steps) await STEPS[step.kind](world, step);
+    await wait(world, { isLong: true });
+    stepCount += steps.length;
+
+    for (const order of world.orders) {
+      const { timeline, refundedMinor, review } = await world.maya.reread(order);
+      expect(timeline.map(({ status }) => status)).toEqual(order.steps);
+      expect([refundedMinor, Boolean(review)]).toEqual([
+        owedMinor(order),
+        Boolean(order.isReviewed),
+      ]);
+    }
+  });
+  await fc.assert(property, { numRuns: sized(12, 200) });
+
+  await checkLedger(server.context.db, gateway.ledger);
+  // The stories got far enough to mean something.
+  expect([...seen]).toEqual(
+    expect.arrayContaining(['delivered: ok', 'collected: ok', 'cancel: ok']),
+  );
+  showFigures({ stepCount, kindsOfOutcome: seen.size });
+});

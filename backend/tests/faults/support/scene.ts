@@ -1,0 +1,159 @@
+import type { RouteName } from '@home-delivery/core';
+import { newId } from '../../../src/lib/ids';
+import { startSession } from '../../../src/services/accounts/sessions';
+import { CENTRE, storeInput } from '../../support/catalog';
+import {
+  addShop,
+  addShopper,
+  addressAt,
+  advance,
+  AGENT,
+  at,
+  basket,
+  blankImage,
+  takeaway,
+  uploadPhoto,
+} from '../../support/orders';
+import type { TestServer } from '../../support/server';
+
+/** A request that succeeds for the right caller, and who that is. */
+export interface Example {
+  /** `owner` is the one customer whose things the request names. */
+  for: 'anyone' | 'customers' | 'owner' | 'store' | 'delivery' | 'partners';
+  params?: object;
+  query?: object;
+  headers?: object;
+  body?: unknown;
+}
+
+/** In every private text of the scene's customer. */
+export const SECRET = 'Quillfeather';
+
+async function furnish(server: TestServer) {
+  const maya = await addShopper(server, { name: `Maya ${SECRET}` });
+  const { api } = maya;
+  const pharmacy = await addShop(server, { products: [{ prescriptionRequired: true }] });
+  const [shop, closingDown] = [await addShop(server), await addShop(server)];
+  const photo = await uploadPhoto(api);
+  const address = await api.addAddress({ body: { ...addressAt(1), line: SECRET } });
+  const lines = [{ ...basket(pharmacy).lines[0], prescriptionIds: [photo.id] }];
+  const prescribed = basket(pharmacy, { lines, pickupAt: null });
+
+  const order = await maya.order(prescribed, { addressId: address.id });
+  const [pickup, collected] = [await maya.order(takeaway(shop)), await maya.order(takeaway(shop))];
+  await advance(server, collected);
+  await api.announceArrival({ ...at(pickup), body: { state: 'here', note: SECRET } });
+  await server.deliverySystem.sendAgentMessage({ ...at(order), body: { text: SECRET } });
+  await api.recordSearch({ body: { query: SECRET } });
+  const pending = await maya.pay([basket(shop)], { paymentMethodId: 'test-confirm' }, SECRET);
+  await server.context.db.write((tx) => startSession(tx, maya.id, SECRET, new Date()));
+  const device = (await api.listDevices()).items.find(({ current }) => !current);
+  const things = { photo, address, prescribed, order, pickup, collected, pending, device };
+  return { maya, shop, closingDown, ...things };
+}
+
+/** A customer with one of everything, and an example of every route, in an order that works. */
+export async function setScene(server: TestServer) {
+  const scene = await furnish(server);
+  const { maya, shop, closingDown, photo, address, order, pickup, collected, pending } = scene;
+  const provider = { params: { provider: 'google' } };
+  const nearby = { for: 'customers', query: { ...CENTRE, q: 'milk' } } as const;
+  const review = { for: 'owner', ...at(collected), body: { stars: 4, text: 'Good' } } as const;
+  const cart = {
+    addressId: maya.address.id,
+    paymentMethodId: 'test-ok',
+    tip: { percent: 5 },
+    stores: [scene.prescribed],
+  };
+  const product = {
+    ...shop.products[0],
+    description: 'Fresh',
+    imageUrl: '/milk.png',
+    inStock: true,
+  };
+  const { storeId, ...item } = product;
+  const signIn = {
+    redirectUri: `${server.origin}/auth/done`,
+    challenge: 'c'.repeat(43),
+    state: 's',
+  };
+
+  const examples: Record<RouteName, Example> = {
+    getHealth: { for: 'anyone' },
+    getLiveness: { for: 'anyone' },
+    getConfig: { for: 'anyone' },
+    startSignIn: { for: 'anyone', ...provider, query: signIn },
+    receiveProviderRedirect: { for: 'anyone', ...provider, query: { state: 's', code: 'c' } },
+    receiveProviderForm: { for: 'anyone', ...provider, body: Buffer.from('state=s') },
+    finishSignIn: { for: 'anyone', ...provider, body: { code: 'c', verifier: 'v' } },
+
+    getMe: { for: 'customers' },
+    updateMe: { for: 'owner', body: { defaultAddressId: maya.address.id } },
+    exportMe: { for: 'customers' },
+    listDevices: { for: 'customers' },
+    signOutDevice: { for: 'owner', ...at(scene.device) },
+    listAddresses: { for: 'customers' },
+    addAddress: { for: 'customers', body: addressAt(2) },
+    updateAddress: { for: 'owner', ...at(address), body: addressAt(2) },
+    deleteAddress: { for: 'owner', ...at(address) },
+    geocode: { for: 'customers', query: { postalCode: '10001', ...CENTRE } },
+    getMap: { for: 'customers', query: { bbox: '-74,40,-73,41' } },
+    getMapStart: { for: 'customers' },
+
+    listStores: nearby,
+    countStores: nearby,
+    getCoverage: { for: 'customers', query: CENTRE },
+    listOrderAgain: { for: 'customers', query: CENTRE },
+    listBuyAgain: { for: 'customers', query: CENTRE },
+    planList: { for: 'customers', body: { ...CENTRE, wanted: ['milk'], mode: 'delivery' } },
+    listRecentSearches: { for: 'customers' },
+    recordSearch: { for: 'customers', body: { query: 'bread' } },
+    forgetSearches: { for: 'customers' },
+    getStore: { for: 'customers', ...at(shop) },
+    listProducts: { for: 'customers', ...at(shop) },
+    lookUpProducts: { for: 'customers', body: { ids: [item.id] } },
+    listPickupSlots: { for: 'customers', ...at(shop) },
+
+    listPaymentMethods: { for: 'customers' },
+    uploadPrescription: { for: 'customers', body: await blankImage(8, 8).png().toBuffer() },
+    getPrescription: { for: 'owner', ...at(photo) },
+    getCheckout: { for: 'owner', ...at(pending) },
+    findCheckout: { for: 'owner', params: { key: SECRET } },
+    cancelCheckout: { for: 'owner', ...at(pending) },
+    quoteCheckout: { for: 'owner', body: cart },
+    checkout: { for: 'owner', headers: { 'idempotency-key': newId() }, body: cart },
+
+    listOrders: { for: 'customers' },
+    getOrder: { for: 'owner', ...at(order) },
+    listMessages: { for: 'owner', ...at(order) },
+    announceArrival: { for: 'owner', ...at(pickup), body: { state: 'on_my_way' } },
+    addReview: review,
+    updateReview: review,
+    listReviews: { for: 'customers', ...at(shop) },
+    listNotifications: { for: 'customers' },
+    markNotificationsRead: { for: 'customers', body: { orderId: order.id } },
+
+    listEvents: { for: 'partners' },
+    listPartnerOrders: { for: 'partners' },
+    getPartnerOrder: { for: 'partners', ...at(order) },
+    reportStatus: { for: 'store', ...at(pickup), body: { status: 'accepted' } },
+    getOrderPrescription: { for: 'store', params: { id: order.id, photoId: photo.id } },
+    assignAgent: { for: 'delivery', ...at(order), body: AGENT },
+    reportPosition: { for: 'delivery', ...at(order), body: CENTRE },
+    listAgentMessages: { for: 'delivery', ...at(order) },
+    sendAgentMessage: { for: 'delivery', ...at(order), body: { text: 'Hello' } },
+    cancelOrder: { for: 'owner', ...at(order) },
+
+    putProducts: { for: 'store', ...at({ id: storeId }), body: { items: [item] } },
+    putStore: {
+      for: 'store',
+      ...at(shop),
+      body: storeInput({ tags: ['dairy'], priorRating: { avg: 4, count: 9 } }),
+    },
+    deleteProduct: { for: 'store', ...at(closingDown.products[0]) },
+    deleteStore: { for: 'store', ...at(closingDown) },
+    deleteMe: { for: 'customers' },
+    signOut: { for: 'customers' },
+  };
+  return { ...scene, examples };
+}
