@@ -182,7 +182,9 @@ test("history follows the customer, works offline and is nobody else's", async (
 
   await test.step('a search is recorded when submitted or opened, once', async () => {
     await field(page).pressSequentially('sourdough');
-    await button(page, /^Green Basket/).click();
+    await result(page, 'Green Basket')
+      .getByRole('button', { name: /^Green/ })
+      .click();
     await button(page, 'Back').click();
     await field(page).fill('RAMEN');
     await field(page).press('Enter');

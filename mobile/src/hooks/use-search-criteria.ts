@@ -1,16 +1,28 @@
 import { useLocalSearchParams } from 'expo-router';
-import { useEffect, useEffectEvent, useState } from 'react';
-import { type Criteria, criteriaFromUrl, filtersToUrl } from '@/lib/search/criteria';
+import { useEffect, useEffectEvent, useMemo, useState } from 'react';
+import {
+  type Criteria,
+  criteriaFromUrl,
+  filtersToUrl,
+  type UrlParams,
+} from '@/lib/search/criteria';
 import { readSearchText } from '@/lib/search/search-text';
 import { useDebounced } from './use-debounced';
 import { useSetUrlParams } from './use-set-url-params';
 
 /** The search lives in the URL, so it survives a reload and the way back from a store. */
 export function useSearchCriteria() {
-  const { q: urlText, filters, sort } = criteriaFromUrl(useLocalSearchParams());
+  // The router makes new params on each render. As text they compare equal, and results keep still.
+  const params = JSON.stringify(useLocalSearchParams());
+  const {
+    q: urlText,
+    filters,
+    sort,
+  } = useMemo(() => criteriaFromUrl(JSON.parse(params) as UrlParams), [params]);
   const setParams = useSetUrlParams();
   const [text, setText] = useState(urlText);
   const settledText = useDebounced(text);
+  const asked = useMemo(() => readSearchText(settledText), [settledText]);
 
   // The URL trails the typing. Any other change of it comes from a link, and replaces the text.
   const [seenUrlText, setSeenUrlText] = useState(urlText);
@@ -20,16 +32,15 @@ export function useSearchCriteria() {
   }
 
   const putInUrl = useEffectEvent((q: string) => {
-    if (q !== urlText && readSearchText(q).kind !== 'refused') setParams({ q: q || undefined });
+    if (q !== urlText && asked.kind !== 'refused') setParams({ q: q || undefined });
   });
   useEffect(() => putInUrl(settledText), [settledText]);
 
   return {
     text,
     setText,
-    asked: readSearchText(settledText),
-    filters,
-    sort,
+    asked,
+    criteria: { q: asked.kind === 'words' ? asked.words : '', filters, sort },
     refine: (criteria: Criteria) => setParams(filtersToUrl(criteria)),
   };
 }

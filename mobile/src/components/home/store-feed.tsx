@@ -1,8 +1,14 @@
-import { CATEGORIES, type Category, type Point } from '@home-delivery/core';
+import {
+  CATEGORIES,
+  type Category,
+  type ListedStore,
+  type Point,
+  type ShoppingMode,
+} from '@home-delivery/core';
 import { router } from 'expo-router';
 import MapIcon from 'lucide-react-native/icons/map';
 import StoreIcon from 'lucide-react-native/icons/store';
-import { useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 import { View } from 'react-native';
 import { OperatorNotice } from '@/components/account/operator-notice';
 import { FarFromAddressNotice } from '@/components/addresses/far-from-address-notice';
@@ -25,27 +31,43 @@ import { Greeting } from './greeting';
 import { ModeSwitch } from './mode-switch';
 import { OrderAgainRail } from './order-again-rail';
 
+const offers = (store: ListedStore, mode: ShoppingMode) =>
+  store.isOpen && (mode === 'takeaway' ? store.offersTakeaway : store.delivers);
+
+/** The sample of nearby stores stands in while a category loads for the first time. */
+function useOpenStores(
+  place: Point,
+  mode: ShoppingMode,
+  category: Category,
+  nearby: ListedStore[],
+) {
+  const way = mode === 'takeaway' ? { takeaway: true } : { delivers: true };
+  const listing = useStoreListing(
+    place,
+    { filters: { category, openNow: true, ...way } },
+    { saved: true },
+  );
+  const sample = nearby.filter((store) => store.category === category && offers(store, mode));
+  return { listing, stores: listing.isPending ? sample : itemsOf(listing.data) };
+}
+
 /** Home as a list: the open stores of one category that deliver here, or that offer takeaway. */
 export function StoreFeed({ place, onShowMap }: { place: Point; onShowMap: () => void }) {
   const [mode] = useShoppingMode();
   const { notice } = useConfig();
   const isPickup = mode === 'takeaway';
-  const [chosen, setChosen] = useState<Category>();
+  const nearby = itemsOf(useNearbyStores(place).data);
 
   // Until a tab is chosen, open on one that has something: at 2 a.m. that may be Medicine.
-  const open = itemsOf(useNearbyStores(place).data).filter(
-    (store) => store.isOpen && (isPickup ? store.offersTakeaway : store.delivers),
-  );
-  const category =
-    chosen ?? CATEGORIES.find((kind) => open.some((store) => store.category === kind)) ?? 'food';
+  const [chosen, setChosen] = useState<Category>();
+  const hasStores = (kind: Category) =>
+    nearby.some((store) => store.category === kind && offers(store, mode));
+  const category = chosen ?? CATEGORIES.find(hasStores) ?? 'food';
   const { label } = CATEGORY_LOOKS[category];
 
-  const filters = {
-    category,
-    openNow: true,
-    ...(isPickup ? { takeaway: true } : { delivers: true }),
-  };
-  const listing = useStoreListing(place, { filters }, { saved: true });
+  // The switch and the tabs answer at once, and the cards follow in a render of their own.
+  const shownMode = useDeferredValue(mode);
+  const { listing, stores } = useOpenStores(place, shownMode, useDeferredValue(category), nearby);
   const seeAll = () => router.navigate(`/search?category=${category}`);
 
   const header = (
@@ -88,14 +110,9 @@ export function StoreFeed({ place, onShowMap }: { place: Point; onShowMap: () =>
   return (
     <PagedList
       paging={listing}
-      // The sample of nearby stores stands in while a tab loads for the first time.
-      data={
-        listing.isPending
-          ? open.filter((store) => store.category === category)
-          : itemsOf(listing.data)
-      }
+      data={stores}
       keyExtractor={(store) => store.id}
-      renderItem={({ item }) => <StoreCard store={item} mode={mode} />}
+      renderItem={({ item }) => <StoreCard store={item} mode={shownMode} />}
       contentContainerStyle={PAGE_PADDING}
       ListHeaderComponent={header}
       ListEmptyComponent={<QueryState query={listing}>{() => nothingOpen}</QueryState>}

@@ -1,12 +1,13 @@
 import { activeFilters, type Point } from '@home-delivery/core';
 import ListChecks from 'lucide-react-native/icons/list-checks';
-import { useRef, useState } from 'react';
+import { useDeferredValue, useRef, useState } from 'react';
 import { type TextInput, View } from 'react-native';
 import { Chip } from '@/components/ui/chip';
 import { IconButton } from '@/components/ui/icon-button';
 import { Rail } from '@/components/ui/rail';
 import { SearchField } from '@/components/ui/search-field';
 import { useSearchCriteria } from '@/hooks/use-search-criteria';
+import type { Criteria } from '@/lib/search/criteria';
 import { joinList } from '@/lib/search/search-text';
 import { recordSearch, useRecentSearches } from '@/services/recent-searches';
 import { useNearbyStores } from '@/services/stores';
@@ -16,6 +17,9 @@ import { SearchResults } from './search-results';
 import { SearchStart } from './search-start';
 import { ShoppingList } from './shopping-list';
 import { useListPaste } from './use-list-paste';
+
+const isAsking = ({ q, filters, sort }: Required<Criteria>) =>
+  q !== '' || sort !== 'best' || activeFilters(filters).length > 0;
 
 function ListItems({ items, onChange }: { items: string[]; onChange: (text: string) => void }) {
   const without = (item: string) => joinList(items.filter((other) => other !== item));
@@ -30,16 +34,15 @@ function ListItems({ items, onChange }: { items: string[]; onChange: (text: stri
 
 /** One field for a store, a product or a whole list. What shows under it follows what it holds. */
 export function SearchPanel({ place }: { place: Point }) {
-  const { text, setText, asked, filters, sort, refine } = useSearchCriteria();
+  const { text, setText, asked, criteria, refine } = useSearchCriteria();
   const recent = useRecentSearches();
   const field = useRef<TextInput>(null);
   const [isWritingList, setWritingList] = useState(false);
   useListPaste(field, setText);
   useNearbyStores(place);
 
-  const q = asked.kind === 'words' ? asked.words : '';
-  const criteria = { q, filters, sort };
-  const isAsking = q !== '' || sort !== 'best' || activeFilters(filters).length > 0;
+  // A chip or a key shows at once, and the heavier results follow in a render of their own.
+  const shown = { asked: useDeferredValue(asked), criteria: useDeferredValue(criteria) };
   const writeList = () => setWritingList(true);
   function submit(query: string) {
     setText(query);
@@ -73,21 +76,26 @@ export function SearchPanel({ place }: { place: Point }) {
         )}
         {asked.kind === 'list' && <ListItems items={asked.items} onChange={setText} />}
       </View>
-      {asked.kind === 'list' && (
-        <ShoppingList place={place} items={asked.items} onChangeText={setText} />
+      {shown.asked.kind === 'list' && (
+        <ShoppingList place={place} items={shown.asked.items} onChangeText={setText} />
       )}
-      {asked.kind === 'words' && isAsking && (
-        <SearchResults place={place} criteria={criteria} onRefine={refine} onChangeText={setText} />
-      )}
-      {asked.kind === 'words' && !isAsking && (
-        <SearchStart
-          place={place}
-          recent={recent}
-          onSearch={submit}
-          onRefine={refine}
-          onWriteList={writeList}
-        />
-      )}
+      {shown.asked.kind === 'words' &&
+        (isAsking(shown.criteria) ? (
+          <SearchResults
+            place={place}
+            criteria={shown.criteria}
+            onRefine={refine}
+            onChangeText={setText}
+          />
+        ) : (
+          <SearchStart
+            place={place}
+            recent={recent}
+            onSearch={submit}
+            onRefine={refine}
+            onWriteList={writeList}
+          />
+        ))}
       <ListSheet visible={isWritingList} onSearch={submit} onClose={() => setWritingList(false)} />
     </>
   );

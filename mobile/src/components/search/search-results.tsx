@@ -16,6 +16,7 @@ import { filterLabel } from '@/lib/search/filter-labels';
 import { needsServer } from '@/lib/search/offline';
 import { recordSearch } from '@/services/recent-searches';
 import { itemsOf, useStoreListing } from '@/services/stores';
+import { useShoppingMode } from '@/stores/shopping-mode';
 import { ResultCard } from './result-card';
 import { SpellingNote } from './spelling-note';
 
@@ -58,6 +59,8 @@ export function SearchResults({ place, ...search }: SearchResultsProps) {
   const { criteria, onChangeText } = search;
   const format = useFormat();
   const listing = useStoreListing(place, criteria);
+  const [mode] = useShoppingMode();
+  const isPickup = mode === 'takeaway' || criteria.filters.takeaway === true;
   const answer = listing.data?.pages[0];
   const skipped = activeFilters(criteria.filters)
     .filter(needsServer)
@@ -96,7 +99,7 @@ export function SearchResults({ place, ...search }: SearchResultsProps) {
       renderItem={({ item }) => (
         <ResultCard
           store={item}
-          isPickup={criteria.filters.takeaway === true}
+          isPickup={isPickup}
           asked={answer?.correctedQuery ?? criteria.q}
           onOpen={open}
         />

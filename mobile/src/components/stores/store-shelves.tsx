@@ -15,6 +15,7 @@ import { EmptyState } from '@/components/ui/empty-state';
 import { IconButton } from '@/components/ui/icon-button';
 import { QueryState } from '@/components/ui/query-state';
 import { Text } from '@/components/ui/text';
+import { useOnline } from '@/hooks/use-online';
 import { ProductList, type ShelfRow } from './product-list';
 import { SectionChips } from './section-chips';
 import { StoreHero } from './store-hero';
@@ -22,17 +23,19 @@ import { useSections } from './use-sections';
 
 const BAR_HEIGHT = 56;
 const CHIPS_HEIGHT = 48;
+const BANNER_HEIGHT = 40;
 
 /** The store's picture, card and products, under a bar that takes over the chips as they leave. */
 export function StoreShelves({ store, onSearch }: { store: Store; onSearch: () => void }) {
   const { top } = useSafeAreaInsets();
+  const isOnline = useOnline();
   const list = useRef<FlashListRef<ShelfRow>>(null);
   const heroHeight = useRef(Infinity);
   const [isPinned, setPinned] = useState(false);
   const { products, rows, sections, current, earlier, goTo, followScroll } = useSections(
     store.id,
     list,
-    top + BAR_HEIGHT + CHIPS_HEIGHT,
+    top + BAR_HEIGHT + CHIPS_HEIGHT + (isOnline ? 0 : BANNER_HEIGHT),
   );
   const chips = <SectionChips sections={sections} current={current} onChoose={goTo} />;
   const buttons = isPinned ? 'quiet' : 'floating';
