@@ -21,6 +21,11 @@ jest.mock('expo-camera', () => {
   };
 });
 
+// Jest can't run `import()`, so the viewfinder is loaded up front. The browser tests load it on demand.
+jest.mock('@/components/checkout/camera-on-demand', () => ({
+  CameraOnDemand: jest.requireActual('@/components/checkout/viewfinder').Viewfinder,
+}));
+
 jest.mock('expo-image-manipulator', () => {
   const base64 =
     '/9j/2wBDACgcHiMeGSgjISMtKygwPGRBPDc3PHtYXUlkkYCZlo+AjIqgtObDoKrarYqMyP/L2u71////m8H////6/+b9//j/2wBDASstLTw1PHZBQXb4pYyl+Pj4+Pj4+Pj4+Pj4+Pj4+Pj4+Pj4+Pj4+Pj4+Pj4+Pj4+Pj4+Pj4+Pj4+Pj4+Pj4+Pj/wAARCAAIAAgDASIAAhEBAxEB/8QAFQABAQAAAAAAAAAAAAAAAAAAAAX/xAAUEAEAAAAAAAAAAAAAAAAAAAAA/8QAFQEBAQAAAAAAAAAAAAAAAAAAAAH/xAAUEQEAAAAAAAAAAAAAAAAAAAAA/9oADAMBAAIRAxEAPwCyAg//2Q==';
@@ -31,7 +36,8 @@ jest.mock('expo-image-manipulator', () => {
 
 /** Waits for a control to be there and usable, as a person would. */
 async function press(name: string | RegExp, role = 'button') {
-  fireEvent.press(await screen.findByRole(role, { name, disabled: false, busy: false }));
+  const control = await screen.findByRole(role, { name, disabled: false, busy: false });
+  await act(async () => fireEvent.press(control));
 }
 
 /** Inside `act`, since the app goes on rendering while the server answers. */

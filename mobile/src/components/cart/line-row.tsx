@@ -1,12 +1,12 @@
 import type { Category } from '@home-delivery/core';
 import Trash from 'lucide-react-native/icons/trash-2';
 import { View } from 'react-native';
+import { ProductTags } from '@/components/stores/product-tags';
 import { IconButton } from '@/components/ui/icon-button';
 import { Picture } from '@/components/ui/picture';
 import { Tag } from '@/components/ui/tag';
 import { Text } from '@/components/ui/text';
 import { editCartOrExplain } from '@/hooks/use-add-lines';
-import { useConfig } from '@/hooks/use-config';
 import { useFormat } from '@/hooks/use-format';
 import { removeLines } from '@/lib/cart/edits';
 import type { CartLine } from '@/lib/cart/model';
@@ -15,7 +15,6 @@ import { LineStepper } from './line-stepper';
 export function LineRow({ line, category }: { line: CartLine; category: Category }) {
   const { product, qty } = line;
   const { money } = useFormat();
-  const { minimumAge } = useConfig();
   const detail = qty > 1 ? `${money(product.priceMinor)} each` : product.description;
 
   return (
@@ -33,8 +32,7 @@ export function LineRow({ line, category }: { line: CartLine; category: Category
             {detail ? ` · ${detail}` : ''}
           </Text>
           {!product.inStock && <Tag tone="danger" label="Out of stock" />}
-          {product.prescriptionRequired && <Tag tone="info" label="Prescription" />}
-          {product.ageRestricted && <Tag tone="age" label={`${minimumAge}+`} />}
+          <ProductTags product={product} />
         </View>
       </View>
       {product.inStock ? (

@@ -5,25 +5,20 @@ import { Picture } from '@/components/ui/picture';
 import { Tag } from '@/components/ui/tag';
 import { Text } from '@/components/ui/text';
 import { useFormat } from '@/hooks/use-format';
-import { useNow } from '@/hooks/use-now';
 import { usePlace } from '@/hooks/use-place';
 import type { CartStore } from '@/lib/cart/model';
 import { distanceTo } from '@/lib/cart/preview';
 import { joinFacts } from '@/lib/join-facts';
+import { closingTime } from '@/lib/store-texts';
 import { useTravelMode } from '@/stores/travel-mode';
-
-/** A closing time further off than this would read as today's. */
-const CLOSING_SHOWN_WITHIN_MS = 20 * 3_600_000;
 
 /** Where a takeaway is collected, how far that is, and when the store closes. */
 export function PickupPlace({ store }: { store: CartStore }) {
   const { place } = usePlace();
   const { mode } = useTravelMode();
-  const { time } = useFormat();
-  const now = useNow();
+  const closes = closingTime(store, useFormat());
   const km = distanceTo(store, place);
   const where = joinFacts(store.address, km !== null && travelText(km, mode));
-  const { closesAt } = store;
 
   return (
     <View className="flex-row items-center gap-3">
@@ -33,9 +28,7 @@ export function PickupPlace({ store }: { store: CartStore }) {
           <Text variant="item" className="shrink">
             {store.name}
           </Text>
-          {closesAt && Date.parse(closesAt) - now < CLOSING_SHOWN_WITHIN_MS && (
-            <Tag tone="warning" icon={Clock} label={`Closes ${time(closesAt, store.timeZone)}`} />
-          )}
+          {closes ? <Tag tone="warning" icon={Clock} label={`Closes ${closes}`} /> : null}
         </View>
         {where ? <Text variant="secondary">{where}</Text> : null}
       </View>
