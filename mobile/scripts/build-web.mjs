@@ -22,12 +22,20 @@ function exportApp() {
   });
 }
 
+/** The app loads this chunk when it first needs it: see src/lib/shared-chunk.ts. */
+async function deferSharedChunk() {
+  const file = join(staging, 'index.html');
+  const tag = /<script src="([^"]*\/__common-[^"]*)" defer><\/script>/;
+  const html = await readFile(file, 'utf8');
+  await writeFile(file, html.replace(tag, '<meta name="shared-chunk" content="$1">'));
+}
+
 async function writeServiceWorker() {
   const { generateSW } = await import('workbox-build');
   await generateSW({
     globDirectory: staging,
     globPatterns: ['**/*'],
-    globIgnores: ['metadata.json'],
+    globIgnores: ['metadata.json', '**/sentry-*.js'],
     maximumFileSizeToCacheInBytes: 10_000_000,
     dontCacheBustURLsMatching: /^(_expo\/static|assets)\//,
     swDest: join(staging, 'service-worker.js'),
@@ -57,6 +65,7 @@ async function writeCompressedTwins() {
 
 const { values } = parseArgs({ options: { quick: { type: 'boolean' } } });
 exportApp();
+await deferSharedChunk();
 if (!values.quick) {
   await writeServiceWorker();
   await writeCompressedTwins();

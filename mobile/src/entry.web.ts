@@ -1,0 +1,7 @@
+import './lib/polyfills';
+import 'expo-router/entry';
+import './lib/shared-chunk';
+// Named here, these are part of the first script, and Sign-in needs no other.
+import './app/_layout';
+import './app/auth/done';
+import './app/sign-in';
