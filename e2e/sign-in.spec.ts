@@ -18,7 +18,7 @@ test('Check 1: first sign-in', async ({ page }) => {
 
   await expect(page.getByRole('heading', { name: 'Profile setup' })).toBeVisible();
   await expect(page.getByRole('textbox', { name: 'Name' })).not.toBeEmpty();
-  await page.goto('/orders');
+  await page.goto('/profile');
   await expect(page, 'there is no way round the setup').toHaveURL('/profile/setup');
   await page.getByLabel('Phone number').fill('202 555 0123');
   await expectAccessible(page);

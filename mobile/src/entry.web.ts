@@ -1,4 +1,5 @@
 import './lib/polyfills';
+import './lib/history-moves';
 import 'expo-router/entry';
 import './lib/shared-chunk';
 // Named here, these are part of the first script, and Sign-in needs no other.

@@ -5,12 +5,16 @@ import type { PropsWithChildren } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { ErrorScreen } from '@/components/session/error-screen';
 import { PageStack } from '@/components/session/page-stack';
+import { SignedIn } from '@/components/session/signed-in';
 import { Column } from '@/components/shell/column';
 import { ToastHost } from '@/components/shell/toast';
 import { useLaunch } from '@/hooks/use-launch';
 import { useServiceWorker } from '@/hooks/use-service-worker';
 import { queryClient } from '@/services/query-client';
 import { ThemeProvider } from '@/theme/theme-provider';
+
+/** Guarded from here, so that a visitor's browser never fetches their code. */
+const FOR_CUSTOMERS = ['(app)', 'profile/setup'];
 
 function Frame({ children }: PropsWithChildren) {
   return (
@@ -29,7 +33,7 @@ export default function RootLayout() {
   return (
     <QueryClientProvider client={queryClient}>
       <Frame>
-        <PageStack />
+        <PageStack screenLayout={({ route, children }) => FOR_CUSTOMERS.includes(route.name) ? <SignedIn>{children}</SignedIn> : children} />
         <ToastHost />
       </Frame>
     </QueryClientProvider>

@@ -1,5 +1,8 @@
 import { useIsFocused, usePathname } from 'expo-router';
 import { useEffect, useEffectEvent } from 'react';
+import { interceptHistoryMoves } from '@/lib/history-moves';
+
+const askBeforeClosing = (event: Event) => event.preventDefault();
 
 /** Holds back what the router can't: closing the tab, and the browser's Back and Forward. */
 export function useBrowserExit(isGuarded: boolean, ask: (leave: () => void) => void) {
@@ -9,24 +12,23 @@ export function useBrowserExit(isGuarded: boolean, ask: (leave: () => void) => v
 
   useEffect(() => {
     if (!isActive) return;
-    const listening = new AbortController();
-    const options = { signal: listening.signal, capture: true };
     const entry = () => ({ state: history.state as unknown, url: location.href });
     let here = entry();
 
-    function onMove(event: PopStateEvent) {
+    const stopIntercepting = interceptHistoryMoves((event) => {
       if (location.pathname === pathname) return void (here = entry());
       // The address has changed already. The router mustn't hear of it, and it is put back.
       event.stopImmediatePropagation();
       history.pushState(here.state, '', here.url);
       askFirst(() => {
-        listening.abort();
+        stopIntercepting();
         history.back();
       });
-    }
-
-    window.addEventListener('popstate', onMove, options);
-    window.addEventListener('beforeunload', (event) => event.preventDefault(), options);
-    return () => listening.abort();
+    });
+    window.addEventListener('beforeunload', askBeforeClosing);
+    return () => {
+      stopIntercepting();
+      window.removeEventListener('beforeunload', askBeforeClosing);
+    };
   }, [isActive, pathname]);
 }

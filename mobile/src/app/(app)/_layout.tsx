@@ -4,7 +4,6 @@ import { PaymentWatcher } from '@/components/checkout/payment-watcher';
 import { OrderPushes } from '@/components/notifications/order-pushes';
 import { OrderEvents } from '@/components/orders/order-events';
 import { PageStack } from '@/components/session/page-stack';
-import { SignedIn } from '@/components/session/signed-in';
 import { useMe } from '@/hooks/use-me';
 import { openSocket } from '@/services/socket';
 import { useSession } from '@/stores/session';
@@ -12,7 +11,7 @@ import { useSession } from '@/stores/session';
 /** A page opened by a link has the tabs under it, for the back key. */
 export const unstable_settings = { anchor: '(tabs)' };
 
-function CustomerPages() {
+export default function SignedInLayout() {
   const { name, phone } = useMe();
   const token = useSession((session) => session.token);
   useEffect(() => (token ? openSocket(token) : undefined), [token]);
@@ -25,13 +24,5 @@ function CustomerPages() {
       <OrderPushes />
       <PaymentWatcher />
     </>
-  );
-}
-
-export default function SignedInLayout() {
-  return (
-    <SignedIn>
-      <CustomerPages />
-    </SignedIn>
   );
 }

@@ -42,9 +42,7 @@ export default function NotificationsScreen() {
         {() => (
           <NotificationList
             notifications={notifications}
-            onEndReached={() => {
-              if (query.hasNextPage && !query.isFetching) void query.fetchNextPage();
-            }}
+            paging={query}
           />
         )}
       </QueryState>

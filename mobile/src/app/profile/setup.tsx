@@ -1,14 +1,13 @@
 import { router } from 'expo-router';
 import { ProfileForm } from '@/components/account/profile-form';
 import { OVER_THE_TABS } from '@/components/session/page-stack';
-import { SignedIn } from '@/components/session/signed-in';
 import { Button } from '@/components/ui/button';
 import { signOut } from '@/services/account';
 
 /** Outside the signed-in layout, which sends everyone without a name and a phone number here. */
 export default function ProfileSetupScreen() {
   return (
-    <SignedIn>
+    
       <ProfileForm
         title="Profile setup"
         intro="Welcome. Tell us who the orders are for, and then where to bring them."
@@ -17,6 +16,6 @@ export default function ProfileSetupScreen() {
       >
         <Button variant="text" label="Use another account" onPress={signOut} />
       </ProfileForm>
-    </SignedIn>
+    
   );
 }

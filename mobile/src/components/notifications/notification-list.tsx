@@ -1,5 +1,5 @@
 import type { OrderNotification } from '@home-delivery/core';
-import { FlashList } from '@shopify/flash-list';
+import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Package from 'lucide-react-native/icons/package';
@@ -7,19 +7,15 @@ import { View } from 'react-native';
 import { PAGE_PADDING } from '@/components/shell/page-body';
 import { Card } from '@/components/ui/card';
 import { IconTile } from '@/components/ui/icon-tile';
+import { PagedList } from '@/components/ui/paged-list';
 import { Text } from '@/components/ui/text';
 import { useFormat } from '@/hooks/use-format';
 import { dayNumber } from '@/lib/format';
-import { markNotificationsRead, pageAbout } from '@/services/notifications';
+import { pageAbout } from '@/services/notifications';
 
 function NotificationRow({ notification }: { notification: OrderNotification }) {
-  const { kind, orderId, title, body, at, read } = notification;
+  const { kind, title, body, at, read } = notification;
   const time = useFormat().time(at);
-
-  function open() {
-    if (!read) markNotificationsRead(orderId);
-    router.push(pageAbout(notification));
-  }
 
   return (
     <Card
@@ -27,7 +23,7 @@ function NotificationRow({ notification }: { notification: OrderNotification }) 
       className="flex-row items-center gap-3"
       selected={!read}
       aria-label={[!read && 'Unread', title, body, time].filter(Boolean).join(', ')}
-      onPress={open}
+      onPress={() => router.push(pageAbout(notification))}
     >
       <IconTile
         icon={kind === 'message' ? MessageCircle : Package}
@@ -55,10 +51,10 @@ function NotificationRow({ notification }: { notification: OrderNotification }) 
 
 interface NotificationListProps {
   notifications: OrderNotification[];
-  onEndReached: () => void;
+  paging: UseInfiniteQueryResult;
 }
 
-export function NotificationList({ notifications, onEndReached }: NotificationListProps) {
+export function NotificationList({ notifications, paging }: NotificationListProps) {
   const format = useFormat();
   const rows = notifications.map((notification, index) => {
     const newer = notifications[index - 1];
@@ -69,12 +65,11 @@ export function NotificationList({ notifications, onEndReached }: NotificationLi
   });
 
   return (
-    <FlashList
+    <PagedList
       data={rows}
       keyExtractor={(row) => row.notification.id}
       contentContainerStyle={PAGE_PADDING}
-      maintainVisibleContentPosition={{ disabled: true }}
-      onEndReached={onEndReached}
+      paging={paging}
       renderItem={({ item }) => (
         <View className="gap-2 pb-2">
           {item.startsDay && (

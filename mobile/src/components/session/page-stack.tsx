@@ -1,14 +1,15 @@
 import { DarkTheme, DefaultTheme, Stack, ThemeProvider } from 'expo-router';
+import type { ComponentProps } from 'react';
 import { Platform } from 'react-native';
 import { useColors, useScheme } from '@/theme/use-colors';
 
 /** A stack whose pages draw their own bars, on the page colour while one is loading. */
-export function PageStack() {
+export function PageStack(props: ComponentProps<typeof Stack>) {
   const base = useScheme() === 'dark' ? DarkTheme : DefaultTheme;
   const colors = { ...base.colors, background: useColors().page };
   return (
     <ThemeProvider value={{ ...base, colors }}>
-      <Stack screenOptions={{ headerShown: false }} />
+      <Stack screenOptions={{ headerShown: false }} {...props} />
     </ThemeProvider>
   );
 }

@@ -1,0 +1,48 @@
+import { gzipSync } from 'node:zlib';
+import { expect, test, waitForOfflineShell } from './support/fixtures';
+
+test('Sign-in shows after at most 700 kB of gzipped script, all from our own server', async ({ page, server }) => {
+  const scripts: Promise<Buffer>[] = [];
+  const origins = new Set<string>();
+  page.on('response', (response) => {
+    origins.add(new URL(response.url()).origin);
+    if (response.request().resourceType() === 'script') scripts.push(response.body());
+  });
+  await page.goto('/');
+  await expect(page.getByRole('button', { name: 'Continue with Google' })).toBeVisible();
+
+  const sizes = (await Promise.all(scripts)).map((script) => gzipSync(script).length);
+  expect(sizes.reduce((total, size) => total + size)).toBeLessThanOrEqual(700_000);
+  expect([...origins]).toEqual([server.origin]);
+});
+
+test("a screen whose code can't be loaded shows an error, and Retry recovers", async ({ page, customer }) => {
+  await page.route('**/js/web/profile-*.js', (route) => route.abort(), { times: 1 });
+  await page.goto('/profile');
+  await expect(page.getByText('Something went wrong')).toBeVisible();
+  await page.getByRole('button', { name: 'Retry' }).click();
+  await expect(page.getByText((await customer.api.getMe()).name)).toBeVisible();
+});
+
+test.describe('with the service worker', () => {
+  test.use({ serviceWorkers: 'allow' });
+
+  test('the app opens offline, at pages never visited too, and leaves the API and the demo alone', async ({ page, context, customer }) => {
+    await customer.address();
+    await page.goto('/');
+    await waitForOfflineShell(page);
+    await page.waitForFunction(() => localStorage.getItem('cache.queries')?.includes('Alder'));
+    for (const path of ['/api/health', '/docs/json', '/demo']) {
+      expect((await page.goto(path))?.fromServiceWorker(), path).toBe(false);
+    }
+
+    await context.setOffline(true);
+    await page.goto('/profile/details');
+    await expect(page.getByText("You're offline")).toBeVisible();
+    await expect(page.getByRole('textbox', { name: 'Name' })).toHaveValue('Maya Okafor');
+    await expect(page.getByRole('button', { name: 'Save' })).toBeDisabled();
+
+    await context.setOffline(false);
+    await expect(page.getByRole('button', { name: 'Save' })).toBeEnabled();
+  });
+});

@@ -1,0 +1,82 @@
+import { APP_SCHEME } from '@home-delivery/core';
+import * as Sentry from '@sentry/react-native';
+import { now, setClockBy } from '@/lib/clock';
+import { calendarDate, createFormat } from '@/lib/format';
+import { startCrashReports } from '@/services/crash-reports';
+import { createLocalPushService } from '@/services/push/local-push';
+import { startSentry } from '@/services/sentry';
+import appConfig from '../app.json';
+
+const DSN = 'https://key@127.0.0.1/1';
+const plain = (text) => text.replace(/\s/g, ' ');
+
+it('answers to the scheme that the server sends customers back to', () => {
+  expect(appConfig.expo.scheme).toBe(APP_SCHEME);
+});
+
+describe('formats', () => {
+  const us = createFormat({ country: 'US', currency: 'USD', currencyDigits: 2 }, 'en-US');
+  const finland = createFormat({ country: 'FI', currency: 'EUR', currencyDigits: 2 }, 'en-GB');
+
+  it('use miles where people do', () => {
+    expect([0, 1.61, 16.05].map(us.distance)).toEqual(['0.1 mi', '1.0 mi', '10 mi']);
+    expect([0.64, 14.2].map(finland.distance)).toEqual(['0.6 km', '14 km']);
+  });
+
+  it("tell the day and the time by the store's zone and the server's clock", () => {
+    setClockBy('Wed, 06 Jan 2021 23:30:00 GMT');
+    const inAnHour = now() + 3_600_000;
+    expect(plain(us.dayAndTime('2021-01-07T00:30:00Z', 'America/Chicago'))).toBe('Today, 6:30 PM');
+    expect(finland.day(inAnHour, 'Europe/London')).toBe('Tomorrow');
+    expect(calendarDate(inAnHour, 'Europe/Helsinki')).toBe('2021-01-07');
+  });
+
+  it("fall back on the device's zone for one that it doesn't know", () => {
+    expect(us.time(0, 'Mars/Olympus')).toBe(us.time(0));
+  });
+});
+
+describe('crash reports', () => {
+  it('stay off in tests, even with a DSN', async () => {
+    startCrashReports(DSN);
+    await Promise.resolve();
+    expect(Sentry.init).not.toHaveBeenCalled();
+  });
+
+  it('carry no coordinates, queries, tokens or what was on screen', () => {
+    startSentry(DSN);
+    const { beforeSend } = Sentry.init.mock.lastCall[0];
+    const report = beforeSend({
+      message: `No route to 60.16952, -24.93545 with Bearer abc or ${'t'.repeat(43)}`,
+      request: { url: 'https://shop.test/auth/done?code=secret&state=1' },
+      extra: { place: { lat: 60.1, lng: 24.9 }, at: '2027-01-06T10:00:00.123456Z' },
+      breadcrumbs: [
+        { category: 'fetch', data: { url: '/api/stores?q=insulin&lat=60.1' } },
+        { category: 'touch', message: '48 Alder Street' },
+      ],
+    });
+
+    expect(report).toEqual({
+      message: 'No route to [hidden], [hidden] with [hidden] or [hidden]',
+      request: { url: 'https://shop.test/auth/done' },
+      extra: { place: { lat: '[hidden]', lng: '[hidden]' }, at: '2027-01-06T10:00:00.123456Z' },
+      breadcrumbs: [{ category: 'fetch', data: { url: '/api/stores' } }],
+    });
+  });
+});
+
+it('delivers a local push when it is due, unless it was replaced or cancelled', async () => {
+  const pushes = createLocalPushService();
+  const arrived = [];
+  const last = new Promise((resolve) =>
+    pushes.onNotification(({ title }) => (title === 'last' ? resolve() : arrived.push(title))),
+  );
+  await pushes.show({ id: 'a', title: 'replaced', url: '/' }, 1);
+  await pushes.show({ id: 'a', title: 'now', url: '/' });
+  await pushes.show({ id: 'b', title: 'cancelled', url: '/' }, 1);
+  await pushes.cancel('b');
+  await pushes.show({ id: 'c', title: 'last', url: '/' }, 2);
+
+  await last;
+  expect(arrived).toEqual(['now']);
+});
