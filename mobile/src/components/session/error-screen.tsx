@@ -1,21 +1,29 @@
 import { reloadAppAsync } from 'expo';
+import { useUnstableGlobalHref } from 'expo-router';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
+import { Platform } from 'react-native';
+import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
 import { reportCrash } from '@/services/crash-reports';
 import { isOnline } from '@/services/connectivity';
 import { forgetPersisted, persistedWrites } from '@/stores/persisted';
 import { BarePage } from './bare-page';
 
+const isBrowser = Platform.OS === 'web';
+
 /** A full restart, since the cause may be a damaged cache or a screen's code that didn't load. */
-async function restart() {
+async function restart(href: string) {
   // Offline, the cache holds the only copy of a pickup pass.
   if (isOnline()) forgetPersisted('cache');
   await persistedWrites();
-  await reloadAppAsync();
+  if (isBrowser) location.assign(href);
+  else await reloadAppAsync();
 }
 
 export function ErrorScreen({ error }: { error: Error }) {
+  // The router forgets the page as soon as its screens are gone.
+  const [href] = useState(useUnstableGlobalHref());
   useEffect(() => reportCrash(error), [error]);
   return (
     <BarePage>
@@ -24,8 +32,10 @@ export function ErrorScreen({ error }: { error: Error }) {
         tone="danger"
         title="Something went wrong"
         hint="Your cart and your orders are safe."
-        action={{ label: 'Retry', onPress: () => void restart() }}
-      />
+        action={{ label: 'Retry', onPress: () => void restart(href) }}
+      >
+        {isBrowser && href !== '/' && <Button variant="text" label="Go to Home" onPress={() => void restart('/')} />}
+      </EmptyState>
     </BarePage>
   );
 }
