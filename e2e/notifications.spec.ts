@@ -4,8 +4,8 @@ test('news that came while the app was closed is listed as unread, and a push op
   const order = await customer.order(await world.store(), { until: 'preparing' });
   const unreadRows = page.getByRole('button', { name: /^Unread/ });
   await page.goto('/');
-  await page.getByRole('button', { name: 'Notifications, 2 unread' }).click();
-  await expect(unreadRows).toHaveText([/Being prepared/, /Order accepted/]);
+  await page.getByRole('button', { name: 'Notifications, 3 unread' }).click();
+  await expect(unreadRows).toHaveText([/Being prepared/, /Order accepted/, /Order placed/]);
   await expectAccessible(page);
 
   await unreadRows.first().click();

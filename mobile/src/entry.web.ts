@@ -1,7 +1,7 @@
 import './lib/polyfills';
 import './lib/history-moves';
 import 'expo-router/entry';
-import './lib/shared-chunk';
+import './lib/chunk-loading';
 // Named here, these are part of the first script, and Sign-in needs no other.
 import './app/_layout';
 import './app/auth/done';

@@ -3,6 +3,7 @@ import { QueryClientProvider } from '@tanstack/react-query';
 import type { ErrorBoundaryProps } from 'expo-router';
 import type { PropsWithChildren } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { AfterAccount } from '@/components/session/after-account';
 import { ErrorScreen } from '@/components/session/error-screen';
 import { PageStack } from '@/components/session/page-stack';
 import { SignedIn } from '@/components/session/signed-in';
@@ -33,7 +34,7 @@ export default function RootLayout() {
   return (
     <QueryClientProvider client={queryClient}>
       <Frame>
-        <PageStack screenLayout={({ route, children }) => FOR_CUSTOMERS.includes(route.name) ? <SignedIn>{children}</SignedIn> : children} />
+        <AfterAccount><PageStack screenLayout={({ route, children }) => FOR_CUSTOMERS.includes(route.name) ? <SignedIn>{children}</SignedIn> : children} /></AfterAccount>
         <ToastHost />
       </Frame>
     </QueryClientProvider>

@@ -1,5 +1,6 @@
 import { Redirect } from 'expo-router';
 import { useEffect, useState } from 'react';
+import { AfterAccount } from '@/components/session/after-account';
 import { OVER_THE_TABS } from '@/components/session/page-stack';
 import { SignInPage } from '@/components/sign-in/sign-in-page';
 import { useServerOrigin } from '@/stores/server';
@@ -14,6 +15,6 @@ function ToWantedPage() {
 
 export default function SignInScreen() {
   const hasServer = useServerOrigin() !== '';
-  if (useSignedIn()) return <ToWantedPage />;
+  if (useSignedIn()) { return <AfterAccount><ToWantedPage /></AfterAccount>; }
   return hasServer ? <SignInPage /> : <Redirect href="/server" />;
 }

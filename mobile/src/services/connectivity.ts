@@ -23,13 +23,15 @@ let newestCheck = 0;
 export async function checkServer() {
   if (!serverOrigin()) return;
   const check = ++newestCheck;
+  const askedAt = Date.now();
   const reply = await ky(routeUrl(serverOrigin(), routes.getLiveness), {
     timeout: REQUEST_TIMEOUT_MS,
     retry: 0,
   }).catch(() => null);
   // A captive portal answers anything with a page of its own.
   const online = reply?.headers.get('content-type')?.includes('json') ?? false;
-  if (reply && online) setClockBy(reply.headers.get('date'));
+  // An answer that waited, say in a suspended app, tells an old time.
+  if (reply && online && Date.now() - askedAt < REQUEST_TIMEOUT_MS) setClockBy(reply.headers.get('date'));
   if (check === newestCheck && online !== isOnline()) useConnectivity.setState({ online });
 }
 

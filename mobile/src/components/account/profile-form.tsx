@@ -81,7 +81,7 @@ export function ProfileForm({
               label="Phone number"
               inputMode="tel"
               autoComplete="tel"
-              hint={`So that your agent can call you.${examplePhone ? ` For example ${examplePhone}` : ''}`}
+              hint={`For your agent to call${examplePhone ? `, such as ${examplePhone}` : ''}.`}
               error={fieldState.error?.message}
               value={value}
               onChangeText={(typed) => onChange(phoneAsTyped(value, typed, country))}

@@ -19,7 +19,8 @@ function ToSignIn() {
   return <Redirect href="/sign-in" />;
 }
 
-function WithAccount({ children }: PropsWithChildren) {
+/** Provides the customer and the region, and says why while it can't. */
+export function WithAccount({ children }: PropsWithChildren) {
   const me = useQuery(meQuery);
   const config = useConfigQuery();
 

@@ -40,7 +40,7 @@ export function SignInPage() {
       <BarePage>
         <Welcome />
         <FadeUp index={2}>
-          <Card padding="none" className="gap-3 p-5" style={{ borderRadius: 24 }}>
+          <Card className="gap-3" style={{ borderRadius: 24 }}>
             <Outcome />
             <ProviderButtons config={config} />
           </Card>

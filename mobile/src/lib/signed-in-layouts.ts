@@ -1,0 +1,2 @@
+/** A phone's bundle holds every page. */
+export const loadSignedInLayouts = (): Promise<unknown> => Promise.resolve();
