@@ -1,6 +1,10 @@
 import { expect, expectAccessible, test } from './support/fixtures';
 
-test('news that came while the app was closed is listed as unread, and a push opens its order', async ({ page, world, customer }) => {
+test('news that came while the app was closed is listed as unread, and a push opens its order', async ({
+  page,
+  world,
+  customer,
+}) => {
   const order = await customer.order(await world.store(), { until: 'preparing' });
   const unreadRows = page.getByRole('button', { name: /^Unread/ });
   await page.goto('/');
@@ -10,6 +14,7 @@ test('news that came while the app was closed is listed as unread, and a push op
 
   await unreadRows.first().click();
   await expect(page).toHaveURL(`/orders/${order.id}`);
+  await expect(page.getByRole('heading', { name: 'Corner Market' })).toBeVisible();
   await page.goBack();
   await expect(page.getByRole('button', { name: /^Being prepared/ })).toBeVisible();
   await expect(unreadRows).toHaveCount(0);
@@ -21,6 +26,10 @@ test('news that came while the app was closed is listed as unread, and a push op
 
   const body = { text: 'Which door is yours?' };
   await world.deliverySystem.sendAgentMessage({ params: { id: order.id }, body });
-  await page.getByRole('status').filter({ hasText: 'Sam sent a message' }).getByRole('button', { name: 'View' }).click();
+  await page
+    .getByRole('status')
+    .filter({ hasText: 'Sam sent a message' })
+    .getByRole('button', { name: 'View' })
+    .click();
   await expect(page).toHaveURL(`/orders/${order.id}/chat`);
 });

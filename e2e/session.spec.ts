@@ -4,11 +4,13 @@ import type { Customer } from './support/world';
 
 /** Through the real popup, with a hint that makes the stand-in Google pick this person. */
 async function signInAs(page: Page, { hint }: Customer) {
-  await page.context().route(
-    '**/api/auth/google/start?*',
-    (route) => route.continue({ url: `${route.request().url()}&loginHint=${hint}` }),
-    { times: 1 },
-  );
+  await page
+    .context()
+    .route(
+      '**/api/auth/google/start?*',
+      (route) => route.continue({ url: `${route.request().url()}&loginHint=${hint}` }),
+      { times: 1 },
+    );
   await page.getByRole('button', { name: 'Continue with Google' }).click();
 }
 
@@ -20,7 +22,11 @@ async function addToCart(page: Page, storeId: string) {
 const cartTab = (page: Page) => page.getByRole('tab', { name: /^Cart/ });
 const everythingSaved = (page: Page) => page.evaluate(() => JSON.stringify({ ...localStorage }));
 
-test('after one person signs out, the next sees nothing of theirs, in any tab', async ({ page, world, customer }) => {
+test('after one person signs out, the next sees nothing of theirs, in any tab', async ({
+  page,
+  world,
+  customer,
+}) => {
   await customer.address({ line: '7 Orchard Lane' });
   await addToCart(page, (await world.store()).id);
   await page.goto('/search');
@@ -47,7 +53,11 @@ test('after one person signs out, the next sees nothing of theirs, in any tab', 
   }
 });
 
-test('an ended session keeps the page and the cart for the same person, and no cart for another', async ({ page, world, customer }) => {
+test('an ended session keeps the page and the cart for the same person, and no cart for another', async ({
+  page,
+  world,
+  customer,
+}) => {
   async function signOutFromElsewhere() {
     const { api } = await world.customer({ hint: customer.hint });
     for (const { id, current } of (await api.listDevices()).items) {
@@ -70,7 +80,12 @@ test('an ended session keeps the page and the cart for the same person, and no c
   await expect(page.getByRole('button', { name: 'Add Oat milk' })).toBeVisible();
 });
 
-test('a server that dies signs nobody out, and the app catches up when it is back', async ({ page, server, world, customer }) => {
+test('a server that dies signs nobody out, and the app catches up when it is back', async ({
+  page,
+  server,
+  world,
+  customer,
+}) => {
   const order = await customer.order(await world.store());
   const banner = page.getByText("You're offline");
   await page.goto('/notifications');
@@ -87,10 +102,17 @@ test('a server that dies signs nobody out, and the app catches up when it is bac
   await expect(banner).toBeHidden();
 
   await world.advance(order, 'preparing');
-  await expect(page.getByRole('button', { name: /Being prepared/ }), 'the socket is back').toBeVisible();
+  await expect(
+    page.getByRole('button', { name: /Being prepared/ }),
+    'the socket is back',
+  ).toBeVisible();
 });
 
-test('damaged data, a full device and a wrong clock cost nothing', async ({ page, world, customer }) => {
+test('damaged data, a full device and a wrong clock cost nothing', async ({
+  page,
+  world,
+  customer,
+}) => {
   const store = await world.store();
   await customer.order(store, { until: 'accepted' });
   await page.clock.setSystemTime(Date.now() + 3 * 86_400_000);

@@ -1,7 +1,10 @@
 import { gzipSync } from 'node:zlib';
 import { expect, test, waitForOfflineShell } from './support/fixtures';
 
-test('Sign-in shows after at most 700 kB of gzipped script, all from our own server', async ({ page, server }) => {
+test('Sign-in shows after at most 700 kB of gzipped script, all from our own server', async ({
+  page,
+  server,
+}) => {
   const scripts: Promise<Buffer>[] = [];
   const origins = new Set<string>();
   page.on('response', (response) => {
@@ -16,7 +19,10 @@ test('Sign-in shows after at most 700 kB of gzipped script, all from our own ser
   expect([...origins]).toEqual([server.origin]);
 });
 
-test("a screen whose code can't be loaded shows an error, and Retry recovers", async ({ page, customer }) => {
+test("a screen whose code can't be loaded shows an error, and Retry recovers", async ({
+  page,
+  customer,
+}) => {
   await page.route('**/js/web/profile-*.js', (route) => route.abort(), { times: 1 });
   await page.goto('/profile');
   await expect(page.getByText('Something went wrong')).toBeVisible();
@@ -27,7 +33,11 @@ test("a screen whose code can't be loaded shows an error, and Retry recovers", a
 test.describe('with the service worker', () => {
   test.use({ serviceWorkers: 'allow' });
 
-  test('the app opens offline, at pages never visited too, and leaves the API and the demo alone', async ({ page, context, customer }) => {
+  test('the app opens offline, at pages never visited too, and leaves the API and the demo alone', async ({
+    page,
+    context,
+    customer,
+  }) => {
     await customer.address();
     await page.goto('/');
     await waitForOfflineShell(page);

@@ -34,13 +34,10 @@ await rm(scratch, { recursive: true });
 
 const allOf = (text, pattern) => [...text.matchAll(pattern)].map(([, found]) => found).sort();
 
-assert.deepEqual(allOf(manifest, /<uses-permission android:name="android\.permission\.(\w+)"(?![^>]*"remove")/g), [
-  'ACCESS_COARSE_LOCATION',
-  'ACCESS_FINE_LOCATION',
-  'CAMERA',
-  'INTERNET',
-  'VIBRATE',
-]);
+assert.deepEqual(
+  allOf(manifest, /<uses-permission android:name="android\.permission\.(\w+)"(?![^>]*"remove")/g),
+  ['ACCESS_COARSE_LOCATION', 'ACCESS_FINE_LOCATION', 'CAMERA', 'INTERNET', 'VIBRATE'],
+);
 assert.deepEqual(allOf(plist, /<key>NS(\w+)UsageDescription</g), [
   'Camera',
   'LocalNetwork',

@@ -34,7 +34,13 @@ export default function RootLayout() {
   return (
     <QueryClientProvider client={queryClient}>
       <Frame>
-        <AfterAccount><PageStack screenLayout={({ route, children }) => FOR_CUSTOMERS.includes(route.name) ? <SignedIn>{children}</SignedIn> : children} /></AfterAccount>
+        <AfterAccount>
+          <PageStack
+            screenLayout={({ route, children }) =>
+              FOR_CUSTOMERS.includes(route.name) ? <SignedIn>{children}</SignedIn> : children
+            }
+          />
+        </AfterAccount>
         <ToastHost />
       </Frame>
     </QueryClientProvider>

@@ -15,6 +15,12 @@ function ToWantedPage() {
 
 export default function SignInScreen() {
   const hasServer = useServerOrigin() !== '';
-  if (useSignedIn()) { return <AfterAccount><ToWantedPage /></AfterAccount>; }
+  if (useSignedIn()) {
+    return (
+      <AfterAccount>
+        <ToWantedPage />
+      </AfterAccount>
+    );
+  }
   return hasServer ? <SignInPage /> : <Redirect href="/server" />;
 }

@@ -31,7 +31,8 @@ export async function checkServer() {
   // A captive portal answers anything with a page of its own.
   const online = reply?.headers.get('content-type')?.includes('json') ?? false;
   // An answer that waited, say in a suspended app, tells an old time.
-  if (reply && online && Date.now() - askedAt < REQUEST_TIMEOUT_MS) setClockBy(reply.headers.get('date'));
+  if (reply && online && Date.now() - askedAt < REQUEST_TIMEOUT_MS)
+    setClockBy(reply.headers.get('date'));
   if (check === newestCheck && online !== isOnline()) useConnectivity.setState({ online });
 }
 

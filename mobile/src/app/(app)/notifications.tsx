@@ -39,12 +39,7 @@ export default function NotificationsScreen() {
           />
         }
       >
-        {() => (
-          <NotificationList
-            notifications={notifications}
-            paging={query}
-          />
-        )}
+        {() => <NotificationList notifications={notifications} paging={query} />}
       </QueryState>
     </Page>
   );

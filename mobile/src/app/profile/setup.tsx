@@ -7,15 +7,13 @@ import { signOut } from '@/services/account';
 /** Outside the signed-in layout, which sends everyone without a name and a phone number here. */
 export default function ProfileSetupScreen() {
   return (
-    
-      <ProfileForm
-        title="Profile setup"
-        intro="Welcome. Tell us who the orders are for, and then where to bring them."
-        back={false}
-        onSaved={() => router.replace('/addresses', OVER_THE_TABS)}
-      >
-        <Button variant="text" label="Use another account" onPress={signOut} />
-      </ProfileForm>
-    
+    <ProfileForm
+      title="Profile setup"
+      intro="Welcome. Tell us who the orders are for, and then where to bring them."
+      back={false}
+      onSaved={() => router.replace('/addresses', OVER_THE_TABS)}
+    >
+      <Button variant="text" label="Use another account" onPress={signOut} />
+    </ProfileForm>
   );
 }

@@ -8,7 +8,13 @@ import { serverUrl } from '@/services/api';
 export function OperatorNotice({ notice }: { notice?: Config['notice'] }) {
   if (!notice) return null;
   const link = (
-    <Button role="link" variant="text" size="small" label={notice.linkLabel} onPress={() => openLink(serverUrl(notice.url))} />
+    <Button
+      role="link"
+      variant="text"
+      size="small"
+      label={notice.linkLabel}
+      onPress={() => openLink(serverUrl(notice.url))}
+    />
   );
   return <Notice tone="brand" title={notice.text} action={link} />;
 }

@@ -7,7 +7,9 @@ import { WithAccount } from './signed-in';
 function LoadLayouts({ setLoaded }: { setLoaded: (isLoaded: true) => void }) {
   useEffect(() => {
     // After a failure the router tries again, and shows the error screen.
-    void loadSignedInLayouts().catch(ignore).then(() => setLoaded(true));
+    void loadSignedInLayouts()
+      .catch(ignore)
+      .then(() => setLoaded(true));
   }, [setLoaded]);
   return null;
 }

@@ -34,7 +34,9 @@ export function ErrorScreen({ error }: { error: Error }) {
         hint="Your cart and your orders are safe."
         action={{ label: 'Retry', onPress: () => void restart(href) }}
       >
-        {isBrowser && href !== '/' && <Button variant="text" label="Go to Home" onPress={() => void restart('/')} />}
+        {isBrowser && href !== '/' && (
+          <Button variant="text" label="Go to Home" onPress={() => void restart('/')} />
+        )}
       </EmptyState>
     </BarePage>
   );
