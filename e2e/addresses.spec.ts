@@ -100,7 +100,13 @@ test('away from the chosen address, Home offers the nearer one, and the order go
     expect((await customer.api.listAddresses()).items).toHaveLength(2);
   });
 
-  await test.step('so is a postal code', async () => {
+  await test.step('it keeps up with the phone', async () => {
+    await standAt(context, world.here);
+    await page.reload();
+    await expect(button(page, /^Corner Market.*0\.6 mi/)).toBeVisible();
+  });
+
+  await test.step('a postal code is enough to browse from too', async () => {
     await switcher.click();
     await button(page, /^Browse by postal code/).click();
     await field(page, 'Postal code').fill('02134-1001');

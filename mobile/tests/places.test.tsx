@@ -94,8 +94,8 @@ test('a GPS that hangs is given up on, and the next try saves the fix', async ()
   await press('Use my location');
   await expectCode('83702');
   await press('Save address');
-  await screen.findByText('"Home" saved');
-  expect((await customer.api.listAddresses()).items).toMatchObject([
+  await screen.findByText('Deliver to Home');
+  expect((await act(() => customer.api.listAddresses())).items).toMatchObject([
     { line: '48 Alder Street', city: 'Boise', lat: BOISE.latitude, lng: BOISE.longitude },
   ]);
 });

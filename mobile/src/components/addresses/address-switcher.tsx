@@ -8,6 +8,7 @@ import { Bone } from '@/components/ui/skeleton';
 import { Text } from '@/components/ui/text';
 import { type Place, usePlace } from '@/hooks/use-place';
 import { useShoppingMode } from '@/stores/shopping-mode';
+import { useFollowPhone } from './current-location';
 import { PlaceSheet } from './place-sheet';
 
 function titleOf(place: Place | null, isDelivery: boolean) {
@@ -21,6 +22,7 @@ export function AddressSwitcher() {
   const { place, loading } = usePlace();
   const [mode] = useShoppingMode();
   const [isOpen, setOpen] = useState(false);
+  useFollowPhone();
   const title = titleOf(place, mode === 'delivery');
   const line = place?.line ?? 'Your location or a postal code';
 
