@@ -68,10 +68,14 @@ jest.mock('expo-notifications', () => {
     ...jest.requireActual('expo-notifications/build/Notifications.types'),
     ...jest.requireActual('expo-notifications/build/NotificationChannelManager.types'),
     ...jest.requireActual('expo-notifications/build/NotificationPermissions.types'),
-    PermissionStatus: jest.requireActual('expo-modules-core').PermissionStatus,
     setNotificationHandler: jest.fn(),
     setNotificationChannelAsync: done(),
-    getPermissionsAsync: jest.fn(async () => ({ status: 'undetermined', granted: false })),
+    // Before the first question, as each system's own module answers.
+    getPermissionsAsync: jest.fn(async () => ({
+      status: require('react-native').Platform.OS === 'android' ? 'denied' : 'undetermined',
+      granted: false,
+      canAskAgain: true,
+    })),
     requestPermissionsAsync: jest.fn(async () => ({ status: 'granted', granted: true })),
     scheduleNotificationAsync: done(),
     cancelScheduledNotificationAsync: done(),

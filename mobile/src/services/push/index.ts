@@ -38,8 +38,9 @@ async function register() {
     importance: Notifications.AndroidImportance.LOW,
   });
   const current = await Notifications.getPermissionsAsync();
-  const unasked = current.status === Notifications.PermissionStatus.UNDETERMINED;
-  const { granted, ios } = unasked ? await Notifications.requestPermissionsAsync() : current;
+  // Not by `status`: from Android 13 on, that reads "denied" before the first question too.
+  const mayAsk = !current.granted && current.canAskAgain;
+  const { granted, ios } = mayAsk ? await Notifications.requestPermissionsAsync() : current;
   return granted || ios?.status === Notifications.IosAuthorizationStatus.PROVISIONAL;
 }
 

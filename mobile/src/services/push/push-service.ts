@@ -13,7 +13,7 @@ type Listen = (handler: (push: Push) => void) => () => void;
 
 /** Notifications made on the device. No push vendor is involved. */
 export interface PushService {
-  /** Asks for permission if it has not been asked, and says whether pushes can be shown. */
+  /** Asks for permission while the system allows asking, and says whether pushes can be shown. */
   register(): Promise<boolean>;
   onNotification: Listen;
   /** Also hears of the tap that launched the app. */
