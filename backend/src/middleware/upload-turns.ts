@@ -2,7 +2,7 @@ import type { ServerResponse } from 'node:http';
 import { finished } from 'node:stream/promises';
 import pLimit, { type LimitFunction } from 'p-limit';
 
-const AT_ONCE = 2;
+const AT_ONCE = 4;
 
 /**
  * Returns a wait for a customer's turn to upload, which lasts until the reply ends. A body that

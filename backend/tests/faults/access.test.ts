@@ -1,5 +1,5 @@
 import { startStandInSignIn } from '@home-delivery/demo/sign-in';
-import { afterAll, expect, test } from 'vitest';
+import { afterAll, expect, onTestFinished, test } from 'vitest';
 import {
   addShop,
   addShopper,
@@ -9,7 +9,7 @@ import {
   report,
   shopForFile,
 } from '../support/orders';
-import { addCustomer, DELIVERY_KEY, STORE_KEY } from '../support/server';
+import { addCustomer, DELIVERY_KEY, startTestServer, STORE_KEY } from '../support/server';
 import { readAllTables } from '../support/tables';
 import { perform, readOperations } from './support/operations';
 import { PATIENTLY } from './support/run';
@@ -102,6 +102,15 @@ test("a socket needs a live customer's token", async () => {
   for (const token of [...Object.values(await deadTokens()), STORE_KEY, DELIVERY_KEY]) {
     await expect(connectSocket(server, token)).rejects.toThrow('unauthorized');
   }
+});
+
+test('a token just signed out on another server opens no socket', async () => {
+  const other = await startTestServer({ place: server.place });
+  onTestFinished(other.stop);
+  const maya = await server.customer();
+  await maya.api.getMe();
+  await other.apiWith(maya.token).signOut();
+  await expect(connectSocket(server, maya.token)).rejects.toThrow('unauthorized');
 });
 
 test('every socket event concerns its own customer alone', async () => {

@@ -1,4 +1,6 @@
+import { once } from 'node:events';
 import { writeFileSync } from 'node:fs';
+import { request } from 'node:http';
 import { connect } from 'node:net';
 import { join } from 'node:path';
 import { Readable } from 'node:stream';
@@ -18,6 +20,7 @@ import {
   basket,
   connectSocket,
   outcomeOf,
+  uploadPhoto,
 } from '../support/orders';
 import { serverForFile, startTestServer } from '../support/server';
 import { exchange } from './support/operations';
@@ -54,6 +57,12 @@ describe('replies', () => {
       const reply = await exchange(server.origin, { method, path, headers });
       expect(Object.keys(reply.headers).join()).not.toContain('access-control');
     }
+  });
+
+  test('count an emoji as one character', async () => {
+    const { api } = await server.customer();
+    const rename = (length) => outcomeOf(api.updateMe({ body: { name: '🥛'.repeat(length) } }));
+    expect([await rename(100), await rename(101)]).toEqual(['ok', 'invalid']);
   });
 
   test("give people's text back unchanged, and the log never holds it", async () => {
@@ -155,6 +164,31 @@ describe('a sender', () => {
   ])('whose request %s gets a problem reply', async (_, start) => {
     expect(await heardAfter(start)).toMatch(/^HTTP\/1.1 400[^]*"code":"invalid"/);
   });
+});
+
+test("uploads that stall hold up only their sender's next one, and only until they are dropped", async () => {
+  const [maya, other] = [await server.customer(), await server.customer()];
+  const headers = {
+    authorization: `Bearer ${maya.token}`,
+    expect: '100-continue',
+    'content-length': 100,
+  };
+  const stalled = times(10, () =>
+    request(`${server.origin}/api/prescriptions`, { method: 'POST', headers }).on(
+      'error',
+      () => null,
+    ),
+  );
+  await Promise.all(stalled.map((upload) => once(upload, 'continue')));
+
+  const next = uploadPhoto(maya.api);
+  const first = await Promise.race([
+    next.then(() => 'hers'),
+    uploadPhoto(other.api).then(() => 'theirs'),
+  ]);
+  expect(first).toBe('theirs');
+  for (const upload of stalled.reverse()) upload.destroy();
+  expect(await next).toHaveProperty('id');
 });
 
 test("customers behind one address don't lock each other out", async () => {

@@ -16,6 +16,7 @@ import { postgresUrl } from '@home-delivery/backend/tests/support/databases';
 import { connectSocket, outcomeOf } from '@home-delivery/backend/tests/support/orders';
 import { addCustomer } from '@home-delivery/backend/tests/support/server';
 import Sqlite from 'better-sqlite3';
+import pg from 'pg';
 import { describe, expect, onTestFinished, test } from 'vitest';
 import { startPostgres } from '../../../scripts/postgres.mjs';
 import { findProgram } from '../../../scripts/run.mjs';
@@ -109,6 +110,17 @@ describe.runIf(postgresUrl)('PostgreSQL: a 503, and recovery without a restart, 
       await postgres.halt();
       return postgres.start;
     });
+  });
+
+  test.runIf(isLongRun)('another program locks a table', async () => {
+    const deployment = await newDeployment();
+    async function lock() {
+      const other = new pg.Client(deployment.place.databaseUrl);
+      await other.connect();
+      await other.query('BEGIN; LOCK TABLE "Store" IN EXCLUSIVE MODE');
+      return () => other.end();
+    }
+    await rideOut(deployment, lock, { rounds: 2 });
   });
 
   test.runIf(isLongRun)('it stops answering', async () => {

@@ -1,5 +1,6 @@
 import { untilSettled } from '@home-delivery/backend/tests/faults/support/ledger';
 import {
+  isLongRun,
   PATIENTLY,
   showFigures,
   sized,
@@ -17,7 +18,7 @@ import {
   outcomeOf,
   report,
 } from '@home-delivery/backend/tests/support/orders';
-import { startTestServer } from '@home-delivery/backend/tests/support/server';
+import { addCustomer, startTestServer } from '@home-delivery/backend/tests/support/server';
 import { beginSignIn, deliver, redeem } from '@home-delivery/backend/tests/support/sign-in';
 import { startStandInSignIn } from '@home-delivery/demo/sign-in';
 import { describe, expect, onTestFinished, test } from 'vitest';
@@ -83,6 +84,21 @@ describe.runIf(postgresUrl)('two servers on one PostgreSQL', () => {
       action: answer.action.replace(one.origin, other.origin),
     });
     expect(await redeem(one.origin, 'google', link, verifier)).toMatchObject({ isNew: true });
+  });
+
+  test.runIf(isLongRun)('find each other again after their links are cut', async () => {
+    const { one, other, db } = await startTwo();
+    const { token } = await addCustomer(db);
+    const phone = await connectSocket(other, token);
+    const listeners = `FROM pg_stat_activity WHERE datname = current_database() AND query LIKE 'LISTEN%'`;
+    const listening = async () =>
+      (await db.pool.query(`SELECT pid ${listeners}`)).rows.map(({ pid }) => pid);
+    const cut = await listening();
+    await db.pool.query(`SELECT pg_terminate_backend(pid) ${listeners}`);
+
+    await msUntil(async () => (await listening()).filter((pid) => !cut.includes(pid)).length, 2);
+    await one.apiWith(token).signOut();
+    expect(await phone.closed).toBe('io server disconnect');
   });
 
   test('do each job of the sweep once, skip nothing in the feed, and survive each other', async () => {

@@ -7,16 +7,15 @@ import { type Database, type Reader, runEffects, transact } from './database';
 import { isDeadlock } from './faults';
 import { migrate } from './migrate';
 
-const CONNECT_TIMEOUT_MS = 3000;
-/** Both are under the 10 seconds that the app waits for an answer. */
-const LOCK_TIMEOUT_MS = 7000;
+/** For a connection or a lock: long enough for a burst, and under the app's own 10 seconds. */
+const WAIT_TIMEOUT_MS = 7000;
 const SILENCE_TIMEOUT_MS = 8000;
 const MAX_TRIES = 3;
 
 function openPool(connectionString: string, config: pg.PoolConfig) {
   const pool = new pg.Pool({
     connectionString,
-    connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
+    connectionTimeoutMillis: WAIT_TIMEOUT_MS,
     ...config,
   });
   // A connection that drops would end the process if nobody listened. The pool replaces it.
@@ -27,7 +26,7 @@ function openPool(connectionString: string, config: pg.PoolConfig) {
 /** A pool whose queries fail, and don't hang, when the database is locked or stops answering. */
 function openQueryPool(url: string, max: number, setting: string) {
   const socketOf = (client: pg.PoolClient) => client.connection.stream as Socket;
-  const options = `-c lock_timeout=${LOCK_TIMEOUT_MS} -c ${setting}`;
+  const options = `-c lock_timeout=${WAIT_TIMEOUT_MS} -c ${setting}`;
   // The driver's own `query_timeout` would put a connection back with its transaction still open.
   return openPool(url, { max, options })
     .on('connect', (client) => socketOf(client).on('timeout', () => socketOf(client).destroy()))
@@ -35,7 +34,9 @@ function openQueryPool(url: string, max: number, setting: string) {
     .on('release', (_error, client) => socketOf(client).setTimeout(0));
 }
 
-async function prepare(pool: pg.Pool) {
+/** On a connection of its own, since a migration may take any time. */
+async function prepare(url: string) {
+  const pool = openPool(url, { max: 1 });
   const client = await pool.connect();
   try {
     await client.query(`BEGIN; SELECT pg_advisory_xact_lock(hashtextextended('migrations', 0))`);
@@ -43,6 +44,7 @@ async function prepare(pool: pg.Pool) {
     await client.query('COMMIT');
   } finally {
     client.release(true);
+    await pool.end();
   }
 }
 
@@ -55,6 +57,7 @@ const clientOn = (pool: pg.Pool) =>
   new PostgresClient({ adapter: new PrismaPg(pool) }) as unknown as PrismaClient;
 
 export async function openPostgres(url: string): Promise<Database> {
+  await prepare(url);
   // A server that vanishes in mid-transaction must not keep its locks from the others.
   const writers = openQueryPool(
     url,
@@ -62,8 +65,13 @@ export async function openPostgres(url: string): Promise<Database> {
     `idle_in_transaction_session_timeout=${SILENCE_TIMEOUT_MS}`,
   );
   const readers = openQueryPool(url, 8, 'default_transaction_read_only=on');
-  const pool = openPool(url, { max: 4, keepAlive: true });
-  await prepare(pool);
+  const pool = openPool(url, {
+    max: 4,
+    query_timeout: SILENCE_TIMEOUT_MS,
+    // A connection that only listens would never notice that the other end is gone.
+    keepAlive: true,
+    keepAliveInitialDelayMillis: SILENCE_TIMEOUT_MS,
+  });
   const writer = clientOn(writers);
 
   return {

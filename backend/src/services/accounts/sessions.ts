@@ -72,6 +72,12 @@ export async function findSession(context: Context, token: string): Promise<Sess
   return session && session.expiresAt > context.clock() ? session : null;
 }
 
+/** Past the cache, for a socket: it is not asked for its token again, as a request's sender is. */
+export function findSessionAfresh(context: Context, token: string) {
+  context.sessions.byTokenHash.delete(sha256(token));
+  return findSession(context, token);
+}
+
 /** Ends one of the customer's sessions, or all of them. Returns how many there were. */
 export async function endSessions(
   { sessions }: Context,
