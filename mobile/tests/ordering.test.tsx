@@ -21,11 +21,6 @@ jest.mock('expo-camera', () => {
   };
 });
 
-// Jest can't run `import()`, so the viewfinder is loaded up front. The browser tests load it on demand.
-jest.mock('@/components/checkout/camera-on-demand', () => ({
-  CameraOnDemand: jest.requireActual('@/components/checkout/viewfinder').Viewfinder,
-}));
-
 jest.mock('expo-image-manipulator', () => {
   const base64 =
     '/9j/2wBDACgcHiMeGSgjISMtKygwPGRBPDc3PHtYXUlkkYCZlo+AjIqgtObDoKrarYqMyP/L2u71////m8H////6/+b9//j/2wBDASstLTw1PHZBQXb4pYyl+Pj4+Pj4+Pj4+Pj4+Pj4+Pj4+Pj4+Pj4+Pj4+Pj4+Pj4+Pj4+Pj4+Pj4+Pj4+Pj4+Pj/wAARCAAIAAgDASIAAhEBAxEB/8QAFQABAQAAAAAAAAAAAAAAAAAAAAX/xAAUEAEAAAAAAAAAAAAAAAAAAAAA/8QAFQEBAQAAAAAAAAAAAAAAAAAAAAH/xAAUEQEAAAAAAAAAAAAAAAAAAAAA/9oADAMBAAIRAxEAPwCyAg//2Q==';
