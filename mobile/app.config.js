@@ -1,15 +1,14 @@
 // What app.json can't say, because it depends on the build's settings.
-const { ALLOW_HTTP, SENTRY_ORG, SENTRY_PROJECT } = process.env;
+const allowsHttp = process.env.ALLOW_HTTP === '1';
+const sentry = { organization: process.env.SENTRY_ORG, project: process.env.SENTRY_PROJECT };
 
 module.exports = ({ config }) => ({
   ...config,
   plugins: [
     ...config.plugins,
     // For a demo on the local network. An Android release build refuses plain http otherwise.
-    ['expo-build-properties', { android: { usesCleartextTraffic: ALLOW_HTTP === '1' } }],
+    ['expo-build-properties', { android: { usesCleartextTraffic: allowsHttp } }],
     // The plugin uploads source maps, and fails a build that has nowhere to send them.
-    ...(SENTRY_ORG
-      ? [['@sentry/react-native/expo', { organization: SENTRY_ORG, project: SENTRY_PROJECT }]]
-      : []),
+    ...(sentry.organization ? [['@sentry/react-native/expo', sentry]] : []),
   ],
 });

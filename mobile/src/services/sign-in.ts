@@ -43,9 +43,12 @@ const challengeFor = (verifier: string) =>
 export async function finishSignIn({ code, state, error }: Partial<Record<string, string>>) {
   const { attempt } = useAttempt.getState();
   if (!attempt) return;
-  if (state !== attempt.state) return settle(true);
-  useAttempt.setState({ attempt: null });
-  if (!code) return settle(error !== 'cancelled');
+  const isOurs = state === attempt.state;
+  if (isOurs) useAttempt.setState({ attempt: null });
+  if (!isOurs || !code) {
+    settle(!isOurs || error !== 'cancelled');
+    return;
+  }
 
   const { provider, verifier } = attempt;
   useSignInProgress.setState({ busyWith: provider, failed: false });

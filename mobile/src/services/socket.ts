@@ -96,6 +96,6 @@ export async function sendChat(message: ChatSend): Promise<ChatAck> {
   const answer = useSocketLink
     .getState()
     .socket?.timeout(REQUEST_TIMEOUT_MS)
-    .emitWithAck('chat:send', message);
+    .emitWithAck('chat:send', message) as Promise<ChatAck> | undefined;
   return (await answer?.catch(ignore)) ?? { error: 'unavailable' };
 }

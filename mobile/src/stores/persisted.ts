@@ -32,7 +32,7 @@ async function makeRoomAndSave(key: string, latest: () => string) {
   if (!key.startsWith('cache.')) await deviceStorage.write(key, latest()).catch(ignore);
 }
 
-function storageFor<State>(current: () => State): PersistStorage<unknown> {
+function storageFor(current: () => unknown): PersistStorage<unknown> {
   const latest = () => JSON.stringify({ state: current() });
   return {
     getItem(key) {

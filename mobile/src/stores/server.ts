@@ -8,7 +8,7 @@ const useChosenServer = persistedStore({
   initial: { origin: '' },
 });
 
-const builtIn = () => (process.env.EXPO_PUBLIC_SERVER_URL as string | undefined) ?? '';
+const builtIn = () => process.env.EXPO_PUBLIC_SERVER_URL ?? '';
 
 /** The server's address without a path, or empty until one is chosen. */
 export const serverOrigin = () => useChosenServer.getState().origin || builtIn();

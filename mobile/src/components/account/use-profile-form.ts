@@ -23,7 +23,9 @@ export function useProfileForm(needsAge: boolean) {
     const faults = error instanceof ApiError ? (error.problem.errors ?? []) : [];
     for (const name of FIELDS) {
       const fault = faults.find(({ pointer }) => pointer.endsWith(`/${name}`));
-      if (fault) return form.setError(name, { message: fault.detail });
+      if (!fault) continue;
+      form.setError(name, { message: fault.detail });
+      return;
     }
     form.setError('root', { message: errorMessage(error) });
   }
@@ -33,7 +35,8 @@ export function useProfileForm(needsAge: boolean) {
       try {
         await updateMe(changes);
       } catch (error) {
-        return showRefusal(error);
+        showRefusal(error);
+        return;
       }
       haptics.success();
       onSaved();

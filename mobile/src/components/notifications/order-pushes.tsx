@@ -33,7 +33,10 @@ export function OrderPushes() {
     const { kind, orderId, title, body } = notification;
     const url = pageAbout(notification);
     const isBeingRead = kind === 'message' && pathname === url;
-    if (isBeingRead) return markNotificationsRead(orderId);
+    if (isBeingRead) {
+      markNotificationsRead(orderId);
+      return;
+    }
     void refreshNotifications();
     void pushService.show({ id: pushId(notification), title, body, url });
   });

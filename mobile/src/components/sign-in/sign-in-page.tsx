@@ -1,7 +1,6 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import { router } from 'expo-router';
 import Server from 'lucide-react-native/icons/server';
-import { View } from 'react-native';
 import { OperatorNotice } from '@/components/account/operator-notice';
 import { BarePage } from '@/components/session/bare-page';
 import { useDocumentTitle } from '@/components/shell/use-document-title';
