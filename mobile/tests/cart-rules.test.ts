@@ -1,8 +1,7 @@
-import { MAX_CART_STORES, MAX_QTY, MAX_STORE_LINES } from '@home-delivery/core';
+import { allowsHandover, MAX_CART_STORES, MAX_QTY, MAX_STORE_LINES } from '@home-delivery/core';
 import { addLine, limitReached, lineOf, setQty } from '@/lib/cart/edits';
 import { EMPTY_CART } from '@/lib/cart/model';
 import { applyPrices } from '@/lib/cart/refresh';
-import { allowsHandover } from '@/lib/checkout/request';
 import { readAmount } from '@/lib/checkout/tip';
 
 const HERE = { lat: 45, lng: 7 };

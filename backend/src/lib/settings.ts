@@ -1,5 +1,5 @@
 import { createPrivateKey } from 'node:crypto';
-import type { Region } from '@home-delivery/core';
+import { HANDOVER_RULES, type Region } from '@home-delivery/core';
 import { code as currencyByCode } from 'currency-codes';
 import { isSupportedCountry } from 'libphonenumber-js/min';
 import { z } from 'zod';
@@ -79,9 +79,7 @@ const environmentSchema = z.object({
   SENTRY_DSN: secureUrl.optional(),
   SUPPORT_URL: secureUrl.optional(),
   PRIVACY_URL: secureUrl.optional(),
-  PAY_ON_HANDOVER: z
-    .enum(['all', 'takeaway', 'off'], 'must be all, takeaway or off')
-    .default('all'),
+  PAY_ON_HANDOVER: z.enum(HANDOVER_RULES, 'must be all, takeaway or off').default('all'),
   REGION_COUNTRY: z
     .string()
     .toUpperCase()

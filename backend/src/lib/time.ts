@@ -1,6 +1,3 @@
-export const SECOND = 1000;
-export const MINUTE = 60 * SECOND;
-export const HOUR = 60 * MINUTE;
-export const DAY = 24 * HOUR;
+export { DAY, HOUR, MINUTE, SECOND } from '@home-delivery/core';
 
 export const later = (from: Date, milliseconds: number) => new Date(from.getTime() + milliseconds);

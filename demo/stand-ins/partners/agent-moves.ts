@@ -1,5 +1,5 @@
 import { crc32 } from 'node:zlib';
-import { type Api, MAX_PAGE_SIZE, type Message, type PartnerOrder } from '@home-delivery/core';
+import { type Api, type PartnerOrder, readAllPages } from '@home-delivery/core';
 import { type Navigator, pointAlong } from './way';
 
 const AGENTS = ['Sam', 'Noor', 'Diego', 'Mei', 'Tomas', 'Amara'];
@@ -34,17 +34,8 @@ export function agentMoves(api: Api, navigate: Navigator) {
       await assign(order);
       await api.sendAgentMessage({ params: { id: order.id }, body: { text } });
     },
-    async readChat({ id }: PartnerOrder) {
-      const messages: Message[] = [];
-      let cursor: string | undefined;
-      do {
-        const query = { cursor, limit: MAX_PAGE_SIZE };
-        const page = await api.listAgentMessages({ params: { id }, query });
-        messages.push(...page.items);
-        cursor = page.nextCursor ?? undefined;
-      } while (cursor);
-      return messages;
-    },
+    readChat: ({ id }: PartnerOrder) =>
+      readAllPages((query) => api.listAgentMessages({ params: { id }, query })),
   };
 }
 export type AgentMoves = ReturnType<typeof agentMoves>;

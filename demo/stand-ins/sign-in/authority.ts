@@ -1,5 +1,5 @@
 import { generateKeyPairSync, hash, type KeyObject, randomUUID } from 'node:crypto';
-import type { Provider } from '@home-delivery/core';
+import { MINUTE, type Provider } from '@home-delivery/core';
 import { exportJWK, generateKeyPair, type JWTPayload, SignJWT } from 'jose';
 import { LRUCache } from 'lru-cache';
 
@@ -32,8 +32,7 @@ export const ISSUERS = {
   apple: 'https://appleid.apple.com',
 };
 
-const FIVE_MINUTES = 5 * 60_000;
-const shortLived = () => new LRUCache<string, Grant>({ max: 50_000, ttl: FIVE_MINUTES });
+const shortLived = () => new LRUCache<string, Grant>({ max: 50_000, ttl: 5 * MINUTE });
 
 const newSigningKey = async () => ({ kid: randomUUID(), ...(await generateKeyPair('RS256')) });
 

@@ -1,4 +1,4 @@
-import { distanceKm, EARTH_RADIUS_KM, type Point } from '@home-delivery/core';
+import { distanceKm, EARTH_RADIUS_KM, type Point, RADIANS } from '@home-delivery/core';
 
 /** A place on the street plan, counted in blocks. Streets run along the whole numbers. */
 export interface Spot {
@@ -8,7 +8,6 @@ export interface Spot {
 
 export const BLOCK_KM = 0.2;
 
-const RADIANS = Math.PI / 180;
 /** A plan that isn't square to the screen looks less made up. */
 const TILT = 14 * RADIANS;
 const SHEET_DEGREES = 360 / 64;

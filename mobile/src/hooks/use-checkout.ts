@@ -1,7 +1,7 @@
-import { type CheckoutProblem, HANDOVER } from '@home-delivery/core';
-import { hasDelivery, previewPrice, problemsOf } from '@/lib/cart/preview';
+import { allowsHandover, type CheckoutProblem, HANDOVER, hasDelivery } from '@home-delivery/core';
+import { previewPrice, problemsOf } from '@/lib/cart/preview';
 import { type Obstacle, obstacleOf } from '@/lib/checkout/obstacles';
-import { allowsHandover, draftOf, methodToUse } from '@/lib/checkout/request';
+import { draftOf, methodToUse } from '@/lib/checkout/request';
 import { readTip } from '@/lib/checkout/tip';
 import { errorMessage } from '@/services/api';
 import { useFreshCart, usePaymentMethods, useQuote } from '@/services/checkout';

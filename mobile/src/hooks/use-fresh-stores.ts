@@ -1,10 +1,11 @@
+import { MINUTE } from '@home-delivery/core';
 import { useFocusEffect } from 'expo-router';
 import { useCallback } from 'react';
 import { queryClient } from '@/services/query-client';
 import { storeKeys } from '@/services/saved-catalog';
 import { useSocketEvent } from '@/services/socket';
 
-const REFRESH_MS = 60_000;
+const REFRESH_MS = MINUTE;
 
 const refresh = () =>
   void queryClient.refetchQueries(

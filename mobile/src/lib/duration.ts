@@ -1,8 +1,8 @@
-import { MINUTE_MS } from '@home-delivery/core';
+import { MINUTE } from '@home-delivery/core';
 
 /** Rounded up, so that a countdown reaches zero at the moment itself. */
 export const minutesUntil = (moment: number, now: number) =>
-  Math.max(0, Math.ceil((moment - now) / MINUTE_MS));
+  Math.max(0, Math.ceil((moment - now) / MINUTE));
 
 /** "5 min", "2 h", "1 h 20 min" */
 export function durationText(minutes: number) {

@@ -1,4 +1,4 @@
-import { type Currency, moneyFormatter } from '@home-delivery/core';
+import { type Currency, DAY, moneyFormatter } from '@home-delivery/core';
 import { now } from './clock';
 
 /** An ISO 8601 text, milliseconds since 1970, or a date. */
@@ -6,7 +6,6 @@ type Moment = string | number | Date;
 
 const MILE_COUNTRIES = ['US', 'GB', 'LR', 'MM'];
 const KM_PER_MILE = 1.609344;
-const DAY_MS = 86_400_000;
 const NEAR_DAYS: Record<number, string> = { [-1]: 'Yesterday', 0: 'Today', 1: 'Tomorrow' };
 
 /** Building a formatter costs far more than using one, so each zone's is kept. */
@@ -33,12 +32,12 @@ const monthDayYear = inAnyZone('en-US', { year: 'numeric', month: 'numeric', day
 /** Days since 1970 on the zone's calendar, or on the device's. Equal for moments of one day. */
 export function dayNumber(moment: Moment, zone?: string) {
   const [month = 1, day, year = 0] = monthDayYear(moment, zone).match(/\d+/g)?.map(Number) ?? [];
-  return Date.UTC(year, month - 1, day) / DAY_MS;
+  return Date.UTC(year, month - 1, day) / DAY;
 }
 
 /** `YYYY-MM-DD` in the zone, or on the device. */
 export const calendarDate = (moment: Moment, zone?: string) =>
-  new Date(dayNumber(moment, zone) * DAY_MS).toISOString().slice(0, 10);
+  new Date(dayNumber(moment, zone) * DAY).toISOString().slice(0, 10);
 
 export function createFormat(region: Currency & { country: string }, locale: string) {
   const unit = MILE_COUNTRIES.includes(region.country)

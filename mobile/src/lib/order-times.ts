@@ -1,4 +1,4 @@
-import { MINUTE_MS, type Order, distanceKm, isDelivery, rideMinutes } from '@home-delivery/core';
+import { distanceKm, isDelivery, MINUTE, type Order, rideMinutes } from '@home-delivery/core';
 import { reachedAt } from './order-changes';
 
 /** When a takeaway is, or is expected to be, at the counter. */
@@ -14,7 +14,7 @@ export function arrivalTime(order: Order) {
   const setOffAt = reachedAt(order, 'picked_up_by_agent');
   // An earlier position is from the agent's way to the store.
   return agent && address && setOffAt && agent.at >= setOffAt
-    ? Date.parse(agent.at) + rideMinutes(distanceKm(agent, address)) * MINUTE_MS
+    ? Date.parse(agent.at) + rideMinutes(distanceKm(agent, address)) * MINUTE
     : Date.parse(order.etaAt ?? order.createdAt);
 }
 

@@ -1,9 +1,9 @@
 import {
-  MINUTE_MS,
-  type Order,
-  type RunStart,
   distanceKm,
   leaveBy,
+  MINUTE,
+  type Order,
+  type RunStart,
   travelMinutes,
 } from '@home-delivery/core';
 import type { Push } from '@/services/push/push-service';
@@ -13,7 +13,7 @@ import { planRun } from './pickups';
 import { plural } from './plural';
 
 /** What the closing reminder allows beyond the way there. */
-const CLOSING_NOTICE_MS = 15 * MINUTE_MS;
+const CLOSING_NOTICE_MS = 15 * MINUTE;
 
 export type Reminder = Push & { at: number };
 
@@ -57,7 +57,7 @@ function closingReminders(order: Order, { from, now, mode }: Start, format: Form
   if (closesAt === null || closesAt <= now) return [];
   if (status === 'placed' || arrival?.state === 'here') return [];
 
-  const wayMs = from ? travelMinutes(distanceKm(from, store), mode) * MINUTE_MS : 0;
+  const wayMs = from ? travelMinutes(distanceKm(from, store), mode) * MINUTE : 0;
   const at = Math.max(closesAt - wayMs - CLOSING_NOTICE_MS, collectableTime(order));
   if (at >= closesAt) return [];
   return [

@@ -1,10 +1,8 @@
-import type { ListedStore, Store } from '@home-delivery/core';
+import { DAY, type ListedStore, type Store } from '@home-delivery/core';
 import { CATEGORY_LOOKS } from '@/theme/categories';
 import { now } from './clock';
 import { dayNumber, type Format } from './format';
 import { joinFacts } from './join-facts';
-
-const DAY_MS = 86_400_000;
 
 const WORDS: Partial<Record<string, string>> = {
   Mo: 'Mon',
@@ -41,7 +39,7 @@ export function closingTime(
   { closesAt, timeZone }: Pick<Store, 'closesAt' | 'timeZone'>,
   format: Format,
 ) {
-  return closesAt && Date.parse(closesAt) - now() < DAY_MS ? format.time(closesAt, timeZone) : null;
+  return closesAt && Date.parse(closesAt) - now() < DAY ? format.time(closesAt, timeZone) : null;
 }
 
 /** "Open until 20:00", "Opens 8:00", "Opens Tomorrow, 8:00" */

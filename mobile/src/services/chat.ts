@@ -1,8 +1,7 @@
-import type { ChatError, ChatSend, Message } from '@home-delivery/core';
+import { type ChatError, type ChatSend, type Message, readAllPages } from '@home-delivery/core';
 import { queryOptions, useQuery } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 import { create } from 'zustand';
-import { readAllPages } from '@/lib/pages';
 import { addUnsent, removeUnsent, useOutbox } from '@/stores/outbox';
 import { api } from './api';
 import { queryClient, SAVED_OFFLINE } from './query-client';

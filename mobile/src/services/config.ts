@@ -1,3 +1,4 @@
+import { MINUTE } from '@home-delivery/core';
 import { useQuery } from '@tanstack/react-query';
 import { api } from './api';
 import { startCrashReports } from './crash-reports';
@@ -11,4 +12,4 @@ async function fetchConfig() {
 
 /** For the pages before sign-in. The others have `useConfig()`. */
 export const useConfigQuery = () =>
-  useQuery({ queryKey: ['config'], queryFn: fetchConfig, staleTime: 5 * 60_000, ...SAVED_OFFLINE });
+  useQuery({ queryKey: ['config'], queryFn: fetchConfig, staleTime: 5 * MINUTE, ...SAVED_OFFLINE });

@@ -1,4 +1,10 @@
-import { type AgentPosition, type Arrival, type Order, isDelivery } from '@home-delivery/core';
+import {
+  type AgentPosition,
+  type Arrival,
+  isDelivery,
+  type Order,
+  readAllPages,
+} from '@home-delivery/core';
 import {
   hashKey,
   infiniteQueryOptions,
@@ -8,7 +14,6 @@ import {
   useQuery,
 } from '@tanstack/react-query';
 import { isActive, type StatusChange, withPosition, withStatus } from '@/lib/order-changes';
-import { readAllPages } from '@/lib/pages';
 import { useSavedActiveOrders } from '@/stores/active-orders';
 import { api } from './api';
 import { queryClient, SAVED_OFFLINE } from './query-client';

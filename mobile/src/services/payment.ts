@@ -3,7 +3,7 @@
  * anything is sent, and stays frozen until the server says what became of that key. So a lost
  * reply, a relaunch or a second window can only ever ask about the same payment again.
  */
-import { ApiError, type CheckoutBody, type CheckoutGroup } from '@home-delivery/core';
+import { ApiError, type CheckoutBody, type CheckoutGroup, MINUTE } from '@home-delivery/core';
 import { create } from 'zustand';
 import { emptied } from '@/lib/cart/edits';
 import type { Outcome } from '@/lib/cart/model';
@@ -18,7 +18,7 @@ import { launchedByBackingOut, visitGatewayPage } from './gateway-page';
 import { rememberOrders } from './orders';
 
 /** After this, a payment that never arrived is dropped: nobody wants last night's dinner sent. */
-const RESEND_WITHIN_MS = 5 * 60_000;
+const RESEND_WITHIN_MS = 5 * MINUTE;
 
 interface Progress {
   doing: 'sending' | 'resending' | 'cancelling' | null;

@@ -1,9 +1,9 @@
-import type { Point } from '@home-delivery/core';
+import { MINUTE, type Point } from '@home-delivery/core';
 import { queryOptions } from '@tanstack/react-query';
 import { api } from './api';
 import { queryClient, SAVED_OFFLINE } from './query-client';
 
-const RARELY_CHANGES = { staleTime: 10 * 60_000 };
+const RARELY_CHANGES = { staleTime: 10 * MINUTE };
 
 /** Every place of a postal code, best first. */
 export const postalCodeQuery = (postalCode: string) =>

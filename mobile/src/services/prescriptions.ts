@@ -1,4 +1,4 @@
-import type { FileBytes } from '@home-delivery/core';
+import { type FileBytes, HOUR } from '@home-delivery/core';
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { attachPhoto, detachPhoto } from '@/lib/cart/edits';
 import { shrinkPhoto } from '@/lib/checkout/shrink-photo';
@@ -22,7 +22,7 @@ export const usePrescriptionPhoto = (id: string) =>
         throw error;
       }
     },
-    staleTime: 60 * 60_000,
+    staleTime: HOUR,
   });
 
 /** Takes the address of a picture on this device, and attaches it to the product's line. */

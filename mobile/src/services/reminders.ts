@@ -1,4 +1,4 @@
-import { MINUTE_MS } from '@home-delivery/core';
+import { MINUTE } from '@home-delivery/core';
 import { z } from 'zod';
 import { now } from '@/lib/clock';
 import type { Reminder } from '@/lib/pickup-reminders';
@@ -6,7 +6,7 @@ import { persistedStore } from '@/stores/persisted';
 import { pushService } from './push';
 
 /** A reminder that has gone off comes again only if its time moves this far ahead. */
-const WORTH_REPEATING_MS = 5 * MINUTE_MS;
+const WORTH_REPEATING_MS = 5 * MINUTE;
 
 /** When each reminder goes, or went, off. Saved so that a relaunch repeats none. */
 const useSchedule = persistedStore({

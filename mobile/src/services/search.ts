@@ -1,10 +1,9 @@
-import type { Point, ShoppingMode } from '@home-delivery/core';
+import { type Point, pointOf, type ShoppingMode } from '@home-delivery/core';
 import { keepPreviousData, skipToken, useQuery } from '@tanstack/react-query';
 import type { Criteria } from '@/lib/search/criteria';
 import { api } from './api';
 import { SAVED_OFFLINE } from './query-client';
 import { storeKeys } from './saved-catalog';
-import { pointOf } from './stores';
 
 /** How many stores these criteria find, and would find with each further choice. */
 export function useFilterCounts(place: Point | null, { q, filters }: Criteria) {

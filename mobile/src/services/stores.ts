@@ -1,4 +1,4 @@
-import { ApiError, type Point, type Store } from '@home-delivery/core';
+import { ApiError, type Point, pointOf, type Store } from '@home-delivery/core';
 import { keepPreviousData, skipToken, useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import { useConfig } from '@/hooks/use-config';
 import type { Criteria } from '@/lib/search/criteria';
@@ -7,8 +7,6 @@ import { api } from './api';
 import { isOnline } from './connectivity';
 import { SAVED_OFFLINE } from './query-client';
 import { newestById, savedCatalog, savedProducts, savedStores, storeKeys } from './saved-catalog';
-
-export const pointOf = ({ lat, lng }: Point) => ({ lat, lng });
 
 const FIRST_PAGE = undefined as string | undefined;
 

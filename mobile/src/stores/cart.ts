@@ -1,4 +1,4 @@
-import { subtotalOf, sum } from '@home-delivery/core';
+import { itemCount, subtotalOf } from '@home-delivery/core';
 import { replaceEqualDeep } from '@tanstack/react-query';
 import { getRandomBytes } from 'expo-crypto';
 import { useShallow } from 'zustand/react/shallow';
@@ -32,6 +32,6 @@ export const useCartSummary = () =>
   useCart(
     useShallow((cart) => {
       const lines = pricedLines(linesOf(cart));
-      return { count: sum(lines.map((line) => line.qty)), subtotalMinor: subtotalOf(lines) };
+      return { count: itemCount(lines), subtotalMinor: subtotalOf(lines) };
     }),
   );

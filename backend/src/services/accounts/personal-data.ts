@@ -1,6 +1,7 @@
 import type { Context } from '../../context';
 import { conflict } from '../../lib/errors';
 import { anonymiseOrders, exportOrders, isCustomerBusy } from '../orders/personal-data';
+import { lockCustomer } from './lock';
 import { requireUser, toUser } from './profile';
 import { endSessions } from './sessions';
 
@@ -26,7 +27,7 @@ export async function exportAccount(context: Context, userId: string) {
 export async function deleteAccount(context: Context, userId: string) {
   const { db, clock, providers, log } = context;
   const user = await db.write(async (tx) => {
-    await tx.lock(`user:${userId}`);
+    await lockCustomer(tx, userId);
     await requireUser(tx, userId);
     if (await isCustomerBusy(tx, userId, clock())) {
       throw conflict(

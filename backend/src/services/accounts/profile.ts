@@ -5,6 +5,7 @@ import type { User as UserRow } from '../../generated/sqlite/client';
 import type { Reader } from '../../lib/database/database';
 import { invalid, notFound, unauthorized } from '../../lib/errors';
 import { HOUR, later } from '../../lib/time';
+import { lockCustomer } from './lock';
 
 /** How far the calendar's earliest time zone is ahead of UTC. */
 const FURTHEST_AHEAD = 14 * HOUR;
@@ -42,7 +43,7 @@ export function updateProfile(
   if (fault) throw invalid('dateOfBirth', fault);
 
   return db.write(async (tx) => {
-    await tx.lock(`user:${userId}`);
+    await lockCustomer(tx, userId);
     await requireUser(tx, userId);
     const id = changes.defaultAddressId;
     if (id && (await tx.address.count({ where: { id, userId } })) === 0) throw notFound('address');

@@ -10,15 +10,15 @@ import { byCreation } from '../../lib/cursor';
 import type { Transaction } from '../../lib/database/database';
 import { againstRule, notFound } from '../../lib/errors';
 import { newId } from '../../lib/ids';
+import { lockCustomer } from '../accounts/lock';
 
-/** A customer's changes take turns, with each other and with checkout and account deletion. */
 const changeAddresses = <Result>(
   { db }: Basics,
   userId: string,
   change: (tx: Transaction) => Promise<Result>,
 ) =>
   db.write(async (tx) => {
-    await tx.lock(`user:${userId}`);
+    await lockCustomer(tx, userId);
     return change(tx);
   });
 

@@ -6,6 +6,7 @@ import { isOutage } from '../../lib/database/faults';
 import { againstRule, conflict } from '../../lib/errors';
 import { newId, sha256 } from '../../lib/ids';
 import { later } from '../../lib/time';
+import { lockCustomer } from '../accounts/lock';
 import { photoIdsIn, placeOrders } from '../orders/place';
 import { pursueCharge, UNRESOLVED } from '../payments/charges';
 import { leaseFrom } from '../payments/lease';
@@ -107,7 +108,7 @@ export async function checkOut(
 
   const { earlier, orders } = await redrawingTakenCodes(() =>
     context.db.write(async (tx) => {
-      await tx.lock(`user:${userId}`);
+      await lockCustomer(tx, userId);
       const earlier = await findEarlier(tx, group);
       if (earlier) return { earlier };
       assertPricesAsSeen(cart, quote, body.expectedTotalMinor);

@@ -1,6 +1,6 @@
 import {
   type CheckoutBody,
-  isDelivery,
+  hasDelivery,
   MAX_AMOUNT_MINOR,
   priceCart,
   type Quote,
@@ -24,7 +24,7 @@ export async function appraise(context: Context, userId: string, body: CheckoutB
   ]);
   const ofCart = problemsWhere({
     profile_incomplete: !customer.name || !customer.phone,
-    address_required: !address && baskets.some(({ fulfilment }) => isDelivery(fulfilment)),
+    address_required: !address && hasDelivery(baskets),
     tip_too_high: tipTooHigh,
     method_unavailable: !canUseMethod,
   });

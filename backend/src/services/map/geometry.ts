@@ -1,4 +1,4 @@
-import type { Box, MapFeature } from '@home-delivery/core';
+import { type Box, type MapFeature, roundDegrees } from '@home-delivery/core';
 
 export type Geometry = MapFeature['geometry'];
 type Position = [lng: number, lat: number];
@@ -25,10 +25,8 @@ export function boundsOf(geometry: Geometry): Box {
   return [west, south, east, north];
 }
 
-/** Six decimals are a tenth of a metre. */
-const round = (degrees: number) => Math.round(degrees * 1e6) / 1e6;
 export const rounded = (line: Position[]) =>
-  line.map(([lng, lat]): Position => [round(lng), round(lat)]);
+  line.map(([lng, lat]): Position => [roundDegrees(lng), roundDegrees(lat)]);
 
 /** Drops each point within `tolerance` degrees of the one kept before it. Both ends stay. */
 export function thinned(line: Position[], tolerance: number): Position[] {

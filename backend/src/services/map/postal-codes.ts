@@ -1,4 +1,4 @@
-import { boxesAround, type Point, postalCodeKey } from '@home-delivery/core';
+import { boxesAround, type Point, postalCodeKey, RADIANS } from '@home-delivery/core';
 import type { Basics } from '../../context';
 import { Prisma } from '../../generated/sqlite/client';
 import type { Reader } from '../../lib/database/database';
@@ -39,7 +39,7 @@ export const importedWithKeys = (read: Reader, country: string, keys: string[]) 
 /** The nearest `count` places in each box around a point. */
 export async function importedAround(read: Reader, point: Point, radiusKm: number, count: number) {
   const { lat, lng } = point;
-  const eastwardWeight = Math.cos((lat * Math.PI) / 180) ** 2;
+  const eastwardWeight = Math.cos(lat * RADIANS) ** 2;
   const found = boxesAround(point, radiusKm).map(([west, south, east, north]) => {
     const first = stripOf(south);
     const strips = Array.from({ length: stripOf(north) - first + 1 }, (_, step) => first + step);

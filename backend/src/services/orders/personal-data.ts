@@ -1,4 +1,4 @@
-import { HANDOVER, MAX_PAGE_SIZE, type Page, type PageQuery } from '@home-delivery/core';
+import { HANDOVER, readAllPages } from '@home-delivery/core';
 import type { Context } from '../../context';
 import type { Reader, Transaction } from '../../lib/database/database';
 import { toMessage } from '../chat/messages';
@@ -9,7 +9,7 @@ import { toReview } from '../reviews/reviews';
 import { listOrders } from './customer-orders';
 import { activeAt } from './order-row';
 
-/** Whether an order or a payment is open. Ask while holding the lock `user:<id>`. */
+/** Whether an order or a payment is open. Ask after `lockCustomer`. */
 export async function isCustomerBusy(read: Reader, userId: string, now: Date) {
   // Charges first: one that is paid between the two reads has become orders by the second.
   const charges = await read.checkoutGroup.count({ where: { userId, ...UNRESOLVED } });
@@ -49,18 +49,6 @@ export async function anonymiseOrders(tx: Transaction, userId: string) {
   await tx.orderEvent.updateMany({ where, data: { userId: null, notice: null } });
 }
 
-/** In pages, since SQLite can't join more than a thousand rows to their parts at once. */
-async function readAll<Item>(list: (query: PageQuery) => Promise<Page<Item>>) {
-  const all: Item[] = [];
-  let cursor: string | undefined;
-  do {
-    const page = await list({ limit: MAX_PAGE_SIZE, cursor });
-    all.push(...page.items);
-    cursor = page.nextCursor ?? undefined;
-  } while (cursor);
-  return all;
-}
-
 /** All that buying has stored about a customer. */
 export async function exportOrders(context: Context, userId: string) {
   const { read } = context.db;
@@ -79,11 +67,12 @@ export async function exportOrders(context: Context, userId: string) {
         createdAt: true,
       },
     }),
-    readAll((query) => listOrders(context, userId, query)),
+    // In pages, since SQLite can't join more than a thousand rows to their parts at once.
+    readAllPages((query) => listOrders(context, userId, query)),
     read.message.findMany({ where: { order: where }, orderBy }),
     read.review.findMany({ where, orderBy }),
     read.photo.findMany({ where, orderBy, select: { id: true, createdAt: true } }),
-    readAll((query) => listNotifications(context, userId, query)),
+    readAllPages((query) => listNotifications(context, userId, query)),
   ]);
   return {
     checkouts,

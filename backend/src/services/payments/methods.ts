@@ -1,4 +1,9 @@
-import { type CheckoutBody, HANDOVER, isDelivery, type PaymentMethod } from '@home-delivery/core';
+import {
+  allowsHandover,
+  type CheckoutBody,
+  HANDOVER,
+  type PaymentMethod,
+} from '@home-delivery/core';
 import type { Context } from '../../context';
 import { unavailable } from '../../lib/errors';
 
@@ -25,9 +30,7 @@ export async function listPaymentMethods(context: Context, userId: string) {
 
 export async function isMethodAvailable(context: Context, userId: string, body: CheckoutBody) {
   if (body.paymentMethodId === HANDOVER) {
-    const allowed = context.settings.PAY_ON_HANDOVER;
-    const anyDelivery = body.stores.some(({ fulfilment }) => isDelivery(fulfilment));
-    return allowed === 'all' || (allowed === 'takeaway' && !anyDelivery);
+    return allowsHandover(context.settings.PAY_ON_HANDOVER, body.stores);
   }
   const isChosen = ({ id }: PaymentMethod) => id === body.paymentMethodId;
   if (context.ordering.methods.get(userId)?.some(isChosen)) return true;

@@ -5,6 +5,7 @@ import type { Transaction } from '../../lib/database/database';
 import { againstRule, notFound } from '../../lib/errors';
 import { newId } from '../../lib/ids';
 import { DAY, later } from '../../lib/time';
+import { lockCustomer } from '../accounts/lock';
 import { findOrder, isPrivateNow, photoIdsOf, photosOf } from '../orders/order-row';
 import { toCleanJpeg } from './clean-jpeg';
 
@@ -22,7 +23,7 @@ export async function uploadPhoto({ db, clock }: Basics, userId: string, upload:
   const id = newId();
   await db.write(async (tx) => {
     const now = clock();
-    await tx.lock(`user:${userId}`);
+    await lockCustomer(tx, userId);
     if (
       (await tx.photo.count({ where: { userId, expiresAt: { gt: now } } })) >= MAX_UNUSED_PHOTOS
     ) {

@@ -13,6 +13,7 @@ import type { Transaction } from '../../lib/database/database';
 import { conflict, notFound } from '../../lib/errors';
 import { newId } from '../../lib/ids';
 import { DAY, later } from '../../lib/time';
+import { lockCustomer } from '../accounts/lock';
 import { addToRating } from '../catalog/changes';
 import { appendEvents } from '../events/append';
 import { lockOrder } from '../orders/order-row';
@@ -24,8 +25,7 @@ export const toReview = (row: ReviewRow): Review => ({
 });
 
 async function lockReview(tx: Transaction, userId: string, orderId: string) {
-  // The account's deletion takes this lock too, so no text can be added behind its back.
-  await tx.lock(`user:${userId}`);
+  await lockCustomer(tx, userId);
   const order = await lockOrder(tx, { id: orderId, userId });
   if (!isHandedOver(order.status)) {
     throw conflict('not_reviewable', 'You can rate the store once you have your order.');

@@ -1,7 +1,6 @@
-import type { Coverage } from '@home-delivery/core';
+import { type Coverage, sum } from '@home-delivery/core';
 
-export const totalOf = (counts: Coverage['delivery']) =>
-  Object.values(counts).reduce((sum, count) => sum + count, 0);
+export const totalOf = (counts: Coverage['delivery']) => sum(Object.values(counts));
 
 export function deliveryWords({ delivery }: Coverage) {
   const count = totalOf(delivery);

@@ -1,4 +1,4 @@
-import { sum } from '@home-delivery/core';
+import { hasDelivery, sum } from '@home-delivery/core';
 import { router } from 'expo-router';
 import { View } from 'react-native';
 import { Page } from '@/components/shell/page';
@@ -8,7 +8,7 @@ import { Text } from '@/components/ui/text';
 import { useConfig } from '@/hooks/use-config';
 import { useFormat } from '@/hooks/use-format';
 import { usePlace } from '@/hooks/use-place';
-import { hasDelivery, previewPrice } from '@/lib/cart/preview';
+import { previewPrice } from '@/lib/cart/preview';
 import { plural } from '@/lib/plural';
 import { useFreshCart } from '@/services/checkout';
 import { useCart, useCartFrozen, useCartSummary } from '@/stores/cart';

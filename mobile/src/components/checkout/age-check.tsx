@@ -1,10 +1,10 @@
+import { hasDelivery } from '@home-delivery/core';
 import { Button } from '@/components/ui/button';
 import { Notice } from '@/components/ui/notice';
 import { Checkbox } from '@/components/ui/toggles';
 import { useConfig } from '@/hooks/use-config';
 import { useMe } from '@/hooks/use-me';
 import { type CartGroup, linesOf } from '@/lib/cart/model';
-import { hasDelivery } from '@/lib/cart/preview';
 import { plural } from '@/lib/plural';
 import { editCart, useCart } from '@/stores/cart';
 

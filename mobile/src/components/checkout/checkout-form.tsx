@@ -1,4 +1,4 @@
-import { isDelivery } from '@home-delivery/core';
+import { hasDelivery, isDelivery } from '@home-delivery/core';
 import { useEffect, useRef } from 'react';
 import type { ScrollView } from 'react-native';
 import { FarFromAddressNotice } from '@/components/addresses/far-from-address-notice';
@@ -6,7 +6,6 @@ import { PricesUpdatedNotice } from '@/components/cart/notices';
 import { Page } from '@/components/shell/page';
 import { useCheckout } from '@/hooks/use-checkout';
 import { linesOf } from '@/lib/cart/model';
-import { hasDelivery } from '@/lib/cart/preview';
 import { AddressCard } from './address-card';
 import { BlockedLines } from './blocked-lines';
 import { FeeBreakdown } from './fee-breakdown';

@@ -1,4 +1,4 @@
-import { HANDOVER } from '@home-delivery/core';
+import { HANDOVER, hasDelivery } from '@home-delivery/core';
 import Lock from 'lucide-react-native/icons/lock';
 import { useEffect } from 'react';
 import { View } from 'react-native';
@@ -7,7 +7,6 @@ import { Text } from '@/components/ui/text';
 import { useAnnouncement } from '@/components/ui/use-announcement';
 import type { Checkout } from '@/hooks/use-checkout';
 import { useFormat } from '@/hooks/use-format';
-import { hasDelivery } from '@/lib/cart/preview';
 import type { Fix, Obstacle } from '@/lib/checkout/obstacles';
 import { forgetRefusal, usePaymentProgress } from '@/services/payment';
 import { PaymentSetback } from './payment-setback';

@@ -1,4 +1,4 @@
-import { HANDOVER, isDelivery, type PaymentMethod } from '@home-delivery/core';
+import { HANDOVER, hasDelivery, isDelivery, type PaymentMethod } from '@home-delivery/core';
 import Banknote from 'lucide-react-native/icons/banknote';
 import CreditCard from 'lucide-react-native/icons/credit-card';
 import { View } from 'react-native';
@@ -8,7 +8,6 @@ import { Text } from '@/components/ui/text';
 import { Radio } from '@/components/ui/toggles';
 import type { Checkout } from '@/hooks/use-checkout';
 import type { CartGroup } from '@/lib/cart/model';
-import { hasDelivery } from '@/lib/cart/preview';
 import type { Fix } from '@/lib/checkout/obstacles';
 import { editCart } from '@/stores/cart';
 import { ChoiceCard } from './choice-card';

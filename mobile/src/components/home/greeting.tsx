@@ -1,3 +1,4 @@
+import { MINUTE } from '@home-delivery/core';
 import { Text } from '@/components/ui/text';
 import { useMe } from '@/hooks/use-me';
 import { useNow } from '@/hooks/use-now';
@@ -9,7 +10,7 @@ function partOfDay(hour: number) {
 
 export function Greeting() {
   const [firstName] = useMe().name.split(' ');
-  const hour = new Date(useNow(60_000)).getHours();
+  const hour = new Date(useNow(MINUTE)).getHours();
   return (
     <Text variant="greeting" heading={1} numberOfLines={3}>
       {`Good ${partOfDay(hour)}${firstName ? `, ${firstName}` : ''}`}

@@ -1,4 +1,4 @@
-import type { Category, ListedStore, Point } from '@home-delivery/core';
+import { type Category, type ListedStore, type Point, pointOf } from '@home-delivery/core';
 import List from 'lucide-react-native/icons/list';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import { useEffect, useRef, useState } from 'react';
@@ -15,7 +15,7 @@ import { Notice } from '@/components/ui/notice';
 import { SurfaceContext } from '@/components/ui/surface';
 import type { Place } from '@/hooks/use-place';
 import { errorMessage } from '@/services/api';
-import { itemsOf, pointOf, useStoreListing } from '@/services/stores';
+import { itemsOf, useStoreListing } from '@/services/stores';
 import { CategoryChips } from './category-chips';
 import { ModeSwitch } from './mode-switch';
 import { useStorePins } from './use-store-pins';

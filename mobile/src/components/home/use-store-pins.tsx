@@ -1,4 +1,4 @@
-import type { ListedStore, Point } from '@home-delivery/core';
+import { type ListedStore, type Point, pointOf } from '@home-delivery/core';
 import { useMemo } from 'react';
 import Supercluster from 'supercluster';
 import type { CameraChange, MapMarker } from '@/components/map/map-view';
@@ -7,7 +7,6 @@ import { Icon } from '@/components/ui/icon';
 import { Picture } from '@/components/ui/picture';
 import { Text } from '@/components/ui/text';
 import { CATEGORY_LOOKS } from '@/theme/categories';
-import { pointOf } from '@/services/stores';
 
 /** Far enough apart, in points, that each pin can be hit with a thumb. */
 const CLUSTER_RADIUS = 44;

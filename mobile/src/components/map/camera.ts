@@ -1,4 +1,4 @@
-import { type Box, EARTH_RADIUS_KM, type Point } from '@home-delivery/core';
+import { type Box, EARTH_RADIUS_KM, type Point, RADIANS } from '@home-delivery/core';
 import type { Camera, Insets, Size } from './types';
 
 export const MIN_ZOOM = 1;
@@ -7,7 +7,6 @@ const CLOSEST_FIT = 16;
 /** Room for a pin above the highest point, and for the zoom buttons at the side. */
 const FIT_MARGIN = { sides: 76, top: 56, bottom: 40 };
 const MERCATOR_LIMIT = 85.05;
-const RADIANS = Math.PI / 180;
 
 /** Web Mercator: 0 to 1 from west to east, and from north to south. */
 export interface WorldPoint {

@@ -1,4 +1,4 @@
-import type { AgentPosition, Order } from '@home-delivery/core';
+import { type AgentPosition, MINUTE, type Order } from '@home-delivery/core';
 import Radio from 'lucide-react-native/icons/radio';
 import { View } from 'react-native';
 import { Tag } from '@/components/ui/tag';
@@ -13,7 +13,7 @@ import { arrivalTime, lastStepTime } from '@/lib/order-times';
 import { useSocketConnected } from '@/services/socket';
 import { clockText, statusLook } from './order-words';
 
-const LIVE_FOR_MS = 60_000;
+const LIVE_FOR_MS = MINUTE;
 
 function heroWords(order: Order, format: Format, now: number) {
   const { label } = statusLook(order);

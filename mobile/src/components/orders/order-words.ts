@@ -1,4 +1,10 @@
-import { type Order, type OrderStatus, isDelivery, statusPath } from '@home-delivery/core';
+import {
+  isDelivery,
+  itemCount,
+  type Order,
+  type OrderStatus,
+  statusPath,
+} from '@home-delivery/core';
 import { durationText, minutesUntil } from '@/lib/duration';
 import { dayNumber, type Format } from '@/lib/format';
 import { isActive } from '@/lib/order-changes';
@@ -25,11 +31,7 @@ export function progressOf({ fulfilment, status }: Order) {
   return { done: path.indexOf(status) + 1, total: path.length };
 }
 
-export const itemsText = ({ lines }: Order) =>
-  plural(
-    lines.reduce((count, line) => count + line.qty, 0),
-    'item',
-  );
+export const itemsText = ({ lines }: Order) => plural(itemCount(lines), 'item');
 
 /** A time on the store's clock, with its day unless that is today: "19:45", "9:00 tomorrow". */
 export function clockText(moment: number, { store }: Order, format: Format, now: number) {

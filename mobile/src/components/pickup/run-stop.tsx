@@ -1,4 +1,4 @@
-import { MINUTE_MS, type Order, type RunVisit } from '@home-delivery/core';
+import { MINUTE, type Order, type RunVisit } from '@home-delivery/core';
 import { router } from 'expo-router';
 import Check from 'lucide-react-native/icons/check';
 import Clock from 'lucide-react-native/icons/clock';
@@ -24,7 +24,7 @@ import { PickupCode, spellCode } from './pickup-code';
 import { StopPin } from './run-map';
 import { travelText } from './travel';
 
-const CLOSING_SOON_MS = 30 * MINUTE_MS;
+const CLOSING_SOON_MS = 30 * MINUTE;
 
 export function PassButton({ order }: { order: Order }) {
   const code = order.pickupCode ?? '';

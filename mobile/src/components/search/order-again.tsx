@@ -1,4 +1,4 @@
-import { type OrderAgainStore, type Point, sum } from '@home-delivery/core';
+import { itemCount, type OrderAgainStore, type Point } from '@home-delivery/core';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import { View } from 'react-native';
 import { openStore } from '@/components/stores/open-store';
@@ -20,7 +20,7 @@ function LastOrder({ store }: { store: OrderAgainStore }) {
   const format = useFormat();
   const { reorder, busy } = useReorder();
   const { lines, subtotalMinor, createdAt } = store.lastOrder;
-  const items = plural(sum(lines.map((line) => line.qty)), 'item');
+  const items = plural(itemCount(lines), 'item');
 
   return (
     <View className="flex-row flex-wrap items-center justify-end gap-x-2">

@@ -45,6 +45,3 @@ export function previewPrice(
   }));
   return priceCart(baskets, tip, rules);
 }
-
-export const hasDelivery = (groups: readonly CartGroup[]) =>
-  groups.some((group) => isDelivery(group.fulfilment));

@@ -2,16 +2,12 @@ import {
   type Address,
   type CheckoutBody,
   HANDOVER,
+  hasDelivery,
   isDelivery,
   type PaymentMethod,
-  type Region,
   type Tip,
 } from '@home-delivery/core';
-import type { Cart, CartGroup } from '../cart/model';
-import { hasDelivery } from '../cart/preview';
-
-export const allowsHandover = (rule: Region['payOnHandover'], groups: readonly CartGroup[]) =>
-  rule === 'all' || (rule === 'takeaway' && !hasDelivery(groups));
+import type { Cart } from '../cart/model';
 
 /** The customer's last choice while it is on offer, else the gateway's first, else handover. */
 export function methodToUse(offered: readonly PaymentMethod[], chosenId: string | null) {

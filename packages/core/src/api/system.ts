@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { HANDOVER_RULES } from '../rules/fulfilment';
 import { providerSchema } from './accounts';
 import { route } from './route';
 
@@ -11,7 +12,7 @@ export const regionSchema = z.object({
   feePerKmMinor: z.int(),
   takeawayRadiusKm: z.number(),
   storeAnswerMinutes: z.number(),
-  payOnHandover: z.enum(['all', 'takeaway', 'off']),
+  payOnHandover: z.enum(HANDOVER_RULES),
 });
 export type Region = z.output<typeof regionSchema>;
 

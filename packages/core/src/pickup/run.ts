@@ -1,4 +1,6 @@
 import { distanceKm } from '../rules/geo';
+import { sum } from '../rules/money';
+import { HOUR, MINUTE } from '../rules/time';
 import {
   COUNTER_MINUTES,
   type PickupStop,
@@ -6,15 +8,15 @@ import {
   bestStopOrder,
   callAt,
 } from './stop-order';
-import { MINUTE_MS, travelMinutes } from './travel';
+import { travelMinutes } from './travel';
 
 export { COUNTER_MINUTES, type PickupStop, type RunStart };
 
 const MAX_RUN_STOPS = 20;
 /** An order due this long after the first belongs to another trip. */
-const RUN_WINDOW_HOURS = 3;
+const RUN_WINDOW_MS = 3 * HOUR;
 /** Setting off later than necessary never brings a visit nearer to closing time than this. */
-const CLOSING_MARGIN_MS = 10 * MINUTE_MS;
+const CLOSING_MARGIN_MS = 10 * MINUTE;
 
 export interface RunVisit<Stop> {
   stop: Stop;
@@ -44,7 +46,7 @@ function follow<Stop extends PickupStop>(stops: Stop[], { from, now, mode }: Run
     const previous = visits.at(-1);
     const km = distanceKm(previous?.stop ?? from, stop);
     const minutes = travelMinutes(km, mode);
-    const arriveAt = (previous?.doneAt ?? now) + minutes * MINUTE_MS;
+    const arriveAt = (previous?.doneAt ?? now) + minutes * MINUTE;
     visits.push({ stop, km, minutes, arriveAt, ...callAt(stop, arriveAt) });
   }
   return visits;
@@ -55,7 +57,7 @@ const latestStart = (visits: RunVisit<PickupStop>[], finishAt: number) =>
   visits.reduceRight((doneBy, { stop, minutes, closed }) => {
     const lastCall =
       closed || stop.closesAt === null ? Infinity : stop.closesAt - CLOSING_MARGIN_MS;
-    return Math.min(doneBy - COUNTER_MINUTES * MINUTE_MS, lastCall) - minutes * MINUTE_MS;
+    return Math.min(doneBy - COUNTER_MINUTES * MINUTE, lastCall) - minutes * MINUTE;
   }, finishAt);
 
 /** One trip that collects several takeaway orders. */
@@ -66,7 +68,7 @@ export function planPickupRun<Stop extends PickupStop>(
   const byDue = [...stops].sort((a, b) => a.readyAt - b.readyAt);
   const firstDue = Math.max(start.now, byDue[0]?.readyAt ?? start.now);
   const trip = byDue
-    .filter((stop) => stop.readyAt <= firstDue + RUN_WINDOW_HOURS * 60 * MINUTE_MS)
+    .filter((stop) => stop.readyAt <= firstDue + RUN_WINDOW_MS)
     .slice(0, MAX_RUN_STOPS);
 
   const order = bestStopOrder(trip, start);
@@ -78,8 +80,8 @@ export function planPickupRun<Stop extends PickupStop>(
     visits,
     leaveAt,
     finishAt,
-    km: visits.reduce((sum, visit) => sum + visit.km, 0),
-    minutes: visits.reduce((sum, visit) => sum + visit.minutes, 0),
+    km: sum(visits.map((visit) => visit.km)),
+    minutes: sum(visits.map((visit) => visit.minutes)),
     later: byDue.slice(trip.length),
   };
 }

@@ -1,5 +1,6 @@
 import { type Point, distanceKm } from '../rules/geo';
-import { MINUTE_MS, type TravelMode, travelMinutes } from './travel';
+import { MINUTE } from '../rules/time';
+import { travelMinutes, type TravelMode } from './travel';
 
 export const COUNTER_MINUTES = 2;
 
@@ -20,7 +21,7 @@ export function callAt(stop: PickupStop, arriveAt: number) {
   const servedAt = Math.max(arriveAt, stop.readyAt);
   return {
     closed: servedAt >= (stop.closesAt ?? Infinity),
-    doneAt: servedAt + COUNTER_MINUTES * MINUTE_MS,
+    doneAt: servedAt + COUNTER_MINUTES * MINUTE,
   };
 }
 
@@ -57,7 +58,7 @@ function firstLegs<Stop extends PickupStop>(stops: readonly Stop[], { from, mode
   const legsFrom = (point: Point) =>
     waypoints.map((to) => ({
       to,
-      ms: travelMinutes(distanceKm(point, to.stop), mode) * MINUTE_MS,
+      ms: travelMinutes(distanceKm(point, to.stop), mode) * MINUTE,
     }));
   for (const waypoint of waypoints) waypoint.legs = legsFrom(waypoint.stop);
   return legsFrom(from);

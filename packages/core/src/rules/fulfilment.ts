@@ -3,8 +3,19 @@ export type Fulfilment = (typeof FULFILMENTS)[number];
 
 export const isDelivery = (fulfilment: Fulfilment) => fulfilment !== 'takeaway';
 
+export const hasDelivery = (baskets: readonly { fulfilment: Fulfilment }[]) =>
+  baskets.some((basket) => isDelivery(basket.fulfilment));
+
 export const deliversAt = (store: { deliveryRadiusKm: number }, distanceKm: number) =>
   distanceKm <= store.deliveryRadiusKm;
+
+export const HANDOVER_RULES = ['all', 'takeaway', 'off'] as const;
+
+/** Whether a cart may be paid to the agent or at the counter, under the region's rule. */
+export const allowsHandover = (
+  rule: (typeof HANDOVER_RULES)[number],
+  baskets: readonly { fulfilment: Fulfilment }[],
+) => rule === 'all' || (rule === 'takeaway' && !hasDelivery(baskets));
 
 export interface FeeRules {
   feeBaseMinor: number;

@@ -8,7 +8,14 @@ export type Box = readonly [west: number, south: number, east: number, north: nu
 
 export const EARTH_RADIUS_KM = 6371.0088;
 
-const RADIANS = Math.PI / 180;
+/** One degree. */
+export const RADIANS = Math.PI / 180;
+
+/** The position alone, of anything that has one. */
+export const pointOf = ({ lat, lng }: Point): Point => ({ lat, lng });
+
+/** Six decimals are a tenth of a metre. */
+export const roundDegrees = (degrees: number) => Math.round(degrees * 1e6) / 1e6;
 
 /** The haversine distance. Never round it before a fee or a range test. */
 export function distanceKm(from: Point, to: Point): number {

@@ -37,6 +37,8 @@ export interface CartPrice {
 export const subtotalOf = (lines: readonly PricedLine[]) =>
   sum(lines.map((line) => line.qty * line.priceMinor));
 
+export const itemCount = (lines: readonly { qty: number }[]) => sum(lines.map((line) => line.qty));
+
 function tipShares(tip: Tip, subtotals: number[]) {
   return 'percent' in tip
     ? subtotals.map((subtotal) => percentOf(subtotal, tip.percent))

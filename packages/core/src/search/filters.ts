@@ -1,6 +1,7 @@
 import { CATEGORIES, type Store } from '../api/catalog';
 import type { FilterName, StoreFilters } from '../api/search';
 import { deliversAt } from '../rules/fulfilment';
+import { DAY } from '../rules/time';
 
 /** A customer's orders at one store, cancelled ones aside. */
 export interface StoreHistory {
@@ -29,8 +30,6 @@ export const needsHistory = (filters: StoreFilters) =>
   filters.pickedUpBefore === true ||
   (filters.orderedWithinDays ?? filters.minOrders ?? filters.minMyRating) !== undefined;
 
-const DAY_MS = 86_400_000;
-
 /** Returns the test of whether a store is listed: it is in range, and passes every filter. */
 export function filterTest(
   filters: StoreFilters,
@@ -40,7 +39,7 @@ export function filterTest(
   const { minOrders = 1, minMyRating = 0, orderedWithinDays = Infinity, pickedUpBefore } = filters;
   const onlyKnown = needsHistory(filters);
   const takeawayKm = filters.maxKm ?? (onlyKnown ? Infinity : takeawayRadiusKm);
-  const since = now - orderedWithinDays * DAY_MS;
+  const since = now - orderedWithinDays * DAY;
 
   const fitsHistory = (history: StoreHistory | null) =>
     history

@@ -5,6 +5,7 @@ import {
   nearestOf,
   type Point,
   type PostalPlace,
+  roundDegrees,
 } from '@home-delivery/core';
 import { type RefObject, useRef, useState } from 'react';
 import type { MapHandle } from '@/components/map/map-view';
@@ -31,9 +32,6 @@ export interface Lookup {
 /** Wide enough to show the accuracy circle. */
 const zoomFor = ({ accuracyM }: Fix) => Math.min(DOOR_ZOOM, DOOR_ZOOM - Math.log2(accuracyM / 60));
 
-/** Six decimals are a tenth of a metre. */
-const round = (degrees: number) => Math.round(degrees * 1e6) / 1e6;
-
 /** Keeps the pin, the postal code and the city in step, and never overwrites what was typed. */
 export function usePin(form: AddressFormApi, map: RefObject<MapHandle | null>, saved?: Address) {
   const { country } = useConfig();
@@ -50,7 +48,7 @@ export function usePin(form: AddressFormApi, map: RefObject<MapHandle | null>, s
   }
 
   function put({ lat, lng }: Point, placedBy: Pin['placedBy']) {
-    const placed = { lat: round(lat), lng: round(lng), placedBy };
+    const placed = { lat: roundDegrees(lat), lng: roundDegrees(lng), placedBy };
     now.current.pin = placed;
     setPin(placed);
     fill(form, 'lat', placed.lat);

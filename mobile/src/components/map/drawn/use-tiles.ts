@@ -1,3 +1,4 @@
+import { MINUTE } from '@home-delivery/core';
 import { queryOptions, useQueries } from '@tanstack/react-query';
 import { z } from 'zod';
 import { api } from '@/services/api';
@@ -36,7 +37,7 @@ const tileQuery = (address: TileAddress) =>
       save(tile);
       return tile;
     },
-    staleTime: 10 * 60_000,
+    staleTime: 10 * MINUTE,
   });
 
 const dataOf = (results: { data?: Tile }[]) => results.map(({ data }) => data);

@@ -1,6 +1,6 @@
-import { MAX_PAGE_SIZE, type Page } from '@home-delivery/core';
+import { MAX_PAGE_SIZE, type Page } from './fields';
 
-/** Every item of a list that is short by nature. */
+/** Every item of a paged list. */
 export async function readAllPages<Item>(
   readPage: (query: { limit: number; cursor?: string }) => Promise<Page<Item>>,
 ) {
