@@ -8,7 +8,7 @@ import { createLog } from '@home-delivery/backend/lib/log';
 import { paths } from '@home-delivery/backend/lib/paths';
 import type { RawSettings } from '@home-delivery/backend/lib/settings';
 import { claimDatabase } from '@home-delivery/backend/services/database/owner';
-import { demoAddresses } from './addresses';
+import { demoOrigins } from './origins';
 import { standInPartners } from './partners';
 import { readDemoSettings } from './settings';
 import { isReturningCustomer, startStandInSignIn } from './sign-in';
@@ -49,11 +49,11 @@ async function assemble(options: DemoOptions, keep: Keep) {
   const gateway = keep(
     await buildGateway({
       ledgerFile: join(dataDir, 'gateway-ledger.jsonl'),
-      pageOrigin: ({ customer }): string => addresses.originFor(hostOfCustomer.get(customer)),
+      pageOrigin: ({ customer }): string => origins.originFor(hostOfCustomer.get(customer)),
     }).listen(),
   );
   const { settings, keys } = readDemoSettings(env, gateway.settings);
-  const addresses = demoAddresses({
+  const origins = demoOrigins({
     lan,
     publicUrl: settings.PUBLIC_URL,
     port: () => (app.server.address() as AddressInfo).port,
@@ -71,7 +71,7 @@ async function assemble(options: DemoOptions, keep: Keep) {
   const { app, context } = await buildServer({
     ...basics,
     providers: signIn.providers,
-    originOf: ({ host }): string => addresses.originFor(host),
+    originOf: ({ host }): string => origins.originFor(host),
     hints: { notice: NOTICE, examplePostalCode: isInRegion ? example.postalCode : null },
   });
   keep(app);
@@ -81,7 +81,7 @@ async function assemble(options: DemoOptions, keep: Keep) {
   });
   hookTown({ app, context }, { empty, example, isReturningCustomer });
 
-  const partners = standInPartners(basics, { addresses, keys, manual });
+  const partners = standInPartners(basics, { origins, keys, manual });
   await app.register(partners.pages);
   await app.register(signIn.pages);
   await app.register(gateway.page);
@@ -95,7 +95,7 @@ async function assemble(options: DemoOptions, keep: Keep) {
 
   await app.listen({ host: lan ? '0.0.0.0' : '127.0.0.1', port });
   partners.start(pace).forEach(keep);
-  return { url: addresses.url(), lanUrls: addresses.lanUrls(), keys };
+  return { url: origins.url(), lanUrls: origins.lanUrls(), keys };
 }
 
 /** The real server, with stand-ins for everything outside it and a made-up town to order from. */

@@ -1,6 +1,6 @@
 import type { Basics } from '@home-delivery/backend/context';
 import { createApi } from '@home-delivery/core';
-import type { DemoAddresses } from './addresses';
+import type { DemoOrigins } from './origins';
 import { counterPages } from './stand-ins/counter/counter';
 import { startAgent } from './stand-ins/partners/agent';
 import { agentMoves } from './stand-ins/partners/agent-moves';
@@ -9,15 +9,15 @@ import { storeRecords } from './store-records';
 import { wayBetween } from './town/map/way';
 
 interface Options {
-  addresses: DemoAddresses;
+  origins: DemoOrigins;
   keys: { store: string; delivery: string };
   manual: boolean;
 }
 
 /** The stand-in store and agent: the pages on which a person plays them, and their own routines. */
-export function standInPartners(basics: Basics, { addresses, keys, manual }: Options) {
-  const storeApi = createApi({ origin: addresses.loopback, token: () => keys.store });
-  const deliveryApi = createApi({ origin: addresses.loopback, token: () => keys.delivery });
+export function standInPartners(basics: Basics, { origins, keys, manual }: Options) {
+  const storeApi = createApi({ origin: origins.loopback, token: () => keys.store });
+  const deliveryApi = createApi({ origin: origins.loopback, token: () => keys.delivery });
   const agent = agentMoves(deliveryApi, wayBetween);
 
   return {
@@ -28,7 +28,7 @@ export function standInPartners(basics: Basics, { addresses, keys, manual }: Opt
       manual,
       records: storeRecords(basics),
       currency: basics.settings.region,
-      isOwnHost: (host) => addresses.recognise(host) !== undefined,
+      isOwnHost: (host) => origins.recognise(host) !== undefined,
     }),
     /** Call this once the server listens. */
     start: (pace: number) =>

@@ -10,14 +10,11 @@ import { paths } from './lib/paths';
 import { answerBrokenRequest, answerWithProblem } from './middleware/problems';
 import { securityHeaders } from './middleware/security-headers';
 import { ARRIVAL_LIMITS, hangUpOnEndlessBody } from './middleware/slow-senders';
-import { accountHandlers } from './routes/accounts';
-import { catalogHandlers } from './routes/catalog';
 import { serveDocs } from './routes/docs';
-import { orderingHandlers } from './routes/ordering';
-import { placeHandlers } from './routes/places';
+import { allHandlers } from './routes/handlers';
 import { serveRoutes } from './routes/router';
 import { serveSockets } from './routes/socket';
-import { type Hints, systemHandlers } from './routes/system';
+import type { Hints } from './routes/system';
 import { serveWebBuild } from './routes/web';
 import { createSessionCache } from './services/accounts/sessions';
 import { openCatalog } from './services/catalog/catalog';
@@ -86,14 +83,8 @@ export async function buildServer(parts: ServerParts): Promise<Server> {
   app.addHook('onRequest', secure);
 
   await serveDocs(app);
-  serveRoutes(app, context, {
-    ...systemHandlers(context, parts.hints ?? {}),
-    ...accountHandlers(context),
-    ...placeHandlers(context),
-    ...catalogHandlers(context),
-    ...orderingHandlers(context),
-  });
-  await serveSockets(app, context);
+  serveRoutes(app, context, allHandlers(context, parts.hints ?? {}));
+  serveSockets(app, context);
   await serveWebBuild(app, paths.webBuild);
 
   const sweeping = parts.sweeps === false ? null : startSweeping(context);

@@ -1,10 +1,8 @@
-import type { Access } from '@home-delivery/core';
+import type { Access, Partner } from '@home-delivery/core';
 import type { Context } from '../context';
 import { forbidden, unauthorized } from '../lib/errors';
 import { sha256 } from '../lib/ids';
 import { findSession, type Session } from '../services/accounts/sessions';
-
-export type Partner = 'store' | 'delivery';
 
 export interface Callers {
   anyone: object;

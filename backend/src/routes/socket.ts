@@ -95,5 +95,4 @@ export function serveSockets(app: FastifyInstance, context: Context) {
   });
   serveChat(context);
   stopCleanly(app, context);
-  return Promise.resolve();
 }

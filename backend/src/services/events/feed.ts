@@ -1,5 +1,5 @@
 import { randomInt } from 'node:crypto';
-import type { PartnerEvent } from '@home-delivery/core';
+import type { Partner, PartnerEvent } from '@home-delivery/core';
 import { z } from 'zod';
 import type { Basics, Context } from '../../context';
 import type { EventKind, Prisma } from '../../generated/sqlite/client';
@@ -7,7 +7,6 @@ import { readCursor, writeCursor } from '../../lib/cursor';
 import type { Reader } from '../../lib/database/database';
 import { conflict } from '../../lib/errors';
 import { SECOND } from '../../lib/time';
-import type { Partner } from '../../middleware/caller';
 import { EVENT_COUNTER } from './append';
 
 /** Changed by a restore, after which the same event numbers come to mean other events. */

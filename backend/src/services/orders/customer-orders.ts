@@ -4,7 +4,7 @@ import { byCreation } from '../../lib/cursor';
 import { conflict } from '../../lib/errors';
 import { ORDER_PARTS, viewFor } from './customer-view';
 import { changeOrder, moveOrder } from './moves';
-import { activeAt, assertOpen, found, lockOrder, pastAt } from './order-row';
+import { activeAt, assertOpen, lockOrder, orderOrNotFound, pastAt } from './order-row';
 
 const TABS = { active: activeAt, past: pastAt };
 
@@ -24,7 +24,9 @@ export async function listOrders(
 
 export async function getOrder(context: Context, userId: string, id: string) {
   const where = { id, userId };
-  const row = found(await context.db.read.order.findUnique({ where, include: ORDER_PARTS }));
+  const row = orderOrNotFound(
+    await context.db.read.order.findUnique({ where, include: ORDER_PARTS }),
+  );
   const toOrder = await viewFor(context, [row]);
   return toOrder(row);
 }

@@ -1,9 +1,8 @@
-import type { AddressCopy, Arrival, OrderLine, StoreCopy } from '@home-delivery/core';
+import type { AddressCopy, Arrival, OrderLine, Partner, StoreCopy } from '@home-delivery/core';
 import type { Order, OrderEvent, Prisma } from '../../generated/sqlite/client';
 import type { Reader, Transaction } from '../../lib/database/database';
 import { conflict, notFound } from '../../lib/errors';
 import { DAY, later } from '../../lib/time';
-import type { Partner } from '../../middleware/caller';
 
 export interface LinePhoto {
   productId: string;
@@ -25,20 +24,20 @@ export type OrderKey = { id: string; userId?: string } & ReturnType<typeof seenB
 export const seenBy = (partner: Partner) =>
   partner === 'delivery' ? ({ fulfilment: { not: 'takeaway' } } as const) : {};
 
-export function found<Row>(order: Row | null): Row {
+export function orderOrNotFound<Row>(order: Row | null): Row {
   if (!order) throw notFound('order');
   return order;
 }
 
 export const findOrder = async (read: Reader, where: OrderKey) =>
-  found(await read.order.findUnique({ where }));
+  orderOrNotFound(await read.order.findUnique({ where }));
 
 /** The order as it will stay until the transaction ends. */
 export async function lockOrder(tx: Transaction, where: OrderKey) {
   // An update that changes nothing locks and reads the row in one query, on both databases.
   const data = { wrongCodes: { increment: 0 } };
   const [order = null] = await tx.order.updateManyAndReturn({ where, data });
-  return found(order);
+  return orderOrNotFound(order);
 }
 
 export function assertOpen({ closedAt }: Pick<Order, 'closedAt'>) {

@@ -3,16 +3,16 @@ import {
   mayEverSet,
   type OrderStatus,
   type PageQuery,
+  type Partner,
   type StatusReport,
 } from '@home-delivery/core';
 import type { Context } from '../../context';
 import { byCreation } from '../../lib/cursor';
 import { conflict, forbidden } from '../../lib/errors';
 import { later, MINUTE } from '../../lib/time';
-import type { Partner } from '../../middleware/caller';
 import { checkPickupCode } from '../pickup/codes';
 import { changeOrder, invalidTransition, moveOrder } from './moves';
-import { assertOpen, found, lockOrder, seenBy } from './order-row';
+import { assertOpen, lockOrder, orderOrNotFound, seenBy } from './order-row';
 import { PARTNER_ORDER_PARTS, toPartnerOrder } from './partner-view';
 
 export async function listPartnerOrders(
@@ -34,7 +34,7 @@ export async function getPartnerOrder(context: Context, partner: Partner, id: st
     where: { id, ...seenBy(partner) },
     include: PARTNER_ORDER_PARTS,
   });
-  return toPartnerOrder(context, partner, found(row));
+  return toPartnerOrder(context, partner, orderOrNotFound(row));
 }
 
 /** The store's estimate of the ready time. It counts only until the order is ready. */

@@ -1,7 +1,6 @@
-import { HANDOVER, type PartnerOrder, routes, routeUrl } from '@home-delivery/core';
+import { HANDOVER, type Partner, type PartnerOrder, routes, routeUrl } from '@home-delivery/core';
 import type { Context } from '../../context';
 import type { Prisma } from '../../generated/sqlite/client';
-import type { Partner } from '../../middleware/caller';
 import {
   addressOf,
   arrivalOf,

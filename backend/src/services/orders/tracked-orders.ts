@@ -1,6 +1,6 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import type { Reader } from '../../lib/database/database';
-import { assertOpen, found, seenBy } from './order-row';
+import { assertOpen, orderOrNotFound, seenBy } from './order-row';
 
 const MAX_IDS_PER_QUERY = 500;
 
@@ -26,8 +26,8 @@ export function createOrderReader(read: Reader) {
   return async (id: string) => {
     if (!waiting || waiting.ids.length === MAX_IDS_PER_QUERY) waiting = startBatch();
     waiting.ids.push(id);
-    const order = found((await waiting.orders).find((each) => each.id === id) ?? null);
+    const order = orderOrNotFound((await waiting.orders).find((each) => each.id === id) ?? null);
     assertOpen(order);
-    return { userId: found(order.userId), stored: order.position };
+    return { userId: orderOrNotFound(order.userId), stored: order.position };
   };
 }

@@ -1,7 +1,10 @@
 import type { z } from 'zod';
 
+/** The two outside systems: the stores' and the agents'. */
+export type Partner = 'store' | 'delivery';
+
 /** Who may call a route. `partner` is either partner system. */
-export type Access = 'anyone' | 'customer' | 'store' | 'delivery' | 'partner';
+export type Access = 'anyone' | 'customer' | Partner | 'partner';
 
 export interface Route {
   method: 'GET' | 'POST' | 'PUT' | 'DELETE';

@@ -16,7 +16,7 @@ interface Options {
 }
 
 /** The addresses at which the demo is meant to be reached. */
-export function demoAddresses({ lan, publicUrl, port }: Options) {
+export function demoOrigins({ lan, publicUrl, port }: Options) {
   const url = () => publicUrl ?? `http://localhost:${port()}`;
   const lanUrls = () => (lan ? lanHosts().map((host) => `http://${host}:${port()}`) : []);
 
@@ -37,4 +37,4 @@ export function demoAddresses({ lan, publicUrl, port }: Options) {
     loopback: () => `http://127.0.0.1:${port()}`,
   };
 }
-export type DemoAddresses = ReturnType<typeof demoAddresses>;
+export type DemoOrigins = ReturnType<typeof demoOrigins>;
