@@ -1,7 +1,7 @@
 import { APP_SCHEME, PAYMENT_RETURN_PATH } from '@home-delivery/core';
 import type { Context } from '../context';
 import { checkOut } from '../services/checkout/checkout';
-import { cancelCheckout, getCheckout } from '../services/checkout/groups';
+import { cancelCheckout, getCheckout, withdrawCheckout } from '../services/checkout/groups';
 import { quoteCheckout } from '../services/checkout/quote';
 import { listPaymentMethods } from '../services/payments/methods';
 import { listPickupSlots } from '../services/pickup/slots';
@@ -24,5 +24,6 @@ export const checkoutHandlers = (context: Context) =>
     getCheckout: ({ userId, params }) => getCheckout(context, { userId, id: params.id }),
     findCheckout: ({ userId, params }) =>
       getCheckout(context, { userId, idempotencyKey: params.key }),
+    withdrawCheckout: ({ userId, params }) => withdrawCheckout(context, userId, params.key),
     cancelCheckout: ({ userId, params }) => cancelCheckout(context, userId, params.id),
   }) satisfies Partial<Handlers>;

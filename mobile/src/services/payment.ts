@@ -120,15 +120,12 @@ export async function checkPayment() {
   else await whileDoing('resending', () => send(key, body));
 }
 
-/** The server is asked first: Android reports some finished visits to the gateway as backed out. */
+/** The server decides: Android reports some finished visits to the gateway as backed out. */
 export async function cancelPayment() {
   const key = openPayment()?.key;
   if (key === undefined || isBusy()) return;
   await whileDoing('cancelling', async () => {
-    const group = await find(key);
-    if (!group) release(key, 'cancelled');
-    else if (group.paymentState !== 'pending' || group.orders.length > 0) follow(key, group);
-    else follow(key, await api.cancelCheckout({ params: { id: group.id } }));
+    follow(key, await api.withdrawCheckout({ params: { key } }));
   });
 }
 

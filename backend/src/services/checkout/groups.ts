@@ -2,6 +2,8 @@ import type { CheckoutGroup } from '@home-delivery/core';
 import type { Context } from '../../context';
 import type { CheckoutGroup as GroupRow } from '../../generated/sqlite/client';
 import { conflict, notFound } from '../../lib/errors';
+import { newId } from '../../lib/ids';
+import { lockCustomer } from '../accounts/lock';
 import { ORDER_PARTS, type OrderWithParts, viewFor } from '../orders/customer-view';
 import { giveUpCharge, pursueCharge } from '../payments/charges';
 
@@ -58,4 +60,28 @@ export async function cancelCheckout(context: Context, userId: string, id: strin
     throw conflict('not_cancellable', 'This payment is no longer waiting to be confirmed.');
   }
   return readCheckout(context, { userId, id });
+}
+
+/** A failed group takes an unused key, so that a request still on its way can place nothing. */
+export async function withdrawCheckout(context: Context, userId: string, idempotencyKey: string) {
+  const key = { userId, idempotencyKey };
+  const unused = { paymentMethodId: '', paymentRef: '', totalMinor: 0, returnUrl: '' };
+  await context.db.write(async (tx) => {
+    await lockCustomer(tx, userId);
+    await tx.checkoutGroup.upsert({
+      where: { userId_idempotencyKey: key },
+      create: {
+        ...key,
+        ...unused,
+        id: newId(),
+        paymentState: 'failed',
+        createdAt: context.clock(),
+      },
+      update: {},
+    });
+  });
+  // The customer may have confirmed on the gateway's page after all.
+  const { id } = await getCheckout(context, key);
+  await giveUpCharge(context, id);
+  return readCheckout(context, key);
 }

@@ -119,6 +119,7 @@ export async function setScene(server: TestServer) {
     getPrescription: { for: 'owner', ...at(photo) },
     getCheckout: { for: 'owner', ...at(pending) },
     findCheckout: { for: 'owner', params: { key: SECRET } },
+    withdrawCheckout: { for: 'customers', params: { key: 'unused' } },
     cancelCheckout: { for: 'owner', ...at(pending) },
     quoteCheckout: { for: 'owner', body: cart },
     checkout: { for: 'owner', headers: { 'idempotency-key': newId() }, body: cart },

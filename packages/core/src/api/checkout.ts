@@ -191,6 +191,14 @@ export const checkoutRoutes = {
     params: z.object({ key: idempotencyKey }),
     reply: checkoutGroupSchema,
   }),
+  withdrawCheckout: route({
+    method: 'POST',
+    path: '/checkout/by-key/:key/cancel',
+    access: 'customer',
+    summary: 'Give up on a key, even before its request arrives, and see what became of it',
+    params: z.object({ key: idempotencyKey }),
+    reply: checkoutGroupSchema,
+  }),
   cancelCheckout: route({
     method: 'POST',
     path: '/checkout/:id/cancel',
