@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { persistedStore } from '@/stores/persisted';
 
 export const APPEARANCES = ['system', 'light', 'dark'] as const;
-export type AppearanceChoice = (typeof APPEARANCES)[number];
+type AppearanceChoice = (typeof APPEARANCES)[number];
 
 export const useAppearance = persistedStore({
   name: 'appearance',

@@ -79,7 +79,7 @@ function withWashes(base: typeof light) {
 export const palettes = { light: withWashes(light), dark: withWashes(dark) };
 
 export type Scheme = keyof typeof palettes;
-export type Palette = (typeof palettes)[Scheme];
+type Palette = (typeof palettes)[Scheme];
 export type ColorRole = keyof Palette;
 
 /** `brandInk` is the variable `--brand-ink`, and so the classes `bg-brand-ink` and the like. */

@@ -28,14 +28,14 @@ const BANNER_HEIGHT = 40;
 /** The store's picture, card and products, under a bar that takes over the chips as they leave. */
 export function StoreShelves({ store, onSearch }: { store: Store; onSearch: () => void }) {
   const { top } = useSafeAreaInsets();
-  const isOnline = useOnline();
+  const barBottom = top + (useOnline() ? 0 : BANNER_HEIGHT) + BAR_HEIGHT;
   const list = useRef<FlashListRef<ShelfRow>>(null);
   const heroHeight = useRef(Infinity);
   const [isPinned, setPinned] = useState(false);
   const { products, rows, sections, current, earlier, goTo, followScroll } = useSections(
     store.id,
     list,
-    top + BAR_HEIGHT + CHIPS_HEIGHT + (isOnline ? 0 : BANNER_HEIGHT),
+    barBottom + CHIPS_HEIGHT,
   );
   const chips = <SectionChips sections={sections} current={current} onChoose={goTo} />;
   const buttons = isPinned ? 'quiet' : 'floating';
@@ -50,6 +50,7 @@ export function StoreShelves({ store, onSearch }: { store: Store; onSearch: () =
         )}
         style={{ paddingTop: top }}
       >
+        <OfflineBanner />
         <View
           pointerEvents="box-none"
           className="h-14 flex-row items-center justify-between gap-3 px-4"
@@ -68,7 +69,6 @@ export function StoreShelves({ store, onSearch }: { store: Store; onSearch: () =
           />
         </View>
         {isPinned && chips}
-        <OfflineBanner />
       </View>
       <ProductList
         ref={list}
@@ -76,7 +76,7 @@ export function StoreShelves({ store, onSearch }: { store: Store; onSearch: () =
         data={rows}
         paging={products}
         onScroll={({ nativeEvent }) => {
-          setPinned(nativeEvent.contentOffset.y >= heroHeight.current - top - BAR_HEIGHT - 8);
+          setPinned(nativeEvent.contentOffset.y >= heroHeight.current - barBottom - 8);
           followScroll(nativeEvent);
         }}
         ListHeaderComponent={

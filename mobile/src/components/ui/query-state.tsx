@@ -14,7 +14,7 @@ export interface QueryLike<Data> {
   refetch: () => unknown;
 }
 
-export function FailedState({ error, onRetry }: { error: unknown; onRetry: () => void }) {
+function FailedState({ error, onRetry }: { error: unknown; onRetry: () => void }) {
   return useOnline() ? (
     <EmptyState
       icon={CloudAlert}

@@ -9,8 +9,9 @@ export function Rail({ className, ...props }: ScrollViewProps & { ref?: Ref<Scro
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
-      className={clsx('-mx-5 shrink-0 grow-0', className)}
-      contentContainerClassName="gap-2 px-5"
+      className={clsx('-mx-5 -my-1 shrink-0 grow-0', className)}
+      // The room above and below keeps a focus ring from being cut off.
+      contentContainerClassName="gap-2 px-5 py-1"
       {...props}
     />
   );

@@ -9,7 +9,7 @@ import { Pressable } from './pressable';
 import { useIsOnCard } from './surface';
 import { Text } from './text';
 
-export interface Segment<Value> {
+interface Segment<Value> {
   value: Value;
   label: string;
   /** A second line, such as a price. */

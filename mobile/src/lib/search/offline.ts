@@ -21,7 +21,7 @@ import {
 import { now } from '@/lib/clock';
 import type { Criteria } from './criteria';
 
-export interface SavedCatalog {
+interface SavedCatalog {
   stores: ListedStore[];
   productsOf: Map<string, Product[]>;
 }

@@ -18,7 +18,7 @@ export const joinList = (items: readonly string[]) => items.join(', ');
 /** A list in any layout, as the one line that the search field holds. */
 export const toOneLine = (text: string) => joinList(splitList(text));
 
-export type SearchText =
+type SearchText =
   | { kind: 'words'; words: string }
   | { kind: 'list'; items: string[] }
   | { kind: 'refused'; reason: string };
