@@ -4,7 +4,10 @@ const { palettes, variableOf } = require('./src/theme/palette.ts');
 const mapValues = (object, convert) =>
   Object.fromEntries(Object.entries(object).map(([key, value]) => [key, convert(value)]));
 const toPixels = (length) => (length.endsWith('rem') ? `${parseFloat(length) * 16}px` : length);
-const type = (size, line) => [`${size / 16}rem`, `${line / 16}rem`];
+// A phone enlarges text by itself, so there only other lengths are in rem.
+const isPhone = ['ios', 'android'].includes(process.env.NATIVEWIND_OS);
+const textSize = (points) => (isPhone ? `${points}px` : `${points / 16}rem`);
+const type = (size, line) => [textSize(size), textSize(line)];
 
 const roles = Object.keys(palettes.light).map(variableOf);
 
@@ -28,6 +31,8 @@ module.exports = {
       body: type(14, 20),
       item: type(15, 20),
       row: type(16, 22),
+      // No line height: with one, iOS sets the text of an input off-centre.
+      input: textSize(16),
       heading: type(17, 23),
       title: type(20, 26),
       greeting: type(22, 28),

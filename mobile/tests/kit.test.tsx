@@ -1,7 +1,7 @@
 import { execFileSync } from 'node:child_process';
 import { join } from 'node:path';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import { Platform } from 'react-native';
+import { Dimensions, Platform, View } from 'react-native';
 import { registerCSS, setupAllComponents } from 'react-native-css-interop/test';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
@@ -28,7 +28,7 @@ const css = execFileSync(
 
 beforeEach(() => {
   setupAllComponents();
-  registerCSS(css, { inlineRem: 16 });
+  registerCSS(css, { inlineRem: false });
   chooseAppearance('light');
 });
 
@@ -60,6 +60,31 @@ test('classes reach a pressable card on a phone, and follow the theme', () => {
   expect(card()).toHaveStyle({ backgroundColor: palettes.dark.card, transform: [{ scale: 1 }] });
   fireEvent.press(card());
   expect(onPress).toHaveBeenCalledTimes(1);
+});
+
+test("a width in rem follows the phone's text size, and the phone alone enlarges the text", () => {
+  const setTextScale = (fontScale: number) =>
+    act(() => Dimensions.set({ window: { ...Dimensions.get('window'), fontScale } }));
+  render(
+    <ThemeProvider>
+      <View testID="title" className="min-w-[4.5rem] basis-[6rem] rounded-2xl p-4">
+        <Text maxFontSizeMultiplier={1}>
+          home<Text color="brandInk">delivery</Text>
+        </Text>
+      </View>
+    </ThemeProvider>,
+  );
+
+  setTextScale(1);
+  expect(screen.getByTestId('title')).toHaveStyle({
+    flexBasis: 96,
+    minWidth: 72,
+    borderRadius: 16,
+  });
+  setTextScale(3);
+  expect(screen.getByTestId('title')).toHaveStyle({ flexBasis: 192, minWidth: 144, padding: 16 });
+  expect(screen.getByText('homedelivery')).toHaveStyle({ fontSize: 14, lineHeight: 20 });
+  expect(screen.getByText('delivery').props.maxFontSizeMultiplier).toBeUndefined();
 });
 
 test('a sheet has the theme too, and its disabled button says why', () => {

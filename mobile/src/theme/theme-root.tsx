@@ -1,18 +1,24 @@
 import { setBackgroundColorAsync } from 'expo-system-ui';
-import { vars } from 'nativewind';
-import { type PropsWithChildren, useEffect } from 'react';
-import { Appearance, View } from 'react-native';
+import { rem, vars } from 'nativewind';
+import { type PropsWithChildren, useEffect, useLayoutEffect } from 'react';
+import { Appearance, useWindowDimensions, View } from 'react-native';
 import { useAppearance } from './appearance';
 import { palettes, variablesOf } from './palette';
+import { MAX_TEXT_SCALE } from './text-scale';
 import { useScheme } from './use-colors';
 
 const VARIABLES = { light: vars(variablesOf('light')), dark: vars(variablesOf('dark')) };
 
-/** Gives the colour classes their values, and the keyboard and system dialogs the same theme. */
+const REM_POINTS = 16;
+
+/** Gives the colour classes and `rem` their values, and the keyboard and system dialogs the same theme. */
 export function ThemeRoot({ children }: PropsWithChildren) {
   const scheme = useScheme();
   const choice = useAppearance((state) => state.choice);
+  const { fontScale } = useWindowDimensions();
 
+  // As in a browser, a width in rem grows with the text, so that rows wrap instead of squeezing it.
+  useLayoutEffect(() => rem.set(REM_POINTS * Math.min(fontScale, MAX_TEXT_SCALE)), [fontScale]);
   useEffect(
     () => Appearance.setColorScheme(choice === 'system' ? 'unspecified' : choice),
     [choice],

@@ -6,6 +6,7 @@ import { Card } from '@/components/ui/card';
 import { Chip } from '@/components/ui/chip';
 import { ListRow } from '@/components/ui/list-row';
 import { SectionHeader } from '@/components/ui/section-header';
+import { UNDER_FIELD } from '@/components/ui/under-field';
 import type { Criteria } from '@/lib/search/criteria';
 import { readSearchText } from '@/lib/search/search-text';
 import { forgetSearch } from '@/services/recent-searches';
@@ -47,10 +48,7 @@ function RecentSearches({ recent, onSearch }: Pick<SearchStartProps, 'recent' | 
 /** What Search shows before anything is asked: the customer's own history, and ways to begin. */
 export function SearchStart({ place, recent, onSearch, onRefine, onWriteList }: SearchStartProps) {
   return (
-    <ScrollView
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={{ ...PAGE_PADDING, paddingTop: 0, gap: 6 }}
-    >
+    <ScrollView {...UNDER_FIELD} contentContainerStyle={{ ...PAGE_PADDING, paddingTop: 0, gap: 6 }}>
       <RecentSearches recent={recent} onSearch={onSearch} />
       <OrderAgain
         place={place}

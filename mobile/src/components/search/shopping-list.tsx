@@ -9,6 +9,7 @@ import { Button } from '@/components/ui/button';
 import { Chip } from '@/components/ui/chip';
 import { Notice } from '@/components/ui/notice';
 import { QueryState } from '@/components/ui/query-state';
+import { UNDER_FIELD } from '@/components/ui/under-field';
 import { useAddLines } from '@/hooks/use-add-lines';
 import { useOnline } from '@/hooks/use-online';
 import { haptics } from '@/lib/haptics';
@@ -105,7 +106,7 @@ export function ShoppingList({ place, items, onChangeText }: ShoppingListProps) 
 
   return (
     <ScrollView
-      keyboardShouldPersistTaps="handled"
+      {...UNDER_FIELD}
       contentContainerStyle={{ ...PAGE_PADDING, paddingTop: 4, gap: 12 }}
     >
       <ModeSwitch />

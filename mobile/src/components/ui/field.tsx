@@ -2,6 +2,7 @@ import { clsx } from 'clsx';
 import type { LucideIcon } from 'lucide-react-native';
 import { type ReactNode, type Ref, useId, useState } from 'react';
 import { TextInput, type TextInputProps, View } from 'react-native';
+import { MAX_TEXT_SCALE } from '@/theme/text-scale';
 import { useColors } from '@/theme/use-colors';
 import { Icon } from './icon';
 import { useQuietFill } from './surface';
@@ -66,13 +67,14 @@ export function Field({
           aria-label={label}
           aria-invalid={Boolean(error)}
           aria-describedby={note ? noteId : undefined}
-          maxFontSizeMultiplier={2}
+          maxFontSizeMultiplier={MAX_TEXT_SCALE}
           placeholderTextColor={colors.muted}
           selectionColor={colors.brand}
           textAlignVertical={input.multiline ? 'top' : 'center'}
-          // No line height: with one, iOS sets the text of an input off-centre.
+          // iOS lifts a multiline field above the keyboard only if it grows instead of scrolling.
+          scrollEnabled={!input.multiline || input.numberOfLines !== undefined}
           className={clsx(
-            'min-w-0 flex-1 py-2.5 text-[1rem] text-ink',
+            'min-w-0 flex-1 py-2.5 text-input text-ink',
             input.multiline ? 'min-h-[84px]' : 'min-h-[46px]',
             icon ? 'pl-2.5' : 'pl-3.5',
             !accessory && 'pr-3.5',

@@ -1,8 +1,9 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import { type Ref, useEffect, useImperativeHandle, useRef } from 'react';
-import { ActivityIndicator, Platform, View } from 'react-native';
+import { ActivityIndicator, View } from 'react-native';
 import { useColors } from '@/theme/use-colors';
 import { Button } from './button';
+import { UNDER_FIELD } from './under-field';
 
 interface Paging {
   hasNextPage: boolean;
@@ -51,9 +52,7 @@ export function PagedList<Item>({ paging, topKey, ref, ...list }: PagedListProps
   return (
     <FlashList
       ref={rows}
-      keyboardShouldPersistTaps="handled"
-      // A browser would also drop the focus when the list returns to its top by itself.
-      keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}
+      {...UNDER_FIELD}
       maintainVisibleContentPosition={{ disabled: true }}
       onEndReached={loadMore}
       onEndReachedThreshold={2}

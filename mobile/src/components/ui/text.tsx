@@ -2,6 +2,7 @@ import { clsx } from 'clsx';
 import { createContext, use } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 import type { ColorRole } from '@/theme/palette';
+import { MAX_TEXT_SCALE } from '@/theme/text-scale';
 import { useColors } from '@/theme/use-colors';
 
 const WEIGHTS = {
@@ -63,7 +64,7 @@ export function Text({
 
   return (
     <NativeText
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={inherits ? undefined : MAX_TEXT_SCALE}
       {...(heading && { role: 'heading', 'aria-level': heading })}
       className={clsx(look.size, shownWeight && WEIGHTS[shownWeight], className)}
       style={[
