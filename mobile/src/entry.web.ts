@@ -1,7 +1,7 @@
 import './lib/polyfills';
-import './lib/history-moves';
+import './lib/browser/history-moves';
 import 'expo-router/entry';
-import './lib/chunk-loading';
+import './lib/browser/chunk-loading';
 // Named here, these are part of the first script, and Sign-in needs no other.
 import './app/_layout';
 import './app/auth/done';

@@ -1,22 +1,10 @@
 import type { ShoppingMode } from '@home-delivery/core';
-import { router } from 'expo-router';
+import { editCartOrExplain } from '@/components/cart/edit-or-explain';
 import { showToast } from '@/components/shell/toast';
 import { addLine, limitReached, type NewLine } from '@/lib/cart/edits';
-import type { Cart } from '@/lib/cart/model';
-import { editCart, useCart } from '@/stores/cart';
+import { useCart } from '@/stores/cart';
 import { shoppingMode } from '@/stores/shopping-mode';
 import { usePlace } from './use-place';
-
-/** Changes the cart, or tells the customer why it can't be changed just now. */
-export function editCartOrExplain(edit: (cart: Cart) => Cart) {
-  const edited = editCart(edit);
-  if (!edited) {
-    showToast('Your cart is on hold until its payment is confirmed', {
-      action: { label: 'View', onPress: () => router.navigate('/checkout') },
-    });
-  }
-  return edited;
-}
 
 /** Adds every line that fits, and says which limit stopped the rest. Answers whether all did. */
 export function useAddLines() {

@@ -1,6 +1,6 @@
 import { useIsFocused, usePathname } from 'expo-router';
 import { useEffect, useEffectEvent } from 'react';
-import { interceptHistoryMoves } from '@/lib/history-moves';
+import { interceptHistoryMoves } from '@/lib/browser/history-moves';
 
 const askBeforeClosing = (event: Event) => event.preventDefault();
 

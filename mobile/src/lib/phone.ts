@@ -9,7 +9,7 @@ export const showPhone = (e164: string) =>
   parsePhoneNumberFromString(e164)?.formatInternational() ?? e164;
 
 /** Lays digits out as the country writes them. Anything with words in it is left as it is. */
-export const tidyPhone = (typed: string, country: string) =>
+const tidyPhone = (typed: string, country: string) =>
   (/^[\d\s()+.-]+$/.test(typed) && formatIncompletePhoneNumber(typed, country as CountryCode)) ||
   typed;
 

@@ -35,7 +35,7 @@ export function kindText({ tags, category }: Store) {
 }
 
 /** The store's closing time, when that is within a day. */
-export function closingTime(
+export function closingText(
   { closesAt, timeZone }: Pick<Store, 'closesAt' | 'timeZone'>,
   format: Format,
 ) {
@@ -46,7 +46,7 @@ export function closingTime(
 export function openingText(store: Store, format: Format) {
   const { isOpen, opensAt, timeZone } = store;
   if (isOpen) {
-    const until = closingTime(store, format);
+    const until = closingText(store, format);
     return until ? `Open until ${until}` : 'Open';
   }
   if (!opensAt) return 'Closed';

@@ -21,3 +21,9 @@ export const serverUrl = (url: string) => (url.startsWith('/') ? serverOrigin() 
 /** Words for the customer about anything that a call threw. */
 export const errorMessage = (error: unknown) =>
   error instanceof ApiError ? error.message : 'Something went wrong. Try again.';
+
+export const isMissing = (error: unknown) => error instanceof ApiError && error.status === 404;
+
+/** For an id from a link, which may name nothing, or not be an id at all. */
+export const isDeadLink = (error: unknown) =>
+  error instanceof ApiError && [400, 404].includes(error.status);

@@ -1,4 +1,4 @@
-import { type Address, ApiError, type User } from '@home-delivery/core';
+import type { Address, User } from '@home-delivery/core';
 import { keepPreviousData, useMutation, useQuery } from '@tanstack/react-query';
 import { useShallow } from 'zustand/react/shallow';
 import { linesOf } from '@/lib/cart/model';
@@ -13,8 +13,6 @@ const LIVE = { staleTime: 0, gcTime: 0, refetchInterval: 15_000 };
 const LIVE_KEY = 'checkout';
 
 export const recheckCart = () => queryClient.invalidateQueries({ queryKey: [LIVE_KEY] });
-
-export const isMissing = (error: unknown) => error instanceof ApiError && error.status === 404;
 
 /** Keeps the cart's copies of its products and stores up to date. */
 export function useFreshCart() {

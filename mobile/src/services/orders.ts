@@ -13,13 +13,13 @@ import {
   useMutation,
   useQuery,
 } from '@tanstack/react-query';
-import { isActive, type StatusChange, withPosition, withStatus } from '@/lib/order-changes';
+import { isActive, type StatusChange, withPosition, withStatus } from '@/lib/orders/changes';
 import { useSavedActiveOrders } from '@/stores/active-orders';
 import { api } from './api';
 import { queryClient, SAVED_OFFLINE } from './query-client';
 
 // An order has one home in the cache: the active list while it is open, its own query after that.
-export const orderKeys = {
+const orderKeys = {
   all: ['orders'],
   active: ['orders', 'active'],
   past: ['orders', 'past'],

@@ -12,8 +12,8 @@ import { ignore } from '@/lib/ignore';
 import { newPaymentKey, useCart } from '@/stores/cart';
 import { persistedWrites } from '@/stores/persisted';
 import { onSignOut } from '@/stores/session';
-import { api } from './api';
-import { isMissing, recheckCart } from './checkout';
+import { api, isMissing } from './api';
+import { recheckCart } from './checkout';
 import { launchedByBackingOut, visitGatewayPage } from './gateway-page';
 import { rememberOrders } from './orders';
 

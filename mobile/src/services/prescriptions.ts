@@ -3,8 +3,7 @@ import { useMutation, useQuery } from '@tanstack/react-query';
 import { attachPhoto, detachPhoto } from '@/lib/cart/edits';
 import { shrinkPhoto } from '@/lib/checkout/shrink-photo';
 import { editCart } from '@/stores/cart';
-import { api } from './api';
-import { isMissing } from './checkout';
+import { api, isMissing } from './api';
 
 const dataUrlOf = ({ bytes, contentType }: FileBytes) =>
   `data:${contentType};base64,${btoa(Array.from(bytes, (byte) => String.fromCharCode(byte)).join(''))}`;

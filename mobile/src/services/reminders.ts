@@ -1,7 +1,7 @@
 import { MINUTE } from '@home-delivery/core';
 import { z } from 'zod';
 import { now } from '@/lib/clock';
-import type { Reminder } from '@/lib/pickup-reminders';
+import type { Reminder } from '@/lib/orders/reminders';
 import { persistedStore } from '@/stores/persisted';
 import { pushService } from './push';
 

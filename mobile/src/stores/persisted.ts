@@ -11,7 +11,7 @@ import { ignore } from '@/lib/ignore';
  * - `session`: until the session ends, in any way.
  * - `cache`: like `session`, and given up when the device runs out of room.
  */
-export type Lifetime = 'device' | 'customer' | 'session' | 'cache';
+type Lifetime = 'device' | 'customer' | 'session' | 'cache';
 
 interface OpenStore {
   keptFor: Lifetime;

@@ -5,7 +5,7 @@ import { tokenVault } from '@/lib/token-vault';
 import { forgetPersisted, persistedStore } from './persisted';
 
 /** `left`: the customer signed out. `expired`: the server no longer takes the token. */
-export type Ending = 'left' | 'expired';
+type Ending = 'left' | 'expired';
 
 interface Session {
   token: string | null;

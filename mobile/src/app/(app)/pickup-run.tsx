@@ -8,7 +8,7 @@ import { QueryState } from '@/components/ui/query-state';
 import { Text } from '@/components/ui/text';
 import { useNow } from '@/hooks/use-now';
 import { useTripStart } from '@/hooks/use-trip-start';
-import { planRun } from '@/lib/pickups';
+import { planRun } from '@/lib/orders/pickups';
 import { plural } from '@/lib/plural';
 import { useWaitingPickups } from '@/services/orders';
 import { useTravelMode } from '@/stores/travel-mode';

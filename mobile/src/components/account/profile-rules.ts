@@ -31,7 +31,7 @@ export function profileFormSchema(rules: { country: string; today: string; needs
       }),
   });
 }
-export type TypedProfile = z.input<ReturnType<typeof profileFormSchema>>;
+type TypedProfile = z.input<ReturnType<typeof profileFormSchema>>;
 
 export function asTyped(user: User): TypedProfile {
   const [year = '', month = '', day = ''] = user.dateOfBirth?.split('-') ?? [];

@@ -51,7 +51,7 @@ export function AddressSwitcher() {
           </View>
         )}
       </Pressable>
-      <PlaceSheet open={isOpen} onClose={() => setOpen(false)} />
+      <PlaceSheet visible={isOpen} onClose={() => setOpen(false)} />
     </View>
   );
 }

@@ -13,13 +13,13 @@ import { PostalCodeRow } from './postal-code-row';
 import { SavedAddressRows } from './saved-address-rows';
 
 interface PlaceSheetProps {
-  open: boolean;
+  visible: boolean;
   onClose: () => void;
   /** For a delivery, which needs a door. */
   savedOnly?: boolean;
 }
 
-export function PlaceSheet({ open, onClose, savedOnly = false }: PlaceSheetProps) {
+export function PlaceSheet({ visible, onClose, savedOnly = false }: PlaceSheetProps) {
   const addresses = useAddresses();
   const [mode] = useShoppingMode();
   const leaveFor = (page: Href) => () => {
@@ -29,7 +29,7 @@ export function PlaceSheet({ open, onClose, savedOnly = false }: PlaceSheetProps
 
   return (
     <Sheet
-      visible={open}
+      visible={visible}
       title={savedOnly || mode === 'delivery' ? 'Deliver to' : 'Pick up near'}
       onClose={onClose}
       footer={

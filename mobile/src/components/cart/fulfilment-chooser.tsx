@@ -3,15 +3,15 @@ import PiggyBank from 'lucide-react-native/icons/piggy-bank';
 import { Notice } from '@/components/ui/notice';
 import { SegmentedControl } from '@/components/ui/segmented-control';
 import { Text } from '@/components/ui/text';
-import { editCartOrExplain } from '@/hooks/use-add-lines';
 import { useConfig } from '@/hooks/use-config';
 import { useFormat } from '@/hooks/use-format';
 import { usePlace } from '@/hooks/use-place';
 import { setFulfilment } from '@/lib/cart/edits';
 import type { CartGroup } from '@/lib/cart/model';
 import { distanceTo, refusalOf } from '@/lib/cart/preview';
+import { FULFILMENT_LABELS } from '@/lib/fulfilment-labels';
+import { editCartOrExplain } from './edit-or-explain';
 
-const LABELS = { standard: 'Standard', express: 'Express', takeaway: 'Takeaway' };
 const REFUSALS = { out_of_range: 'Too far', takeaway_not_offered: 'Not offered' };
 
 export function FulfilmentChooser({ group: { store, fulfilment } }: { group: CartGroup }) {
@@ -25,7 +25,7 @@ export function FulfilmentChooser({ group: { store, fulfilment } }: { group: Car
     const refusal = refusalOf(store, value, place);
     const price = !isDelivery(value) ? 'Free' : place ? feeOf(value) : `From ${feeOf(value)}`;
     const detail = refusal ? REFUSALS[refusal] : price;
-    return { value, label: LABELS[value], detail, disabled: refusal !== null };
+    return { value, label: FULFILMENT_LABELS[value], detail, disabled: refusal !== null };
   });
 
   return (

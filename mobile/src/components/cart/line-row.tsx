@@ -6,10 +6,10 @@ import { IconButton } from '@/components/ui/icon-button';
 import { Picture } from '@/components/ui/picture';
 import { Tag } from '@/components/ui/tag';
 import { Text } from '@/components/ui/text';
-import { editCartOrExplain } from '@/hooks/use-add-lines';
 import { useFormat } from '@/hooks/use-format';
 import { removeLines } from '@/lib/cart/edits';
 import type { CartLine } from '@/lib/cart/model';
+import { editCartOrExplain } from './edit-or-explain';
 import { LineStepper } from './line-stepper';
 
 export function LineRow({ line, category }: { line: CartLine; category: Category }) {

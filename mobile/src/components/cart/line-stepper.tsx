@@ -2,9 +2,9 @@ import { MAX_QTY } from '@home-delivery/core';
 import type { ComponentProps } from 'react';
 import { showToast } from '@/components/shell/toast';
 import { Stepper } from '@/components/ui/stepper';
-import { editCartOrExplain } from '@/hooks/use-add-lines';
 import { setQty } from '@/lib/cart/edits';
 import type { CartProduct } from '@/lib/cart/model';
+import { editCartOrExplain } from './edit-or-explain';
 
 interface LineStepperProps extends Pick<ComponentProps<typeof Stepper>, 'variant' | 'plusRef'> {
   product: CartProduct;

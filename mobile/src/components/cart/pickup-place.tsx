@@ -9,14 +9,14 @@ import { usePlace } from '@/hooks/use-place';
 import type { CartStore } from '@/lib/cart/model';
 import { distanceTo } from '@/lib/cart/preview';
 import { joinFacts } from '@/lib/join-facts';
-import { closingTime } from '@/lib/store-texts';
+import { closingText } from '@/lib/store-texts';
 import { useTravelMode } from '@/stores/travel-mode';
 
 /** Where a takeaway is collected, how far that is, and when the store closes. */
 export function PickupPlace({ store }: { store: CartStore }) {
   const { place } = usePlace();
   const { mode } = useTravelMode();
-  const closes = closingTime(store, useFormat());
+  const closes = closingText(store, useFormat());
   const km = distanceTo(store, place);
   const where = joinFacts(store.address, km !== null && travelText(km, mode));
 

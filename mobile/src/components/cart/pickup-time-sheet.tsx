@@ -5,11 +5,11 @@ import { Card } from '@/components/ui/card';
 import { QueryState } from '@/components/ui/query-state';
 import { Sheet } from '@/components/ui/sheet';
 import { Radio } from '@/components/ui/toggles';
-import { editCartOrExplain } from '@/hooks/use-add-lines';
 import { useFormat } from '@/hooks/use-format';
 import { setPickupAt } from '@/lib/cart/edits';
 import type { CartGroup } from '@/lib/cart/model';
 import { usePickupSlots } from '@/services/checkout';
+import { editCartOrExplain } from './edit-or-explain';
 import { PickupPlace } from './pickup-place';
 import { SlotPicker } from './slot-picker';
 

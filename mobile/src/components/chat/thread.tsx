@@ -9,7 +9,7 @@ import { Tag } from '@/components/ui/tag';
 import { Text } from '@/components/ui/text';
 import { useAnnouncement } from '@/components/ui/use-announcement';
 import { useFormat } from '@/hooks/use-format';
-import { isActive, reachedAt } from '@/lib/order-changes';
+import { isActive, reachedAt } from '@/lib/orders/changes';
 import { useChat } from '@/services/chat';
 import { StoredBubble, UnsentBubble } from './bubble';
 

@@ -6,8 +6,8 @@ import { PricesUpdatedNotice } from '@/components/cart/notices';
 import { Page } from '@/components/shell/page';
 import { useCheckout } from '@/hooks/use-checkout';
 import { linesOf } from '@/lib/cart/model';
-import { AddressCard } from './address-card';
 import { BlockedLines } from './blocked-lines';
+import { DeliveryCard } from './delivery-card';
 import { FeeBreakdown } from './fee-breakdown';
 import { FixSheet, useFixes } from './fixes';
 import { MethodCard } from './payment-method';
@@ -40,7 +40,7 @@ export function CheckoutForm() {
       <PricesUpdatedNotice />
       <BlockedLines groups={groups} problems={problems} />
       {delivered && <FarFromAddressNotice />}
-      {delivered && <AddressCard onFix={onFix} />}
+      {delivered && <DeliveryCard onFix={onFix} />}
       {groups
         .filter((group) => !isDelivery(group.fulfilment))
         .map((group) => (

@@ -49,7 +49,7 @@ type FixSheetProps = ReturnType<typeof useFixes>['sheet'] & { checkout: Checkout
 export function FixSheet({ checkout, fix, ...sheet }: FixSheetProps) {
   switch (fix?.to) {
     case 'choose_address':
-      return <PlaceSheet savedOnly open={sheet.visible} onClose={sheet.onClose} />;
+      return <PlaceSheet savedOnly {...sheet} />;
     case 'choose_method':
       return <MethodSheet checkout={checkout} {...sheet} />;
     case 'choose_time': {

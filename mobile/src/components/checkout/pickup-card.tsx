@@ -7,6 +7,7 @@ import { Divider } from '@/components/ui/divider';
 import { Notice } from '@/components/ui/notice';
 import type { CartGroup } from '@/lib/cart/model';
 import type { Fix } from '@/lib/checkout/obstacles';
+import { needsIdCheck } from '@/lib/orders/pickups';
 
 interface PickupCardProps {
   group: CartGroup;
@@ -16,9 +17,7 @@ interface PickupCardProps {
 
 export function PickupCard({ group, problems, onFix }: PickupCardProps) {
   const { store, lines } = group;
-  const needsId = lines.some(
-    ({ product }) => product.ageRestricted || product.prescriptionRequired,
-  );
+  const needsId = lines.some(({ product }) => needsIdCheck(product));
   const refused = problems.some(
     ({ code, storeId }) => code === 'slot_unavailable' && storeId === store.id,
   );

@@ -39,7 +39,7 @@ export function PlacePrompt() {
               setChoosing(true);
             }}
           />
-          <PlaceSheet open={isChoosing} onClose={() => setChoosing(false)} />
+          <PlaceSheet visible={isChoosing} onClose={() => setChoosing(false)} />
         </Card>
       )}
     </QueryState>

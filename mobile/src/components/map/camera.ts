@@ -9,7 +9,7 @@ const FIT_MARGIN = { sides: 76, top: 56, bottom: 40 };
 const MERCATOR_LIMIT = 85.05;
 
 /** Web Mercator: 0 to 1 from west to east, and from north to south. */
-export interface WorldPoint {
+interface WorldPoint {
   x: number;
   y: number;
 }

@@ -17,7 +17,7 @@ import { OwnDot } from './pins';
 import type { Camera, CameraChange, EngineHandle, Insets, MapLine, MapMarker, Size } from './types';
 import { ZoomButtons } from './zoom-buttons';
 
-export type { CameraChange, MapLine, MapMarker };
+export type { CameraChange, MapMarker };
 
 const NEIGHBOURHOOD_ZOOM = 15;
 const WHOLE_WORLD: Camera = { center: { lat: 20, lng: 0 }, zoom: MIN_ZOOM };

@@ -9,7 +9,7 @@ import { ProgressSegments } from '@/components/ui/progress-segments';
 import { Text } from '@/components/ui/text';
 import { useNow } from '@/hooks/use-now';
 import { joinFacts } from '@/lib/join-facts';
-import { dueTime } from '@/lib/order-times';
+import { dueTime } from '@/lib/orders/times';
 import { useActiveOrders } from '@/services/orders';
 import { shadows } from '@/theme/shadows';
 import { countdownText, progressOf } from './order-words';

@@ -8,7 +8,7 @@ import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { IconTile } from '@/components/ui/icon-tile';
 import { Text } from '@/components/ui/text';
-import { isActive } from '@/lib/order-changes';
+import { isActive } from '@/lib/orders/changes';
 
 export function AgentCard({ order }: { order: Order }) {
   const { agentName } = order;

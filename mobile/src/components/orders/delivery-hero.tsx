@@ -8,8 +8,8 @@ import { useNow } from '@/hooks/use-now';
 import { durationText, minutesUntil } from '@/lib/duration';
 import type { Format } from '@/lib/format';
 import { joinFacts } from '@/lib/join-facts';
-import { isActive } from '@/lib/order-changes';
-import { arrivalTime, lastStepTime } from '@/lib/order-times';
+import { isActive } from '@/lib/orders/changes';
+import { arrivalTime, lastStepTime } from '@/lib/orders/times';
 import { useSocketConnected } from '@/services/socket';
 import { clockText, statusLook } from './order-words';
 

@@ -1,7 +1,7 @@
 import type { Order } from '@home-delivery/core';
 import { Page } from '@/components/shell/page';
 import { FadeUp } from '@/components/ui/fade-up';
-import { isActive } from '@/lib/order-changes';
+import { isActive } from '@/lib/orders/changes';
 import { AgentCard } from './agent-card';
 import { ClosedOrderActions } from './closed-order-actions';
 import { DeliveryHero } from './delivery-hero';

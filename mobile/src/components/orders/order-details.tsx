@@ -1,10 +1,10 @@
 import { type Order, isHandedOver, statusPath } from '@home-delivery/core';
+import { ReviewCard } from '@/components/reviews/review-card';
 import { Card } from '@/components/ui/card';
 import { Timeline, type TimelineStep } from '@/components/ui/timeline';
-import { ReviewCard } from '@/components/reviews/review-card';
 import { useFormat } from '@/hooks/use-format';
 import type { Format } from '@/lib/format';
-import { reachedAt } from '@/lib/order-changes';
+import { reachedAt } from '@/lib/orders/changes';
 import { CancelOrder } from './cancel-order';
 import { CancellationNotice } from './cancellation-notice';
 import { STATUS_LOOKS } from './order-words';

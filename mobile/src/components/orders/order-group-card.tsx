@@ -3,7 +3,7 @@ import { Card } from '@/components/ui/card';
 import { Divided } from '@/components/ui/divider';
 import { Text } from '@/components/ui/text';
 import { useFormat } from '@/hooks/use-format';
-import type { OrderGroup } from '@/lib/order-groups';
+import type { OrderGroup } from '@/lib/orders/groups';
 import { plural } from '@/lib/plural';
 import { OrderRow } from './order-row';
 

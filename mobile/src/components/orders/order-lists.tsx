@@ -7,7 +7,7 @@ import { PAGE_PADDING } from '@/components/shell/page-body';
 import { EmptyState } from '@/components/ui/empty-state';
 import { PagedList } from '@/components/ui/paged-list';
 import { QueryState } from '@/components/ui/query-state';
-import { groupByCheckout, type OrderGroup } from '@/lib/order-groups';
+import { groupByCheckout, type OrderGroup } from '@/lib/orders/groups';
 import { useActiveOrders, usePastOrders } from '@/services/orders';
 import { OrderGroupCard } from './order-group-card';
 

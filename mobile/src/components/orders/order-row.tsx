@@ -12,7 +12,7 @@ import { Text } from '@/components/ui/text';
 import { useFormat } from '@/hooks/use-format';
 import { now } from '@/lib/clock';
 import { joinFacts } from '@/lib/join-facts';
-import { isActive } from '@/lib/order-changes';
+import { isActive } from '@/lib/orders/changes';
 import { itemsText, progressOf, statusLook, whenText } from './order-words';
 import { ReorderButton } from './reorder-button';
 

@@ -7,8 +7,8 @@ import {
 } from '@home-delivery/core';
 import { durationText, minutesUntil } from '@/lib/duration';
 import { dayNumber, type Format } from '@/lib/format';
-import { isActive } from '@/lib/order-changes';
-import { dueTime, lastStepTime } from '@/lib/order-times';
+import { isActive } from '@/lib/orders/changes';
+import { dueTime, lastStepTime } from '@/lib/orders/times';
 import { plural } from '@/lib/plural';
 import type { Tone } from '@/theme/tones';
 

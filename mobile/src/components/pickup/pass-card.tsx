@@ -13,7 +13,7 @@ import { Text } from '@/components/ui/text';
 import { useFormat } from '@/hooks/use-format';
 import { useNow } from '@/hooks/use-now';
 import { joinFacts } from '@/lib/join-facts';
-import { isActive } from '@/lib/order-changes';
+import { isActive } from '@/lib/orders/changes';
 import { useColors } from '@/theme/use-colors';
 import { PassStore } from './pass-store';
 import { paymentText } from './pass-words';

@@ -8,10 +8,10 @@ import { useFormat } from '@/hooks/use-format';
 import { useNow } from '@/hooks/use-now';
 import { useTripStart } from '@/hooks/use-trip-start';
 import { joinFacts } from '@/lib/join-facts';
-import { isActive } from '@/lib/order-changes';
+import { isActive } from '@/lib/orders/changes';
 import { useTravelMode } from '@/stores/travel-mode';
 import { OpenInMaps } from './open-in-maps';
-import { hoursText } from './pass-words';
+import { opensOrClosesText } from './pass-words';
 import { travelText } from './travel';
 
 /** OpenStreetMap lists several numbers with semicolons between them. */
@@ -29,7 +29,7 @@ export function PassStore({ order }: { order: Order }) {
   const { phone } = store;
   const way = joinFacts(
     from && travelText(distanceKm(from, store), mode),
-    hoursText(order, format, now),
+    opensOrClosesText(order, format, now),
   );
 
   return (

@@ -5,7 +5,7 @@ import { Notice } from '@/components/ui/notice';
 import { useFormat } from '@/hooks/use-format';
 import { useNow } from '@/hooks/use-now';
 import { useTripStart } from '@/hooks/use-trip-start';
-import { planRun } from '@/lib/pickups';
+import { planRun } from '@/lib/orders/pickups';
 import { useTravelMode } from '@/stores/travel-mode';
 import { LeaveBy } from './leave-by';
 

@@ -1,7 +1,7 @@
 import { HANDOVER, type Order } from '@home-delivery/core';
 import { clockText } from '@/components/orders/order-words';
 import type { Format } from '@/lib/format';
-import { closingTime } from '@/lib/order-times';
+import { closingTime } from '@/lib/orders/times';
 
 export function paymentText({ paymentMethodId, status, totalMinor }: Order, format: Format) {
   const amount = format.money(totalMinor);
@@ -11,7 +11,7 @@ export function paymentText({ paymentMethodId, status, totalMinor }: Order, form
 }
 
 /** "Closes 21:00", "Opens 9:00 tomorrow", or nothing for a store that stays open. */
-export function hoursText(order: Order, format: Format, now: number) {
+export function opensOrClosesText(order: Order, format: Format, now: number) {
   const opensAt = Date.parse(order.storeOpensAt ?? '');
   if (opensAt > now) return `Opens ${clockText(opensAt, order, format, now)}`;
   const closesAt = closingTime(order);

@@ -2,7 +2,7 @@ import type { Order, Point } from '@home-delivery/core';
 import { MapView } from '@/components/map/map-view';
 import { OwnDot, RoundPin } from '@/components/map/pins';
 import { Text } from '@/components/ui/text';
-import type { OrderStop } from '@/lib/pickups';
+import type { OrderStop } from '@/lib/orders/pickups';
 import { useScheme } from '@/theme/use-colors';
 
 export function StopPin({ order, number }: { order: Order; number: number }) {

@@ -7,7 +7,7 @@ import { ListRow } from '@/components/ui/list-row';
 import { SectionHeader } from '@/components/ui/section-header';
 import { Text } from '@/components/ui/text';
 import { useFormat } from '@/hooks/use-format';
-import type { OrderStop } from '@/lib/pickups';
+import type { OrderStop } from '@/lib/orders/pickups';
 import { LeaveBy } from './leave-by';
 import { RunMap } from './run-map';
 import { PassButton, RunStop } from './run-stop';

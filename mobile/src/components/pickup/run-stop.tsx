@@ -15,11 +15,11 @@ import { Text } from '@/components/ui/text';
 import { useFormat } from '@/hooks/use-format';
 import { durationText, minutesUntil } from '@/lib/duration';
 import { joinFacts } from '@/lib/join-facts';
-import { readyTime } from '@/lib/order-times';
-import { needsId, type OrderStop } from '@/lib/pickups';
+import { needsId, type OrderStop } from '@/lib/orders/pickups';
+import { readyTime } from '@/lib/orders/times';
 import { useTravelMode } from '@/stores/travel-mode';
 import { useColors } from '@/theme/use-colors';
-import { hoursText } from './pass-words';
+import { opensOrClosesText } from './pass-words';
 import { PickupCode, spellCode } from './pickup-code';
 import { StopPin } from './run-map';
 import { travelText } from './travel';
@@ -45,7 +45,7 @@ export function PassButton({ order }: { order: Order }) {
 function StopTags({ visit, now }: { visit: RunVisit<OrderStop>; now: number }) {
   const format = useFormat();
   const { order, closesAt } = visit.stop;
-  const hours = hoursText(order, format, now);
+  const hours = opensOrClosesText(order, format, now);
   const isTight = closesAt !== null && closesAt - visit.arriveAt <= CLOSING_SOON_MS;
 
   return (

@@ -7,7 +7,7 @@ import { showToast } from '@/components/shell/toast';
 import { Button } from '@/components/ui/button';
 import { useFormat } from '@/hooks/use-format';
 import type { Format } from '@/lib/format';
-import { closingTime, readyTime } from '@/lib/order-times';
+import { closingTime, readyTime } from '@/lib/orders/times';
 import { paymentText } from './pass-words';
 
 /** Dates are written out, since the message may be read on another day. */

@@ -2,7 +2,7 @@ import { useEffect } from 'react';
 import { useFormat } from '@/hooks/use-format';
 import { useTripStart } from '@/hooks/use-trip-start';
 import { now } from '@/lib/clock';
-import { pickupReminders } from '@/lib/pickup-reminders';
+import { pickupReminders } from '@/lib/orders/reminders';
 import { useWaitingPickups } from '@/services/orders';
 import { setReminders } from '@/services/reminders';
 import { useTravelMode } from '@/stores/travel-mode';

@@ -1,11 +1,2 @@
-import { useFocusEffect } from 'expo-router';
-import { useCallback } from 'react';
-import { Platform } from 'react-native';
-
-export function useDocumentTitle(title: string) {
-  useFocusEffect(
-    useCallback(() => {
-      if (Platform.OS === 'web') document.title = `${title} · Home Delivery`;
-    }, [title]),
-  );
-}
+/** Only a browser has a tab to name. */
+export const useDocumentTitle = (_title: string): void => undefined;

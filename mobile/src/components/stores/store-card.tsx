@@ -8,7 +8,7 @@ import { Card } from '@/components/ui/card';
 import { Tag } from '@/components/ui/tag';
 import { useFormat } from '@/hooks/use-format';
 import { joinFacts } from '@/lib/join-facts';
-import { closingTime, feeText, kindText } from '@/lib/store-texts';
+import { closingText, feeText, kindText } from '@/lib/store-texts';
 import { useTravelMode } from '@/stores/travel-mode';
 import { Fact } from './fact';
 import { openStore } from './open-store';
@@ -27,7 +27,7 @@ function DeliverySummary({ store }: { store: ListedStore }) {
 }
 
 export function TakeawaySummary({ store, children }: PropsWithChildren<{ store: ListedStore }>) {
-  const closes = closingTime(store, useFormat());
+  const closes = closingText(store, useFormat());
   return (
     <StoreSummary store={store} subtitle={joinFacts(kindText(store), closes && `Closes ${closes}`)}>
       <Tag tone="success" icon={Clock} label={`Ready in ${store.prepMinutes} min`} />

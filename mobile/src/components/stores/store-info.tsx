@@ -19,13 +19,12 @@ import { Tag } from '@/components/ui/tag';
 import { Text } from '@/components/ui/text';
 import { useConfig } from '@/hooks/use-config';
 import { useFormat } from '@/hooks/use-format';
+import { FULFILMENT_LABELS } from '@/lib/fulfilment-labels';
 import { joinFacts } from '@/lib/join-facts';
 import { usePlace } from '@/hooks/use-place';
 import { plural } from '@/lib/plural';
 import { hoursText, openingText } from '@/lib/store-texts';
 import { Fact } from './fact';
-
-const LABELS = { standard: 'Standard', express: 'Express', takeaway: 'Takeaway' };
 
 /** Each way to get an order from this store, with its time and price. A closed one promises no time. */
 function Fulfilments({ store, km }: { store: Store; km: number | null }) {
@@ -41,7 +40,7 @@ function Fulfilments({ store, km }: { store: Store; km: number | null }) {
     <View className="flex-row flex-wrap rounded-tile bg-quiet py-1">
       {offered.map((way) => {
         const fee = deliveryFeeMinor(way, km ?? 0, config);
-        const name = km !== null && !delivers ? 'Takeaway only ·' : LABELS[way];
+        const name = km !== null && !delivers ? 'Takeaway only ·' : FULFILMENT_LABELS[way];
         return (
           <View key={way} accessible className="grow items-center p-1">
             {store.isOpen && (

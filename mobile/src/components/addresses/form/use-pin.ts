@@ -19,12 +19,12 @@ export const DOOR_ZOOM = 16;
 export const AREA_ZOOM = 14.7;
 
 /** A pin put down by `code` is only the middle of an area, so anything else may replace it. */
-export interface Pin extends Point {
+interface Pin extends Point {
   placedBy: 'code' | 'fix' | 'hand';
 }
 
 /** What the server said of the code in the field. `places` is `null` when it couldn't be asked. */
-export interface Lookup {
+interface Lookup {
   code: string;
   places: PostalPlace[] | null;
 }

@@ -8,7 +8,7 @@ import { Page } from '@/components/shell/page';
 import { Avatar } from '@/components/ui/avatar';
 import { Text } from '@/components/ui/text';
 import { joinFacts } from '@/lib/join-facts';
-import { isActive } from '@/lib/order-changes';
+import { isActive } from '@/lib/orders/changes';
 import { markNotificationsRead } from '@/services/notifications';
 import { useOrder } from '@/services/orders';
 import { useSocketConnected } from '@/services/socket';

@@ -3,7 +3,7 @@ import { usePlace } from '@/hooks/use-place';
 import type { Fix } from '@/lib/checkout/obstacles';
 import { ChoiceCard } from './choice-card';
 
-export function AddressCard({ onFix }: { onFix: (fix: Fix) => void }) {
+export function DeliveryCard({ onFix }: { onFix: (fix: Fix) => void }) {
   const address = usePlace().place?.address;
   return (
     <ChoiceCard

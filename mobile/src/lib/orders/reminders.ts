@@ -6,11 +6,11 @@ import {
   type RunStart,
   travelMinutes,
 } from '@home-delivery/core';
+import type { Format } from '@/lib/format';
+import { plural } from '@/lib/plural';
 import type { Push } from '@/services/push/push-service';
-import type { Format } from './format';
-import { closingTime, collectableTime } from './order-times';
 import { planRun } from './pickups';
-import { plural } from './plural';
+import { closingTime, collectableTime } from './times';
 
 /** What the closing reminder allows beyond the way there. */
 const CLOSING_NOTICE_MS = 15 * MINUTE;

@@ -1,5 +1,5 @@
 import { distanceKm, isDelivery, MINUTE, type Order, rideMinutes } from '@home-delivery/core';
-import { reachedAt } from './order-changes';
+import { reachedAt } from './changes';
 
 /** When a takeaway is, or is expected to be, at the counter. */
 export const readyTime = (order: Order) =>

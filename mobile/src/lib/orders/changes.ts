@@ -1,5 +1,5 @@
 import { type AgentPosition, type Order, isOpenStatus } from '@home-delivery/core';
-import { now } from './clock';
+import { now } from '@/lib/clock';
 
 export type StatusChange = Pick<Order, 'id' | 'status' | 'pickupCode'>;
 

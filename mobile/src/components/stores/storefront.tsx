@@ -1,0 +1,25 @@
+import type { Store } from '@home-delivery/core';
+import { useState } from 'react';
+import { KeyboardAvoidingView } from 'react-native';
+import { useDocumentTitle } from '@/components/shell/use-document-title';
+import { useColors } from '@/theme/use-colors';
+import { StoreSearch } from './store-search';
+import { StoreShelves } from './store-shelves';
+import { ViewCartFooter } from './view-cart-footer';
+
+export function Storefront({ store }: { store: Store }) {
+  const { page } = useColors();
+  const [isSearching, setSearching] = useState(false);
+  useDocumentTitle(store.name);
+
+  return (
+    <KeyboardAvoidingView behavior="padding" style={{ flex: 1, backgroundColor: page }}>
+      {isSearching ? (
+        <StoreSearch store={store} onClose={() => setSearching(false)} />
+      ) : (
+        <StoreShelves store={store} onSearch={() => setSearching(true)} />
+      )}
+      <ViewCartFooter />
+    </KeyboardAvoidingView>
+  );
+}
