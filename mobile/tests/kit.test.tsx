@@ -1,5 +1,6 @@
 import { execFileSync } from 'node:child_process';
 import { join } from 'node:path';
+import { CATEGORIES } from '@home-delivery/core';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { Dimensions, Platform, View } from 'react-native';
 import { registerCSS, setupAllComponents } from 'react-native-css-interop/test';
@@ -9,6 +10,7 @@ import { Field } from '@/components/ui/field';
 import { Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
 import { chooseAppearance } from '@/theme/appearance';
+import { inkOn } from '@/theme/categories';
 import { palettes } from '@/theme/palette';
 import { ThemeProvider } from '@/theme/theme-provider';
 import { TONES } from '@/theme/tones';
@@ -118,6 +120,7 @@ test.each(Object.entries(palettes))('%s text keeps a contrast of 4.5', (_, color
     ['brandInk', 'quiet'],
     ['trackInk', 'track'],
     ['onBrand', 'brand'],
+    ...CATEGORIES.map((category) => [inkOn(category), category]),
     ['white', 'dangerFill'],
     ['brandLight', 'toast'],
   ];

@@ -16,3 +16,6 @@ export const CATEGORY_LOOKS: Record<Category, { label: string; icon: LucideIcon;
   grocery: { label: 'Grocery', icon: ShoppingBasket, art: grocery },
   alcohol: { label: 'Alcohol', icon: Wine, art: alcohol },
 };
+
+/** What is drawn on a category's colour. Only the violet is too deep for dark ink. */
+export const inkOn = (category: Category) => (category === 'alcohol' ? 'onAlcohol' : 'onBrand');

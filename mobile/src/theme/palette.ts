@@ -32,6 +32,7 @@ const light = {
   grocery: '#21C45D',
   alcohol: '#7C3BED',
   alcoholInk: '#7C3BED',
+  onAlcohol: '#FFFFFF',
   white: '#FFFFFF',
   dangerFill: '#C81E1E',
   toast: '#232323',
@@ -58,6 +59,7 @@ const dark: typeof light = {
   grocery: '#4ADE80',
   alcohol: '#9B6AF1',
   alcoholInk: '#C4A7FA',
+  onAlcohol: '#0F1729',
   toast: '#384252',
   scrim: '#00000099',
 };

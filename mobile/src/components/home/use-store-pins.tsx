@@ -6,7 +6,7 @@ import { DropPin, RoundPin } from '@/components/map/pins';
 import { Icon } from '@/components/ui/icon';
 import { Picture } from '@/components/ui/picture';
 import { Text } from '@/components/ui/text';
-import { CATEGORY_LOOKS } from '@/theme/categories';
+import { CATEGORY_LOOKS, inkOn } from '@/theme/categories';
 
 /** Far enough apart, in points, that each pin can be hit with a thumb. */
 const CLUSTER_RADIUS = 44;
@@ -39,7 +39,7 @@ function storePin(store: ListedStore, { chosen, onChoose }: Choosing): MapMarker
     const picture = <Picture category={category} imageUrl={imageUrl} size={30} radius={15} />;
     return { ...pin, anchor: 'bottom', view: <DropPin color={category}>{picture}</DropPin> };
   }
-  const glyph = <Icon icon={icon} size={15} color={category === 'alcohol' ? 'white' : 'onBrand'} />;
+  const glyph = <Icon icon={icon} size={15} color={inkOn(category)} />;
   return { ...pin, view: <RoundPin color={category}>{glyph}</RoundPin> };
 }
 

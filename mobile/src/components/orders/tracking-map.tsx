@@ -8,7 +8,7 @@ import { DropPin, RoundPin } from '@/components/map/pins';
 import { Icon } from '@/components/ui/icon';
 import { IconButton } from '@/components/ui/icon-button';
 import { useOwnPosition } from '@/hooks/use-own-position';
-import { CATEGORY_LOOKS } from '@/theme/categories';
+import { CATEGORY_LOOKS, inkOn } from '@/theme/categories';
 
 const storeMarker = ({ lat, lng, name, category }: StoreCopy): MapMarker => ({
   id: 'store',
@@ -17,7 +17,7 @@ const storeMarker = ({ lat, lng, name, category }: StoreCopy): MapMarker => ({
   label: name,
   view: (
     <RoundPin color={category}>
-      <Icon icon={CATEGORY_LOOKS[category].icon} size={16} color="onBrand" />
+      <Icon icon={CATEGORY_LOOKS[category].icon} size={16} color={inkOn(category)} />
     </RoundPin>
   ),
 });

@@ -3,15 +3,13 @@ import { MapView } from '@/components/map/map-view';
 import { OwnDot, RoundPin } from '@/components/map/pins';
 import { Text } from '@/components/ui/text';
 import type { OrderStop } from '@/lib/orders/pickups';
-import { useScheme } from '@/theme/use-colors';
+import { inkOn } from '@/theme/categories';
 
 export function StopPin({ order, number }: { order: Order; number: number }) {
   const { category } = order.store;
-  // The light theme's violet is the one pin too dark for dark figures.
-  const isDeep = useScheme() === 'light' && category === 'alcohol';
   return (
     <RoundPin color={category}>
-      <Text weight="bold" color={isDeep ? 'white' : 'onBrand'} numeric>
+      <Text weight="bold" color={inkOn(category)} numeric>
         {String(number)}
       </Text>
     </RoundPin>

@@ -1,4 +1,4 @@
-import type { Store } from '@home-delivery/core';
+import { shownRating, type Store } from '@home-delivery/core';
 import { View } from 'react-native';
 import { Card } from '@/components/ui/card';
 import { Stars } from '@/components/ui/stars';
@@ -6,7 +6,7 @@ import { Text } from '@/components/ui/text';
 import { plural } from '@/lib/plural';
 
 export function RatingSummary({ store }: { store: Pick<Store, 'ratingAvg' | 'ratingCount'> }) {
-  const average = store.ratingAvg.toFixed(1);
+  const average = shownRating(store.ratingAvg).toFixed(1);
   return (
     <Card className="mb-3 flex-row flex-wrap items-center gap-x-4">
       <Text variant="figure" numeric>
