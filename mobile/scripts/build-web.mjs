@@ -22,7 +22,7 @@ function exportApp() {
   });
 }
 
-/** The app loads this chunk when it first needs it: see src/lib/chunk-loading.ts. */
+/** The app loads this chunk when it first needs it: see src/lib/browser/chunk-loading.ts. */
 async function deferSharedChunk() {
   const file = join(staging, 'index.html');
   const tag = /<script src="([^"]*\/__common-[^"]*)" defer><\/script>/;
