@@ -1,8 +1,7 @@
 import type { Page } from '@playwright/test';
 import { expect, expectAccessible, test } from './support/fixtures';
+import { button } from './support/orders';
 
-const button = (page: Page, name: string | RegExp) =>
-  page.getByRole('button', { name, exact: true });
 const cards = (page: Page) => page.getByRole('button', { name: /rated/i });
 
 test('Home lists open stores that deliver, or in Takeaway mode those to pick up from', async ({

@@ -1,16 +1,6 @@
-import { existsSync } from 'node:fs';
-import { delimiter, join } from 'node:path';
 import { defineConfig } from '@playwright/test';
+import { findChromium } from '../scripts/chromium.mjs';
 import { TIME_ZONE } from './support/world';
-
-const BROWSERS = ['chromium', 'chromium-browser', 'google-chrome', 'google-chrome-stable'];
-
-/** With none on PATH, Playwright uses the one that it installed. */
-const browserOnPath = () =>
-  (process.env.PATH ?? '')
-    .split(delimiter)
-    .flatMap((folder) => BROWSERS.map((name) => join(folder, name)))
-    .find(existsSync);
 
 export default defineConfig({
   testDir: '.',
@@ -32,7 +22,8 @@ export default defineConfig({
     actionTimeout: 15_000,
     screenshot: 'only-on-failure',
     launchOptions: {
-      executablePath: process.env.CHROMIUM_PATH || browserOnPath(),
+      // With none found, Playwright uses the one that it installed.
+      executablePath: findChromium(),
       args: [
         '--disable-gpu',
         '--disable-quic',

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { mkdirSync } from 'node:fs';
 import { join } from 'node:path';
+import { advance as advanceOrder } from '@home-delivery/backend/tests/support/partners';
 import { signInByHint } from '@home-delivery/backend/tests/support/sign-in';
 import {
   type AddressInput,
@@ -18,8 +19,6 @@ import { DELIVERY_KEY, STORE_KEY } from './demo-server';
 export const TIME_ZONE = 'America/Chicago';
 
 const KM_PER_DEGREE = 111.195;
-const DELIVERY_STEPS = ['accepted', 'preparing', 'picked_up_by_agent', 'delivered'] as const;
-const TAKEAWAY_STEPS = ['accepted', 'preparing', 'ready', 'collected'] as const;
 
 /** A degree from every other test's. Making a folder settles a race between processes. */
 function claimSpot(data: string) {
@@ -61,23 +60,8 @@ export function createWorld({ origin, data }: { origin: string; data: string }) 
     return { ...saved, products: items.map((item) => ({ ...item, storeId: saved.id }) as Product) };
   }
 
-  /** Takes an order through the store's and the agent's steps, from wherever it is. */
-  async function advance(order: Order, until: Order['status']) {
-    const params = { id: order.id };
-    const steps: readonly Order['status'][] =
-      order.fulfilment === 'takeaway' ? TAKEAWAY_STEPS : DELIVERY_STEPS;
-    const from = steps.indexOf((await storeSystem.getPartnerOrder({ params })).status) + 1;
-    const ahead = until === 'cancelled' ? [until] : steps.slice(from, steps.indexOf(until) + 1);
-    for (const status of ahead) {
-      if (status === 'picked_up_by_agent') {
-        await deliverySystem.assignAgent({ params, body: { agentId: 'sam', name: 'Sam' } });
-      }
-      const byAgent = status === 'picked_up_by_agent' || status === 'delivered';
-      const pickupCode = status === 'collected' ? (order.pickupCode ?? '') : undefined;
-      const partner = byAgent ? deliverySystem : storeSystem;
-      await partner.reportStatus({ params, body: { status, pickupCode } });
-    }
-  }
+  const advance = (order: Order, until: Order['status']) =>
+    advanceOrder({ storeSystem, deliverySystem }, order, until);
 
   /** Signed in with a complete profile, and no address yet. The same `hint` is the same person. */
   async function customer({

@@ -1,11 +1,4 @@
-import {
-  type Api,
-  type CheckoutRequest,
-  type ChatAck,
-  type Order,
-  type OrderStatus,
-  statusPath,
-} from '@home-delivery/core';
+import type { Api, ChatAck, CheckoutRequest, Order } from '@home-delivery/core';
 import { startTestGateway, type TestGateway } from '@home-delivery/demo/tests/support/gateway';
 import sharp from 'sharp';
 import { io } from 'socket.io-client';
@@ -13,7 +6,10 @@ import { afterAll, afterEach, beforeAll, onTestFinished } from 'vitest';
 import { newId } from '../../src/lib/ids';
 import type { RawSettings } from '../../src/lib/settings';
 import { addStore, kmNorth } from './catalog';
+import { at } from './partners';
 import { startTestServer, type TestServer } from './server';
+
+export * from './partners';
 
 /** One server and its gateway for a whole test file. Each test starts with both in good order. */
 export function shopForFile(
@@ -96,30 +92,6 @@ export async function addShopper(
     reread: (order: { id: string }) => api.getOrder(at(order)),
     rereadGroup: (group: { id: string }) => api.getCheckout(at(group)),
   };
-}
-
-/** The part of a call that names an order, a checkout or a store. */
-export const at = ({ id }: { id: string }) => ({ params: { id } });
-
-type Report = Parameters<Api['reportStatus']>[0]['body'];
-
-export const report = (partner: Api, order: { id: string }, body: Report | Report['status']) =>
-  partner.reportStatus({ ...at(order), body: typeof body === 'string' ? { status: body } : body });
-
-export const AGENT = { agentId: 'agent-7', name: 'Sam' };
-
-/** Has the store and the agent take an order from where it is to `until`, or to its end. */
-export async function advance(server: TestServer, order: Order, until?: OrderStatus) {
-  const { storeSystem, deliverySystem } = server;
-  const path = statusPath(order.fulfilment);
-  const from = path.indexOf((await storeSystem.getPartnerOrder(at(order))).status) + 1;
-  const steps = path.slice(from, until && path.indexOf(until) + 1) as Report['status'][];
-  for (const status of steps) {
-    const byAgent = status === 'picked_up_by_agent' || status === 'delivered';
-    if (byAgent) await deliverySystem.assignAgent({ ...at(order), body: AGENT });
-    const pickupCode = order.pickupCode ?? undefined;
-    await report(byAgent ? deliverySystem : storeSystem, order, { status, pickupCode });
-  }
 }
 
 /** A customer's socket for the length of a test. It rejects if the server refuses the token. */
