@@ -24,6 +24,8 @@ export async function launchApp(initialUrl = '/', customer?: { token: string }) 
   }
   const app = renderRouter(join(__dirname, '../../src/app'), { initialUrl });
   await act(async () => {});
+  // A real server answers when it likes, so React can't be told of each update beforehand.
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
   return app;
 }
 
