@@ -53,6 +53,8 @@ export function Sheet(props: SheetProps) {
       transparent
       statusBarTranslucent
       navigationBarTranslucent
+      // Left out, an iPhone that is held sideways turns upright for every sheet.
+      supportedOrientations={['portrait', 'landscape']}
       aria-label={title}
       onRequestClose={onClose}
     >

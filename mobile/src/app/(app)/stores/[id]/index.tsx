@@ -1,4 +1,3 @@
-import type { Store } from '@home-delivery/core';
 import { router, useLocalSearchParams } from 'expo-router';
 import StoreIcon from 'lucide-react-native/icons/store';
 import { Page } from '@/components/shell/page';
