@@ -26,10 +26,10 @@ async function addressPrintedBy(server) {
   assert.fail('The server ended before it was ready');
 }
 
-async function checkServes(program, command, paths) {
+async function checkServes(program, command, paths, settings) {
   const server = spawn(program, [command, '--port', '0'], {
     cwd: mkdtempSync(join(scratch, 'elsewhere-')),
-    env: { PATH: process.env.PATH, ...SETTINGS },
+    env: { PATH: process.env.PATH, ...settings },
     stdio: ['ignore', 'pipe', 'inherit'],
   });
   const ended = once(server, 'exit');
@@ -56,7 +56,7 @@ async function checkInstall(name, source) {
   );
   const program = join(prefix, 'node_modules/.bin/home-delivery');
   await checkServes(program, 'demo', ['/demo', '/demo/art/pizza.webp']);
-  await checkServes(program, 'serve', []);
+  await checkServes(program, 'serve', [], SETTINGS);
   console.log(`Installed from ${name}: demo and serve both run, with the web app.`);
 }
 
