@@ -1,7 +1,7 @@
 import { maxHeaderSize } from 'node:http';
 import fastify, { type FastifyInstance, type FastifyRequest, LogController } from 'fastify';
 import { validatorCompiler } from 'fastify-type-provider-zod';
-import type { ZodType } from 'zod';
+import { compile, type ZodType } from 'zod';
 import type { SignInProviders } from './clients/sign-in/provider';
 import type { Basics, Context } from './context';
 import { startSweeping } from './jobs/sweep';
@@ -72,11 +72,10 @@ export async function buildServer(parts: ServerParts): Promise<Server> {
   app.decorate('originOf', parts.originOf);
   app.setValidatorCompiler(validatorCompiler);
   // Parsing a reply drops any field that the contract doesn't name.
-  app.setSerializerCompiler<ZodType>(
-    ({ schema }) =>
-      (reply) =>
-        JSON.stringify(schema.parse(reply)),
-  );
+  app.setSerializerCompiler<ZodType>(({ schema }) => {
+    let compiled: ZodType | undefined;
+    return (reply) => JSON.stringify((compiled ??= compile(schema)).parse(reply));
+  });
   app.setErrorHandler(answerWithProblem);
   app.addHook('onResponse', logRequest);
   app.addHook('onResponse', hangUpOnEndlessBody);

@@ -1,4 +1,4 @@
-import type { Database, Reader, Transaction } from './database';
+import type { Database, Transaction } from './database';
 
 /*
  * Prisma spends far longer on each value than the database does. These helpers move many rows as
@@ -21,26 +21,55 @@ interface Selection {
   values: readonly string[];
 }
 
-/** Reads rows as tuples, in no particular order. */
-export async function selectTuples<Tuple>(
-  dialect: Dialect,
-  reader: Reader,
-  { table, columns, key, values }: Selection,
-): Promise<Tuple[]> {
+const rowsOf = (dialect: Dialect, { table, key }: Omit<Selection, 'values' | 'columns'>) =>
+  dialect === 'sqlite'
+    ? `FROM "${table}" WHERE "${key}" IN (SELECT value FROM json_each(?))`
+    : `FROM "${table}" WHERE "${key}" = ANY(ARRAY(SELECT json_array_elements_text($1::json)))`;
+
+/** Reads whole rows as the driver gives them: a large number may be text, and a boolean 0 or 1. */
+export const selectRows = <Row>(db: Database, selection: Omit<Selection, 'columns'>) =>
+  db.select<Row>(`SELECT * ${rowsOf(db.dialect, selection)}`, JSON.stringify(selection.values));
+
+/** Reads rows as tuples, in no particular order. Without `tx`, they are the committed ones. */
+export async function selectTuples<Tuple>(db: Database, selection: Selection, tx?: Transaction) {
+  const { columns, values } = selection;
   if (values.length === 0) return [];
-  const [{ json }] = await (dialect === 'sqlite'
-    ? reader.$queryRawUnsafe<[{ json: string }]>(
-        `SELECT json_group_array(json_array(${columns})) AS "json" FROM "${table}"
-         WHERE "${key}" IN (SELECT value FROM json_each(?))`,
-        JSON.stringify(values),
-      )
-    : reader.$queryRawUnsafe<[{ json: string }]>(
-        `SELECT coalesce(json_agg(json_build_array(${columns})), '[]')::text AS "json"
-         FROM "${table}"
-         WHERE "${key}" = ANY(ARRAY(SELECT json_array_elements_text($1::json)))`,
-        JSON.stringify(values),
-      ));
-  return JSON.parse(json) as Tuple[];
+  const list =
+    db.dialect === 'sqlite'
+      ? `json_group_array(json_array(${columns}))`
+      : `json_agg(json_build_array(${columns}))::text`;
+  const sql = `SELECT ${list} AS "json" ${rowsOf(db.dialect, selection)}`;
+  const [row] = await (tx
+    ? tx.$queryRawUnsafe<{ json: string | null }[]>(sql, JSON.stringify(values))
+    : db.select<{ json: string | null }>(sql, JSON.stringify(values)));
+  return JSON.parse(row?.json ?? '[]') as Tuple[];
+}
+
+interface Grouping extends Omit<Selection, 'columns'> {
+  /** SQL expressions, each of which becomes a list. */
+  columns: readonly string[];
+}
+
+/** Reads each key's rows as lists in one order: of their ids, and then of each column. */
+export async function selectColumns<Lists>(db: Database, grouping: Grouping) {
+  const { columns, key, values } = grouping;
+  if (values.length === 0) return new Map<string, Lists>();
+  const lists = columns.map((column) =>
+    db.dialect === 'sqlite' ? `json_group_array(${column})` : `json_agg(${column})::text`,
+  );
+  // No id has a comma. `JSON.parse` would enter each one in V8's table of short strings.
+  const groups = await db.select<{ key: string; ids: string; json: string }>(
+    `SELECT "${key}" AS "key", string_agg("id", ',') AS "ids",
+       '[' || ${lists.join(` || ',' || `)} || ']' AS "json"
+     ${rowsOf(db.dialect, grouping)} GROUP BY "${key}"`,
+    JSON.stringify(values),
+  );
+  return new Map(
+    groups.map(({ key, ids, json }) => [
+      key,
+      [ids.split(','), ...(JSON.parse(json) as unknown[])] as Lists,
+    ]),
+  );
 }
 
 /** Inserts rows, or overwrites those with the same id. Every row has the columns of the first. */

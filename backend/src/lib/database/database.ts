@@ -20,6 +20,11 @@ export interface Database {
   /** On read-only connections. */
   read: Reader;
   /**
+   * A read in fixed SQL, with `?` for each value, that goes straight to the driver. For the few
+   * places where Prisma's work on a query or a row would outweigh everything else.
+   */
+  select<Row>(sql: string, ...values: (string | number)[]): Promise<Row[]>;
+  /**
    * Always one transaction. `work` may run again after a collision, so keep other effects for
    * `afterCommit`. Never wait on the network in it, and never call `write` from it.
    */
@@ -28,6 +33,9 @@ export interface Database {
   pool: Pool | null;
   close(): Promise<void>;
 }
+
+/** Otherwise Prisma records the caller's stack at every query, in case it fails. */
+export const CLIENT_OPTIONS = { errorFormat: 'minimal' } as const;
 
 const TRANSACTION_TIMEOUT_MS = 30_000;
 

@@ -18,7 +18,7 @@ const OUTAGE_SIGNS = [
   // Prisma gave up on a transaction that took too long.
   /code: 'P2028'/,
   // PostgreSQL's classes for connections, resources, shutdowns and disks; a held lock; a standby.
-  /originalCode: '(08|53|57|58|55P03|25006|25P03)/,
+  /(originalCode|code): '(08|53|57|58|55P03|25006|25P03)/,
 ];
 
 /** The database is locked, full, restarting or out of reach: worth trying again later. */

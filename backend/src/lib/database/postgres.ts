@@ -3,7 +3,7 @@ import { PrismaPg } from '@prisma/adapter-pg';
 import pg from 'pg';
 import { PrismaClient as PostgresClient } from '../../generated/postgres/client';
 import type { PrismaClient } from '../../generated/sqlite/client';
-import { type Database, type Reader, runEffects, transact } from './database';
+import { CLIENT_OPTIONS, type Database, type Reader, runEffects, transact } from './database';
 import { isDeadlock } from './faults';
 import { migrate } from './migrate';
 
@@ -54,7 +54,12 @@ async function lock(tx: Reader, key: string) {
 
 // The two generated clients come from one schema, but their types don't unite.
 const clientOn = (pool: pg.Pool) =>
-  new PostgresClient({ adapter: new PrismaPg(pool) }) as unknown as PrismaClient;
+  new PostgresClient({ ...CLIENT_OPTIONS, adapter: new PrismaPg(pool) }) as unknown as PrismaClient;
+
+function numberParameters(sql: string) {
+  let count = 0;
+  return sql.replaceAll('?', () => `$${(count += 1)}`);
+}
 
 export async function openPostgres(url: string): Promise<Database> {
   await prepare(url);
@@ -77,6 +82,9 @@ export async function openPostgres(url: string): Promise<Database> {
   return {
     dialect: 'postgres',
     read: clientOn(readers),
+    async select<Row>(sql: string, ...values: unknown[]) {
+      return (await readers.query(numberParameters(sql), values)).rows as Row[];
+    },
     async write(work) {
       for (let tries = 1; ; tries += 1) {
         const committed = await transact(writer, lock, work).catch((error: unknown) => {

@@ -3,9 +3,10 @@ import { join } from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { PrismaBetterSqlite3 } from '@prisma/adapter-better-sqlite3';
 import Sqlite from 'better-sqlite3';
+import { LRUCache } from 'lru-cache';
 import pLimit from 'p-limit';
 import { PrismaClient } from '../../generated/sqlite/client';
-import { type Database, runEffects, transact, type Transaction } from './database';
+import { CLIENT_OPTIONS, type Database, runEffects, transact, type Transaction } from './database';
 import { isLockedOut } from './faults';
 import { migrate } from './migrate';
 
@@ -33,17 +34,27 @@ async function prepare(file: string) {
   }
 }
 
+const clientOn = (options: Sqlite.Options & { url: string }) =>
+  new PrismaClient({ ...CLIENT_OPTIONS, adapter: new PrismaBetterSqlite3(options) });
+
 export async function openSqlite(dataDir: string): Promise<Database> {
   mkdirSync(dataDir, { recursive: true, mode: 0o700 });
   const url = sqliteFile(dataDir);
   await prepare(url);
 
   // The driver waits for a lock synchronously, which would stall every request. We wait instead.
-  const writer = new PrismaClient({ adapter: new PrismaBetterSqlite3({ url, timeout: 0 }) });
+  const writer = clientOn({ url, timeout: 0 });
   await writer.$executeRaw`PRAGMA synchronous = FULL`;
   // What an account's deletion removes must not stay readable in the file's free pages.
   await writer.$queryRaw`PRAGMA secure_delete = ON`;
-  const read = new PrismaClient({ adapter: new PrismaBetterSqlite3({ url, readonly: true }) });
+  const read = clientOn({ url, readonly: true });
+  const direct = new Sqlite(url, { readonly: true });
+  // The system caches the file already, and the index reads most of it only once.
+  direct.pragma('cache_size = -2000');
+  const statements = new LRUCache<string, Sqlite.Statement>({
+    max: 100,
+    memoMethod: (sql) => direct.prepare(sql),
+  });
   const oneAtATime = pLimit(1);
 
   async function transactWhenFree<Result>(
@@ -67,12 +78,15 @@ export async function openSqlite(dataDir: string): Promise<Database> {
   return {
     dialect: 'sqlite',
     read,
+    select: <Row>(sql: string, ...values: unknown[]) =>
+      new Promise<Row[]>((resolve) => resolve(statements.memo(sql).all(...values) as Row[])),
     async write(work) {
       const giveUpAt = performance.now() + LOCK_WAIT_MS;
       return runEffects(await oneAtATime(() => transactWhenFree(work, giveUpAt)));
     },
     pool: null,
     async close() {
+      direct.close();
       await read.$disconnect();
       await oneAtATime(() => writer.$disconnect());
     },

@@ -2,12 +2,11 @@ import { setImmediate as yieldToRequests } from 'node:timers/promises';
 import { setFlagsFromString } from 'node:v8';
 import pLimit from 'p-limit';
 import type { Basics } from '../../context';
-import { selectTuples } from '../../lib/database/bulk';
+import { selectColumns, selectRows } from '../../lib/database/bulk';
 import { createHistoryCache, type HistoryCache } from '../search/history';
 import { VERSION_COUNTER } from './changes';
-import { groupBy } from './group-by';
-import type { StoreRow } from './replies';
-import { SHELF_COLUMNS, type ShelfTuple } from './shelf';
+import type { AnyStoreRow } from './replies';
+import { NO_PRODUCTS, SHELF_COLUMNS, type ShelfColumns } from './shelf';
 import { StoreIndex } from './store-index';
 
 export interface Catalog {
@@ -22,23 +21,35 @@ export interface Catalog {
 const LOOK_EVERY_MS = 250;
 /** Few enough that requests don't wait long. */
 const STORES_PER_READ = 100;
+const READS_AT_ONCE = 3;
 
-async function readProducts({ db }: Basics, storeIds: string[]) {
-  const selection = { table: 'Product', columns: SHELF_COLUMNS, key: 'storeId', values: storeIds };
-  const tuples = await selectTuples<ShelfTuple>(db.dialect, db.read, selection);
-  return groupBy(tuples, (tuple) => tuple[0]);
+/** The stores, each with its products if those are not the ones in the index. */
+async function readStores({ db }: Basics, index: StoreIndex, ids: string[]) {
+  const rows = await selectRows<AnyStoreRow>(db, { table: 'Store', key: 'id', values: ids });
+  const isRestocked = (row: AnyStoreRow) =>
+    index.get(row.id)?.productsVersion !== Number(row.productsVersion);
+  const values = rows.filter(isRestocked).map(({ id }) => id);
+  const selection = { table: 'Product', columns: SHELF_COLUMNS, key: 'storeId', values };
+  const products = await selectColumns<ShelfColumns>(db, selection);
+  return rows.map((row) => ({
+    row,
+    shelf: isRestocked(row) ? (products.get(row.id) ?? NO_PRODUCTS) : undefined,
+  }));
 }
 
-async function readStores(basics: Basics, index: StoreIndex, ids: string[]) {
-  const rows = await basics.db.read.store.findMany({ where: { id: { in: ids } } });
-  const isRestocked = (row: StoreRow) =>
-    index.get(row.id)?.productsVersion !== Number(row.productsVersion);
-  const products = await readProducts(
-    basics,
-    rows.filter(isRestocked).map(({ id }) => id),
-  );
-  for (const row of rows)
-    index.put(row, isRestocked(row) ? (products.get(row.id) ?? []) : undefined);
+/** Reads a few batches at once, so that PostgreSQL prepares one while we take in another. */
+async function takeIn(basics: Basics, index: StoreIndex, ids: string[]) {
+  async function reader() {
+    while (ids.length > 0) {
+      const stores = await readStores(basics, index, ids.splice(0, STORES_PER_READ));
+      for (const { row, shelf } of stores) index.put(row, shelf);
+      if (ids.length > 0) await yieldToRequests();
+    }
+  }
+  const readers = Array.from({ length: basics.db.pool ? READS_AT_ONCE : 1 }, reader);
+  // No reader may outlive this call, or it could put an old row over the next call's newer one.
+  await Promise.allSettled(readers);
+  await Promise.all(readers);
 }
 
 /**
@@ -55,12 +66,15 @@ async function bringUpToDate(basics: Basics, current: StoreIndex | undefined) {
   const isUsable = current && current.version < newest && !current.isCluttered;
   const index = isUsable ? current : new StoreIndex(basics.settings.region.country);
   const where = { version: { gt: index.version } };
-  const changed = await read.store.findMany({ where, select: { id: true } });
-  for (let start = 0; start < changed.length; start += STORES_PER_READ) {
-    if (start > 0) await yieldToRequests();
-    const ids = changed.slice(start, start + STORES_PER_READ).map(({ id }) => id);
-    await readStores(basics, index, ids);
-  }
+  const changed = await basics.db.select<{ id: string }>(
+    'SELECT "id" FROM "Store" WHERE "version" > CAST(? AS BIGINT) ORDER BY "version"',
+    index.version,
+  );
+  await takeIn(
+    basics,
+    index,
+    changed.map(({ id }) => id),
+  );
   for (const { id, version } of await read.removedStore.findMany({ where })) {
     index.remove(id, Number(version));
   }

@@ -54,7 +54,7 @@ const toRow = (tuple: Tuple): Row => ({
 async function readRows({ db }: CatalogWriter, tx: Transaction, changes: ProductChange[]) {
   const values = changes.map(({ id }) => id);
   const selection = { table: 'Product', columns: COLUMNS, key: 'id', values };
-  const tuples = await selectTuples<Tuple>(db.dialect, tx, selection);
+  const tuples = await selectTuples<Tuple>(db, selection, tx);
   return new Map(tuples.map((tuple) => [tuple[0], toRow(tuple)]));
 }
 

@@ -1,6 +1,8 @@
 import type { Category, Product, Store } from '@home-delivery/core';
+import { LRUCache } from 'lru-cache';
 import type { Basics } from '../../context';
 import type { Product as ProductRow, Store as StoreRow } from '../../generated/sqlite/client';
+import type { SqlBoolean } from '../../lib/database/bulk';
 import { type Opening, openingOf } from './hours';
 
 export type { ProductRow, StoreRow };
@@ -8,7 +10,7 @@ export type { ProductRow, StoreRow };
 /** What a store's reply says whatever the time. */
 export type StoreFacts = Omit<Store, keyof Opening>;
 
-function ratingOf({ priorRatingAvg, priorRatingCount, reviewStars, reviewCount }: StoreRow) {
+function ratingOf({ priorRatingAvg, priorRatingCount, reviewStars, reviewCount }: AnyStoreRow) {
   const ratingCount = priorRatingCount + reviewCount;
   if (reviewCount === 0) return { ratingAvg: ratingCount > 0 ? priorRatingAvg : 0, ratingCount };
   return {
@@ -17,18 +19,31 @@ function ratingOf({ priorRatingAvg, priorRatingCount, reviewStars, reviewCount }
   };
 }
 
-export function factsOf(row: StoreRow): StoreFacts {
+const commonTexts = new LRUCache<string, string>({ max: 10_000, memoMethod: (text) => text });
+
+/** Many stores have the same hours or zone, so the index holds each such text once. */
+const sharedCopy = <Text extends string>(text: Text) => commonTexts.memo(text) as Text;
+
+/** A row from Prisma, or straight from a driver. */
+export type AnyStoreRow = Omit<
+  StoreRow,
+  'paused' | 'offersTakeaway' | 'version' | 'productsVersion'
+> &
+  Record<'paused' | 'offersTakeaway', SqlBoolean> &
+  Record<'version' | 'productsVersion', bigint | number | string>;
+
+export function factsOf(row: AnyStoreRow): StoreFacts {
   const { ratingAvg, ratingCount } = ratingOf(row);
   return {
     id: row.id,
     name: row.name,
-    category: row.category,
+    category: sharedCopy(row.category),
     lat: row.lat,
     lng: row.lng,
-    hours: row.hours,
-    timeZone: row.timeZone,
-    paused: row.paused,
-    offersTakeaway: row.offersTakeaway,
+    hours: sharedCopy(row.hours),
+    timeZone: sharedCopy(row.timeZone),
+    paused: Boolean(row.paused),
+    offersTakeaway: Boolean(row.offersTakeaway),
     deliveryRadiusKm: row.deliveryRadiusKm,
     prepMinutes: row.prepMinutes,
     ratingAvg,

@@ -1,4 +1,3 @@
-import type { SqlBoolean } from '../../lib/database/bulk';
 import { groupBy } from './group-by';
 import type { Lexicon } from './lexicon';
 
@@ -7,34 +6,33 @@ export const FLAG = {
   prescription: 2,
   saidRestricted: 4,
   saidUnrestricted: 8,
+  /** It has a description or a picture. */
+  hasDetails: 16,
 } as const;
-const FLAG_BITS = 4;
+const FLAG_BITS = 5;
 
-export const SHELF_COLUMNS = `"storeId", "position", "id", "name", "section", "priceMinor",
-  "inStock", "prescriptionRequired", "ageRestricted",
-  coalesce("description", "imageUrl") IS NOT NULL`;
-
-export type ShelfTuple = [
-  storeId: string,
-  position: number,
-  id: string,
-  name: string,
-  section: string,
-  priceMinor: number,
-  inStock: SqlBoolean,
-  prescriptionRequired: SqlBoolean,
-  ageRestricted: SqlBoolean | null,
-  hasDetails: SqlBoolean,
+export const SHELF_COLUMNS = [
+  '"position"',
+  '"name"',
+  '"section"',
+  '"priceMinor"',
+  `CASE WHEN "inStock" THEN 0 ELSE ${FLAG.outOfStock} END
+    + CASE WHEN "prescriptionRequired" THEN ${FLAG.prescription} ELSE 0 END
+    + CASE "ageRestricted"
+        WHEN true THEN ${FLAG.saidRestricted} WHEN false THEN ${FLAG.saidUnrestricted} ELSE 0 END
+    + CASE WHEN coalesce("description", "imageUrl") IS NULL THEN 0 ELSE ${FLAG.hasDetails} END`,
 ];
 
-function flagsOf([, , , , , , inStock, onPrescription, restricted]: ShelfTuple) {
-  const age = restricted ? FLAG.saidRestricted : FLAG.saidUnrestricted;
-  return (
-    (inStock ? 0 : FLAG.outOfStock) |
-    (onPrescription ? FLAG.prescription : 0) |
-    (restricted === null ? 0 : age)
-  );
-}
+export type ShelfColumns = [
+  ids: string[],
+  positions: number[],
+  names: string[],
+  sections: string[],
+  prices: number[],
+  flags: number[],
+];
+
+export const NO_PRODUCTS: ShelfColumns = [[], [], [], [], [], []];
 
 /**
  * One store's products in the order of its page, where a product is its slot: a number from 0 to
@@ -43,35 +41,31 @@ function flagsOf([, , , , , , inStock, onPrescription, restricted]: ShelfTuple) 
 export class Shelf {
   readonly size: number;
   readonly sections: string[];
-  /** Whether any product has a description or a picture. */
-  readonly hasDetails: boolean;
   /** Four columns of `size`: name ids, prices, sections with flags, and where each id ends. */
   readonly cells: Int32Array;
   private readonly ids: string;
 
-  constructor(tuples: ShelfTuple[], lexicon: Lexicon) {
-    const sections = groupBy(
-      tuples.sort((a, b) => a[1] - b[1]),
-      (tuple) => tuple[4],
-    );
-    const size = tuples.length;
+  constructor([ids, positions, names, sections, prices, flags]: ShelfColumns, lexicon: Lexicon) {
+    const rows = ids.map((_, row) => row).sort((a, b) => (positions[a] ?? 0) - (positions[b] ?? 0));
+    const bySection = groupBy(rows, (row) => sections[row] ?? '');
+    const size = rows.length;
     const cells = new Int32Array(4 * size);
-    const ids: string[] = [];
+    const shelved: string[] = [];
     let idEnd = 0;
-    [...sections.values()].forEach((section, sectionIndex) => {
-      for (const tuple of section) {
-        const slot = ids.push(tuple[2]) - 1;
-        cells[slot] = lexicon.intern(tuple[3]).id;
-        cells[size + slot] = tuple[5];
-        cells[2 * size + slot] = (sectionIndex << FLAG_BITS) | flagsOf(tuple);
-        cells[3 * size + slot] = idEnd += tuple[2].length;
+    [...bySection.values()].forEach((section, sectionIndex) => {
+      for (const row of section) {
+        const id = ids[row] ?? '';
+        const slot = shelved.push(id) - 1;
+        cells[slot] = lexicon.intern(names[row] ?? '').id;
+        cells[size + slot] = prices[row] ?? 0;
+        cells[2 * size + slot] = (sectionIndex << FLAG_BITS) | (flags[row] ?? 0);
+        cells[3 * size + slot] = idEnd += id.length;
       }
     });
     this.size = size;
-    this.sections = [...sections.keys()];
-    this.hasDetails = tuples.some((tuple) => tuple[9]);
+    this.sections = [...bySection.keys()];
     this.cells = cells;
-    this.ids = ids.join('');
+    this.ids = shelved.join('');
   }
 
   slots() {

@@ -3,8 +3,8 @@ import KDBush from 'kdbush';
 import { addHolder, removeHolder } from './holders';
 import { type Timetable, timetableOf } from './hours';
 import { Lexicon, type Name } from './lexicon';
-import { factsOf, type StoreFacts, type StoreRow } from './replies';
-import { Shelf, type ShelfTuple } from './shelf';
+import { factsOf, type StoreFacts, type AnyStoreRow } from './replies';
+import { NO_PRODUCTS, Shelf, type ShelfColumns } from './shelf';
 
 export interface IndexedStore {
   /** Its place in the index, by which a search keeps what it knows in plain arrays. */
@@ -85,7 +85,7 @@ export class StoreIndex {
   }
 
   /** Without `products`, the store keeps those that it has. */
-  put(row: StoreRow, products: ShelfTuple[] | undefined) {
+  put(row: AnyStoreRow, products: ShelfColumns | undefined) {
     const before = this.byId.get(row.id);
     const store = factsOf(row);
     const indexed: IndexedStore = {
@@ -93,7 +93,7 @@ export class StoreIndex {
       store,
       timetable: timetableOf(store, this.country),
       labels: [store.name, ...store.tags].map((label) => this.lexicon.intern(label)),
-      shelf: before && !products ? before.shelf : new Shelf(products ?? [], this.lexicon),
+      shelf: before && !products ? before.shelf : new Shelf(products ?? NO_PRODUCTS, this.lexicon),
       version: Number(row.version),
       productsVersion: Number(row.productsVersion),
     };

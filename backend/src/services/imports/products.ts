@@ -61,7 +61,7 @@ export async function productImporter(basics: Basics): Promise<Importer<ProductC
     async check(entries, mistakes) {
       const values = entries.map(({ item }) => item.id);
       const selection = { table: 'Product', columns: '"id", "storeId"', key: 'id', values };
-      const owners = new Map(await selectTuples<[string, string]>(db.dialect, db.read, selection));
+      const owners = new Map(await selectTuples<[string, string]>(db, selection));
       for (const { place, item } of entries) {
         const owner = owners.get(item.id) ?? item.storeId;
         if (owner !== item.storeId)

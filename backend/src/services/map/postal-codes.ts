@@ -45,13 +45,18 @@ export async function importedAround(read: Reader, point: Point, radiusKm: numbe
     const strips = Array.from({ length: stripOf(north) - first + 1 }, (_, step) => first + step);
     // Across the date line, the point's longitude is a whole turn away from the box.
     const from = lng + 360 * Math.round(((west + east) / 2 - lng) / 360);
-    return read.$queryRaw<PostalRow[]>`
-      SELECT ${COLUMNS} FROM "PostalPlace"
-      WHERE "strip" IN (${Prisma.join(strips)}) AND "lng" BETWEEN ${west} AND ${east}
-        AND "lat" BETWEEN ${south} AND ${north}
+    const nearest = Prisma.sql`
       ORDER BY ("lat" - ${lat}) * ("lat" - ${lat})
         + ("lng" - ${from}) * ("lng" - ${from}) * ${eastwardWeight}
       LIMIT ${count}`;
+    // The inner query reads only the index, so a wide box doesn't fetch thousands of rows.
+    return read.$queryRaw<PostalRow[]>`
+      SELECT ${COLUMNS} FROM "PostalPlace" WHERE ("strip", "lng", "lat") IN (
+        SELECT "strip", "lng", "lat" FROM "PostalPlace"
+        WHERE "strip" IN (${Prisma.join(strips)}) AND "lng" BETWEEN ${west} AND ${east}
+          AND "lat" BETWEEN ${south} AND ${north}
+        ${nearest})
+      ${nearest}`;
   });
   return (await Promise.all(found)).flat();
 }

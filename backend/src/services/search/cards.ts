@@ -69,15 +69,14 @@ export class Cards {
       inStock: !shelf.has(slot, FLAG.outOfStock),
       imageUrl: null,
     };
-    if (shelf.hasDetails) this.undetailed.push(product);
+    if (shelf.has(slot, FLAG.hasDetails)) this.undetailed.push(product);
     return product;
   }
 
   /** Returns the reply, once its products have their descriptions and pictures: one query at most. */
   async finish<Reply>(reply: Reply): Promise<Reply> {
     if (this.undetailed.length === 0) return reply;
-    const { dialect, read } = this.context.db;
-    const rows = await selectTuples<Details>(dialect, read, {
+    const rows = await selectTuples<Details>(this.context.db, {
       table: 'Product',
       columns: '"id", "description", "imageUrl"',
       key: 'id',

@@ -98,9 +98,11 @@ function forgetOnFailure<Value>({ catalog }: Context, userId: string, reading: P
  */
 async function currentHistory(context: Context, userId: string) {
   const { read } = context.db;
-  const [{ latest }] = await read.$queryRaw<[{ latest: bigint | number | null }]>`
-    SELECT max("number") AS "latest" FROM "OrderEvent" WHERE "userId" = ${userId}`;
-  const stamp = String(latest);
+  const [events] = await context.db.select<{ latest: string | number | null }>(
+    'SELECT max("number") AS "latest" FROM "OrderEvent" WHERE "userId" = ?',
+    userId,
+  );
+  const stamp = String(events?.latest);
   let history = context.catalog.histories.get(userId);
   if (history?.stamp !== stamp) {
     history = { stamp, stores: forgetOnFailure(context, userId, readStores(read, userId)) };

@@ -30,44 +30,49 @@ function typosBetween(a: string, b: string, limit: number, i = 0, j = 0): number
   );
 }
 
-/** Whether at most `limit` bits are set, for a limit of 1 or 2. */
+/** Whether at most `limit` bits are set, for a limit up to 2. */
 function hasFewBits(bits: number, limit: number) {
-  const rest = bits & (bits - 1);
-  return (limit === 1 ? rest : rest & (rest - 1)) === 0;
+  const rest = limit > 0 ? bits & (bits - 1) : bits;
+  return (limit > 1 ? rest & (rest - 1) : rest) === 0;
 }
 
 type Near = [word: KnownWord, typos: number];
 
-/** Words of these lengths that lack at most `limit` of the typed letters: a quick first sieve. */
-function sift(lexicon: Lexicon, typed: string, limit: number, shortest: number, longest?: number) {
+/** A quick first sieve: the words of a length that lack, and add, only so many letters. */
+function sift(lexicon: Lexicon, typed: string, length: number, mayLack: number, mayAdd?: number) {
   const typedBits = letterBits(typed);
-  const isWhole = longest !== undefined;
+  const { words = [], bits = [] } = lexicon.spellings[length] ?? {};
   const passed: KnownWord[] = [];
-  lexicon.spellings.slice(shortest, longest && longest + 1).forEach((sameLength) => {
-    const { words = [], bits = [] } = sameLength ?? {};
-    for (let at = 0; at < bits.length; at += 1) {
-      const own = bits[at] ?? 0;
-      if (!hasFewBits(typedBits & ~own, limit)) continue;
-      const word = words[at];
-      if (word && (!isWhole || hasFewBits(own & ~typedBits, limit))) passed.push(word);
-    }
-  });
+  for (let at = 0; at < bits.length; at += 1) {
+    const own = bits[at] ?? 0;
+    if (!hasFewBits(typedBits & ~own, mayLack)) continue;
+    if (mayAdd !== undefined && !hasFewBits(own & ~typedBits, mayAdd)) continue;
+    const word = words[at];
+    if (word) passed.push(word);
+  }
   return passed;
 }
 
 function wordsNear(lexicon: Lexicon, typed: string): Near[] {
   const limit = typosAllowed(typed);
-  if (limit === 0) return [];
-  return sift(lexicon, typed, limit, typed.length - limit, typed.length + limit)
-    .map((word): Near => [word, typosBetween(typed, word.text, limit)])
-    .filter((near) => near[1] <= limit);
+  const near: Near[] = [];
+  for (let longer = -limit; limit > 0 && longer <= limit; longer += 1) {
+    // A typo that makes up the length can't also take away a letter, or bring one.
+    const [mayLack, mayAdd] = [limit - Math.max(0, longer), limit + Math.min(0, longer)];
+    for (const word of sift(lexicon, typed, typed.length + longer, mayLack, mayAdd)) {
+      const typos = typosBetween(typed, word.text, limit);
+      if (typos <= limit) near.push([word, typos]);
+    }
+  }
+  return near;
 }
 
 /** Longer words that begin one typo away, for a word that is still being typed. */
 function wordsBegunNear(lexicon: Lexicon, typed: string): Near[] {
   if (typed.length < SHORTEST_UNFINISHED) return [];
   const cuts = [typed.length - 1, typed.length, typed.length + 1];
-  return sift(lexicon, typed, 1, typed.length + 1)
+  return lexicon.spellings
+    .flatMap((_, length) => (length > typed.length ? sift(lexicon, typed, length, 1) : []))
     .filter(({ text }) => cuts.some((cut) => typosBetween(typed, text.slice(0, cut), 1) <= 1))
     .map((word) => [word, 1]);
 }
