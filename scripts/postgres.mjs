@@ -25,13 +25,16 @@ export async function freePort() {
   return port;
 }
 
-/** A throwaway PostgreSQL on loopback, or null if there is none to be had. */
-export async function startPostgres({ durable = false } = {}) {
+/**
+ * A throwaway PostgreSQL on loopback, or null if there is none to be had. Given a `folder` that it
+ * has used before, it carries on with the databases there.
+ */
+export async function startPostgres({ durable = false, folder = '' } = {}) {
   if (!findPrograms()) await installDebianPackage('postgresql');
   const programs = findPrograms();
   if (!programs) return null;
 
-  const folder = mkdtempSync(join(tmpdir(), 'home-delivery-postgres-'));
+  folder ||= mkdtempSync(join(tmpdir(), 'home-delivery-postgres-'));
   // PostgreSQL refuses to run as root.
   const idOfNobody = (flag) => Number(execFileSync('id', [flag, 'nobody']));
   const user = isRoot ? { uid: idOfNobody('-u'), gid: idOfNobody('-g') } : {};
@@ -43,7 +46,9 @@ export async function startPostgres({ durable = false } = {}) {
   const settings = `-p ${port} -h 127.0.0.1 -k ${folder} -c max_connections=500 -c fsync=${durable}`;
   const start = () => run('pg_ctl', '-l', 'log', '-o', settings, 'start');
   const halt = () => run('pg_ctl', '-m', 'immediate', 'stop');
-  await run('initdb', '-U', 'postgres', '-A', 'trust', '-E', 'UTF8', '--no-locale', '--no-sync');
+  if (!existsSync(join(folder, 'data'))) {
+    await run('initdb', '-U', 'postgres', '-A', 'trust', '-E', 'UTF8', '--no-locale', '--no-sync');
+  }
   await start();
 
   return {

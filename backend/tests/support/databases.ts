@@ -8,10 +8,10 @@ import pg from 'pg';
 export const postgresUrl =
   process.env.TEST_DIALECT === 'postgres' ? process.env.TEST_POSTGRES_URL : undefined;
 
-async function administer(url, sql) {
+export async function administer(url, sql) {
   const client = new pg.Client(url);
   await client.connect();
-  await client.query(sql).finally(() => client.end());
+  return client.query(sql).finally(() => client.end());
 }
 
 /** A place for a new, empty database. */

@@ -1,7 +1,8 @@
-import { type OrderStatus, subtotalOf } from '@home-delivery/core';
+import { isDelivery, type OrderStatus, subtotalOf } from '@home-delivery/core';
 import type { Basics } from '../../src/context';
+import { takeNumbers } from '../../src/lib/database/counter';
 import { newId } from '../../src/lib/ids';
-import { appendEvents } from '../../src/services/events/append';
+import { EVENT_COUNTER } from '../../src/services/events/append';
 
 interface PastOrder {
   store: { id: string; name: string; category: string; lat: number; lng: number };
@@ -9,6 +10,8 @@ interface PastOrder {
   status: OrderStatus;
   at: Date;
   stars?: number;
+  /** Where it is not the customer of the other orders. */
+  userId?: string;
 }
 
 function rowOf(userId: string, { store, products = [], status, at }: PastOrder) {
@@ -43,12 +46,12 @@ function rowOf(userId: string, { store, products = [], status, at }: PastOrder) 
 
 /** Writes finished orders straight to the database, for histories too long to order one by one. */
 export async function addPastOrders(basics: Basics, userId: string, given: PastOrder[]) {
-  const orders = given.map((order) => rowOf(userId, order));
-  const groups = orders.map(({ groupId: id, totalMinor, paymentMethodId, createdAt }) => ({
+  const orders = given.map((order) => rowOf(order.userId ?? userId, order));
+  const groups = orders.map(({ groupId: id, userId, totalMinor, paymentMethodId, createdAt }) => ({
     ...{ id, userId, totalMinor, paymentMethodId, createdAt },
     ...{ paymentRef: id, paymentState: 'paid' as const, returnUrl: '' },
   }));
-  const reviews = orders.flatMap(({ id, storeId, createdAt }, at) => {
+  const reviews = orders.flatMap(({ id, userId, storeId, createdAt }, at) => {
     const stars = given[at]?.stars;
     return stars ? { id, orderId: id, userId, storeId, stars, text: '', createdAt } : [];
   });
@@ -56,6 +59,12 @@ export async function addPastOrders(basics: Basics, userId: string, given: PastO
     await tx.checkoutGroup.createMany({ data: groups });
     await tx.order.createMany({ data: orders });
     await tx.review.createMany({ data: reviews });
-    await appendEvents(basics, tx, orders, { kind: 'status', status: 'placed' });
+    const last = await takeNumbers(tx, EVENT_COUNTER, orders.length);
+    await tx.orderEvent.createMany({
+      data: orders.map(({ id: orderId, userId, fulfilment, createdAt: at }, index) => ({
+        ...{ number: last - index, orderId, userId, at, isDelivery: isDelivery(fulfilment) },
+        ...({ kind: 'status', status: 'placed' } as const),
+      })),
+    });
   });
 }
