@@ -6,7 +6,7 @@ import { openTraffic } from '@home-delivery/backend/tests/faults/support/traffic
 import { expect, test } from 'vitest';
 import { newDeployment } from './support/deployment';
 
-const KILLS = sized(2, 200);
+const KILLS = Number(process.env.KILLS ?? sized(2, 200));
 
 test(`${KILLS} kill -9s at random moments lose no money and no acknowledged write`, async () => {
   const { start, connect, gateway, place } = await newDeployment();

@@ -1,4 +1,4 @@
-import type { Socket } from 'node:net';
+import { Socket } from 'node:net';
 import { PrismaPg } from '@prisma/adapter-pg';
 import pg from 'pg';
 import { PrismaClient as PostgresClient } from '../../generated/postgres/client';
@@ -23,15 +23,19 @@ function openPool(connectionString: string, config: pg.PoolConfig) {
   return pool.on('error', ignore).on('connect', (client) => client.on('error', ignore));
 }
 
+/** With 0, for any length of time. */
+function allowSilence({ connection: { stream } }: pg.PoolClient, milliseconds: number) {
+  if (stream instanceof Socket) stream.setTimeout(milliseconds);
+}
+
 /** A pool whose queries fail, and don't hang, when the database is locked or stops answering. */
 function openQueryPool(url: string, max: number, setting: string) {
-  const socketOf = (client: pg.PoolClient) => client.connection.stream as Socket;
   const options = `-c lock_timeout=${WAIT_TIMEOUT_MS} -c ${setting}`;
   // The driver's own `query_timeout` would put a connection back with its transaction still open.
   return openPool(url, { max, options })
-    .on('connect', (client) => socketOf(client).on('timeout', () => socketOf(client).destroy()))
-    .on('acquire', (client) => socketOf(client).setTimeout(SILENCE_TIMEOUT_MS))
-    .on('release', (_error, client) => socketOf(client).setTimeout(0));
+    .on('connect', ({ connection: { stream } }) => stream.on('timeout', () => stream.destroy()))
+    .on('acquire', (client) => allowSilence(client, SILENCE_TIMEOUT_MS))
+    .on('release', (_error, client) => allowSilence(client, 0));
 }
 
 /** On a connection of its own, since a migration may take any time. */

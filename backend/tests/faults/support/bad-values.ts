@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import { writeCursor } from '../../../src/lib/cursor';
+import { isLongRun, seededChance, sized, times } from './run';
 
 const NUMBERS = [0, -1, 0.5, 90, -180, 2 ** 31, 2 ** 53, -(2 ** 63), 1e308, 5e-324];
 const TEXTS = [
@@ -56,16 +57,33 @@ const SHAPES = [
   { toString: 1 },
 ];
 
-/** What has broken servers before. The first few are tried on every field in every run. */
+const ALWAYS = ['a\0b', 2 ** 31, { not: 'a' }];
+
+/** What has broken servers before. */
 export const BAD_VALUES = [
-  ...['a\0b', 2 ** 31, { not: 'a' }],
+  ...ALWAYS,
   ...[NUMBERS, TEXTS, UNICODE, TIMES, SHAPES].flat(),
   'a'.repeat(3000),
 ];
-export const BAD_CURSORS = POSITIONS.map(writeCursor);
 
-export const anyValue = fc.oneof(
-  fc.jsonValue({ maxDepth: 2 }),
-  fc.string({ unit: 'binary' }),
-  fc.double({ noNaN: true, noDefaultInfinity: true }),
+const { pick } = seededChance();
+const generated = fc.sample(
+  fc.oneof(
+    fc.jsonValue({ maxDepth: 2 }),
+    fc.string({ unit: 'binary' }),
+    fc.double({ noNaN: true, noDefaultInfinity: true }),
+  ),
+  2000,
 );
+
+/** The values to try in a field: a sample, or in the long run all of them and more. */
+export function valuesFor(field: string) {
+  const values = [
+    ...(isLongRun ? BAD_VALUES : [...ALWAYS, pick(BAD_VALUES), pick(BAD_VALUES)]),
+    ...times(sized(1, 40), () => pick(generated)),
+    ...(/cursor|after/.test(field) ? POSITIONS.map(writeCursor) : []),
+  ];
+  // The feed really waits for as many seconds as it is told.
+  const isLongWait = (value) => parseFloat(JSON.stringify(value)?.replace(/["[]/g, '')) > 1;
+  return field === 'query/wait' ? values.filter((value) => !isLongWait(value)) : values;
+}
