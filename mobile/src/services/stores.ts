@@ -8,7 +8,8 @@ import { isOnline } from './connectivity';
 import { SAVED_OFFLINE } from './query-client';
 import { newestById, savedCatalog, savedProducts, savedStores, storeKeys } from './saved-catalog';
 
-const FIRST_PAGE = undefined as string | undefined;
+/** Not `undefined`, which a saved list would bring back as `null`. */
+const FIRST_PAGE = '';
 
 /** The server's answer or, when it can't be reached, one worked out from what this device has. */
 async function orOffline<Reply>(ask: () => Promise<Reply>, offline: () => Reply | null) {
@@ -47,7 +48,7 @@ export function useStoreListing(
     queryFn: query
       ? ({ pageParam: cursor, signal }) =>
           orOffline(
-            () => api.listStores({ query: { ...query, cursor } }, { signal }),
+            () => api.listStores({ query: { ...query, cursor: cursor || undefined } }, { signal }),
             () => (cursor ? null : searchStoresOffline(savedCatalog(), query, criteria, config)),
           )
       : skipToken,
@@ -81,7 +82,7 @@ export function useProducts(id: string, view: { q?: string; fromSection?: string
       orOffline(
         () =>
           api.listProducts(
-            { params: { id }, query: { q, fromSection, cursor, limit: 60 } },
+            { params: { id }, query: { q, fromSection, cursor: cursor || undefined, limit: 60 } },
             { signal },
           ),
         () => (q && !cursor ? searchProductsOffline(savedProducts().get(id) ?? [], q) : null),

@@ -16,6 +16,8 @@ const APP_VERSION = Constants.expoConfig?.version ?? '';
 const savedQuery = z.looseObject({
   queryKey: z.array(z.unknown()),
   queryHash: z.string(),
+  /** The answer's size when it was saved. One that differs now has been damaged. */
+  size: z.number(),
   state: z.looseObject({
     data: z.custom((data) => typeof data === 'object'),
     dataUpdatedAt: z.number(),
@@ -32,6 +34,8 @@ const useOfflineCache = persistedStore({
 const isWorthSaving = (query: Query) =>
   query.meta?.savedOffline === true && query.state.data !== undefined;
 
+const sizeOf = (data: unknown) => JSON.stringify(data).length;
+
 /** What is on screen comes first, then the newest. */
 function queriesThatFit() {
   const candidates = queryClient.getQueryCache().getAll().filter(isWorthSaving);
@@ -42,7 +46,7 @@ function queriesThatFit() {
   let room = MAX_CHARACTERS;
   return new Set(
     candidates.filter((query) => {
-      const size = JSON.stringify(query.state.data).length + 2 * query.queryHash.length;
+      const size = sizeOf(query.state.data) + 2 * query.queryHash.length;
       if (size > room) return false;
       room -= size;
       return true;
@@ -70,6 +74,7 @@ function save() {
     queries: queries.map((query) => ({
       ...query,
       queryKey: [...query.queryKey],
+      size: sizeOf(query.state.data),
       state: { ...query.state, ...AT_REST },
     })),
   });
@@ -78,7 +83,8 @@ function save() {
 export function restoreOfflineCache() {
   const { version, queries } = useOfflineCache.getState();
   if (version !== APP_VERSION) return;
-  hydrate(queryClient, { mutations: [], queries } as unknown as DehydratedState, {
+  const intact = queries.filter(({ size, state }) => size === sizeOf(state.data));
+  hydrate(queryClient, { mutations: [], queries: intact } as unknown as DehydratedState, {
     defaultOptions: { queries: SAVED_OFFLINE },
   });
 }

@@ -14,7 +14,7 @@ const isBrowser = Platform.OS === 'web';
 
 /** A full restart, since the cause may be a damaged cache or a screen's code that didn't load. */
 async function restart(href: string) {
-  // Offline, the cache holds the only copy of a pickup pass.
+  // Offline, the app can't open without its saved profile, and a pickup pass may be needed.
   if (isOnline()) forgetPersisted('cache');
   await persistedWrites();
   if (isBrowser) location.assign(href);

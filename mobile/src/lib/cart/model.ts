@@ -7,25 +7,35 @@ import {
 } from '@home-delivery/core';
 import { z } from 'zod';
 
-/** The cart keeps its own copy of what it shows, so that it opens with no network. */
-export const cartStoreSchema = storeSchema.pick({
-  id: true,
-  name: true,
-  category: true,
-  lat: true,
-  lng: true,
-  isOpen: true,
-  closesAt: true,
-  timeZone: true,
-  offersTakeaway: true,
-  deliveryRadiusKm: true,
-  prepMinutes: true,
-  address: true,
-  imageUrl: true,
-});
+const textOrNull = z.string().nullable().catch(null);
+
+/**
+ * The cart keeps its own copy of what it shows, so that it opens with no network. A detail that is
+ * missing from a saved copy gets a stand-in, until the cart next asks the server for today's.
+ */
+export const cartStoreSchema = storeSchema
+  .pick({ id: true, name: true, category: true, lat: true, lng: true })
+  .extend({
+    isOpen: z.boolean().catch(true),
+    closesAt: storeSchema.shape.closesAt.catch(null),
+    timeZone: z.string().catch('UTC'),
+    offersTakeaway: z.boolean().catch(true),
+    deliveryRadiusKm: z.number().catch(0),
+    prepMinutes: z.int().catch(0),
+    address: textOrNull,
+    imageUrl: textOrNull,
+  });
 export type CartStore = z.output<typeof cartStoreSchema>;
 
-export const cartProductSchema = productSchema.omit({ section: true, currency: true });
+export const cartProductSchema = productSchema
+  .pick({ id: true, storeId: true, name: true, priceMinor: true })
+  .extend({
+    description: textOrNull,
+    prescriptionRequired: z.boolean().catch(false),
+    ageRestricted: z.boolean().catch(false),
+    inStock: z.boolean().catch(true),
+    imageUrl: textOrNull,
+  });
 export type CartProduct = z.output<typeof cartProductSchema>;
 
 /** A damaged entry is dropped alone, so that one bad line never costs the whole cart. */
@@ -72,7 +82,7 @@ export const cartSchema = z.object({
   /** The names of what a reorder could not add. */
   leftOut: readableOf(z.string()),
   tip: tipChoiceSchema.catch({ percent: 0 }),
-  paymentMethodId: z.string().nullable().catch(null),
+  paymentMethodId: textOrNull,
   ageConfirmed: z.boolean().catch(false),
   /**
    * The idempotency key under which this cart will be paid. It exists before Pay is pressed, so
