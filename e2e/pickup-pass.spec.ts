@@ -8,6 +8,14 @@ import { button, heading, paramsOf } from './support/orders';
 
 const takeaway = { fulfilment: 'takeaway' } as const;
 
+async function linkOpenedBy(page: Page, name: string) {
+  await page.evaluate(() => {
+    window.open = (url) => void (document.body.dataset.opened = String(url));
+  });
+  await button(page, name).click();
+  return page.locator('body').getAttribute('data-opened');
+}
+
 /** Reads the whole screen, as a scanner at the counter would. */
 async function scan(page: Page) {
   await expect(page.getByRole('img', { name: 'QR code' })).toBeVisible();
@@ -73,11 +81,7 @@ test('the pass takes a takeaway from its countdown to the counter', async ({
       .poll(() => page.evaluate(() => navigator.clipboard.readText()))
       .toContain(`Forno Piccolo.\nPickup code: ${order.pickupCode}\nOrder ${order.number}`);
 
-    await page.evaluate(() => {
-      window.open = (url) => void (document.body.dataset.opened = String(url));
-    });
-    await button(page, 'Open in Maps').click();
-    expect(await page.locator('body').getAttribute('data-opened')).toContain(String(store.lat));
+    expect(await linkOpenedBy(page, 'Open in Maps')).toContain(String(store.lat));
   });
 
   await test.step('arrivals and a note reach the store', async () => {
@@ -175,6 +179,7 @@ test('a pickup run orders its stops, warns of a closed store, and replans', asyn
   await expect(stops.nth(1)).toContainText('Closed when you arrive');
   await expect(heading(page, 'For a later trip')).toBeVisible();
   await expect(page.getByRole('img', { name: 'Stop 3: Slow' })).toBeVisible();
+  expect(await linkOpenedBy(page, 'Open first stop in Maps')).toContain(String(near.store.lat));
   await expectAccessible(page);
 
   await world.advance(slow, 'ready');
@@ -183,6 +188,7 @@ test('a pickup run orders its stops, warns of a closed store, and replans', asyn
 
   await world.advance(near, 'collected');
   await expect(stops).toHaveText([/^1Slow/, /^2Shut/]);
+  await expect(stops.nth(0), 'the run goes on from Near, 0.6 km away').toContainText('8 min walk');
 
   await button(page, 'How you get there: On foot').click();
   await page.getByRole('radio', { name: 'By car' }).click();

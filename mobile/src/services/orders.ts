@@ -65,8 +65,12 @@ const takeawaysOf = (orders: Order[]) => orders.filter((order) => !isDelivery(or
 
 export const useWaitingPickups = () => useQuery({ ...activeQuery, select: takeawaysOf });
 
-export const usePastOrders = () =>
-  useInfiniteQuery({ ...pastQuery, select: ({ pages }) => pages.flatMap((page) => page.items) });
+export const usePastOrders = ({ enabled = true } = {}) =>
+  useInfiniteQuery({
+    ...pastQuery,
+    enabled,
+    select: ({ pages }) => pages.flatMap((page) => page.items),
+  });
 
 export function useOrder(id: string) {
   const active = useQuery({ ...activeQuery, select: (orders) => find(orders, id) }).data;

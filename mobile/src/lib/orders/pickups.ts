@@ -1,11 +1,15 @@
 import {
+  MINUTE,
   type Order,
   type OrderLine,
   type PickupStop,
   planPickupRun,
   type RunStart,
 } from '@home-delivery/core';
-import { closingTime, collectableTime } from './times';
+import { closingTime, collectableTime, lastStepTime } from './times';
+
+/** Longer than this after a pickup, the customer could be anywhere. */
+const STILL_NEARBY_MS = 30 * MINUTE;
 
 export type OrderStop = PickupStop & { order: Order };
 
@@ -25,3 +29,8 @@ const stopFor = (order: Order): OrderStop => ({
 
 export const planRun = (orders: Order[], start: RunStart) =>
   planPickupRun(orders.map(stopFor), start);
+
+export const storeJustVisited = (past: Order[], now: number) =>
+  past
+    .filter((order) => order.status === 'collected' && now - lastStepTime(order) < STILL_NEARBY_MS)
+    .sort((a, b) => lastStepTime(b) - lastStepTime(a))[0]?.store;
