@@ -108,6 +108,26 @@ test('Reorder fills the cart, and says what is gone and what has a new price', a
   await expect(shown(page, 'Oat milk was $10.00 and is now $11.00.')).toBeVisible();
 });
 
+test('after a move, an old favourite says how far away it now is', async ({
+  page,
+  world,
+  customer,
+}) => {
+  await customer.order(await world.store(), { until: 'delivered' });
+  const { defaultAddressId: id } = await customer.api.getMe();
+  await customer.address({ label: 'New home', ...world.north(41) });
+  await customer.api.deleteAddress({ params: { id } });
+
+  await page.goto('/');
+  await expect(page.getByRole('group', { name: 'Order again' })).toContainText('25 mi away');
+  await button(page, 'Reorder from Corner Market').click();
+  await expect(shown(page, 'This store is 25 mi away')).toBeVisible();
+  await button(page, 'Checkout').click();
+  await expect(page.getByRole('group', { name: 'Pickup at Corner Market' })).toContainText(
+    'This store is 25 mi away',
+  );
+});
+
 test('a damaged saved cart keeps what can be read, and marks a product that has vanished', async ({
   page,
   world,

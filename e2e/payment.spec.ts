@@ -16,6 +16,7 @@ test('a declined card keeps the cart, and another card then pays', async ({ page
   expect(await ordersOf(customer)).toEqual([]);
 
   await chooseMethod(page, 'Test card that pays');
+  await expect(shown(page, "Your payment didn't go through")).toBeHidden();
   await button(page, 'Pay $12.90').click();
   await expect(page).toHaveURL('/orders');
   expect(await ordersOf(customer)).toHaveLength(1);

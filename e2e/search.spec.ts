@@ -21,11 +21,7 @@ const expectListed = (page: Page, names: string[]) =>
 
 test.beforeEach(({ customer }) => customer.address());
 
-test('"previously ordered" shows exactly the two stores ordered from, and filters combine', async ({
-  page,
-  world,
-  customer,
-}) => {
+test('Check 3: history filter', async ({ page, world, customer }) => {
   const noodles = await world.store({ name: 'Noodle Lantern', category: 'food', km: 2 });
   const basket = await world.store({ name: 'Green Basket', priorRating: { avg: 4.6, count: 9 } });
   await world.store({ name: 'Never Tried', km: 0.5 });

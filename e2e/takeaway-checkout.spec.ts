@@ -65,6 +65,11 @@ test('a takeaway needs no saved address, from browsing to paying at the counter'
 
   await expect(page).toHaveURL('/orders');
   expect(await ordersOf(customer)).toMatchObject([{ paymentMethodId: 'handover' }]);
+
+  await button(page, 'Show pass for Corner Market').click();
+  await expect(shown(page, '1 item · $10.00 to pay at the counter')).toBeVisible();
+  await world.advance((await ordersOf(customer))[0], 'collected');
+  await expect(shown(page, '1 item · $10.00 paid')).toBeVisible();
 });
 
 test('a pickup time that has passed or filled is asked for again, with the cart intact', async ({
@@ -100,4 +105,6 @@ test('a pickup time that has passed or filled is asked for again, with the cart 
 
   await expect(page).toHaveURL('/orders');
   expect(await ordersOf(customer)).toMatchObject([{ pickupAt: quarterPast.at }]);
+  await button(page, 'Show pass for Corner Market').click();
+  await expect(shown(page, 'Pick up at 12:15 PM tomorrow')).toBeVisible();
 });

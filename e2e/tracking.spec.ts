@@ -133,6 +133,31 @@ test('after three reconnections the status is current and each message shows onc
   expect(await storedTexts()).toEqual(['Ring twice', 'On my way']);
 });
 
+test('a draft and a message that never left are still there after a relaunch', async ({
+  page,
+  world,
+  customer,
+}) => {
+  const order = await customer.order(await world.store(), { until: 'preparing' });
+  let isInTunnel = true;
+  await page.routeWebSocket(/socket\.io/, (socket) => {
+    const server = socket.connectToServer();
+    socket.onMessage((frame) => (isInTunnel && frame.includes('chat:send')) || server.send(frame));
+  });
+  await page.goto(`/orders/${order.id}/chat`);
+  const field = page.getByRole('textbox', { name: 'Message' });
+  await field.fill('Blue door');
+  await button(page, 'Send').click();
+  await field.fill('Third floor');
+
+  await page.reload();
+  await expect(page.getByRole('article')).toHaveText(/^Blue doorNot sent/);
+  await expect(field).toHaveValue('Third floor');
+  isInTunnel = false;
+  await button(page, 'Retry').click();
+  await expect(page.getByRole('article')).toHaveText(/^Blue door.* · Sent$/);
+});
+
 test('Check 11: review', async ({ page, context, world, customer }) => {
   const store = await world.store({ priorRating: { avg: 5, count: 1 } });
   const order = await customer.order(store, { until: 'delivered' });
@@ -222,7 +247,8 @@ test("one checkout's orders end separately, each with its reason and refund", as
   await button(page, 'Back').click();
   await expect(page.getByText('No active orders')).toBeVisible();
   await page.getByRole('tab', { name: 'Past' }).click();
-  await button(page, 'Reorder from Cork').click();
+  await button(page, 'Reorder all from Cork, Green Basket').click();
+  await expect(page.getByText('2 items · 2 stores')).toBeVisible();
   await button(page, /^Checkout/).click();
   await button(page, /^Pay \$/).click();
   await expect(page.getByRole('link', { name: /^Cork Placed/ })).toBeVisible();

@@ -14,6 +14,7 @@ import { type CartGroup, pricedLines } from '@/lib/cart/model';
 import { distanceTo, problemsOf, refusalOf } from '@/lib/cart/preview';
 import { applyFix, storeObstacle } from '@/lib/checkout/obstacles';
 import { editCartOrExplain } from './edit-or-explain';
+import { FarPickupNotice } from './far-pickup-notice';
 import { FulfilmentChooser } from './fulfilment-chooser';
 import { LineRow } from './line-row';
 import { PickupTimeRow } from './pickup-time-row';
@@ -41,6 +42,7 @@ export function GroupCard({ group }: { group: CartGroup }) {
       </View>
       <View className="gap-2">
         <FulfilmentChooser group={group} />
+        {isPickup && <FarPickupNotice store={store} />}
         <StoreProblem group={group} />
       </View>
       {isPickup && <PickupTimeRow group={group} onPress={() => setChoosingTime(true)} />}

@@ -45,7 +45,8 @@ export function MethodSheet({ checkout, visible, onClose }: MethodSheetProps) {
   const { methods, method, groups, handoverAllowed } = checkout;
 
   function choose(paymentMethodId: string) {
-    editCart((cart) => ({ ...cart, paymentMethodId }));
+    // How the last try ended says nothing about the next way to pay.
+    editCart((cart) => ({ ...cart, paymentMethodId, outcome: null }));
     onClose();
   }
 

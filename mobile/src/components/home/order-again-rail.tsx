@@ -10,12 +10,14 @@ import { Pressable } from '@/components/ui/pressable';
 import { Rail } from '@/components/ui/rail';
 import { SectionHeader } from '@/components/ui/section-header';
 import { Text } from '@/components/ui/text';
+import { useFarAway } from '@/hooks/use-far-away';
 import { useReorder } from '@/hooks/use-reorder';
 import { orderedText } from '@/lib/store-texts';
 import { useOrderAgain } from '@/services/search';
 
 function Favourite({ store }: { store: OrderAgainStore }) {
   const { reorder, busy } = useReorder();
+  const farAway = useFarAway(store);
   return (
     <Card padding="none" className="mb-1 flex-row items-center pr-1">
       <Pressable
@@ -27,7 +29,7 @@ function Favourite({ store }: { store: OrderAgainStore }) {
           <Text variant="label" numberOfLines={1}>
             {store.name}
           </Text>
-          <Text variant="secondary">{orderedText(store.history?.orderCount ?? 1)}</Text>
+          <Text variant="secondary">{farAway ?? orderedText(store.history?.orderCount ?? 1)}</Text>
         </View>
       </Pressable>
       <IconButton

@@ -18,7 +18,11 @@ export function ClosedOrderActions({ order }: { order: Order }) {
 
   return (
     <View className="flex-row flex-wrap gap-2.5">
-      <ReorderButton order={order} variant={isReviewable ? 'outlined' : 'main'} className="grow" />
+      <ReorderButton
+        orders={[order]}
+        variant={isReviewable ? 'outlined' : 'main'}
+        className="grow"
+      />
       {isReviewable && (
         <Button
           icon={Star}

@@ -38,9 +38,9 @@ export function OrderDetails({ order }: { order: Order }) {
       <Card padding="none" className="px-2 py-3.5">
         <Timeline steps={timelineSteps(order, format)} />
       </Card>
+      <CancelOrder order={order} />
       {order.review && <ReviewCard title="Your review" review={order.review} />}
       <Receipt order={order} />
-      <CancelOrder order={order} />
     </>
   );
 }

@@ -6,6 +6,7 @@ import { useFormat } from '@/hooks/use-format';
 import type { OrderGroup } from '@/lib/orders/groups';
 import { plural } from '@/lib/plural';
 import { OrderRow } from './order-row';
+import { ReorderButton } from './reorder-button';
 
 export function OrderGroupCard({ group, isPast }: { group: OrderGroup; isPast: boolean }) {
   const format = useFormat();
@@ -28,6 +29,9 @@ export function OrderGroupCard({ group, isPast }: { group: OrderGroup; isPast: b
         {group.map((order) => (
           <OrderRow key={order.id} order={order} offersReorder={isPast} />
         ))}
+        {isPast && group.length > 1 && (
+          <ReorderButton orders={group} variant="text" className="my-1" />
+        )}
       </Divided>
     </Card>
   );

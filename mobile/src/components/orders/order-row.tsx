@@ -67,7 +67,7 @@ export function OrderRow({ order, offersReorder }: { order: Order; offersReorder
             <Text variant="secondary" numberOfLines={1} className="flex-1">
               {order.lines.map((line) => line.name).join(', ')}
             </Text>
-            <ReorderButton order={order} variant="wash" size="small" className="mb-1.5" />
+            <ReorderButton orders={[order]} variant="wash" size="small" className="mb-1.5" />
           </>
         )}
       </View>

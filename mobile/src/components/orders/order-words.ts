@@ -1,4 +1,5 @@
 import {
+  HOUR,
   isDelivery,
   itemCount,
   type Order,
@@ -33,11 +34,11 @@ export function progressOf({ fulfilment, status }: Order) {
 
 export const itemsText = ({ lines }: Order) => plural(itemCount(lines), 'item');
 
-/** A time on the store's clock, with its day unless that is today: "19:45", "9:00 tomorrow". */
+/** A time on the store's clock, with its day unless that goes without saying: "19:45", "9:00 tomorrow". */
 export function clockText(moment: number, { store }: Order, format: Format, now: number) {
   const daysApart = Math.abs(dayNumber(moment, store.timeZone) - dayNumber(now, store.timeZone));
   const time = format.time(moment, store.timeZone);
-  if (daysApart === 0) return time;
+  if (daysApart === 0 || Math.abs(moment - now) < HOUR) return time;
   const day = format.day(moment, store.timeZone);
   return `${time} ${daysApart === 1 ? day.toLowerCase() : `on ${day}`}`;
 }

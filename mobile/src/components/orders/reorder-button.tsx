@@ -3,15 +3,20 @@ import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import { Button, type ButtonProps } from '@/components/ui/button';
 import { useReorder } from '@/hooks/use-reorder';
 
-export function ReorderButton({ order, ...look }: { order: Order } & Partial<ButtonProps>) {
+export function ReorderButton({
+  orders,
+  ...look
+}: { orders: readonly Order[] } & Partial<ButtonProps>) {
   const { reorder, busy } = useReorder();
+  const stores = orders.map((order) => order.store.name).join(', ');
+  const label = orders.length > 1 ? 'Reorder all' : 'Reorder';
   return (
     <Button
       icon={RotateCcw}
-      label="Reorder"
-      aria-label={`Reorder from ${order.store.name}`}
+      label={label}
+      aria-label={`${label} from ${stores}`}
       busy={busy}
-      onPress={() => reorder(order.lines)}
+      onPress={() => reorder(orders.flatMap((order) => order.lines))}
       {...look}
     />
   );

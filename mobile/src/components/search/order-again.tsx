@@ -8,6 +8,7 @@ import { Divided } from '@/components/ui/divider';
 import { ListRow } from '@/components/ui/list-row';
 import { Picture } from '@/components/ui/picture';
 import { SectionHeader } from '@/components/ui/section-header';
+import { useFarAway } from '@/hooks/use-far-away';
 import { useFormat } from '@/hooks/use-format';
 import { joinFacts } from '@/lib/join-facts';
 import { useReorder } from '@/hooks/use-reorder';
@@ -19,6 +20,7 @@ const SHOWN = 3;
 function LastOrder({ store }: { store: OrderAgainStore }) {
   const format = useFormat();
   const { reorder, busy } = useReorder();
+  const farAway = useFarAway(store);
   const { lines, subtotalMinor, createdAt } = store.lastOrder;
   const items = plural(itemCount(lines), 'item');
 
@@ -28,7 +30,7 @@ function LastOrder({ store }: { store: OrderAgainStore }) {
         className="max-w-full shrink grow basis-[10rem]"
         leading={<Picture category={store.category} imageUrl={store.imageUrl} />}
         title={store.name}
-        subtitle={joinFacts(items, format.money(subtotalMinor), format.day(createdAt))}
+        subtitle={joinFacts(items, format.money(subtotalMinor), farAway ?? format.day(createdAt))}
         trailing={false}
         onPress={() => openStore(store)}
       />

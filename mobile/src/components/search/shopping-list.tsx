@@ -127,7 +127,7 @@ export function ShoppingList({ place, items, onChangeText }: ShoppingListProps) 
                   <Notice
                     tone="warning"
                     title={`Not found in an open store: ${joinList(missing)}`}
-                    message="A list never picks prescription medicine. Tap a name to look for it yourself."
+                    message="Tap a name to search closed stores and prescription medicine too."
                   >
                     {searchOneByOne(missing)}
                   </Notice>

@@ -8,5 +8,7 @@ export const pushService = createLocalPushService();
 pushService.onNotification((push) => {
   if (push.quiet) return;
   const view = { label: 'View', onPress: () => pushService.tap(push) };
-  showToast(push.title, { icon: Bell, action: location.pathname === push.url ? undefined : view });
+  // Away from an order's own page, only the body says which order this is about.
+  if (location.pathname === push.url) showToast(push.title, { icon: Bell });
+  else showToast([push.title, push.body].join('\n').trim(), { icon: Bell, action: view });
 });

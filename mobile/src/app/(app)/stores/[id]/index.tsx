@@ -1,8 +1,7 @@
-import { router, useLocalSearchParams } from 'expo-router';
-import StoreIcon from 'lucide-react-native/icons/store';
+import { useLocalSearchParams } from 'expo-router';
 import { Page } from '@/components/shell/page';
 import { Storefront } from '@/components/stores/storefront';
-import { EmptyState } from '@/components/ui/empty-state';
+import { StoreGone } from '@/components/stores/store-gone';
 import { QueryState } from '@/components/ui/query-state';
 import { isDeadLink } from '@/services/api';
 import { useStore } from '@/services/stores';
@@ -13,17 +12,5 @@ export default function StoreScreen() {
   const isGone = isDeadLink(store.error);
   if (store.data && !isGone) return <Storefront key={id} store={store.data} />;
 
-  return (
-    <Page title="Store">
-      {isGone ? (
-        <EmptyState
-          icon={StoreIcon}
-          title="This store is no longer here"
-          action={{ label: 'Find another', onPress: () => router.dismissTo('/') }}
-        />
-      ) : (
-        <QueryState query={store} />
-      )}
-    </Page>
-  );
+  return <Page title="Store">{isGone ? <StoreGone /> : <QueryState query={store} />}</Page>;
 }

@@ -5,9 +5,11 @@ import { RatingSummary } from '@/components/reviews/rating-summary';
 import { ReviewCard } from '@/components/reviews/review-card';
 import { Page } from '@/components/shell/page';
 import { PAGE_PADDING } from '@/components/shell/page-body';
+import { StoreGone } from '@/components/stores/store-gone';
 import { EmptyState } from '@/components/ui/empty-state';
 import { PagedList } from '@/components/ui/paged-list';
 import { QueryState } from '@/components/ui/query-state';
+import { isDeadLink } from '@/services/api';
 import { useStoreReviews } from '@/services/reviews';
 import { useStore } from '@/services/stores';
 
@@ -16,6 +18,13 @@ export default function ReviewsScreen() {
   const store = useStore(id).data;
   const reviews = useStoreReviews(id);
 
+  if (isDeadLink(reviews.error)) {
+    return (
+      <Page title="Reviews">
+        <StoreGone />
+      </Page>
+    );
+  }
   return (
     <Page title="Reviews" subtitle={store?.name} back={`/stores/${id}`} scroll={false}>
       <PagedList
