@@ -6,6 +6,8 @@ import { storeKeys } from '@/services/saved-catalog';
 import { useSocketEvent } from '@/services/socket';
 
 const REFRESH_MS = MINUTE;
+/** The tab shows what it has first, and asks the server after that. */
+const AFTER_PAINT_MS = 100;
 
 const refresh = () =>
   void queryClient.refetchQueries(
@@ -20,9 +22,11 @@ export function useFreshStores() {
   });
   useFocusEffect(
     useCallback(() => {
-      refresh();
-      const timer = setInterval(refresh, REFRESH_MS);
-      return () => clearInterval(timer);
+      let timer = setTimeout(function refreshAndRepeat() {
+        refresh();
+        timer = setTimeout(refreshAndRepeat, REFRESH_MS);
+      }, AFTER_PAINT_MS);
+      return () => clearTimeout(timer);
     }, []),
   );
 }

@@ -1,2 +1,18 @@
+import { ctx as routeFiles } from 'expo-router/_ctx';
+import { ignore } from './ignore';
+
+/** Lets the first page draw and fetch its data undisturbed. */
+const HEAD_START_MS = 1000;
+
 export const loadSignedInLayouts = () =>
   Promise.all([import('@/app/(app)/_layout'), import('@/app/(app)/(tabs)/_layout')]);
+
+async function loadEachPage() {
+  for (const file of routeFiles.keys()) await routeFiles(file);
+}
+
+/** A page whose code comes only after the tap suspends, and React then holds it back for 300 ms. */
+export function loadPagesAhead() {
+  const timer = setTimeout(() => loadEachPage().catch(ignore), HEAD_START_MS);
+  return () => clearTimeout(timer);
+}

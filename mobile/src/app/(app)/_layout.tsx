@@ -5,6 +5,7 @@ import { OrderPushes } from '@/components/notifications/order-pushes';
 import { OrderEvents } from '@/components/orders/order-events';
 import { PageStack } from '@/components/session/page-stack';
 import { useMe } from '@/hooks/use-me';
+import { loadPagesAhead } from '@/lib/signed-in-layouts';
 import { openSocket } from '@/services/socket';
 import { useSession } from '@/stores/session';
 
@@ -15,6 +16,7 @@ export default function SignedInLayout() {
   const { name, phone } = useMe();
   const token = useSession((session) => session.token);
   useEffect(() => (token ? openSocket(token) : undefined), [token]);
+  useEffect(loadPagesAhead, []);
 
   if (!name || !phone) return <Redirect href="/profile/setup" />;
   return (

@@ -40,6 +40,8 @@ function Plans({ plans, mode, isStale, onAdded }: PlansProps) {
   if (!chosen?.stops.length) return null;
   const shown = (plan: ListPlan) => ({ plan, swaps, mode, isBest: plan === plans[0] });
 
+  const swapFor = (key: string, id: string) => setSwaps({ ...swaps, [key]: id });
+
   const addAll = () => {
     const picks = picksOf(chosen, swaps);
     if (!addLines(picks, mode)) return;
@@ -73,7 +75,7 @@ function Plans({ plans, mode, isStale, onAdded }: PlansProps) {
           visible={swap.isOpen}
           line={swap.line}
           chosen={pickOf(swap.line, swaps)}
-          onChoose={({ id }) => setSwaps({ ...swaps, [swapKey(swap.line)]: id })}
+          onChoose={({ id }) => swapFor(swapKey(swap.line), id)}
           onClose={() => setSwap({ ...swap, isOpen: false })}
         />
       )}

@@ -31,7 +31,7 @@ export function Chip({
   onPress,
   onRemove,
   selected,
-  role = selected === undefined || onRemove ? 'button' : 'checkbox',
+  role: givenRole,
   icon,
   leading,
   trailing,
@@ -40,6 +40,7 @@ export function Chip({
   className,
   'aria-label': spokenLabel,
 }: ChipProps) {
+  const role = givenRole ?? (selected === undefined || onRemove ? 'button' : 'checkbox');
   const quietFill = useQuietFill();
   const ink = selected ? 'brandInk' : disabled ? 'muted' : 'ink';
   const softInk = selected ? 'brandInk' : 'muted';

@@ -45,7 +45,7 @@ interface QueryStateProps<Data> {
 /** Shows a query's data for as long as it has any, and otherwise says why there is none. */
 export function QueryState<Data>({
   query,
-  loading = <SkeletonCards />,
+  loading,
   empty,
   isEmpty,
   children,
@@ -54,5 +54,5 @@ export function QueryState<Data>({
   if (data !== undefined) return isEmpty?.(data) ? empty : children?.(data);
   if (error && !isFetching)
     return <FailedState error={error} onRetry={() => void query.refetch()} />;
-  return loading;
+  return loading === undefined ? <SkeletonCards /> : loading;
 }

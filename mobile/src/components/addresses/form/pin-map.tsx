@@ -40,13 +40,15 @@ interface PinMapProps {
   ref: Ref<MapHandle>;
 }
 
+const isSamePoint = (a?: Point | null, b?: Point | null) => a?.lat === b?.lat && a?.lng === b?.lng;
+
 /** The pin stays in the middle, and the map moves under it. */
 export function PinMap({ pinning, label, ref }: PinMapProps) {
   const { pin, fix, locating } = pinning;
   const guess = useMapStart();
   // A better guess may come late, and must not pull the map from under a pin.
   const [start, setStart] = useState(pin ?? guess);
-  if (!pin && (guess?.lat !== start?.lat || guess?.lng !== start?.lng)) setStart(guess);
+  if (!pin && !isSamePoint(guess, start)) setStart(guess);
   const [zoom] = useState(pin ? DOOR_ZOOM : AREA_ZOOM);
   const lastCenter = useRef<Point | null>(null);
 
