@@ -18,6 +18,10 @@ test('the API describes itself at /docs', async () => {
   const document = await (await fetch(`${server.origin}/docs/openapi.json`)).json();
   expect(document.paths['/api/config'].get.operationId).toBe('getConfig');
   expect(await (await fetch(`${server.origin}/docs`)).text()).toContain('<html');
+  expect((await fetch(`${server.origin}/docs/js/scalar.js`)).status).toBe(200);
+  expect(await (await fetch(`${server.origin}/docs/nothing`)).json()).toMatchObject({
+    code: 'not_found',
+  });
 });
 
 test('an unknown API path is a problem reply, not the app', async () => {

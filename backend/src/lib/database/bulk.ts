@@ -72,12 +72,13 @@ export async function selectColumns<Lists>(db: Database, grouping: Grouping) {
   );
 }
 
-/** Inserts rows, or overwrites those with the same id. Every row has the columns of the first. */
+/** Inserts rows, or overwrites those with the same key. Every row has the columns of the first. */
 export async function upsertRows(
   dialect: Dialect,
   tx: Transaction,
   table: string,
-  rows: readonly { id: string }[],
+  rows: readonly object[],
+  key: readonly string[] = ['id'],
 ) {
   if (!rows[0]) return;
   const columns = Object.keys(rows[0]);
@@ -86,11 +87,11 @@ export async function upsertRows(
       ? `${columns.map((name) => `value ->> '${name}'`).join(', ')} FROM jsonb_each(?) WHERE true`
       : `${quoted(columns)} FROM json_populate_recordset(NULL::"${table}", $1::json)`;
   const changes = columns
-    .filter((name) => name !== 'id')
+    .filter((name) => !key.includes(name))
     .map((name) => `"${name}" = excluded."${name}"`);
   await tx.$executeRawUnsafe(
     `INSERT INTO "${table}" (${quoted(columns)}) SELECT ${source}
-     ON CONFLICT ("id") DO UPDATE SET ${changes.join(', ')}`,
+     ON CONFLICT (${quoted(key)}) DO UPDATE SET ${changes.join(', ')}`,
     JSON.stringify(rows),
   );
 }

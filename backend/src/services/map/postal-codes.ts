@@ -1,8 +1,8 @@
 import { boxesAround, type Point, postalCodeKey, RADIANS } from '@home-delivery/core';
 import type { Basics } from '../../context';
 import { Prisma } from '../../generated/sqlite/client';
+import { upsertRows } from '../../lib/database/bulk';
 import type { Reader } from '../../lib/database/database';
-import { insertInBatches } from './batches';
 import type { PostalRow } from './geonames';
 
 /** Strips of latitude are about 1.1 km high. */
@@ -10,24 +10,18 @@ const stripOf = (lat: number) => Math.floor(lat * 100);
 
 const COLUMNS = Prisma.raw('"country", "postalCode", "city", "lat", "lng", "accuracy"');
 
-/** Adds places, and moves those that are there already. Saving the same rows again is harmless. */
+/** Adds a batch of places, and moves those that are there. Saving them again is harmless. */
 export async function savePostalCodes({ db }: Pick<Basics, 'db'>, rows: PostalRow[]) {
   // PostgreSQL refuses a statement that would update one row twice.
   const distinct = new Map(
     rows.map(({ country, postalCode, city, lat, lng, accuracy }) => {
       const key = postalCodeKey(postalCode);
-      const values = [country, postalCode, city, lat, lng, accuracy, key, stripOf(lat)];
-      return [`${country}\t${key}\t${city}`, values];
+      const row = { country, key, city, postalCode, lat, lng, accuracy, strip: stripOf(lat) };
+      return [`${country}\t${key}\t${city}`, row];
     }),
   );
-  await insertInBatches(
-    db,
-    [...distinct.values()],
-    (values) => Prisma.sql`
-      INSERT INTO "PostalPlace" (${COLUMNS}, "key", "strip") VALUES ${values}
-      ON CONFLICT ("country", "key", "city") DO UPDATE SET
-        "postalCode" = excluded."postalCode", "lat" = excluded."lat", "lng" = excluded."lng",
-        "accuracy" = excluded."accuracy", "strip" = excluded."strip"`,
+  await db.write((tx) =>
+    upsertRows(db.dialect, tx, 'PostalPlace', [...distinct.values()], ['country', 'key', 'city']),
   );
 }
 

@@ -18,6 +18,8 @@ export async function toCleanJpeg(upload: Buffer) {
   if (!SIGNATURES.test(upload.toString('hex', 0, 12))) throw notAPhoto();
   // Loaded on first use, to keep it out of the server's start.
   const { default: sharp } = await import('sharp');
+  // No photo is read twice, so the library's cache would only hold memory.
+  sharp.cache(false);
   const image = sharp(upload, { limitInputPixels: false, failOn: 'error' });
   const unreadable = () => Promise.reject(notAPhoto());
 

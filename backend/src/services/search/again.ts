@@ -4,7 +4,7 @@ import { readCursor, toPage } from '../../lib/cursor';
 import { FLAG } from '../catalog/shelf';
 import { Cards } from './cards';
 import { habitOf, purchasesOf } from './history';
-import { firstRanked, positionOf, rankSchema } from './ranked-page';
+import { firstRanked, positionOf, precedes, rankSchema } from './ranked-page';
 import { viewpointOf } from './viewpoint';
 
 const ORDERED_BEFORE = { previouslyOrdered: true };
@@ -43,15 +43,16 @@ export async function listBuyAgain(context: Context, userId: string, query: Poin
   const view = await viewpointOf(context, userId, query);
   const stores = new Map(view.listed(ORDERED_BEFORE).map((each) => [each.store.id, each]));
 
-  const onSale = purchases.flatMap(({ productId, storeId, times, lastAt }) => {
-    const candidate = stores.get(storeId);
-    const slot = candidate?.shelf.slotOf(productId);
-    if (!candidate || slot === undefined || candidate.shelf.has(slot, FLAG.outOfStock)) return [];
-    return { first: -times, second: -lastAt, id: productId, candidate, slot, times };
-  });
+  const ranked = [];
+  for (const purchase of purchases) {
+    if (after && !precedes(after, purchase)) continue;
+    const candidate = stores.get(purchase.storeId);
+    const slot = candidate?.shelf.slotOf(purchase.id);
+    if (!candidate || slot === undefined || candidate.shelf.has(slot, FLAG.outOfStock)) continue;
+    if (ranked.push({ ...purchase, candidate, slot }) > query.limit) break;
+  }
 
   const cards = new Cards(context);
-  const ranked = firstRanked(onSale, query.limit + 1, after);
   return cards.finish(
     toPage(ranked, query.limit, positionOf, ({ candidate, slot, times }) => ({
       product: cards.product(candidate, slot),

@@ -3,6 +3,7 @@ import { LRUCache } from 'lru-cache';
 import type { Context } from '../../context';
 import type { Reader } from '../../lib/database/database';
 import { DAY, MINUTE } from '../../lib/time';
+import { precedes, type Rank } from './ranked-page';
 
 export interface KnownStore extends StoreHistory {
   lastOrderId: string;
@@ -10,12 +11,11 @@ export interface KnownStore extends StoreHistory {
   weight: number;
 }
 
-export interface Purchase {
-  productId: string;
+/** A product, by its `id`, ranked by how often and then how lately it was bought. */
+export interface Purchase extends Rank {
   storeId: string;
   /** How many orders had it. */
   times: number;
-  lastAt: number;
 }
 
 interface History {
@@ -77,13 +77,20 @@ async function readPurchases(read: Reader, userId: string) {
   });
   const purchases = new Map<string, Purchase>();
   for (const { storeId, lines, createdAt } of orders) {
-    for (const { productId } of JSON.parse(lines) as OrderLine[]) {
-      const earlier = purchases.get(productId);
-      if (earlier) earlier.times += 1;
-      else purchases.set(productId, { productId, storeId, times: 1, lastAt: createdAt.getTime() });
+    for (const { productId: id } of JSON.parse(lines) as OrderLine[]) {
+      const purchase = purchases.get(id) ?? {
+        id,
+        storeId,
+        times: 0,
+        first: 0,
+        second: -createdAt.getTime(),
+      };
+      purchase.times += 1;
+      purchase.first = -purchase.times;
+      purchases.set(id, purchase);
     }
   }
-  return [...purchases.values()];
+  return [...purchases.values()].sort((a, b) => (precedes(a, b) ? -1 : 1));
 }
 
 /** A failed read is not kept. */
@@ -115,6 +122,7 @@ async function currentHistory(context: Context, userId: string) {
 export const knownStoresOf = async (context: Context, userId: string) =>
   (await currentHistory(context, userId)).stores;
 
+/** In the order of their ranks. */
 export async function purchasesOf(context: Context, userId: string) {
   const history = await currentHistory(context, userId);
   history.purchases ??= forgetOnFailure(context, userId, readPurchases(context.db.read, userId));

@@ -89,9 +89,18 @@ export class Matcher {
     return matches.sort((a, b) => b.score - a.score || lengthAt(a.slot) - lengthAt(b.slot));
   }
 
-  /** By store number: the score of its best product. */
-  scoreShelves() {
-    return this.scoreStores().map((score) => score % LABELS_DUE);
+  /** By store number: the score of its best product. `labelled` gets those whose labels may match. */
+  scoreShelves(labelled: number[] = []) {
+    const scores = new Uint8Array(this.index.stores.length);
+    for (const id of this.nameIds) {
+      const score = this.scoreName(id);
+      for (const holder of this.lexicon.name(id).holders) {
+        const number = storeNumberOf(holder);
+        if (holder & AS_LABEL) labelled.push(number);
+        else if (!(holder & this.skipped) && score > (scores[number] ?? 0)) scores[number] = score;
+      }
+    }
+    return scores;
   }
 
   /** The slot of the cheapest product with this score, or -1. */
@@ -105,16 +114,8 @@ export class Matcher {
   }
 
   private scoreStores() {
-    const scores = new Uint8Array(this.index.stores.length);
     const labelled: number[] = [];
-    for (const id of this.nameIds) {
-      const score = this.scoreName(id);
-      for (const holder of this.lexicon.name(id).holders) {
-        const number = storeNumberOf(holder);
-        if (holder & AS_LABEL) labelled.push(number);
-        else if (!(holder & this.skipped) && score > (scores[number] ?? 0)) scores[number] = score;
-      }
-    }
+    const scores = this.scoreShelves(labelled);
     for (const number of labelled) scores[number] = (scores[number] ?? 0) | LABELS_DUE;
     return scores;
   }

@@ -7,7 +7,7 @@ export type Rank = z.output<typeof rankSchema>;
 
 export const positionOf = ({ first, second, id }: Rank): Rank => ({ first, second, id });
 
-const precedes = (a: Rank, b: Rank) =>
+export const precedes = (a: Rank, b: Rank) =>
   a.first !== b.first
     ? a.first < b.first
     : a.second !== b.second
