@@ -28,7 +28,7 @@ test('news that came while the app was closed is listed as unread, and a push op
   await world.deliverySystem.sendAgentMessage({ params: { id: order.id }, body });
   await page
     .getByRole('status')
-    .filter({ hasText: /Sam sent a message\s+Which door is yours/ })
+    .filter({ hasText: /Sam sent a message\s*Which door is yours/ })
     .getByRole('button', { name: 'View' })
     .click();
   await expect(page).toHaveURL(`/orders/${order.id}/chat`);

@@ -34,11 +34,11 @@ export function OrderDetails({ order }: { order: Order }) {
   const format = useFormat();
   return (
     <>
+      <CancelOrder order={order} />
       {order.status === 'cancelled' && <CancellationNotice order={order} />}
       <Card padding="none" className="px-2 py-3.5">
         <Timeline steps={timelineSteps(order, format)} />
       </Card>
-      <CancelOrder order={order} />
       {order.review && <ReviewCard title="Your review" review={order.review} />}
       <Receipt order={order} />
     </>

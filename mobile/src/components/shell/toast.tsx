@@ -17,6 +17,8 @@ const ABOVE_TAB_BAR = 96;
 
 interface ToastOptions {
   icon?: LucideIcon;
+  /** A smaller line under the message. */
+  detail?: string;
   action?: { label: string; onPress: () => void };
 }
 
@@ -57,9 +59,14 @@ export function ToastHost() {
             style={shadows.floating}
           >
             {toast.icon && <Icon icon={toast.icon} size={16} color="white" />}
-            <Text color="white" className="shrink py-3">
-              {toast.message}
-            </Text>
+            <View className="shrink py-2">
+              <Text color="white">{toast.message}</Text>
+              {toast.detail ? (
+                <Text variant="secondary" color="white" numberOfLines={2}>
+                  {toast.detail}
+                </Text>
+              ) : null}
+            </View>
             {toast.action && (
               <Pressable
                 className="min-h-11 min-w-11 items-end justify-center"

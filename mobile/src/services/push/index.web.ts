@@ -10,5 +10,5 @@ pushService.onNotification((push) => {
   const view = { label: 'View', onPress: () => pushService.tap(push) };
   // Away from an order's own page, only the body says which order this is about.
   if (location.pathname === push.url) showToast(push.title, { icon: Bell });
-  else showToast([push.title, push.body].join('\n').trim(), { icon: Bell, action: view });
+  else showToast(push.title, { icon: Bell, detail: push.body, action: view });
 });
