@@ -13,6 +13,6 @@ async function loadEachPage() {
 
 /** A page whose code comes only after the tap suspends, and React then holds it back for 300 ms. */
 export function loadPagesAhead() {
-  const timer = setTimeout(() => loadEachPage().catch(ignore), HEAD_START_MS);
+  const timer = setTimeout(() => void loadEachPage().catch(ignore), HEAD_START_MS);
   return () => clearTimeout(timer);
 }

@@ -5,6 +5,11 @@ html {
   -webkit-tap-highlight-color: transparent;
 }
 
+/* A tab that was left is only covered by the next. This keeps its layout, and stops its painting. */
+[aria-hidden='true'] main {
+  content-visibility: hidden;
+}
+
 body :focus-visible {
   outline: 2px solid var(--ink);
   outline-offset: 1px;
