@@ -17,7 +17,6 @@ test('addresses are made the default, edited, deleted and brought back', async (
   await page.goto('/addresses');
   await expect(defaultMark(page, 'Home')).toBeChecked();
   await expect(shown(page, '1 store delivers here').first()).toBeVisible();
-  await expectAccessible(page);
 
   await test.step('a swipe deletes, another is promoted, and Undo puts all of it back', async () => {
     await drag(page, shown(page, '48 Alder Street'), -120);

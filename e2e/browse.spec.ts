@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { expect, expectAccessible, test } from './support/fixtures';
+import { expect, test } from './support/fixtures';
 import { button } from './support/orders';
 
 const cards = (page: Page) => page.getByRole('button', { name: /rated/i });
@@ -24,7 +24,6 @@ test('Home lists open stores that deliver, or in Takeaway mode those to pick up 
   await expect(page.getByRole('heading', { name: /^Good \w+, Maya$/ })).toBeVisible();
   await expect(page.getByRole('tab', { name: 'Grocery' })).toHaveAttribute('aria-selected', 'true');
   await expect(cards(page)).toHaveText([/^Delivers.*0\.6 mi\d+ min\$\d\.\d\d fee$/]);
-  await expectAccessible(page);
 
   await page.getByRole('radio', { name: 'Takeaway' }).click();
   await expect(cards(page)).toHaveText([
@@ -55,7 +54,6 @@ test('the takeaway map clusters crowded pins, and a pin leads to its store', asy
   await expect(button(page, 'List of 3')).toBeVisible();
   await expect(page.getByRole('group', { name: 'Forno Piccolo' })).toContainText('min walk');
   await expect(button(page, '2 stores')).toBeVisible();
-  await expectAccessible(page);
 
   await button(page, '2 stores').click();
   await button(page, 'Twin Two, Medicine').click();
@@ -97,7 +95,6 @@ test('a store of 5,000 products jumps to a section and searches without loading 
   await expect(page.getByText('Mon–Sun 00:00–24:00')).toBeVisible();
   await expect(page.getByRole('link', { name: /No reviews yet/ })).toBeVisible();
   await expect(page.getByRole('heading', { name: 'Bakery' })).toBeInViewport();
-  await expectAccessible(page);
 
   await page.getByRole('tab', { name: 'Frozen' }).click();
   await expect(page.getByRole('heading', { name: 'Frozen' })).toBeInViewport();

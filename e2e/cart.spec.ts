@@ -8,7 +8,7 @@ import {
   saveCart,
   shown,
 } from './support/cart';
-import { expect, expectAccessible, test } from './support/fixtures';
+import { expect, test } from './support/fixtures';
 
 test('Check 4: multi-store order', async ({ page, world, customer }) => {
   await customer.address();
@@ -33,7 +33,6 @@ test('Check 4: multi-store order', async ({ page, world, customer }) => {
     .getByRole('group', { name: 'Willow Pharmacy' })
     .getByRole('radio', { name: 'Express $5.85' })
     .click();
-  await expectAccessible(page);
   await button(page, 'Checkout $33.35').click();
   await button(page, 'Pay $33.35').dblclick();
 

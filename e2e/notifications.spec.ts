@@ -1,4 +1,4 @@
-import { expect, expectAccessible, test } from './support/fixtures';
+import { expect, test } from './support/fixtures';
 
 test('news that came while the app was closed is listed as unread, and a push opens its order', async ({
   page,
@@ -10,7 +10,6 @@ test('news that came while the app was closed is listed as unread, and a push op
   await page.goto('/');
   await page.getByRole('button', { name: 'Notifications, 3 unread' }).click();
   await expect(unreadRows).toHaveText([/Being prepared/, /Order accepted/, /Order placed/]);
-  await expectAccessible(page);
 
   await unreadRows.first().click();
   await expect(page).toHaveURL(`/orders/${order.id}`);

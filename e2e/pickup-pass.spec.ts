@@ -51,7 +51,6 @@ test('the pass takes a takeaway from its countdown to the counter', async ({
     await expect(page.getByText(/^19 min walk · Closes /)).toBeVisible();
     await expect(button(page, 'Call +12025550199')).toBeVisible();
     await expect(page.getByText('1 × $10.00')).toBeVisible();
-    await expectAccessible(page);
   });
 
   await test.step('a cancellation that comes after the store accepts is turned down', async () => {

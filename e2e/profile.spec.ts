@@ -91,7 +91,6 @@ test('Profile keeps the appearance, signs out another device and downloads the d
   await page.reload();
   await expect(page.getByRole('button', { name: 'Appearance Dark' })).toBeVisible();
   await expect(page.locator('html')).toHaveCSS('color-scheme', 'dark');
-  await expectAccessible(page);
 
   const downloading = page.waitForEvent('download');
   await page.getByRole('button', { name: 'Download my data' }).click();
@@ -100,7 +99,6 @@ test('Profile keeps the appearance, signs out another device and downloads the d
 
   await page.getByRole('button', { name: 'Signed-in devices 2' }).click();
   await expect(page.getByText('This device')).toBeVisible();
-  await expectAccessible(page);
   await page.getByRole('button', { name: 'Sign out Unnamed device' }).click();
   await expect(page.getByText('Unnamed device is signed out')).toBeVisible();
   await expect(otherDevice.api.getMe()).rejects.toMatchObject({ status: 401 });

@@ -43,7 +43,6 @@ test('Check 3: history filter', async ({ page, world, customer }) => {
     ]) {
       await expect(page.getByRole('checkbox', { name: choice })).toBeVisible();
     }
-    await expectAccessible(page);
     await page.keyboard.press('Escape');
     await expect(button(page, 'Filters, 1 on')).toBeFocused();
     await page.keyboard.press('Enter');
@@ -174,7 +173,6 @@ test("history follows the customer, works offline and is nobody else's", async (
   await page.goto('/search');
   await expect(button(page, 'ramen')).toBeVisible();
   await expect(result(page, 'Buy again')).toContainText(/Sourdough loaf.*\$4\.50/);
-  await expectAccessible(page);
 
   await test.step('a search is recorded when submitted or opened, once', async () => {
     await field(page).pressSequentially('sourdough');

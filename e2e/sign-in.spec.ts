@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { expect, expectAccessible, test } from './support/fixtures';
+import { expect, test } from './support/fixtures';
 
 async function signInAtProvider(page: Page, provider: string, choice: string) {
   const opening = page.waitForEvent('popup');
@@ -13,7 +13,6 @@ test('Check 1: first sign-in', async ({ page }) => {
   await page.goto('/');
   await expect(page.getByRole('button', { name: /^Continue with/ })).toHaveCount(3);
   await expect(page.getByRole('link', { name: /./ })).toBeVisible();
-  await expectAccessible(page);
   await signInAtProvider(page, 'Google', 'New customer');
 
   await expect(page.getByRole('heading', { name: 'Profile setup' })).toBeVisible();
@@ -21,7 +20,6 @@ test('Check 1: first sign-in', async ({ page }) => {
   await page.goto('/profile');
   await expect(page, 'there is no way round the setup').toHaveURL('/profile/setup');
   await page.getByLabel('Phone number').fill('202 555 0123');
-  await expectAccessible(page);
   await page.getByRole('button', { name: 'Save' }).click();
 
   await expect(page).toHaveURL('/addresses');

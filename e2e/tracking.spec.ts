@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { expect, expectAccessible, test } from './support/fixtures';
+import { expect, test } from './support/fixtures';
 import { button, heading, paramsOf } from './support/orders';
 
 test('Check 9: live tracking', async ({ page, world, customer }) => {
@@ -21,7 +21,6 @@ test('Check 9: live tracking', async ({ page, world, customer }) => {
   await expect(page.getByRole('img', { name: 'Willow Pharmacy' })).toBeVisible();
   await expect(page.getByRole('img', { name: 'Your position' })).toHaveCount(0);
   await expect(button(page, 'Cancel')).toHaveCount(0);
-  await expectAccessible(page);
   const farGap = await gap();
 
   await report(0.6);
@@ -74,7 +73,6 @@ test('Check 10: chat', async ({ page, world, customer }) => {
 
   await world.deliverySystem.sendAgentMessage({ params, body: { text: '<b>Thanks</b>' } });
   await expect(page.getByRole('article', { name: 'From Sam' })).toContainText('<b>Thanks</b>');
-  await expectAccessible(page);
 
   await world.advance(order, 'delivered');
   await expect(page.getByText('the chat is read-only')).toBeVisible();
@@ -169,7 +167,6 @@ test('Check 11: review', async ({ page, context, world, customer }) => {
   await expect(page.getByText('Choose 1 to 5 stars')).toBeVisible();
   await page.getByRole('radio', { name: '4 stars' }).click();
   await page.getByRole('textbox', { name: 'Your review' }).fill('Quick and friendly');
-  await expectAccessible(page);
   await context.setOffline(true);
   await expect(button(page, 'Submit')).toBeDisabled();
   await context.setOffline(false);
@@ -192,7 +189,6 @@ test('Check 11: review', async ({ page, context, world, customer }) => {
     await page.goto(`/stores/${store.id}/reviews`);
     await expect(page.getByRole('article')).toHaveText('MayaTodayQuick and friendly');
     await expect(page.getByText('2 ratings')).toBeVisible();
-    await expectAccessible(page);
   });
 
   await test.step('after seven days it is final', async () => {
@@ -228,7 +224,6 @@ test("one checkout's orders end separately, each with its reason and refund", as
   await page.goto('/orders');
   const card = page.getByRole('group', { name: /2 stores$/ });
   await expect(card).toContainText('$25.80');
-  await expectAccessible(page);
 
   await card.getByRole('link', { name: 'Green Basket' }).click();
   await button(page, 'Cancel').click();

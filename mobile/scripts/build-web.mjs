@@ -23,11 +23,18 @@ function exportApp() {
 }
 
 /** The app loads this chunk when it first needs it: see src/lib/browser/chunk-loading.ts. */
-async function deferSharedChunk() {
-  const file = join(staging, 'index.html');
+function deferSharedChunk(html) {
   const tag = /<script src="([^"]*\/__common-[^"]*)" defer><\/script>/;
-  const html = await readFile(file, 'utf8');
-  await writeFile(file, html.replace(tag, '<meta name="shared-chunk" content="$1">'));
+  return html.replace(tag, '<meta name="shared-chunk" content="$1">');
+}
+
+/** Android's browsers would otherwise lay the keyboard over a form's pinned button. */
+const shrinkForKeyboard = (html) =>
+  html.replace(/name="viewport" content="[^"]*/, '$&, interactive-widget=resizes-content');
+
+async function rewritePage() {
+  const file = join(staging, 'index.html');
+  await writeFile(file, shrinkForKeyboard(deferSharedChunk(await readFile(file, 'utf8'))));
 }
 
 async function writeServiceWorker() {
@@ -65,7 +72,7 @@ async function writeCompressedTwins() {
 
 const { values } = parseArgs({ options: { quick: { type: 'boolean' } } });
 exportApp();
-await deferSharedChunk();
+await rewritePage();
 if (!values.quick) {
   await writeServiceWorker();
   await writeCompressedTwins();

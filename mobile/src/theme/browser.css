@@ -15,7 +15,8 @@ body :focus-visible {
   outline-offset: 1px;
 }
 
-/* A field draws its own ring, around its accessory too. */
+/* A field draws its own ring, around its accessory too. A title is no control, and needs none. */
+body h1:focus-visible,
 body input:focus-visible,
 body textarea:focus-visible {
   outline: none;

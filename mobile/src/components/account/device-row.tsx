@@ -31,7 +31,7 @@ export function DeviceRow({ device }: { device: Device }) {
           ? `Signed in: ${format.day(device.createdAt)}`
           : `Last used: ${format.day(device.lastSeenAt)}`
       }
-      trailing={
+      value={
         device.current ? (
           <Tag tone="success" label="This device" />
         ) : (

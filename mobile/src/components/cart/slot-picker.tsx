@@ -1,7 +1,7 @@
 import type { PickupSlot } from '@home-delivery/core';
 import { clsx } from 'clsx';
 import { useState } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { Pressable } from '@/components/ui/pressable';
 import { SegmentedControl } from '@/components/ui/segmented-control';
 import { Text } from '@/components/ui/text';
@@ -26,6 +26,8 @@ export function SlotPicker({ slots, timeZone, value, onChange }: SlotPickerProps
     (slots.find(({ at }) => at === value) ?? slots[0])?.day ?? 'today',
   );
   const shown = slots.filter((slot) => slot.day === day);
+  const open = shown.filter(({ available }) => available);
+  const entry = open.find(({ at }) => at === value) ?? open[0];
 
   return (
     <>
@@ -39,6 +41,7 @@ export function SlotPicker({ slots, timeZone, value, onChange }: SlotPickerProps
               label={time(at, timeZone)}
               available={available}
               chosen={available && at === value}
+              isEntry={at === entry?.at}
               onPress={() => onChange(at)}
             />
           ))}
@@ -56,10 +59,12 @@ interface SlotProps {
   label: string;
   available: boolean;
   chosen: boolean;
+  /** In a browser, Tab stops at one of a day's many slots, and the arrow keys reach the rest. */
+  isEntry: boolean;
   onPress: () => void;
 }
 
-function Slot({ label, available, chosen, onPress }: SlotProps) {
+function Slot({ label, available, chosen, isEntry, onPress }: SlotProps) {
   const idle = available ? 'border-outline bg-quiet' : 'border-dashed border-control';
   return (
     <View className="w-1/4 min-w-[4.5rem] p-1">
@@ -67,6 +72,7 @@ function Slot({ label, available, chosen, onPress }: SlotProps) {
         role="radio"
         aria-checked={chosen}
         disabled={!available}
+        {...(Platform.OS === 'web' && !isEntry && { tabIndex: -1 })}
         onPress={() => {
           haptics.light();
           onPress();

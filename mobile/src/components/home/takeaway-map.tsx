@@ -2,7 +2,7 @@ import { type Category, type ListedStore, type Point, pointOf } from '@home-deli
 import List from 'lucide-react-native/icons/list';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import { useEffect, useRef, useState } from 'react';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { type CameraChange, type MapHandle, MapView } from '@/components/map/map-view';
 import { OwnDot } from '@/components/map/pins';
 import { TravelModeChooser } from '@/components/pickup/travel-mode-chooser';
@@ -22,7 +22,10 @@ import { useStorePins } from './use-store-pins';
 
 const MOST_PINS = 1000;
 const NEAREST_IN_VIEW = 12;
-const COVERED = { top: 56, bottom: 184 };
+const UNDER_BUTTONS = 56;
+const USUAL_CARD_HEIGHT = 184;
+/** With less map than this in the clear, as under enlarged text, the page scrolls instead. */
+const LEAST_CLEAR_MAP = 160;
 
 /** The open takeaway stores, nearest first, a page after another until the map has enough. */
 function useTakeawayStores(place: Point, category: Category | undefined) {
@@ -55,6 +58,7 @@ export function TakeawayMap({ place, onShowList }: { place: Place; onShowList: (
   const [category, setCategory] = useState<Category>();
   const [camera, setCamera] = useState<CameraChange>();
   const [chosenId, setChosenId] = useState<string>();
+  const [underCard, setUnderCard] = useState(USUAL_CARD_HEIGHT);
   const { listing, stores } = useTakeawayStores(place, category);
   const chosen = stores.find((store) => store.id === chosenId) ?? stores[0];
   const total = listing.data?.pages[0]?.total;
@@ -68,7 +72,7 @@ export function TakeawayMap({ place, onShowList }: { place: Place; onShowList: (
   });
 
   return (
-    <>
+    <ScrollView contentContainerClassName="grow">
       <View className="gap-1 border-b border-outline bg-card px-5 pb-1.5 pt-3">
         <SurfaceContext value="card">
           <ModeSwitch />
@@ -79,8 +83,9 @@ export function TakeawayMap({ place, onShowList }: { place: Place; onShowList: (
         ref={map}
         label="Takeaway stores near you"
         className="flex-1"
+        style={{ minHeight: UNDER_BUTTONS + LEAST_CLEAR_MAP + underCard }}
         fit={nearest}
-        insets={COVERED}
+        insets={{ top: UNDER_BUTTONS, bottom: underCard }}
         markers={[{ ...start, id: 'start', label: place.label, view: <OwnDot /> }, ...pins]}
         lines={chosen ? [{ id: 'way', points: [start, chosen], color: 'ink' }] : []}
         onCameraChange={setCamera}
@@ -102,7 +107,13 @@ export function TakeawayMap({ place, onShowList }: { place: Place; onShowList: (
           className="absolute right-4 top-2"
           onPress={() => map.current?.fit(nearest)}
         />
-        <View className="absolute inset-x-5 bottom-9">
+        <View
+          className="absolute inset-x-5 bottom-0 pb-9"
+          // It only grows, so that choosing another store does not move the map.
+          onLayout={({ nativeEvent: { layout } }) =>
+            setUnderCard((most) => Math.max(most, layout.height))
+          }
+        >
           {chosen && <ChosenStore store={chosen} />}
           {total === 0 && (
             <Notice title="Nothing is open for takeaway" message="Try another category." />
@@ -123,6 +134,6 @@ export function TakeawayMap({ place, onShowList }: { place: Place; onShowList: (
           )}
         </View>
       </MapView>
-    </>
+    </ScrollView>
   );
 }

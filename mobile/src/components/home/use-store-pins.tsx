@@ -1,6 +1,7 @@
 import { type ListedStore, type Point, pointOf } from '@home-delivery/core';
 import { useMemo } from 'react';
 import Supercluster from 'supercluster';
+import { MAP_LETTERING } from '@/components/map/lettering';
 import type { CameraChange, MapMarker } from '@/components/map/map-view';
 import { DropPin, RoundPin } from '@/components/map/pins';
 import { Icon } from '@/components/ui/icon';
@@ -58,7 +59,7 @@ function clusterPin(clusters: Clusters, id: number, count: number, at: Point, ch
   }
   const view = (
     <RoundPin color="ink" size={count > 9 ? 40 : 34}>
-      <Text variant="label" weight="bold" color="card" allowFontScaling={false}>
+      <Text {...MAP_LETTERING} weight="bold" color="card">
         {String(count)}
       </Text>
     </RoundPin>

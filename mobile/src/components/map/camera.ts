@@ -4,8 +4,8 @@ import type { Camera, Insets, Size } from './types';
 export const MIN_ZOOM = 1;
 export const MAX_ZOOM = 19;
 const CLOSEST_FIT = 16;
-/** Room for a pin above the highest point, and for the zoom buttons at the side. */
-const FIT_MARGIN = { sides: 76, top: 56, bottom: 40 };
+/** Room for a pin above the highest point, the zoom buttons at the side, and the credit below. */
+const FIT_MARGIN = { sides: 76, top: 56, bottom: 52 };
 const MERCATOR_LIMIT = 85.05;
 
 /** Web Mercator: 0 to 1 from west to east, and from north to south. */

@@ -104,6 +104,7 @@ export function MapView({
     <View
       role="group"
       aria-label={label}
+      testID="map"
       className={clsx('overflow-hidden', className)}
       style={[{ backgroundColor: land }, style]}
       onLayout={({ nativeEvent: { layout } }) => {

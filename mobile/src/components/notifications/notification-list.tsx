@@ -30,21 +30,21 @@ function NotificationRow({ notification }: { notification: OrderNotification }) 
         tone={read ? 'neutral' : 'brand'}
       />
       <View className="flex-1">
-        <Text variant="item" weight={read ? 'medium' : 'semibold'}>
-          {title}
-        </Text>
+        <View className="flex-row flex-wrap items-center justify-between gap-x-2">
+          <Text variant="item" weight={read ? 'medium' : 'semibold'} className="max-w-full">
+            {title}
+          </Text>
+          <Text variant="secondary" numeric>
+            {time}
+          </Text>
+        </View>
         {body ? (
           <Text variant="secondary" numberOfLines={2}>
             {body}
           </Text>
         ) : null}
       </View>
-      <View className="max-w-[30%] items-end gap-1.5 self-start">
-        <Text variant="secondary" numeric>
-          {time}
-        </Text>
-        {!read && <View className="h-2 w-2 rounded-full bg-brand" />}
-      </View>
+      {!read && <View className="h-2 w-2 rounded-full bg-brand" />}
     </Card>
   );
 }

@@ -1,4 +1,5 @@
 import type { Order, Point } from '@home-delivery/core';
+import { MAP_LETTERING } from '@/components/map/lettering';
 import { MapView } from '@/components/map/map-view';
 import { OwnDot, RoundPin } from '@/components/map/pins';
 import { Text } from '@/components/ui/text';
@@ -9,7 +10,7 @@ export function StopPin({ order, number }: { order: Order; number: number }) {
   const { category } = order.store;
   return (
     <RoundPin color={category}>
-      <Text weight="bold" color={inkOn(category)} numeric>
+      <Text {...MAP_LETTERING} weight="bold" color={inkOn(category)} numeric>
         {String(number)}
       </Text>
     </RoundPin>

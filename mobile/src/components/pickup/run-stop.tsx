@@ -111,7 +111,7 @@ export function RunStop({ visit, number, isLast, now }: RunStopProps) {
       </View>
       <View className="flex-1 gap-1.5 pb-3">
         <View className="flex-row flex-wrap items-center justify-between gap-x-2">
-          <View className="max-w-full">
+          <View className="shrink grow basis-[7rem]">
             <Text variant="item">{order.store.name}</Text>
             <Text variant="secondary" numeric>
               {joinFacts(

@@ -10,6 +10,7 @@ import { PageBody, type PageBodyProps } from './page-body';
 import { PageFooter } from './page-footer';
 import { TopBar } from './top-bar';
 import { useDocumentTitle } from './use-document-title';
+import { usePageFocus } from './use-page-focus';
 
 interface PageProps extends PageBodyProps {
   title: string;
@@ -40,6 +41,7 @@ export function Page({
 }: PageProps) {
   const { page } = useColors();
   useDocumentTitle(title);
+  usePageFocus();
 
   return (
     <KeyboardAvoidingView behavior="padding" style={{ flex: 1, backgroundColor: page }}>

@@ -1,5 +1,6 @@
+import { useFocusEffect } from 'expo-router';
 import type { LucideIcon } from 'lucide-react-native';
-import { useEffect } from 'react';
+import { useCallback, useEffect } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { create } from 'zustand';
@@ -14,6 +15,7 @@ const SHOWN_MS = 3500;
 /** Reaching a button takes longer than reading, above all by keyboard or screen reader. */
 const SHOWN_WITH_ACTION_MS = 7000;
 const ABOVE_TAB_BAR = 96;
+const ABOVE_FOOTER = 12;
 
 interface ToastOptions {
   icon?: LucideIcon;
@@ -32,10 +34,23 @@ export function showToast(message: string, options?: ToastOptions) {
   useToast.setState({ toast: { message, ...options } });
 }
 
+const useFooterHeight = create(() => 0);
+
+/** Keeps toasts off the footer of the page in front, whose button and reasons must stay in view. */
+export function useToastsAbove(footerHeight: number) {
+  useFocusEffect(
+    useCallback(() => {
+      useFooterHeight.setState(footerHeight);
+      return () => useFooterHeight.setState(0);
+    }, [footerHeight]),
+  );
+}
+
 /** Mounted once, over every page. */
 export function ToastHost() {
   const { toast } = useToast();
   const { bottom } = useSafeAreaInsets();
+  const footerHeight = useFooterHeight();
   useAnnouncement(toast?.message);
 
   useEffect(() => {
@@ -48,14 +63,14 @@ export function ToastHost() {
     <View
       role="status"
       aria-live="polite"
-      className="absolute inset-x-6 items-center"
+      className="absolute inset-x-3 items-center"
       pointerEvents={toast?.action ? 'box-none' : 'none'}
-      style={{ bottom: bottom + ABOVE_TAB_BAR }}
+      style={{ bottom: Math.max(bottom + ABOVE_TAB_BAR, footerHeight + ABOVE_FOOTER) }}
     >
       {toast && (
         <FadeUp key={toast.message}>
           <View
-            className="min-h-12 flex-row items-center gap-3 rounded-sheet bg-toast px-5"
+            className="min-h-12 flex-row items-center gap-2.5 rounded-sheet bg-toast px-4"
             style={shadows.floating}
           >
             {toast.icon && <Icon icon={toast.icon} size={16} color="white" />}

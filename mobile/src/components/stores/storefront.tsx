@@ -2,6 +2,7 @@ import type { Store } from '@home-delivery/core';
 import { useState } from 'react';
 import { KeyboardAvoidingView } from 'react-native';
 import { useDocumentTitle } from '@/components/shell/use-document-title';
+import { usePageFocus } from '@/components/shell/use-page-focus';
 import { useColors } from '@/theme/use-colors';
 import { StoreSearch } from './store-search';
 import { StoreShelves } from './store-shelves';
@@ -11,6 +12,7 @@ export function Storefront({ store }: { store: Store }) {
   const { page } = useColors();
   const [isSearching, setSearching] = useState(false);
   useDocumentTitle(store.name);
+  usePageFocus();
 
   return (
     <KeyboardAvoidingView behavior="padding" style={{ flex: 1, backgroundColor: page }}>

@@ -12,8 +12,8 @@ import { Text } from './text';
 interface ListRowProps extends ViewProps {
   title: string;
   subtitle?: ReactNode;
-  /** Quiet text at the right, such as the current setting. */
-  value?: string;
+  /** At the right, or under the title where room is short. A string is shown as quiet text. */
+  value?: ReactNode;
   icon?: LucideIcon;
   tone?: Tone;
   /** In place of the icon. */
@@ -48,11 +48,13 @@ export function ListRow({
           </Text>
           {subtitle ? <Text variant="secondary">{subtitle}</Text> : null}
         </View>
-        {value ? (
+        {typeof value === 'string' ? (
           <Text variant="label" weight="regular" color="muted" className="max-w-full">
             {value}
           </Text>
-        ) : null}
+        ) : (
+          value
+        )}
       </View>
       {trailing ?? (onPress && <Icon icon={ChevronRight} color="muted" />)}
     </>

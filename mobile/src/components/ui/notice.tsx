@@ -5,7 +5,7 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Info from 'lucide-react-native/icons/info';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { PropsWithChildren, ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { mix } from '@/theme/palette';
 import { type Tone, TONES } from '@/theme/tones';
 import { useColors } from '@/theme/use-colors';
@@ -39,6 +39,7 @@ export function Notice({
   children,
 }: NoticeProps) {
   const colors = useColors();
+  const { fontScale } = useWindowDimensions();
   const { ink, wash } = TONES[tone];
   const isUrgent = tone === 'danger';
   useAnnouncement(isUrgent || tone === 'warning' ? title : null);
@@ -52,17 +53,20 @@ export function Notice({
     >
       <View className="flex-row items-center gap-2.5">
         <Icon icon={icon ?? ICONS[tone] ?? Info} size={17} color={ink} />
-        <View className="flex-1">
-          <Text variant="label" color={ink}>
-            {title}
-          </Text>
-          {message ? (
-            <Text variant="secondary" color="ink">
-              {message}
+        <View className="flex-1 flex-row flex-wrap items-center gap-x-2.5 gap-y-2">
+          {/* Under enlarged text the action drops to a line of its own. */}
+          <View className={clsx('shrink grow', fontScale > 1.3 ? 'basis-full' : 'basis-[6rem]')}>
+            <Text variant="label" color={ink}>
+              {title}
             </Text>
-          ) : null}
+            {message ? (
+              <Text variant="secondary" color="ink">
+                {message}
+              </Text>
+            ) : null}
+          </View>
+          {action ? <View className="-my-2 max-w-full">{action}</View> : null}
         </View>
-        {action ? <View className="-my-2 max-w-[45%]">{action}</View> : null}
       </View>
       {children}
     </View>
