@@ -49,7 +49,7 @@ test('the pass takes a takeaway from its countdown to the counter', async ({
     await expect(page.getByText(`Order ${order.number} · Works offline`)).toBeVisible();
     await expect(page.getByText('12 Market Street')).toBeVisible();
     await expect(page.getByText(/^19 min walk · Closes /)).toBeVisible();
-    await expect(button(page, 'Call +12025550199')).toBeVisible();
+    await expect(button(page, 'Call +1 202 555 0199')).toBeVisible();
     await expect(page.getByText('1 × $10.00')).toBeVisible();
   });
 

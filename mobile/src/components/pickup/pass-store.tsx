@@ -9,6 +9,7 @@ import { useNow } from '@/hooks/use-now';
 import { useTripStart } from '@/hooks/use-trip-start';
 import { joinFacts } from '@/lib/join-facts';
 import { isActive } from '@/lib/orders/changes';
+import { showPhone } from '@/lib/phone';
 import { useTravelMode } from '@/stores/travel-mode';
 import { OpenInMaps } from './open-in-maps';
 import { opensOrClosesText } from './pass-words';
@@ -26,7 +27,7 @@ export function PassStore({ order }: { order: Order }) {
   const from = useTripStart();
   const { mode } = useTravelMode();
   const { store } = order;
-  const { phone } = store;
+  const phone = store.phone && showPhone(store.phone);
   const way = joinFacts(
     from && travelText(distanceKm(from, store), mode),
     opensOrClosesText(order, format, now),
