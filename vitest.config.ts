@@ -9,6 +9,7 @@ export default defineConfig({
   test: {
     testTimeout: process.env.LONG_FAULT_RUN ? 60 * 60_000 : 180_000,
     hookTimeout: 60_000,
+    maxWorkers: '100%',
     // Every file builds its own server and database, so files can share loaded modules.
     isolate: false,
     setupFiles: ['packages/core/tests/seed.ts'],

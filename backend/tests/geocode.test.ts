@@ -1,6 +1,7 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import { distanceKm } from '@home-delivery/core';
 import fc from 'fast-check';
+import pLimit from 'p-limit';
 import { beforeAll, describe, expect, test } from 'vitest';
 import { openDatabase } from '../src/lib/database/open';
 import { geocode } from '../src/services/map/geocode';
@@ -150,13 +151,16 @@ describe.runIf(hasRealData)("GeoNames' own files", () => {
 
       const codes = [...new Set(rows.map(({ postalCode }) => postalCode))];
       const { country } = rows[0];
-      const found = [];
-      for (const postalCode of codes) {
-        const { items } = await geocode(server.context, { postalCode, country, limit: 1 });
-        found.push(items[0]?.postalCode);
-      }
+      const eightAtATime = pLimit(8);
+      const found = await Promise.all(
+        codes.map((postalCode) =>
+          eightAtATime(async () => {
+            const { items } = await geocode(server.context, { postalCode, country, limit: 1 });
+            return items[0]?.postalCode;
+          }),
+        ),
+      );
       expect(found).toEqual(codes);
     },
-    60_000,
   );
 });

@@ -29,7 +29,7 @@ export async function startDemoServer(root: string, options: ServerOptions = {})
   };
 
   const spawnCli = (args: string[]) =>
-    spawn(process.execPath, ['--import', 'tsx', 'cli/main.ts', ...args, '--data', data], {
+    spawn(process.execPath, ['dist/cli/main.mjs', ...args, '--data', data], {
       cwd: root,
       env,
       stdio: ['ignore', 'pipe', 'inherit'],
