@@ -16,8 +16,15 @@ export function CheckoutScreen() {
   return wasPlaced ? <ToOrders /> : <EmptyCart title="Checkout" />;
 }
 
-/** Takes Cart and Checkout off the stack, so that the phone's back key doesn't return to them. */
-const goToOrders = () => router.dismissTo('/orders');
+/**
+ * Takes Cart and Checkout off the stack, so that Back leads to the tab where the errand began.
+ * Orders opens once they are gone: in one step, a browser would drop that tab from its history.
+ */
+function goToOrders() {
+  if (!router.canDismiss()) return router.replace('/orders');
+  router.dismissAll();
+  return () => void setTimeout(() => router.navigate('/orders'));
+}
 
 function ToOrders() {
   useFocusEffect(goToOrders);
