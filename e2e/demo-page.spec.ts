@@ -1,19 +1,32 @@
+import sharp from 'sharp';
 import { expect, expectAccessible, test } from './support/fixtures';
+
+// The page lists every order, so it gets a server that holds no other test's.
+test.use({ serverOptions: { settings: {} } });
 
 test('a person plays the store on the demo page', async ({ page, world }) => {
   const customer = await world.customer();
-  const store = await world.store({ name: 'Counter Kitchen', products: [{ name: 'Dumplings' }] });
+  const store = await world.store({
+    name: 'Counter Chemist',
+    products: [{ name: 'Amoxicillin', prescriptionRequired: true }],
+  });
   await page.goto('/demo');
 
-  const order = await customer.order(store, { fulfilment: 'takeaway' });
+  const blank = sharp({ create: { width: 40, height: 40, channels: 3, background: 'white' } });
+  const file = { bytes: await blank.jpeg().toBuffer(), contentType: 'image/jpeg' };
+  const photos = await Promise.all([1, 2].map(() => customer.api.uploadPrescription({ file })));
+  const prescriptionIds = photos.map(({ id }) => id);
+  const lines = [{ productId: store.products[0].id, qty: 1, priceMinor: 1000, prescriptionIds }];
+  const order = await customer.order(store, { fulfilment: 'takeaway', lines });
   const params = { id: order.id };
-  const card = page.getByRole('article', { name: `Counter Kitchen · ${order.number}` });
+  const card = page.getByRole('article', { name: `Counter Chemist · ${order.number}` });
 
   await test.step('a new order appears by itself, and is taken to the counter', async () => {
     for (const name of ['Accept', 'Start preparing', 'Mark ready']) {
       await card.getByRole('button', { name }).click();
     }
     await expect(card).toContainText('Waiting for pickup');
+    await expect(card.getByRole('link', { name: 'Prescription photo' })).toHaveCount(2);
   });
 
   await test.step('an arrival shows as text, and what was being typed stays', async () => {
@@ -36,9 +49,9 @@ test('a person plays the store on the demo page', async ({ page, world }) => {
 
   await test.step('the store closes, and changes a price and its stock', async () => {
     await page.getByRole('link', { name: 'Stores' }).click();
-    await page.getByLabel('Store name').fill('counter kitchen');
+    await page.getByLabel('Store name').fill('counter chemist');
     await page.getByRole('button', { name: 'Find' }).click();
-    await page.getByRole('link', { name: 'Counter Kitchen' }).first().click();
+    await page.getByRole('link', { name: 'Counter Chemist' }).first().click();
     await page.getByRole('button', { name: 'Close store' }).click();
     await expect(page.getByRole('button', { name: 'Reopen' })).toBeVisible();
     await page.getByLabel('Price (USD)').fill('12.35');

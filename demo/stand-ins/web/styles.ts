@@ -19,6 +19,7 @@ main.narrow { max-width: 26rem; padding-top: 10vh; }
 h1 { font-size: 1.4rem; }
 h2, h3 { font-size: 1.05rem; }
 a { color: var(--brand); font-weight: 600; }
+li > a { display: inline-block; padding-block: 12px; }
 ul { padding: 0; list-style: none; }
 :focus-visible { outline: 3px solid #f97015; outline-offset: 2px; }
 .stack { display: grid; gap: 14px; }
