@@ -1,4 +1,3 @@
-import { Readable } from 'node:stream';
 import type { Tally } from '../catalog/changes';
 import type { Importer } from './importer';
 import { Source } from './source';
@@ -51,13 +50,9 @@ async function checkFile<Item>(importer: Importer<Item>, source: Source) {
   return count;
 }
 
-/** Parses the next batch while the database is busy with this one. */
-const readingAhead = <Item>(items: AsyncIterable<Item>): AsyncIterable<Item> =>
-  Readable.from(items, { highWaterMark: 2 });
-
 async function saveFile<Item>(importer: Importer<Item>, source: Source) {
   let total: Tally | null = null;
-  for await (const entries of readingAhead(inBatches(importer.read(source)))) {
+  for await (const entries of inBatches(importer.read(source))) {
     const tally = await importer.save(entries.map(({ item }) => item));
     if (!tally) continue;
     total ??= { created: 0, updated: 0, unchanged: 0 };
