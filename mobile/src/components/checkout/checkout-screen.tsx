@@ -21,7 +21,10 @@ export function CheckoutScreen() {
  * Orders opens once they are gone: in one step, a browser would drop that tab from its history.
  */
 function goToOrders() {
-  if (!router.canDismiss()) return router.replace('/orders');
+  if (!router.canDismiss()) {
+    router.replace('/orders');
+    return undefined;
+  }
   router.dismissAll();
   return () => void setTimeout(() => router.navigate('/orders'));
 }
