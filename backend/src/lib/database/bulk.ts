@@ -21,10 +21,13 @@ interface Selection {
   values: readonly string[];
 }
 
+/** `OFFSET 0` makes PostgreSQL look each value up. Left to choose, it scans a growing table. */
 const rowsOf = (dialect: Dialect, { table, key }: Omit<Selection, 'values' | 'columns'>) =>
   dialect === 'sqlite'
     ? `FROM "${table}" WHERE "${key}" IN (SELECT value FROM json_each(?))`
-    : `FROM "${table}" WHERE "${key}" = ANY(ARRAY(SELECT json_array_elements_text($1::json)))`;
+    : `FROM (SELECT "found".* FROM (SELECT DISTINCT json_array_elements_text($1::json)) AS "wanted" ("value"),
+         LATERAL (SELECT * FROM "${table}" WHERE "${key}" = "wanted"."value" OFFSET 0) AS "found"
+       ) AS "${table}"`;
 
 /** Reads whole rows as the driver gives them: a large number may be text, and a boolean 0 or 1. */
 export const selectRows = <Row>(db: Database, selection: Omit<Selection, 'columns'>) =>

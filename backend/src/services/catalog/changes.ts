@@ -2,6 +2,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import type { Basics, Context } from '../../context';
 import { takeNumbers } from '../../lib/database/counter';
 import type { Transaction } from '../../lib/database/database';
+import { addTallies, NO_CHANGES, type Tally } from './tally';
 
 /** A running server, whose index follows the write at once, or a command, which has none. */
 export type CatalogWriter = Basics & Partial<Pick<Context, 'catalog'>>;
@@ -36,12 +37,6 @@ export async function addToRating(
   });
 }
 
-export interface Tally {
-  created: number;
-  updated: number;
-  unchanged: number;
-}
-
 const BATCH_SIZE = 2000;
 /** Longer than another process waits between its tries for SQLite's write lock. */
 const PAUSE_MS = 5;
@@ -52,21 +47,19 @@ export async function writeInBatches<Item>(
   items: readonly Item[],
   write: (tx: Transaction, batch: Item[]) => Promise<Tally>,
 ): Promise<Tally> {
-  const total = { created: 0, updated: 0, unchanged: 0 };
+  let total = NO_CHANGES;
   for (let start = 0; start < items.length; start += BATCH_SIZE) {
     const tally = await db.write((tx) => write(tx, items.slice(start, start + BATCH_SIZE)));
-    total.created += tally.created;
-    total.updated += tally.updated;
-    total.unchanged += tally.unchanged;
+    total = addTallies(total, tally);
     await sleep(PAUSE_MS);
   }
   return total;
 }
 
 /** A field that is left out keeps its value. Null is a value: it clears the field. */
-export const kept = <Value>(sent: Value | undefined, stored: Value) =>
+export const sentOrStored = <Value>(sent: Value | undefined, stored: Value) =>
   sent === undefined ? stored : sent;
 
 /** Whether `stored` already has every value of `row`. */
-export const holds = <Row extends object>(stored: Row, row: Row) =>
+export const isUnchanged = <Row extends object>(stored: Row, row: Row) =>
   (Object.keys(row) as (keyof Row)[]).every((field) => stored[field] === row[field]);

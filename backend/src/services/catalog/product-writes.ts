@@ -5,15 +5,15 @@ import type { Transaction } from '../../lib/database/database';
 import { conflict, invalid, notFound } from '../../lib/errors';
 import {
   type CatalogWriter,
-  holds,
-  kept,
+  isUnchanged,
   lockCatalog,
   nextVersion,
-  type Tally,
+  sentOrStored,
   writeInBatches,
 } from './changes';
 import { groupBy } from './group-by';
 import type { ProductRow } from './replies';
+import type { Tally } from './tally';
 
 type ProductItem = Partial<ProductInput> & { id: string };
 export type ProductChange = ProductItem & { storeId: string };
@@ -75,12 +75,12 @@ function merge(sent: ProductChange, stored: Row | undefined, index: number, curr
     storeId: sent.storeId,
     name: required('name', sent.name ?? stored?.name),
     section: required('section', sent.section ?? stored?.section),
-    description: kept(sent.description, stored?.description ?? null),
+    description: sentOrStored(sent.description, stored?.description ?? null),
     priceMinor: required('priceMinor', sent.priceMinor ?? stored?.priceMinor),
     prescriptionRequired: sent.prescriptionRequired ?? stored?.prescriptionRequired ?? false,
     ageRestricted: sent.ageRestricted ?? stored?.ageRestricted ?? null,
     inStock: sent.inStock ?? stored?.inStock ?? true,
-    imageUrl: kept(sent.imageUrl, stored?.imageUrl ?? null),
+    imageUrl: sentOrStored(sent.imageUrl, stored?.imageUrl ?? null),
     position: stored?.position ?? 0,
   };
 }
@@ -126,7 +126,7 @@ export async function writeProducts(
 
   const changed = rows.filter((row) => {
     const before = stored.get(row.id);
-    return !before || !holds(before, row);
+    return !before || !isUnchanged(before, row);
   });
   if (changed.length > 0) {
     await stampProducts(writer, tx, [...new Set(changed.map((row) => row.storeId))]);

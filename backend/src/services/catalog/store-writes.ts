@@ -5,14 +5,14 @@ import type { Transaction } from '../../lib/database/database';
 import { invalid, notFound } from '../../lib/errors';
 import {
   type CatalogWriter,
-  holds,
-  kept,
+  isUnchanged,
   lockCatalog,
   nextVersion,
-  type Tally,
+  sentOrStored,
   writeInBatches,
 } from './changes';
 import { type StoreRow, toStore } from './replies';
+import type { Tally } from './tally';
 import { isReadableHours } from './wall-clock';
 import { isTimeZone } from './zones';
 
@@ -34,7 +34,7 @@ function zoneFor({ lat, lng }: Point, stored: PartnerFields | undefined) {
 function merge(sent: StoreChange, stored: PartnerFields | undefined): PartnerFields {
   const lat = required('lat', sent.lat ?? stored?.lat);
   const lng = required('lng', sent.lng ?? stored?.lng);
-  const rating = kept(
+  const rating = sentOrStored(
     sent.priorRating,
     stored ? { avg: stored.priorRatingAvg, count: stored.priorRatingCount } : null,
   );
@@ -53,11 +53,11 @@ function merge(sent: StoreChange, stored: PartnerFields | undefined): PartnerFie
     timeZone: sent.timeZone ?? zoneFor({ lat, lng }, stored),
     paused: sent.paused ?? stored?.paused ?? false,
     prepMinutes: sent.prepMinutes ?? stored?.prepMinutes ?? 15,
-    slotCapacity: kept(sent.slotCapacity, stored?.slotCapacity ?? null),
-    address: kept(sent.address, stored?.address ?? null),
-    phone: kept(sent.phone, stored?.phone ?? null),
+    slotCapacity: sentOrStored(sent.slotCapacity, stored?.slotCapacity ?? null),
+    address: sentOrStored(sent.address, stored?.address ?? null),
+    phone: sentOrStored(sent.phone, stored?.phone ?? null),
     tags: sent.tags ? JSON.stringify(sent.tags) : (stored?.tags ?? '[]'),
-    imageUrl: kept(sent.imageUrl, stored?.imageUrl ?? null),
+    imageUrl: sentOrStored(sent.imageUrl, stored?.imageUrl ?? null),
     priorRatingAvg: rating?.avg ?? 0,
     priorRatingCount: rating?.count ?? 0,
   };
@@ -77,7 +77,7 @@ export async function writeStores(writer: CatalogWriter, tx: Transaction, change
   }
   const changed = [...merged.values()].filter((row) => {
     const before = stored.get(row.id);
-    return !before || !holds(before, row);
+    return !before || !isUnchanged(before, row);
   });
 
   if (changed.length > 0) {

@@ -32,8 +32,9 @@ export async function* readCsv<Name extends string, Item>(
   toItem: (cells: Cells<Name>) => Item,
 ): AsyncGenerator<Entry<Item>> {
   const { delimiter, names, row: headerRow } = await readHeader(source, columns);
+  const keys = names.map((name) => name && headingKey(name));
   const isHeader = (record: string[]) =>
-    names.every((name, index) => !name || headingKey(record[index] ?? '') === headingKey(name));
+    keys.every((key, index) => !key || headingKey(record[index] ?? '') === key);
   // Spreadsheets switch to semicolons where the comma is the decimal mark.
   const decimalMark = delimiter === ';' ? ',' : '.';
 

@@ -1,4 +1,4 @@
-import type { Tally } from '../catalog/changes';
+import type { Tally } from '../catalog/tally';
 import type { Mistakes } from './mistakes';
 import type { Source } from './source';
 
@@ -8,7 +8,7 @@ export interface Entry<Item> {
   item: Item;
 }
 
-/** One kind of import. The file is read twice: once to `check` it, and once to `save` it. */
+/** One kind of import. Its items wait as JSON until the whole file has been checked. */
 export interface Importer<Item> {
   /** What the items are called in the summary. */
   noun: string;

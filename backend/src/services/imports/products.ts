@@ -1,4 +1,5 @@
 import { id, productInputSchema } from '@home-delivery/core';
+import { compile } from 'zod';
 import type { Basics } from '../../context';
 import { selectTuples } from '../../lib/database/bulk';
 import { type ProductChange, upsertProducts } from '../catalog/product-writes';
@@ -14,7 +15,7 @@ const COLUMNS = {
 } as const;
 type Column = (typeof COLUMNS)[keyof typeof COLUMNS][number];
 
-const rowSchema = productInputSchema.extend({ storeId: id });
+const rowSchema = compile(productInputSchema.extend({ storeId: id }));
 
 export async function productImporter(basics: Basics): Promise<Importer<ProductChange>> {
   await checkCurrency(basics);

@@ -1,6 +1,7 @@
-import type { Tally } from '../catalog/changes';
+import { addTallies, NO_CHANGES, type Tally } from '../catalog/tally';
 import type { Importer } from './importer';
 import { Source } from './source';
+import { openSpool, type Spool } from './spool';
 
 const BATCH_SIZE = 2000;
 
@@ -29,7 +30,7 @@ async function* inBatches<Item>(items: AsyncIterable<Item>) {
   if (batch.length > 0) yield batch;
 }
 
-async function checkFile<Item>(importer: Importer<Item>, source: Source) {
+async function checkFile<Item>(importer: Importer<Item>, source: Source, spool: Spool<Item>) {
   const ids = new Set<string>();
   let count = 0;
   for await (const entries of inBatches(importer.read(source))) {
@@ -40,7 +41,10 @@ async function checkFile<Item>(importer: Importer<Item>, source: Source) {
       if (ids.has(id)) source.mistakes.add(`${place}, column id`, `${id} is in an earlier row too`);
       ids.add(id);
     }
-    await importer.check?.(entries, source.mistakes);
+    await Promise.all([
+      importer.check?.(entries, source.mistakes),
+      spool.add(entries.map(({ item }) => item)),
+    ]);
   }
   source.mistakes.throwIfAny();
   if (count === 0) {
@@ -50,27 +54,35 @@ async function checkFile<Item>(importer: Importer<Item>, source: Source) {
   return count;
 }
 
-async function saveFile<Item>(importer: Importer<Item>, source: Source) {
+async function saveAll<Item>(
+  importer: Importer<Item>,
+  spool: Spool<Item>,
+  onSaved: (count: number) => void,
+) {
   let total: Tally | null = null;
-  for await (const entries of inBatches(importer.read(source))) {
-    const tally = await importer.save(entries.map(({ item }) => item));
-    if (!tally) continue;
-    total ??= { created: 0, updated: 0, unchanged: 0 };
-    for (const outcome of ['created', 'updated', 'unchanged'] as const)
-      total[outcome] += tally[outcome];
+  let count = 0;
+  for await (const items of spool.batches()) {
+    const tally = await importer.save(items);
+    if (tally) total = addTallies(total ?? NO_CHANGES, tally);
+    onSaved((count += items.length));
   }
   return total;
 }
 
-/** Checks the whole file before it saves any of it. Streaming keeps memory flat at any size. */
+/** Checks the whole file first, and then saves what it checked, even if the file has changed. */
 export async function runImport<Item>(
   importer: Importer<Item>,
   file: string,
   { dryRun, onProgress }: ImportOptions = {},
 ): Promise<ImportSummary> {
-  const open = (stage: Stage) => Source.open(file, (fraction) => onProgress?.(stage, fraction));
-  const checked = await open('Checking');
-  const count = await checkFile(importer, checked);
-  const tally = dryRun ? null : await saveFile(importer, await open('Saving'));
-  return { noun: importer.noun, count, tally, notes: checked.notes };
+  const source = await Source.open(file, (fraction) => onProgress?.('Checking', fraction));
+  const spool = await openSpool<Item>();
+  try {
+    const count = await checkFile(importer, source, spool);
+    const onSaved = (saved: number) => onProgress?.('Saving', saved / count);
+    const tally = dryRun ? null : await saveAll(importer, spool, onSaved);
+    return { noun: importer.noun, count, tally, notes: source.notes };
+  } finally {
+    await spool.close();
+  }
 }
