@@ -1,6 +1,7 @@
-import { button, fillCart, shown } from './support/cart';
+import { fillCart } from './support/cart';
 import { expect, expectAccessible, test } from './support/fixtures';
-import { drag, field, importFile, pinMap, standAt } from './support/places';
+import { button, field, shown } from './support/locators';
+import { drag, importFile, pinMap, standAt } from './support/places';
 
 const BUTTE = { lat: 45.9979, lng: -112.5988 };
 const BOISE = { lat: 43.6322, lng: -116.2052 };

@@ -1,7 +1,8 @@
 import { MAX_ADDRESSES } from '@home-delivery/core';
-import { button, fillCart, ordersOf, payButton, shown } from './support/cart';
+import { fillCart, ordersOf, payButton } from './support/cart';
 import { expect, expectAccessible, test } from './support/fixtures';
-import { drag, field, standAt } from './support/places';
+import { button, field, shown } from './support/locators';
+import { drag, standAt } from './support/places';
 
 const defaultMark = (page, label: string) =>
   page.getByRole('radio', { name: `${label} as default` });

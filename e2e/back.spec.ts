@@ -1,5 +1,6 @@
-import { button, payButton } from './support/cart';
+import { payButton } from './support/cart';
 import { expect, test } from './support/fixtures';
+import { button } from './support/locators';
 
 test("after paying, the browser's Back leads Home, not to Checkout or out of the app", async ({
   page,

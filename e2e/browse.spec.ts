@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 import { expect, test } from './support/fixtures';
-import { button } from './support/orders';
+import { hoursFromNow } from './support/hours';
+import { button } from './support/locators';
 
 const cards = (page: Page) => page.getByRole('button', { name: /rated/i });
 
@@ -9,11 +10,9 @@ test('Home lists open stores that deliver, or in Takeaway mode those to pick up 
   world,
   customer,
 }) => {
-  const closing = new Date(Date.now() + 3 * 3_600_000).getUTCHours();
-  const hour = (at: number) => `${String(at % 24).padStart(2, '0')}:00`;
-  const hours = `${hour(closing + 12)}-${hour(closing)}`;
+  const hours = hoursFromNow(-60, 180);
   await world.store({ name: 'Delivers', offersTakeaway: false });
-  await world.store({ name: 'Far Counter', km: 2, deliveryRadiusKm: 1, hours, timeZone: 'UTC' });
+  await world.store({ name: 'Far Counter', km: 2, deliveryRadiusKm: 1, hours });
   await world.store({ name: 'Shut', paused: true });
   await world.store({ name: 'Cork and Barley', category: 'alcohol' });
 
@@ -27,7 +26,7 @@ test('Home lists open stores that deliver, or in Takeaway mode those to pick up 
 
   await page.getByRole('radio', { name: 'Takeaway' }).click();
   await expect(cards(page)).toHaveText([
-    /^Far Counter.*Closes \d+:00.*Ready in 15 minTakeaway only\d+ min walk · 1\.2 mi$/,
+    /^Far Counter.*Closes \d+:\d\d.*Ready in 15 minTakeaway only\d+ min walk · 1\.2 mi$/,
   ]);
   await button(page, /^How you get there/).click();
   await page.getByRole('radio', { name: /bike/i }).click();

@@ -1,14 +1,6 @@
-import {
-  button,
-  feeRow,
-  fillCart,
-  groupsOf,
-  ordersOf,
-  payButton,
-  saveCart,
-  shown,
-} from './support/cart';
+import { feeRow, fillCart, groupsOf, ordersOf, payButton, saveCart } from './support/cart';
 import { expect, test } from './support/fixtures';
+import { button, shown } from './support/locators';
 
 test('Check 4: multi-store order', async ({ page, world, customer }) => {
   await customer.address();
@@ -121,7 +113,7 @@ test('after a move, an old favourite says how far away it now is', async ({
   await expect(page.getByRole('group', { name: 'Order again' })).toContainText('25 mi away');
   await button(page, 'Reorder from Corner Market').click();
   await expect(shown(page, 'This store is 25 mi away')).toBeVisible();
-  await button(page, 'Checkout').click();
+  await button(page, /^Checkout/).click();
   await expect(page.getByRole('group', { name: 'Pickup at Corner Market' })).toContainText(
     'This store is 25 mi away',
   );

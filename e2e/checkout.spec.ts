@@ -1,6 +1,7 @@
 import sharp from 'sharp';
-import { button, feeRow, fillCart, ordersOf, payButton, payJustAfter, shown } from './support/cart';
+import { feeRow, fillCart, ordersOf, payButton, payJustAfter } from './support/cart';
 import { expect, expectAccessible, test, waitForOfflineShell } from './support/fixtures';
+import { button, shown } from './support/locators';
 
 const LAGER = { name: 'Lager', ageRestricted: true };
 const LEGAL_AGE = 'You must be of legal age to order alcohol';
@@ -99,7 +100,7 @@ test('Check 7: tip', async ({ page, world, customer }) => {
   await fillCart(page, customer, { ...(await world.store()), qty: 2 });
 
   await page.goto('/cart');
-  await button(page, 'Checkout').click();
+  await button(page, /^Checkout/).click();
   await expect(page.getByRole('radio', { name: 'None' })).toBeChecked();
   await expect(feeRow(page, 'Total')).toContainText('$22.90');
   await page.getByRole('radio', { name: '10%' }).click();

@@ -1,7 +1,7 @@
 import type { Locator, Page } from '@playwright/test';
-import { button, ordersOf } from './support/cart';
+import { ordersOf } from './support/cart';
 import { expect, test } from './support/fixtures';
-import { heading } from './support/orders';
+import { button, heading } from './support/locators';
 
 const MOST_TABS = 60;
 /** What is left of a small phone above its keyboard. */

@@ -1,5 +1,5 @@
-import { button, shown } from './support/cart';
 import { expect, expectAccessible, test } from './support/fixtures';
+import { button, shown } from './support/locators';
 import { drag, importFile, middleOf, pinMap } from './support/places';
 
 test('the map draws imported streets, moves in every way, and is still there out of reach', async ({

@@ -1,5 +1,6 @@
-import { button, chooseMethod, fillCart, ordersOf, payButton, shown } from './support/cart';
+import { chooseMethod, fillCart, ordersOf, payButton } from './support/cart';
 import { expect, test } from './support/fixtures';
+import { button, shown } from './support/locators';
 
 const CONFIRMING = 'Your payment is being confirmed';
 
@@ -92,7 +93,7 @@ test('two tabs share one cart, and pay for it once', async ({ page, context, cus
   const other = await context.newPage();
   await other.goto('/cart');
   await button(other, 'One more Oat milk').click();
-  await button(other, 'Checkout').click();
+  await button(other, /^Checkout/).click();
   for (const tab of [page, other]) await expect(button(tab, 'Pay $22.90')).toBeEnabled();
 
   // Both tabs press Pay at one agreed moment, before either can hear of the other.

@@ -4,7 +4,7 @@ import sharp from 'sharp';
 import { fillCart } from './support/cart';
 import { expect, expectAccessible, test, waitForOfflineShell } from './support/fixtures';
 import { hoursFromNow } from './support/hours';
-import { button, heading, paramsOf } from './support/orders';
+import { button, heading } from './support/locators';
 
 const takeaway = { fulfilment: 'takeaway' } as const;
 
@@ -36,7 +36,7 @@ test('the pass takes a takeaway from its countdown to the counter', async ({
   const hours = hoursFromNow(-60, 180);
   const store = await world.store({ name: 'Forno Piccolo', km: 1.5, hours, phone: '+12025550199' });
   const order = await customer.order(store, takeaway);
-  const params = paramsOf(order);
+  const params = { id: order.id };
   const estimate = (readyInMinutes) =>
     world.storeSystem.reportStatus({ params, body: { status: 'accepted', readyInMinutes } });
   await context.grantPermissions(['clipboard-read', 'clipboard-write']);

@@ -1,6 +1,6 @@
 import { defineConfig } from '@playwright/test';
 import { findChromium } from '../scripts/chromium.mjs';
-import { TIME_ZONE } from './support/world';
+import { TIME_ZONE } from './support/hours';
 
 export default defineConfig({
   testDir: '.',

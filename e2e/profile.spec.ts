@@ -1,19 +1,20 @@
 import { text } from 'node:stream/consumers';
 import { expect, expectAccessible, test } from './support/fixtures';
+import { button } from './support/locators';
 
 test('details are checked at their fields, and saved in their stored form', async ({
   page,
   customer,
 }) => {
   const field = (name: string) => page.getByRole('textbox', { name });
-  const save = () => page.getByRole('button', { name: 'Save' }).click();
+  const save = () => button(page, 'Save').click();
   async function typeBirthDate(day: string, month: string, year: string) {
     await field('Day').fill(day);
     await field('Month').fill(month);
     await field('Year').fill(year);
   }
   await page.goto('/profile');
-  await page.getByRole('button', { name: 'Edit profile' }).click();
+  await button(page, 'Edit profile').click();
 
   await field('Name').fill('  ');
   await field('Phone number').fill('12345');
@@ -51,11 +52,11 @@ test('details are checked at their fields, and saved in their stored form', asyn
 test('unsaved edits survive a slip and a failed save', async ({ page, customer }) => {
   const name = page.getByRole('textbox', { name: 'Name' });
   await page.goto('/profile');
-  await page.getByRole('button', { name: /^Your details/ }).click();
+  await button(page, /^Your details/).click();
   await name.fill('Maya Lind');
 
   await page.goBack();
-  await page.getByRole('button', { name: 'Keep editing' }).click();
+  await button(page, 'Keep editing').click();
   await expect(name).toHaveValue('Maya Lind');
   await expect(page).toHaveURL('/profile/details');
 
@@ -69,12 +70,12 @@ test('unsaved edits survive a slip and a failed save', async ({ page, customer }
   await page.route('**/api/me', (route) => route.fulfill({ status: 503, json: problem }), {
     times: 1,
   });
-  await page.getByRole('button', { name: 'Save' }).click();
+  await button(page, 'Save').click();
   await expect(page.getByText('Try again soon.')).toBeVisible();
   await expect(name).toHaveValue('Maya Lind');
 
-  await page.getByRole('button', { name: 'Back' }).click();
-  await page.getByRole('button', { name: 'Discard' }).click();
+  await button(page, 'Back').click();
+  await button(page, 'Discard').click();
   await expect(page).toHaveURL('/profile');
   expect((await customer.api.getMe()).name).toBe('Maya Okafor');
 });
@@ -86,20 +87,20 @@ test('Profile keeps the appearance, signs out another device and downloads the d
 }) => {
   const otherDevice = await world.customer({ hint: customer.hint });
   await page.goto('/profile');
-  await page.getByRole('button', { name: /^Appearance/ }).click();
+  await button(page, /^Appearance/).click();
   await page.getByRole('radio', { name: 'Dark' }).click();
   await page.reload();
-  await expect(page.getByRole('button', { name: 'Appearance Dark' })).toBeVisible();
+  await expect(button(page, 'Appearance Dark')).toBeVisible();
   await expect(page.locator('html')).toHaveCSS('color-scheme', 'dark');
 
   const downloading = page.waitForEvent('download');
-  await page.getByRole('button', { name: 'Download my data' }).click();
+  await button(page, 'Download my data').click();
   const data = JSON.parse(await text(await (await downloading).createReadStream()));
   expect(data.profile).toMatchObject({ id: customer.id, phone: '+12025550123' });
 
-  await page.getByRole('button', { name: 'Signed-in devices 2' }).click();
+  await button(page, 'Signed-in devices 2').click();
   await expect(page.getByText('This device')).toBeVisible();
-  await page.getByRole('button', { name: 'Sign out Unnamed device' }).click();
+  await button(page, 'Sign out Unnamed device').click();
   await expect(page.getByText('Unnamed device is signed out')).toBeVisible();
   await expect(otherDevice.api.getMe()).rejects.toMatchObject({ status: 401 });
 });
@@ -111,7 +112,7 @@ test('deleting the account says what goes, and waits for an open order', async (
 }) => {
   const order = await customer.order(await world.store());
   await page.goto('/profile');
-  await page.getByRole('button', { name: 'Delete account' }).click();
+  await button(page, 'Delete account').click();
   const sheet = page.getByRole('dialog');
   await expect(sheet).toContainText(/What goes.*addresses.*What stays.*Past orders/);
 

@@ -1,8 +1,9 @@
 import { readFileSync } from 'node:fs';
 import { hasRealData, realData } from '@home-delivery/backend/tests/support/real-data';
-import { button, ordersOf, shown } from './support/cart';
+import { ordersOf } from './support/cart';
 import { expect, test } from './support/fixtures';
-import { field, importFile } from './support/places';
+import { button, field, shown } from './support/locators';
+import { importFile } from './support/places';
 
 test.skip(!hasRealData, 'The public data sets are not here');
 test.use({
@@ -102,7 +103,7 @@ test('in central Helsinki, one payment buys a delivery and a takeaway from real 
   const delivering = neverShut.find((store) => store.category === 'grocery');
   const collecting = neverShut.find((store) => store.category !== 'grocery');
   await page.getByRole('tab', { name: 'Grocery' }).click();
-  await button(page, delivering.name).first().click();
+  await page.getByRole('button', { name: delivering.name }).first().click();
   await button(page, /^Add /).first().click();
   await page.goto(`/stores/${collecting.id}`);
   await button(page, /^Add /).first().click();

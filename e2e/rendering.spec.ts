@@ -1,5 +1,5 @@
-import { button, shown } from './support/cart';
 import { expect, test } from './support/fixtures';
+import { button, shown } from './support/locators';
 
 /** Runs in the page. Through the hook of React's own tools, notes each product that renders. */
 function watchRenders() {

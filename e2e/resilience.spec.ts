@@ -1,7 +1,8 @@
 import { DAY } from '@home-delivery/core';
 import type { Page } from '@playwright/test';
-import { button, fillCart, groupsOf, payButton, saveCart, shown } from './support/cart';
+import { fillCart, groupsOf, payButton, saveCart } from './support/cart';
 import { expect, test, waitForOfflineShell } from './support/fixtures';
+import { button, shown } from './support/locators';
 
 async function expectSettled(page: Page) {
   await expect(page.getByRole('main').first()).not.toBeEmpty();

@@ -1,9 +1,8 @@
 import type { Page } from '@playwright/test';
 import { expect, expectAccessible, signIn, test } from './support/fixtures';
+import { button } from './support/locators';
 
 const field = (page: Page) => page.getByRole('searchbox');
-const button = (page: Page, name: string | RegExp) =>
-  page.getByRole('button', { name, exact: true });
 const result = (page: Page, name: string) => page.getByRole('group', { name, exact: true });
 
 /** The names of the result cards, from the top. Recycled rows are in no order in the document. */

@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 import { expect, test } from './support/fixtures';
+import { button } from './support/locators';
 import type { Customer } from './support/world';
 
 /** Through the real popup, with a hint that makes the stand-in Google pick this person. */
@@ -11,12 +12,12 @@ async function signInAs(page: Page, { hint }: Customer) {
       (route) => route.continue({ url: `${route.request().url()}&loginHint=${hint}` }),
       { times: 1 },
     );
-  await page.getByRole('button', { name: 'Continue with Google' }).click();
+  await button(page, 'Continue with Google').click();
 }
 
 async function addToCart(page: Page, storeId: string) {
   await page.goto(`/stores/${storeId}`);
-  await page.getByRole('button', { name: 'Add Oat milk' }).click();
+  await button(page, 'Add Oat milk').click();
 }
 
 const cartTab = (page: Page) => page.getByRole('tab', { name: /^Cart/ });
@@ -38,7 +39,7 @@ test('after one person signs out, the next sees nothing of theirs, in any tab', 
   await expect(cartTab(otherTab)).toHaveAccessibleName('Cart, 1 item');
 
   await page.getByRole('tab', { name: 'Profile' }).click();
-  await page.getByRole('button', { name: 'Sign out' }).click();
+  await button(page, 'Sign out').click();
   await page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
   await expect(otherTab).toHaveURL('/sign-in');
   expect(await everythingSaved(page)).not.toMatch(/oat mil|Orchard|Maya/i);
@@ -73,11 +74,11 @@ test('an ended session keeps the page and the cart for the same person, and no c
   await expect(page.getByText('You were signed out')).toBeVisible();
   await signInAs(page, customer);
   await expect(page).toHaveURL(`/stores/${store.id}`);
-  await expect(page.getByRole('button', { name: /^View cart · 1 item/ })).toBeVisible();
+  await expect(button(page, /^View cart · 1 item/)).toBeVisible();
 
   await signOutFromElsewhere();
   await signInAs(page, await world.customer());
-  await expect(page.getByRole('button', { name: 'Add Oat milk' })).toBeVisible();
+  await expect(button(page, 'Add Oat milk')).toBeVisible();
 });
 
 test('a server that dies signs nobody out, and the app catches up when it is back', async ({
@@ -98,14 +99,11 @@ test('a server that dies signs nobody out, and the app catches up when it is bac
     await server.startAgain();
   }
   await world.advance(order, 'accepted');
-  await expect(page.getByRole('button', { name: /Order accepted/ })).toBeVisible();
+  await expect(button(page, /Order accepted/)).toBeVisible();
   await expect(banner).toBeHidden();
 
   await world.advance(order, 'preparing');
-  await expect(
-    page.getByRole('button', { name: /Being prepared/ }),
-    'the socket is back',
-  ).toBeVisible();
+  await expect(button(page, /Being prepared/), 'the socket is back').toBeVisible();
 });
 
 test('damaged data, a full device and a wrong clock cost nothing', async ({
@@ -135,5 +133,5 @@ test('damaged data, a full device and a wrong clock cost nothing', async ({
   await addToCart(page, store.id);
   await page.goto('/profile');
   await expect(cartTab(page)).toHaveAccessibleName('Cart, 1 item');
-  await expect(page.getByRole('button', { name: 'Appearance System' })).toBeVisible();
+  await expect(button(page, 'Appearance System')).toBeVisible();
 });

@@ -1,14 +1,6 @@
-import {
-  button,
-  chooseMethod,
-  feeRow,
-  fillCart,
-  ordersOf,
-  payButton,
-  payJustAfter,
-  shown,
-} from './support/cart';
+import { chooseMethod, feeRow, fillCart, ordersOf, payButton, payJustAfter } from './support/cart';
 import { expect, expectAccessible, test } from './support/fixtures';
+import { button, shown } from './support/locators';
 
 test('Check 8: takeaway', async ({ page, world, customer }) => {
   await customer.address();
@@ -52,14 +44,14 @@ test('a takeaway needs no saved address, from browsing to paying at the counter'
 
   await test.step('a delivery would need one', async () => {
     await page.getByRole('radio', { name: 'Standard' }).click();
-    await button(page, 'Checkout').click();
+    await button(page, /^Checkout/).click();
     await expect(shown(page, 'Delivery needs a saved address.')).toBeVisible();
     await expect(payButton(page)).toBeDisabled();
     await button(page, 'Back').click();
     await page.getByRole('radio', { name: 'Takeaway Free' }).click();
   });
 
-  await button(page, 'Checkout').click();
+  await button(page, /^Checkout/).click();
   await chooseMethod(page, 'Pay at the counter');
   await button(page, 'Pay $10.00 at the counter').click();
 

@@ -1,13 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import { expect, test } from './support/fixtures';
-import { button, heading, paramsOf } from './support/orders';
+import { button, heading } from './support/locators';
 
 test('Check 9: live tracking', async ({ page, world, customer }) => {
   const store = await world.store({ name: 'Willow Pharmacy', category: 'medicine', km: 2 });
   const order = await customer.order(store, { until: 'picked_up_by_agent' });
   const report = (km, at?) =>
     world.deliverySystem.reportPosition({
-      params: paramsOf(order),
+      params: { id: order.id },
       body: { ...world.north(km), at },
     });
   await report(1.9);
@@ -51,7 +51,7 @@ test('Check 9: live tracking', async ({ page, world, customer }) => {
 
 test('Check 10: chat', async ({ page, world, customer }) => {
   const order = await customer.order(await world.store(), { until: 'picked_up_by_agent' });
-  const params = paramsOf(order);
+  const params = { id: order.id };
   await page.goto(`/orders/${order.id}`);
   await button(page, 'Message agent').click();
 
@@ -86,7 +86,7 @@ test('after three reconnections the status is current and each message shows onc
   customer,
 }) => {
   const order = await customer.order(await world.store(), { until: 'preparing' });
-  const params = paramsOf(order);
+  const params = { id: order.id };
   let isLosingAnswers = false;
   await page.routeWebSocket(/socket\.io/, (socket) => {
     socket.connectToServer().onMessage((frame) => isLosingAnswers || socket.send(frame));
@@ -176,7 +176,7 @@ test('Check 11: review', async ({ page, context, world, customer }) => {
   await expect(button(page, 'Rate store')).toHaveCount(0);
   expect(await rating()).toMatchObject({ ratingCount: 2, ratingAvg: 4.5 });
   await expect(
-    customer.api.addReview({ params: paramsOf(order), body: { stars: 5 } }),
+    customer.api.addReview({ params: { id: order.id }, body: { stars: 5 } }),
   ).rejects.toMatchObject({ code: 'already_reviewed' });
 
   await test.step('it can be edited, and the store shows it under a first name', async () => {
@@ -234,7 +234,7 @@ test("one checkout's orders end separately, each with its reason and refund", as
 
   await card.getByRole('link', { name: 'Cork' }).click();
   const body = { status: 'cancelled', reason: 'We have run out' } as const;
-  await world.storeSystem.reportStatus({ params: paramsOf(orders[1]), body });
+  await world.storeSystem.reportStatus({ params: { id: orders[1].id }, body });
   await expect(page.getByText('We have run out', { exact: true }).first()).toBeVisible();
   await expect(page.getByText('$12.90 has been refunded.')).toBeVisible();
   await expect(page.getByText('Cork order: Cancelled')).toHaveAttribute('aria-live', 'polite');

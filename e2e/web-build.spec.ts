@@ -1,5 +1,6 @@
 import { gzipSync } from 'node:zlib';
 import { expect, test, waitForOfflineShell } from './support/fixtures';
+import { button } from './support/locators';
 
 test('Sign-in shows after at most 700 kB of gzipped script, all from our own server', async ({
   page,
@@ -12,7 +13,7 @@ test('Sign-in shows after at most 700 kB of gzipped script, all from our own ser
     if (response.request().resourceType() === 'script') scripts.push(response.body());
   });
   await page.goto('/');
-  await expect(page.getByRole('button', { name: 'Continue with Google' })).toBeVisible();
+  await expect(button(page, 'Continue with Google')).toBeVisible();
 
   const sizes = (await Promise.all(scripts)).map((script) => gzipSync(script).length);
   expect(sizes.reduce((total, size) => total + size)).toBeLessThanOrEqual(700_000);
@@ -26,7 +27,7 @@ test("a screen whose code can't be loaded shows an error, and Retry recovers", a
   await page.route('**/js/web/profile-*.js', (route) => route.abort(), { times: 1 });
   await page.goto('/profile');
   await expect(page.getByText('Something went wrong')).toBeVisible();
-  await page.getByRole('button', { name: 'Retry' }).click();
+  await button(page, 'Retry').click();
   await expect(page.getByText((await customer.api.getMe()).name)).toBeVisible();
 });
 
@@ -50,9 +51,9 @@ test.describe('with the service worker', () => {
     await page.goto('/profile/details');
     await expect(page.getByText("You're offline")).toBeVisible();
     await expect(page.getByRole('textbox', { name: 'Name' })).toHaveValue('Maya Okafor');
-    await expect(page.getByRole('button', { name: 'Save' })).toBeDisabled();
+    await expect(button(page, 'Save')).toBeDisabled();
 
     await context.setOffline(false);
-    await expect(page.getByRole('button', { name: 'Save' })).toBeEnabled();
+    await expect(button(page, 'Save')).toBeEnabled();
   });
 });

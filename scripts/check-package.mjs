@@ -5,8 +5,8 @@ import { once } from 'node:events';
 import { mkdirSync, mkdtempSync, readdirSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { createInterface } from 'node:readline';
 import { pathToFileURL } from 'node:url';
+import { addressWhenReady } from './ready.mjs';
 import { ROOT, succeeds } from './run.mjs';
 
 const SETTINGS = {
@@ -18,14 +18,6 @@ const SETTINGS = {
 const scratch = mkdtempSync(join(tmpdir(), 'home-delivery-package-'));
 process.on('exit', () => rmSync(scratch, { recursive: true, force: true }));
 
-async function addressPrintedBy(server) {
-  for await (const line of createInterface(server.stdout)) {
-    const address = /Ready at (http[^\s"]+)/.exec(line)?.[1];
-    if (address) return address;
-  }
-  assert.fail('The server ended before it was ready');
-}
-
 async function checkServes(program, command, paths, settings) {
   const server = spawn(program, [command, '--port', '0'], {
     cwd: mkdtempSync(join(scratch, 'elsewhere-')),
@@ -34,7 +26,7 @@ async function checkServes(program, command, paths, settings) {
   });
   const ended = once(server, 'exit');
   try {
-    const address = await addressPrintedBy(server);
+    const address = await addressWhenReady(server);
     const page = await (await fetch(`${address}/orders`)).text();
     const script = /<script[^>]* src="([^"]+)"/.exec(page)?.[1];
     for (const path of [script, '/api/health', '/docs', ...paths]) {

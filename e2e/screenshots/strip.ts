@@ -1,7 +1,8 @@
 import { fileURLToPath } from 'node:url';
 import sharp from 'sharp';
-import { button, fillCart } from '../support/cart';
+import { fillCart } from '../support/cart';
 import { expect, signIn } from '../support/fixtures';
+import { button } from '../support/locators';
 import { setTheme } from '../support/tour/looks';
 import { guide, test } from '../support/tour/tour';
 

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { Fulfilment, Product } from '@home-delivery/core';
 import type { Page, Route } from '@playwright/test';
+import { button } from './locators';
 import type { Customer } from './world';
 
 interface Basket {
@@ -40,13 +41,7 @@ export async function fillCart(page: Page, customer: Customer, ...baskets: Baske
   await saveCart(page, { groups: await groupsOf(customer, baskets), paymentKey: randomUUID() });
 }
 
-export const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name });
-
 export const payButton = (page: Page) => button(page, /^Pay \$/);
-
-/** Text on the page in front. The pages under it stay in the document, hidden. */
-export const shown = (page: Page, text: string | RegExp) =>
-  page.getByText(text).filter({ visible: true });
 
 export const feeRow = (page: Page, label: 'Delivery' | 'Tip' | 'Total') =>
   page

@@ -3,7 +3,7 @@ import { once } from 'node:events';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { createInterface } from 'node:readline';
+import { addressWhenReady } from '../../scripts/ready.mjs';
 
 export const STORE_KEY = 'store-system-key-for-app-tests-0123456789';
 export const DELIVERY_KEY = 'delivery-system-key-for-app-tests-0123456789';
@@ -38,13 +38,7 @@ export async function startDemoServer(root: string, options: ServerOptions = {})
   async function launch(port: string) {
     const child = spawnCli(['demo', '--port', port, ...flags]);
     const exited = once(child, 'exit');
-    const origin = await new Promise<string>((resolve, reject) => {
-      createInterface(child.stdout).on('line', (line) => {
-        const url = /Ready at (http\S+)/.exec(line)?.[1];
-        if (url) resolve(new URL(url).origin);
-      });
-      void exited.then(() => reject(new Error('The demo server ended before it was ready')));
-    });
+    const origin = await addressWhenReady(child);
     return { origin, kill: () => (child.kill('SIGKILL'), exited) };
   }
 

@@ -1,7 +1,15 @@
-import { TIME_ZONE } from './world';
+import { MINUTE } from '@home-delivery/core';
+
+const hoursPastNoon = new Date().getUTCHours() - 12;
+
+/**
+ * A zone where it is about noon and the clocks never change, so that no test meets a midnight.
+ * The server's own tests cover those, with a clock that they set. In these names, + is west.
+ */
+export const TIME_ZONE = `Etc/GMT${hoursPastNoon < 0 ? '' : '+'}${hoursPastNoon}`;
 
 const clockIn = (minutes: number) =>
-  new Date(Date.now() + minutes * 60_000).toLocaleTimeString('en-GB', {
+  new Date(Date.now() + minutes * MINUTE).toLocaleTimeString('en-GB', {
     timeZone: TIME_ZONE,
     timeStyle: 'short',
   });

@@ -4,8 +4,6 @@ import type { Point } from '@home-delivery/core';
 import type { BrowserContext, Locator, Page } from '@playwright/test';
 import type { DemoServer } from './demo-server';
 
-export const field = (page: Page, name: string) => page.getByRole('textbox', { name });
-
 export const pinMap = (page: Page) => page.getByRole('group', { name: 'The pin of this address' });
 
 export async function standAt(context: BrowserContext, { lat, lng }: Point, accuracy = 12) {

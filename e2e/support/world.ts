@@ -15,8 +15,7 @@ import {
   type StoreInput,
 } from '@home-delivery/core';
 import { DELIVERY_KEY, STORE_KEY } from './demo-server';
-
-export const TIME_ZONE = 'America/Chicago';
+import { TIME_ZONE } from './hours';
 
 const KM_PER_DEGREE = 111.195;
 

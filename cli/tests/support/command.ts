@@ -5,6 +5,7 @@ import { PROJECT_ROOT } from '@home-delivery/backend/lib/paths';
 import { DELIVERY_KEY, STORE_KEY } from '@home-delivery/backend/tests/support/server';
 import { createApi } from '@home-delivery/core';
 import { onTestFinished } from 'vitest';
+import { addressWhenReady } from '../../../scripts/ready.mjs';
 
 export const COMMAND = join(PROJECT_ROOT, 'dist/cli/main.mjs');
 
@@ -39,13 +40,10 @@ export const runCommand = (args: string[], surroundings: Surroundings) =>
 /** Runs `demo` or `serve` on a free port, and waits until it is ready. */
 export async function startCommand(args: string[], surroundings: Surroundings) {
   const { child, output, ended } = launch([...args, '--port', '0'], surroundings);
-  const origin = await new Promise<string>((resolve, reject) => {
-    child.stdout.on('data', () => {
-      const port = /Ready at http:\/\/[^:]+:(\d+)/.exec(output.stdout)?.[1];
-      if (port) resolve(`http://127.0.0.1:${port}`);
-    });
-    void ended.then(({ stderr }) => reject(new Error(`It ended before it was ready: ${stderr}`)));
+  const address = await addressWhenReady(child).catch((cause) => {
+    throw new Error(output.stderr, { cause });
   });
+  const origin = `http://127.0.0.1:${new URL(address).port}`;
   const apiWith = (token?: string) => createApi({ origin: () => origin, token: () => token });
   return {
     origin,

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
-import { button } from '../cart';
 import { expect, test as base } from '../fixtures';
+import { button } from '../locators';
 import { createWorld, type World } from '../world';
 import { stageTown, type Town } from './town';
 

@@ -1,6 +1,7 @@
 import { signInThroughPage } from '@home-delivery/backend/tests/support/sign-in';
-import { button, fillCart } from '../cart';
+import { fillCart } from '../cart';
 import { signIn } from '../fixtures';
+import { button } from '../locators';
 import type { Walk } from './tour';
 
 const arriving: Walk = async ({ page, visit, stop }) => {
