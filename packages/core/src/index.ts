@@ -16,6 +16,7 @@ export * from './api/search';
 export * from './api/system';
 export * from './rules/age';
 export * from './rules/birth-date';
+export * from './rules/estimates';
 export * from './rules/fulfilment';
 export * from './rules/geo';
 export * from './rules/money';

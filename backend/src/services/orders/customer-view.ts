@@ -1,10 +1,10 @@
 import {
   type AgentPosition,
+  arrivalAt,
   distanceKm,
   estimatedMinutes,
   isDelivery,
   type Order,
-  rideMinutes,
 } from '@home-delivery/core';
 import type { Context } from '../../context';
 import type { Prisma } from '../../generated/sqlite/client';
@@ -35,17 +35,12 @@ export type OrderWithParts = Prisma.OrderGetPayload<{ include: typeof ORDER_PART
 function etaOf(order: OrderWithParts, position: AgentPosition | null): Date {
   const address = addressOf(order);
   if (!isDelivery(order.fulfilment) || !address) return order.readyAt;
-  const routeKm = distanceKm(storeOf(order), address);
+  const store = storeOf(order);
   const pickedUp = order.events.find(({ status }) => status === 'picked_up_by_agent');
-  if (!pickedUp)
-    return later(order.readyAt, estimatedMinutes(order.fulfilment, 0, routeKm) * MINUTE);
-
-  // An earlier position is from the agent's way to the store.
-  const [since, leftKm] =
-    position && new Date(position.at) >= pickedUp.at
-      ? [new Date(position.at), distanceKm(position, address)]
-      : [pickedUp.at, routeKm];
-  return later(since, rideMinutes(leftKm) * MINUTE);
+  if (pickedUp)
+    return new Date(arrivalAt(address, { ...store, at: pickedUp.at.toISOString() }, position));
+  const minutes = estimatedMinutes(order.fulfilment, 0, distanceKm(store, address));
+  return later(order.readyAt, minutes * MINUTE);
 }
 
 /** Returns the function that shows any of these orders to its customer. */

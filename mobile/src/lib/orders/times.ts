@@ -1,4 +1,4 @@
-import { distanceKm, isDelivery, MINUTE, type Order, rideMinutes } from '@home-delivery/core';
+import { arrivalAt, isDelivery, type Order } from '@home-delivery/core';
 import { reachedAt } from './changes';
 
 /** When a takeaway is, or is expected to be, at the counter. */
@@ -10,11 +10,10 @@ export const closingTime = ({ storeClosesAt }: Order) =>
 
 /** Once the agent is under way, each position gives a fresher estimate than the last fetch did. */
 export function arrivalTime(order: Order) {
-  const { agentPosition: agent, address } = order;
+  const { store, address, agentPosition } = order;
   const setOffAt = reachedAt(order, 'picked_up_by_agent');
-  // An earlier position is from the agent's way to the store.
-  return agent && address && setOffAt && agent.at >= setOffAt
-    ? Date.parse(agent.at) + rideMinutes(distanceKm(agent, address)) * MINUTE
+  return address && setOffAt
+    ? arrivalAt(address, { ...store, at: setOffAt }, agentPosition)
     : Date.parse(order.etaAt ?? order.createdAt);
 }
 

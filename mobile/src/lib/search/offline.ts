@@ -3,11 +3,11 @@ import {
   deliversAt,
   deliveryFeeMinor,
   distanceKm,
-  estimatedMinutes,
   type FilterName,
   filterTest,
   gradeProduct,
   gradeStore,
+  listedMinutes,
   type ListedStore,
   phraseOf,
   type Point,
@@ -56,14 +56,13 @@ function seenFrom(
   const delivers = deliversAt(store, km);
   const hasPassed = (at: string | null) => at !== null && Date.parse(at) <= now();
   const isOpen = store.isOpen ? !hasPassed(store.closesAt) : hasPassed(store.opensAt);
-  const way = delivers && !isPickup ? 'standard' : 'takeaway';
   return {
     ...store,
     ...(isOpen !== store.isOpen && { isOpen, opensAt: null, closesAt: null }),
     distanceKm: km,
     delivers,
     deliveryFeeMinor: delivers ? deliveryFeeMinor('standard', km, region) : null,
-    etaMinutes: isOpen ? estimatedMinutes(way, store.prepMinutes, km) : null,
+    etaMinutes: isOpen ? listedMinutes(store, km, isPickup) : null,
   };
 }
 

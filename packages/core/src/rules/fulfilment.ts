@@ -29,15 +29,3 @@ export function deliveryFeeMinor(fulfilment: Fulfilment, distanceKm: number, rul
   const standard = Math.round(rules.feeBaseMinor + rules.feePerKmMinor * distanceKm);
   return fulfilment === 'express' ? Math.round(standard * EXPRESS_FACTOR) : standard;
 }
-
-const RIDE_MINUTES_PER_KM = 4;
-const SHARED_AGENT_MINUTES = 10;
-
-export const rideMinutes = (distanceKm: number) => Math.ceil(distanceKm * RIDE_MINUTES_PER_KM);
-
-/** Our own estimate, used until the store or the agent reports theirs. */
-export function estimatedMinutes(fulfilment: Fulfilment, prepMinutes: number, distanceKm: number) {
-  if (fulfilment === 'takeaway') return prepMinutes;
-  const wait = fulfilment === 'standard' ? SHARED_AGENT_MINUTES : 0;
-  return prepMinutes + rideMinutes(distanceKm) + wait;
-}
