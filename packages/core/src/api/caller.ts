@@ -1,11 +1,15 @@
-import ky, { type KyResponse, type Options } from 'ky';
+import ky, { type KyResponse } from 'ky';
 import { ApiError, problemSchema, unreachableError } from './problem';
 import type { FileBytes, Route, RouteInput, RouteReply } from './route';
 import { API_PREFIX, type RouteName, type Routes, routes } from './routes';
 
 export const REQUEST_TIMEOUT_MS = 10_000;
 
-type CallOptions = Pick<Options, 'signal' | 'timeout'>;
+interface CallOptions {
+  signal?: AbortSignal;
+  /** For the reply to begin, and then for the rest of it. */
+  timeout?: number;
+}
 
 type Call<R extends Route> =
   object extends RouteInput<R>
@@ -53,11 +57,20 @@ async function readReply(route: Route, response: KyResponse): Promise<unknown> {
   };
 }
 
+/** ky's own limit ends with the headers, and a link can also die in the middle of a body. */
+function within<Reply>(timeoutMs: number, reading: Promise<Reply>) {
+  return new Promise<Reply>((resolve, reject) => {
+    const timer = setTimeout(() => reject(new Error('The reply stopped halfway')), timeoutMs);
+    void reading.then(resolve, reject).finally(() => clearTimeout(timer));
+  });
+}
+
 /** One typed function per route, for the app, the stand-ins and the tests. */
 export function createApi({ origin, token: currentToken, onSettled }: ApiOptions): Api {
   async function call(route: Route, input: AnyInput = {}, options: CallOptions = {}) {
     const token = currentToken?.() ?? null;
     const { file } = input;
+    const { signal, timeout = REQUEST_TIMEOUT_MS } = options;
     try {
       const response = await ky(routeUrl(origin(), route, input), {
         method: route.method,
@@ -67,17 +80,17 @@ export function createApi({ origin, token: currentToken, onSettled }: ApiOptions
           ...(file && { 'content-type': file.contentType }),
         },
         ...(file ? { body: file.bytes } : { json: input.body }),
-        timeout: REQUEST_TIMEOUT_MS,
+        signal,
+        timeout,
         // Whether a call is safe to repeat is its caller's to decide.
         retry: 0,
         throwHttpErrors: false,
-        ...options,
       });
-      const reply = await readReply(route, response);
+      const reply = await within(timeout, readReply(route, response));
       onSettled?.(null, token);
       return reply;
     } catch (cause) {
-      if (options.signal?.aborted) throw cause;
+      if (signal?.aborted) throw cause;
       const error = cause instanceof ApiError ? cause : unreachableError(cause);
       onSettled?.(error, token);
       throw error;
