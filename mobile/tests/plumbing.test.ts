@@ -71,11 +71,12 @@ it('delivers a local push when it is due, unless it was replaced or cancelled', 
   const last = new Promise((resolve) =>
     pushes.onNotification(({ title }) => (title === 'last' ? resolve() : arrived.push(title))),
   );
-  await pushes.show({ id: 'a', title: 'replaced', url: '/' }, 1);
-  await pushes.show({ id: 'a', title: 'now', url: '/' });
-  await pushes.show({ id: 'b', title: 'cancelled', url: '/' }, 1);
-  await pushes.cancel('b');
-  await pushes.show({ id: 'c', title: 'last', url: '/' }, 2);
+  // Like the app's own calls, none of these waits for the one before.
+  void pushes.show({ id: 'a', title: 'replaced', url: '/' }, 1);
+  void pushes.show({ id: 'a', title: 'now', url: '/' });
+  void pushes.show({ id: 'b', title: 'cancelled', url: '/' }, 1);
+  void pushes.cancel('b');
+  void pushes.show({ id: 'c', title: 'last', url: '/' }, 2);
 
   await last;
   expect(arrived).toEqual(['now']);

@@ -17,10 +17,9 @@ export function createLocalPushService(): PushService & { tap: (push: Push) => v
   const taps = channel();
   const waiting = new Map<string, ReturnType<typeof setTimeout>>();
 
-  function cancel(id: string) {
+  function drop(id: string) {
     clearTimeout(waiting.get(id));
     waiting.delete(id);
-    return Promise.resolve();
   }
 
   return {
@@ -28,14 +27,19 @@ export function createLocalPushService(): PushService & { tap: (push: Push) => v
     onNotification: arrivals.listen,
     onTap: taps.listen,
     tap: taps.emit,
-    async show(push, afterMs = 0) {
-      await cancel(push.id);
+    show(push, afterMs = 0) {
+      drop(push.id);
       if (afterMs > 0) waiting.set(push.id, setTimeout(arrivals.emit, afterMs, push));
       else arrivals.emit(push);
+      return Promise.resolve();
     },
-    cancel,
-    async cancelAll() {
-      await Promise.all([...waiting.keys()].map(cancel));
+    cancel(id) {
+      drop(id);
+      return Promise.resolve();
+    },
+    cancelAll() {
+      [...waiting.keys()].forEach(drop);
+      return Promise.resolve();
     },
   };
 }
