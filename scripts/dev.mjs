@@ -1,8 +1,7 @@
 // The demo from source and Expo's dev server, both reloading on change, behind one address.
 import { createServer } from 'node:http';
 import { build } from './build.mjs';
-import { freePort } from './postgres.mjs';
-import { start } from './run.mjs';
+import { freePort, start } from './run.mjs';
 
 const PORT = Number(process.env.PORT ?? 3000);
 const BACKEND_PATHS = /^\/(api|docs|demo|socket\.io)([/?]|$)/;

@@ -1,11 +1,9 @@
 import { execFile, execFileSync } from 'node:child_process';
-import { once } from 'node:events';
 import { chownSync, existsSync, mkdtempSync, readdirSync, rmSync } from 'node:fs';
-import { createServer } from 'node:net';
 import { tmpdir } from 'node:os';
 import { dirname, join } from 'node:path';
 import { promisify } from 'node:util';
-import { findProgram, installDebianPackage, isRoot } from './run.mjs';
+import { findProgram, freePort, installDebianPackage, isRoot } from './run.mjs';
 
 /** Debian keeps PostgreSQL's server programs off the path. */
 const DEBIAN = '/usr/lib/postgresql';
@@ -15,14 +13,6 @@ function findPrograms() {
   const inDebian = versions.map((version) => join(DEBIAN, version, 'bin/initdb')).find(existsSync);
   const initdb = inDebian ?? findProgram(['initdb']);
   return initdb && dirname(initdb);
-}
-
-export async function freePort() {
-  const server = createServer().listen(0, '127.0.0.1');
-  await once(server, 'listening');
-  const { port } = server.address();
-  await promisify(server.close.bind(server))();
-  return port;
 }
 
 /**
@@ -57,4 +47,20 @@ export async function startPostgres({ durable = false, folder = '' } = {}) {
     halt,
     remove: () => halt().finally(() => rmSync(folder, { recursive: true, force: true })),
   };
+}
+
+/** Runs `work` with a throwaway PostgreSQL's address, which is undefined if there is none to be had. */
+export async function withPostgres(work, options) {
+  const postgres = await startPostgres(options);
+  // Ctrl-C ends the work's own process, but would leave the detached database running.
+  let wasInterrupted = false;
+  const noteInterrupt = () => (wasInterrupted = true);
+  process.on('SIGINT', noteInterrupt);
+  try {
+    await work(postgres?.url);
+  } finally {
+    await postgres?.remove();
+    process.off('SIGINT', noteInterrupt);
+  }
+  if (wasInterrupted) process.exit(130);
 }

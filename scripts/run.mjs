@@ -1,7 +1,9 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { existsSync } from 'node:fs';
+import { createServer } from 'node:net';
 import { delimiter, join } from 'node:path';
+import { promisify } from 'node:util';
 
 export const ROOT = join(import.meta.dirname, '..');
 export const isRoot = process.getuid?.() === 0;
@@ -24,6 +26,14 @@ export function start(command, { env, ...options } = {}) {
 export async function succeeds(command, options) {
   const [code] = await once(start(command, options), 'close');
   return code === 0;
+}
+
+export async function freePort() {
+  const server = createServer().listen(0, '127.0.0.1');
+  await once(server, 'listening');
+  const { port } = server.address();
+  await promisify(server.close.bind(server))();
+  return port;
 }
 
 /** The first of these programs on the path or in the other folders. */

@@ -3,7 +3,7 @@ import { existsSync, mkdirSync, readFileSync, rmSync } from 'node:fs';
 import { join } from 'node:path';
 import { build } from './build.mjs';
 import { getChromium } from './chromium.mjs';
-import { startPostgres } from './postgres.mjs';
+import { withPostgres } from './postgres.mjs';
 import { ROOT, succeeds } from './run.mjs';
 
 const REPORT = join(ROOT, '.cache/test-report.json');
@@ -37,15 +37,17 @@ async function runSuite(command, countsOf, options) {
   totals.failed += counts.failed || (succeeded ? 0 : 1);
 }
 
+function serverSuite(TEST_POSTGRES_URL) {
+  if (!TEST_POSTGRES_URL)
+    skipSuite('the tests on PostgreSQL', 'Install it, or set TEST_POSTGRES_URL.');
+  const command = `vitest run --reporter=default --reporter=json --outputFile="${REPORT}"`;
+  return runSuite(command, jestCounts, { env: { TEST_POSTGRES_URL } });
+}
+
 const SUITES = {
-  async server() {
-    const postgres = process.env.TEST_POSTGRES_URL ? null : await startPostgres();
-    const TEST_POSTGRES_URL = process.env.TEST_POSTGRES_URL ?? postgres?.url;
-    if (!TEST_POSTGRES_URL)
-      skipSuite('the tests on PostgreSQL', 'Install it, or set TEST_POSTGRES_URL.');
-    const command = `vitest run --reporter=default --reporter=json --outputFile="${REPORT}"`;
-    await runSuite(command, jestCounts, { env: { TEST_POSTGRES_URL } });
-    await postgres?.remove();
+  server() {
+    const given = process.env.TEST_POSTGRES_URL;
+    return given ? serverSuite(given) : withPostgres(serverSuite);
   },
 
   phone: () =>
