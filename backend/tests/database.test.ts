@@ -1,3 +1,4 @@
+import { EventEmitter, once } from 'node:events';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { expect, test } from 'vitest';
 import { takeNumbers } from '../src/lib/database/counter';
@@ -7,17 +8,22 @@ const server = serverForFile();
 
 test("one request's rollback is invisible to others and undoes none of their writes", async () => {
   const { db } = server.context;
+  const signals = new EventEmitter();
   const doomed = db.write(async (tx) => {
     await tx.fact.create({ data: { name: 'doomed', value: '1' } });
-    await sleep(60);
+    signals.emit('written');
+    await once(signals, 'overtaken');
     throw new Error('rolled back');
   });
-  const outcome = expect(doomed).rejects.toThrow('rolled back');
-  await sleep(20);
+  await once(signals, 'written');
 
   expect(await db.read.fact.findUnique({ where: { name: 'doomed' } })).toBeNull();
-  await db.write((tx) => tx.fact.create({ data: { name: 'kept', value: '1' } }));
-  await outcome;
+  const kept = db.write((tx) => tx.fact.create({ data: { name: 'kept', value: '1' } }));
+  // On SQLite it has to wait its turn, and would finish at once if it joined the open transaction.
+  await Promise.race([kept, sleep(50)]);
+  signals.emit('overtaken');
+  await expect(doomed).rejects.toThrow('rolled back');
+  await kept;
 
   const facts = await db.read.fact.findMany({ where: { name: { in: ['doomed', 'kept'] } } });
   expect(facts.map((fact) => fact.name)).toEqual(['kept']);

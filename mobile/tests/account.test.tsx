@@ -6,9 +6,8 @@ import { router } from 'expo-router';
 import * as SecureStore from 'expo-secure-store';
 import { openAuthSessionAsync } from 'expo-web-browser';
 import { deviceStorage } from '@/lib/device-storage';
-import { launchApp, newWorld, server, socketIsOpen } from './support/app';
+import { launchApp, newWorld, press, server, socketIsOpen } from './support/app';
 
-const press = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
 const type = async (label, text) => fireEvent.changeText(await screen.findByLabelText(label), text);
 const savedToken = () => SecureStore.getItemAsync('session-token');
 

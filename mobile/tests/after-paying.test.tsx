@@ -2,12 +2,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import * as Notifications from 'expo-notifications';
 import { AccessibilityInfo, Linking, Platform, Share } from 'react-native';
 import { hoursFromNow } from '../../e2e/support/hours';
-import { launchApp, newWorld, socketIsOpen } from './support/app';
-
-async function press(name: string | RegExp) {
-  await waitFor(() => expect(screen.getByRole('button', { name })).toBeEnabled());
-  fireEvent.press(screen.getByRole('button', { name }));
-}
+import { launchApp, newWorld, press, socketIsOpen } from './support/app';
 
 function lastScheduled(id: string) {
   const requests = jest.mocked(Notifications.scheduleNotificationAsync).mock.calls.flat();
@@ -48,7 +43,7 @@ test('a delivery moves to its end over the socket, with a chat on the way', asyn
   expect(spoken.includes(news)).toBe(Platform.OS === 'ios');
 
   await press('Rate store');
-  fireEvent.press(await screen.findByRole('radio', { name: '4 stars' }));
+  await press('4 stars', 'radio');
   await press('Submit');
   expect(await screen.findByLabelText('4 of 5 stars')).toBeOnTheScreen();
 });

@@ -1,8 +1,8 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import * as Haptics from 'expo-haptics';
 import { router } from 'expo-router';
 import * as WebBrowser from 'expo-web-browser';
-import { launchApp, newWorld } from './support/app';
+import { launchApp, newWorld, press } from './support/app';
 
 const mockResize = jest.fn();
 
@@ -28,12 +28,6 @@ jest.mock('expo-image-manipulator', () => {
   const editor = { renderAsync: async () => photo, resize: (size) => (mockResize(size), editor) };
   return { ImageManipulator: { manipulate: () => editor }, SaveFormat: { JPEG: 'jpeg' } };
 });
-
-/** Waits for a control to be there and usable, as a person would. */
-async function press(name: string | RegExp, role = 'button') {
-  const control = await screen.findByRole(role, { name, disabled: false, busy: false });
-  await act(async () => fireEvent.press(control));
-}
 
 /** Inside `act`, since the app goes on rendering while the server answers. */
 const ordersOf = ({ api }) => act(async () => (await api.listOrders()).items);

@@ -1,8 +1,8 @@
-import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import * as Location from 'expo-location';
 import { Linking, NativeModules } from 'react-native';
 import { api } from '@/services/api';
-import { launchApp, newWorld } from './support/app';
+import { launchApp, newWorld, press } from './support/app';
 
 jest.mock('expo-location', () => ({
   ...jest.requireActual('expo-location/build/Location.types'),
@@ -34,7 +34,6 @@ jest.mock('@rnmapbox/maps', () => {
 const BOISE = { latitude: 43.6322, longitude: -116.2052, accuracy: 10 };
 const RENO = [-119.8113, 39.5268];
 
-const press = (name: string) => userEvent.press(screen.getByRole('button', { name }));
 const expectCode = (code: string) =>
   waitFor(() => expect(screen.getByLabelText('Postal code')).toHaveDisplayValue(code));
 const mapboxMaps = () => screen.UNSAFE_queryAllByType('MapboxMap');

@@ -1,10 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { readSearchText } from '@/lib/search/search-text';
 import { hoursText } from '@/lib/store-texts';
-import { launchApp, newWorld, setAirplaneMode } from './support/app';
-
-const press = async (role: string, name: string | RegExp) =>
-  fireEvent.press(await screen.findByRole(role, { name }));
+import { launchApp, newWorld, press, setAirplaneMode } from './support/app';
 
 test('a customer searches with a typo, filters by history, adds, and goes on offline', async () => {
   const world = newWorld();
@@ -16,23 +13,23 @@ test('a customer searches with a typo, filters by history, adds, and goes on off
 
   await launchApp('/', customer);
   await screen.findByText('Daybreak Market');
-  await press('tab', 'Search');
+  await press('Search', 'tab');
   const field = await screen.findByLabelText('Search stores, products or a list');
   fireEvent.changeText(field, 'sourdogh');
   await screen.findByText('Showing results for sourdough');
   expect(screen.getByText('2 stores')).toBeOnTheScreen();
 
-  await press('button', 'Filters');
-  await press('checkbox', 'Previously ordered, 1 store');
-  await press('button', 'Show 1 store');
+  await press('Filters');
+  await press('Previously ordered, 1 store', 'checkbox');
+  await press('Show 1 store');
   await screen.findByText('1 store');
-  await press('button', 'Add Sourdough loaf');
+  await press('Add Sourdough loaf');
   await screen.findByRole('tab', { name: 'Cart, 1 item' });
 
   setAirplaneMode(true);
   fireEvent.changeText(field, 'basket');
   await screen.findByText('Searching saved stores only');
-  await press('button', /^Green Basket/);
+  await press(/^Green Basket/);
   await screen.findByText('Not saved on this device');
   expect(await screen.findByRole('button', { name: /^View cart · 1 item/ })).toBeOnTheScreen();
 });

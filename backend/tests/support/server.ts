@@ -101,13 +101,10 @@ export async function startTestServer({
 export type TestServer = Awaited<ReturnType<typeof startTestServer>>;
 
 /** One server for a whole test file. */
-export function serverForFile(options: Options | (() => Options | Promise<Options>) = {}) {
+export function serverForFile(options: Options = {}) {
   const server = {} as TestServer;
   beforeAll(async () => {
-    Object.assign(
-      server,
-      await startTestServer(typeof options === 'function' ? await options() : options),
-    );
+    Object.assign(server, await startTestServer(options));
   });
   afterAll(() => server.stop());
   return server;

@@ -2,14 +2,13 @@ import type { OrderNotification } from '@home-delivery/core';
 import { infiniteQueryOptions, useInfiniteQuery } from '@tanstack/react-query';
 import { ignore } from '@/lib/ignore';
 import { api } from './api';
-import { queryClient, SAVED_OFFLINE } from './query-client';
+import { PAGED, queryClient, SAVED_OFFLINE } from './query-client';
 
 export const notificationsQuery = infiniteQueryOptions({
   queryKey: ['notifications'],
   queryFn: ({ pageParam: cursor, signal }) =>
     api.listNotifications({ query: { cursor: cursor || undefined, limit: 30 } }, { signal }),
-  initialPageParam: '',
-  getNextPageParam: (page) => page.nextCursor,
+  ...PAGED,
   ...SAVED_OFFLINE,
 });
 

@@ -16,7 +16,7 @@ import {
 import { isActive, type StatusChange, withPosition, withStatus } from '@/lib/orders/changes';
 import { useSavedActiveOrders } from '@/stores/active-orders';
 import { api } from './api';
-import { queryClient, SAVED_OFFLINE } from './query-client';
+import { PAGED, queryClient, SAVED_OFFLINE } from './query-client';
 
 // An order has one home in the cache: the active list while it is open, its own query after that.
 const orderKeys = {
@@ -50,8 +50,7 @@ const pastQuery = infiniteQueryOptions({
   queryKey: orderKeys.past,
   queryFn: ({ pageParam: cursor, signal }) =>
     api.listOrders({ query: { tab: 'past', cursor: cursor || undefined } }, { signal }),
-  initialPageParam: '',
-  getNextPageParam: (page) => page.nextCursor,
+  ...PAGED,
   ...SAVED_OFFLINE,
 });
 

@@ -1,4 +1,4 @@
-import { ApiError } from '@home-delivery/core';
+import { ApiError, type Page } from '@home-delivery/core';
 import { focusManager, QueryClient } from '@tanstack/react-query';
 import { AppState } from 'react-native';
 import { onSignOut } from '@/stores/session';
@@ -20,6 +20,15 @@ export const queryClient = new QueryClient({
 
 /** Spread into the options of a query whose last answer should be there offline, after a relaunch too. */
 export const SAVED_OFFLINE = { meta: { savedOffline: true }, gcTime: Infinity };
+
+/**
+ * Spread into the options of a list that comes a page at a time. The first page's cursor is empty,
+ * since a saved list would bring `undefined` back as `null`.
+ */
+export const PAGED = {
+  initialPageParam: '',
+  getNextPageParam: (page: Page<unknown>) => page.nextCursor,
+};
 
 /** Refetches what is on screen, and has the rest refetched when it is next shown. */
 export const catchUp = () => void queryClient.invalidateQueries();

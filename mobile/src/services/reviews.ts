@@ -2,15 +2,14 @@ import type { Order, ReviewInput } from '@home-delivery/core';
 import { useInfiniteQuery, useMutation } from '@tanstack/react-query';
 import { api } from './api';
 import { refreshOrders, rememberOrders } from './orders';
-import { catchUp, SAVED_OFFLINE } from './query-client';
+import { catchUp, PAGED, SAVED_OFFLINE } from './query-client';
 
 export const useStoreReviews = (id: string) =>
   useInfiniteQuery({
     queryKey: ['reviews', id],
     queryFn: ({ pageParam: cursor, signal }) =>
       api.listReviews({ params: { id }, query: { cursor: cursor || undefined } }, { signal }),
-    initialPageParam: '',
-    getNextPageParam: (page) => page.nextCursor,
+    ...PAGED,
     select: ({ pages }) => pages.flatMap((page) => page.items),
     ...SAVED_OFFLINE,
   });

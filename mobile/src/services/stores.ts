@@ -5,11 +5,8 @@ import type { Criteria } from '@/lib/search/criteria';
 import { searchProductsOffline, searchStoresOffline } from '@/lib/search/offline';
 import { api } from './api';
 import { isOnline } from './connectivity';
-import { SAVED_OFFLINE } from './query-client';
+import { PAGED, SAVED_OFFLINE } from './query-client';
 import { newestById, savedCatalog, savedProducts, savedStores, storeKeys } from './saved-catalog';
-
-/** Not `undefined`, which a saved list would bring back as `null`. */
-const FIRST_PAGE = '';
 
 /** The server's answer or, when it can't be reached, one worked out from what this device has. */
 async function orOffline<Reply>(ask: () => Promise<Reply>, offline: () => Reply | null) {
@@ -42,7 +39,7 @@ export function useStoreListing(
   const query = point && { ...point, ...filters, ...(q && { q }), sort, limit };
 
   return useInfiniteQuery({
-    initialPageParam: FIRST_PAGE,
+    ...PAGED,
     ...(saved && SAVED_OFFLINE),
     queryKey: [...storeKeys.listings, query],
     queryFn: query
@@ -53,7 +50,6 @@ export function useStoreListing(
           )
       : skipToken,
     placeholderData: saved ? undefined : keepPreviousData,
-    getNextPageParam: (page) => page.nextCursor,
   });
 }
 
@@ -75,7 +71,7 @@ export function useStore(id: string) {
 export function useProducts(id: string, view: { q?: string; fromSection?: string }) {
   const { q, fromSection } = view;
   return useInfiniteQuery({
-    initialPageParam: FIRST_PAGE,
+    ...PAGED,
     ...(!q && SAVED_OFFLINE),
     queryKey: [...storeKeys.products, id, { q, fromSection }],
     queryFn: ({ pageParam: cursor, signal }) =>
@@ -87,7 +83,6 @@ export function useProducts(id: string, view: { q?: string; fromSection?: string
           ),
         () => (q && !cursor ? searchProductsOffline(savedProducts().get(id) ?? [], q) : null),
       ),
-    getNextPageParam: (page) => page.nextCursor,
     placeholderData: keepPreviousData,
   });
 }

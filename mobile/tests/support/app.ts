@@ -1,7 +1,7 @@
 import { join } from 'node:path';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import NetInfo from '@react-native-community/netinfo';
-import { act, cleanup, configure, waitFor } from '@testing-library/react-native';
+import { act, cleanup, configure, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { renderRouter } from 'expo-router/testing-library';
 import * as SecureStore from 'expo-secure-store';
 import { useConnectivity } from '@/services/connectivity';
@@ -27,6 +27,12 @@ export async function launchApp(initialUrl = '/', customer?: { token: string }) 
   // A real server answers when it likes, so React can't be told of each update beforehand.
   globalThis.IS_REACT_ACT_ENVIRONMENT = false;
   return app;
+}
+
+/** Waits for a control to be there and usable, as a person would. */
+export async function press(name: string | RegExp, role = 'button') {
+  const control = await screen.findByRole(role, { name, disabled: false, busy: false });
+  await act(async () => fireEvent.press(control));
 }
 
 /** The server sends nothing to a socket that isn't there yet. */
