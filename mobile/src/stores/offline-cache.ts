@@ -1,3 +1,4 @@
+import { addressSchema, configSchema, userSchema } from '@home-delivery/core';
 import { dehydrate, type DehydratedState, hydrate, type Query } from '@tanstack/react-query';
 import Constants from 'expo-constants';
 import { AppState } from 'react-native';
@@ -12,6 +13,16 @@ const SAVE_DELAY_MS = 500;
 
 /** Another version's answers may have another shape. */
 const APP_VERSION = Constants.expoConfig?.version ?? '';
+
+/**
+ * No screen opens without the first two, not even a pickup pass. So after an update these are
+ * still used if they have today's shape, in case the next launch is offline.
+ */
+const KEPT_ACROSS_VERSIONS = new Map<unknown, z.ZodType>([
+  ['me', userSchema],
+  ['config', configSchema],
+  ['addresses', z.array(addressSchema)],
+]);
 
 const savedQuery = z.looseObject({
   queryKey: z.array(z.unknown()),
@@ -82,9 +93,11 @@ function save() {
 
 export function restoreOfflineCache() {
   const { version, queries } = useOfflineCache.getState();
-  if (version !== APP_VERSION) return;
-  const intact = queries.filter(({ size, state }) => size === sizeOf(state.data));
-  hydrate(queryClient, { mutations: [], queries: intact } as unknown as DehydratedState, {
+  const usable = queries.filter(({ queryKey, size, state: { data } }) => {
+    const fits = () => KEPT_ACROSS_VERSIONS.get(queryKey[0])?.safeParse(data).success;
+    return size === sizeOf(data) && (version === APP_VERSION || fits());
+  });
+  hydrate(queryClient, { mutations: [], queries: usable } as unknown as DehydratedState, {
     defaultOptions: { queries: SAVED_OFFLINE },
   });
 }

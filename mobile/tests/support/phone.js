@@ -26,6 +26,12 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
   };
 });
 
+jest.mock('expo-constants', () => {
+  const actual = jest.requireActual('expo-constants');
+  const { version } = require('../../app.json').expo;
+  return { ...actual, __esModule: true, default: { ...actual.default, expoConfig: { version } } };
+});
+
 jest.mock('expo-secure-store', () => {
   const keychain = new Map();
   return {
