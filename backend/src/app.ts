@@ -15,7 +15,7 @@ import { allHandlers } from './routes/handlers';
 import { serveRoutes } from './routes/router';
 import { serveSockets } from './routes/socket';
 import type { Hints } from './routes/system';
-import { serveWebBuild } from './routes/web';
+import { answerBrokenLink, serveWebBuild } from './routes/web';
 import { createSessionCache } from './services/accounts/sessions';
 import { openCatalog } from './services/catalog/catalog';
 import { claimCurrency } from './services/database/currency';
@@ -63,7 +63,7 @@ export async function buildServer(parts: ServerParts): Promise<Server> {
     trustProxy: settings.TRUST_PROXY,
     // These come before any hook has run.
     frameworkErrors: (error, request, reply) =>
-      secure(request, reply, () => answerWithProblem(error, request, reply)),
+      secure(request, reply, () => answerBrokenLink(paths.webBuild)(error, request, reply)),
     clientErrorHandler: answerBrokenRequest,
     // Each route's schema limits its own parameters, and says which one is too long.
     routerOptions: { maxParamLength: maxHeaderSize },

@@ -1,8 +1,9 @@
-import { existsSync } from 'node:fs';
+import { createReadStream, existsSync } from 'node:fs';
 import { extname, join, sep } from 'node:path';
 import fastifyStatic from '@fastify/static';
-import type { FastifyInstance } from 'fastify';
+import type { FastifyError, FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import { notFound } from '../lib/errors';
+import { answerWithProblem } from '../middleware/problems';
 
 const SHELL = 'index.html';
 const NOT_THE_APP = /^\/(api|docs|demo)(\/|$)/;
@@ -10,25 +11,43 @@ const NOT_THE_APP = /^\/(api|docs|demo)(\/|$)/;
 /** Expo puts a hash of the content in these files' names. */
 const isVersioned = (file: string) => /\/(_expo\/static|assets)\//.test(file.replaceAll(sep, '/'));
 
+function isForTheApp(root: string, { url, method, headers }: FastifyRequest) {
+  const [path = ''] = url.split('?');
+  const wantsPage = headers.accept?.includes('text/html') === true || !extname(path);
+  const isRead = method === 'GET' || method === 'HEAD';
+  // Looked for each time, since the web build can come and go under a running server.
+  return isRead && wantsPage && !NOT_THE_APP.test(path) && existsSync(join(root, SHELL));
+}
+
+/** A link that is too mangled to name a file or a route opens the app, which says so in words. */
+export const answerBrokenLink =
+  (root: string) => (error: FastifyError, request: FastifyRequest, reply: FastifyReply) => {
+    const isMangled = error.statusCode === 400 || error.statusCode === 403;
+    if (!isMangled || !isForTheApp(root, request)) return answerWithProblem(error, request, reply);
+    void reply
+      .status(404)
+      .type('text/html; charset=utf-8')
+      .header('cache-control', 'no-store')
+      .send(createReadStream(join(root, SHELL)));
+  };
+
 /** Serves the web build. Any other page is one of the app's own, so that deep links work. */
 export async function serveWebBuild(app: FastifyInstance, root: string) {
-  await app.register(fastifyStatic, {
-    root,
-    preCompressed: true,
-    cacheControl: false,
-    suppressWarning: true,
-    setHeaders(reply, file) {
-      reply.header('cache-control', isVersioned(file) ? 'max-age=31536000, immutable' : 'no-cache');
-    },
-  });
-
-  app.setNotFoundHandler((request, reply) => {
-    const [path = ''] = request.url.split('?');
-    const wantsPage = request.headers.accept?.includes('text/html') === true || !extname(path);
-    const isRead = request.method === 'GET' || request.method === 'HEAD';
-    if (!isRead || !wantsPage || NOT_THE_APP.test(path)) throw notFound('page');
-    // Looked for each time, since the web build can come and go under a running server.
-    if (!existsSync(join(root, SHELL))) throw notFound('page');
-    return reply.sendFile(SHELL);
+  await app.register(async (files) => {
+    files.setErrorHandler(answerBrokenLink(root));
+    await files.register(fastifyStatic, {
+      root,
+      preCompressed: true,
+      cacheControl: false,
+      suppressWarning: true,
+      setHeaders(reply, file) {
+        const keep = isVersioned(file) ? 'max-age=31536000, immutable' : 'no-cache';
+        reply.header('cache-control', keep);
+      },
+    });
+    files.setNotFoundHandler((request, reply) => {
+      if (!isForTheApp(root, request)) throw notFound('page');
+      return reply.sendFile(SHELL);
+    });
   });
 }

@@ -9,7 +9,7 @@ import { describe, expect, onTestFinished, test } from 'vitest';
 import { createLog } from '../../src/lib/log';
 import { readSettings } from '../../src/lib/settings';
 import { answerWithProblem } from '../../src/middleware/problems';
-import { serveWebBuild } from '../../src/routes/web';
+import { answerBrokenLink, serveWebBuild } from '../../src/routes/web';
 import { postgresUrl } from '../support/databases';
 import { scratchFolder } from '../support/files';
 import {
@@ -119,6 +119,19 @@ test('a deep link is the app when there is a web build, and a quiet 404 when the
   expect(logLines.slice(linesBefore)).toEqual([]);
   writeFileSync(join(root, 'index.html'), 'The app');
   expect((await open('/orders/1')).body).toBe('The app');
+});
+
+test('a mangled link opens the app too, unless it is a call to the API', async () => {
+  const root = scratchFolder();
+  writeFileSync(join(root, 'index.html'), 'The app');
+  const app = fastify({ frameworkErrors: answerBrokenLink(root) });
+  await serveWebBuild(app, root);
+  const open = (url) => app.inject({ url, headers: { accept: 'text/html' } });
+
+  for (const url of ['/stores/%00', '/stores/%zz', '/stores//1']) {
+    expect(await open(url), url).toMatchObject({ statusCode: 404, body: 'The app' });
+  }
+  expect((await open('/api/stores/%zz')).json().code).toBe('invalid');
 });
 
 // These wait for real timeouts, and never reach the database.
