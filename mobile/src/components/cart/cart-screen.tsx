@@ -1,7 +1,8 @@
 import { hasDelivery, sum } from '@home-delivery/core';
 import { router } from 'expo-router';
-import { View } from 'react-native';
+import { FlatList, View } from 'react-native';
 import { Page } from '@/components/shell/page';
+import { PAGE_PADDING } from '@/components/shell/page-body';
 import { Button } from '@/components/ui/button';
 import { FadeUp } from '@/components/ui/fade-up';
 import { Text } from '@/components/ui/text';
@@ -15,6 +16,13 @@ import { useCart, useCartFrozen, useCartSummary } from '@/stores/cart';
 import { EmptyCart } from './empty-cart';
 import { GroupCard } from './group-card';
 import { LeftOutNotice, OnHoldNotice, PricesUpdatedNotice } from './notices';
+import { type CardSlice, slicesOf } from './slices';
+
+const renderSlice = ({ item }: { item: CardSlice }) => (
+  <FadeUp index={item.groupIndex}>
+    <GroupCard slice={item} />
+  </FadeUp>
+);
 
 export function CartScreen() {
   const groups = useCart((cart) => cart.groups);
@@ -32,16 +40,29 @@ export function CartScreen() {
         </Text>
       }
       footer={<CartFooter />}
+      scroll={false}
     >
-      <OnHoldNotice />
-      <LeftOutNotice />
-      <PricesUpdatedNotice />
-      {groups.map((group, index) => (
-        <FadeUp key={group.store.id} index={index}>
-          <GroupCard group={group} />
-        </FadeUp>
-      ))}
+      {/* Not recycled, so that the keyboard and a screen reader meet the lines in order. */}
+      <FlatList
+        data={slicesOf(groups)}
+        renderItem={renderSlice}
+        initialNumToRender={3}
+        maxToRenderPerBatch={1}
+        windowSize={5}
+        contentContainerStyle={PAGE_PADDING}
+        ListHeaderComponent={Notices}
+      />
     </Page>
+  );
+}
+
+function Notices() {
+  return (
+    <>
+      <OnHoldNotice className="mb-3" />
+      <LeftOutNotice className="mb-3" />
+      <PricesUpdatedNotice className="mb-3" />
+    </>
   );
 }
 

@@ -1,4 +1,5 @@
 import { estimatedMinutes, isDelivery, subtotalOf } from '@home-delivery/core';
+import { clsx } from 'clsx';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { openStore } from '@/components/stores/open-store';
@@ -19,30 +20,45 @@ import { FulfilmentChooser } from './fulfilment-chooser';
 import { LineRow } from './line-row';
 import { PickupTimeRow } from './pickup-time-row';
 import { PickupTimeSheet } from './pickup-time-sheet';
+import type { CardSlice } from './slices';
 import { WrappingRow } from './wrapping-row';
 
-export function GroupCard({ group }: { group: CartGroup }) {
-  const [isChoosingTime, setChoosingTime] = useState(false);
-  const { store, lines, fulfilment } = group;
-  const isPickup = !isDelivery(fulfilment);
+/** One slice's shadow would fall on the next. */
+const NO_SHADOW = { boxShadow: 'none' };
 
+export function GroupCard({ slice: { group, lines, isTop, isBottom } }: { slice: CardSlice }) {
+  const { store } = group;
   return (
     <Card
       padding="rows"
       role="group"
       aria-label={store.name}
-      className={isPickup ? 'pb-1' : 'pb-4'}
+      className={clsx(
+        !isTop && 'rounded-t-none border-t-0',
+        isBottom ? 'mb-3' : 'rounded-b-none border-b-0',
+      )}
+      style={!(isTop && isBottom) && NO_SHADOW}
     >
-      <GroupHeader group={group} />
-      <Divider />
-      <View className="py-2">
-        {lines.map((line) => (
-          <LineRow key={line.product.id} line={line} category={store.category} />
-        ))}
-      </View>
+      {isTop && <GroupHeader group={group} />}
+      {isTop && <Divider className="mb-2" />}
+      {lines.map((line) => (
+        <LineRow key={line.product.id} line={line} category={store.category} />
+      ))}
+      {isBottom && <Handover group={group} />}
+    </Card>
+  );
+}
+
+/** How, and for a takeaway when, this store's order is handed over. */
+function Handover({ group }: { group: CartGroup }) {
+  const [isChoosingTime, setChoosingTime] = useState(false);
+  const isPickup = !isDelivery(group.fulfilment);
+
+  return (
+    <View className={clsx('pt-2', isPickup ? 'pb-1' : 'pb-4')}>
       <View className="gap-2">
         <FulfilmentChooser group={group} />
-        {isPickup && <FarPickupNotice store={store} />}
+        {isPickup && <FarPickupNotice store={group.store} />}
         <StoreProblem group={group} />
       </View>
       {isPickup && <PickupTimeRow group={group} onPress={() => setChoosingTime(true)} />}
@@ -51,7 +67,7 @@ export function GroupCard({ group }: { group: CartGroup }) {
         visible={isChoosingTime}
         onClose={() => setChoosingTime(false)}
       />
-    </Card>
+    </View>
   );
 }
 

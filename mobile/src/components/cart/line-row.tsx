@@ -1,5 +1,6 @@
 import type { Category } from '@home-delivery/core';
 import Trash from 'lucide-react-native/icons/trash-2';
+import { memo } from 'react';
 import { View } from 'react-native';
 import { ProductTags } from '@/components/stores/product-tags';
 import { IconButton } from '@/components/ui/icon-button';
@@ -12,7 +13,13 @@ import type { CartLine } from '@/lib/cart/model';
 import { editCartOrExplain } from './edit-or-explain';
 import { LineStepper } from './line-stepper';
 
-export function LineRow({ line, category }: { line: CartLine; category: Category }) {
+interface LineRowProps {
+  line: CartLine;
+  category: Category;
+}
+
+/** Memoised, so that a tap on one stepper renders one row. */
+export const LineRow = memo(function LineRow({ line, category }: LineRowProps) {
   const { product, qty } = line;
   const { money } = useFormat();
   const detail = qty > 1 ? `${money(product.priceMinor)} each` : product.description;
@@ -46,4 +53,4 @@ export function LineRow({ line, category }: { line: CartLine; category: Category
       )}
     </View>
   );
-}
+});

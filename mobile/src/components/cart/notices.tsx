@@ -7,11 +7,15 @@ import { linesOf } from '@/lib/cart/model';
 import { acknowledgePrices } from '@/lib/cart/refresh';
 import { editCart, useCart, useCartFrozen } from '@/stores/cart';
 
+interface Placed {
+  className?: string;
+}
+
 export function Dismiss({ onPress }: { onPress: () => void }) {
   return <IconButton icon={X} label="Dismiss" variant="plain" onPress={onPress} />;
 }
 
-export function PricesUpdatedNotice() {
+export function PricesUpdatedNotice({ className }: Placed) {
   const groups = useCart((cart) => cart.groups);
   const { money } = useFormat();
   const changes = linesOf({ groups }).flatMap(({ product, wasMinor }) =>
@@ -23,6 +27,7 @@ export function PricesUpdatedNotice() {
   if (changes.length === 0) return null;
   return (
     <Notice
+      className={className}
       tone="warning"
       title="Prices updated"
       message={changes.join('\n')}
@@ -31,11 +36,12 @@ export function PricesUpdatedNotice() {
   );
 }
 
-export function LeftOutNotice() {
+export function LeftOutNotice({ className }: Placed) {
   const leftOut = useCart((cart) => cart.leftOut);
   if (leftOut.length === 0) return null;
   return (
     <Notice
+      className={className}
       tone="warning"
       title="No longer available, so not added"
       message={leftOut.join('\n')}
@@ -44,10 +50,11 @@ export function LeftOutNotice() {
   );
 }
 
-export function OnHoldNotice() {
+export function OnHoldNotice({ className }: Placed) {
   if (!useCartFrozen()) return null;
   return (
     <Notice
+      className={className}
       icon={Hourglass}
       title="Your payment is being confirmed"
       message="This cart can't be changed until we know how it ended."

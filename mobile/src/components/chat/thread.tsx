@@ -1,8 +1,9 @@
 import type { Message, Order } from '@home-delivery/core';
 import Bike from 'lucide-react-native/icons/bike';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
-import { Fragment, useRef } from 'react';
+import { Fragment } from 'react';
 import { ScrollView, View } from 'react-native';
+import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
 import { QueryState } from '@/components/ui/query-state';
 import { Tag } from '@/components/ui/tag';
@@ -12,9 +13,17 @@ import { useFormat } from '@/hooks/use-format';
 import { isActive, reachedAt } from '@/lib/orders/changes';
 import { useChat } from '@/services/chat';
 import { StoredBubble, UnsentBubble } from './bubble';
+import { useLatestFirst } from './use-latest-first';
+
+interface HistoryProps {
+  order: Order;
+  messages: Message[];
+  /** False while earlier messages are folded away. */
+  isWhole: boolean;
+}
 
 /** The messages under their days, with the agent's pickup in its place among them. */
-function History({ order, messages }: { order: Order; messages: Message[] }) {
+function History({ order, messages, isWhole }: HistoryProps) {
   const format = useFormat();
   const zone = order.store.timeZone;
   const agentName = order.agentName ?? 'Your agent';
@@ -24,6 +33,7 @@ function History({ order, messages }: { order: Order; messages: Message[] }) {
     ...(pickedUpAt ? [{ at: pickedUpAt, message: null }] : []),
   ]
     .sort((a, b) => Date.parse(a.at) - Date.parse(b.at))
+    .filter(({ message }, index) => isWhole || index > 0 || message)
     .map((entry) => ({ ...entry, day: format.day(entry.at, zone) }));
 
   return entries.map(({ at, day, message }, index) => (
@@ -61,28 +71,40 @@ function NoMessages({ order }: { order: Order }) {
 
 export function Thread({ order, canSend }: { order: Order; canSend: boolean }) {
   const { query, unsent } = useChat(order.id);
-  const scroller = useRef<ScrollView>(null);
-  const showLatest = () => scroller.current?.scrollToEnd({ animated: false });
+  const { scrolling, foldedCount, showEarlier } = useLatestFirst(query.data?.length ?? 0);
   const latest = query.data?.at(-1);
   useAnnouncement(latest?.senderRole === 'agent' ? latest.text : null);
 
   return (
     // Focusable, so that a keyboard can scroll it. The layout changes as the keypad opens.
     <ScrollView
-      ref={scroller}
+      {...scrolling}
       tabIndex={0}
       contentContainerStyle={{ flexGrow: 1 }}
       keyboardShouldPersistTaps="handled"
-      onContentSizeChange={showLatest}
-      onLayout={showLatest}
     >
+      {foldedCount > 0 && (
+        <Button
+          variant="outlined"
+          size="small"
+          label="Show earlier messages"
+          className="mt-3 self-center"
+          onPress={showEarlier}
+        />
+      )}
       <View role="log" aria-label="Messages" className="grow justify-end gap-3 px-5 py-4">
         <QueryState
           query={query}
           isEmpty={(messages) => messages.length + unsent.length === 0}
           empty={<NoMessages order={order} />}
         >
-          {(messages) => <History order={order} messages={messages} />}
+          {(messages) => (
+            <History
+              order={order}
+              messages={messages.slice(foldedCount)}
+              isWhole={foldedCount === 0}
+            />
+          )}
         </QueryState>
         {unsent.map((message) => (
           <UnsentBubble key={message.clientId} message={message} canSend={canSend} />
