@@ -52,6 +52,7 @@ test('an order is placed and collected by keyboard alone', async ({ page, world,
     await press(opener);
     await expect(page.getByRole('dialog', { name: 'Pickup time' })).toBeVisible();
     await press(sheet.getByRole('tab', { name: 'Tomorrow' }));
+    await press(sheet.getByRole('tab', { name: 'Evening' }));
     await keyboard.press('Tab');
     await keyboard.press('ArrowRight');
     await expect(sheet.getByRole('radio').nth(2)).toBeFocused();

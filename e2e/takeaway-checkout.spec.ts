@@ -81,6 +81,9 @@ test('a pickup time that has passed or filled is asked for again, with the cart 
   await expect(payButton(page)).toBeDisabled();
   await button(page, 'Choose a time').click();
   await page.getByRole('tab', { name: 'Tomorrow' }).click();
+  const times = page.getByRole('radiogroup', { name: 'Morning times' }).getByRole('radio');
+  await expect(times, 'a long day is shown a part at a time').toHaveCount(24);
+  await page.getByRole('tab', { name: 'Afternoon' }).click();
   await page.getByRole('radio', { name: '12:00 PM' }).click();
   await button(page, 'Pick up tomorrow at 12:00 PM').click();
   await expect(payButton(page)).toBeEnabled();

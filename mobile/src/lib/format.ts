@@ -39,6 +39,11 @@ export function dayNumber(moment: Moment, zone?: string) {
 export const calendarDate = (moment: Moment, zone?: string) =>
   new Date(dayNumber(moment, zone) * DAY).toISOString().slice(0, 10);
 
+const hourAlone = inAnyZone('en-US', { hour: 'numeric', hour12: false });
+
+/** 0 to 23, in the zone or on the device. Some engines call midnight 24. */
+export const hourOfDay = (moment: Moment, zone?: string) => parseInt(hourAlone(moment, zone)) % 24;
+
 export function createFormat(region: Currency & { country: string }, locale: string) {
   const unit = MILE_COUNTRIES.includes(region.country)
     ? { label: 'mi', km: KM_PER_MILE }

@@ -1,102 +1,67 @@
-import type { PickupSlot } from '@home-delivery/core';
-import { clsx } from 'clsx';
 import { useState } from 'react';
-import { Platform, View } from 'react-native';
-import { Pressable } from '@/components/ui/pressable';
+import { View } from 'react-native';
+import { Chip } from '@/components/ui/chip';
 import { SegmentedControl } from '@/components/ui/segmented-control';
 import { Text } from '@/components/ui/text';
-import { useFormat } from '@/hooks/use-format';
-import { haptics } from '@/lib/haptics';
+import { partsOfDay, partToOpen } from '@/lib/cart/day-parts';
+import { type SlotChoice, SlotGrid } from './slot-grid';
 
 const DAYS = [
   { value: 'today', label: 'Today' },
   { value: 'tomorrow', label: 'Tomorrow' },
 ] as const;
 
-interface SlotPickerProps {
-  slots: PickupSlot[];
-  timeZone: string;
-  value: string | null;
-  onChange: (at: string) => void;
-}
+/** Six rows, which fit a phone's sheet. */
+const MOST_AT_ONCE = 24;
 
-export function SlotPicker({ slots, timeZone, value, onChange }: SlotPickerProps) {
-  const { time } = useFormat();
+export function SlotPicker({ slots, ...choice }: SlotChoice) {
   const [day, setDay] = useState(
-    (slots.find(({ at }) => at === value) ?? slots[0])?.day ?? 'today',
+    (slots.find(({ at }) => at === choice.value) ?? slots[0])?.day ?? 'today',
   );
-  const shown = slots.filter((slot) => slot.day === day);
-  const open = shown.filter(({ available }) => available);
-  const entry = open.find(({ at }) => at === value) ?? open[0];
+  const ofDay = slots.filter((slot) => slot.day === day);
 
   return (
     <>
       <Text variant="caption">Or choose a time</Text>
       <SegmentedControl role="tab" label="Day" options={DAYS} value={day} onChange={setDay} />
-      {shown.length > 0 ? (
-        <View role="radiogroup" aria-label={`Times ${day}`} className="-m-1 flex-row flex-wrap">
-          {shown.map(({ at, available }) => (
-            <Slot
-              key={at}
-              label={time(at, timeZone)}
-              available={available}
-              chosen={available && at === value}
-              isEntry={at === entry?.at}
-              onPress={() => onChange(at)}
-            />
-          ))}
-        </View>
-      ) : (
+      {ofDay.length === 0 ? (
         <Text color="muted" className="py-6 text-center">
           {`No pickup times ${day}.`}
         </Text>
+      ) : ofDay.length > MOST_AT_ONCE ? (
+        <LongDay key={day} slots={ofDay} {...choice} />
+      ) : (
+        <SlotGrid label={`Times ${day}`} slots={ofDay} {...choice} />
       )}
     </>
   );
 }
 
-interface SlotProps {
-  label: string;
-  available: boolean;
-  chosen: boolean;
-  /** In a browser, Tab stops at one of a day's many slots, and the arrow keys reach the rest. */
-  isEntry: boolean;
-  onPress: () => void;
-}
+/** A store that never closes has 96 slots a day, so they are shown a part of the day at a time. */
+function LongDay({ slots, ...choice }: SlotChoice) {
+  const parts = partsOfDay(slots, choice.timeZone);
+  const [name, setName] = useState<string>();
+  const shown = parts.find((part) => part.name === name) ?? partToOpen(parts, choice.value);
 
-function Slot({ label, available, chosen, isEntry, onPress }: SlotProps) {
-  const idle = available ? 'border-outline bg-quiet' : 'border-dashed border-control';
   return (
-    <View className="w-1/4 min-w-[4.5rem] p-1">
-      <Pressable
-        role="radio"
-        aria-checked={chosen}
-        disabled={!available}
-        {...(Platform.OS === 'web' && !isEntry && { tabIndex: -1 })}
-        onPress={() => {
-          haptics.light();
-          onPress();
-        }}
-        className={clsx(
-          'min-h-11 items-center justify-center rounded-full border',
-          chosen ? 'border-brand bg-brand-wash' : idle,
-        )}
+    <>
+      <View
+        role="tablist"
+        aria-label="Part of the day"
+        className="-my-1 flex-row flex-wrap gap-x-2"
       >
-        <Text
-          variant="label"
-          weight={chosen ? 'semibold' : 'medium'}
-          color={chosen ? 'brandInk' : available ? 'ink' : 'muted'}
-          numeric
-          className={clsx('text-center', !available && 'line-through')}
-        >
-          {label}
-        </Text>
-        {!available && (
-          <Text variant="tiny" weight="regular" color="muted">
-            Full
-          </Text>
-        )}
-      </Pressable>
-    </View>
+        {parts.map((part) => (
+          <Chip
+            key={part.name}
+            role="tab"
+            label={part.name}
+            selected={part === shown}
+            className="grow"
+            onPress={() => setName(part.name)}
+          />
+        ))}
+      </View>
+      {shown && <SlotGrid label={`${shown.name} times`} slots={shown.slots} {...choice} />}
+    </>
   );
 }
