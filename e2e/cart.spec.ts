@@ -111,6 +111,8 @@ test('after a move, an old favourite says how far away it now is', async ({
 
   await page.goto('/');
   await expect(page.getByRole('group', { name: 'Order again' })).toContainText('25 mi away');
+  await page.getByRole('tab', { name: 'Search' }).click();
+  await expect(page.getByRole('group', { name: 'Buy again' })).toContainText('25 mi away');
   await button(page, 'Reorder from Corner Market').click();
   await expect(shown(page, 'This store is 25 mi away')).toBeVisible();
   await button(page, /^Checkout/).click();
@@ -139,4 +141,25 @@ test('a damaged saved cart keeps what can be read, and marks a product that has 
   await expect(shown(page, 'You can order up to 20 of one item')).toBeVisible();
   await expect(button(page, 'One more Oat milk')).toBeDisabled();
   await expect(button(page, 'Checkout $202.90')).toBeVisible();
+});
+
+test('a long cart draws the lines near the screen, and scrolls to its end', async ({
+  page,
+  world,
+  customer,
+}) => {
+  await customer.address();
+  const products = Array.from({ length: 100 }, (_, index) => ({ name: `Item ${index}` }));
+  await fillCart(page, customer, await world.store({ products }));
+
+  await page.goto('/cart');
+  await button(page, 'One more Item 0').click();
+  await expect(shown(page, '101 items · 1 store')).toBeVisible();
+  await expect(button(page, 'One more Item 99')).toHaveCount(0);
+
+  await expect(async () => {
+    await page.mouse.wheel(0, 3000);
+    await expect(page.getByRole('radio', { name: 'Takeaway' })).toBeInViewport({ timeout: 100 });
+  }).toPass({ intervals: [50] });
+  await expect(button(page, 'One more Item 99')).toBeInViewport();
 });

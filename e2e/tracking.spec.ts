@@ -79,6 +79,26 @@ test('Check 10: chat', async ({ page, world, customer }) => {
   await expect(field).toHaveCount(0);
 });
 
+test('a long chat opens at its latest message, and unfolds the earlier ones in place', async ({
+  page,
+  world,
+  customer,
+}) => {
+  const order = await customer.order(await world.store(), { until: 'picked_up_by_agent' });
+  for (let number = 1; number <= 50; number++) {
+    const body = { text: `Message ${number}` };
+    await world.deliverySystem.sendAgentMessage({ params: { id: order.id }, body });
+  }
+  const message = (number) => page.getByText(`Message ${number}`, { exact: true });
+
+  await page.goto(`/orders/${order.id}/chat`);
+  await expect(message(50)).toBeInViewport();
+  await expect(page.getByRole('article')).toHaveCount(40);
+  await button(page, 'Show earlier messages').click();
+  await expect(page.getByRole('article')).toHaveCount(50);
+  await expect(message(11)).toBeInViewport();
+});
+
 test('after three reconnections the status is current and each message shows once', async ({
   page,
   context,
@@ -186,9 +206,10 @@ test('Check 11: review', async ({ page, context, world, customer }) => {
     await expect(page.getByRole('img', { name: '3 of 5 stars' })).toBeVisible();
     expect(await rating()).toMatchObject({ ratingCount: 2, ratingAvg: 4 });
 
-    await page.goto(`/stores/${store.id}/reviews`);
+    await page.goto(`/stores/${store.id}`);
+    await page.getByRole('link', { name: '2 ratings' }).click();
     await expect(page.getByRole('article')).toHaveText('MayaTodayQuick and friendly');
-    await expect(page.getByText('2 ratings')).toBeVisible();
+    await expect(page.getByText('2 ratings', { exact: true })).toBeVisible();
   });
 
   await test.step('after seven days it is final', async () => {

@@ -1,4 +1,4 @@
-import type { Point } from '@home-delivery/core';
+import type { ListedStore, Point, Product } from '@home-delivery/core';
 import { View } from 'react-native';
 import { AddToCart } from '@/components/cart/add-to-cart';
 import { Card } from '@/components/ui/card';
@@ -6,11 +6,43 @@ import { Picture } from '@/components/ui/picture';
 import { Rail } from '@/components/ui/rail';
 import { SectionHeader } from '@/components/ui/section-header';
 import { Text } from '@/components/ui/text';
+import { useFarAway } from '@/hooks/use-far-away';
 import { useFormat } from '@/hooks/use-format';
 import { useBuyAgain } from '@/services/search';
 
-export function BuyAgain({ place }: { place: Point }) {
+function Favourite({ product, store }: { product: Product; store: ListedStore }) {
   const format = useFormat();
+  // Add is one tap, so whatever would surprise the customer in the cart is said here.
+  const caveat =
+    useFarAway(store) ?? (!store.isOpen ? 'Closed now' : !store.delivers && 'Takeaway only');
+
+  return (
+    <Card padding="none" className="mb-1 min-w-[7.25rem] p-1.5 pb-1">
+      <Picture category={store.category} imageUrl={product.imageUrl} size={68} width="100%" />
+      <View className="w-[6.5rem] grow pl-1.5 pt-2">
+        <Text variant="label" numberOfLines={2}>
+          {product.name}
+        </Text>
+        <Text variant="tiny" weight="regular" color="muted" numberOfLines={1}>
+          {store.name}
+        </Text>
+        {caveat ? (
+          <Text variant="tiny" color="warning">
+            {caveat}
+          </Text>
+        ) : null}
+      </View>
+      <View className="min-h-11 flex-row items-center justify-between gap-1.5 pl-1.5">
+        <Text weight="bold" numeric>
+          {format.money(product.priceMinor)}
+        </Text>
+        <AddToCart product={product} store={store} compact />
+      </View>
+    </Card>
+  );
+}
+
+export function BuyAgain({ place }: { place: Point }) {
   const favourites = useBuyAgain(place).data?.items ?? [];
   if (favourites.length === 0) return null;
 
@@ -19,23 +51,7 @@ export function BuyAgain({ place }: { place: Point }) {
       <SectionHeader title="Buy again" />
       <Rail>
         {favourites.map(({ product, store }) => (
-          <Card key={product.id} padding="none" className="mb-1 min-w-[7.25rem] p-1.5 pb-1">
-            <Picture category={store.category} imageUrl={product.imageUrl} size={68} width="100%" />
-            <View className="w-[6.5rem] grow pl-1.5 pt-2">
-              <Text variant="label" numberOfLines={2}>
-                {product.name}
-              </Text>
-              <Text variant="tiny" weight="regular" color="muted" numberOfLines={1}>
-                {store.name}
-              </Text>
-            </View>
-            <View className="min-h-11 flex-row items-center justify-between gap-1.5 pl-1.5">
-              <Text weight="bold" numeric>
-                {format.money(product.priceMinor)}
-              </Text>
-              <AddToCart product={product} store={store} compact />
-            </View>
-          </Card>
+          <Favourite key={product.id} product={product} store={store} />
         ))}
       </Rail>
     </View>

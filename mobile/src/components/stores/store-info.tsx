@@ -77,7 +77,9 @@ export function StoreInfo({ store }: { store: Store }) {
       >
         <Rating average={store.ratingAvg} count={store.ratingCount} />
         <Text variant="secondary" weight="semibold" color="brandInk">
-          {store.ratingCount > 0 ? plural(store.ratingCount, 'review') : 'No reviews yet'}
+          {store.ratingCount > 0
+            ? `${plural(store.ratingCount, 'rating')} · Reviews`
+            : 'No reviews yet'}
         </Text>
       </Pressable>
       <View className="gap-1 pb-3">
