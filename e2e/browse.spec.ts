@@ -34,6 +34,8 @@ test('Home lists open stores that deliver, or in Takeaway mode those to pick up 
   await expect(cards(page)).toHaveText([/^Far Counter.*(bike|ride|cycle)/]);
 
   await page.getByRole('tab', { name: 'Food' }).click();
+  await expect(page).toHaveURL('/?category=food');
+  await page.reload();
   await expect(page.getByText('Nothing is open for takeaway')).toBeVisible();
 });
 
@@ -60,9 +62,20 @@ test('the takeaway map clusters crowded pins, and a pin leads to its store', asy
   await expect(page.getByRole('heading', { name: 'Twin Two' })).toBeVisible();
 
   await page.goBack();
-  await page.getByRole('checkbox', { name: 'Food' }).click();
+  await page.getByRole('checkbox', { name: 'Medicine' }).click();
   await button(page, 'List of 1').click();
-  await expect(page.getByRole('heading', { name: 'Food to pick up' })).toBeVisible();
+  await expect(page.getByRole('heading', { name: 'Medicine to pick up' })).toBeVisible();
+
+  await test.step('Back leads from the map to the list', async () => {
+    await button(page, 'Map').click();
+    await expect(page).toHaveURL('/map?category=medicine');
+    await expect(page.getByRole('tab', { name: 'Home', selected: true })).toBeVisible();
+    await page.goBack();
+    await expect(page.getByRole('heading', { name: 'Medicine to pick up' })).toBeVisible();
+  });
+
+  await page.goto('/?view=map');
+  await expect(button(page, 'List of 3')).toBeVisible();
 });
 
 test('a store of 5,000 products jumps to a section and searches without loading them all', async ({

@@ -9,9 +9,10 @@ const useSavedMode = persistedStore({
   initial: { mode: 'delivery' },
 });
 
-const setMode = (mode: ShoppingMode) => void useSavedMode.setState({ mode });
+export const setShoppingMode = (mode: ShoppingMode) => void useSavedMode.setState({ mode });
 
 export const shoppingMode = () => useSavedMode.getState().mode;
 
 /** Delivery or takeaway: what Home lists, and how a store that is new to the cart starts out. */
-export const useShoppingMode = () => [useSavedMode((saved) => saved.mode), setMode] as const;
+export const useShoppingMode = () =>
+  [useSavedMode((saved) => saved.mode), setShoppingMode] as const;

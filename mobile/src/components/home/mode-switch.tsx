@@ -8,14 +8,17 @@ const MODES = [
   { value: 'takeaway', label: 'Takeaway', icon: Footprints },
 ] as const;
 
-export function ModeSwitch() {
+export function ModeSwitch({ onDelivery }: { onDelivery?: () => void }) {
   const [mode, setMode] = useShoppingMode();
   return (
     <SegmentedControl
       label="Delivery or takeaway"
       options={MODES}
       value={mode}
-      onChange={setMode}
+      onChange={(chosen) => {
+        setMode(chosen);
+        if (chosen === 'delivery') onDelivery?.();
+      }}
     />
   );
 }

@@ -8,7 +8,7 @@ import {
 import { router } from 'expo-router';
 import MapIcon from 'lucide-react-native/icons/map';
 import StoreIcon from 'lucide-react-native/icons/store';
-import { useDeferredValue, useState } from 'react';
+import { useDeferredValue } from 'react';
 import { View } from 'react-native';
 import { OperatorNotice } from '@/components/account/operator-notice';
 import { FarFromAddressNotice } from '@/components/addresses/far-from-address-notice';
@@ -30,6 +30,7 @@ import { CategoryTabs } from './category-tabs';
 import { Greeting } from './greeting';
 import { ModeSwitch } from './mode-switch';
 import { OrderAgainRail } from './order-again-rail';
+import { useUrlCategory } from './use-url-category';
 
 const offers = (store: ListedStore, mode: ShoppingMode) =>
   store.isOpen && (mode === 'takeaway' ? store.offersTakeaway : store.delivers);
@@ -52,14 +53,14 @@ function useOpenStores(
 }
 
 /** Home as a list: the open stores of one category that deliver here, or that offer takeaway. */
-export function StoreFeed({ place, onShowMap }: { place: Point; onShowMap: () => void }) {
+export function StoreFeed({ place }: { place: Point }) {
   const [mode] = useShoppingMode();
   const { notice } = useConfig();
   const isPickup = mode === 'takeaway';
   const nearby = itemsOf(useNearbyStores(place).data);
 
   // Until a tab is chosen, open on one that has something: at 2 a.m. that may be Medicine.
-  const [chosen, setChosen] = useState<Category>();
+  const [chosen, setChosen] = useUrlCategory();
   const hasStores = (kind: Category) =>
     nearby.some((store) => store.category === kind && offers(store, mode));
   const category = chosen ?? CATEGORIES.find(hasStores) ?? 'food';
@@ -69,6 +70,7 @@ export function StoreFeed({ place, onShowMap }: { place: Point; onShowMap: () =>
   const shownMode = useDeferredValue(mode);
   const { listing, stores } = useOpenStores(place, shownMode, useDeferredValue(category), nearby);
   const seeAll = () => router.navigate(`/search?category=${category}`);
+  const showMap = () => router.navigate({ pathname: '/map', params: { category: chosen } });
 
   const header = (
     <FadeUp>
@@ -86,7 +88,7 @@ export function StoreFeed({ place, onShowMap }: { place: Point; onShowMap: () =>
               <SectionHeader title={`${label} to pick up`} />
             </View>
             <TravelModeChooser />
-            <Button variant="wash" size="small" icon={MapIcon} label="Map" onPress={onShowMap} />
+            <Button variant="wash" size="small" icon={MapIcon} label="Map" onPress={showMap} />
           </View>
         ) : (
           <SectionHeader

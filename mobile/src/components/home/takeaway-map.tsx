@@ -1,4 +1,5 @@
 import { type Category, type ListedStore, type Point, pointOf } from '@home-delivery/core';
+import { router } from 'expo-router';
 import List from 'lucide-react-native/icons/list';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import { useEffect, useRef, useState } from 'react';
@@ -19,6 +20,7 @@ import { itemsOf, useStoreListing } from '@/services/stores';
 import { CategoryChips } from './category-chips';
 import { ModeSwitch } from './mode-switch';
 import { useStorePins } from './use-store-pins';
+import { useUrlCategory } from './use-url-category';
 
 const MOST_PINS = 1000;
 const NEAREST_IN_VIEW = 12;
@@ -53,9 +55,9 @@ function ChosenStore({ store }: { store: ListedStore }) {
   );
 }
 
-export function TakeawayMap({ place, onShowList }: { place: Place; onShowList: () => void }) {
+export function TakeawayMap({ place }: { place: Place }) {
   const map = useRef<MapHandle>(null);
-  const [category, setCategory] = useState<Category>();
+  const [category, setCategory] = useUrlCategory();
   const [camera, setCamera] = useState<CameraChange>();
   const [chosenId, setChosenId] = useState<string>();
   const [underCard, setUnderCard] = useState(USUAL_CARD_HEIGHT);
@@ -64,6 +66,7 @@ export function TakeawayMap({ place, onShowList }: { place: Place; onShowList: (
   const total = listing.data?.pages[0]?.total;
   const start = pointOf(place);
   const nearest = [start, ...stores.slice(0, NEAREST_IN_VIEW)];
+  const showList = () => router.navigate({ pathname: '/', params: { category } });
 
   const pins = useStorePins(stores, camera, {
     chosen,
@@ -75,7 +78,7 @@ export function TakeawayMap({ place, onShowList }: { place: Place; onShowList: (
     <ScrollView contentContainerClassName="grow">
       <View className="gap-1 border-b border-outline bg-card px-5 pb-1.5 pt-3">
         <SurfaceContext value="card">
-          <ModeSwitch />
+          <ModeSwitch onDelivery={showList} />
         </SurfaceContext>
         <CategoryChips value={category} onChange={setCategory} />
       </View>
@@ -97,7 +100,7 @@ export function TakeawayMap({ place, onShowList }: { place: Place; onShowList: (
           label={total ? `List of ${total}` : 'List'}
           className="absolute left-5 top-2"
           busy={listing.isPending}
-          onPress={onShowList}
+          onPress={showList}
         />
         <IconButton
           variant="floating"

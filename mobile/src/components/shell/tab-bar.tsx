@@ -85,20 +85,17 @@ function CartButton() {
 }
 
 export function TabBar({ state, navigation, insets }: TabBarProps) {
+  const page = state.routes[state.index]?.name.split('/')[0];
+  // The takeaway map is a part of Home.
+  const activeTab = page === 'map' ? 'index' : page;
+
   function tab(name: string, label: string, icon: LucideIcon) {
     const route = state.routes.find((candidate) => candidate.name.split('/')[0] === name);
     function open() {
       haptics.light();
       if (route) navigation.navigate(route.name, route.params);
     }
-    return (
-      <Tab
-        label={label}
-        icon={icon}
-        isActive={route === state.routes[state.index]}
-        onPress={open}
-      />
-    );
+    return <Tab label={label} icon={icon} isActive={name === activeTab} onPress={open} />;
   }
 
   return (

@@ -1,9 +1,12 @@
 import { Tabs } from 'expo-router/js-tabs';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { AddressSwitcher } from '@/components/addresses/address-switcher';
 import { NotificationBell } from '@/components/notifications/notification-bell';
 import { TabBar } from '@/components/shell/tab-bar';
 import { TopBar } from '@/components/shell/top-bar';
+
+/** A browser's Back retraces every step. A phone's back key visits each tab once. */
+const BACK_BEHAVIOR = Platform.OS === 'web' ? 'fullHistory' : 'history';
 
 export default function TabsLayout() {
   return (
@@ -13,7 +16,7 @@ export default function TabsLayout() {
         <NotificationBell />
       </TopBar>
       <Tabs
-        backBehavior="history"
+        backBehavior={BACK_BEHAVIOR}
         screenOptions={{ headerShown: false }}
         tabBar={(props) => <TabBar {...props} />}
       />
