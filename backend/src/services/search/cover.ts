@@ -90,20 +90,38 @@ function byTryingAll<Each extends Offer>(offers: Each[], itemCount: number, stop
   return bestFrom(emptyBasket(itemCount), 0).chosen;
 }
 
-function bestAddition<Each extends Offer>(basket: Basket<Each>, offers: Each[], stopCost: number) {
-  let [best, bestSaving]: [Each | undefined, number] = [undefined, stopCost];
-  for (const offer of offers) {
-    let saving = -offer.feeMinor;
-    for (let item = 0; item < offer.prices.length; item += 1) {
-      saving += Math.max(0, (basket.prices[item] ?? 0) - (offer.prices[item] ?? 0));
+/** Returns what adds to a basket the store that saves it most, if any is worth a stop. */
+function bestAdder<Each extends Offer>(offers: Each[], itemCount: number, stopCost: number) {
+  const cheapestFirst = Array.from({ length: itemCount }, (_, item) => {
+    const sellers: { at: number; price: number }[] = [];
+    offers.forEach(({ prices }, at) => {
+      const price = prices[item] ?? Infinity;
+      if (price < Infinity) sellers.push({ at, price });
+    });
+    return sellers.sort((a, b) => a.price - b.price);
+  });
+  const beforeSavings = Float64Array.from(offers, ({ feeMinor }) => -feeMinor);
+
+  return (basket: Basket<Each>) => {
+    const savings = beforeSavings.slice();
+    basket.prices.forEach((paid, item) => {
+      for (const { at, price } of cheapestFirst[item] ?? []) {
+        if (price >= paid) break;
+        savings[at] = (savings[at] ?? 0) + paid - price;
+      }
+    });
+    let [best, bestSaving] = [-1, stopCost];
+    for (let at = 0; at < savings.length; at += 1) {
+      if ((savings[at] ?? 0) > bestSaving) [best, bestSaving] = [at, savings[at] ?? 0];
     }
-    if (saving > bestSaving) [best, bestSaving] = [offer, saving];
-  }
-  return best ? withStop(basket, best, stopCost) : basket;
+    const offer = offers[best];
+    return offer ? withStop(basket, offer, stopCost) : basket;
+  };
 }
 
 /** For a long list among many stores: adds, drops or swaps one store for as long as that helps. */
 function byImproving<Each extends Offer>(offers: Each[], itemCount: number, stopCost: number) {
+  const withBestAddition = bestAdder(offers, itemCount, stopCost);
   const basketOf = (chosen: Each[]) =>
     chosen.reduce(
       (basket, offer) => withStop(basket, offer, stopCost),
@@ -111,10 +129,10 @@ function byImproving<Each extends Offer>(offers: Each[], itemCount: number, stop
     );
 
   function* neighboursOf(basket: Basket<Each>) {
-    yield bestAddition(basket, offers, stopCost);
+    yield withBestAddition(basket);
     for (const dropped of basket.chosen) {
       const others = basketOf(basket.chosen.filter((offer) => offer !== dropped));
-      yield bestAddition(others, offers, stopCost);
+      yield withBestAddition(others);
     }
   }
 
