@@ -56,3 +56,18 @@ test('a counter gives simultaneous transactions different numbers', async () => 
   const numbers = await Promise.all(Array.from({ length: 20 }, take));
   expect(numbers.sort((a, b) => a - b)).toEqual(Array.from({ length: 20 }, (_, i) => i + 1));
 });
+
+test('a scan answers each of its reads, and fails with one that is wrong', async () => {
+  const { db } = server.context;
+  const answers = await db.scan((selector) =>
+    Promise.all([1, 2, 3].map((n) => selector.select('SELECT CAST(? AS INTEGER) AS "n"', n))),
+  );
+  expect(answers).toEqual([[{ n: 1 }], [{ n: 2 }], [{ n: 3 }]]);
+
+  const failing = db.scan((selector) =>
+    Promise.allSettled(
+      ['Nowhere', 'Nowhere'].map((name) => selector.select(`SELECT 1 FROM "${name}"`)),
+    ),
+  );
+  expect((await failing).map(({ status }) => status)).toEqual(['rejected', 'rejected']);
+});

@@ -21,7 +21,7 @@ export async function findExamplePlace(basics: Basics): Promise<PostalPlace> {
   const { country } = basics.settings.region;
   if (country === BUILT_IN_COUNTRY) return PORTLAND;
   const start = await findMapStart(basics);
-  const near = start ? await importedAround(basics.db.read, start, NEAR_KM, 1) : [];
+  const near = start ? await importedAround(basics.db, start, NEAR_KM, 1) : [];
   return (
     near.find((place) => place.country === country) ??
     (await basics.db.read.postalPlace.findFirst({ where: { country } })) ??

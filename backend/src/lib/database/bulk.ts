@@ -1,11 +1,11 @@
-import type { Database, Transaction } from './database';
+import type { Selector, Transaction } from './database';
 
 /*
  * Prisma spends far longer on each value than the database does. These helpers move many rows as
  * one JSON text instead. Table and column names come from our code, never from a request.
  */
 
-type Dialect = Database['dialect'];
+type Dialect = Selector['dialect'];
 
 /** SQLite has no booleans, so its JSON has 0 and 1. */
 export type SqlBoolean = boolean | 0 | 1;
@@ -30,11 +30,11 @@ const rowsOf = (dialect: Dialect, { table, key }: Omit<Selection, 'values' | 'co
        ) AS "${table}"`;
 
 /** Reads whole rows as the driver gives them: a large number may be text, and a boolean 0 or 1. */
-export const selectRows = <Row>(db: Database, selection: Omit<Selection, 'columns'>) =>
+export const selectRows = <Row>(db: Selector, selection: Omit<Selection, 'columns'>) =>
   db.select<Row>(`SELECT * ${rowsOf(db.dialect, selection)}`, JSON.stringify(selection.values));
 
 /** Reads rows as tuples, in no particular order. Without `tx`, they are the committed ones. */
-export async function selectTuples<Tuple>(db: Database, selection: Selection, tx?: Transaction) {
+export async function selectTuples<Tuple>(db: Selector, selection: Selection, tx?: Transaction) {
   const { columns, values } = selection;
   if (values.length === 0) return [];
   const list =
@@ -54,7 +54,7 @@ interface Grouping extends Omit<Selection, 'columns'> {
 }
 
 /** Reads each key's rows as lists in one order: of their ids, and then of each column. */
-export async function selectColumns<Lists>(db: Database, grouping: Grouping) {
+export async function selectColumns<Lists>(db: Selector, grouping: Grouping) {
   const { columns, key, values } = grouping;
   if (values.length === 0) return new Map<string, Lists>();
   const lists = columns.map((column) =>

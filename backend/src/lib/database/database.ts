@@ -11,19 +11,24 @@ export type Transaction = Reader & {
   afterCommit(effect: () => unknown): void;
 };
 
-/**
- * There are two doors because Prisma's SQLite adapter has one connection: a plain query would
- * join whichever transaction is open, read its uncommitted rows and be undone by its rollback.
- */
-export interface Database {
+export interface Selector {
   dialect: 'sqlite' | 'postgres';
-  /** On read-only connections. */
-  read: Reader;
   /**
    * A read in fixed SQL, with `?` for each value, that goes straight to the driver. For the few
    * places where Prisma's work on a query or a row would outweigh everything else.
    */
   select<Row>(sql: string, ...values: (string | number)[]): Promise<Row[]>;
+}
+
+/**
+ * There are two doors because Prisma's SQLite adapter has one connection: a plain query would
+ * join whichever transaction is open, read its uncommitted rows and be undone by its rollback.
+ */
+export interface Database extends Selector {
+  /** On read-only connections. */
+  read: Reader;
+  /** For a long run of reads, which the database then works on while this thread does too. */
+  scan<Result>(work: (selector: Selector) => Promise<Result>): Promise<Result>;
   /**
    * Always one transaction. `work` may run again after a collision, so keep other effects for
    * `afterCommit`. Never wait on the network in it, and never call `write` from it.

@@ -3,7 +3,14 @@ import { PrismaPg } from '@prisma/adapter-pg';
 import pg from 'pg';
 import { PrismaClient as PostgresClient } from '../../generated/postgres/client';
 import type { PrismaClient } from '../../generated/sqlite/client';
-import { CLIENT_OPTIONS, type Database, type Reader, runEffects, transact } from './database';
+import {
+  CLIENT_OPTIONS,
+  type Database,
+  type Reader,
+  runEffects,
+  type Selector,
+  transact,
+} from './database';
 import { isDeadlock } from './faults';
 import { migrate } from './migrate';
 
@@ -82,13 +89,17 @@ export async function openPostgres(url: string): Promise<Database> {
     keepAliveInitialDelayMillis: SILENCE_TIMEOUT_MS,
   });
   const writer = clientOn(writers);
-
-  return {
+  const selector: Selector = {
     dialect: 'postgres',
-    read: clientOn(readers),
     async select<Row>(sql: string, ...values: unknown[]) {
       return (await readers.query(numberParameters(sql), values)).rows as Row[];
     },
+  };
+
+  return {
+    ...selector,
+    read: clientOn(readers),
+    scan: (work) => work(selector),
     async write(work) {
       for (let tries = 1; ; tries += 1) {
         const committed = await transact(writer, lock, work).catch((error: unknown) => {

@@ -9,11 +9,14 @@ import { PrismaClient } from '../../generated/sqlite/client';
 import { CLIENT_OPTIONS, type Database, runEffects, transact, type Transaction } from './database';
 import { isLockedOut } from './faults';
 import { migrate } from './migrate';
+import { readOnThread } from './sqlite-thread';
 
 export const sqliteFile = (dataDir: string) => join(dataDir, 'home-delivery.db');
 
 const LOCK_WAIT_MS = 2000;
 const LOCK_RETRY_MS = 3;
+/** The system caches the file already, and any write empties a reader's own cache. */
+const SMALL_CACHE = 'cache_size = -2000';
 
 async function prepare(file: string) {
   const connection = new Sqlite(file, { timeout: 30_000 });
@@ -48,9 +51,9 @@ export async function openSqlite(dataDir: string): Promise<Database> {
   // What an account's deletion removes must not stay readable in the file's free pages.
   await writer.$queryRaw`PRAGMA secure_delete = ON`;
   const read = clientOn({ url, readonly: true });
+  await read.$executeRawUnsafe(`PRAGMA ${SMALL_CACHE}`);
   const direct = new Sqlite(url, { readonly: true });
-  // The system caches the file already, and the index reads most of it only once.
-  direct.pragma('cache_size = -2000');
+  direct.pragma(SMALL_CACHE);
   const statements = new LRUCache<string, Sqlite.Statement>({
     max: 100,
     memoMethod: (sql) => direct.prepare(sql),
@@ -80,6 +83,7 @@ export async function openSqlite(dataDir: string): Promise<Database> {
     read,
     select: <Row>(sql: string, ...values: unknown[]) =>
       new Promise<Row[]>((resolve) => resolve(statements.memo(sql).all(...values) as Row[])),
+    scan: (work) => readOnThread({ file: url, cacheSetting: SMALL_CACHE }, work),
     async write(work) {
       const giveUpAt = performance.now() + LOCK_WAIT_MS;
       return runEffects(await oneAtATime(() => transactWhenFree(work, giveUpAt)));

@@ -30,7 +30,7 @@ const surestFirst = (a: PostalRow, b: PostalRow) =>
 async function placesOfCode({ db, atlas }: Sources, code: string, country: string) {
   const keys = postalCodeKeys(code, country);
   if (keys.length === 0) return [];
-  let rows = await importedWithKeys(db.read, country, keys);
+  let rows = await importedWithKeys(db, country, keys);
   if (rows.length === 0 && country === BUILT_IN_COUNTRY) {
     rows = (await atlas.builtInCodes()).withKeys(keys);
   }
@@ -41,7 +41,7 @@ async function placesOfCode({ db, atlas }: Sources, code: string, country: strin
 async function placesNear({ db, atlas }: Sources, point: Point) {
   const builtIn = await atlas.builtInCodes();
   for (const radiusKm of SEARCH_RADII_KM) {
-    const imported = await importedAround(db.read, point, radiusKm, MAX_NEARBY_PLACES);
+    const imported = await importedAround(db, point, radiusKm, MAX_NEARBY_PLACES);
     const isImported = ({ country, postalCode }: PostalRow) =>
       imported.some((row) => row.country === country && row.postalCode === postalCode);
     const rows = [...imported, ...builtIn.around(point, radiusKm).filter((row) => !isImported(row))]
