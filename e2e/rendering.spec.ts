@@ -1,3 +1,4 @@
+import type { Route } from '@playwright/test';
 import { expect, test } from './support/fixtures';
 import { button, shown } from './support/locators';
 
@@ -40,4 +41,34 @@ test("a page's code is there before it is opened", async ({ page, customer }) =>
   const checkout = page.waitForRequest('**/js/web/checkout-*.js');
   await page.goto('/');
   expect((await (await checkout).response()).ok()).toBe(true);
+});
+
+test('a list under another page draws no more rows, and keeps its place', async ({
+  page,
+  world,
+  customer,
+}) => {
+  await customer.address();
+  const products = Array.from({ length: 100 }, (_, index) => ({ name: `Item ${100 + index}` }));
+  const store = await world.store({ products });
+  await page.goto(`/stores/${store.id}`);
+  await button(page, 'Add Item 110').click();
+  const stepper = button(page, 'One more Item 110');
+  await expect(stepper).toBeInViewport();
+
+  await button(page, /^View cart/).click();
+  await expect(button(page, /^Checkout/)).toBeVisible();
+  await expect(page.getByText('Item 150')).toHaveCount(0);
+  await page.goBack();
+  await expect(stepper).toBeInViewport();
+});
+
+test('a page whose code is slow to come shows that it is loading', async ({ page, customer }) => {
+  await customer.address();
+  const held = new Promise<Route>((resolve) => void page.route('**/js/web/profile-*.js', resolve));
+  await page.goto('/');
+  await page.getByRole('tab', { name: 'Profile' }).click();
+  await expect(page.locator('body')).toMatchAriaSnapshot('- text: Loading');
+  await (await held).continue();
+  await expect(button(page, /^Edit profile/)).toBeVisible();
 });

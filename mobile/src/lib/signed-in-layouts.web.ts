@@ -4,8 +4,13 @@ import { ignore } from './ignore';
 /** Lets the first page draw and fetch its data undisturbed. */
 const HEAD_START_MS = 1000;
 
+/** Home comes with them, since most launches lead to it or to a page that lies over it. */
 export const loadSignedInLayouts = () =>
-  Promise.all([import('@/app/(app)/_layout'), import('@/app/(app)/(tabs)/_layout')]);
+  Promise.all([
+    import('@/app/(app)/_layout'),
+    import('@/app/(app)/(tabs)/_layout'),
+    import('@/app/(app)/(tabs)/index'),
+  ]);
 
 async function loadEachPage() {
   for (const file of routeFiles.keys()) await routeFiles(file);

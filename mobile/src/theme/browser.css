@@ -5,9 +5,56 @@ html {
   -webkit-tap-highlight-color: transparent;
 }
 
-/* A tab that was left is only covered by the next. This keeps its layout, and stops its painting. */
-[aria-hidden='true'] main {
+.deck {
+  position: relative;
+  z-index: 0;
+  flex: 1;
+}
+
+.deck-page {
+  position: absolute;
+  inset: 0;
+  display: flex;
+  flex-direction: column;
+  contain: strict;
+}
+
+/* It keeps its layout, but is not painted, and neither a key nor a screen reader reaches it. */
+.deck-covered {
+  z-index: -1;
   content-visibility: hidden;
+}
+
+@supports not (content-visibility: hidden) {
+  .deck-covered {
+    visibility: hidden;
+  }
+}
+
+/* The app, or a page, whose code is still on its way. A quick one never shows this. */
+#root:empty::after,
+.deck-page:empty::after,
+.awaiting-code::after {
+  content: '';
+  content: '' / 'Loading';
+  margin: auto;
+  width: 28px;
+  height: 28px;
+  border: 3px solid var(--muted, GrayText);
+  border-top-color: transparent;
+  border-radius: 50%;
+  opacity: 0;
+  animation: spin-late 900ms linear 400ms infinite;
+}
+
+@keyframes spin-late {
+  from {
+    opacity: 1;
+  }
+  to {
+    opacity: 1;
+    rotate: 1turn;
+  }
 }
 
 body :focus-visible {

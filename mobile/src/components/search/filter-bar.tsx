@@ -78,14 +78,16 @@ export function FilterBar({ place, criteria, onRefine }: FilterBarProps) {
         )}
       </Rail>
       {/* Each opening starts a new draft from the filters that are on. */}
-      <FilterSheet
-        key={sheet.opening}
-        visible={sheet.isOpen}
-        place={place}
-        criteria={criteria}
-        onApply={onRefine}
-        onClose={() => setSheet({ ...sheet, isOpen: false })}
-      />
+      {sheet.opening > 0 && (
+        <FilterSheet
+          key={sheet.opening}
+          visible={sheet.isOpen}
+          place={place}
+          criteria={criteria}
+          onApply={onRefine}
+          onClose={() => setSheet({ ...sheet, isOpen: false })}
+        />
+      )}
     </>
   );
 }

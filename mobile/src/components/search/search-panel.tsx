@@ -1,6 +1,6 @@
 import { activeFilters, type Point } from '@home-delivery/core';
 import ListChecks from 'lucide-react-native/icons/list-checks';
-import { useDeferredValue, useRef, useState } from 'react';
+import { type ComponentProps, useDeferredValue, useRef, useState } from 'react';
 import { type TextInput, View } from 'react-native';
 import { Chip } from '@/components/ui/chip';
 import { IconButton } from '@/components/ui/icon-button';
@@ -8,7 +8,7 @@ import { Rail } from '@/components/ui/rail';
 import { SearchField } from '@/components/ui/search-field';
 import { useSearchCriteria } from '@/hooks/use-search-criteria';
 import type { Criteria } from '@/lib/search/criteria';
-import { joinList } from '@/lib/search/search-text';
+import { joinList, type readSearchText } from '@/lib/search/search-text';
 import { recordSearch, useRecentSearches } from '@/services/recent-searches';
 import { useNearbyStores } from '@/services/stores';
 import { FilterBar } from './filter-bar';
@@ -32,6 +32,29 @@ function ListItems({ items, onChange }: { items: string[]; onChange: (text: stri
   );
 }
 
+interface FindingsProps extends ComponentProps<typeof SearchStart> {
+  asked: ReturnType<typeof readSearchText>;
+  criteria: Required<Criteria>;
+  onChangeText: (text: string) => void;
+}
+
+function Findings({ asked, criteria, onChangeText, ...start }: FindingsProps) {
+  const { place, onRefine } = start;
+  if (asked.kind === 'refused') return null;
+  if (asked.kind === 'list') {
+    return <ShoppingList place={place} items={asked.items} onChangeText={onChangeText} />;
+  }
+  if (!isAsking(criteria)) return <SearchStart {...start} />;
+  return (
+    <SearchResults
+      place={place}
+      criteria={criteria}
+      onRefine={onRefine}
+      onChangeText={onChangeText}
+    />
+  );
+}
+
 /** One field for a store, a product or a whole list. What shows under it follows what it holds. */
 export function SearchPanel({ place }: { place: Point }) {
   const { text, setText, asked, criteria, refine } = useSearchCriteria();
@@ -42,7 +65,8 @@ export function SearchPanel({ place }: { place: Point }) {
   useNearbyStores(place);
 
   // A chip or a key shows at once, and the heavier results follow in a render of their own.
-  const shown = { asked: useDeferredValue(asked), criteria: useDeferredValue(criteria) };
+  const shownAsked = useDeferredValue(asked);
+  const shownCriteria = useDeferredValue(criteria);
   const writeList = () => setWritingList(true);
   function submit(query: string) {
     setText(query);
@@ -76,26 +100,16 @@ export function SearchPanel({ place }: { place: Point }) {
         )}
         {asked.kind === 'list' && <ListItems items={asked.items} onChange={setText} />}
       </View>
-      {shown.asked.kind === 'list' && (
-        <ShoppingList place={place} items={shown.asked.items} onChangeText={setText} />
-      )}
-      {shown.asked.kind === 'words' &&
-        (isAsking(shown.criteria) ? (
-          <SearchResults
-            place={place}
-            criteria={shown.criteria}
-            onRefine={refine}
-            onChangeText={setText}
-          />
-        ) : (
-          <SearchStart
-            place={place}
-            recent={recent}
-            onSearch={submit}
-            onRefine={refine}
-            onWriteList={writeList}
-          />
-        ))}
+      <Findings
+        place={place}
+        asked={shownAsked}
+        criteria={shownCriteria}
+        recent={recent}
+        onSearch={submit}
+        onRefine={refine}
+        onChangeText={setText}
+        onWriteList={writeList}
+      />
       <ListSheet visible={isWritingList} onSearch={submit} onClose={() => setWritingList(false)} />
     </>
   );

@@ -1,4 +1,5 @@
 import { type PropsWithChildren, useEffect, useState } from 'react';
+import { View } from 'react-native';
 import { ignore } from '@/lib/ignore';
 import { loadSignedInLayouts } from '@/lib/signed-in-layouts';
 import { useSignedIn } from '@/stores/session';
@@ -11,7 +12,7 @@ function LoadLayouts({ setLoaded }: { setLoaded: (isLoaded: true) => void }) {
       .catch(ignore)
       .then(() => setLoaded(true));
   }, [setLoaded]);
-  return null;
+  return <View className="awaiting-code flex-1" />;
 }
 
 /**

@@ -2,6 +2,7 @@ import { DarkTheme, DefaultTheme, Stack, ThemeProvider } from 'expo-router';
 import type { ComponentProps } from 'react';
 import { Platform } from 'react-native';
 import { useColors, useScheme } from '@/theme/use-colors';
+import { PageDeck } from './page-deck';
 
 /** A stack whose pages draw their own bars, on the page colour while one is loading. */
 export function PageStack(props: ComponentProps<typeof Stack>) {
@@ -9,7 +10,11 @@ export function PageStack(props: ComponentProps<typeof Stack>) {
   const colors = { ...base.colors, background: useColors().page };
   return (
     <ThemeProvider value={{ ...base, colors }}>
-      <Stack screenOptions={{ headerShown: false }} {...props} />
+      <Stack
+        screenOptions={{ headerShown: false }}
+        layout={(deck) => <PageDeck {...deck} />}
+        {...props}
+      />
     </ThemeProvider>
   );
 }

@@ -9,6 +9,7 @@ import User from 'lucide-react-native/icons/user-round';
 import type { ComponentProps } from 'react';
 import { View } from 'react-native';
 import Animated, { useAnimatedStyle, withSpring } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { BrandGradient } from '@/components/ui/brand-gradient';
 import { CountBadge } from '@/components/ui/count-badge';
 import { Icon } from '@/components/ui/icon';
@@ -19,7 +20,10 @@ import { plural } from '@/lib/plural';
 import { useCartSummary } from '@/stores/cart';
 import { motion } from '@/theme/motion';
 
-type TabBarProps = Parameters<NonNullable<ComponentProps<typeof Tabs>['tabBar']>>[0];
+type TabBarProps = Pick<
+  Parameters<NonNullable<ComponentProps<typeof Tabs>['layout']>>[0],
+  'state' | 'navigation'
+>;
 
 function TabLabel({ label, isActive }: { label: string; isActive?: boolean }) {
   // Five labels share one line, so they grow less than other text.
@@ -84,7 +88,8 @@ function CartButton() {
   );
 }
 
-export function TabBar({ state, navigation, insets }: TabBarProps) {
+export function TabBar({ state, navigation }: TabBarProps) {
+  const insets = useSafeAreaInsets();
   const page = state.routes[state.index]?.name.split('/')[0];
   // The takeaway map is a part of Home.
   const activeTab = page === 'map' ? 'index' : page;

@@ -3,8 +3,8 @@ import { useCallback, useRef } from 'react';
 
 const isOnShow = (element: unknown): element is HTMLElement =>
   element instanceof HTMLElement &&
-  element.offsetParent !== null &&
-  element.closest('[aria-hidden=true]') === null;
+  element.closest('[aria-hidden=true]') === null &&
+  element.offsetParent !== null;
 
 function focusTitle() {
   const title = [...document.querySelectorAll('h1')].find(isOnShow);

@@ -2,6 +2,7 @@ import { Tabs } from 'expo-router/js-tabs';
 import { Platform, View } from 'react-native';
 import { AddressSwitcher } from '@/components/addresses/address-switcher';
 import { NotificationBell } from '@/components/notifications/notification-bell';
+import { PageDeck } from '@/components/session/page-deck';
 import { TabBar } from '@/components/shell/tab-bar';
 import { TopBar } from '@/components/shell/top-bar';
 
@@ -18,7 +19,13 @@ export default function TabsLayout() {
       <Tabs
         backBehavior={BACK_BEHAVIOR}
         screenOptions={{ headerShown: false }}
-        tabBar={(props) => <TabBar {...props} />}
+        tabBar={() => null}
+        layout={(tabs) => (
+          <>
+            <PageDeck {...tabs} />
+            <TabBar state={tabs.state} navigation={tabs.navigation} />
+          </>
+        )}
       />
     </View>
   );
