@@ -1,8 +1,11 @@
 import { defineConfig } from 'vitest/config';
 
-const onDatabase = (dialect: string, include: string[]) => ({
+/** These come out the same on either database, so once is enough. */
+const NO_POSTGRES = '**/{hours,import-prices,misspellings,pickup-slots,released-formats}.test.ts';
+
+const onDatabase = (dialect: string, include: string[], exclude: string[] = []) => ({
   extends: true as const,
-  test: { name: dialect, include, env: { TEST_DIALECT: dialect } },
+  test: { name: dialect, include, exclude, env: { TEST_DIALECT: dialect } },
 });
 
 export default defineConfig({
@@ -17,7 +20,13 @@ export default defineConfig({
       { extends: true, test: { name: 'core', include: ['packages/core/tests/**/*.test.ts'] } },
       onDatabase('sqlite', ['{backend,demo,cli}/tests/**/*.test.ts']),
       ...(process.env.TEST_POSTGRES_URL
-        ? [onDatabase('postgres', ['backend/tests/**/*.test.ts', 'cli/tests/faults/*.test.ts'])]
+        ? [
+            onDatabase(
+              'postgres',
+              ['backend/tests/**/*.test.ts', 'cli/tests/faults/*.test.ts'],
+              [NO_POSTGRES],
+            ),
+          ]
         : []),
     ],
   },

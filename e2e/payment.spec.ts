@@ -97,10 +97,11 @@ test('two tabs share one cart, and pay for it once', async ({ page, context, cus
   for (const tab of [page, other]) await expect(button(tab, 'Pay $22.90')).toBeEnabled();
 
   // Both tabs press Pay at one agreed moment, before either can hear of the other.
+  const buttons = await Promise.all([page, other].map((tab) => payButton(tab).elementHandle()));
   const moment = Date.now() + 300;
   const pressAt = (pay: HTMLElement, at: number) =>
     void setTimeout(() => pay.click(), at - Date.now());
-  await Promise.all([page, other].map((tab) => payButton(tab).evaluate(pressAt, moment)));
+  await Promise.all(buttons.map((pay) => pay.evaluate(pressAt, moment)));
 
   for (const tab of [page, other]) await expect(tab).toHaveURL('/orders');
   expect(await ordersOf(customer)).toMatchObject([{ totalMinor: 2290 }]);

@@ -1,5 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { hasRealData, realData } from '@home-delivery/backend/tests/support/real-data';
+import { readAllPages } from '@home-delivery/core';
 import { ordersOf } from './support/cart';
 import { expect, test } from './support/fixtures';
 import { button, field, shown } from './support/locators';
@@ -19,16 +20,8 @@ const NAMES = {
   alcohol: ['beers', 0],
 };
 
-async function allStores({ api }) {
-  const stores = [];
-  let cursor;
-  do {
-    const page = await api.listStores({ query: { ...CENTRE, limit: 100, cursor } });
-    stores.push(...page.items);
-    cursor = page.nextCursor;
-  } while (cursor);
-  return stores;
-}
+const allStores = ({ api }) =>
+  readAllPages((page) => api.listStores({ query: { ...CENTRE, ...page } }));
 
 /** Ten real names for each store, saved as a Finnish spreadsheet would. */
 function productFile(stores) {

@@ -2,7 +2,6 @@ import { termsOf } from '@home-delivery/core';
 import { expect, test } from 'vitest';
 import { centreOf, generateCatalogue, loadCatalogue, SIZES } from '../../bench/catalogue';
 import { readTable } from '../../bench/names';
-import { postgresUrl } from './support/databases';
 import { hasRealData } from './support/real-data';
 import { serverForFile } from './support/server';
 
@@ -10,8 +9,7 @@ const server = serverForFile();
 
 const stemsOf = (text) => termsOf(text).map(({ stem }) => stem);
 
-// Searching reads only memory, so one database is enough.
-test.skipIf(!hasRealData || postgresUrl)(
+test.skipIf(!hasRealData)(
   '95% of real misspellings find their word in the first five of 2,000 stores',
   async () => {
     const catalogue = generateCatalogue(SIZES.town, 1);
@@ -41,5 +39,4 @@ test.skipIf(!hasRealData || postgresUrl)(
     expect(pairs.length).toBeGreaterThan(100);
     expect(missed.length / pairs.length, missed.join(', ')).toBeLessThanOrEqual(0.05);
   },
-  180_000,
 );

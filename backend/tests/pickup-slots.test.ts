@@ -4,7 +4,6 @@ import OpeningHours from 'opening_hours';
 import { describe, expect, test } from 'vitest';
 import { isReadableHours } from '../src/services/catalog/wall-clock';
 import { slotTimes } from '../src/services/pickup/slots';
-import { postgresUrl } from './support/databases';
 import { hasRealData, realData } from './support/real-data';
 
 const timeZone = 'Europe/Helsinki';
@@ -56,19 +55,15 @@ function checkOverClockChanges(hours: string) {
   }
 }
 
-// No database is involved, so once is enough.
-describe.skipIf(postgresUrl)(
-  'over a clock change, the slots are just the open quarter hours',
-  () => {
-    test.each(['24/7', 'Sa 20:00-05:00', 'Su 03:30-09:10', 'Mo-Su 11:00-14:00,17:00-24:00'])(
-      'of %s',
-      checkOverClockChanges,
-    );
+describe('over a clock change, the slots are just the open quarter hours', () => {
+  test.each(['24/7', 'Sa 20:00-05:00', 'Su 03:30-09:10', 'Mo-Su 11:00-14:00,17:00-24:00'])(
+    'of %s',
+    checkOverClockChanges,
+  );
 
-    test.skipIf(!hasRealData)("of all of Helsinki's opening hours", () => {
-      const all = readFileSync(realData('helsinki/opening_hours.txt'), 'utf8').trim().split('\n');
-      expect(all.length).toBeGreaterThan(300);
-      all.forEach(checkOverClockChanges);
-    });
-  },
-);
+  test.skipIf(!hasRealData)("of all of Helsinki's opening hours", () => {
+    const all = readFileSync(realData('helsinki/opening_hours.txt'), 'utf8').trim().split('\n');
+    expect(all.length).toBeGreaterThan(300);
+    all.forEach(checkOverClockChanges);
+  });
+});

@@ -1,6 +1,6 @@
-import { appendFileSync, mkdtempSync, rmSync } from 'node:fs';
-import { tmpdir } from 'node:os';
+import { appendFileSync } from 'node:fs';
 import { join } from 'node:path';
+import { scratchFolder } from '@home-delivery/backend/tests/support/files';
 import ky from 'ky';
 import { describe, expect, it, onTestFinished } from 'vitest';
 import { answerGatewayPage, startTestGateway } from './support/gateway';
@@ -69,9 +69,7 @@ describe('the stand-in gateway', () => {
   });
 
   it('refunds after a crash, once, and never more than it took', async () => {
-    const folder = mkdtempSync(join(tmpdir(), 'gateway-'));
-    onTestFinished(() => rmSync(folder, { recursive: true }));
-    const ledgerFile = join(folder, 'ledger.jsonl');
+    const ledgerFile = join(scratchFolder(), 'ledger.jsonl');
     await (await start({ ledgerFile })).charge('a');
     appendFileSync(ledgerFile, '\n{"charge":{"re');
 

@@ -1,16 +1,12 @@
+import { connectSocket } from '@home-delivery/backend/tests/support/orders';
 import { distanceKm } from '@home-delivery/core';
-import { io } from 'socket.io-client';
 import { describe, expect, it, onTestFinished } from 'vitest';
 import { sharedDemo, startTestDemo } from './support/demo';
 import { HOME, newShopper } from './support/shopper';
 
 const QUICK = 0.01;
 
-function connect(demo, token) {
-  const socket = io(demo.url(), { auth: { token }, transports: ['websocket'], forceNew: true });
-  onTestFinished(() => void socket.close());
-  return new Promise((resolve) => socket.once('connect', () => resolve(socket)));
-}
+const connect = async (demo, token) => (await connectSocket({ origin: demo.url() }, token)).socket;
 
 describe('the stand-in store and agent', () => {
   const demo = sharedDemo({ pace: QUICK });

@@ -37,7 +37,7 @@ export function shopForFile(
 }
 
 type StoreWithProducts = Pick<Awaited<ReturnType<typeof addStore>>, 'id' | 'products'>;
-export type Basket = CheckoutRequest['stores'][number];
+type Basket = CheckoutRequest['stores'][number];
 
 /** A store that sells milk at 1000, unless told otherwise. */
 export const addShop = (server: TestServer, given: Parameters<typeof addStore>[1] = {}) =>

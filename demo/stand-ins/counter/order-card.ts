@@ -1,4 +1,9 @@
-import type { Message, OrderStatus, PartnerOrder } from '@home-delivery/core';
+import {
+  MAX_MESSAGE_LENGTH,
+  type Message,
+  type OrderStatus,
+  type PartnerOrder,
+} from '@home-delivery/core';
 import { html } from '../web/html';
 import { button, form } from './forms';
 
@@ -81,7 +86,12 @@ function deliverySide(
     ${form(
       id,
       html`<label class="grow">
-          Message to the customer<input name="text" required maxlength="500" autocomplete="off" />
+          Message to the customer<input
+            name="text"
+            required
+            maxlength="${MAX_MESSAGE_LENGTH}"
+            autocomplete="off"
+          />
         </label>
         ${button('say', 'Send')}`,
     )}`;

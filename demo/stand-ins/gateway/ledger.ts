@@ -3,7 +3,7 @@ import { sum } from '@home-delivery/core';
 import { CARDS } from './cards';
 import { openJournal } from './journal';
 
-export interface ChargeRequest {
+interface ChargeRequest {
   customer: string;
   methodId: string;
   amountMinor: number;
@@ -18,7 +18,7 @@ export interface Charge extends ChargeRequest {
   pageId: string;
 }
 
-export interface Refund {
+interface Refund {
   ref: string;
   chargeRef: string;
   amountMinor: number;

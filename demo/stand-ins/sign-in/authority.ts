@@ -18,7 +18,7 @@ export interface Grant {
 }
 
 /** What an operator gets from registering the app with the providers. */
-export interface Registration {
+interface Registration {
   clientId: string;
   secret: string;
   teamId: string;

@@ -2,7 +2,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { buildGateway, type GatewayOptions } from '../../stand-ins/gateway/gateway';
 
 export const GATEWAY_FAULTS = ['slow', 'down', 'nonsense', 'drop-reply', 'late'] as const;
-export type GatewayFault = (typeof GATEWAY_FAULTS)[number];
+type GatewayFault = (typeof GATEWAY_FAULTS)[number];
 
 /**
  * The stand-in gateway on a loopback port, with switches that make it misbehave:

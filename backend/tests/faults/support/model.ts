@@ -1,6 +1,6 @@
 // What the contract says should happen, as simply as it can be said. It imports none of our rules.
 
-export interface ModelOrder {
+interface ModelOrder {
   id: string;
   isTakeaway: boolean;
   byCard: boolean;

@@ -11,7 +11,7 @@ import { type Acknowledged, checkLedger } from './ledger';
 import { PATIENTLY, seededChance, times } from './run';
 
 /** A server in this process or in another. */
-export type Reachable = Pick<TestServer, 'apiWith' | 'storeSystem' | 'deliverySystem'>;
+type Reachable = Pick<TestServer, 'apiWith' | 'storeSystem' | 'deliverySystem'>;
 
 const METHODS = ['test-ok', 'test-ok', 'test-ok', 'test-declined', HANDOVER];
 const SHOPPERS = 24;

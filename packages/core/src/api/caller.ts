@@ -18,7 +18,7 @@ type Call<R extends Route> =
 
 export type Api = { [Name in RouteName]: Call<Routes[Name]> };
 
-export interface ApiOptions {
+interface ApiOptions {
   /** The server's address, without `/api`. */
   origin: () => string;
   token?: () => string | null | undefined;

@@ -18,7 +18,7 @@ export const categorySchema = z.enum(CATEGORIES);
 export type Category = z.output<typeof categorySchema>;
 
 export const MAX_QUERY_LENGTH = 200;
-export const MAX_PRODUCTS_PER_CALL = 5000;
+const MAX_PRODUCTS_PER_CALL = 5000;
 
 export const storeSchema = z.object({
   id: z.string(),

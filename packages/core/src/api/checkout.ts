@@ -77,7 +77,7 @@ export const checkoutProblemSchema = z.object({
 });
 export type CheckoutProblem = z.output<typeof checkoutProblemSchema>;
 
-export const pricesSchema = z.array(z.object({ productId: z.string(), priceMinor: z.int() }));
+const pricesSchema = z.array(z.object({ productId: z.string(), priceMinor: z.int() }));
 
 export const quoteSchema = z.object({
   orders: z.array(

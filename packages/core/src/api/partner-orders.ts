@@ -22,7 +22,7 @@ import {
 import { addressCopySchema } from './places';
 import { route } from './route';
 
-export const MAX_FEED_WAIT_SECONDS = 60;
+const MAX_FEED_WAIT_SECONDS = 60;
 
 export const partnerOrderSchema = orderSchema
   .pick({

@@ -1,7 +1,6 @@
 import { z } from 'zod';
 
-export const fieldErrorSchema = z.object({ pointer: z.string(), detail: z.string() });
-export type FieldError = z.output<typeof fieldErrorSchema>;
+const fieldErrorSchema = z.object({ pointer: z.string(), detail: z.string() });
 
 /** RFC 9457 problem details. Some codes add members, such as `prices`, `problems` or `groupId`. */
 export const problemSchema = z.looseObject({

@@ -94,8 +94,7 @@ export const listPlanSchema = z.object({
 });
 export type ListPlan = z.output<typeof listPlanSchema>;
 
-export const recentSearchSchema = z.object({ query: z.string(), at: instant });
-export type RecentSearch = z.output<typeof recentSearchSchema>;
+const recentSearchSchema = z.object({ query: z.string(), at: instant });
 
 export const searchRoutes = {
   listStores: route({

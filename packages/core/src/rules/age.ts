@@ -2,7 +2,7 @@
  * Whole years between two `YYYY-MM-DD` dates. Comparing month and day as text makes someone born
  * on 29 February a year older on 1 March in other years, where date libraries say 28 February.
  */
-export function ageOn(today: string, dateOfBirth: string): number {
+function ageOn(today: string, dateOfBirth: string): number {
   const years = Number(today.slice(0, 4)) - Number(dateOfBirth.slice(0, 4));
   return today.slice(5) >= dateOfBirth.slice(5) ? years : years - 1;
 }

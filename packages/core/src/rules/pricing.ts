@@ -4,7 +4,7 @@ import { percentOf, splitInProportion, sum } from './money';
 export type Tip = { percent: number } | { amountMinor: number };
 
 export const TIP_PERCENTS = [5, 10, 15] as const;
-export const MAX_TIP_PERCENT = 50;
+const MAX_TIP_PERCENT = 50;
 
 export interface PricedLine {
   qty: number;
@@ -18,7 +18,7 @@ export interface StoreBasket {
   lines: readonly PricedLine[];
 }
 
-export interface OrderPrice {
+interface OrderPrice {
   storeId: string;
   subtotalMinor: number;
   deliveryFeeMinor: number;
@@ -26,7 +26,7 @@ export interface OrderPrice {
   totalMinor: number;
 }
 
-export interface CartPrice {
+interface CartPrice {
   orders: OrderPrice[];
   totalMinor: number;
   /** The largest custom tip that this cart allows. */
