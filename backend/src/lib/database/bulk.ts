@@ -75,13 +75,13 @@ export async function selectColumns<Lists>(db: Selector, grouping: Grouping) {
   );
 }
 
-/** Inserts rows, or overwrites those with the same key. Every row has the columns of the first. */
-export async function upsertRows(
+/** Every row has the columns of the first. */
+export async function insertRows(
   dialect: Dialect,
   tx: Transaction,
   table: string,
   rows: readonly object[],
-  key: readonly string[] = ['id'],
+  onConflict = '',
 ) {
   if (!rows[0]) return;
   const columns = Object.keys(rows[0]);
@@ -89,12 +89,25 @@ export async function upsertRows(
     dialect === 'sqlite'
       ? `${columns.map((name) => `value ->> '${name}'`).join(', ')} FROM jsonb_each(?) WHERE true`
       : `${quoted(columns)} FROM json_populate_recordset(NULL::"${table}", $1::json)`;
-  const changes = columns
+  // A key that is left out reads as null, and takes no time.
+  const filled = columns.filter((name) => rows.some((row) => Reflect.get(row, name) !== null));
+  await tx.$executeRawUnsafe(
+    `INSERT INTO "${table}" (${quoted(columns)}) SELECT ${source} ${onConflict}`,
+    JSON.stringify(rows, filled),
+  );
+}
+
+/** Inserts rows, or overwrites those with the same key. For new rows, `insertRows` is quicker. */
+export function upsertRows(
+  dialect: Dialect,
+  tx: Transaction,
+  table: string,
+  rows: readonly object[],
+  key: readonly string[] = ['id'],
+) {
+  const changes = Object.keys(rows[0] ?? {})
     .filter((name) => !key.includes(name))
     .map((name) => `"${name}" = excluded."${name}"`);
-  await tx.$executeRawUnsafe(
-    `INSERT INTO "${table}" (${quoted(columns)}) SELECT ${source}
-     ON CONFLICT (${quoted(key)}) DO UPDATE SET ${changes.join(', ')}`,
-    JSON.stringify(rows),
-  );
+  const onConflict = `ON CONFLICT (${quoted(key)}) DO UPDATE SET ${changes.join(', ')}`;
+  return insertRows(dialect, tx, table, rows, onConflict);
 }

@@ -41,7 +41,7 @@ const BATCH_SIZE = 2000;
 /** Longer than another process waits between its tries for SQLite's write lock. */
 const PAUSE_MS = 5;
 
-/** Writes in short transactions, with a pause after each in which orders get their turn. */
+/** Writes in short transactions. SQLite has one writer, so a pause after each gives orders a turn. */
 export async function writeInBatches<Item>(
   { db }: Basics,
   items: readonly Item[],
@@ -51,7 +51,7 @@ export async function writeInBatches<Item>(
   for (let start = 0; start < items.length; start += BATCH_SIZE) {
     const tally = await db.write((tx) => write(tx, items.slice(start, start + BATCH_SIZE)));
     total = addTallies(total, tally);
-    await sleep(PAUSE_MS);
+    if (db.dialect === 'sqlite') await sleep(PAUSE_MS);
   }
   return total;
 }

@@ -1,5 +1,5 @@
 import type { ProductInput } from '@home-delivery/core';
-import { selectTuples, type SqlBoolean, upsertRows } from '../../lib/database/bulk';
+import { insertRows, selectTuples, type SqlBoolean, upsertRows } from '../../lib/database/bulk';
 import { takeNumbers } from '../../lib/database/counter';
 import type { Transaction } from '../../lib/database/database';
 import { conflict, invalid, notFound } from '../../lib/errors';
@@ -122,18 +122,24 @@ export async function writeProducts(
   const isWholeMenu = stored.size === productCount && changes.every((sent) => sent.section);
   const isReordered =
     isWholeMenu && rows.some((row, index) => row.position <= (rows[index - 1]?.position ?? 0));
-  await placeLast(tx, isReordered ? rows : rows.filter((row) => !stored.has(row.id)));
+  const created = rows.filter((row) => !stored.has(row.id));
+  await placeLast(tx, isReordered ? rows : created);
 
-  const changed = rows.filter((row) => {
+  const updated = rows.filter((row) => {
     const before = stored.get(row.id);
-    return !before || !isUnchanged(before, row);
+    return before && !isUnchanged(before, row);
   });
+  const changed = [...created, ...updated];
   if (changed.length > 0) {
     await stampProducts(writer, tx, [...new Set(changed.map((row) => row.storeId))]);
-    await upsertRows(writer.db.dialect, tx, 'Product', changed);
+    await insertRows(writer.db.dialect, tx, 'Product', created);
+    await upsertRows(writer.db.dialect, tx, 'Product', updated);
   }
-  const created = rows.length - stored.size;
-  return { created, updated: changed.length - created, unchanged: rows.length - changed.length };
+  return {
+    created: created.length,
+    updated: updated.length,
+    unchanged: rows.length - changed.length,
+  };
 }
 
 /** Creates products or changes the fields that are given. Quickest when grouped by store. */

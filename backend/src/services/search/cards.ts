@@ -1,8 +1,8 @@
 import {
   deliversAt,
   deliveryFeeMinor,
-  estimatedMinutes,
   type ListedStore,
+  listedMinutes,
   type Product,
 } from '@home-delivery/core';
 import type { Context } from '../../context';
@@ -12,10 +12,8 @@ import { FLAG } from '../catalog/shelf';
 import type { IndexedStore } from '../catalog/store-index';
 import type { Candidate } from './viewpoint';
 
-export function etaMinutesOf({ store, distanceKm }: Candidate, forPickup: boolean) {
-  const fulfilment = forPickup || !deliversAt(store, distanceKm) ? 'takeaway' : 'standard';
-  return estimatedMinutes(fulfilment, store.prepMinutes, distanceKm);
-}
+export const etaMinutesOf = ({ store, distanceKm }: Candidate, forPickup: boolean) =>
+  listedMinutes(store, distanceKm, forPickup);
 
 type Details = [id: string, description: string | null, imageUrl: string | null];
 
