@@ -13,7 +13,7 @@ const ENDPOINTS = {
   revoke: `${ISSUER}/auth/revoke`,
 };
 
-export interface AppleCredentials {
+interface AppleCredentials {
   clientId: string;
   teamId: string;
   keyId: string;

@@ -6,7 +6,7 @@ import type { Handshake } from './provider';
 
 export const PROVIDER_TIMEOUT_MS = 8000;
 
-export interface Endpoints {
+interface Endpoints {
   /** A path is on the server that the customer is signing in to. */
   authorize: string;
   token: string;

@@ -1,9 +1,9 @@
 import type { Database } from '../../lib/database/database';
 import { OperatorError } from '../../lib/errors';
 
-export type Owner = 'demo' | 'serve';
+type Owner = 'demo' | 'serve';
 
-export const OWNER_FACT = 'owner';
+const OWNER_FACT = 'owner';
 
 const REFUSALS: Record<Owner, string> = {
   serve:

@@ -7,7 +7,7 @@ const BATCH_SIZE = 2000;
 
 export type Stage = 'Checking' | 'Saving';
 
-export interface ImportOptions {
+interface ImportOptions {
   dryRun?: boolean;
   onProgress?: (stage: Stage, fraction: number) => void;
 }

@@ -12,7 +12,7 @@ export interface KnownStore extends StoreHistory {
 }
 
 /** A product, by its `id`, ranked by how often and then how lately it was bought. */
-export interface Purchase extends Rank {
+interface Purchase extends Rank {
   storeId: string;
   /** How many orders had it. */
   times: number;

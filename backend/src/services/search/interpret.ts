@@ -4,7 +4,7 @@ import type { StoreIndex } from '../catalog/store-index';
 import { Matcher, MAX_READINGS, type Reading } from './matcher';
 import { byLikelihood, correctionsOf } from './spelling';
 
-export interface Interpretation {
+interface Interpretation {
   matcher: Matcher;
   correctedQuery: string | null;
   suggestedQuery: string | null;

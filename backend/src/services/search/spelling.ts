@@ -1,7 +1,7 @@
 import { isNumber, type Term, type Word } from '@home-delivery/core';
 import { type KnownWord, letterBits, type Lexicon } from '../catalog/lexicon';
 
-export interface Correction {
+interface Correction {
   word: Word;
   typos: number;
   /** Orders corrections with the same number of typos. Lower is likelier. */
