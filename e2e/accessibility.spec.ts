@@ -1,27 +1,29 @@
-import { expect, violationsOn } from './support/fixtures';
-import { resize, setTheme, sidewaysOverflow } from './support/tour/looks';
+import { violationsOn } from './support/axe';
+import { expect } from './support/fixtures';
+import { brokenWords, resize, scaleText, setTheme, sidewaysOverflow } from './support/tour/looks';
 import { guide, test } from './support/tour/tour';
 import { WALKS } from './support/tour/walks';
 
-/** A theme changes only colours, so the second needs only these of axe's rules. */
-const COLOR_RULES = ['color-contrast', 'link-in-text-block'];
-
 for (const [name, walk] of Object.entries(WALKS)) {
-  test(`${name}: every screen meets WCAG 2.2 AA in both themes, and fits 320 wide`, async ({
+  test(`${name}: every screen meets WCAG 2.2 AA in both themes, and fits 320 wide with 200% text`, async ({
     page,
     world,
     town,
   }) => {
     test.slow();
     async function check(stop: string) {
-      expect.soft(await violationsOn(page), `${stop}, light`).toEqual([]);
-      await setTheme(page, 'dark');
-      expect.soft(await violationsOn(page, COLOR_RULES), `${stop}, dark`).toEqual([]);
-      await setTheme(page, 'light');
+      for (const theme of ['dark', 'light'] as const) {
+        await setTheme(page, theme);
+        expect.soft(await violationsOn(page), `${stop}, ${theme}`).toEqual([]);
+      }
       expect.soft(await sidewaysOverflow(page), `${stop}, sideways`).toEqual([]);
+      await scaleText(page, 2);
+      expect.soft(await sidewaysOverflow(page), `${stop}, sideways with large text`).toEqual([]);
+      expect.soft(await brokenWords(page), `${stop}, broken words`).toEqual([]);
+      await scaleText(page, 1);
     }
 
-    await resize(page, 320, 844);
+    await resize(page, 320, 568);
     await walk({ ...guide(page, check), world, town });
   });
 }

@@ -1,10 +1,10 @@
 import type { Locator, Page } from '@playwright/test';
-import { ordersOf } from './support/cart';
+import { fillCart, ordersOf } from './support/cart';
 import { expect, test } from './support/fixtures';
 import { button, heading } from './support/locators';
 
 const MOST_TABS = 60;
-/** What is left of a small phone above its keyboard. */
+const SMALL_PHONE = { width: 360, height: 640 };
 const ABOVE_KEYBOARD = { width: 360, height: 340 };
 
 const hasFocus = (control: Locator) => control.evaluate((it) => it === document.activeElement);
@@ -99,7 +99,23 @@ test('an order is placed and collected by keyboard alone', async ({ page, world,
   });
 });
 
-test('a field and its button stay in view above an open keyboard', async ({
+test('a toast is announced, and waits while its button has the focus', async ({
+  page,
+  customer,
+}) => {
+  const { id } = await customer.address();
+  await page.clock.install();
+  await page.goto(`/addresses/${id}`);
+  await press(button(page, 'Delete address'));
+  await expect(announced(page, /deleted/)).toBeVisible();
+
+  await button(page, 'Undo').focus();
+  await page.clock.fastForward(8000);
+  await page.keyboard.press('Enter');
+  await expect(button(page, 'Edit Home')).toBeVisible();
+});
+
+test('each field and its button stay in view above an open keyboard', async ({
   page,
   world,
   customer,
@@ -107,23 +123,43 @@ test('a field and its button stay in view above an open keyboard', async ({
   const store = await world.store();
   const coming = await customer.order(store, { until: 'picked_up_by_agent' });
   const delivered = await customer.order(store, { until: 'delivered' });
-  await page.setViewportSize(ABOVE_KEYBOARD);
+  const ready = await customer.order(store, { fulfilment: 'takeaway', until: 'ready' });
+  await fillCart(page, customer, store);
 
+  /** As on a phone, the keyboard opens once the field has the focus. */
   async function expectInView(fieldName: string, buttonName: string | RegExp) {
-    const field = page.getByRole('textbox', { name: fieldName });
-    await tabTo(field);
-    await expect(field).toBeInViewport({ ratio: 0.9 });
-    await expect(button(page, buttonName)).toBeInViewport({ ratio: 0.9 });
+    const field = page.getByLabel(fieldName, { exact: true });
+    await field.focus();
+    await page.setViewportSize(ABOVE_KEYBOARD);
+    await expect(field, fieldName).toBeInViewport({ ratio: 0.9 });
+    await expect(button(page, buttonName), fieldName).toBeInViewport({ ratio: 0.9 });
+    await page.setViewportSize(SMALL_PHONE);
   }
 
+  await page.setViewportSize(SMALL_PHONE);
   await page.goto('/profile/details');
   await expectInView('Year', /^Save/);
   await page.goto('/addresses/new');
   await expectInView('Street and number', 'Save address');
+  await expectInView('Delivery notes', 'Save address');
+  await page.goto('/search');
+  await button(page, 'Write a shopping list').click();
+  await expectInView('What you need', 'Find stores');
+  await page.keyboard.press('Escape');
+  await button(page, /Change$/).click();
+  await button(page, /^Browse by postal code/).click();
+  await expectInView('Postal code', 'Find');
+  await page.goto('/checkout');
+  await page.getByRole('radio', { name: 'Custom' }).click();
+  await expectInView('Tip amount', /^Pay /);
+  await page.goto(`/orders/${ready.id}`);
+  await button(page, "I'm here").click();
+  await button(page, 'Add a note').click();
+  await expectInView('Where to find you', 'Send note');
   await page.goto(`/orders/${coming.id}/chat`);
   await expectInView('Message', 'Send');
   await page.goto(`/orders/${delivered.id}`);
   await button(page, 'Rate store').click();
-  await expectInView('Your review', 'Submit');
+  await expectInView('Your review (optional)', 'Submit');
   await expect(page.locator('meta[name=viewport]')).toHaveAttribute('content', /resizes-content/);
 });

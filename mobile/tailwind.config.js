@@ -33,6 +33,7 @@ module.exports = {
       row: type(16, 22),
       // No line height: with one, iOS sets the text of an input off-centre.
       input: textSize(16),
+      'input-small': textSize(14),
       heading: type(17, 23),
       title: type(20, 26),
       greeting: type(22, 28),

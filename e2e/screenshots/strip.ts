@@ -7,6 +7,7 @@ import { setTheme } from '../support/tour/looks';
 import { guide, test } from '../support/tour/tour';
 
 const FILE = fileURLToPath(new URL('../../docs/screenshots.webp', import.meta.url));
+const CLOCK = new URL('lunchtime.mjs', import.meta.url);
 const PHONE = { width: 585, height: 1266, radius: 48 };
 const GAP = 36;
 
@@ -40,6 +41,11 @@ const picturesHaveLoaded = () =>
     return image.complete || top > innerHeight || left > innerWidth;
   });
 
+test.use({
+  serverOptions: { flags: ['--manual'], settings: { NODE_OPTIONS: `--import ${CLOCK}` } },
+  timezoneId: 'America/Los_Angeles',
+});
+
 test("the README's strip", async ({ page, town }) => {
   const { maya, orders, pizza, groceries } = town;
   const phones: Buffer[] = [];
@@ -49,6 +55,8 @@ test("the README's strip", async ({ page, town }) => {
     phones.push(await framed(await page.screenshot()));
   });
 
+  const health = await page.request.get('/api/health');
+  await page.clock.install({ time: health.headers().date });
   await signIn(page, maya);
   await fillCart(page, maya, groceries, { ...pizza, fulfilment: 'takeaway' });
   await town.reportAgent();

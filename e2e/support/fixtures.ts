@@ -1,6 +1,6 @@
 import { fileURLToPath } from 'node:url';
-import AxeBuilder from '@axe-core/playwright';
 import { test as base, expect, type Page } from '@playwright/test';
+import { violationsOn } from './axe';
 import { type DemoServer, type ServerOptions, startDemoServer } from './demo-server';
 import { createWorld, type Customer, type World } from './world';
 
@@ -18,24 +18,6 @@ export async function signIn(page: Page, { token }: { token: string }) {
 /** Waits until a reload would work with no network. Needs `serviceWorkers: 'allow'`. */
 export async function waitForOfflineShell(page: Page) {
   await page.waitForFunction(() => navigator.serviceWorker.controller !== null);
-}
-
-const WCAG_22_AA = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
-
-/** Pins overlap where stores do. WCAG 2.5.8 excepts them: the place is essential, and a list exists. */
-const isCrowdedPin = (rule: string, html: string) =>
-  rule === 'target-size' && html.includes('data-testid="pin"');
-
-/** What axe finds against WCAG 2.2 AA, or against these of its rules alone. */
-export async function violationsOn(page: Page, rules?: string[]) {
-  // With no frames to merge, axe needn't open a second page for each run.
-  const axe = new AxeBuilder({ page }).setLegacyMode().options({ resultTypes: ['violations'] });
-  const { violations } = await (rules ? axe.withRules(rules) : axe.withTags(WCAG_22_AA)).analyze();
-  return violations.flatMap(({ id, nodes }) =>
-    nodes
-      .filter((node) => !isCrowdedPin(id, node.html))
-      .map((node) => `${id}: ${node.failureSummary} ${node.html.slice(0, 300)}`),
-  );
 }
 
 /** For a state that the tour in `accessibility.spec.ts` does not reach. */

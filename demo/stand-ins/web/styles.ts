@@ -28,7 +28,7 @@ ul { padding: 0; list-style: none; }
 .grow { flex: 1 1 8rem; }
 .card { background: var(--card); border: 1px solid var(--outline); border-radius: 20px; padding: 18px; }
 .secondary, label { color: var(--secondary); font-size: 0.875rem; }
-.figure { font-size: 2.4rem; font-weight: 700; font-variant-numeric: tabular-nums; }
+.figure { font-size: min(2.4rem, 15vw); font-weight: 700; font-variant-numeric: tabular-nums; }
 .tag { background: var(--wash); color: var(--brand); border-radius: 8px; padding: 2px 10px; font-size: 0.8rem; font-weight: 600; }
 .notice { background: var(--card); border: 1px solid; border-radius: 14px; padding: 10px 14px; color: var(--success); font-weight: 600; }
 .notice.problem { color: var(--danger); }

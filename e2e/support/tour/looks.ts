@@ -9,7 +9,7 @@ const nextFrames = (page: Page) =>
 
 export async function setTheme(page: Page, colorScheme: 'light' | 'dark') {
   await page.emulateMedia({ colorScheme });
-  await expect(page.locator('html')).toHaveCSS('color-scheme', colorScheme);
+  await expect(page.locator('html')).toHaveCSS('color-scheme', new RegExp(colorScheme));
 }
 
 export async function resize(page: Page, width: number, height: number) {
@@ -33,4 +33,30 @@ export const sidewaysOverflow = (page: Page) =>
         return crosses && !element.closest('[aria-hidden=true]') && !pans(element);
       })
       .map((element) => element.ariaLabel ?? element.textContent);
+  });
+
+/** Sets the browser's own font size, as a reader does in its settings. */
+export async function scaleText(page: Page, scale: number) {
+  const browser = await page.context().newCDPSession(page);
+  await browser.send('Page.setFontSizes', { fontSizes: { standard: 16 * scale } });
+  await expect(page.locator('html')).toHaveCSS('font-size', `${16 * scale}px`);
+  await nextFrames(page);
+}
+
+/** Words that a line's end cuts in two, apart from those too long for any phone's line. */
+export const brokenWords = (page: Page) =>
+  page.evaluate(() => {
+    const broken: string[] = [];
+    const texts = document.createTreeWalker(document.body, NodeFilter.SHOW_TEXT);
+    const range = document.createRange();
+    for (let text = texts.nextNode(); text; text = texts.nextNode()) {
+      if (text.parentElement.closest('[aria-hidden=true], svg')) continue;
+      for (const { 0: word, index } of text.textContent.matchAll(/\b\w{2,14}\b/g)) {
+        range.setStart(text, index);
+        range.setEnd(text, index + word.length);
+        const lines = new Set([...range.getClientRects()].map(({ top }) => top));
+        if (lines.size > 1) broken.push(word);
+      }
+    }
+    return broken;
   });

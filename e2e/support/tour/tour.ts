@@ -12,10 +12,17 @@ export type Walk = (tour: ReturnType<typeof guide> & { world: World; town: Town 
 
 export function guide(page: Page, look: Look) {
   const dialog = page.getByRole('dialog');
+  const skeletons = page.getByRole('progressbar', { name: 'Loading' });
 
   async function stop(name: string, landmark: string | RegExp) {
     await expect(page.getByText(landmark).filter({ visible: true }).first()).toBeVisible();
-    await expect(page.getByRole('progressbar', { name: 'Loading' })).toHaveCount(0);
+    await expect(skeletons).toHaveCount(0);
+    await base.step(name, () => look(name));
+  }
+
+  /** For a screen that is kept from loading. */
+  async function stopAtSkeleton(name: string) {
+    await expect(skeletons.first()).toBeVisible();
     await base.step(name, () => look(name));
   }
 
@@ -32,7 +39,7 @@ export function guide(page: Page, look: Look) {
     await expect(dialog).toHaveCount(0);
   }
 
-  return { page, stop, visit, sheet };
+  return { page, stop, stopAtSkeleton, visit, sheet };
 }
 
 /** A server with the demo town, where orders stay in the state that they are put in. */

@@ -2,6 +2,7 @@ import { signInThroughPage } from '@home-delivery/backend/tests/support/sign-in'
 import { fillCart } from '../cart';
 import { signIn } from '../fixtures';
 import { button } from '../locators';
+import { mishaps, slowServer, unpaid } from './troubles';
 import type { Walk } from './tour';
 
 const arriving: Walk = async ({ page, visit, stop }) => {
@@ -31,9 +32,13 @@ const browsing: Walk = async ({ page, town, visit, stop, sheet }) => {
   await page.getByRole('radio', { name: 'Takeaway' }).click();
   await stop('takeaway list', /min walk/);
   await button(page, /^Map$/).click();
-  await stop('takeaway map', 'See menu');
+  await stop('takeaway map', 'Made-up streets');
   await sheet(/^How you get there/, 'travel sheet', 'By car');
   await visit(`/stores/${town.noodles.id}`, 'store', town.noodles.products[0].name);
+  await button(page, /^Search/).click();
+  await page.getByRole('searchbox').fill('gyoza');
+  await stop('store search', /gyoza/i);
+  await page.reload();
   await page.getByRole('link', { name: /reviews|ratings/i }).click();
   await stop('reviews', /\d+ ratings/);
 };
@@ -61,7 +66,16 @@ const paying: Walk = async ({ page, town, visit, stop, sheet }) => {
   await sheet(/^Pickup time/, 'pickup time sheet', 'Tomorrow');
   await button(page, /^Checkout/).click();
   await stop('checkout', /charged now/i);
-  await sheet(/^Attach a photo/, 'photo sheet', 'Use the camera');
+  await page.context().grantPermissions(['camera']);
+  await button(page, /^Attach a photo/).click();
+  await stop('photo sheet', 'Use the camera');
+  await button(page, 'Use the camera').click();
+  await page.waitForFunction(() => document.querySelector('video')?.readyState === 4);
+  await stop('camera', 'Take photo');
+  await button(page, 'Take photo').click();
+  await page.getByRole('radio', { name: 'Custom' }).click();
+  await page.getByLabel('Tip amount').fill('900');
+  await stop('checkout with a photo and too high a tip', /or less$/);
   await sheet(/charged now/i, 'payment sheet', 'Payment method');
 };
 
@@ -157,4 +171,7 @@ export const WALKS = {
   collecting,
   account,
   longNames,
+  mishaps,
+  unpaid,
+  slowServer,
 };

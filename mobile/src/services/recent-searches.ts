@@ -82,13 +82,13 @@ export function recordSearch(text: string) {
 /** Forgets one search, or all of them. */
 export const forgetSearch = (query?: string) => enqueue({ kind: 'forget', query });
 
-/** Newest first. While it is mounted, what was changed offline is sent on reconnecting. */
+/** Newest first, or null until first loaded. While mounted, it sends what was changed offline. */
 export function useRecentSearches() {
-  const { data = [] } = useQuery(recentQuery);
+  const { data = [], isPending } = useQuery(recentQuery);
   const { changes } = useUnsent();
   const isOnline = useOnline();
   useEffect(() => {
     if (isOnline) void sendUnsent();
   }, [isOnline]);
-  return changes.reduce(withChange, data);
+  return isPending ? null : changes.reduce(withChange, data);
 }

@@ -39,12 +39,12 @@ export function BirthDateField({
       <Text variant="label" aria-hidden>
         Date of birth
       </Text>
-      <View className="flex-row gap-2">
+      <View className="flex-row flex-wrap gap-2">
         {PARTS.map(({ name, ...part }) => (
           <Field
             key={name}
             {...part}
-            className={name === 'year' ? 'flex-[1.5]' : 'flex-1'}
+            className={name === 'year' ? 'grow-[1.5] basis-[4.5rem]' : 'grow basis-[3rem]'}
             inputMode="numeric"
             autoComplete={`${AUTOFILL}-${name}`}
             maxLength={part.placeholder.length}

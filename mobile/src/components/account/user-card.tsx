@@ -14,7 +14,7 @@ export function UserCard() {
   return (
     <Card className="flex-row flex-wrap items-center gap-3">
       <Avatar name={name} size={52} />
-      <View className="min-w-24 flex-1">
+      <View className="shrink grow basis-[6rem]">
         <Text variant="heading">{name}</Text>
         <Text variant="secondary" numeric>
           {showPhone(phone)}

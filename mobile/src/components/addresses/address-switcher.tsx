@@ -8,6 +8,7 @@ import { Bone } from '@/components/ui/skeleton';
 import { Text } from '@/components/ui/text';
 import { type Place, usePlace } from '@/hooks/use-place';
 import { useShoppingMode } from '@/stores/shopping-mode';
+import { useCramped } from '@/theme/use-cramped';
 import { useFollowPhone } from './current-location';
 import { PlaceSheet } from './place-sheet';
 
@@ -22,6 +23,7 @@ export function AddressSwitcher() {
   const { place, loading } = usePlace();
   const [mode] = useShoppingMode();
   const [isOpen, setOpen] = useState(false);
+  const isCramped = useCramped();
   useFollowPhone();
   const title = titleOf(place, mode === 'delivery');
   const line = place?.line ?? 'Your location or a postal code';
@@ -34,14 +36,14 @@ export function AddressSwitcher() {
         className="min-h-11 max-w-full flex-row items-center gap-2.5 rounded-tile py-1 pr-2"
         onPress={() => setOpen(true)}
       >
-        <Icon icon={MapPin} size={22} color="brand" />
+        {!isCramped && <Icon icon={MapPin} size={22} color="brand" />}
         {loading ? (
           <Bone className="h-5 w-36" />
         ) : (
           <View className="shrink">
             <View className="flex-row items-center gap-1">
               <Text variant="row" numberOfLines={1} className="shrink">
-                {title}
+                {isCramped ? (place?.label ?? 'Where to?') : title}
               </Text>
               <Icon icon={ChevronDown} size={16} />
             </View>

@@ -16,11 +16,14 @@ export const useReadOnlyReason = () =>
 
 const showFailure = (error: unknown) => showToast(errorMessage(error));
 
-/** Saves a deleted address again, with the roles that it had. */
-async function restore({ id, userId, ...input }: Address, wasDefault: boolean) {
-  const restored = await addAddress(input);
-  if (usePlaceChoice.getState().addressId === id) chooseAddress(restored);
-  if (wasDefault) await updateMe({ defaultAddressId: restored.id });
+/** Saves a deleted address again, with the roles that it had. A second try adds no second copy. */
+function restorer({ id, userId, ...input }: Address, wasDefault: boolean) {
+  let restored: Address | undefined;
+  return async () => {
+    restored ??= await addAddress(input);
+    if (usePlaceChoice.getState().addressId === id) chooseAddress(restored);
+    if (wasDefault) await updateMe({ defaultAddressId: restored.id });
+  };
 }
 
 function offerUndo(message: string, undo: () => Promise<void>) {
@@ -34,9 +37,7 @@ export function useDeleteAddress() {
     async mutationFn(address: Address) {
       await deleteAddress(address.id);
       haptics.warning();
-      offerUndo(`"${address.label}" deleted`, () =>
-        restore(address, address.id === defaultAddressId),
-      );
+      offerUndo(`"${address.label}" deleted`, restorer(address, address.id === defaultAddressId));
     },
     onError: showFailure,
   });

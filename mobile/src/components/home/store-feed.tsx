@@ -22,7 +22,10 @@ import { FadeUp } from '@/components/ui/fade-up';
 import { PagedList } from '@/components/ui/paged-list';
 import { QueryState } from '@/components/ui/query-state';
 import { SectionHeader } from '@/components/ui/section-header';
+import { SkeletonCards } from '@/components/ui/skeleton';
 import { useConfig } from '@/hooks/use-config';
+import { useActiveOrders } from '@/services/orders';
+import { useOrderAgain } from '@/services/search';
 import { itemsOf, useNearbyStores, useStoreListing } from '@/services/stores';
 import { useShoppingMode } from '@/stores/shopping-mode';
 import { CATEGORY_LOOKS } from '@/theme/categories';
@@ -72,6 +75,30 @@ export function StoreFeed({ place }: { place: Point }) {
   const seeAll = () => router.navigate(`/search?category=${category}`);
   const showMap = () => router.navigate({ pathname: '/map', params: { category: chosen } });
 
+  // Orders and favourites lie above the stores, and would push them down by coming later.
+  const isSettling = [useActiveOrders(), useOrderAgain(place)].some(({ isPending }) => isPending);
+
+  const aboveStores = (
+    <>
+      <ActiveOrderHero />
+      <OrderAgainRail place={place} />
+      {isPickup ? (
+        <View className="flex-row flex-wrap items-center gap-x-2 pb-2">
+          <View className="max-w-full grow">
+            <SectionHeader title={`${label} to pick up`} />
+          </View>
+          <TravelModeChooser />
+          <Button variant="wash" size="small" icon={MapIcon} label="Map" onPress={showMap} />
+        </View>
+      ) : (
+        <SectionHeader
+          title={`${label} near you`}
+          action={{ label: 'See all', spokenLabel: `See all in ${label}`, onPress: seeAll }}
+        />
+      )}
+    </>
+  );
+
   const header = (
     <FadeUp>
       <View className="gap-3">
@@ -80,22 +107,7 @@ export function StoreFeed({ place }: { place: Point }) {
         <FarFromAddressNotice />
         <ModeSwitch />
         <CategoryTabs value={category} onChange={setChosen} />
-        <ActiveOrderHero />
-        <OrderAgainRail place={place} />
-        {isPickup ? (
-          <View className="flex-row flex-wrap items-center gap-x-2 pb-2">
-            <View className="max-w-full grow">
-              <SectionHeader title={`${label} to pick up`} />
-            </View>
-            <TravelModeChooser />
-            <Button variant="wash" size="small" icon={MapIcon} label="Map" onPress={showMap} />
-          </View>
-        ) : (
-          <SectionHeader
-            title={`${label} near you`}
-            action={{ label: 'See all', spokenLabel: `See all in ${label}`, onPress: seeAll }}
-          />
-        )}
+        {!isSettling && aboveStores}
       </View>
     </FadeUp>
   );
@@ -112,12 +124,20 @@ export function StoreFeed({ place }: { place: Point }) {
   return (
     <PagedList
       paging={listing}
-      data={stores}
+      data={isSettling ? [] : stores}
       keyExtractor={(store) => store.id}
       renderItem={({ item }) => <StoreCard store={item} mode={shownMode} />}
       contentContainerStyle={PAGE_PADDING}
       ListHeaderComponent={header}
-      ListEmptyComponent={<QueryState query={listing}>{() => nothingOpen}</QueryState>}
+      ListEmptyComponent={
+        isSettling ? (
+          <View className="pt-3">
+            <SkeletonCards />
+          </View>
+        ) : (
+          <QueryState query={listing}>{() => nothingOpen}</QueryState>
+        )
+      }
     />
   );
 }

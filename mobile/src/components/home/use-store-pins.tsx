@@ -10,13 +10,15 @@ import { Text } from '@/components/ui/text';
 import { CATEGORY_LOOKS, inkOn } from '@/theme/categories';
 
 /** Far enough apart, in points, that each pin can be hit with a thumb. */
-const CLUSTER_RADIUS = 44;
+const CLUSTER_RADIUS = 48;
 const DEEPEST_ZOOM = 17;
 
 type Clusters = Supercluster<{ store: ListedStore }, object>;
 
-function clusterStores(stores: ListedStore[]): Clusters {
-  const clusters: Clusters = new Supercluster({ radius: CLUSTER_RADIUS, maxZoom: DEEPEST_ZOOM });
+/** Clusters exist only at whole zooms, so the radius makes up for the rest. */
+function clusterStores(stores: ListedStore[], partZoom: number): Clusters {
+  const radius = CLUSTER_RADIUS / 2 ** partZoom;
+  const clusters: Clusters = new Supercluster({ radius, maxZoom: DEEPEST_ZOOM });
   return clusters.load(
     stores.map((store) => ({
       type: 'Feature',
@@ -37,7 +39,9 @@ function storePin(store: ListedStore, { chosen, onChoose }: Choosing): MapMarker
   const { label, icon } = CATEGORY_LOOKS[category];
   const pin = { ...pointOf(store), id, label: `${name}, ${label}`, onPress: () => onChoose(store) };
   if (id === chosen?.id) {
-    const picture = <Picture category={category} imageUrl={imageUrl} size={30} radius={15} />;
+    const picture = (
+      <Picture essential category={category} imageUrl={imageUrl} size={30} radius={15} />
+    );
     return { ...pin, anchor: 'bottom', view: <DropPin color={category}>{picture}</DropPin> };
   }
   const glyph = <Icon icon={icon} size={15} color={inkOn(category)} />;
@@ -48,7 +52,7 @@ function clusterPin(clusters: Clusters, id: number, count: number, at: Point, ch
   function open() {
     const apartAt = clusters.getClusterExpansionZoom(id);
     if (apartAt <= DEEPEST_ZOOM) {
-      choosing.onZoom(at, apartAt + 0.2);
+      choosing.onZoom(at, apartAt + 1);
       return;
     }
     // Stores in one building never come apart, so each press steps to the next of them.
@@ -73,9 +77,10 @@ export function useStorePins(
   camera: CameraChange | undefined,
   choosing: Choosing,
 ): MapMarker[] {
-  const clusters = useMemo(() => clusterStores(stores), [stores]);
+  const partZoom = (camera?.zoom ?? 0) % 1;
+  const clusters = useMemo(() => clusterStores(stores, partZoom), [stores, partZoom]);
   if (!camera) return [];
-  const zoom = Math.min(Math.round(camera.zoom), DEEPEST_ZOOM);
+  const zoom = Math.min(Math.floor(camera.zoom), DEEPEST_ZOOM);
   const pins = clusters.getClusters([...camera.bounds], zoom).map(({ geometry, properties }) => {
     if ('store' in properties) return storePin(properties.store, choosing);
     const [lng = 0, lat = 0] = geometry.coordinates;

@@ -11,6 +11,7 @@ import {
 } from 'react';
 import { type StyleProp, View, type ViewStyle } from 'react-native';
 import { boundsOf, cameraFitting, cameraOn, MIN_ZOOM } from './camera';
+import { clearPins } from './clear-pins';
 import { useMapColors } from './map-colors';
 import { MapEngine } from './map-engine';
 import { OwnDot } from './pins';
@@ -74,9 +75,9 @@ export function MapView({
   const [size, setSize] = useState<Size | null>(null);
   // Where the app sent the map while there was no engine yet to move.
   const [sentTo, setSentTo] = useState<Camera | null>(null);
+  const [resting, setResting] = useState<Camera | null>(null);
   const engine = useRef<EngineHandle>(null);
   const movedByCustomer = useRef(false);
-  const restingZoom = useRef(zoom);
 
   function moveTo(camera: Camera) {
     movedByCustomer.current = false;
@@ -85,7 +86,7 @@ export function MapView({
   }
 
   useImperativeHandle(ref, () => ({
-    moveTo: (point, toZoom) => moveTo(cameraOn(point, toZoom ?? restingZoom.current, insets)),
+    moveTo: (point, toZoom) => moveTo(cameraOn(point, toZoom ?? resting?.zoom ?? zoom, insets)),
     fit(points) {
       if (size && points.length > 0) moveTo(cameraFitting(points, size, insets));
     },
@@ -116,11 +117,16 @@ export function MapView({
         <MapEngine
           ref={engine}
           start={sentTo ?? asked}
-          markers={ownMarker ? [ownMarker, ...markers] : markers}
+          markers={clearPins(
+            ownMarker ? [ownMarker, ...markers] : markers,
+            resting ?? asked,
+            size,
+            insets,
+          )}
           {...{ size, insets, lines, own, still, keepsCenter }}
           onCustomerMove={() => (movedByCustomer.current = true)}
           onRest={(camera) => {
-            restingZoom.current = camera.zoom;
+            setResting(camera);
             const bounds = boundsOf(camera, size);
             onCameraChange?.({ ...camera, bounds, byCustomer: movedByCustomer.current });
           }}

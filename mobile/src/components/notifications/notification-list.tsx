@@ -12,16 +12,18 @@ import { Text } from '@/components/ui/text';
 import { useFormat } from '@/hooks/use-format';
 import { dayNumber } from '@/lib/format';
 import { pageAbout } from '@/services/notifications';
+import { useColors } from '@/theme/use-colors';
 
 function NotificationRow({ notification }: { notification: OrderNotification }) {
   const { kind, title, body, at, read } = notification;
+  const { brandTint } = useColors();
   const time = useFormat().time(at);
 
   return (
     <Card
       padding="tight"
       className="flex-row items-center gap-3"
-      selected={!read}
+      style={!read && { backgroundColor: brandTint }}
       aria-label={[!read && 'Unread', title, body, time].filter(Boolean).join(', ')}
       onPress={() => router.push(pageAbout(notification))}
     >

@@ -12,8 +12,8 @@ export function AmountRow({ label, minor, isTotal }: AmountRowProps) {
   const { money } = useFormat();
   const total: TextProps | null = isTotal ? { variant: 'row', weight: 'bold', color: 'ink' } : null;
   return (
-    <View accessible className="flex-row items-center justify-between gap-3">
-      <Text color="muted" className="min-w-0 flex-1" {...total}>
+    <View accessible className="flex-row flex-wrap items-center justify-end gap-x-3">
+      <Text color="muted" className="max-w-full shrink grow basis-[4rem]" {...total}>
         {label}
       </Text>
       <Text weight="medium" numeric {...total}>

@@ -64,7 +64,7 @@ export function OrderRow({ order, offersReorder }: { order: Order; offersReorder
         )}
         {offersReorder && (
           <>
-            <Text variant="secondary" numberOfLines={1} className="flex-1">
+            <Text variant="secondary" numberOfLines={1} className="shrink grow basis-[6rem]">
               {order.lines.map((line) => line.name).join(', ')}
             </Text>
             <ReorderButton orders={[order]} variant="wash" size="small" className="mb-1.5" />

@@ -23,7 +23,7 @@ export function TravelModeChooser() {
         className="rounded-input"
         onPress={() => setOpen(true)}
       >
-        <IconTile icon={TRAVEL_ICONS[mode]} size={44} />
+        <IconTile essential icon={TRAVEL_ICONS[mode]} size={44} />
       </Pressable>
       <Sheet visible={isOpen} title={TITLE} onClose={() => setOpen(false)}>
         <View role="radiogroup" aria-label={TITLE}>

@@ -42,10 +42,10 @@ export function ResultCard({ store, isPickup, asked, onOpen }: ResultCardProps) 
               <Tag tone="warning" icon={Clock} label={openingText(store, format)} />
             )}
           </View>
-          <View className="flex-row flex-wrap items-center gap-x-1">
+          <View className="flex-row flex-wrap items-center gap-x-2">
             <Rating average={store.ratingAvg} count={store.ratingCount} />
             <Text variant="secondary" className="max-w-full">
-              {`· ${joinFacts(format.distance(store.distanceKm), arrivalText(store, isPickup, format))}`}
+              {joinFacts(format.distance(store.distanceKm), arrivalText(store, isPickup, format))}
             </Text>
           </View>
         </View>

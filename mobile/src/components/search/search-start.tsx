@@ -6,24 +6,26 @@ import { Card } from '@/components/ui/card';
 import { Chip } from '@/components/ui/chip';
 import { ListRow } from '@/components/ui/list-row';
 import { SectionHeader } from '@/components/ui/section-header';
+import { SkeletonCards } from '@/components/ui/skeleton';
 import { UNDER_FIELD } from '@/components/ui/under-field';
 import type { Criteria } from '@/lib/search/criteria';
 import { readSearchText } from '@/lib/search/search-text';
 import { forgetSearch } from '@/services/recent-searches';
+import { useBuyAgain, useOrderAgain } from '@/services/search';
 import { BuyAgain } from './buy-again';
 import { CategoryShortcuts } from './category-shortcuts';
 import { OrderAgain } from './order-again';
 
 interface SearchStartProps {
   place: Point;
-  recent: string[];
+  recent: string[] | null;
   onSearch: (text: string) => void;
   onRefine: (criteria: Criteria) => void;
   onWriteList: () => void;
 }
 
 function RecentSearches({ recent, onSearch }: Pick<SearchStartProps, 'recent' | 'onSearch'>) {
-  if (recent.length === 0) return null;
+  if (!recent?.length) return null;
   return (
     <View role="group" aria-label="Recent searches">
       <SectionHeader
@@ -47,6 +49,16 @@ function RecentSearches({ recent, onSearch }: Pick<SearchStartProps, 'recent' | 
 
 /** What Search shows before anything is asked: the customer's own history, and ways to begin. */
 export function SearchStart({ place, recent, onSearch, onRefine, onWriteList }: SearchStartProps) {
+  const history = [useOrderAgain(place), useBuyAgain(place)];
+  // The sections show together, since each would push down those that came before it.
+  if (!recent || history.some(({ isPending }) => isPending)) {
+    return (
+      <View style={PAGE_PADDING}>
+        <SkeletonCards />
+      </View>
+    );
+  }
+
   return (
     <ScrollView {...UNDER_FIELD} contentContainerStyle={{ ...PAGE_PADDING, paddingTop: 0, gap: 6 }}>
       <RecentSearches recent={recent} onSearch={onSearch} />

@@ -1,6 +1,7 @@
 import { clsx } from 'clsx';
 import type { PropsWithChildren, Ref } from 'react';
-import { ScrollView, View } from 'react-native';
+import { type ScrollView, View } from 'react-native';
+import { FormScroll } from '@/components/ui/form-scroll';
 
 export interface PageBodyProps extends PropsWithChildren {
   /** Turn it off for a page that brings its own list or map; it then has no padding either. */
@@ -17,15 +18,11 @@ export function PageBody({ scroll = true, padded = true, scrollRef, children }: 
   return (
     <View role="main" className="flex-1">
       {scroll ? (
-        <ScrollView
-          ref={scrollRef}
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={{ flexGrow: 1 }}
-        >
+        <FormScroll ref={scrollRef}>
           <View className={clsx('grow', padded && 'gap-3')} style={padded && PAGE_PADDING}>
             {children}
           </View>
-        </ScrollView>
+        </FormScroll>
       ) : (
         children
       )}

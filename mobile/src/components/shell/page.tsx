@@ -3,8 +3,8 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, View } from 'react-native';
 import { IconButton } from '@/components/ui/icon-button';
-import { Text } from '@/components/ui/text';
 import { useColors } from '@/theme/use-colors';
+import { BarTitle } from './bar-title';
 import { goBack } from './go-back';
 import { PageBody, type PageBodyProps } from './page-body';
 import { PageFooter } from './page-footer';
@@ -22,8 +22,6 @@ interface PageProps extends PageBodyProps {
   footer?: ReactNode;
   /** Where Back leads after a deep link, or `false` for a page with no way back. */
   back?: Href | false;
-  /** Takes over the back button, to ask before typed text is lost. */
-  onBack?: () => void;
   offlineHint?: string;
 }
 
@@ -35,7 +33,6 @@ export function Page({
   accessory,
   footer,
   back = '/',
-  onBack,
   offlineHint,
   ...body
 }: PageProps) {
@@ -47,20 +44,11 @@ export function Page({
     <KeyboardAvoidingView behavior="padding" style={{ flex: 1, backgroundColor: page }}>
       <TopBar offlineHint={offlineHint}>
         {back !== false && (
-          <IconButton icon={ChevronLeft} label="Back" onPress={onBack ?? (() => goBack(back))} />
+          <IconButton icon={ChevronLeft} label="Back" onPress={() => goBack(back)} />
         )}
         {leading}
         <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-2 p-1">
-          <View className="max-w-full shrink grow basis-[7rem]">
-            <Text variant={subtitle ? 'row' : 'title'} heading={1} numberOfLines={2}>
-              {title}
-            </Text>
-            {subtitle ? (
-              <Text variant="secondary" numberOfLines={1}>
-                {subtitle}
-              </Text>
-            ) : null}
-          </View>
+          <BarTitle title={title} subtitle={subtitle} />
           {accessory ? <View className="max-w-full">{accessory}</View> : null}
         </View>
       </TopBar>

@@ -1,6 +1,6 @@
 import { useFocusEffect } from 'expo-router';
 import type { LucideIcon } from 'lucide-react-native';
-import { useCallback, useEffect } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { create } from 'zustand';
@@ -10,6 +10,7 @@ import { Pressable } from '@/components/ui/pressable';
 import { Text } from '@/components/ui/text';
 import { useAnnouncement } from '@/components/ui/use-announcement';
 import { shadows } from '@/theme/shadows';
+import { useCramped } from '@/theme/use-cramped';
 
 const SHOWN_MS = 3500;
 /** Reaching a button takes longer than reading, above all by keyboard or screen reader. */
@@ -51,13 +52,16 @@ export function ToastHost() {
   const { toast } = useToast();
   const { bottom } = useSafeAreaInsets();
   const footerHeight = useFooterHeight();
+  const isCramped = useCramped();
+  // A toast stays for as long as its button has the focus.
+  const [held, setHeld] = useState<object | null>(null);
   useAnnouncement(toast?.message);
 
   useEffect(() => {
-    if (!toast) return;
+    if (!toast || toast === held) return;
     const timer = setTimeout(dismiss, toast.action ? SHOWN_WITH_ACTION_MS : SHOWN_MS);
     return () => clearTimeout(timer);
-  }, [toast]);
+  }, [toast, held]);
 
   return (
     <View
@@ -73,10 +77,12 @@ export function ToastHost() {
             className="min-h-12 flex-row items-center gap-2.5 rounded-sheet bg-toast px-4"
             style={shadows.floating}
           >
-            {toast.icon && <Icon icon={toast.icon} size={16} color="white" />}
+            {toast.icon && !isCramped && <Icon icon={toast.icon} size={16} color="white" />}
             <View className="shrink py-2">
-              <Text color="white">{toast.message}</Text>
-              {toast.detail ? (
+              <Text variant={isCramped ? 'secondary' : 'body'} color="white">
+                {toast.message}
+              </Text>
+              {toast.detail && !isCramped ? (
                 <Text variant="secondary" color="white" numberOfLines={2}>
                   {toast.detail}
                 </Text>
@@ -85,12 +91,18 @@ export function ToastHost() {
             {toast.action && (
               <Pressable
                 className="min-h-11 min-w-11 items-end justify-center"
+                onFocus={() => setHeld(toast)}
+                onBlur={() => setHeld(null)}
                 onPress={() => {
                   dismiss();
                   toast.action?.onPress();
                 }}
               >
-                <Text color="brandLight" weight="semibold">
+                <Text
+                  variant={isCramped ? 'secondary' : 'body'}
+                  color="brandLight"
+                  weight="semibold"
+                >
                   {toast.action.label}
                 </Text>
               </Pressable>

@@ -21,7 +21,7 @@ function ProviderButton({ provider }: { provider: Provider }) {
 
   return (
     <Pressable
-      className="min-h-[54px] flex-row items-center gap-2 rounded-full border border-outline bg-card px-4 py-2"
+      className="min-h-[54px] flex-row items-center gap-2 rounded-[27px] border border-outline bg-card py-2 pl-4 pr-3"
       disabled={isOff}
       aria-busy={isBusy}
       onPress={isBusy ? undefined : () => void signInWith(provider)}

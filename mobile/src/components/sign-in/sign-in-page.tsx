@@ -1,6 +1,7 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import { router } from 'expo-router';
 import Server from 'lucide-react-native/icons/server';
+import { View } from 'react-native';
 import { OperatorNotice } from '@/components/account/operator-notice';
 import { BarePage } from '@/components/session/bare-page';
 import { useDocumentTitle } from '@/components/shell/use-document-title';
@@ -47,7 +48,10 @@ export function SignInPage() {
         <Text variant="secondary" className="text-center">
           New here? Signing in creates your account.
         </Text>
-        <OperatorNotice notice={config.data?.notice} />
+        {/* Its room is kept, or the buttons would move as it arrives. */}
+        <View className="min-h-[3.625rem]">
+          <OperatorNotice notice={config.data?.notice} />
+        </View>
         {chooseServer && (
           <Button
             variant="text"

@@ -1,5 +1,5 @@
 import type { Category } from '@home-delivery/core';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { FadeUp } from '@/components/ui/fade-up';
 import { Picture } from '@/components/ui/picture';
 import { Text } from '@/components/ui/text';
@@ -12,11 +12,25 @@ const TILES: { category: Category; size: number; left: number; top: number; rota
   { category: 'alcohol', size: 92, left: 128, top: 126, rotate: '-6deg' },
 ];
 
+const ART_SIZE = 244;
+/** What the wordmark and the three buttons need. On a short phone the art shrinks to leave it. */
+const BELOW_ART = 400;
+
 export function Welcome() {
+  const spare = useWindowDimensions().height - BELOW_ART;
+  const scale = Math.min(Math.max(spare / ART_SIZE, 0.5), 1);
   return (
     <View className="grow items-center justify-center gap-5 py-2">
       <FadeUp>
-        <View aria-hidden style={{ width: 244, height: 244 }}>
+        <View
+          aria-hidden
+          style={{
+            width: ART_SIZE,
+            height: ART_SIZE,
+            marginVertical: (ART_SIZE * (scale - 1)) / 2,
+            transform: [{ scale }],
+          }}
+        >
           <View className="absolute inset-0 rounded-full bg-card opacity-40" />
           {TILES.map(({ category, size, left, top, rotate }) => (
             <View

@@ -4,12 +4,12 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { SpellingNote } from '@/components/search/spelling-note';
+import { BarTitle } from '@/components/shell/bar-title';
 import { TopBar } from '@/components/shell/top-bar';
 import { EmptyState } from '@/components/ui/empty-state';
 import { IconButton } from '@/components/ui/icon-button';
 import { QueryState } from '@/components/ui/query-state';
 import { SearchField } from '@/components/ui/search-field';
-import { Text } from '@/components/ui/text';
 import { useDebounced } from '@/hooks/use-debounced';
 import { lengthRefusal } from '@/lib/search/search-text';
 import { itemsOf, useProducts } from '@/services/stores';
@@ -26,9 +26,9 @@ export function StoreSearch({ store, onClose }: { store: Store; onClose: () => v
     <View role="main" className="flex-1">
       <TopBar offlineHint="Searching saved products.">
         <IconButton icon={ChevronLeft} label="Close search" onPress={onClose} />
-        <Text variant="title" heading={1} numberOfLines={1} className="flex-1 pl-1">
-          {store.name}
-        </Text>
+        <View className="flex-1 flex-row p-1">
+          <BarTitle title={store.name} />
+        </View>
       </TopBar>
       <View className="gap-2 px-5 py-3">
         <SearchField

@@ -6,6 +6,7 @@ import { shadows } from '@/theme/shadows';
 import { useColors } from '@/theme/use-colors';
 import { BrandGradient } from './brand-gradient';
 import { Icon } from './icon';
+import { Ornament } from './ornament';
 import { Pressable } from './pressable';
 import type { PressableProps } from './pressable-props';
 import { Text } from './text';
@@ -92,7 +93,11 @@ export function Button({
         >
           {isLit && <BrandGradient radius={27} />}
           {busy && <ActivityIndicator aria-hidden color={colors[ink]} size="small" />}
-          {!busy && icon && <Icon icon={icon} size={measure.icon} color={ink} />}
+          {!busy && icon && (
+            <Ornament>
+              <Icon icon={icon} size={measure.icon} color={ink} />
+            </Ornament>
+          )}
           {amount ? (
             <View className="flex-1 flex-row flex-wrap justify-between gap-x-2">
               {words}

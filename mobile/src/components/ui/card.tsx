@@ -1,5 +1,5 @@
 import { clsx } from 'clsx';
-import { View, type ViewProps } from 'react-native';
+import { StyleSheet, View, type ViewProps } from 'react-native';
 import { shadows } from '@/theme/shadows';
 import { Pressable } from './pressable';
 import { SurfaceContext } from './surface';
@@ -31,7 +31,8 @@ export function Card({
       PADDINGS[padding],
       className,
     ),
-    style: [shadows.card, style],
+    // Flat, since in a browser NativeWind would keep each earlier class in a remembered array.
+    style: StyleSheet.flatten([shadows.card, style]),
   };
 
   return (

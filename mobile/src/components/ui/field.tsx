@@ -1,9 +1,11 @@
 import { clsx } from 'clsx';
 import type { LucideIcon } from 'lucide-react-native';
-import { type ReactNode, type Ref, useId, useState } from 'react';
+import { type ReactNode, type Ref, use, useEffect, useId, useRef, useState } from 'react';
 import { TextInput, type TextInputProps, View } from 'react-native';
 import { MAX_TEXT_SCALE } from '@/theme/text-scale';
 import { useColors } from '@/theme/use-colors';
+import { useCramped } from '@/theme/use-cramped';
+import { ReportFocus } from './form-scroll';
 import { Icon } from './icon';
 import { useQuietFill } from './surface';
 import { Text } from './text';
@@ -37,15 +39,23 @@ export function Field({
 }: FieldProps) {
   const colors = useColors();
   const quietFill = useQuietFill();
+  const isCramped = useCramped();
   const noteId = useId();
+  const whole = useRef<View>(null);
+  const reportFocus = use(ReportFocus);
   const [isFocused, setFocused] = useState(false);
   const length = input.value?.length ?? 0;
   const edge = error ? colors.danger : isFocused ? colors.brand : colors.outline;
   const note = error ?? hint;
   useAnnouncement(error);
+  useEffect(() => {
+    if (!isFocused) return;
+    reportFocus(whole.current);
+    return () => reportFocus(null);
+  }, [isFocused, reportFocus]);
 
   return (
-    <View className={clsx('gap-1.5', className)}>
+    <View ref={whole} collapsable={false} className={clsx('gap-1.5', className)}>
       {!hideLabel && (
         <View className="flex-row justify-between gap-3">
           <Text variant="secondary" weight="medium" className="shrink" aria-hidden>
@@ -74,8 +84,9 @@ export function Field({
           // iOS lifts a multiline field above the keyboard only if it grows instead of scrolling.
           scrollEnabled={!input.multiline || input.numberOfLines !== undefined}
           className={clsx(
-            'min-w-0 flex-1 py-2.5 text-input text-ink',
-            input.multiline ? 'min-h-[84px]' : 'min-h-[46px]',
+            'min-w-0 flex-1 py-2.5 text-ink',
+            isCramped ? 'text-input-small' : 'text-input',
+            input.multiline ? 'min-h-[5.25rem]' : 'min-h-[46px]',
             icon ? 'pl-2.5' : 'pl-3.5',
             !accessory && 'pr-3.5',
           )}

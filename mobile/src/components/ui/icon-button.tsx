@@ -9,7 +9,7 @@ import type { PressableProps } from './pressable-props';
 
 const VARIANTS = {
   quiet: { fill: 'bg-quiet', ink: 'ink' },
-  floating: { fill: 'bg-card', ink: 'ink' },
+  floating: { fill: 'border border-outline bg-card', ink: 'ink' },
   wash: { fill: 'bg-brand-wash', ink: 'brandInk' },
   brand: { fill: 'bg-brand', ink: 'onBrand' },
   plain: { fill: '', ink: 'muted' },
@@ -42,7 +42,10 @@ export function IconButton({
     >
       <View
         className={clsx('h-9 w-9 items-center justify-center rounded-full', fill)}
-        style={[variant === 'floating' && shadows.floating, props.disabled && { opacity: 0.45 }]}
+        style={{
+          ...(variant === 'floating' && shadows.floating),
+          opacity: props.disabled ? 0.45 : 1,
+        }}
       >
         <Icon icon={icon} color={color ?? ink} />
         {dot && (

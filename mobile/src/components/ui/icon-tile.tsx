@@ -3,16 +3,19 @@ import { View } from 'react-native';
 import { type Tone, TONES } from '@/theme/tones';
 import { useColors } from '@/theme/use-colors';
 import { Icon } from './icon';
+import { LARGEST_THUMBNAIL, Ornament } from './ornament';
 
 interface IconTileProps {
   icon: LucideIcon;
   tone?: Tone;
   size?: number;
+  /** Keeps a small one under enlarged text, where it would give way to words. */
+  essential?: boolean;
 }
 
-export function IconTile({ icon, tone = 'brand', size = 40 }: IconTileProps) {
+export function IconTile({ icon, tone = 'brand', size = 40, essential }: IconTileProps) {
   const backgroundColor = useColors()[TONES[tone].wash];
-  return (
+  const tile = (
     <View
       className="items-center justify-center"
       style={{ width: size, height: size, borderRadius: size * 0.31, backgroundColor }}
@@ -20,4 +23,5 @@ export function IconTile({ icon, tone = 'brand', size = 40 }: IconTileProps) {
       <Icon icon={icon} size={Math.round(size * 0.47)} color={TONES[tone].icon} />
     </View>
   );
+  return essential || size > LARGEST_THUMBNAIL ? tile : <Ornament>{tile}</Ornament>;
 }

@@ -5,11 +5,12 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Info from 'lucide-react-native/icons/info';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { PropsWithChildren, ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { mix } from '@/theme/palette';
 import { type Tone, TONES } from '@/theme/tones';
 import { useColors } from '@/theme/use-colors';
 import { Icon } from './icon';
+import { Ornament } from './ornament';
 import { Text } from './text';
 import { useAnnouncement } from './use-announcement';
 
@@ -39,7 +40,6 @@ export function Notice({
   children,
 }: NoticeProps) {
   const colors = useColors();
-  const { fontScale } = useWindowDimensions();
   const { ink, wash } = TONES[tone];
   const isUrgent = tone === 'danger';
   useAnnouncement(isUrgent || tone === 'warning' ? title : null);
@@ -52,10 +52,12 @@ export function Notice({
       style={{ backgroundColor: colors[wash], borderColor: mix(colors[ink], colors.card, 0.4) }}
     >
       <View className="flex-row items-center gap-2.5">
-        <Icon icon={icon ?? ICONS[tone] ?? Info} size={17} color={ink} />
+        <Ornament>
+          <Icon icon={icon ?? ICONS[tone] ?? Info} size={17} color={ink} />
+        </Ornament>
         <View className="flex-1 flex-row flex-wrap items-center gap-x-2.5 gap-y-2">
           {/* Under enlarged text the action drops to a line of its own. */}
-          <View className={clsx('shrink grow', fontScale > 1.3 ? 'basis-full' : 'basis-[6rem]')}>
+          <View className="shrink grow basis-[6rem]">
             <Text variant="label" color={ink}>
               {title}
             </Text>

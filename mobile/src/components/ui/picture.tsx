@@ -6,6 +6,7 @@ import { CATEGORY_LOOKS } from '@/theme/categories';
 import { mix } from '@/theme/palette';
 import { useColors } from '@/theme/use-colors';
 import { Gradient } from './gradient';
+import { LARGEST_THUMBNAIL, Ornament } from './ornament';
 import { PlainImage } from './plain-image';
 
 /** The server's own pictures are cut-out artwork; one from elsewhere is a photograph. */
@@ -20,6 +21,8 @@ interface PictureProps {
   width?: DimensionValue;
   radius?: number;
   artSize?: number;
+  /** Keeps a small one under enlarged text, where it would give way to words. */
+  essential?: boolean;
   /** Drawn behind the artwork. */
   children?: ReactNode;
 }
@@ -32,6 +35,7 @@ export function Picture({
   width,
   radius,
   artSize,
+  essential,
   children,
 }: PictureProps) {
   const colors = useColors();
@@ -39,7 +43,7 @@ export function Picture({
   const url = imageUrl && imageUrl !== brokenUrl ? imageUrl : null;
   const isPhoto = url !== null && !isArtwork(url);
 
-  return (
+  const picture = (
     <Gradient
       aria-hidden
       colors={[mix(colors[category], colors.card, 0.1), mix(colors[category], colors.card, 0.26)]}
@@ -61,4 +65,5 @@ export function Picture({
       />
     </Gradient>
   );
+  return essential || size > LARGEST_THUMBNAIL ? picture : <Ornament>{picture}</Ornament>;
 }

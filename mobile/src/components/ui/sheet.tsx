@@ -1,13 +1,6 @@
 import X from 'lucide-react-native/icons/x';
 import { type PropsWithChildren, type ReactNode, useEffect, useState } from 'react';
-import {
-  KeyboardAvoidingView,
-  Modal,
-  ScrollView,
-  StyleSheet,
-  useWindowDimensions,
-  View,
-} from 'react-native';
+import { KeyboardAvoidingView, Modal, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
 import Animated, {
   useAnimatedStyle,
@@ -19,6 +12,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { haptics } from '@/lib/haptics';
 import { motion } from '@/theme/motion';
 import { useColors } from '@/theme/use-colors';
+import { FormScroll } from './form-scroll';
 import { IconButton } from './icon-button';
 import { SurfaceContext } from './surface';
 import { Text } from './text';
@@ -117,13 +111,9 @@ function SheetPanel({ visible, title, onClose, footer, children }: SheetProps) {
               </View>
             </View>
           </GestureDetector>
-          <ScrollView
-            className="grow-0"
-            contentContainerClassName="gap-3 px-5 pb-4 pt-1"
-            keyboardShouldPersistTaps="handled"
-          >
-            {children}
-          </ScrollView>
+          <FormScroll style={styles.content}>
+            <View className="gap-3 px-5 pb-4 pt-1">{children}</View>
+          </FormScroll>
           {footer ? (
             <View className="gap-2 border-t border-divider px-5 py-3">{footer}</View>
           ) : null}
@@ -135,5 +125,6 @@ function SheetPanel({ visible, title, onClose, footer, children }: SheetProps) {
 
 const styles = StyleSheet.create({
   stage: { flex: 1, justifyContent: 'flex-end', overflow: 'hidden' },
+  content: { flexGrow: 0 },
   panel: { flexShrink: 1, alignItems: 'center', pointerEvents: 'box-none' },
 });

@@ -1,6 +1,6 @@
 import { clsx } from 'clsx';
 import { createContext, use } from 'react';
-import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 import type { ColorRole } from '@/theme/palette';
 import { MAX_TEXT_SCALE } from '@/theme/text-scale';
 import { useColors } from '@/theme/use-colors';
@@ -67,11 +67,12 @@ export function Text({
       maxFontSizeMultiplier={inherits ? undefined : MAX_TEXT_SCALE}
       {...(heading && { role: 'heading', 'aria-level': heading })}
       className={clsx(look.size, shownWeight && WEIGHTS[shownWeight], className)}
-      style={[
+      // Flat, since in a browser NativeWind would keep each earlier class in a remembered array.
+      style={StyleSheet.flatten([
         shownColor && { color: colors[shownColor] },
         numeric && { fontVariant: ['tabular-nums'] },
         style,
-      ]}
+      ])}
       {...props}
     >
       {typeof children === 'string' ? children : <IsNested value>{children}</IsNested>}

@@ -20,7 +20,7 @@ interface LegendProps {
   bottom: number;
 }
 
-/** The scale, in the region's units, over the data's credit. */
+/** The scale, in the region's units, beside the data's credit. */
 export function Legend({ camera, credits, bottom }: LegendProps) {
   const { unit: long } = useFormat();
   const mostKm = LONGEST_BAR * kmPerPoint(camera);
@@ -30,11 +30,16 @@ export function Legend({ camera, credits, bottom }: LegendProps) {
   return (
     <View
       pointerEvents="none"
-      className="absolute inset-x-3 items-start gap-1"
+      className="absolute inset-x-3 flex-row flex-wrap-reverse gap-1"
       style={{ bottom: bottom + 4 }}
     >
-      <View accessible role="img" aria-label={`Scale: ${amount} ${unit.label}`}>
-        <Text {...MAP_LETTERING} color="trackInk" weight="medium">
+      <View
+        accessible
+        className="flex-row items-center gap-1 rounded bg-card px-1"
+        role="img"
+        aria-label={`Scale: ${amount} ${unit.label}`}
+      >
+        <Text {...MAP_LETTERING} color="muted" weight="regular">
           {`${amount} ${unit.label}`}
         </Text>
         <View
@@ -43,7 +48,12 @@ export function Legend({ camera, credits, bottom }: LegendProps) {
         />
       </View>
       {credits.length > 0 && (
-        <Text {...MAP_LETTERING} color="muted" weight="regular" className="rounded bg-card px-1">
+        <Text
+          {...MAP_LETTERING}
+          color="muted"
+          weight="regular"
+          className="max-w-full rounded bg-card px-1"
+        >
           {credits.join(' · ')}
         </Text>
       )}

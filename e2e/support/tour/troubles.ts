@@ -1,0 +1,102 @@
+import { chooseMethod, fillCart } from '../cart';
+import { signIn } from '../fixtures';
+import { button, field } from '../locators';
+import type { Walk } from './tour';
+
+/** A refusal that the app shows at once. It would try a 500 twice more first. */
+const REFUSAL = {
+  type: 'about:blank',
+  title: 'Too Many Requests',
+  status: 429,
+  code: 'too_fast',
+  detail: 'Too many requests. Try again in a minute.',
+};
+
+export const mishaps: Walk = async ({ page, town, visit, stop, sheet }) => {
+  await page.addInitScript(() => (window.open = () => null));
+  await page.goto('/');
+  await button(page, 'Continue with Google').click();
+  await button(page, 'Fail').click();
+  await stop('failed sign-in', 'Sign-in failed, try again');
+
+  await signIn(page, town.maya);
+  await page.goto('/addresses/new');
+  await button(page, 'Save address').click();
+  await stop('address with errors', 'Place the pin first');
+  await page.goto(`/addresses/${town.home.id}`);
+  await field(page, 'Postal code').fill('02134');
+  await stop('pin far from its code', /^The pin is/);
+  await sheet('Save address', 'wrong pin sheet', 'Save anyway');
+
+  await visit('/stores/gone', 'missing store', 'This store is no longer here');
+  await page.route('**/js/web/notifications-*', (route) => route.abort());
+  await visit('/notifications', 'crash', 'Something went wrong');
+};
+
+export const unpaid: Walk = async ({ page, world, stop }) => {
+  const customer = await world.customer();
+  const pay = () => button(page, /^Pay /).click();
+  await customer.address();
+  await signIn(page, customer);
+  await fillCart(page, customer, await world.store());
+
+  await page.goto('/checkout');
+  await chooseMethod(page, 'Test card that is declined');
+  await pay();
+  await stop('declined', "Your payment didn't go through");
+  await chooseMethod(page, 'Test card that asks you to confirm');
+  await pay();
+  await stop("the gateway's page", 'Confirm payment');
+  await button(page, 'Cancel').click();
+  await stop('back from the gateway', /^Payment cancelled|didn't go through/);
+
+  await page.route('**/api/checkout{,/by-key/*}', (route) => route.abort());
+  await page.context().setOffline(true);
+  await stop('checkout offline', "You're offline");
+  await page.context().setOffline(false);
+  await pay();
+  await stop('unconfirmed payment', 'Your payment is being confirmed');
+};
+
+/** Each screen while it waits for its data, once that is refused, and then with no network. */
+export const slowServer: Walk = async ({ page, world, stop, stopAtSkeleton }) => {
+  const customer = await world.customer();
+  const store = await world.store();
+  const order = await customer.order(store, { until: 'picked_up_by_agent' });
+  const screens = [
+    ['home', '/', 'stores?*'],
+    ['search', '/search?q=milk', 'stores?*'],
+    ['store', `/stores/${store.id}`, 'stores/**'],
+    ['reviews', `/stores/${store.id}/reviews`, 'stores/*/reviews*'],
+    ['orders', '/orders', 'orders**'],
+    ['order', `/orders/${order.id}`, 'orders**'],
+    ['chat', `/orders/${order.id}/chat`, 'orders/*/messages*'],
+    ['notifications', '/notifications', 'notifications*'],
+    ['pickup run', '/pickup-run', 'orders**'],
+    ['devices', '/profile/devices', 'me/devices*'],
+    ['addresses', '/addresses', 'addresses*'],
+  ];
+  await signIn(page, customer);
+  // What one screen has saved would fill the next.
+  await page.addInitScript(() => {
+    for (const key in localStorage)
+      if (/^(cache|session)\./.test(key)) localStorage.removeItem(key);
+  });
+
+  for (const [name, url, call] of screens) {
+    let refuse: () => void;
+    const refused = new Promise<void>((resolve) => (refuse = resolve));
+    await page.route(`**/api/${call}`, async (route) => {
+      await refused;
+      await route.fulfill({ status: REFUSAL.status, json: REFUSAL });
+    });
+    await page.goto(url);
+    await stopAtSkeleton(`${name} loading`);
+    refuse();
+    await stop(`${name} failed`, "That didn't load");
+    await page.context().setOffline(true);
+    await stop(`${name} offline`, "You're offline");
+    await page.context().setOffline(false);
+    await page.unrouteAll({ behavior: 'ignoreErrors' });
+  }
+};
