@@ -1,3 +1,4 @@
+import { writeFileSync } from 'node:fs';
 import { describe, expect, test } from 'vitest';
 import { mapImporter } from '../src/services/imports/map';
 import { postalCodeImporter } from '../src/services/imports/postal-codes';
@@ -69,6 +70,21 @@ describe('products', () => {
       updated: 0,
       unchanged: 2,
     });
+  });
+
+  test('a long file is saved as it was checked, even if it changes meanwhile', async () => {
+    const { id } = await addStore(server);
+    const names = Array.from({ length: 4100 }, (_, number) => `Crème ${number}`);
+    const rows = names.map((name, number) => `${id}-${number},${id},${name},Dairy,1,EUR,no\n`);
+    const file = scratchFile('products.csv', `${HEADER}\n${rows.join('')}`);
+    const saved = [];
+    function onProgress(stage, fraction) {
+      if (stage === 'Saving' && saved.push(fraction) === 1) writeFileSync(file, '');
+    }
+    await runImport(await productImporter(server.context), file, { onProgress });
+
+    expect(saved).toEqual([2000 / 4100, 4000 / 4100, 1]);
+    expect((await productsOf(id)).map(({ name }) => name).sort()).toEqual(names.sort());
   });
 
   test('a new price with a blank cell keeps the prescription rule', async () => {
