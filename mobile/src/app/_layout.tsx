@@ -2,9 +2,9 @@ import '../../global.css';
 import { QueryClientProvider } from '@tanstack/react-query';
 import type { ErrorBoundaryProps } from 'expo-router';
 import type { PropsWithChildren } from 'react';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { AfterAccount } from '@/components/session/after-account';
 import { ErrorScreen } from '@/components/session/error-screen';
+import { GestureRoot } from '@/components/session/gesture-root';
 import { PageStack } from '@/components/session/page-stack';
 import { SignedIn } from '@/components/session/signed-in';
 import { Column } from '@/components/shell/column';
@@ -19,11 +19,11 @@ const FOR_CUSTOMERS = ['(app)', 'profile/setup'];
 
 function Frame({ children }: PropsWithChildren) {
   return (
-    <GestureHandlerRootView style={{ flex: 1 }}>
+    <GestureRoot style={{ flex: 1 }}>
       <ThemeProvider>
         <Column>{children}</Column>
       </ThemeProvider>
-    </GestureHandlerRootView>
+    </GestureRoot>
   );
 }
 

@@ -79,6 +79,42 @@ body textarea:focus-visible {
   opacity: 0.85;
 }
 
+.fade-up {
+  position: relative;
+  z-index: 0;
+  display: flex;
+  flex: none;
+  flex-direction: column;
+  min-width: 0;
+}
+
+@media (prefers-reduced-motion: no-preference) {
+  .fade-up {
+    animation: fade-up 320ms cubic-bezier(0.16, 1, 0.3, 1) backwards;
+  }
+
+  .pulse {
+    animation: pulse 800ms ease-in-out infinite alternate;
+  }
+
+  .tab-swell {
+    transition: scale 320ms cubic-bezier(0.34, 1.56, 0.64, 1);
+  }
+}
+
+@keyframes fade-up {
+  from {
+    opacity: 0;
+    translate: 0 12px;
+  }
+}
+
+@keyframes pulse {
+  to {
+    opacity: 0.5;
+  }
+}
+
 @media (prefers-reduced-motion: reduce) {
   .pressable:active:not([aria-disabled='true']) {
     scale: none;

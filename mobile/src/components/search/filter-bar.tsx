@@ -6,7 +6,7 @@ import {
   type StoreFilters,
 } from '@home-delivery/core';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
-import { useState } from 'react';
+import { startTransition, useOptimistic, useState } from 'react';
 import { Keyboard } from 'react-native';
 import { Chip } from '@/components/ui/chip';
 import { CountBadge } from '@/components/ui/count-badge';
@@ -23,6 +23,10 @@ const QUICK: StoreFilters = {
   newToMe: true,
 };
 
+const nextPaint = () => new Promise((resolve) => requestAnimationFrame(() => setTimeout(resolve)));
+
+type Refinement = Omit<Required<Criteria>, 'q'>;
+
 interface FilterBarProps {
   place: Point;
   criteria: Required<Criteria>;
@@ -33,10 +37,19 @@ interface FilterBarProps {
 export function FilterBar({ place, criteria, onRefine }: FilterBarProps) {
   const format = useFormat();
   const [sheet, setSheet] = useState({ isOpen: false, opening: 0 });
-  const { filters, sort } = criteria;
+  const [{ filters, sort }, showAtOnce] = useOptimistic<Refinement>(criteria);
   const active = activeFilters(filters);
   const offered = (Object.keys(QUICK) as FilterName[]).filter((name) => !active.includes(name));
-  const change = (changes: StoreFilters) => onRefine({ filters: { ...filters, ...changes }, sort });
+
+  // The chip is drawn first, since a new URL renders every navigator above it.
+  function refine(next: Refinement) {
+    startTransition(async () => {
+      showAtOnce(next);
+      await nextPaint();
+      onRefine(next);
+    });
+  }
+  const change = (changes: StoreFilters) => refine({ filters: { ...filters, ...changes }, sort });
 
   function openSheet() {
     Keyboard.dismiss();
@@ -57,7 +70,7 @@ export function FilterBar({ place, criteria, onRefine }: FilterBarProps) {
           <Chip
             selected
             label={`${SORT_LABELS[sort]} first`}
-            onRemove={() => onRefine({ filters })}
+            onRemove={() => refine({ filters, sort: 'best' })}
           />
         )}
         {[...active, ...offered].map((name) =>

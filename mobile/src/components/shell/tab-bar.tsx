@@ -8,7 +8,6 @@ import ShoppingBag from 'lucide-react-native/icons/shopping-bag';
 import User from 'lucide-react-native/icons/user-round';
 import type { ComponentProps } from 'react';
 import { View } from 'react-native';
-import Animated, { useAnimatedStyle, withSpring } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { BrandGradient } from '@/components/ui/brand-gradient';
 import { CountBadge } from '@/components/ui/count-badge';
@@ -18,7 +17,7 @@ import { Text } from '@/components/ui/text';
 import { haptics } from '@/lib/haptics';
 import { plural } from '@/lib/plural';
 import { useCartSummary } from '@/stores/cart';
-import { motion } from '@/theme/motion';
+import { TabSwell } from './tab-swell';
 
 type TabBarProps = Pick<
   Parameters<NonNullable<ComponentProps<typeof Tabs>['layout']>>[0],
@@ -40,22 +39,30 @@ function TabLabel({ label, isActive }: { label: string; isActive?: boolean }) {
   );
 }
 
-function Tab(props: { label: string; icon: LucideIcon; isActive: boolean; onPress: () => void }) {
-  const { label, icon, isActive, onPress } = props;
-  const grow = useAnimatedStyle(() => ({
-    transform: [{ scale: withSpring(isActive ? 1.15 : 1, motion.spring) }],
-  }));
+interface TabProps {
+  label: string;
+  icon: LucideIcon;
+  isActive: boolean;
+  route: TabBarProps['state']['routes'][number] | undefined;
+  navigation: TabBarProps['navigation'];
+}
+
+function Tab({ label, icon, isActive, route, navigation }: TabProps) {
+  function open() {
+    haptics.light();
+    if (route) navigation.navigate(route.name, route.params);
+  }
 
   return (
     <Pressable
       role="tab"
       aria-selected={isActive}
       className="h-[60px] flex-1 items-center justify-end gap-1 rounded-tile pb-2"
-      onPress={onPress}
+      onPress={open}
     >
-      <Animated.View style={grow}>
+      <TabSwell isActive={isActive}>
         <Icon icon={icon} size={22} color={isActive ? 'brand' : 'muted'} strokeWidth={1.8} />
-      </Animated.View>
+      </TabSwell>
       <TabLabel label={label} isActive={isActive} />
     </Pressable>
   );
@@ -96,11 +103,7 @@ export function TabBar({ state, navigation }: TabBarProps) {
 
   function tab(name: string, label: string, icon: LucideIcon) {
     const route = state.routes.find((candidate) => candidate.name.split('/')[0] === name);
-    function open() {
-      haptics.light();
-      if (route) navigation.navigate(route.name, route.params);
-    }
-    return <Tab label={label} icon={icon} isActive={name === activeTab} onPress={open} />;
+    return <Tab {...{ label, icon, route, navigation }} isActive={name === activeTab} />;
   }
 
   return (

@@ -7,15 +7,14 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 import { motion } from '@/theme/motion';
+import { staggerMs } from './stagger';
 
-const STAGGER_MS = 40;
-const LAST_STAGGERED = 7;
 const RISE = 12;
 
 /** Driven by a shared value, since an `entering` animation can leave a frozen tab invisible. */
 export function FadeUp({ index = 0, children }: PropsWithChildren<{ index?: number }>) {
   const shown = useSharedValue(useReducedMotion() ? 1 : 0);
-  const delay = Math.min(index, LAST_STAGGERED) * STAGGER_MS;
+  const delay = staggerMs(index);
   useEffect(() => shown.set(withDelay(delay, withTiming(1, motion.slow))), [delay, shown]);
 
   const style = useAnimatedStyle(() => ({

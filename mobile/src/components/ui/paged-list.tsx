@@ -5,6 +5,9 @@ import { useColors } from '@/theme/use-colors';
 import { Button } from './button';
 import { UNDER_FIELD } from './under-field';
 
+/** FlashList would fill the first screen two rows at a time, with a layout after each pair. */
+const FIRST_ROWS = { initialDrawBatchSize: 8 };
+
 interface Paging {
   hasNextPage: boolean;
   isFetching: boolean;
@@ -53,6 +56,7 @@ export function PagedList<Item>({ paging, topKey, ref, ...list }: PagedListProps
     <FlashList
       ref={rows}
       {...UNDER_FIELD}
+      overrideProps={FIRST_ROWS}
       maintainVisibleContentPosition={{ disabled: true }}
       onEndReached={loadMore}
       onEndReachedThreshold={2}

@@ -1,13 +1,8 @@
 import { clsx } from 'clsx';
-import { type PropsWithChildren, useEffect } from 'react';
+import type { PropsWithChildren } from 'react';
 import { View } from 'react-native';
-import Animated, {
-  useAnimatedStyle,
-  useSharedValue,
-  withRepeat,
-  withTiming,
-} from 'react-native-reanimated';
 import { Card } from './card';
+import { Pulse } from './pulse';
 
 /** One grey shape; its size comes from the class. */
 export function Bone({ className }: { className: string }) {
@@ -16,14 +11,10 @@ export function Bone({ className }: { className: string }) {
 
 /** Pulses the bones inside it, and tells a screen reader that something is loading. */
 export function Skeleton({ children }: PropsWithChildren) {
-  const opacity = useSharedValue(1);
-  useEffect(() => opacity.set(withRepeat(withTiming(0.5, { duration: 800 }), -1, true)), [opacity]);
-  const pulse = useAnimatedStyle(() => ({ opacity: opacity.get() }));
-
   return (
-    <Animated.View accessible role="progressbar" aria-label="Loading" style={[{ gap: 12 }, pulse]}>
+    <Pulse accessible role="progressbar" aria-label="Loading" style={{ gap: 12 }}>
       {children}
-    </Animated.View>
+    </Pulse>
   );
 }
 
