@@ -23,7 +23,10 @@ function isForTheApp(root: string, { url, method, headers }: FastifyRequest) {
 export const answerBrokenLink =
   (root: string) => (error: FastifyError, request: FastifyRequest, reply: FastifyReply) => {
     const isMangled = error.statusCode === 400 || error.statusCode === 403;
-    if (!isMangled || !isForTheApp(root, request)) return answerWithProblem(error, request, reply);
+    if (!isMangled || !isForTheApp(root, request)) {
+      answerWithProblem(error, request, reply);
+      return;
+    }
     void reply
       .status(404)
       .type('text/html; charset=utf-8')
