@@ -7,6 +7,7 @@ import { registerCSS, setupAllComponents } from 'react-native-css-interop/test';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { Field } from '@/components/ui/field';
+import { ListCell } from '@/components/ui/list-cell';
 import { Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
 import { chooseAppearance } from '@/theme/appearance';
@@ -129,4 +130,16 @@ test.each(Object.entries(palettes))('%s text keeps a contrast of 4.5', (_, color
     return lighter / darker < 4.5;
   });
   expect(tooFaint).toEqual([]);
+});
+
+test("a row's late layout reaches the row as it is now, and no row that has left its list", () => {
+  const [before, after] = [jest.fn(), jest.fn()];
+  render(<ListCell testID="row" onLayout={before} />);
+  const reportLate = screen.getByTestId('row').props.onLayout;
+
+  screen.rerender(<ListCell testID="row" onLayout={after} />);
+  reportLate('while there');
+  screen.unmount();
+  reportLate('once gone');
+  expect([before.mock.calls, after.mock.calls]).toEqual([[], [['while there']]]);
 });

@@ -8,7 +8,6 @@ import {
 import { router } from 'expo-router';
 import MapIcon from 'lucide-react-native/icons/map';
 import StoreIcon from 'lucide-react-native/icons/store';
-import { useDeferredValue } from 'react';
 import { View } from 'react-native';
 import { OperatorNotice } from '@/components/account/operator-notice';
 import { FarFromAddressNotice } from '@/components/addresses/far-from-address-notice';
@@ -23,6 +22,7 @@ import { PagedList } from '@/components/ui/paged-list';
 import { QueryState } from '@/components/ui/query-state';
 import { SectionHeader } from '@/components/ui/section-header';
 import { SkeletonCards } from '@/components/ui/skeleton';
+import { useAfterPaint } from '@/hooks/use-after-paint';
 import { useConfig } from '@/hooks/use-config';
 import { useActiveOrders } from '@/services/orders';
 import { useOrderAgain } from '@/services/search';
@@ -70,8 +70,8 @@ export function StoreFeed({ place }: { place: Point }) {
   const { label } = CATEGORY_LOOKS[category];
 
   // The switch and the tabs answer at once, and the cards follow in a render of their own.
-  const shownMode = useDeferredValue(mode);
-  const { listing, stores } = useOpenStores(place, shownMode, useDeferredValue(category), nearby);
+  const shownMode = useAfterPaint(mode);
+  const { listing, stores } = useOpenStores(place, shownMode, useAfterPaint(category), nearby);
   const seeAll = () => router.navigate(`/search?category=${category}`);
   const showMap = () => router.navigate({ pathname: '/map', params: { category: chosen } });
 

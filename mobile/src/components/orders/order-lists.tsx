@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { PickupRunLink } from '@/components/pickup/pickup-run-link';
 import { PAGE_PADDING } from '@/components/shell/page-body';
 import { EmptyState } from '@/components/ui/empty-state';
+import { ListCell } from '@/components/ui/list-cell';
 import { PagedList } from '@/components/ui/paged-list';
 import { QueryState } from '@/components/ui/query-state';
 import { groupByCheckout, type OrderGroup } from '@/lib/orders/groups';
@@ -16,6 +17,7 @@ const Gap = () => <View className="h-3" />;
 const GROUP_LIST = {
   keyExtractor: ([first]: OrderGroup) => first.groupId,
   ItemSeparatorComponent: Gap,
+  CellRendererComponent: ListCell,
   contentContainerStyle: { ...PAGE_PADDING, paddingTop: 12 },
 };
 

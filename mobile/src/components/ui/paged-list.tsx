@@ -3,6 +3,7 @@ import { type Ref, useEffect, useImperativeHandle, useRef } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 import { useColors } from '@/theme/use-colors';
 import { Button } from './button';
+import { ListCell } from './list-cell';
 import { UNDER_FIELD } from './under-field';
 
 /** FlashList would fill the first screen two rows at a time, with a layout after each pair. */
@@ -57,6 +58,7 @@ export function PagedList<Item>({ paging, topKey, ref, ...list }: PagedListProps
       ref={rows}
       {...UNDER_FIELD}
       overrideProps={FIRST_ROWS}
+      CellRendererComponent={ListCell}
       maintainVisibleContentPosition={{ disabled: true }}
       onEndReached={loadMore}
       onEndReachedThreshold={2}
