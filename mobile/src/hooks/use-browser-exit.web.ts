@@ -1,6 +1,6 @@
 import { useIsFocused, usePathname } from 'expo-router';
 import { useEffect, useEffectEvent } from 'react';
-import { interceptHistoryMoves } from '@/lib/browser/history-moves';
+import { holdHistory } from '@/lib/browser/history-moves';
 
 const askBeforeClosing = (event: Event) => event.preventDefault();
 
@@ -12,22 +12,17 @@ export function useBrowserExit(isGuarded: boolean, ask: (leave: () => void) => v
 
   useEffect(() => {
     if (!isActive) return;
-    const entry = () => ({ state: history.state as unknown, url: location.href });
-    let here = entry();
-
-    const stopIntercepting = interceptHistoryMoves((event) => {
-      if (location.pathname === pathname) return void (here = entry());
-      // The address has changed already. The router mustn't hear of it, and it is put back.
-      event.stopImmediatePropagation();
-      history.pushState(here.state, '', here.url);
-      askFirst(() => {
-        stopIntercepting();
-        history.back();
-      });
-    });
+    const release = holdHistory(
+      () =>
+        askFirst(() => {
+          release();
+          history.back();
+        }),
+      pathname,
+    );
     window.addEventListener('beforeunload', askBeforeClosing);
     return () => {
-      stopIntercepting();
+      release();
       window.removeEventListener('beforeunload', askBeforeClosing);
     };
   }, [isActive, pathname]);

@@ -10,6 +10,7 @@ import { EmptyState } from '@/components/ui/empty-state';
 import { IconButton } from '@/components/ui/icon-button';
 import { QueryState } from '@/components/ui/query-state';
 import { SearchField } from '@/components/ui/search-field';
+import { useBackKey } from '@/hooks/use-back-key';
 import { useDebounced } from '@/hooks/use-debounced';
 import { lengthRefusal } from '@/lib/search/search-text';
 import { itemsOf, useProducts } from '@/services/stores';
@@ -21,6 +22,7 @@ export function StoreSearch({ store, onClose }: { store: Store; onClose: () => v
   const refusal = lengthRefusal(words);
   const products = useProducts(store.id, { q: refusal || !words ? undefined : words });
   const answer = refusal ? undefined : products.data?.pages[0];
+  useBackKey(onClose);
 
   return (
     <View role="main" className="flex-1">

@@ -16,6 +16,7 @@ import { FormScroll } from './form-scroll';
 import { IconButton } from './icon-button';
 import { SurfaceContext } from './surface';
 import { Text } from './text';
+import { useBrowserBack } from './use-browser-back';
 
 const CLOSING_DRAG = 90;
 const CLOSING_SPEED = 900;
@@ -34,6 +35,7 @@ export function Sheet(props: SheetProps) {
   const isStill = useReducedMotion();
   const [isLingering, setLingering] = useState(false);
   if (visible && !isStill && !isLingering) setLingering(true);
+  useBrowserBack(visible, onClose);
 
   useEffect(() => {
     if (visible) return;
