@@ -107,3 +107,16 @@ test('two takeaways get one reminder, for the run', async () => {
   await expectReminderIn('leave:run', 60 - 4);
   expect(orders.map((order) => lastScheduled(`leave:${order.id}`))).toEqual([undefined, undefined]);
 });
+
+test('browsing from another town does not bring the time to leave forward', async () => {
+  const world = newWorld();
+  const customer = await world.customer();
+  const store = await world.store({ km: 0.3, prepMinutes: 60 });
+  const order = await customer.order(store, { fulfilment: 'takeaway', until: 'accepted' });
+  const { id } = await customer.address({ label: 'Parents', ...world.north(400) });
+  await customer.api.updateMe({ body: { defaultAddressId: id } });
+  await launchApp('/', customer);
+
+  expect(await screen.findByText('Deliver to Parents')).toBeOnTheScreen();
+  await expectReminderIn(`leave:${order.id}`, 60 - 4);
+});

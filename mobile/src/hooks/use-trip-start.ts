@@ -1,5 +1,6 @@
 import type { Point } from '@home-delivery/core';
-import { storeJustVisited } from '@/lib/orders/pickups';
+import { firstWithinReach, storeJustVisited } from '@/lib/orders/pickups';
+import { useAddresses } from '@/services/addresses';
 import { usePastOrders, useWaitingPickups } from '@/services/orders';
 import { useNow } from './use-now';
 import { useOwnPosition } from './use-own-position';
@@ -7,13 +8,15 @@ import { usePlace } from './use-place';
 
 /**
  * Where a pickup sets off from: the phone's position if it may be read, or else the counter that
- * the customer has just left, or else the chosen place.
+ * the customer has just left, or else the chosen place or a saved one that is within reach.
  */
 export function useTripStart(options?: { watch: boolean }): Point | null {
   const own = useOwnPosition(options);
   const { place } = usePlace();
   const now = useNow();
-  const hasPickups = Boolean(useWaitingPickups().data?.length);
-  const past = usePastOrders({ enabled: hasPickups && !own }).data ?? [];
-  return own ?? storeJustVisited(past, now) ?? place;
+  const addresses = useAddresses().data ?? [];
+  const pickups = useWaitingPickups().data ?? [];
+  const past = usePastOrders({ enabled: pickups.length > 0 && !own }).data ?? [];
+  const known = place ? [place, ...addresses] : addresses;
+  return own ?? storeJustVisited(past, now) ?? firstWithinReach(known, pickups) ?? null;
 }

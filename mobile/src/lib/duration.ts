@@ -4,9 +4,13 @@ import { MINUTE } from '@home-delivery/core';
 export const minutesUntil = (moment: number, now: number) =>
   Math.max(0, Math.ceil((moment - now) / MINUTE));
 
-/** "5 min", "2 h", "1 h 20 min" */
+/** From here on, minutes are noise. */
+const ROUGH_FROM_MINUTES = 6 * 60;
+
+/** "5 min", "2 h", "1 h 20 min", "34 h" */
 export function durationText(minutes: number) {
   if (minutes < 60) return `${minutes} min`;
+  if (minutes >= ROUGH_FROM_MINUTES) return `${Math.round(minutes / 60)} h`;
   const hours = `${Math.floor(minutes / 60)} h`;
   return minutes % 60 ? `${hours} ${minutes % 60} min` : hours;
 }

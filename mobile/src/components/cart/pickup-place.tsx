@@ -4,6 +4,7 @@ import { travelText } from '@/components/pickup/travel';
 import { Picture } from '@/components/ui/picture';
 import { Tag } from '@/components/ui/tag';
 import { Text } from '@/components/ui/text';
+import { useFarAway } from '@/hooks/use-far-away';
 import { useFormat } from '@/hooks/use-format';
 import { usePlace } from '@/hooks/use-place';
 import type { CartStore } from '@/lib/cart/model';
@@ -18,7 +19,8 @@ export function PickupPlace({ store }: { store: CartStore }) {
   const { mode } = useTravelMode();
   const closes = closingText(store, useFormat());
   const km = distanceTo(store, place);
-  const where = joinFacts(store.address, km !== null && travelText(km, mode));
+  const isFar = useFarAway(store) !== null;
+  const where = joinFacts(store.address, km !== null && !isFar && travelText(km, mode));
 
   return (
     <View className="flex-row items-center gap-3">

@@ -29,7 +29,7 @@ export function LeaveBy({ trip, time, now }: LeaveByProps) {
           {joinFacts(
             wait > 0 && `In ${durationText(wait)}`,
             format.distance(trip.km),
-            `${durationText(trip.minutes)} ${TRAVEL_WORDS[mode].label.toLowerCase()}`,
+            `${durationText(Math.max(1, trip.minutes))} ${TRAVEL_WORDS[mode].label.toLowerCase()}`,
           )}
         </Text>
       </View>

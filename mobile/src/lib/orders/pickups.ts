@@ -1,15 +1,20 @@
 import {
+  distanceKm,
   MINUTE,
   type Order,
   type OrderLine,
   type PickupStop,
   planPickupRun,
+  type Point,
   type RunStart,
 } from '@home-delivery/core';
 import { closingTime, collectableTime, lastStepTime } from './times';
 
 /** Longer than this after a pickup, the customer could be anywhere. */
 const STILL_NEARBY_MS = 30 * MINUTE;
+
+/** A place further than this from every pickup is being browsed, and nobody sets off from it. */
+const LONGEST_TRIP_KM = 100;
 
 export type OrderStop = PickupStop & { order: Order };
 
@@ -34,3 +39,6 @@ export const storeJustVisited = (past: Order[], now: number) =>
   past
     .filter((order) => order.status === 'collected' && now - lastStepTime(order) < STILL_NEARBY_MS)
     .sort((a, b) => lastStepTime(b) - lastStepTime(a))[0]?.store;
+
+export const firstWithinReach = (places: Point[], pickups: Order[]) =>
+  places.find((place) => pickups.some(({ store }) => distanceKm(place, store) <= LONGEST_TRIP_KM));
