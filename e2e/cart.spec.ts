@@ -119,6 +119,8 @@ test('after a move, an old favourite says how far away it now is', async ({
   await expect(page.getByRole('group', { name: 'Pickup at Corner Market' })).toContainText(
     'This store is 25 mi away',
   );
+  await button(page, 'Remove this store').click();
+  await expect(shown(page, 'Your cart is empty')).toBeVisible();
 });
 
 test('a damaged saved cart keeps what can be read, and marks a product that has vanished', async ({
@@ -143,7 +145,7 @@ test('a damaged saved cart keeps what can be read, and marks a product that has 
   await expect(button(page, 'Checkout $202.90')).toBeVisible();
 });
 
-test('a long cart draws the lines near the screen, and scrolls to its end', async ({
+test('a long cart draws the lines near the screen, and is emptied at one tap, with Undo', async ({
   page,
   world,
   customer,
@@ -162,4 +164,9 @@ test('a long cart draws the lines near the screen, and scrolls to its end', asyn
     await expect(page.getByRole('radio', { name: 'Takeaway' })).toBeInViewport({ timeout: 100 });
   }).toPass({ intervals: [50] });
   await expect(button(page, 'One more Item 99')).toBeInViewport();
+
+  await button(page, 'Empty cart').click();
+  await expect(shown(page, 'Your cart is empty')).toBeVisible();
+  await button(page, 'Undo').click();
+  await expect(shown(page, '101 items · 1 store')).toBeVisible();
 });

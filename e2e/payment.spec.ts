@@ -16,7 +16,8 @@ test('a declined card keeps the cart, and another card then pays', async ({ page
   await expect(shown(page, "Your payment didn't go through")).toBeVisible();
   expect(await ordersOf(customer)).toEqual([]);
 
-  await chooseMethod(page, 'Test card that pays');
+  await button(page, 'Try another way to pay').click();
+  await page.getByRole('radio', { name: 'Test card that pays' }).click();
   await expect(shown(page, "Your payment didn't go through")).toBeHidden();
   await button(page, 'Pay $12.90').click();
   await expect(page).toHaveURL('/orders');

@@ -16,6 +16,7 @@ import { useCart, useCartFrozen, useCartSummary } from '@/stores/cart';
 import { EmptyCart } from './empty-cart';
 import { GroupCard } from './group-card';
 import { LeftOutNotice, OnHoldNotice, PricesUpdatedNotice } from './notices';
+import { removeGroups } from './remove-groups';
 import { type CardSlice, slicesOf } from './slices';
 
 const renderSlice = ({ item }: { item: CardSlice }) => (
@@ -51,6 +52,7 @@ export function CartScreen() {
         windowSize={5}
         contentContainerStyle={PAGE_PADDING}
         ListHeaderComponent={Notices}
+        ListFooterComponent={EmptyCartButton}
       />
     </Page>
   );
@@ -63,6 +65,19 @@ function Notices() {
       <LeftOutNotice className="mb-3" />
       <PricesUpdatedNotice className="mb-3" />
     </>
+  );
+}
+
+function EmptyCartButton() {
+  const empty = () => removeGroups(useCart.getState().groups, 'Cart emptied');
+  return (
+    <Button
+      variant="dangerText"
+      size="small"
+      label="Empty cart"
+      className="self-center"
+      onPress={empty}
+    />
   );
 }
 

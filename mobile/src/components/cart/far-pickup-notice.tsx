@@ -1,9 +1,11 @@
+import { Button } from '@/components/ui/button';
 import { Notice } from '@/components/ui/notice';
 import { useFarAway } from '@/hooks/use-far-away';
-import type { CartStore } from '@/lib/cart/model';
+import type { CartGroup } from '@/lib/cart/model';
+import { removeGroups } from './remove-groups';
 
-export function FarPickupNotice({ store, className }: { store: CartStore; className?: string }) {
-  const farAway = useFarAway(store);
+export function FarPickupNotice({ group, className }: { group: CartGroup; className?: string }) {
+  const farAway = useFarAway(group.store);
   if (!farAway) return null;
   return (
     <Notice
@@ -11,6 +13,13 @@ export function FarPickupNotice({ store, className }: { store: CartStore; classN
       title={`This store is ${farAway}`}
       message="You would have to pick the order up there yourself."
       className={className}
-    />
+    >
+      <Button
+        variant="outlined"
+        size="small"
+        label="Remove this store"
+        onPress={() => removeGroups([group], `${group.store.name} removed`)}
+      />
+    </Notice>
   );
 }

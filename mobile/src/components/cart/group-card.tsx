@@ -58,7 +58,7 @@ function Handover({ group }: { group: CartGroup }) {
     <View className={clsx('pt-2', isPickup ? 'pb-1' : 'pb-4')}>
       <View className="gap-2">
         <FulfilmentChooser group={group} />
-        {isPickup && <FarPickupNotice store={group.store} />}
+        {isPickup && <FarPickupNotice group={group} />}
         <StoreProblem group={group} />
       </View>
       {isPickup && <PickupTimeRow group={group} onPress={() => setChoosingTime(true)} />}

@@ -12,12 +12,13 @@ import { forgetRefusal, usePaymentProgress } from '@/services/payment';
 import { PaymentSetback } from './payment-setback';
 
 export function PayFooter({ checkout, onFix }: { checkout: Checkout; onFix: (fix: Fix) => void }) {
-  const { groups, price, method } = checkout;
+  const { groups, price, method, methods } = checkout;
   const { money } = useFormat();
   const { doing, refusal } = usePaymentProgress();
   const isSending = doing === 'sending';
   const obstacle = isSending ? null : checkout.obstacle;
   const later = hasDelivery(groups) ? ' on handover' : ' at the counter';
+  const chooseMethod = methods.length > 1 ? () => onFix({ to: 'choose_method' }) : undefined;
 
   // Most refusals come back in the next quote, which can say the same thing with its fix.
   const isSuperseded = refusal !== null && obstacle?.fix !== undefined;
@@ -28,7 +29,11 @@ export function PayFooter({ checkout, onFix }: { checkout: Checkout; onFix: (fix
 
   return (
     <>
-      {obstacle ? <Reason {...obstacle} onFix={onFix} /> : <PaymentSetback />}
+      {obstacle ? (
+        <Reason {...obstacle} onFix={onFix} />
+      ) : (
+        <PaymentSetback onChooseMethod={chooseMethod} />
+      )}
       <Button
         size="large"
         icon={Lock}

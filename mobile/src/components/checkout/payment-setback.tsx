@@ -16,7 +16,7 @@ export const SETBACKS: Record<Exclude<Outcome, 'placed'>, string> = {
 const NO_HARM = 'Nothing was charged, and your cart is as you left it.';
 
 /** Why the last tap on Pay placed no order. */
-export function PaymentSetback() {
+export function PaymentSetback({ onChooseMethod }: { onChooseMethod?: () => void }) {
   const outcome = useCart((cart) => cart.outcome);
   const refusal = usePaymentProgress((progress) => progress.refusal);
   const isRepriced = useCart((cart) => linesOf(cart).some((line) => line.wasMinor !== null));
@@ -29,7 +29,16 @@ export function PaymentSetback() {
         title={SETBACKS[outcome]}
         message={NO_HARM}
         action={<Dismiss onPress={() => editCart((cart) => ({ ...cart, outcome: null }))} />}
-      />
+      >
+        {outcome === 'declined' && onChooseMethod && (
+          <Button
+            variant="outlined"
+            size="small"
+            label="Try another way to pay"
+            onPress={onChooseMethod}
+          />
+        )}
+      </Notice>
     );
   }
   if (!refusal) return null;

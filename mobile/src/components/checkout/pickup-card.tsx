@@ -26,7 +26,7 @@ export function PickupCard({ group, problems, onFix }: PickupCardProps) {
   return (
     <Card padding="rows" role="group" aria-label={`Pickup at ${store.name}`} className="pt-3">
       <PickupPlace store={store} />
-      <FarPickupNotice store={store} className="mt-3" />
+      <FarPickupNotice group={group} className="mt-3" />
       {needsId && <Notice icon={IdCard} title="Bring your ID to the counter" className="mt-3" />}
       <Divider className="mt-3" />
       <PickupTimeRow

@@ -109,7 +109,12 @@ export function FilterSheet({ visible, place, criteria, onApply, onClose }: Filt
   return (
     <Sheet visible={visible} title="Filters" onClose={onClose} footer={footer}>
       <Group title="Category">
-        {CATEGORIES.map((category) => chip(choice('category', category)))}
+        {CATEGORIES.map((category) => (
+          // Two by two, so that none is left alone on a row.
+          <View key={category} className="grow basis-2/5">
+            {chip(choice('category', category))}
+          </View>
+        ))}
       </Group>
       <Group title="Rating">
         {FILTER_CHOICES.minRating.map((stars) =>

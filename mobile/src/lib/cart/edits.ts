@@ -111,6 +111,16 @@ export const setQty = (cart: Cart, productId: string, qty: number) =>
 export const removeLines = (cart: Cart, productIds: readonly string[]) =>
   changeLines(cart, (line) => (productIds.includes(line.product.id) ? null : line));
 
+/** Undoes a removal of whole stores. One that is in the cart again by now stays as it is. */
+export const restoreGroups = (cart: Cart, removed: readonly CartGroup[]) =>
+  withGroups(
+    cart,
+    [...cart.groups, ...removed.filter(({ store }) => !groupOf(cart, store.id))].slice(
+      0,
+      MAX_CART_STORES,
+    ),
+  );
+
 export const setFulfilment = (cart: Cart, storeId: string, fulfilment: Fulfilment) =>
   changeGroup(cart, storeId, { fulfilment });
 
