@@ -158,6 +158,16 @@ describe("the agent's position", () => {
     expect([await stored(), (await maya.reread(order)).agentPosition]).toEqual([0, null]);
     expect(await outcomeOf(postPosition(order, 1))).toBe('order_closed');
   });
+
+  test('that was on its way as the order closed lets no later one through', async () => {
+    const { order } = await setUp();
+    await advance(server, order);
+    const position = { orderId: order.id, ...kmNorth(0.9), at: new Date().toISOString() };
+    const { sockets } = server.context.ordering;
+    for (const hear of sockets.listeners('sightings')) hear([{ userId: order.userId, position }]);
+
+    expect(await outcomeOf(postPosition(order, 1))).toBe('order_closed');
+  });
 });
 
 describe('chat', () => {

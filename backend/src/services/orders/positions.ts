@@ -34,6 +34,8 @@ function createRelay(sockets: Sockets) {
 export function createPositions({ db }: Basics, sockets: Sockets) {
   /** The last of each order under way. It spares the next report from reading the database. */
   const recent = new LRUCache<string, Sighting>({ max: 50_000, ttl: MINUTE });
+  /** A sighting may still be on its way when its order closes, and must not bring it back. */
+  const justClosed = new LRUCache<string, true>({ max: 50_000, ttl: MINUTE });
   const unsaved = new Map<string, AgentPosition>();
   const readOrder = createOrderReader(db.read);
   const relay = db.pool && createRelay(sockets);
@@ -45,6 +47,7 @@ export function createPositions({ db }: Basics, sockets: Sockets) {
   }
 
   function show({ userId, position }: Sighting, stored: PositionRow | null = null) {
+    if (justClosed.has(position.orderId)) return false;
     if (position.at < (latest(position.orderId, stored)?.at ?? '')) return false;
     recent.set(position.orderId, { userId, position });
     sockets.local.to(customerRoom(userId)).emit('agent:position', position);
@@ -71,6 +74,7 @@ export function createPositions({ db }: Basics, sockets: Sockets) {
     /** For an order that has closed. */
     forget(orderId: string) {
       recent.delete(orderId);
+      justClosed.set(orderId, true);
     },
 
     async save() {
