@@ -78,6 +78,12 @@ test('the code and city follow the pin, but never over what was typed', async ({
     await expect(shown(page, 'You have already saved this as Home')).toBeVisible();
   });
 
+  await test.step('so does a label that is taken', async () => {
+    await page.getByRole('radio', { name: 'Home' }).click();
+    await expect(shown(page, '7 Orchard Lane has this label too.')).toBeVisible();
+    await page.getByRole('radio', { name: 'Work' }).click();
+  });
+
   await test.step('a code far from the pin is questioned, and again at saving', async () => {
     await field(page, 'Postal code').fill('83702');
     await expect(shown(page, /^The pin is 339 mi from 83702/)).toBeVisible();

@@ -3,6 +3,7 @@ import sharp from 'sharp';
 import { fillCart } from '../support/cart';
 import { expect, signIn } from '../support/fixtures';
 import { button } from '../support/locators';
+import { standAt } from '../support/places';
 import { setTheme } from '../support/tour/looks';
 import { guide, test } from '../support/tour/tour';
 
@@ -34,11 +35,11 @@ function sideBySide(phones: Buffer[]) {
   );
 }
 
-/** Those below the fold load only when scrolled to. */
+/** Otherwise each loads only when it is scrolled to. */
 const picturesHaveLoaded = () =>
   [...document.images].every((image) => {
-    const { top, left } = image.getBoundingClientRect();
-    return image.complete || top > innerHeight || left > innerWidth;
+    image.loading = 'eager';
+    return image.complete;
   });
 
 test.use({
@@ -67,6 +68,7 @@ test("the README's strip", async ({ page, town }) => {
   await town.reportAgent();
   await visit(`/orders/${orders.onTheWay.id}`, 'tracking', 'Made-up streets');
   await setTheme(page, 'light');
+  await standAt(page.context(), town.home);
   await visit(`/orders/${orders.preparing.id}`, 'pass', /Works offline/);
 
   const { size } = await sideBySide(phones).webp({ quality: 85, effort: 6 }).toFile(FILE);

@@ -23,6 +23,17 @@ describe('formats', () => {
     expect([0.64, 14.2].map(finland.distance)).toEqual(['0.6 km', '14 km']);
   });
 
+  it('write amounts with a decimal comma where the device does, and dates in English', () => {
+    const germany = createFormat(
+      { country: 'DE', currency: 'EUR', currencyDigits: 2 },
+      'en-DE',
+      'de-DE',
+    );
+    expect(plain(germany.money(123_450))).toBe('1.234,50 €');
+    expect(germany.distance(1.2)).toBe('1,2 km');
+    expect(germany.date('2027-03-04T12:00:00Z', 'UTC')).toBe('4 Mar 2027');
+  });
+
   it("tell the day and the time by the store's zone and the server's clock", () => {
     setClockBy('Wed, 06 Jan 2021 23:30:00 GMT');
     const inAnHour = now() + 3_600_000;

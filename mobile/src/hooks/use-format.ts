@@ -11,8 +11,14 @@ function localeFor({ country }: Config) {
   return `en-${/^[A-Z]{2}$/.test(region) ? region : country}`;
 }
 
+/** English has no decimal comma, so where the device has one, its own language lays out amounts. */
+function digitsLocale() {
+  const [{ decimalSeparator, languageTag }] = getLocales();
+  return decimalSeparator === ',' ? languageTag : undefined;
+}
+
 function formatFor(config: Config) {
-  const format = formats.get(config) ?? createFormat(config, localeFor(config));
+  const format = formats.get(config) ?? createFormat(config, localeFor(config), digitsLocale());
   formats.set(config, format);
   return format;
 }

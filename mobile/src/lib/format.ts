@@ -44,15 +44,19 @@ const hourAlone = inAnyZone('en-US', { hour: 'numeric', hour12: false });
 /** 0 to 23, in the zone or on the device. Some engines call midnight 24. */
 export const hourOfDay = (moment: Moment, zone?: string) => parseInt(hourAlone(moment, zone)) % 24;
 
-export function createFormat(region: Currency & { country: string }, locale: string) {
+export function createFormat(
+  region: Currency & { country: string },
+  locale: string,
+  digits = locale,
+) {
   const unit = MILE_COUNTRIES.includes(region.country)
     ? { label: 'mi', km: KM_PER_MILE }
     : { label: 'km', km: 1 };
-  const tenths = new Intl.NumberFormat(locale, {
+  const tenths = new Intl.NumberFormat(digits, {
     minimumFractionDigits: 1,
     maximumFractionDigits: 1,
   });
-  const whole = new Intl.NumberFormat(locale, { maximumFractionDigits: 0 });
+  const whole = new Intl.NumberFormat(digits, { maximumFractionDigits: 0 });
   const time = inAnyZone(locale, { hour: 'numeric', minute: '2-digit' });
   const weekdayAndDate = inAnyZone(locale, { weekday: 'short', day: 'numeric', month: 'short' });
   const date = inAnyZone(locale, { day: 'numeric', month: 'short', year: 'numeric' });
@@ -63,7 +67,7 @@ export function createFormat(region: Currency & { country: string }, locale: str
   }
 
   return {
-    money: moneyFormatter(region, locale),
+    money: moneyFormatter(region, digits),
     /** What distances are shown in, and how many kilometres one of it is. */
     unit,
     /** "0.4 mi", "14 km" */

@@ -81,7 +81,7 @@ export function AddressForm({ title, existing, others, onSaved }: AddressFormPro
           <AreaFields form={form} pinning={pinning} />
           {/* Just after a save, the list holds this very address. */}
           <LineField form={form} pin={pinning.pin} others={busy ? [] : others} />
-          <LabelField form={form} />
+          <LabelField form={form} others={busy ? [] : others} />
           <NotesField form={form} />
           {existing && (
             <Button

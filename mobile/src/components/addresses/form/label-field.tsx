@@ -1,4 +1,4 @@
-import { MAX_LABEL_LENGTH } from '@home-delivery/core';
+import { type Address, fold, MAX_LABEL_LENGTH } from '@home-delivery/core';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
@@ -9,10 +9,11 @@ import { Text } from '@/components/ui/text';
 import { USUAL_LABELS } from '../labels';
 import { type AddressFormApi, fill } from './values';
 
-export function LabelField({ form }: { form: AddressFormApi }) {
+export function LabelField({ form, others }: { form: AddressFormApi; others: Address[] }) {
   const chosen = useWatch({ control: form.control, name: 'label' });
   // Its own state, or the field would vanish halfway through typing "Workshop".
   const [isOther, setOther] = useState(!USUAL_LABELS.some(({ label }) => label === chosen));
+  const namesake = others.find(({ label }) => fold(label) === fold(chosen));
 
   function choose(label: string) {
     setOther(label === '');
@@ -55,6 +56,9 @@ export function LabelField({ form }: { form: AddressFormApi }) {
           placeholder="Gym, school, parents' house"
           counter={MAX_LABEL_LENGTH}
         />
+      )}
+      {namesake && (
+        <Text variant="secondary" role="status">{`${namesake.line} has this label too.`}</Text>
       )}
     </>
   );
