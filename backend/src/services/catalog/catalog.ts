@@ -22,7 +22,7 @@ export interface Catalog {
 const LOOK_EVERY_MS = 250;
 /** Few enough that requests don't wait long. */
 const STORES_PER_READ = 100;
-const READS_AT_ONCE = 3;
+const READS_AT_ONCE = 4;
 /** With fewer stores, starting a scan would take longer than it saves. */
 const STORES_WORTH_A_SCAN = 1000;
 
@@ -40,19 +40,19 @@ async function readStores(db: Selector, index: StoreIndex, ids: string[]) {
   }));
 }
 
-/** Reads a few batches at once, so that the database prepares one while we take in another. */
+/** Reads a few batches ahead, so that the database prepares one while we take in another. */
 async function takeIn(db: Selector, index: StoreIndex, ids: string[]) {
-  async function reader() {
-    while (ids.length > 0) {
-      const stores = await readStores(db, index, ids.splice(0, STORES_PER_READ));
-      for (const { row, shelf } of stores) index.put(row, shelf);
-      if (ids.length > 0) await yieldToRequests();
+  const reads: ReturnType<typeof readStores>[] = [];
+  while (ids.length > 0 || reads.length > 0) {
+    while (ids.length > 0 && reads.length < READS_AT_ONCE) {
+      const read = readStores(db, index, ids.splice(0, STORES_PER_READ));
+      // It fails in its turn, unless an earlier one has.
+      read.catch(() => undefined);
+      reads.push(read);
     }
+    for (const { row, shelf } of (await reads.shift()) ?? []) index.put(row, shelf);
+    if (reads.length > 0) await yieldToRequests();
   }
-  const readers = Array.from({ length: READS_AT_ONCE }, reader);
-  // No reader may outlive this call, or it could put an old row over the next call's newer one.
-  await Promise.allSettled(readers);
-  await Promise.all(readers);
 }
 
 /**
