@@ -1,6 +1,6 @@
 import { activeFilters, type Point } from '@home-delivery/core';
 import ListChecks from 'lucide-react-native/icons/list-checks';
-import { type ComponentProps, useDeferredValue, useRef, useState } from 'react';
+import { type ComponentProps, useRef, useState } from 'react';
 import { type TextInput, View } from 'react-native';
 import { Chip } from '@/components/ui/chip';
 import { IconButton } from '@/components/ui/icon-button';
@@ -38,6 +38,7 @@ interface FindingsProps extends ComponentProps<typeof SearchStart> {
   onChangeText: (text: string) => void;
 }
 
+/** Apart from the field, so that a key renders none of it. */
 function Findings({ asked, criteria, onChangeText, ...start }: FindingsProps) {
   const { place, onRefine } = start;
   if (asked.kind === 'refused') return null;
@@ -64,9 +65,6 @@ export function SearchPanel({ place }: { place: Point }) {
   useListPaste(field, setText);
   useNearbyStores(place);
 
-  // A chip or a key shows at once, and the heavier results follow in a render of their own.
-  const shownAsked = useDeferredValue(asked);
-  const shownCriteria = useDeferredValue(criteria);
   const writeList = () => setWritingList(true);
   function submit(query: string) {
     setText(query);
@@ -102,8 +100,8 @@ export function SearchPanel({ place }: { place: Point }) {
       </View>
       <Findings
         place={place}
-        asked={shownAsked}
-        criteria={shownCriteria}
+        asked={asked}
+        criteria={criteria}
         recent={recent}
         onSearch={submit}
         onRefine={refine}
