@@ -1,6 +1,8 @@
 import { feeRow, fillCart, groupsOf, ordersOf, payButton, saveCart } from './support/cart';
 import { expect, test } from './support/fixtures';
+import { hoursFromNow } from './support/hours';
 import { button, shown } from './support/locators';
+import { standAt } from './support/places';
 
 test('Check 4: multi-store order', async ({ page, world, customer }) => {
   await customer.address();
@@ -121,6 +123,30 @@ test('after a move, an old favourite says how far away it now is', async ({
   );
   await button(page, 'Remove this store').click();
   await expect(shown(page, 'Your cart is empty')).toBeVisible();
+});
+
+test('at a new house, Home offers other addresses, and tells two Homes apart', async ({
+  page,
+  context,
+  world,
+  customer,
+}) => {
+  await customer.address();
+  await standAt(context, world.north(5));
+  await page.goto('/');
+  await button(page, 'Choose another').click();
+  await expect(page.getByRole('dialog').getByText('Add address')).toBeVisible();
+
+  await customer.address({ line: '5 New Street', ...world.north(5) });
+  await page.reload();
+  await expect(button(page, 'Keep 48 Alder Street')).toBeVisible();
+  await expect(button(page, 'Deliver to 5 New Street')).toBeVisible();
+});
+
+test('a closed store in the cart says when it opens', async ({ page, world, customer }) => {
+  await fillCart(page, customer, await world.store({ hours: hoursFromNow(120, 240) }));
+  await page.goto('/cart');
+  await expect(page.getByRole('link', { name: /^Corner Market Opens \d/ })).toBeVisible();
 });
 
 test('a damaged saved cart keeps what can be read, and marks a product that has vanished', async ({

@@ -8,7 +8,8 @@ import { usePlace } from './use-place';
 
 /**
  * Where a pickup sets off from: the phone's position if it may be read, or else the counter that
- * the customer has just left, or else the chosen place or a saved one that is within reach.
+ * the customer has just left, or else the chosen place or a saved one. One that is out of
+ * reach of every pickup is passed over.
  */
 export function useTripStart(options?: { watch: boolean }): Point | null {
   const own = useOwnPosition(options);
@@ -17,6 +18,11 @@ export function useTripStart(options?: { watch: boolean }): Point | null {
   const addresses = useAddresses().data ?? [];
   const pickups = useWaitingPickups().data ?? [];
   const past = usePastOrders({ enabled: pickups.length > 0 && !own }).data ?? [];
-  const known = place ? [place, ...addresses] : addresses;
-  return own ?? storeJustVisited(past, now) ?? firstWithinReach(known, pickups) ?? null;
+  const starts = [own, storeJustVisited(past, now), place, ...addresses];
+  return (
+    firstWithinReach(
+      starts.filter((start) => !!start),
+      pickups,
+    ) ?? null
+  );
 }

@@ -43,7 +43,10 @@ export function closingText(
 }
 
 /** "Open until 20:00", "Opens 8:00", "Opens Tomorrow, 8:00" */
-export function openingText(store: Store, format: Format) {
+export function openingText(
+  store: Pick<Store, 'isOpen' | 'opensAt' | 'closesAt' | 'timeZone'>,
+  format: Format,
+) {
   const { isOpen, opensAt, timeZone } = store;
   if (isOpen) {
     const until = closingText(store, format);

@@ -9,8 +9,14 @@ import { usePlace } from '@/hooks/use-place';
 import { useAddresses } from '@/services/addresses';
 import { chooseAddress, usePlaceChoice } from '@/stores/place';
 
+interface FarFromAddressProps {
+  onSwitch?: () => void;
+  /** Offered when no saved address is nearer. */
+  onChooseAnother?: () => void;
+}
+
 /** Speaks up when the phone is far from the chosen address, until the customer has answered. */
-export function FarFromAddressNotice({ onSwitch }: { onSwitch?: () => void }) {
+export function FarFromAddressNotice({ onSwitch, onChooseAnother }: FarFromAddressProps) {
   const format = useFormat();
   const own = useOwnPosition();
   const address = usePlace().place?.address;
@@ -23,20 +29,22 @@ export function FarFromAddressNotice({ onSwitch }: { onSwitch?: () => void }) {
   const nearer = nearerAddress(own, address, addresses);
   const keep = ({ id }: Address) =>
     usePlaceChoice.setState({ keptFrom: { addressId: id, lat: own.lat, lng: own.lng } });
-  const howFar = `You're ${format.distance(distanceKm(own, address))} from ${address.label}.`;
+  // After a move, both may be called Home.
+  const nameOf = ({ label, line }: Address) => (nearer?.label === address.label ? line : label);
+  const howFar = `You're ${format.distance(distanceKm(own, address))} from ${nameOf(address)}.`;
 
   return (
     <Notice
       tone="warning"
       icon={Navigation}
-      title={`${howFar} ${nearer ? `Deliver to ${nearer.label}?` : 'Is that the right address?'}`}
+      title={`${howFar} ${nearer ? `Deliver to ${nameOf(nearer)}?` : 'Is that the right address?'}`}
     >
       <View className="flex-row flex-wrap gap-x-2">
         {nearer && (
           <Button
             size="small"
             className="grow"
-            label={`Deliver to ${nearer.label}`}
+            label={`Deliver to ${nameOf(nearer)}`}
             onPress={() => {
               chooseAddress(nearer);
               keep(nearer);
@@ -44,11 +52,14 @@ export function FarFromAddressNotice({ onSwitch }: { onSwitch?: () => void }) {
             }}
           />
         )}
+        {!nearer && onChooseAnother && (
+          <Button size="small" className="grow" label="Choose another" onPress={onChooseAnother} />
+        )}
         <Button
           size="small"
           variant="outlined"
           className="grow"
-          label={`Keep ${address.label}`}
+          label={`Keep ${nameOf(address)}`}
           onPress={() => keep(address)}
         />
       </View>

@@ -14,6 +14,7 @@ import { usePlace } from '@/hooks/use-place';
 import { type CartGroup, pricedLines } from '@/lib/cart/model';
 import { distanceTo, problemsOf, refusalOf } from '@/lib/cart/preview';
 import { applyFix, storeObstacle } from '@/lib/checkout/obstacles';
+import { openingText } from '@/lib/store-texts';
 import { editCartOrExplain } from './edit-or-explain';
 import { FarPickupNotice } from './far-pickup-notice';
 import { FulfilmentChooser } from './fulfilment-chooser';
@@ -75,7 +76,7 @@ function useHandoverText({ store, fulfilment }: CartGroup) {
   const { place } = usePlace();
   const format = useFormat();
   const km = distanceTo(store, place);
-  if (!store.isOpen) return 'Closed';
+  if (!store.isOpen) return openingText(store, format);
   if (!place || km === null) return isDelivery(fulfilment) ? 'Delivery' : 'You pick up';
   if (!isDelivery(fulfilment)) return `You pick up · ${format.distance(km)}`;
   if (refusalOf(store, fulfilment, place)) return `${format.distance(km)} away`;

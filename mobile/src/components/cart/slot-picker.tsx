@@ -1,6 +1,6 @@
 import { useState } from 'react';
-import { View } from 'react-native';
 import { Chip } from '@/components/ui/chip';
+import { Rail } from '@/components/ui/rail';
 import { SegmentedControl } from '@/components/ui/segmented-control';
 import { Text } from '@/components/ui/text';
 import { partsOfDay, partToOpen } from '@/lib/cart/day-parts';
@@ -45,10 +45,11 @@ function LongDay({ slots, ...choice }: SlotChoice) {
 
   return (
     <>
-      <View
+      <Rail
+        className="-my-2"
         role="tablist"
         aria-label="Part of the day"
-        className="-my-1 flex-row flex-wrap gap-x-2"
+        contentContainerClassName="grow gap-1.5 px-5 py-1"
       >
         {parts.map((part) => (
           <Chip
@@ -60,7 +61,7 @@ function LongDay({ slots, ...choice }: SlotChoice) {
             onPress={() => setName(part.name)}
           />
         ))}
-      </View>
+      </Rail>
       {shown && <SlotGrid label={`${shown.name} times`} slots={shown.slots} {...choice} />}
     </>
   );

@@ -39,7 +39,9 @@ export function CheckoutForm() {
     >
       <PricesUpdatedNotice />
       <BlockedLines groups={groups} problems={problems} />
-      {delivered && <FarFromAddressNotice />}
+      {delivered && (
+        <FarFromAddressNotice onChooseAnother={() => onFix({ to: 'choose_address' })} />
+      )}
       {delivered && <DeliveryCard onFix={onFix} />}
       {groups
         .filter((group) => !isDelivery(group.fulfilment))

@@ -10,7 +10,6 @@ import MapIcon from 'lucide-react-native/icons/map';
 import StoreIcon from 'lucide-react-native/icons/store';
 import { View } from 'react-native';
 import { OperatorNotice } from '@/components/account/operator-notice';
-import { FarFromAddressNotice } from '@/components/addresses/far-from-address-notice';
 import { ActiveOrderHero } from '@/components/orders/active-order-hero';
 import { TravelModeChooser } from '@/components/pickup/travel-mode-chooser';
 import { PAGE_PADDING } from '@/components/shell/page-body';
@@ -29,6 +28,7 @@ import { useOrderAgain } from '@/services/search';
 import { itemsOf, useNearbyStores, useStoreListing } from '@/services/stores';
 import { useShoppingMode } from '@/stores/shopping-mode';
 import { CATEGORY_LOOKS } from '@/theme/categories';
+import { AddressCheck } from './address-check';
 import { CategoryTabs } from './category-tabs';
 import { Greeting } from './greeting';
 import { ModeSwitch } from './mode-switch';
@@ -104,7 +104,7 @@ export function StoreFeed({ place }: { place: Point }) {
       <View className="gap-3">
         <Greeting />
         <OperatorNotice notice={notice} />
-        <FarFromAddressNotice />
+        <AddressCheck />
         <ModeSwitch />
         <CategoryTabs value={category} onChange={setChosen} />
         {!isSettling && aboveStores}

@@ -15,7 +15,7 @@ export function PickupRunLink({ className }: { className?: string }) {
         role="link"
         icon={Route}
         title="Pickup run"
-        subtitle={`Plan one trip for your ${count} pickups`}
+        subtitle={`Plan the way to your ${count} pickups`}
         onPress={() => router.navigate('/pickup-run')}
       />
     </Card>

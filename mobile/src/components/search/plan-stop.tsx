@@ -7,6 +7,7 @@ import { Picture } from '@/components/ui/picture';
 import { Pressable } from '@/components/ui/pressable';
 import { Text } from '@/components/ui/text';
 import { useFormat } from '@/hooks/use-format';
+import { joinFacts } from '@/lib/join-facts';
 import { pickOf, type PlanLine, type PlanStop, type Swaps } from '@/lib/search/plans';
 import { arrivalText } from '@/lib/store-texts';
 
@@ -31,7 +32,11 @@ function Pick({
     <>
       <Icon icon={Check} size={14} color="success" strokeWidth={2.6} />
       <View className="flex-1 flex-row flex-wrap items-center justify-end gap-x-2 py-1">
-        <Text variant="secondary" numberOfLines={2} className="mr-auto w-[3.75rem]">
+        <Text
+          variant="secondary"
+          numberOfLines={2}
+          className="mr-auto min-w-[3.75rem] max-w-[6.5rem]"
+        >
           {line.wanted}
         </Text>
         <View className="shrink grow basis-[5rem] flex-row flex-wrap items-center gap-x-1.5">
@@ -72,7 +77,12 @@ export function PlanStopRows({ stop: { store, lines }, isPickup, ...picks }: Pla
           <Text variant="item" className="max-w-full">
             {store.name}
           </Text>
-          <Text variant="secondary">{arrivalText(store, isPickup, format)}</Text>
+          <Text variant="secondary">
+            {joinFacts(
+              isPickup && format.distance(store.distanceKm),
+              arrivalText(store, isPickup, format),
+            )}
+          </Text>
         </View>
       </View>
       {lines.map((line) => (

@@ -17,6 +17,7 @@ export const cartStoreSchema = storeSchema
   .pick({ id: true, name: true, category: true, lat: true, lng: true })
   .extend({
     isOpen: z.boolean().catch(true),
+    opensAt: storeSchema.shape.opensAt.catch(null),
     closesAt: storeSchema.shape.closesAt.catch(null),
     timeZone: z.string().catch('UTC'),
     offersTakeaway: z.boolean().catch(true),

@@ -13,7 +13,7 @@ import { closingTime, collectableTime, lastStepTime } from './times';
 /** Longer than this after a pickup, the customer could be anywhere. */
 const STILL_NEARBY_MS = 30 * MINUTE;
 
-/** A place further than this from every pickup is being browsed, and nobody sets off from it. */
+/** Nobody sets off for a pickup from further away than this. */
 const LONGEST_TRIP_KM = 100;
 
 export type OrderStop = PickupStop & { order: Order };
