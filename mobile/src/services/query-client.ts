@@ -43,3 +43,10 @@ focusManager.setEventListener((setFocused) => {
 });
 
 onSignOut(() => queryClient.clear());
+
+/**
+ * Whether a query has yet to succeed or fail. `isPending` won't do for holding a section back: a
+ * failed query is pending again as soon as the section mounts and retries, and so on for ever.
+ */
+export const isFirstLoad = (query: { isPending: boolean; isFetched: boolean }) =>
+  query.isPending && !query.isFetched;

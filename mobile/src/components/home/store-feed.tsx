@@ -24,6 +24,7 @@ import { SkeletonCards } from '@/components/ui/skeleton';
 import { useAfterPaint } from '@/hooks/use-after-paint';
 import { useConfig } from '@/hooks/use-config';
 import { useActiveOrders } from '@/services/orders';
+import { isFirstLoad } from '@/services/query-client';
 import { useOrderAgain } from '@/services/search';
 import { itemsOf, useNearbyStores, useStoreListing } from '@/services/stores';
 import { useShoppingMode } from '@/stores/shopping-mode';
@@ -76,7 +77,7 @@ export function StoreFeed({ place }: { place: Point }) {
   const showMap = () => router.navigate({ pathname: '/map', params: { category: chosen } });
 
   // Orders and favourites lie above the stores, and would push them down by coming later.
-  const isSettling = [useActiveOrders(), useOrderAgain(place)].some(({ isPending }) => isPending);
+  const isSettling = [useActiveOrders(), useOrderAgain(place)].some(isFirstLoad);
 
   const aboveStores = (
     <>

@@ -10,6 +10,7 @@ import { SkeletonCards } from '@/components/ui/skeleton';
 import { UNDER_FIELD } from '@/components/ui/under-field';
 import type { Criteria } from '@/lib/search/criteria';
 import { readSearchText } from '@/lib/search/search-text';
+import { isFirstLoad } from '@/services/query-client';
 import { forgetSearch } from '@/services/recent-searches';
 import { useBuyAgain, useOrderAgain } from '@/services/search';
 import { BuyAgain } from './buy-again';
@@ -51,7 +52,7 @@ function RecentSearches({ recent, onSearch }: Pick<SearchStartProps, 'recent' | 
 export function SearchStart({ place, recent, onSearch, onRefine, onWriteList }: SearchStartProps) {
   const history = [useOrderAgain(place), useBuyAgain(place)];
   // The sections show together, since each would push down those that came before it.
-  if (!recent || history.some(({ isPending }) => isPending)) {
+  if (!recent || history.some(isFirstLoad)) {
     return (
       <View style={PAGE_PADDING}>
         <SkeletonCards />
