@@ -130,6 +130,26 @@ test('a store of 5,000 products jumps to a section and searches without loading 
   await world.storeSystem.deleteStore({ params: { id: store.id } });
   await page.reload();
   await expect(page.getByText('This store is no longer here')).toBeVisible();
+  await page.goto('/stores/%00');
+  await expect(page.getByText('This store is no longer here')).toBeVisible();
   await button(page, 'Back').click();
   await expect(page).toHaveURL('/');
+});
+
+test('Home and Search carry on without a history that fails to load', async ({
+  page,
+  world,
+  customer,
+}) => {
+  await customer.address();
+  await world.store();
+  await page.route('**/api/order-again?*', (route) => route.fulfill({ status: 404, json: {} }));
+
+  await page.goto('/');
+  await expect(cards(page)).toHaveCount(1);
+  await page.getByRole('tab', { name: 'Search' }).click();
+  await button(page, /^Search a whole list/)
+    .last()
+    .click();
+  await expect(page.getByRole('dialog')).toBeVisible();
 });
