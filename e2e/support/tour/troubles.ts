@@ -1,5 +1,5 @@
 import { chooseMethod, fillCart } from '../cart';
-import { signIn } from '../fixtures';
+import { expect, signIn } from '../fixtures';
 import { button, field } from '../locators';
 import type { Walk } from './tour';
 
@@ -90,7 +90,9 @@ export const slowServer: Walk = async ({ page, world, stop, stopAtSkeleton }) =>
       await refused;
       await route.fulfill({ status: REFUSAL.status, json: REFUSAL });
     });
-    await page.goto(url);
+    await Promise.all([page.waitForRequest(`**/api/${call}`), page.goto(url)]);
+    // The app shows a skeleton of its own first, while it starts.
+    await expect(page).toHaveTitle(/ · Home Delivery$/);
     await stopAtSkeleton(`${name} loading`);
     refuse();
     await stop(`${name} failed`, "That didn't load");

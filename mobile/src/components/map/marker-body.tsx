@@ -15,7 +15,6 @@ export function MarkerBody({ label, view, anchor, onPress }: MapMarker) {
   return (
     <Pressable
       aria-label={label}
-      testID="pin"
       className={clsx(
         'min-h-11 min-w-11 items-center rounded-full',
         anchor === 'bottom' ? 'justify-end' : 'justify-center',

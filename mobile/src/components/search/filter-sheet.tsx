@@ -111,7 +111,7 @@ export function FilterSheet({ visible, place, criteria, onApply, onClose }: Filt
       <Group title="Category">
         {CATEGORIES.map((category) => (
           // Two by two, so that none is left alone on a row.
-          <View key={category} className="grow basis-2/5">
+          <View key={category} className="min-w-[5.5rem] grow basis-2/5">
             {chip(choice('category', category))}
           </View>
         ))}
