@@ -10,6 +10,7 @@ import { haptics } from '@/lib/haptics';
 import { errorMessage } from '@/services/api';
 import { useAnnounceArrival } from '@/services/orders';
 import { useTravelMode } from '@/stores/travel-mode';
+import { useNarrow } from '@/theme/use-narrow';
 import { ArrivalNoteSheet } from './arrival-note-sheet';
 import { TRAVEL_ICONS } from './travel';
 
@@ -29,6 +30,7 @@ export function ArrivalBar({ order }: { order: Order }) {
   const { arrival } = order;
   const isOnline = useOnline();
   const { mode } = useTravelMode();
+  const isNarrow = useNarrow();
   const announce = useAnnounceArrival(order.id);
   const [isNoting, setNoting] = useState(false);
 
@@ -68,11 +70,11 @@ export function ArrivalBar({ order }: { order: Order }) {
       <View className="flex-row flex-wrap gap-2.5">
         <Button
           variant="outlined"
-          icon={TRAVEL_ICONS[mode]}
+          icon={isNarrow ? undefined : TRAVEL_ICONS[mode]}
           label="I'm on my way"
           {...tells('on_my_way')}
         />
-        <Button icon={MapPinCheck} label="I'm here" {...tells('here')} />
+        <Button icon={isNarrow ? undefined : MapPinCheck} label="I'm here" {...tells('here')} />
       </View>
       {arrival && (
         <ArrivalNoteSheet

@@ -1,7 +1,7 @@
 import type { Order } from '@home-delivery/core';
 import { setStringAsync } from 'expo-clipboard';
 import ShareIcon from 'lucide-react-native/icons/share';
-import { Share, useWindowDimensions } from 'react-native';
+import { Share } from 'react-native';
 import { itemsText } from '@/components/orders/order-words';
 import { showToast } from '@/components/shell/toast';
 import { Button } from '@/components/ui/button';
@@ -10,10 +10,8 @@ import { useFormat } from '@/hooks/use-format';
 import type { Format } from '@/lib/format';
 import { closingTime, readyTime } from '@/lib/orders/times';
 import { useCramped } from '@/theme/use-cramped';
+import { useNarrow } from '@/theme/use-narrow';
 import { paymentText } from './pass-words';
-
-/** In a narrower window, the words would not fit beside the page's title. */
-const LEAST_WIDTH_FOR_WORDS = 360;
 
 /** Dates are written out, since the message may be read on another day. */
 function passText(order: Order, code: string, format: Format) {
@@ -47,7 +45,7 @@ async function shareOrCopy(message: string) {
 export function SharePass({ order, code }: { order: Order; code: string }) {
   const format = useFormat();
   const isCramped = useCramped();
-  const isNarrow = useWindowDimensions().width < LEAST_WIDTH_FOR_WORDS;
+  const isNarrow = useNarrow();
   const share = {
     variant: 'wash',
     icon: ShareIcon,
