@@ -27,6 +27,29 @@ async function scan(page: Page) {
   return jsQR(new Uint8ClampedArray(data), info.width, info.height, options)?.data;
 }
 
+test('a reminder that has gone off is not repeated by a launch that learns the place late', async ({
+  page,
+  world,
+  customer,
+}) => {
+  const order = await customer.order(await world.store({ name: 'Forno', km: 1.5 }), takeaway);
+  const body = { status: 'accepted', readyInMinutes: 10 };
+  await world.storeSystem.reportStatus({ params: { id: order.id }, body });
+  await page.goto(`/orders/${order.id}`);
+  const reminder = page.getByText('Time to leave for Forno');
+  await expect(reminder.first()).toBeVisible();
+
+  await page.addInitScript(() => localStorage.removeItem('cache.queries'));
+  await page.route('**/api/addresses*', async (route) => {
+    await heading(page, /^Ready in/).waitFor();
+    await route.continue();
+  });
+  await page.reload();
+  await expect(heading(page, 'Leave now')).toBeVisible();
+  await button(page, 'How you get there: On foot').click();
+  expect(await reminder.count()).toBe(0);
+});
+
 test('the pass takes a takeaway from its countdown to the counter', async ({
   page,
   context,

@@ -1,4 +1,3 @@
-import type { Point } from '@home-delivery/core';
 import { firstWithinReach, storeJustVisited } from '@/lib/orders/pickups';
 import { useAddresses } from '@/services/addresses';
 import { usePastOrders, useWaitingPickups } from '@/services/orders';
@@ -11,18 +10,17 @@ import { usePlace } from './use-place';
  * the customer has just left, or else the chosen place or a saved one. One that is out of
  * reach of every pickup is passed over.
  */
-export function useTripStart(options?: { watch: boolean }): Point | null {
+export function useTripStart(options?: { watch: boolean }) {
   const own = useOwnPosition(options);
   const { place } = usePlace();
   const now = useNow();
-  const addresses = useAddresses().data ?? [];
+  const addresses = useAddresses();
   const pickups = useWaitingPickups().data ?? [];
-  const past = usePastOrders({ enabled: pickups.length > 0 && !own }).data ?? [];
-  const starts = [own, storeJustVisited(past, now), place, ...addresses];
-  return (
-    firstWithinReach(
-      starts.filter((start) => !!start),
-      pickups,
-    ) ?? null
-  );
+  const past = usePastOrders({ enabled: pickups.length > 0 && !own });
+  const starts = [own, storeJustVisited(past.data ?? [], now), place, ...(addresses.data ?? [])];
+  const known = starts.filter((start) => !!start);
+  return {
+    from: firstWithinReach(known, pickups) ?? null,
+    isLoading: addresses.isLoading || past.isLoading,
+  };
 }

@@ -18,7 +18,7 @@ export default function PickupRunScreen() {
   const now = useNow();
   const { mode } = useTravelMode();
   // With no position and no place, as on a new device, the trip begins at one of its stores.
-  const from = useTripStart({ watch: true }) ?? pickups.data?.[0]?.store;
+  const from = useTripStart({ watch: true }).from ?? pickups.data?.[0]?.store;
   const run = from && planRun(pickups.data ?? [], { from, now, mode });
   const first = run?.visits[0]?.stop;
 

@@ -24,7 +24,7 @@ const call = (phone: string) =>
 export function PassStore({ order }: { order: Order }) {
   const format = useFormat();
   const now = useNow();
-  const from = useTripStart();
+  const { from } = useTripStart();
   const { mode } = useTravelMode();
   const { store } = order;
   const phone = store.phone && showPhone(store.phone);

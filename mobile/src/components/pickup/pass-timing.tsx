@@ -13,7 +13,7 @@ import { LeaveBy } from './leave-by';
 export function PassTiming({ order }: { order: Order }) {
   const format = useFormat();
   const now = useNow(5000);
-  const from = useTripStart({ watch: true });
+  const { from } = useTripStart({ watch: true });
   const { mode } = useTravelMode();
   if (!from || order.arrival?.state === 'here') return null;
 

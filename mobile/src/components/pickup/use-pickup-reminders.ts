@@ -11,10 +11,13 @@ export function usePickupReminders() {
   const orders = useWaitingPickups().data;
   const format = useFormat();
   const { mode } = useTravelMode();
-  const { lat, lng } = useTripStart() ?? {};
+  const { from: start, isLoading } = useTripStart();
+  const { lat, lng } = start ?? {};
 
   useEffect(() => {
+    // A start that is about to change would send a reminder early, or forget one that has gone off.
+    if (!orders || isLoading) return;
     const from = lat === undefined || lng === undefined ? null : { lat, lng };
-    if (orders) setReminders(pickupReminders(orders, { from, now: now(), mode }, format));
-  }, [orders, lat, lng, mode, format]);
+    setReminders(pickupReminders(orders, { from, now: now(), mode }, format));
+  }, [orders, isLoading, lat, lng, mode, format]);
 }
