@@ -24,8 +24,17 @@ test('addresses are made the default, edited, deleted and brought back', async (
     await button(page, 'Delete').click();
     await expect(shown(page, '48 Alder Street')).toBeHidden();
     await expect(defaultMark(page, 'Work')).toBeChecked();
+    // The first try saves the address, and then fails to make it the default.
+    await page.route('**/api/me', (route) =>
+      route.request().method() === 'PUT' ? route.fulfill({ status: 500 }) : route.continue(),
+    );
+    const refused = page.waitForResponse((response) => response.status() === 500);
+    await button(page, 'Undo').click();
+    await refused;
+    await page.unroute('**/api/me');
     await button(page, 'Undo').click();
     await expect(defaultMark(page, 'Home')).toBeChecked();
+    await expect(defaultMark(page, 'Home')).toHaveCount(1);
   });
 
   await test.step('a circle sets the default, and an edit shows in the list', async () => {

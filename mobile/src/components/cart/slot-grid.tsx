@@ -13,13 +13,15 @@ export interface SlotChoice {
   onChange: (at: string) => void;
 }
 
-export function SlotGrid({
-  label,
-  slots,
-  timeZone,
-  value,
-  onChange,
-}: SlotChoice & { label: string }) {
+interface SlotGridProps extends SlotChoice {
+  label: string;
+  /** How many slots it leaves room for, so that the tabs above stay put under the thumb. */
+  room: number;
+}
+
+const CELL = 'w-1/4 min-w-[4.5rem] p-1';
+
+export function SlotGrid({ label, room, slots, timeZone, value, onChange }: SlotGridProps) {
   const { time } = useFormat();
   const open = slots.filter(({ available }) => available);
   const entry = open.find(({ at }) => at === value) ?? open[0];
@@ -35,6 +37,11 @@ export function SlotGrid({
           isEntry={at === entry?.at}
           onPress={() => onChange(at)}
         />
+      ))}
+      {Array.from({ length: room - slots.length }, (_, gap) => (
+        <View key={gap} className={CELL}>
+          <View className="min-h-11" />
+        </View>
       ))}
     </View>
   );
@@ -52,7 +59,7 @@ interface SlotProps {
 function Slot({ label, available, chosen, isEntry, onPress }: SlotProps) {
   const idle = available ? 'border-outline bg-quiet' : 'border-dashed border-control';
   return (
-    <View className="w-1/4 min-w-[4.5rem] p-1">
+    <View className={CELL}>
       <Pressable
         role="radio"
         aria-checked={chosen}

@@ -18,7 +18,9 @@ export function SlotPicker({ slots, ...choice }: SlotChoice) {
   const [day, setDay] = useState(
     (slots.find(({ at }) => at === choice.value) ?? slots[0])?.day ?? 'today',
   );
-  const ofDay = slots.filter((slot) => slot.day === day);
+  const slotsOn = (wanted: string) => slots.filter((slot) => slot.day === wanted);
+  const ofDay = slotsOn(day);
+  const mostInADay = Math.max(...DAYS.map(({ value }) => slotsOn(value).length));
 
   return (
     <>
@@ -28,10 +30,10 @@ export function SlotPicker({ slots, ...choice }: SlotChoice) {
         <Text color="muted" className="py-6 text-center">
           {`No pickup times ${day}.`}
         </Text>
-      ) : ofDay.length > MOST_AT_ONCE ? (
+      ) : mostInADay > MOST_AT_ONCE ? (
         <LongDay key={day} slots={ofDay} {...choice} />
       ) : (
-        <SlotGrid label={`Times ${day}`} slots={ofDay} {...choice} />
+        <SlotGrid label={`Times ${day}`} room={mostInADay} slots={ofDay} {...choice} />
       )}
     </>
   );
@@ -62,7 +64,14 @@ function LongDay({ slots, ...choice }: SlotChoice) {
           />
         ))}
       </Rail>
-      {shown && <SlotGrid label={`${shown.name} times`} slots={shown.slots} {...choice} />}
+      {shown && (
+        <SlotGrid
+          label={`${shown.name} times`}
+          room={MOST_AT_ONCE}
+          slots={shown.slots}
+          {...choice}
+        />
+      )}
     </>
   );
 }

@@ -16,4 +16,5 @@ export function partsOfDay(slots: PickupSlot[], timeZone: string) {
 /** The part with the chosen time, or else the soonest. Tomorrow begins with its morning. */
 export const partToOpen = (parts: ReturnType<typeof partsOfDay>, chosen: string | null) =>
   parts.find(({ slots }) => slots.some(({ at }) => at === chosen)) ??
-  parts.find(({ name, slots }) => name !== 'Night' || slots[0]?.day === 'today');
+  parts.find(({ name, slots }) => name !== 'Night' || slots[0]?.day === 'today') ??
+  parts[0];
