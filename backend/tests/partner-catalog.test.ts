@@ -108,7 +108,14 @@ describe("a partner's products", () => {
 describe('bulk writes', () => {
   test('store every value exactly, and change nothing the second time', async () => {
     const degrees = fc.double({ min: -80, max: 80, noNaN: true }).map((value) => value + 0);
-    const text = fc.string({ unit: 'grapheme', minLength: 1 });
+    const awkward = fc.constantFrom(
+      'NULL',
+      '{a,"b"}',
+      'back\\slash\\',
+      ' two\nlines ',
+      '2027-01-06',
+    );
+    const text = fc.oneof(fc.string({ unit: 'grapheme', minLength: 1 }), awkward);
     const stores = fc
       .sample(fc.record({ lat: degrees, lng: degrees, name: text }), 2100)
       .map((given, index) => ({ id: `bulk-${index}`, ...storeInput(given) }));

@@ -2,7 +2,7 @@ import type { Selector, Transaction } from './database';
 
 /*
  * Prisma spends far longer on each value than the database does. These helpers move many rows as
- * one JSON text instead. Table and column names come from our code, never from a request.
+ * a few long texts instead. Table and column names come from our code, never from a request.
  */
 
 type Dialect = Selector['dialect'];
@@ -16,22 +16,27 @@ interface Selection {
   table: string;
   /** SQL expressions of text, whole numbers or booleans. */
   columns: string;
-  /** Selects the rows whose `key` column holds one of `values`. */
+  /** Selects the rows whose `key` column holds one of these ids, which have no commas. */
   key: string;
   values: readonly string[];
 }
 
-/** `OFFSET 0` makes PostgreSQL look each value up. Left to choose, it scans a growing table. */
-const rowsOf = (dialect: Dialect, { table, key }: Omit<Selection, 'values' | 'columns'>) =>
-  dialect === 'sqlite'
-    ? `FROM "${table}" WHERE "${key}" IN (SELECT value FROM json_each(?))`
-    : `FROM (SELECT "found".* FROM (SELECT DISTINCT json_array_elements_text($1::json)) AS "wanted" ("value"),
-         LATERAL (SELECT * FROM "${table}" WHERE "${key}" = "wanted"."value" OFFSET 0) AS "found"
-       ) AS "${table}"`;
+/** Each of PostgreSQL's forms keeps to the index while an import has outdated its statistics. */
+function rowsOf(dialect: Dialect, { table, key }: Omit<Selection, 'values' | 'columns'>) {
+  if (dialect === 'sqlite')
+    return `FROM "${table}" WHERE "${key}" IN (SELECT value FROM json_each(?))`;
+  if (key !== 'id') return `FROM "${table}" WHERE "${key}" = ANY(string_to_array($1, ','))`;
+  // `OFFSET 0` makes it look each id up. Given thousands at once, it would scan the table.
+  return `FROM (SELECT "found".* FROM (SELECT DISTINCT unnest(string_to_array($1, ','))) AS "wanted" ("id"),
+    LATERAL (SELECT * FROM "${table}" WHERE "id" = "wanted"."id" OFFSET 0) AS "found") AS "${table}"`;
+}
+
+const listOf = (dialect: Dialect, ids: readonly string[]) =>
+  dialect === 'sqlite' ? JSON.stringify(ids) : ids.join();
 
 /** Reads whole rows as the driver gives them: a large number may be text, and a boolean 0 or 1. */
 export const selectRows = <Row>(db: Selector, selection: Omit<Selection, 'columns'>) =>
-  db.select<Row>(`SELECT * ${rowsOf(db.dialect, selection)}`, JSON.stringify(selection.values));
+  db.select<Row>(`SELECT * ${rowsOf(db.dialect, selection)}`, listOf(db.dialect, selection.values));
 
 /** Reads rows as tuples, in no particular order. Without `tx`, they are the committed ones. */
 export async function selectTuples<Tuple>(db: Selector, selection: Selection, tx?: Transaction) {
@@ -43,8 +48,8 @@ export async function selectTuples<Tuple>(db: Selector, selection: Selection, tx
       : `json_agg(json_build_array(${columns}))::text`;
   const sql = `SELECT ${list} AS "json" ${rowsOf(db.dialect, selection)}`;
   const [row] = await (tx
-    ? tx.$queryRawUnsafe<{ json: string | null }[]>(sql, JSON.stringify(values))
-    : db.select<{ json: string | null }>(sql, JSON.stringify(values)));
+    ? tx.$queryRawUnsafe<{ json: string | null }[]>(sql, listOf(db.dialect, values))
+    : db.select<{ json: string | null }>(sql, listOf(db.dialect, values)));
   return JSON.parse(row?.json ?? '[]') as Tuple[];
 }
 
@@ -60,12 +65,12 @@ export async function selectColumns<Lists>(db: Selector, grouping: Grouping) {
   const lists = columns.map((column) =>
     db.dialect === 'sqlite' ? `json_group_array(${column})` : `json_agg(${column})::text`,
   );
-  // No id has a comma. `JSON.parse` would enter each one in V8's table of short strings.
+  // `JSON.parse` would enter each id in V8's table of short strings.
   const groups = await db.select<{ key: string; ids: string; json: string }>(
     `SELECT "${key}" AS "key", string_agg("id", ',') AS "ids",
        '[' || ${lists.join(` || ',' || `)} || ']' AS "json"
      ${rowsOf(db.dialect, grouping)} GROUP BY "${key}"`,
-    JSON.stringify(values),
+    listOf(db.dialect, values),
   );
   return new Map(
     groups.map(({ key, ids, json }) => [
@@ -75,7 +80,28 @@ export async function selectColumns<Lists>(db: Selector, grouping: Grouping) {
   );
 }
 
-/** Every row has the columns of the first. */
+const fromJson = (columns: string[], rows: readonly object[]) => ({
+  select: `${columns.map((name) => `value ->> '${name}'`).join(', ')} FROM jsonb_each(?) WHERE true`,
+  values: [JSON.stringify(rows)],
+});
+
+const arrayElement = (value: unknown) =>
+  typeof value === 'string' ? `"${value.replace(/["\\]/g, '\\$&')}"` : String(value);
+
+/** An array for each column is a third as long as JSON. `COALESCE` gives it the column's type. */
+function fromArrays(table: string, columns: string[], rows: readonly object[]) {
+  const arrays = columns.map(
+    (name, at) => `COALESCE($${at + 1}, ARRAY[(NULL::"${table}")."${name}"])`,
+  );
+  return {
+    select: `* FROM unnest(${arrays.join(', ')})`,
+    values: columns.map(
+      (name) => `{${rows.map((row) => arrayElement(Reflect.get(row, name))).join()}}`,
+    ),
+  };
+}
+
+/** Every row has the columns of the first, and holds only text, numbers, booleans and null. */
 export async function insertRows(
   dialect: Dialect,
   tx: Transaction,
@@ -85,15 +111,11 @@ export async function insertRows(
 ) {
   if (!rows[0]) return;
   const columns = Object.keys(rows[0]);
-  const source =
-    dialect === 'sqlite'
-      ? `${columns.map((name) => `value ->> '${name}'`).join(', ')} FROM jsonb_each(?) WHERE true`
-      : `${quoted(columns)} FROM json_populate_recordset(NULL::"${table}", $1::json)`;
-  // A key that is left out reads as null, and takes no time.
-  const filled = columns.filter((name) => rows.some((row) => Reflect.get(row, name) !== null));
+  const { select, values } =
+    dialect === 'sqlite' ? fromJson(columns, rows) : fromArrays(table, columns, rows);
   await tx.$executeRawUnsafe(
-    `INSERT INTO "${table}" (${quoted(columns)}) SELECT ${source} ${onConflict}`,
-    JSON.stringify(rows, filled),
+    `INSERT INTO "${table}" (${quoted(columns)}) SELECT ${select} ${onConflict}`,
+    ...values,
   );
 }
 
