@@ -113,7 +113,7 @@ describe('bulk writes', () => {
       '{a,"b"}',
       'back\\slash\\',
       ' two\nlines ',
-      '2027-01-06',
+      '\u0001\\u0041',
     );
     const text = fc.oneof(fc.string({ unit: 'grapheme', minLength: 1 }), awkward);
     const stores = fc

@@ -85,8 +85,12 @@ const fromJson = (columns: string[], rows: readonly object[]) => ({
   values: [JSON.stringify(rows)],
 });
 
-const arrayElement = (value: unknown) =>
-  typeof value === 'string' ? `"${value.replace(/["\\]/g, '\\$&')}"` : String(value);
+/** As JSON, but in braces, and with each escaped character written out after its backslash. */
+const arrayText = (values: unknown[]) =>
+  `{${JSON.stringify(values).slice(1, -1)}}`.replace(
+    /\\(u....|.)/g,
+    (escape) => `\\${JSON.parse(`"${escape}"`) as string}`,
+  );
 
 /** An array for each column is a third as long as JSON. `COALESCE` gives it the column's type. */
 function fromArrays(table: string, columns: string[], rows: readonly object[]) {
@@ -95,9 +99,7 @@ function fromArrays(table: string, columns: string[], rows: readonly object[]) {
   );
   return {
     select: `* FROM unnest(${arrays.join(', ')})`,
-    values: columns.map(
-      (name) => `{${rows.map((row) => arrayElement(Reflect.get(row, name))).join()}}`,
-    ),
+    values: columns.map((name) => arrayText(rows.map((row): unknown => Reflect.get(row, name)))),
   };
 }
 

@@ -8,19 +8,26 @@ import type { Source } from './source';
 
 const isBlank = (cell: string) => cell.trim() === '';
 
+const IS_PLAIN = /^[ -~]*$/;
+
+function tidied(text: string, column: string) {
+  if (isGarbled(text)) throw new CellError(column, NOT_UTF8);
+  return text.normalize().replaceAll('\u00A0', ' ');
+}
+
 function cellsByName<Name extends string>(record: string[], names: (Name | null)[]) {
   const texts: Partial<Record<Name, string>> = {};
   record.forEach((cell, index) => {
     const name = names[index];
-    if (isBlank(cell)) return;
+    const text = cell.trim();
+    if (!text) return;
     if (name === undefined) {
       throw new CellError(
         String(index + 1),
         'there are more cells than headings. Put quotes around a value that holds the separator',
       );
     }
-    if (name && isGarbled(cell)) throw new CellError(name, NOT_UTF8);
-    if (name) texts[name] = cell.trim().normalize().replaceAll('\u00A0', ' ');
+    if (name) texts[name] = IS_PLAIN.test(text) ? text : tidied(text, name);
   });
   return texts;
 }

@@ -33,6 +33,7 @@ async function* inBatches<Item>(items: AsyncIterable<Item>) {
 async function checkFile<Item>(importer: Importer<Item>, source: Source, spool: Spool<Item>) {
   const ids = new Set<string>();
   let count = 0;
+  let checking: Promise<unknown> = Promise.resolve();
   for await (const entries of inBatches(importer.read(source))) {
     count += entries.length;
     for (const { place, item } of entries) {
@@ -41,11 +42,15 @@ async function checkFile<Item>(importer: Importer<Item>, source: Source, spool: 
       if (ids.has(id)) source.mistakes.add(`${place}, column id`, `${id} is in an earlier row too`);
       ids.add(id);
     }
-    await Promise.all([
+    // The database and the disk work on one batch while the next is parsed.
+    await checking;
+    checking = Promise.all([
       importer.check?.(entries, source.mistakes),
       spool.add(entries.map(({ item }) => item)),
     ]);
+    checking.catch(() => undefined);
   }
+  await checking;
   source.mistakes.throwIfAny();
   if (count === 0) {
     const reasons = [...source.notes].map(([reason, times]) => `\n  ${times} ${reason}`);
