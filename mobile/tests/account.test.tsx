@@ -6,6 +6,7 @@ import { router } from 'expo-router';
 import * as SecureStore from 'expo-secure-store';
 import { openAuthSessionAsync } from 'expo-web-browser';
 import { deviceStorage } from '@/lib/device-storage';
+import { useSavedActiveOrders } from '@/stores/active-orders';
 import { launchApp, newWorld, press, server, socketIsOpen } from './support/app';
 
 const type = async (label, text) => fireEvent.changeText(await screen.findByLabelText(label), text);
@@ -123,6 +124,8 @@ describe('pushes', () => {
 
     await world.advance(order, 'picked_up_by_agent');
     await waitFor(() => expect(shown()).toHaveLength(1));
+    // The agent's name comes with a fetch, which a position could overtake.
+    await waitFor(() => expect(useSavedActiveOrders.getState().orders[0].agentName).toBe('Sam'));
     for (const [index, km] of [3.2, 1.6].entries()) {
       await world.deliverySystem.reportPosition({ params, body: world.north(km) });
       await waitFor(() => expect(shown()).toHaveLength(index + 2));
