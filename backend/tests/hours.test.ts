@@ -1,16 +1,16 @@
 import { readFileSync } from 'node:fs';
 import { describe, expect, test, vi } from 'vitest';
-import { openingOf, openIntervals } from '../src/services/catalog/hours';
-import { isReadableHours } from '../src/services/catalog/wall-clock';
-import { isTimeZone, localDate, startOfLocalDay } from '../src/services/catalog/zones';
+import { openingOf, openIntervals } from '../src/services/hours/timetable';
+import { isReadableHours } from '../src/services/hours/wall-clock';
+import { isTimeZone, localDate, startOfLocalDay } from '../src/services/hours/zones';
 import { hasRealData, realData } from './support/real-data';
 
 const opening = (hours, at, timeZone = 'UTC', country = 'US') =>
-  openingOf({ hours, timeZone, paused: false }, country, new Date(at));
+  openingOf({ hours, timeZone, paused: false }, { country }, new Date(at));
 
 const intervals = (hours, timeZone, from, to) =>
-  openIntervals({ hours, timeZone }, 'US', Date.parse(from), Date.parse(to)).map((open) =>
-    [open.from, open.to].map((at) => new Date(at).toISOString().slice(5, 16)).join(' '),
+  openIntervals({ hours, timeZone }, { country: 'US' }, Date.parse(from), Date.parse(to)).map(
+    (open) => [open.from, open.to].map((at) => new Date(at).toISOString().slice(5, 16)).join(' '),
   );
 
 describe('opening hours', () => {
@@ -50,7 +50,7 @@ describe('opening hours', () => {
 
   test('a paused store is closed and promises no time', () => {
     const store = { hours: '24/7', timeZone: 'UTC', paused: true };
-    expect(openingOf(store, 'US', new Date())).toEqual({
+    expect(openingOf(store, { country: 'US' }, new Date())).toEqual({
       isOpen: false,
       opensAt: null,
       closesAt: null,
@@ -73,7 +73,7 @@ describe('opening hours', () => {
 
   test.skipIf(!hasRealData)("nearly all of Helsinki's real hours can be read", () => {
     const lines = readFileSync(realData('helsinki/opening_hours.txt'), 'utf8').trim().split('\n');
-    const readable = lines.filter((hours) => isReadableHours(hours, 'FI'));
+    const readable = lines.filter((hours) => isReadableHours(hours, { country: 'FI' }));
     expect(readable.length / lines.length).toBeGreaterThan(0.97);
   });
 });

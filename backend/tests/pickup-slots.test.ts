@@ -2,7 +2,7 @@ import { readFileSync } from 'node:fs';
 import fc from 'fast-check';
 import OpeningHours from 'opening_hours';
 import { describe, expect, test } from 'vitest';
-import { isReadableHours } from '../src/services/catalog/wall-clock';
+import { isReadableHours } from '../src/services/hours/wall-clock';
 import { slotTimes } from '../src/services/pickup/slots';
 import { hasRealData, realData } from './support/real-data';
 
@@ -35,7 +35,9 @@ function expectedSlots(hours: OpeningHours, now: number, prepMinutes: number) {
 
 function checkOverClockChanges(hours: string) {
   const place = { lat: 60.17, lon: 24.94, address: { country_code: 'fi', state: '' } };
-  const reference = isReadableHours(hours, 'FI') ? new OpeningHours(hours, place) : null;
+  const reference = isReadableHours(hours, { country: 'FI' })
+    ? new OpeningHours(hours, place)
+    : null;
   for (const change of CLOCK_CHANGES) {
     const minutesBefore = fc.integer({ min: 0, max: 26 * 60 });
     const property = fc.property(
@@ -45,7 +47,7 @@ function checkOverClockChanges(hours: string) {
         const now = change - before * MINUTE;
         const offered = slotTimes(
           { hours, timeZone, prepMinutes, paused: false },
-          'FI',
+          { country: 'FI' },
           new Date(now),
         );
         expect(offered, hours).toEqual(reference ? expectedSlots(reference, now, prepMinutes) : []);

@@ -67,7 +67,7 @@ async function bringUpToDate(basics: Basics, current: StoreIndex | undefined) {
 
   // The version goes back when the database is restored from a backup.
   const isUsable = current && current.version < newest && !current.isCluttered;
-  const index = isUsable ? current : new StoreIndex(basics.settings.region.country);
+  const index = isUsable ? current : new StoreIndex(basics.settings.region);
   const where = { version: { gt: index.version } };
   const changed = await basics.db.select<{ id: string }>(
     'SELECT "id" FROM "Store" WHERE "version" > CAST(? AS BIGINT) ORDER BY "version"',

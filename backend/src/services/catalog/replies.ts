@@ -3,7 +3,7 @@ import { LRUCache } from 'lru-cache';
 import type { Basics } from '../../context';
 import type { Product as ProductRow, Store as StoreRow } from '../../generated/sqlite/client';
 import type { SqlBoolean } from '../../lib/database/bulk';
-import { type Opening, openingOf } from './hours';
+import { type Opening, openingOf } from '../hours/timetable';
 
 export type { ProductRow, StoreRow };
 
@@ -57,7 +57,7 @@ export function factsOf(row: AnyStoreRow): StoreFacts {
 
 export const toStore = ({ settings, clock }: Basics, row: StoreRow): Store => ({
   ...factsOf(row),
-  ...openingOf(row, settings.region.country, clock()),
+  ...openingOf(row, settings.region, clock()),
 });
 
 /** Where the partner has not said, everything in an alcohol store is restricted. */

@@ -1,7 +1,8 @@
 import { boxesAround, distanceKm, type Point } from '@home-delivery/core';
 import KDBush from 'kdbush';
+import { type Timetable, timetableOf } from '../hours/timetable';
+import type { HolidayRegion } from '../hours/wall-clock';
 import { addHolder, removeHolder } from './holders';
-import { type Timetable, timetableOf } from './hours';
 import { Lexicon, type Name } from './lexicon';
 import { factsOf, type StoreFacts, type AnyStoreRow } from './replies';
 import { NO_PRODUCTS, Shelf, type ShelfColumns } from './shelf';
@@ -55,7 +56,7 @@ export class StoreIndex {
   /** The tree can't be changed, so it is dropped, and planted again when it is next needed. */
   private planted: ReturnType<typeof plantTree> | undefined;
 
-  constructor(private readonly country: string) {}
+  constructor(private readonly region: HolidayRegion) {}
 
   get(id: string) {
     return this.byId.get(id);
@@ -91,7 +92,7 @@ export class StoreIndex {
     const indexed: IndexedStore = {
       number: before?.number ?? this.stores.length,
       store,
-      timetable: timetableOf(store, this.country),
+      timetable: timetableOf(store, this.region),
       labels: [store.name, ...store.tags].map((label) => this.lexicon.intern(label)),
       shelf: before && !products ? before.shelf : new Shelf(products ?? NO_PRODUCTS, this.lexicon),
       version: Number(row.version),

@@ -3,6 +3,8 @@ import zoneAt from '@photostructure/tz-lookup';
 import { upsertRows } from '../../lib/database/bulk';
 import type { Transaction } from '../../lib/database/database';
 import { invalid, notFound } from '../../lib/errors';
+import { doubtAboutHours } from '../hours/doubts';
+import { isTimeZone } from '../hours/zones';
 import {
   type CatalogWriter,
   isUnchanged,
@@ -13,8 +15,6 @@ import {
 } from './changes';
 import { type StoreRow, toStore } from './replies';
 import type { Tally } from './tally';
-import { isReadableHours } from './wall-clock';
-import { isTimeZone } from './zones';
 
 export type StoreChange = Partial<StoreInput> & { id: string };
 
@@ -101,9 +101,8 @@ export const upsertStores = (
 
 export async function putStore(writer: CatalogWriter, change: StoreChange) {
   const { hours, id } = change;
-  if (hours !== undefined && !isReadableHours(hours, writer.settings.region.country)) {
-    throw invalid('hours', 'Use OpenStreetMap opening_hours, such as Mo-Fr 09:00-17:00');
-  }
+  const doubt = hours !== undefined && doubtAboutHours(hours, writer.settings.region);
+  if (doubt) throw invalid('hours', doubt);
   const row = await writer.db.write(async (tx) => {
     await writeStores(writer, tx, [change]);
     return tx.store.findUniqueOrThrow({ where: { id } });

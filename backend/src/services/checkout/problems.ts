@@ -7,8 +7,8 @@ import {
 } from '@home-delivery/core';
 import type { Basics } from '../../context';
 import { againstRule } from '../../lib/errors';
-import { openingOf } from '../catalog/hours';
-import { localDate } from '../catalog/zones';
+import { openingOf } from '../hours/timetable';
+import { localDate } from '../hours/zones';
 import { hasRoom, slotTimes, soonestPickup } from '../pickup/slots';
 import type { Basket, Cart } from './cart';
 
@@ -45,9 +45,9 @@ export const inReportingOrder = (problems: CheckoutProblem[]) =>
   CHECKOUT_PROBLEM_CODES.flatMap((code) => problems.filter((problem) => problem.code === code));
 
 async function canPickUp({ db, clock, settings }: Basics, { store, pickupAt }: Basket) {
-  const { country } = settings.region;
-  if (!pickupAt) return soonestPickup(store, country, clock()) !== null;
-  const isOffered = slotTimes(store, country, clock()).includes(pickupAt.getTime());
+  const { region } = settings;
+  if (!pickupAt) return soonestPickup(store, region, clock()) !== null;
+  const isOffered = slotTimes(store, region, clock()).includes(pickupAt.getTime());
   return isOffered && hasRoom(db.read, store, pickupAt);
 }
 
@@ -58,13 +58,13 @@ export async function basketProblems(
   ageConfirmed: boolean,
 ) {
   const { store, storeId, lines } = basket;
-  const { country, minimumAge } = basics.settings.region;
+  const { region } = basics.settings;
   const now = basics.clock();
-  const { isOpen } = openingOf(store, country, now);
+  const { isOpen } = openingOf(store, region, now);
   const isTakeaway = !isDelivery(basket.fulfilment);
   const underAge =
     lines.some((line) => line.ageRestricted) &&
-    !isOfAge(localDate(store.timeZone, now), customer.dateOfBirth, minimumAge);
+    !isOfAge(localDate(store.timeZone, now), customer.dateOfBirth, region.minimumAge);
 
   const ofStore = {
     store_closed: !isOpen,

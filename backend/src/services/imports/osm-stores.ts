@@ -1,6 +1,6 @@
 import { type Category, id, storeInputSchema, sum } from '@home-delivery/core';
 import type { StoreChange } from '../catalog/store-writes';
-import { isReadableHours } from '../catalog/wall-clock';
+import { type HolidayRegion, isReadableHours } from '../hours/wall-clock';
 import { type OsmFeature, type Position, readFeatures } from './geojson';
 import type { Entry } from './importer';
 import type { Source } from './source';
@@ -67,7 +67,7 @@ function describe({ geometry, tags }: OsmFeature) {
 export async function* readOsmStores(
   source: Source,
   deliveryRadiusKm: number,
-  country: string,
+  region: HolidayRegion,
 ): AsyncGenerator<Entry<StoreChange>> {
   for await (const { place, item: feature } of readFeatures(source)) {
     const fields = describe(feature);
@@ -79,7 +79,7 @@ export async function* readOsmStores(
       source.mistakes.stop(`${place} has no id. Export with: osmium export -u type_id`);
 
     const given = feature.tags.opening_hours;
-    const hours = given && isReadableHours(given, country) ? given : '';
+    const hours = given && isReadableHours(given, region) ? given : '';
     const { data, error } = storeSchema.safeParse({
       ...fields,
       id: feature.id,

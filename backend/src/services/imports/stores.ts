@@ -1,8 +1,9 @@
 import { id, storeInputSchema } from '@home-delivery/core';
 import type { Basics } from '../../context';
 import { type StoreChange, upsertStores } from '../catalog/store-writes';
-import { isReadableHours } from '../catalog/wall-clock';
-import { isTimeZone } from '../catalog/zones';
+import { doubtAboutHours } from '../hours/doubts';
+import type { HolidayRegion } from '../hours/wall-clock';
+import { isTimeZone } from '../hours/zones';
 import type { Cells } from './cells';
 import { readCsv } from './csv-rows';
 import { startsAsJson } from './geojson';
@@ -27,7 +28,7 @@ type Column = (typeof COLUMNS)[keyof typeof COLUMNS][number];
 
 const rowSchema = storeInputSchema.extend({ id });
 
-function toStore(cells: Cells<Column>, source: Source, country: string) {
+function toStore(cells: Cells<Column>, source: Source, region: HolidayRegion) {
   const store = cells.checked(rowSchema, {
     id: cells.text('id'),
     name: cells.text('name'),
@@ -50,21 +51,20 @@ function toStore(cells: Cells<Column>, source: Source, country: string) {
     cells.refuse('timeZone', 'is not an IANA time zone, such as Europe/Helsinki');
   }
   if (!store.hours) source.note('closed: no opening hours');
-  else if (!isReadableHours(store.hours, country)) {
-    cells.refuse('hours', 'is not OpenStreetMap opening_hours, such as Mo-Fr 09:00-17:00');
-  }
+  const doubt = store.hours && doubtAboutHours(store.hours, region);
+  if (doubt) cells.refuse('hours', `can't be used. ${doubt}`);
   return store;
 }
 
 export function storeImporter(basics: Basics, osmRadiusKm: number): Importer<StoreChange> {
-  const { country } = basics.settings.region;
+  const { region } = basics.settings;
   return {
     noun: 'stores',
 
     async *read(source) {
       yield* (await startsAsJson(source))
-        ? readOsmStores(source, osmRadiusKm, country)
-        : readCsv(source, COLUMNS, (cells) => toStore(cells, source, country));
+        ? readOsmStores(source, osmRadiusKm, region)
+        : readCsv(source, COLUMNS, (cells) => toStore(cells, source, region));
     },
 
     idOf: (store) => store.id,

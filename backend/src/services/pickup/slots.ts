@@ -3,9 +3,10 @@ import type { Basics } from '../../context';
 import type { Reader } from '../../lib/database/database';
 import { notFound } from '../../lib/errors';
 import { later, MINUTE } from '../../lib/time';
-import { openingOf, openIntervals } from '../catalog/hours';
 import type { StoreRow } from '../catalog/replies';
-import { startOfLocalDay } from '../catalog/zones';
+import { openingOf, openIntervals } from '../hours/timetable';
+import type { HolidayRegion } from '../hours/wall-clock';
+import { startOfLocalDay } from '../hours/zones';
 
 /** Every zone is a whole number of quarter hours from UTC, so these are the store's own too. */
 const SLOT_MS = 15 * MINUTE;
@@ -15,22 +16,22 @@ type Schedule = Pick<StoreRow, 'hours' | 'timeZone' | 'prepMinutes' | 'paused'>;
 const preparedAt = (store: Schedule, now: Date) => later(now, store.prepMinutes * MINUTE);
 
 /** The quarter hours of today and tomorrow at which the store is open and could have an order ready. */
-export function slotTimes(store: Schedule, country: string, now: Date): number[] {
+export function slotTimes(store: Schedule, region: HolidayRegion, now: Date): number[] {
   if (store.paused) return [];
   const earliest = preparedAt(store, now).getTime();
   const end = startOfLocalDay(store.timeZone, now, 2).getTime();
   const times = [];
-  for (const { from, to } of openIntervals(store, country, earliest, end)) {
+  for (const { from, to } of openIntervals(store, region, earliest, end)) {
     for (let at = Math.ceil(from / SLOT_MS) * SLOT_MS; at < to; at += SLOT_MS) times.push(at);
   }
   return times;
 }
 
 /** When an as-soon-as-possible order would be ready. Null if the store would be closed by then. */
-export function soonestPickup(store: Schedule, country: string, now: Date) {
+export function soonestPickup(store: Schedule, region: HolidayRegion, now: Date) {
   const at = preparedAt(store, now);
-  const isOpenThen = openIntervals(store, country, at.getTime(), at.getTime() + 1).length > 0;
-  return isOpenThen && openingOf(store, country, now).isOpen ? at : null;
+  const isOpenThen = openIntervals(store, region, at.getTime(), at.getTime() + 1).length > 0;
+  return isOpenThen && openingOf(store, region, now).isOpen ? at : null;
 }
 
 export async function hasRoom(read: Reader, { id, slotCapacity }: StoreRow, at: Date) {
@@ -51,16 +52,16 @@ export async function listPickupSlots({ db, clock, settings }: Basics, id: strin
   if (!store.offersTakeaway) return { items: [], nextCursor: null, soonestAt: null };
 
   const now = clock();
-  const { country } = settings.region;
+  const { region } = settings;
   const holds = await holdsBySlot(db.read, store, now);
   const tomorrow = startOfLocalDay(store.timeZone, now, 1).getTime();
   return {
-    items: slotTimes(store, country, now).map((at): PickupSlot => ({
+    items: slotTimes(store, region, now).map((at): PickupSlot => ({
       at: new Date(at).toISOString(),
       available: (holds.get(at) ?? 0) < (store.slotCapacity ?? Infinity),
       day: at < tomorrow ? 'today' : 'tomorrow',
     })),
     nextCursor: null,
-    soonestAt: soonestPickup(store, country, now)?.toISOString() ?? null,
+    soonestAt: soonestPickup(store, region, now)?.toISOString() ?? null,
   };
 }

@@ -2,7 +2,7 @@ import { isDelivery } from '@home-delivery/core';
 import type { Basics } from '../../context';
 import type { Order } from '../../generated/sqlite/client';
 import { DAY } from '../../lib/time';
-import { openIntervals } from '../catalog/hours';
+import { openIntervals } from '../hours/timetable';
 
 const LOOK_AHEAD_MS = 7 * DAY;
 
@@ -24,7 +24,7 @@ export async function pickupWindowsFor({ db, clock, settings }: Basics, orders: 
 
   return (order: Order) => {
     const store = isWaiting(order) && stores.find(({ id }) => id === order.storeId);
-    const openings = store ? openIntervals(store, settings.region.country, now, horizon) : [];
+    const openings = store ? openIntervals(store, settings.region, now, horizon) : [];
     const due = Math.max(order.readyAt.getTime(), order.pickupAt?.getTime() ?? now);
     const next = openings.find(({ to }) => to > due);
     return { storeOpensAt: realMoment(next?.from), storeClosesAt: realMoment(next?.to) };

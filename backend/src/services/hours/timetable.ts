@@ -1,6 +1,6 @@
 import { LRUCache } from 'lru-cache';
 import { DAY } from '../../lib/time';
-import { type Interval, wallClockIntervals } from './wall-clock';
+import { type HolidayRegion, type Interval, wallClockIntervals } from './wall-clock';
 import { stretchesBetween } from './zones';
 
 interface Schedule {
@@ -19,8 +19,8 @@ const BLOCK = 14 * DAY;
 /** An opening is kept for a day at most, so this always covers the coming week. */
 const LOOK_AHEAD = 8 * DAY;
 
-function* intervalsOfBlock({ hours, timeZone }: Schedule, country: string, start: number) {
-  const onTheWall = wallClockIntervals(hours, country, start - DAY, start + BLOCK + DAY) ?? [];
+function* intervalsOfBlock({ hours, timeZone }: Schedule, region: HolidayRegion, start: number) {
+  const onTheWall = wallClockIntervals(hours, region, start - DAY, start + BLOCK + DAY) ?? [];
   for (const { from, to, offset } of stretchesBetween(timeZone, start, start + BLOCK)) {
     for (const open of onTheWall) {
       yield { from: Math.max(open.from - offset, from), to: Math.min(open.to - offset, to) };
@@ -32,10 +32,10 @@ function* intervalsOfBlock({ hours, timeZone }: Schedule, country: string, start
  * When the hours say "open" between two moments, in order, joined across midnight and cut off at
  * both ends. Unreadable hours are never open. `paused` is the caller's to check.
  */
-export function openIntervals(schedule: Schedule, country: string, from: number, to: number) {
+export function openIntervals(schedule: Schedule, region: HolidayRegion, from: number, to: number) {
   const intervals: Interval[] = [];
   for (let start = Math.floor(from / BLOCK) * BLOCK; start < to; start += BLOCK) {
-    for (const open of intervalsOfBlock(schedule, country, start)) {
+    for (const open of intervalsOfBlock(schedule, region, start)) {
       const part = { from: Math.max(open.from, from), to: Math.min(open.to, to) };
       if (part.from >= part.to) continue;
       const last = intervals.at(-1);
@@ -56,7 +56,7 @@ export class Timetable {
 
   constructor(
     private readonly schedule: Schedule,
-    private readonly country: string,
+    private readonly region: HolidayRegion,
   ) {}
 
   at(now: number): Opening {
@@ -66,7 +66,7 @@ export class Timetable {
 
   private workOut(now: number) {
     const horizon = now + LOOK_AHEAD;
-    const [next] = openIntervals(this.schedule, this.country, now, horizon);
+    const [next] = openIntervals(this.schedule, this.region, now, horizon);
     const isOpen = next?.from === now;
     const changesAt = (isOpen ? next.to : next?.from) ?? horizon;
     const change = changesAt < horizon ? new Date(changesAt).toISOString() : null;
@@ -79,13 +79,16 @@ export class Timetable {
 const timetables = new LRUCache<string, Timetable>({ max: 50_000 });
 
 /** Stores with the same hours in the same zone share one. A paused store's is never open. */
-export function timetableOf(store: Schedule & { paused: boolean }, country: string) {
+export function timetableOf(store: Schedule & { paused: boolean }, region: HolidayRegion) {
   const schedule = { hours: store.paused ? 'off' : store.hours, timeZone: store.timeZone };
-  const key = `${country} ${schedule.timeZone} ${schedule.hours}`;
+  const key = `${region.country} ${schedule.timeZone} ${schedule.hours}`;
   let timetable = timetables.get(key);
-  if (!timetable) timetables.set(key, (timetable = new Timetable(schedule, country)));
+  if (!timetable) timetables.set(key, (timetable = new Timetable(schedule, region)));
   return timetable;
 }
 
-export const openingOf = (store: Schedule & { paused: boolean }, country: string, now: Date) =>
-  timetableOf(store, country).at(now.getTime());
+export const openingOf = (
+  store: Schedule & { paused: boolean },
+  region: HolidayRegion,
+  now: Date,
+) => timetableOf(store, region).at(now.getTime());

@@ -8,6 +8,12 @@ export interface Interval {
   to: number;
 }
 
+/** Whose public and school holidays `PH` and `SH` stand for. */
+export interface HolidayRegion {
+  country: string;
+  state?: string;
+}
+
 /** The parser reads times in the process's zone, whose clock changes are not the store's. */
 function inUtc<Result>(work: () => Result): Result {
   const zone = process.env.TZ;
@@ -20,7 +26,12 @@ function inUtc<Result>(work: () => Result): Result {
   }
 }
 
-function expand(hours: string, country: string, from: number, to: number): Interval[] | null {
+function expand(
+  hours: string,
+  { country }: HolidayRegion,
+  from: number,
+  to: number,
+): Interval[] | null {
   const place = { address: { country_code: country.toLowerCase(), state: '' } } as Place;
   try {
     return inUtc(() =>
@@ -49,13 +60,13 @@ const expansions = new LRUCache<string, { intervals: Interval[] | null }>({ max:
  * When OpenStreetMap `opening_hours` text says "open", by the clock on the wall, counted as if
  * that clock showed UTC. Null if the text can't be read. Parsing is slow, so answers are kept.
  */
-export function wallClockIntervals(hours: string, country: string, from: number, to: number) {
-  const key = `${country} ${from} ${to} ${hours}`;
+export function wallClockIntervals(hours: string, region: HolidayRegion, from: number, to: number) {
+  const key = `${region.country} ${from} ${to} ${hours}`;
   let expansion = expansions.get(key);
   if (!expansion) {
     const intervals =
-      expand(hours, country, from, to) ??
-      (HOLIDAY.test(hours) ? expand(withoutHolidays(hours), country, from, to) : null);
+      expand(hours, region, from, to) ??
+      (HOLIDAY.test(hours) ? expand(withoutHolidays(hours), region, from, to) : null);
     expansions.set(key, (expansion = { intervals }));
   }
   return expansion.intervals;
@@ -63,5 +74,5 @@ export function wallClockIntervals(hours: string, country: string, from: number,
 
 const ANY_MONDAY = Date.UTC(2024, 0, 1);
 
-export const isReadableHours = (hours: string, country: string) =>
-  wallClockIntervals(hours, country, ANY_MONDAY, ANY_MONDAY + DAY) !== null;
+export const isReadableHours = (hours: string, region: HolidayRegion) =>
+  wallClockIntervals(hours, region, ANY_MONDAY, ANY_MONDAY + DAY) !== null;
