@@ -114,3 +114,37 @@ test('a photo that no order uses is deleted after a day', async () => {
   const kept = await server.context.db.read.photo.findMany({ where: { userId: maya.id } });
   expect(kept).toMatchObject([{ id: used.id }]);
 });
+
+test('a photo can be erased, except while a payment or an order needs it', async () => {
+  const { maya, withPhotos } = await setUp();
+  const [photo, other] = [await uploadPhoto(maya.api), await uploadPhoto(maya.api)];
+  const erase = ({ api } = maya) => outcomeOf(api.deletePrescription(at(photo)));
+  const cart = withPhotos([photo], [other]);
+
+  const group = await maya.pay([cart], { paymentMethodId: 'test-confirm' });
+  expect(await erase()).toBe('photo_in_use');
+  await maya.api.cancelCheckout(at(group));
+  const order = await maya.order(cart);
+  expect(await erase()).toBe('photo_in_use');
+  await advance(server, order);
+
+  expect(await erase(await addShopper(server))).toBe('not_found');
+  expect([await erase(), await erase()]).toEqual(['ok', 'not_found']);
+  expect(await outcomeOf(maya.api.getPrescription(at(photo)))).toBe('not_found');
+  expect((await maya.reread(order)).prescriptionPhotoUrls).toEqual([other.url]);
+});
+
+test('of a checkout and the erasure of its photo, only one succeeds', async () => {
+  const { maya, withPhotos } = await setUp();
+  for (const paymentMethodId of ['test-ok', 'handover']) {
+    const photo = await uploadPhoto(maya.api);
+    const outcomes = await Promise.all([
+      outcomeOf(maya.pay([withPhotos([photo], [photo])], { paymentMethodId })),
+      outcomeOf(maya.api.deletePrescription(at(photo))),
+    ]);
+    expect(outcomes).toBeOneOf([
+      ['ok', 'photo_in_use'],
+      ['not_found', 'ok'],
+    ]);
+  }
+});

@@ -1,5 +1,6 @@
 import { afterEach, expect, test } from 'vitest';
 import { startSession } from '../src/services/accounts/sessions';
+import { connectSocket } from './support/orders';
 import { refusalOf, serverForFile } from './support/server';
 
 const server = serverForFile();
@@ -66,13 +67,24 @@ test('one device can sign out another, and nobody else can', async () => {
   expect((await refusalOf(tablet.getMe())).status).toBe(401);
 });
 
-test('a token stops working at sign-out, and after 90 days unused', async () => {
+test('a token stops working at sign-out, and after 90 days unused, and the refusal says which', async () => {
   const [leaving, idle] = [await server.customer(), await server.customer()];
+  async function expectRefusal({ api, token }: typeof idle, code: string) {
+    await expect(connectSocket(server, token)).rejects.toMatchObject({ data: { code } });
+    expect(await refusalOf(api.getMe())).toMatchObject({ status: 401, code });
+  }
   await leaving.api.signOut();
-  expect((await refusalOf(leaving.api.getMe())).status).toBe(401);
+  await expectRefusal(leaving, 'unauthorized');
 
-  server.passMinutes(91 * 24 * 60);
-  expect((await refusalOf(idle.api.getMe())).status).toBe(401);
+  for (const [days, code] of [
+    [91, 'session_expired'],
+    [365, 'session_expired'],
+    [365, 'unauthorized'],
+  ] as const) {
+    server.passMinutes(days * 24 * 60);
+    await server.sweep();
+    await expectRefusal(idle, code);
+  }
 });
 
 test('tokens are stored only as hashes', async () => {

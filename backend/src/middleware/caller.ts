@@ -2,7 +2,7 @@ import type { Access, Partner } from '@home-delivery/core';
 import type { Context } from '../context';
 import { forbidden, unauthorized } from '../lib/errors';
 import { sha256 } from '../lib/ids';
-import { findSession, type Session } from '../services/accounts/sessions';
+import { requireSession, type Session } from '../services/accounts/sessions';
 
 export interface Callers {
   anyone: object;
@@ -26,8 +26,8 @@ export function callerCheck(context: Context) {
     const token = /^Bearer +(\S+)$/i.exec(authorization)?.[1];
 
     if (access === 'customer') {
-      const session = token && (await findSession(context, token));
-      if (!session) throw unauthorized();
+      if (!token) throw unauthorized();
+      const session = await requireSession(context, token);
       return { userId: session.userId, session };
     }
 

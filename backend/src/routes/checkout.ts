@@ -5,6 +5,7 @@ import { cancelCheckout, getCheckout, withdrawCheckout } from '../services/check
 import { quoteCheckout } from '../services/checkout/quote';
 import { listPaymentMethods } from '../services/payments/methods';
 import { listPickupSlots } from '../services/pickup/slots';
+import { erasePhoto } from '../services/prescriptions/erase-photo';
 import { readOwnPhoto, uploadPhoto } from '../services/prescriptions/photos';
 import type { Handlers } from './router';
 
@@ -14,6 +15,7 @@ export const checkoutHandlers = (context: Context) =>
     listPickupSlots: ({ params }) => listPickupSlots(context, params.id),
     uploadPrescription: ({ userId, body }) => uploadPhoto(context, userId, body),
     getPrescription: ({ userId, params }) => readOwnPhoto(context, userId, params.id),
+    deletePrescription: ({ userId, params }) => erasePhoto(context, userId, params.id),
     quoteCheckout: ({ userId, body }) => quoteCheckout(context, userId, body),
     checkout({ userId, body, headers, request }) {
       const home =

@@ -3,7 +3,7 @@ import type { FastifyInstance } from 'fastify';
 import type { Context } from '../context';
 import { Refusal, unauthorized } from '../lib/errors';
 import { rateLimit } from '../middleware/rate-limits';
-import { findSessionAfresh } from '../services/accounts/sessions';
+import { requireSessionAfresh } from '../services/accounts/sessions';
 import { sendToAgent } from '../services/chat/messages';
 import {
   customerRoom,
@@ -24,8 +24,8 @@ function codeOf({ log }: Context, err: unknown) {
 async function admit(context: Context, socket: CustomerSocket) {
   const { sockets, tail } = context.ordering;
   const token: unknown = socket.handshake.auth.token;
-  const session = typeof token === 'string' && (await findSessionAfresh(context, token));
-  if (!session) throw unauthorized();
+  if (typeof token !== 'string') throw unauthorized();
+  const session = await requireSessionAfresh(context, token);
   // A new socket hears only what happens from now on. The app fetches the rest.
   await tail.catchUp();
   if (socketCount(sockets, session.userId) >= MAX_SOCKETS_PER_CUSTOMER) {

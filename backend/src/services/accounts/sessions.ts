@@ -4,7 +4,7 @@ import { LRUCache } from 'lru-cache';
 import type { Basics, Context } from '../../context';
 import { byCreation } from '../../lib/cursor';
 import type { Transaction } from '../../lib/database/database';
-import { notFound } from '../../lib/errors';
+import { notFound, Refusal, unauthorized } from '../../lib/errors';
 import { newId, newSecret, sha256 } from '../../lib/ids';
 import { DAY, HOUR, later } from '../../lib/time';
 
@@ -16,6 +16,8 @@ export interface Session {
 
 /** A session lasts this long after its last use. */
 const LIFETIME = 90 * DAY;
+/** Until then its device is told that it merely ran out, and keeps the customer's cart. */
+const KEPT_AFTER_EXPIRY = 730 * DAY;
 /** Short enough that a sign-out on one server reaches the others within a second. */
 const CACHE_MS = 500;
 
@@ -63,19 +65,23 @@ async function loadSession({ db, clock, log }: Basics, tokenHash: string) {
   return session;
 }
 
-export async function findSession(context: Context, token: string): Promise<Session | null> {
+export async function requireSession(context: Context, token: string): Promise<Session> {
   const { byTokenHash } = context.sessions;
   const tokenHash = sha256(token);
   let loading = byTokenHash.get(tokenHash);
   if (!loading) byTokenHash.set(tokenHash, (loading = loadSession(context, tokenHash)));
   const session = await loading;
-  return session && session.expiresAt > context.clock() ? session : null;
+  if (!session) throw unauthorized();
+  if (session.expiresAt <= context.clock()) {
+    throw new Refusal(401, 'session_expired', 'Your session has expired. Sign in again.');
+  }
+  return session;
 }
 
 /** Past the cache, for a socket: it is not asked for its token again, as a request's sender is. */
-export function findSessionAfresh(context: Context, token: string) {
+export function requireSessionAfresh(context: Context, token: string) {
   context.sessions.byTokenHash.delete(sha256(token));
-  return findSession(context, token);
+  return requireSession(context, token);
 }
 
 /** Ends one of the customer's sessions, or all of them. Returns how many there were. */
@@ -118,9 +124,9 @@ export async function listDevices({ db, clock }: Basics, current: Session, query
 }
 
 export async function forgetExpiredSessions({ db, clock }: Basics) {
-  const where = { expiresAt: { lte: clock() } };
+  const now = clock();
   await db.write(async (tx) => {
-    await tx.session.deleteMany({ where });
-    await tx.signIn.deleteMany({ where });
+    await tx.session.deleteMany({ where: { expiresAt: { lte: later(now, -KEPT_AFTER_EXPIRY) } } });
+    await tx.signIn.deleteMany({ where: { expiresAt: { lte: now } } });
   });
 }

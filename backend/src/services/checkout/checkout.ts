@@ -12,7 +12,7 @@ import { pursueCharge, UNRESOLVED } from '../payments/charges';
 import { leaseFrom } from '../payments/lease';
 import { redrawingTakenCodes } from '../pickup/codes';
 import { hasRoom } from '../pickup/slots';
-import { keepPhotosUntil, UNUSED_PHOTO_MS } from '../prescriptions/photos';
+import { assertPhotosExist, keepPhotosUntil, UNUSED_PHOTO_MS } from '../prescriptions/photos';
 import type { Cart } from './cart';
 import { draftOrders } from './drafts';
 import { readCheckout, toGroup } from './groups';
@@ -113,6 +113,7 @@ export async function checkOut(
       if (earlier) return { earlier };
       assertPricesAsSeen(cart, quote, body.expectedTotalMinor);
       assertNoProblems(quote.problems);
+      await assertPhotosExist(tx, photoIdsIn(drafts));
 
       await tx.checkoutGroup.create({ data: group, select: { id: true } });
       await holdSlots(tx, id, cart);

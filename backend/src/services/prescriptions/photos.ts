@@ -54,6 +54,13 @@ export async function readOrderPhoto(basics: Basics, orderId: string, id: string
   return readPhoto(basics, { id });
 }
 
+/** For a checkout that has read its cart, and may since have been overtaken by `erasePhoto`. */
+export async function assertPhotosExist(tx: Transaction, ids: string[]) {
+  if (ids.length > 0 && (await tx.photo.count({ where: { id: { in: ids } } })) < ids.length) {
+    throw notFound('photo');
+  }
+}
+
 /** Puts off the deletion of unused photos. Null keeps them for as long as the account. */
 export async function keepPhotosUntil(tx: Transaction, ids: string[], expiresAt: Date | null) {
   if (ids.length === 0) return;

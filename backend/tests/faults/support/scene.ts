@@ -34,7 +34,7 @@ async function furnish(server: TestServer) {
   const { api } = maya;
   const pharmacy = await addShop(server, { products: [{ prescriptionRequired: true }] });
   const [shop, closingDown] = [await addShop(server), await addShop(server)];
-  const photo = await uploadPhoto(api);
+  const [photo, spare] = [await uploadPhoto(api), await uploadPhoto(api)];
   const address = await api.addAddress({ body: { ...addressAt(1), line: SECRET } });
   const lines = [{ ...basket(pharmacy).lines[0], prescriptionIds: [photo.id] }];
   const prescribed = basket(pharmacy, { lines, pickupAt: null });
@@ -48,7 +48,7 @@ async function furnish(server: TestServer) {
   const pending = await maya.pay([basket(shop)], { paymentMethodId: 'test-confirm' }, SECRET);
   await server.context.db.write((tx) => startSession(tx, maya.id, SECRET, new Date()));
   const device = (await api.listDevices()).items.find(({ current }) => !current);
-  const things = { photo, address, prescribed, order, pickup, collected, pending, device };
+  const things = { photo, spare, address, prescribed, order, pickup, collected, pending, device };
   return { maya, shop, closingDown, ...things };
 }
 
@@ -117,6 +117,7 @@ export async function setScene(server: TestServer) {
     listPaymentMethods: { for: 'customers' },
     uploadPrescription: { for: 'customers', body: await blankImage(8, 8).png().toBuffer() },
     getPrescription: { for: 'owner', ...at(photo) },
+    deletePrescription: { for: 'owner', ...at(scene.spare) },
     getCheckout: { for: 'owner', ...at(pending) },
     findCheckout: { for: 'owner', params: { key: SECRET } },
     withdrawCheckout: { for: 'customers', params: { key: 'unused' } },

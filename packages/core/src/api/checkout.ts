@@ -158,6 +158,13 @@ export const checkoutRoutes = {
     params: idParams,
     reply: 'file',
   }),
+  deletePrescription: route({
+    method: 'DELETE',
+    path: '/prescriptions/:id',
+    access: 'customer',
+    summary: 'Erase a photo; 409 `photo_in_use` while an open order or payment needs it',
+    params: idParams,
+  }),
   quoteCheckout: route({
     method: 'POST',
     path: '/checkout/quote',
