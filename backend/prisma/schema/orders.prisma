@@ -95,6 +95,8 @@ model Order {
   arrivalNote      String?
   agentId          String?
   agentName        String?
+  /// The name of the agent who took it from the store. Another may have it by now.
+  pickedUpBy       String?
   /// When a takeaway that is ready starts to count as not collected.
   lapsesAt         DateTime?
   closedAt         DateTime?
@@ -173,6 +175,8 @@ model Message {
   orderId    String
   order      Order      @relation(fields: [orderId], references: [id])
   senderRole SenderRole
+  /// The agent's name when the agent wrote it.
+  senderName String?
   text       String
   clientId   String?
   createdAt  DateTime
