@@ -23,6 +23,15 @@ const NAMES = {
 const allStores = ({ api }) =>
   readAllPages((page) => api.listStores({ query: { ...CENTRE, ...page } }));
 
+/** A store is in no list until it has products, so each is looked up by its id in the map. */
+async function importedStores({ api }) {
+  const { features } = JSON.parse(readFileSync(realData('helsinki/places.geojson'), 'utf8'));
+  const found = await Promise.allSettled(
+    features.map(({ id }) => api.getStore({ params: { id } })),
+  );
+  return found.flatMap((each) => (each.status === 'fulfilled' ? [each.value] : []));
+}
+
 /** Ten real names for each store, saved as a Finnish spreadsheet would. */
 function productFile(stores) {
   const namesOf = Object.fromEntries(
@@ -65,7 +74,8 @@ test('in central Helsinki, one payment buys a delivery and a takeaway from real 
   await server.cli('import', 'stores', realData('helsinki/places.geojson'));
   await server.cli('import', 'map', realData('helsinki/streets.geojson'));
   await server.cli('import', 'postal-codes', realData('postal-codes/FI.txt'));
-  const stores = await allStores(customer);
+  const stores = await importedStores(customer);
+  expect(await allStores(customer)).toEqual([]);
   await importFile(server, 'products', 'products.csv', productFile(stores));
 
   await test.step('stores are open by their real hours', async () => {

@@ -17,10 +17,11 @@ import { serveSockets } from './routes/socket';
 import type { Hints } from './routes/system';
 import { answerBrokenLink, serveWebBuild } from './routes/web';
 import { createSessionCache } from './services/accounts/sessions';
-import { openCatalog } from './services/catalog/catalog';
 import { claimCurrency } from './services/database/currency';
 import { createAtlas } from './services/map/atlas';
 import { openOrdering } from './services/orders/ordering';
+import { openSearchIndex } from './services/search-index/live-index';
+import { createHistoryCache } from './services/search/history';
 
 declare module 'fastify' {
   interface FastifyInstance {
@@ -51,7 +52,8 @@ export async function buildServer(parts: ServerParts): Promise<Server> {
     ...basics,
     providers,
     sessions: createSessionCache(),
-    catalog: await openCatalog(basics),
+    searchIndex: await openSearchIndex(basics),
+    histories: createHistoryCache(),
     atlas: createAtlas(),
     ordering: await openOrdering(basics),
   };
@@ -89,7 +91,7 @@ export async function buildServer(parts: ServerParts): Promise<Server> {
   const sweeping = parts.sweeps === false ? null : startSweeping(context);
   app.addHook('onClose', async () => {
     await sweeping?.stop();
-    await Promise.all([context.ordering.close(), context.catalog.close()]);
+    await Promise.all([context.ordering.close(), context.searchIndex.close()]);
   });
   return { app, context };
 }

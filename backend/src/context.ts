@@ -3,9 +3,10 @@ import type { SignInProviders } from './clients/sign-in/provider';
 import type { Database } from './lib/database/database';
 import type { Settings } from './lib/settings';
 import type { SessionCache } from './services/accounts/sessions';
-import type { Catalog } from './services/catalog/catalog';
 import type { Atlas } from './services/map/atlas';
 import type { Ordering } from './services/orders/ordering';
+import type { LiveIndex } from './services/search-index/live-index';
+import type { HistoryCache } from './services/search/history';
 
 /** All that a service needs when it only reads and writes the database, as an import does. */
 export interface Basics {
@@ -19,7 +20,8 @@ export interface Basics {
 export interface Context extends Basics {
   providers: SignInProviders;
   sessions: SessionCache;
-  catalog: Catalog;
+  searchIndex: LiveIndex;
+  histories: HistoryCache;
   atlas: Atlas;
   ordering: Ordering;
 }

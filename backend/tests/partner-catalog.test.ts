@@ -132,10 +132,10 @@ describe('bulk writes', () => {
       expect(await upsertStores(server.context, stores)).toMatchObject({ [outcome]: 2100 });
       expect(await upsertProducts(server.context, products)).toMatchObject({ [outcome]: 2100 });
     }
-    const { index } = server.context.catalog;
+    const { index } = server.context.searchIndex;
     expect(stores.map(({ id }) => index.get(id)?.store)).toMatchObject(
       stores.map(({ name, lat, lng }) => ({ name, lat, lng })),
     );
-    expect(stores.map(({ id }) => index.get(id)?.shelf.id(0))).toEqual(stores.map(({ id }) => id));
+    expect(stores.map(({ id }) => index.get(id)?.table.id(0))).toEqual(stores.map(({ id }) => id));
   });
 });

@@ -61,8 +61,8 @@ describe('history filters', () => {
   });
 
   test('a store ordered from ranks above a nearer one', async () => {
-    await addStore(server, { name: 'Habit test' });
-    const usual = await addStore(server, { name: 'Habit test', ...kmNorth(3) });
+    await addStore(server, { products: ['Oats'], name: 'Habit test' });
+    const usual = await addStore(server, { products: ['Oats'], name: 'Habit test', ...kmNorth(3) });
     const customer = await server.customer();
     await addPastOrders(server.context, customer.id, [delivered(usual, 5)]);
     expect((await idsFor(customer, { q: 'habit' }))[0]).toBe(usual.id);
@@ -160,7 +160,7 @@ describe('the index', () => {
       await other.storeSystem.putStore({ ...at(store), body: kmNorth(100) });
       await sees([]);
       await other.storeSystem.deleteStore(at(store));
-      await addStore(other, { id: store.id, name: 'Quince again' });
+      await addStore(other, { id: store.id, name: 'Quince again', products: ['Oats'] });
       await sees([{ name: 'Quince again', matches: [] }]);
       await other.storeSystem.deleteStore(at(store));
       await sees([]);

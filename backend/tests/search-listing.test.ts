@@ -2,6 +2,7 @@ import { CATEGORIES, distanceKm, SORTS } from '@home-delivery/core';
 import fc from 'fast-check';
 import { beforeAll, describe, expect, test } from 'vitest';
 import { DAY } from '../src/lib/time';
+import { addProducts } from './support/catalog';
 import { addPastOrders } from './support/past-orders';
 import { refusalOf, serverForFile } from './support/server';
 import { newTown, stock } from './support/towns';
@@ -31,6 +32,25 @@ describe('the listing', () => {
       delivery: { food: 0, medicine: 0, grocery: 2, alcohol: 0 },
       takeaway: { food: 0, medicine: 0, grocery: 3, alcohol: 0 },
     });
+  });
+
+  test('leaves out a store with no products, whose page still opens', async () => {
+    const town = await newTown(server, api, { name: 'Bare Cupboard', products: [] });
+    const [{ id }] = town.stores;
+    const totals = async () => [
+      (await town.search()).total,
+      (await town.search({ q: 'bare cupboard' })).total,
+      (await api.countStores({ query: town.centre })).total,
+      (await api.getCoverage({ query: town.centre })).delivery.grocery,
+    ];
+    expect(await totals()).toEqual([0, 0, 0, 0]);
+    expect((await api.getStore({ params: { id } })).name).toBe('Bare Cupboard');
+    expect((await api.listProducts({ params: { id }, query: {} })).items).toEqual([]);
+
+    const [product] = await addProducts(server, id, ['Oats']);
+    expect(await totals()).toEqual([1, 1, 1, 1]);
+    await server.storeSystem.deleteProduct({ params: product });
+    expect(await totals()).toEqual([0, 0, 0, 0]);
   });
 
   test('has a store whose radius is exactly the distance', async () => {
@@ -125,7 +145,7 @@ function isListed(store, centre, filters) {
   const active = Object.keys(filters).filter((name) => (filters[name] ?? false) !== false);
   const isLifted = active.some((name) => name === 'maxKm' || name in byHistory);
   const inRange = checks.delivers || (store.offersTakeaway && (isLifted || km <= 15));
-  return inRange && active.every((name) => checks[name]);
+  return store.products.length > 0 && inRange && active.every((name) => checks[name]);
 }
 
 /** Two worlds in three lie across the date line. */

@@ -79,7 +79,7 @@ export function townFinder(context: Context) {
       return towns.find(serves) ?? found(context, tx, place, towns);
     });
     // Another request may have founded it a moment ago, and not yet have told the index.
-    await context.catalog.catchUp();
+    await context.searchIndex.catchUp();
     known.push(town);
     return town;
   };

@@ -23,6 +23,7 @@ export async function newTown(server: TestServer, api: Api, ...given) {
   const centre = { lat: -20 - Math.floor(townCount / 100), lng: townCount % 100 };
   const stores = given.map(({ km = 1, ...store }, at) => ({
     id: `town-${townCount}-${at}`,
+    products: ['Sundries'],
     ...storeInput({ timeZone: 'UTC', ...kmNorth(km, centre), ...store }),
   }));
   await stock(server, stores);

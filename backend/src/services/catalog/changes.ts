@@ -1,11 +1,11 @@
 import { setTimeout as sleep } from 'node:timers/promises';
-import type { Basics, Context } from '../../context';
+import type { Basics } from '../../context';
 import { takeNumbers } from '../../lib/database/counter';
 import type { Transaction } from '../../lib/database/database';
 import { addTallies, NO_CHANGES, type Tally } from './tally';
 
 /** A running server, whose index follows the write at once, or a command, which has none. */
-export type CatalogWriter = Basics & Partial<Pick<Context, 'catalog'>>;
+export type CatalogWriter = Basics & { searchIndex?: { catchUp(): Promise<void> } };
 
 export const VERSION_COUNTER = 'catalog';
 
@@ -13,8 +13,8 @@ export const VERSION_COUNTER = 'catalog';
 export const lockCatalog = (tx: Transaction) => tx.lock(VERSION_COUNTER);
 
 /** The version to stamp on what this transaction changes. */
-export function nextVersion({ catalog }: CatalogWriter, tx: Transaction) {
-  tx.afterCommit(() => catalog?.catchUp());
+export function nextVersion({ searchIndex }: CatalogWriter, tx: Transaction) {
+  tx.afterCommit(() => searchIndex?.catchUp());
   return takeNumbers(tx, VERSION_COUNTER);
 }
 

@@ -1,23 +1,23 @@
-import type { OrderLine, PageQuery, Point } from '@home-delivery/core';
+import { type OrderLine, type PageQuery, type Point, precedes } from '@home-delivery/core';
 import type { Context } from '../../context';
 import { readCursor, toPage } from '../../lib/cursor';
-import { FLAG } from '../catalog/shelf';
-import { Cards } from './cards';
+import { FLAG } from '../search-index/product-table';
+import { ReplyBuilder } from './reply-builder';
 import { habitOf, purchasesOf } from './history';
-import { firstRanked, positionOf, precedes, rankSchema } from './ranked-page';
-import { viewpointOf } from './viewpoint';
+import { firstRanked, positionOf, rankSchema } from './ranked-page';
+import { searchScopeOf } from './search-scope';
 
 const ORDERED_BEFORE = { previouslyOrdered: true };
 
 export async function listOrderAgain(context: Context, userId: string, query: Point & PageQuery) {
   const after = readCursor(rankSchema, query.cursor);
-  const view = await viewpointOf(context, userId, query);
-  const known = view.listed(ORDERED_BEFORE).flatMap((candidate) => {
+  const scope = await searchScopeOf(context, userId, query);
+  const known = scope.listed(ORDERED_BEFORE).flatMap((candidate) => {
     const { history, store } = candidate;
     return history ? { first: -habitOf(history), second: 0, id: store.id, candidate, history } : [];
   });
 
-  const cards = new Cards(context);
+  const reply = new ReplyBuilder(context);
   const ranked = firstRanked(known, query.limit + 1, after);
   const { items, nextCursor } = toPage(ranked, query.limit, positionOf, (each) => each);
   const orders = await context.db.read.order.findMany({
@@ -30,7 +30,7 @@ export async function listOrderAgain(context: Context, userId: string, query: Po
       if (!order) return [];
       const lines = JSON.parse(order.lines) as OrderLine[];
       const lastOrder = { ...order, createdAt: order.createdAt.toISOString(), lines };
-      return { ...cards.store(candidate), lastOrder };
+      return { ...reply.store(candidate), lastOrder };
     }),
     nextCursor,
   };
@@ -40,23 +40,23 @@ export async function listOrderAgain(context: Context, userId: string, query: Po
 export async function listBuyAgain(context: Context, userId: string, query: Point & PageQuery) {
   const after = readCursor(rankSchema, query.cursor);
   const purchases = await purchasesOf(context, userId);
-  const view = await viewpointOf(context, userId, query);
-  const stores = new Map(view.listed(ORDERED_BEFORE).map((each) => [each.store.id, each]));
+  const scope = await searchScopeOf(context, userId, query);
+  const stores = new Map(scope.listed(ORDERED_BEFORE).map((each) => [each.store.id, each]));
 
   const ranked = [];
   for (const purchase of purchases) {
     if (after && !precedes(after, purchase)) continue;
     const candidate = stores.get(purchase.storeId);
-    const slot = candidate?.shelf.slotOf(purchase.id);
-    if (!candidate || slot === undefined || candidate.shelf.has(slot, FLAG.outOfStock)) continue;
+    const slot = candidate?.table.slotOf(purchase.id);
+    if (!candidate || slot === undefined || candidate.table.has(slot, FLAG.outOfStock)) continue;
     if (ranked.push({ ...purchase, candidate, slot }) > query.limit) break;
   }
 
-  const cards = new Cards(context);
-  return cards.finish(
+  const reply = new ReplyBuilder(context);
+  return reply.finish(
     toPage(ranked, query.limit, positionOf, ({ candidate, slot, times }) => ({
-      product: cards.product(candidate, slot),
-      store: cards.store(candidate),
+      product: reply.product(candidate, slot),
+      store: reply.store(candidate),
       times,
     })),
   );

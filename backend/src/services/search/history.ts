@@ -1,9 +1,8 @@
-import type { OrderLine, StoreHistory } from '@home-delivery/core';
+import { byRank, type OrderLine, type Rank, type StoreHistory } from '@home-delivery/core';
 import { LRUCache } from 'lru-cache';
 import type { Context } from '../../context';
 import type { Reader } from '../../lib/database/database';
 import { DAY, MINUTE } from '../../lib/time';
-import { precedes, type Rank } from './ranked-page';
 
 export interface KnownStore extends StoreHistory {
   lastOrderId: string;
@@ -90,12 +89,12 @@ async function readPurchases(read: Reader, userId: string) {
       purchases.set(id, purchase);
     }
   }
-  return [...purchases.values()].sort((a, b) => (precedes(a, b) ? -1 : 1));
+  return [...purchases.values()].sort(byRank);
 }
 
 /** A failed read is not kept. */
-function forgetOnFailure<Value>({ catalog }: Context, userId: string, reading: Promise<Value>) {
-  reading.catch(() => catalog.histories.delete(userId));
+function forgetOnFailure<Value>({ histories }: Context, userId: string, reading: Promise<Value>) {
+  reading.catch(() => histories.delete(userId));
   return reading;
 }
 
@@ -110,10 +109,10 @@ async function currentHistory(context: Context, userId: string) {
     userId,
   );
   const stamp = String(events?.latest);
-  let history = context.catalog.histories.get(userId);
+  let history = context.histories.get(userId);
   if (history?.stamp !== stamp) {
     history = { stamp, stores: forgetOnFailure(context, userId, readStores(read, userId)) };
-    context.catalog.histories.set(userId, history);
+    context.histories.set(userId, history);
   }
   return history;
 }

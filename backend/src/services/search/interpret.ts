@@ -1,6 +1,6 @@
 import type { Term } from '@home-delivery/core';
-import { FLAG } from '../catalog/shelf';
-import type { StoreIndex } from '../catalog/store-index';
+import { FLAG } from '../search-index/product-table';
+import type { StoreIndex } from '../search-index/store-index';
 import { Matcher, MAX_READINGS, type Reading } from './matcher';
 import { byLikelihood, correctionsOf } from './spelling';
 
@@ -10,7 +10,7 @@ interface Interpretation {
   suggestedQuery: string | null;
 }
 
-export interface Scope {
+export interface SpellingScope {
   index: StoreIndex;
   /** Whether the matcher finds anything nearby. */
   finds: (matcher: Matcher) => boolean;
@@ -28,13 +28,13 @@ interface Guess {
 const MAX_GUESSES = 12;
 const MAX_CORRECTED_TERMS = 8;
 
-function finds(scope: Scope, terms: Reading, skipped: number) {
+function finds(scope: SpellingScope, terms: Reading, skipped: number) {
   if (terms.some((term) => scope.index.lexicon.wordsMatching(term).length === 0)) return false;
   return scope.finds(new Matcher(scope.index, [terms], skipped));
 }
 
 /** Readings with each word that finds nothing corrected, the likeliest first. */
-function guessesFor(scope: Scope, typed: Term[]): Guess[] {
+function guessesFor(scope: SpellingScope, typed: Term[]): Guess[] {
   let guesses: Guess[] = [{ terms: [], typos: 0, doubt: 0 }];
   for (const [at, term] of typed.entries()) {
     const isRight = typed.length > 1 && finds(scope, [term], scope.skipped);
@@ -76,7 +76,7 @@ const textOf = (guess: Guess | undefined) => guess?.terms.map(({ text }) => text
  * Decides what to search for. A query that finds something stands as typed. A correction never
  * leads to a prescription medicine, since look-alike names are different drugs: it is only offered.
  */
-export function interpret(scope: Scope, typed: Term[]): Interpretation {
+export function interpret(scope: SpellingScope, typed: Term[]): Interpretation {
   const { index, skipped } = scope;
   const asTyped = (suggestedQuery: string | null) => ({
     matcher: new Matcher(index, [typed], skipped),

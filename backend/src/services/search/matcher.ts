@@ -1,15 +1,15 @@
 import { GRADE, gradeProduct, gradeStore, hasTerm, type Term } from '@home-delivery/core';
-import { AS_LABEL, storeNumberOf } from '../catalog/holders';
-import type { Lexicon, Name } from '../catalog/lexicon';
-import type { Shelf } from '../catalog/shelf';
-import type { StoreIndex } from '../catalog/store-index';
+import { AS_LABEL, storeNumberOf } from '../search-index/postings';
+import type { Lexicon, Name } from '../search-index/lexicon';
+import type { ProductTable } from '../search-index/product-table';
+import type { StoreIndex } from '../search-index/store-index';
 
 /** One way to read a query: as it was typed, or with its typos corrected. */
 export type Reading = Term[];
 
 interface Searchable {
   labels: Name[];
-  shelf: Shelf;
+  table: ProductTable;
 }
 
 export const MAX_READINGS = 4;
@@ -60,11 +60,11 @@ export class Matcher {
   /** Whether any of the stores with these numbers matches. Stops at the first. */
   findsAny(isInScope: (number: number) => boolean) {
     return this.nameIds.some((id) =>
-      this.lexicon.name(id).holders.some((holder) => {
-        const number = storeNumberOf(holder);
-        return holder & AS_LABEL
+      this.lexicon.name(id).postings.some((posting) => {
+        const number = storeNumberOf(posting);
+        return posting & AS_LABEL
           ? isInScope(number) && this.scoreByLabels(number, 0) > 0
-          : !(holder & this.skipped) && this.scoreName(id) > 0 && isInScope(number);
+          : !(posting & this.skipped) && this.scoreName(id) > 0 && isInScope(number);
       }),
     );
   }
@@ -78,44 +78,44 @@ export class Matcher {
   }
 
   /** The store's matching products, best first: by score, then the shorter name. */
-  products({ labels, shelf }: Searchable) {
+  products({ labels, table }: Searchable) {
     const found: { slot: number; score: number }[] = [];
-    for (let slot = this.next(shelf, 0); slot >= 0; slot = this.next(shelf, slot + 1)) {
-      const score = this.scoreName(shelf.nameId(slot));
+    for (let slot = this.next(table, 0); slot >= 0; slot = this.next(table, slot + 1)) {
+      const score = this.scoreName(table.nameId(slot));
       if (score > 0) found.push({ slot, score });
     }
-    const lengthAt = (slot: number) => this.lexicon.name(shelf.nameId(slot)).length;
-    const matches = found.length === 0 ? this.shared(labels, shelf) : found;
+    const lengthAt = (slot: number) => this.lexicon.name(table.nameId(slot)).length;
+    const matches = found.length === 0 ? this.shared(labels, table) : found;
     return matches.sort((a, b) => b.score - a.score || lengthAt(a.slot) - lengthAt(b.slot));
   }
 
   /** By store number: the score of its best product. `labelled` gets those whose labels may match. */
-  scoreShelves(labelled: number[] = []) {
+  scoreProducts(labelled: number[] = []) {
     const scores = new Uint8Array(this.index.stores.length);
     for (const id of this.nameIds) {
       const score = this.scoreName(id);
-      for (const holder of this.lexicon.name(id).holders) {
-        const number = storeNumberOf(holder);
-        if (holder & AS_LABEL) labelled.push(number);
-        else if (!(holder & this.skipped) && score > (scores[number] ?? 0)) scores[number] = score;
+      for (const posting of this.lexicon.name(id).postings) {
+        const number = storeNumberOf(posting);
+        if (posting & AS_LABEL) labelled.push(number);
+        else if (!(posting & this.skipped) && score > (scores[number] ?? 0)) scores[number] = score;
       }
     }
     return scores;
   }
 
   /** The slot of the cheapest product with this score, or -1. */
-  cheapest(shelf: Shelf, score: number) {
+  cheapest(table: ProductTable, score: number) {
     let pick = -1;
-    for (let slot = this.next(shelf, 0); slot >= 0; slot = this.next(shelf, slot + 1)) {
-      if (this.scoreName(shelf.nameId(slot)) !== score) continue;
-      if (pick < 0 || shelf.priceMinor(slot) < shelf.priceMinor(pick)) pick = slot;
+    for (let slot = this.next(table, 0); slot >= 0; slot = this.next(table, slot + 1)) {
+      if (this.scoreName(table.nameId(slot)) !== score) continue;
+      if (pick < 0 || table.priceMinor(slot) < table.priceMinor(pick)) pick = slot;
     }
     return pick;
   }
 
   private scoreStores() {
     const labelled: number[] = [];
-    const scores = this.scoreShelves(labelled);
+    const scores = this.scoreProducts(labelled);
     for (const number of labelled) scores[number] = (scores[number] ?? 0) | LABELS_DUE;
     return scores;
   }
@@ -127,7 +127,7 @@ export class Matcher {
       (most, terms, reading) => Math.max(most, scoreOf(reading, gradeStore(indexed.labels, terms))),
       byProducts,
     );
-    return best || (this.shared(indexed.labels, indexed.shelf)[0]?.score ?? 0);
+    return best || (this.shared(indexed.labels, indexed.table)[0]?.score ?? 0);
   }
 
   private scoreName(id: number) {
@@ -145,23 +145,23 @@ export class Matcher {
   }
 
   /** The first slot from `start` whose product has any of the words, or -1. */
-  private next(shelf: Shelf, start: number) {
+  private next(table: ProductTable, start: number) {
     const { marks } = this;
-    const { cells, size } = shelf;
+    const { cells, size } = table;
     for (let slot = start; slot < size; slot += 1) {
-      if (marks[cells[slot] ?? 0] !== HAS_NO_TERM && !shelf.has(slot, this.skipped)) return slot;
+      if (marks[cells[slot] ?? 0] !== HAS_NO_TERM && !table.has(slot, this.skipped)) return slot;
     }
     return -1;
   }
 
   /** Products that have the words which the store's own name and tags lack. */
-  private shared(labels: Name[], shelf: Shelf) {
+  private shared(labels: Name[], table: ProductTable) {
     return this.readings.flatMap((terms, reading) => {
       const rest = terms.filter((term) => !labels.some((label) => hasTerm(label, term)));
       const found: { slot: number; score: number }[] = [];
       if (rest.length === 0 || rest.length === terms.length) return found;
-      for (let slot = this.next(shelf, 0); slot >= 0; slot = this.next(shelf, slot + 1)) {
-        const name = this.lexicon.name(shelf.nameId(slot));
+      for (let slot = this.next(table, 0); slot >= 0; slot = this.next(table, slot + 1)) {
+        const name = this.lexicon.name(table.nameId(slot));
         if (rest.every((term) => hasTerm(name, term))) {
           found.push({ slot, score: scoreOf(reading, GRADE.shared) });
         }

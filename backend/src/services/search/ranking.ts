@@ -1,9 +1,8 @@
-import { OFTEN_ORDER_COUNT, type Sort } from '@home-delivery/core';
+import { type Rank, rankStore, type Sort } from '@home-delivery/core';
 import { groupBy } from '../catalog/group-by';
-import { etaMinutesOf } from './cards';
 import { readingOf } from './matcher';
-import { firstRanked, type Rank } from './ranked-page';
-import type { Candidate } from './viewpoint';
+import { firstRanked } from './ranked-page';
+import type { Candidate } from './search-scope';
 
 export interface Hit extends Rank {
   candidate: Candidate;
@@ -11,28 +10,10 @@ export interface Hit extends Rank {
   score: number;
 }
 
-/** A star of rating is worth this much distance. A store without one counts as average. */
-const KM_PER_STAR = 0.1;
-const AVERAGE_STARS = 3;
-const NEVER = 1e9;
+export const toHit = (candidate: Candidate, score: number, sort: Sort, forPickup: boolean): Hit =>
+  Object.assign(rankStore(candidate, score, sort, forPickup), { candidate, score });
 
-function standingOf({ isOpen, history }: Candidate, score: number) {
-  const habit = history ? (history.orderCount >= OFTEN_ORDER_COUNT ? 2 : 1) : 0;
-  return (score * 2 + Number(isOpen)) * 3 + habit;
-}
-
-export function toHit(candidate: Candidate, score: number, sort: Sort, forPickup: boolean): Hit {
-  const { store, distanceKm } = candidate;
-  const hit = { first: 0, second: distanceKm, id: store.id, candidate, score };
-  if (sort === 'rating') hit.first = -store.ratingAvg;
-  if (sort === 'eta') hit.first = candidate.isOpen ? etaMinutesOf(candidate, forPickup) : NEVER;
-  if (sort === 'best') {
-    hit.first = -standingOf(candidate, score);
-    hit.second -= (store.ratingAvg || AVERAGE_STARS) * KM_PER_STAR;
-  }
-  return hit;
-}
-
+const AHEAD_OF_ALL = -1e9;
 const FIRST_RESULTS = 5;
 
 /** Gives the best store of each other plausible correction a place among the first results. */
@@ -42,6 +23,6 @@ export function promoteRunnersUp(hits: Hit[]) {
     .map(([, group]) => group);
   const runnersUp = others.flatMap((group) => firstRanked(group, 1));
   [...firstRanked(likeliest, FIRST_RESULTS - runnersUp.length), ...runnersUp].forEach(
-    (hit, place) => (hit.first = place - NEVER),
+    (hit, place) => (hit.first = AHEAD_OF_ALL + place),
   );
 }

@@ -7,10 +7,10 @@ import {
   sum,
 } from '@home-delivery/core';
 import type { Context } from '../../context';
-import { Cards } from './cards';
+import { ReplyBuilder } from './reply-builder';
 import { coverList, type Offer } from './cover';
-import { type Candidate, viewpointOf } from './viewpoint';
-import { toWish, type Wish } from './wishes';
+import { type Candidate, searchScopeOf } from './search-scope';
+import { toListItem, type ListItem } from './list-items';
 
 const MAX_ALTERNATIVES = 5;
 
@@ -22,25 +22,25 @@ const nearestFirst = (a: StoreOffer, b: StoreOffer) =>
   a.candidate.distanceKm - b.candidate.distanceKm;
 
 /** Each item goes to the chosen store that sells it cheapest. */
-function toStops(cards: Cards, chosen: StoreOffer[], wishes: Wish[], forPickup: boolean) {
-  const sellers = wishes.map((_, item) =>
-    chosen.reduce((a, b) => ((b.prices[item] ?? 0) < (a.prices[item] ?? 0) ? b : a)),
+function toStops(reply: ReplyBuilder, chosen: StoreOffer[], items: ListItem[], forPickup: boolean) {
+  const sellers = items.map((_, at) =>
+    chosen.reduce((a, b) => ((b.prices[at] ?? 0) < (a.prices[at] ?? 0) ? b : a)),
   );
   return chosen.map((offer) => {
     const { candidate } = offer;
-    const toLine = (wish: Wish) => {
-      const pick = wish.pickAt(candidate);
-      const product = cards.product(candidate, pick);
-      const others = wish.choicesAt(candidate).filter((slot) => slot !== pick);
+    const toLine = (item: ListItem) => {
+      const pick = item.pickAt(candidate);
+      const product = reply.product(candidate, pick);
+      const others = item.choicesAt(candidate).filter((slot) => slot !== pick);
       const alternatives = others
         .slice(0, MAX_ALTERNATIVES)
-        .map((slot) => cards.product(candidate, slot));
-      return { wanted: wish.wanted, productId: product.id, product, alternatives };
+        .map((slot) => reply.product(candidate, slot));
+      return { wanted: item.wanted, productId: product.id, product, alternatives };
     };
     return {
       storeId: candidate.store.id,
-      store: cards.store(candidate, forPickup),
-      lines: wishes.filter((_, item) => sellers[item] === offer).map(toLine),
+      store: reply.store(candidate, forPickup),
+      lines: items.filter((_, at) => sellers[at] === offer).map(toLine),
     };
   });
 }
@@ -51,33 +51,33 @@ export async function planList(
   userId: string,
   list: Point & { wanted: string[]; mode: ShoppingMode },
 ) {
-  const view = await viewpointOf(context, userId, list);
+  const scope = await searchScopeOf(context, userId, list);
   const forPickup = list.mode === 'takeaway';
-  const nearby = view.listed({});
+  const nearby = scope.listed({});
   const stores = nearby.filter(
-    view.testFor({ openNow: true, takeaway: forPickup, delivers: !forPickup }),
+    scope.testFor({ openNow: true, takeaway: forPickup, delivers: !forPickup }),
   );
 
-  const wishes = list.wanted.map((wanted) => toWish(view, wanted, stores, nearby));
-  const onOffer = wishes.filter((wish) => stores.some((store) => wish.pickAt(store) >= 0));
-  const missing = wishes.filter((wish) => !onOffer.includes(wish)).map((wish) => wish.wanted);
+  const items = list.wanted.map((wanted) => toListItem(scope, wanted, stores, nearby));
+  const onOffer = items.filter((item) => stores.some((store) => item.pickAt(store) >= 0));
+  const missing = items.filter((item) => !onOffer.includes(item)).map((item) => item.wanted);
 
   const fulfilment = forPickup ? 'takeaway' : 'standard';
   const offers = stores
     .map((candidate): StoreOffer => ({
       candidate,
       feeMinor: deliveryFeeMinor(fulfilment, candidate.distanceKm, context.settings.region),
-      prices: onOffer.map((wish) => {
-        const slot = wish.pickAt(candidate);
-        return slot < 0 ? Infinity : candidate.shelf.priceMinor(slot);
+      prices: onOffer.map((item) => {
+        const slot = item.pickAt(candidate);
+        return slot < 0 ? Infinity : candidate.table.priceMinor(slot);
       }),
     }))
     .filter(({ prices }) => prices.some(Number.isFinite))
     .sort(nearestFirst);
 
-  const cards = new Cards(context);
+  const reply = new ReplyBuilder(context);
   const toPlan = (chosen: StoreOffer[]): ListPlan => {
-    const stops = toStops(cards, chosen.toSorted(nearestFirst), onOffer, forPickup);
+    const stops = toStops(reply, chosen.toSorted(nearestFirst), onOffer, forPickup);
     const prices = stops.flatMap(({ lines }) => lines.map(({ product }) => product.priceMinor));
     return { stops, missing, totalMinor: sum(prices) + sum(chosen.map((each) => each.feeMinor)) };
   };
@@ -85,5 +85,5 @@ export async function planList(
   const [fewest, cheapest] = [toPlan(cover.fewest), toPlan(cover.cheapest)];
   const isWorthShowing =
     cheapest.totalMinor < fewest.totalMinor && cheapest.stops.length <= MAX_CART_STORES;
-  return cards.finish({ plans: isWorthShowing ? [fewest, cheapest] : [fewest] });
+  return reply.finish({ plans: isWorthShowing ? [fewest, cheapest] : [fewest] });
 }

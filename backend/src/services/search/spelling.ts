@@ -1,5 +1,5 @@
 import { isNumber, type Term, type Word } from '@home-delivery/core';
-import { type KnownWord, letterBits, type Lexicon } from '../catalog/lexicon';
+import { type KnownWord, letterBits, type Lexicon } from '../search-index/lexicon';
 
 interface Correction {
   word: Word;

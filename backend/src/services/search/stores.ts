@@ -14,38 +14,40 @@ import { z } from 'zod';
 import type { Context } from '../../context';
 import { readCursor, toPage } from '../../lib/cursor';
 import { HOUR } from '../../lib/time';
-import { FLAG } from '../catalog/shelf';
-import { Cards } from './cards';
+import { FLAG } from '../search-index/product-table';
+import { ReplyBuilder } from './reply-builder';
 import { interpret } from './interpret';
 import { type Matcher, readingOf } from './matcher';
 import { firstRanked, positionOf, rankSchema } from './ranked-page';
 import { type Hit, promoteRunnersUp, toHit } from './ranking';
-import { type Candidate, Viewpoint, viewpointOf } from './viewpoint';
+import { type Candidate, SearchScope, searchScopeOf } from './search-scope';
 
 type Search = Point & StoreFilters & { q?: string };
 
 const MAX_MATCHES = 3;
 
-function interpretNearby(view: Viewpoint, search: Search) {
+function interpretNearby(scope: SearchScope, search: Search) {
   const terms = termsOf(search.q ?? '');
-  return terms.length > 0 ? interpret(view.scopeFor(search, FLAG.outOfStock), terms) : undefined;
+  return terms.length > 0
+    ? interpret(scope.spellingScope(search, FLAG.outOfStock), terms)
+    : undefined;
 }
 
 /** Returns a count of what the search would find with some of its filters changed. */
-function counterFor(view: Viewpoint, search: Search, matcher: Matcher | undefined) {
-  const found = view.reachable(search, matcher);
+function counterFor(scope: SearchScope, search: Search, matcher: Matcher | undefined) {
+  const found = scope.reachable(search, matcher);
   return (change: StoreFilters) => {
-    const passes = view.testFor({ ...search, ...change });
+    const passes = scope.testFor({ ...search, ...change });
     let count = 0;
     for (const candidate of found) if (passes(candidate)) count += 1;
     return count;
   };
 }
 
-function filterToLoosen(view: Viewpoint, search: Search, matcher: Matcher | undefined) {
+function filterToLoosen(scope: SearchScope, search: Search, matcher: Matcher | undefined) {
   const active = activeFilters(search);
   if (active.length === 0) return null;
-  const countWith = counterFor(view, search, matcher);
+  const countWith = counterFor(scope, search, matcher);
   const [best] = active
     .map((filter) => ({ filter, total: countWith({ [filter]: undefined }) }))
     .sort((a, b) => b.total - a.total);
@@ -73,35 +75,35 @@ export async function listStores(
   const now = context.clock().getTime();
   const [after, began = now] = readCursor(cursorSchema, search.cursor) ?? [];
   const rankedAt = Math.abs(now - began) < HOUR ? began : now;
-  const view = await viewpointOf(context, userId, search, rankedAt);
+  const scope = await searchScopeOf(context, userId, search, rankedAt);
 
-  const text = interpretNearby(view, search);
+  const text = interpretNearby(scope, search);
   const forPickup = search.takeaway === true;
-  const hits = view
+  const hits = scope
     .listed(search, text?.matcher)
     .map((each) => toHit(each, text?.matcher.score(each.number) ?? 0, search.sort, forPickup));
   if (text?.correctedQuery && search.sort === 'best') promoteRunnersUp(hits);
 
-  const cards = new Cards(context);
-  const toCard = ({ candidate }: Hit) => {
+  const reply = new ReplyBuilder(context);
+  const toListed = ({ candidate }: Hit) => {
     const slots = text ? slotsToShow(text.matcher, candidate) : [];
-    const matches = slots.map((slot) => cards.product(candidate, slot));
-    return cards.store(candidate, forPickup, matches);
+    const matches = slots.map((slot) => reply.product(candidate, slot));
+    return reply.store(candidate, forPickup, matches);
   };
   const ranked = firstRanked(hits, search.limit + 1, after);
-  return cards.finish({
-    ...toPage(ranked, search.limit, (hit) => [positionOf(hit), rankedAt], toCard),
+  return reply.finish({
+    ...toPage(ranked, search.limit, (hit) => [positionOf(hit), rankedAt], toListed),
     total: hits.length,
     correctedQuery: text?.correctedQuery ?? null,
     suggestedQuery: text?.suggestedQuery ?? null,
-    loosen: hits.length === 0 ? filterToLoosen(view, search, text?.matcher) : null,
+    loosen: hits.length === 0 ? filterToLoosen(scope, search, text?.matcher) : null,
   });
 }
 
 export async function countStores(context: Context, userId: string, search: Search) {
-  const view = await viewpointOf(context, userId, search);
-  const text = interpretNearby(view, search);
-  const countWith = counterFor(view, search, text?.matcher);
+  const scope = await searchScopeOf(context, userId, search);
+  const text = interpretNearby(scope, search);
+  const countWith = counterFor(scope, search, text?.matcher);
   const choices = FILTER_NAMES.flatMap((name) =>
     FILTER_CHOICES[name].map(
       (value) => [choiceKey(name, value), countWith({ [name]: value })] as const,
@@ -111,11 +113,11 @@ export async function countStores(context: Context, userId: string, search: Sear
 }
 
 export function getCoverage(context: Context, point: Point): Coverage {
-  const view = new Viewpoint(context, point, context.clock().getTime());
-  const nearby = view.listed({});
+  const scope = new SearchScope(context, point, context.clock().getTime());
+  const nearby = scope.listed({});
   const countBy = (filters: StoreFilters) => {
     const counts = { food: 0, medicine: 0, grocery: 0, alcohol: 0 };
-    for (const { store } of nearby.filter(view.testFor(filters))) counts[store.category] += 1;
+    for (const { store } of nearby.filter(scope.testFor(filters))) counts[store.category] += 1;
     return counts;
   };
   return { delivery: countBy({ delivers: true }), takeaway: countBy({ takeaway: true }) };

@@ -1,5 +1,6 @@
 import {
   activeFilters,
+  byRank,
   deliversAt,
   deliveryFeeMinor,
   distanceKm,
@@ -12,8 +13,8 @@ import {
   phraseOf,
   type Point,
   type Product,
+  rankStore,
   type Region,
-  type Sort,
   type StoreFilters,
   type Term,
   termsOf,
@@ -28,13 +29,6 @@ interface SavedCatalog {
 
 const SHOWN_MATCHES = 3;
 const AS_TYPED = { nextCursor: null, correctedQuery: null, suggestedQuery: null };
-
-const ORDERS: Record<Sort, (store: ListedStore) => number> = {
-  best: () => 0,
-  distance: (store) => store.distanceKm,
-  rating: (store) => -store.ratingAvg,
-  eta: (store) => store.etaMinutes ?? Number.MAX_SAFE_INTEGER,
-};
 
 /** A listed store doesn't carry the customer's reviews or pickups, so offline these are skipped. */
 export const needsServer = (name: FilterName) =>
@@ -83,7 +77,7 @@ function graded(store: ListedStore, products: Product[], terms: Term[]) {
   };
 }
 
-/** The server's rules for matching and filtering, over what is saved. Typos are not corrected. */
+/** The server's rules for matching, filtering and ranking, over what is saved. Typos are not corrected. */
 export function searchStoresOffline(
   { stores, productsOf }: SavedCatalog,
   point: Point,
@@ -92,6 +86,7 @@ export function searchStoresOffline(
 ) {
   if (stores.length === 0) return null;
   const terms = termsOf(q);
+  const isPickup = filters.takeaway === true;
   const passes = filterTest(withoutServer(filters), { ...region, now: now() });
   const isListed = (store: ListedStore) => {
     const history = store.history && {
@@ -104,18 +99,15 @@ export function searchStoresOffline(
   };
 
   const items: ListedStore[] = stores
-    .map((store) => seenFrom(point, store, filters.takeaway === true, region))
+    .map((store) => seenFrom(point, store, isPickup, region))
     .filter(isListed)
     .map((store) => graded(store, productsOf.get(store.id) ?? [], terms))
     .filter(({ grade }) => grade > 0)
-    .sort(
-      (a, b) =>
-        ORDERS[sort](a.store) - ORDERS[sort](b.store) ||
-        b.grade - a.grade ||
-        Number(b.store.isOpen) - Number(a.store.isOpen) ||
-        (b.store.history?.orderCount ?? 0) - (a.store.history?.orderCount ?? 0) ||
-        a.store.distanceKm - b.store.distanceKm,
-    )
+    .map(({ store, grade }) => ({
+      store,
+      ...rankStore({ ...store, store }, grade, sort, isPickup),
+    }))
+    .sort(byRank)
     .map(({ store }) => store);
   return { ...AS_TYPED, items, total: items.length, loosen: null };
 }

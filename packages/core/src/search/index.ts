@@ -1,3 +1,4 @@
 export * from './filters';
 export * from './match';
+export * from './ranking';
 export * from './text';

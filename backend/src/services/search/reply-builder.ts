@@ -8,24 +8,21 @@ import {
 import type { Context } from '../../context';
 import { selectTuples } from '../../lib/database/bulk';
 import { isAgeRestricted } from '../catalog/replies';
-import { FLAG } from '../catalog/shelf';
-import type { IndexedStore } from '../catalog/store-index';
-import type { Candidate } from './viewpoint';
-
-export const etaMinutesOf = ({ store, distanceKm }: Candidate, forPickup: boolean) =>
-  listedMinutes(store, distanceKm, forPickup);
+import { FLAG } from '../search-index/product-table';
+import type { IndexedStore } from '../search-index/store-index';
+import type { Candidate } from './search-scope';
 
 type Details = [id: string, description: string | null, imageUrl: string | null];
 
 /** Makes the stores and products of one reply from the index. */
-export class Cards {
+export class ReplyBuilder {
   private readonly lexicon;
   private readonly now;
   private readonly undetailed: Product[] = [];
 
   /** Make it in the same turn as the search, so that both see the same index. */
   constructor(private readonly context: Context) {
-    this.lexicon = context.catalog.index.lexicon;
+    this.lexicon = context.searchIndex.index.lexicon;
     this.now = context.clock().getTime();
   }
 
@@ -39,7 +36,7 @@ export class Cards {
       opensAt,
       closesAt,
       distanceKm,
-      etaMinutes: isOpen ? etaMinutesOf(candidate, forPickup) : null,
+      etaMinutes: isOpen ? listedMinutes(store, distanceKm, forPickup) : null,
       delivers,
       deliveryFeeMinor: delivers ? deliveryFeeMinor('standard', distanceKm, region) : null,
       matches,
@@ -50,24 +47,24 @@ export class Cards {
     });
   }
 
-  product({ store, shelf }: Pick<IndexedStore, 'store' | 'shelf'>, slot: number): Product {
-    const saidRestricted = shelf.has(slot, FLAG.saidRestricted | FLAG.saidUnrestricted)
-      ? shelf.has(slot, FLAG.saidRestricted)
+  product({ store, table }: Pick<IndexedStore, 'store' | 'table'>, slot: number): Product {
+    const saidRestricted = table.has(slot, FLAG.saidRestricted | FLAG.saidUnrestricted)
+      ? table.has(slot, FLAG.saidRestricted)
       : null;
     const product = {
-      id: shelf.id(slot),
+      id: table.id(slot),
       storeId: store.id,
-      name: this.lexicon.name(shelf.nameId(slot)).text,
-      section: shelf.section(slot),
+      name: this.lexicon.name(table.nameId(slot)).text,
+      section: table.section(slot),
       description: null,
-      priceMinor: shelf.priceMinor(slot),
+      priceMinor: table.priceMinor(slot),
       currency: this.context.settings.region.currency,
-      prescriptionRequired: shelf.has(slot, FLAG.prescription),
+      prescriptionRequired: table.has(slot, FLAG.prescription),
       ageRestricted: isAgeRestricted(saidRestricted, store.category),
-      inStock: !shelf.has(slot, FLAG.outOfStock),
+      inStock: !table.has(slot, FLAG.outOfStock),
       imageUrl: null,
     };
-    if (shelf.has(slot, FLAG.hasDetails)) this.undetailed.push(product);
+    if (table.has(slot, FLAG.hasDetails)) this.undetailed.push(product);
     return product;
   }
 

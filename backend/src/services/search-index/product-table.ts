@@ -1,4 +1,4 @@
-import { groupBy } from './group-by';
+import { groupBy } from '../catalog/group-by';
 import type { Lexicon } from './lexicon';
 
 export const FLAG = {
@@ -11,7 +11,7 @@ export const FLAG = {
 } as const;
 const FLAG_BITS = 5;
 
-export const SHELF_COLUMNS = [
+export const PRODUCT_COLUMNS = [
   '"position"',
   '"name"',
   '"section"',
@@ -23,7 +23,7 @@ export const SHELF_COLUMNS = [
     + CASE WHEN coalesce("description", "imageUrl") IS NULL THEN 0 ELSE ${FLAG.hasDetails} END`,
 ];
 
-export type ShelfColumns = [
+export type ProductColumns = [
   ids: string[],
   positions: number[],
   names: string[],
@@ -32,30 +32,30 @@ export type ShelfColumns = [
   flags: number[],
 ];
 
-export const NO_PRODUCTS: ShelfColumns = [[], [], [], [], [], []];
+export const NO_PRODUCTS: ProductColumns = [[], [], [], [], [], []];
 
 /**
  * One store's products in the order of its page, where a product is its slot: a number from 0 to
  * `size`. Each takes 16 bytes and its id. Descriptions and pictures stay in the database.
  */
-export class Shelf {
+export class ProductTable {
   readonly size: number;
   readonly sections: string[];
   /** Four columns of `size`: name ids, prices, sections with flags, and where each id ends. */
   readonly cells: Int32Array;
   private readonly ids: string;
 
-  constructor([ids, positions, names, sections, prices, flags]: ShelfColumns, lexicon: Lexicon) {
+  constructor([ids, positions, names, sections, prices, flags]: ProductColumns, lexicon: Lexicon) {
     const rows = ids.map((_, row) => row).sort((a, b) => (positions[a] ?? 0) - (positions[b] ?? 0));
     const bySection = groupBy(rows, (row) => sections[row] ?? '');
     const size = rows.length;
     const cells = new Int32Array(4 * size);
-    const shelved: string[] = [];
+    const ordered: string[] = [];
     let idEnd = 0;
     [...bySection.values()].forEach((section, sectionIndex) => {
       for (const row of section) {
         const id = ids[row] ?? '';
-        const slot = shelved.push(id) - 1;
+        const slot = ordered.push(id) - 1;
         cells[slot] = lexicon.intern(names[row] ?? '').id;
         cells[size + slot] = prices[row] ?? 0;
         cells[2 * size + slot] = (sectionIndex << FLAG_BITS) | (flags[row] ?? 0);
@@ -65,7 +65,7 @@ export class Shelf {
     this.size = size;
     this.sections = [...bySection.keys()];
     this.cells = cells;
-    this.ids = shelved.join('');
+    this.ids = ordered.join('');
   }
 
   slots() {

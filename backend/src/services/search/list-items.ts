@@ -1,16 +1,16 @@
 import { GRADE, type Term, termsOf } from '@home-delivery/core';
-import type { Lexicon } from '../catalog/lexicon';
-import { FLAG } from '../catalog/shelf';
-import type { StoreIndex } from '../catalog/store-index';
+import type { Lexicon } from '../search-index/lexicon';
+import { FLAG } from '../search-index/product-table';
+import type { StoreIndex } from '../search-index/store-index';
 import { interpret } from './interpret';
 import { gradeOf, Matcher } from './matcher';
-import type { Candidate, Viewpoint } from './viewpoint';
+import type { Candidate, SearchScope } from './search-scope';
 
 const NEVER_PICKED = FLAG.outOfStock | FLAG.prescription;
 const SHORTEST_ABBREVIATION = 4;
 
 /** One item of a shopping list, and what the stores would sell for it. */
-export interface Wish {
+export interface ListItem {
   wanted: string;
   /** The slot of the store's best match, and of equal ones the cheapest; or -1. */
   pickAt(store: Candidate): number;
@@ -39,7 +39,7 @@ const isPharmacy = ({ store }: Candidate) => store.category === 'medicine';
 
 /** A word is taken for a medicine's name if no other store has a better match than a pharmacy. */
 function namesMedicine(index: StoreIndex, terms: Term[], nearby: Candidate[]) {
-  const scores = new Matcher(index, [terms], 0).scoreShelves();
+  const scores = new Matcher(index, [terms], 0).scoreProducts();
   const inPharmacies = bestGradeAmong(nearby.filter(isPharmacy), scores);
   const elsewhere = bestGradeAmong(
     nearby.filter((store) => !isPharmacy(store)),
@@ -49,31 +49,31 @@ function namesMedicine(index: StoreIndex, terms: Term[], nearby: Candidate[]) {
 }
 
 /** `stores` are those that can be bought from now; `nearby` also has those that can't. */
-export function toWish(
-  view: Viewpoint,
+export function toListItem(
+  scope: SearchScope,
   wanted: string,
   stores: Candidate[],
   nearby: Candidate[],
-): Wish {
-  const { index } = view;
+): ListItem {
+  const { index } = scope;
   const typed = finishedTerms(index.lexicon, wanted);
-  const { correctedQuery, suggestedQuery } = interpret(view.scopeFor({}, 0), typed);
+  const { correctedQuery, suggestedQuery } = interpret(scope.spellingScope({}, 0), typed);
   const isCorrected = correctedQuery !== null;
   const terms = isCorrected ? finishedTerms(index.lexicon, correctedQuery) : typed;
   const mayBeMedicine =
     suggestedQuery !== null || (isCorrected && namesMedicine(index, terms, nearby));
 
   const matcher = new Matcher(index, mayBeMedicine ? [] : [terms], NEVER_PICKED);
-  const scores = matcher.scoreShelves();
+  const scores = matcher.scoreProducts();
   if (isCorrected) for (const { number } of stores.filter(isPharmacy)) scores[number] = 0;
   // While any store has milk, milk chocolate won't do.
   const bar = Math.max(GRADE.begun, bestGradeAmong(stores, scores));
   return {
     wanted,
-    pickAt({ number, shelf }) {
+    pickAt({ number, table }) {
       const score = scores[number] ?? 0;
-      return gradeOf(score) >= bar ? matcher.cheapest(shelf, score) : -1;
+      return gradeOf(score) >= bar ? matcher.cheapest(table, score) : -1;
     },
-    choicesAt: ({ shelf }) => matcher.products({ labels: [], shelf }).map(({ slot }) => slot),
+    choicesAt: ({ table }) => matcher.products({ labels: [], table }).map(({ slot }) => slot),
   };
 }

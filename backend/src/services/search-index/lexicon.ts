@@ -9,8 +9,8 @@ export interface KnownWord extends Word {
 export interface Name extends Phrase {
   id: number;
   text: string;
-  /** The stores that use it, each with how: see `holders.ts`. */
-  holders: number[];
+  /** The stores that use it, each with how: see `postings.ts`. */
+  postings: number[];
 }
 
 /** One bit per letter. Words whose bits differ much can't be a typo apart. */
@@ -61,7 +61,7 @@ export class Lexicon {
       word.nameIds.push(id);
       return word;
     });
-    const name = { id, text, words, length, subjectLength, holders: [] };
+    const name = { id, text, words, length, subjectLength, postings: [] };
     this.names.push(name);
     this.nameByText.set(text, name);
     return name;

@@ -7,13 +7,13 @@ import {
   type StoreInView,
 } from '@home-delivery/core';
 import type { Context } from '../../context';
-import type { IndexedStore, StoreIndex } from '../catalog/store-index';
+import type { IndexedStore, StoreIndex } from '../search-index/store-index';
 import { type KnownStore, knownStoresOf } from './history';
-import type { Scope } from './interpret';
+import type { SpellingScope } from './interpret';
 import type { Matcher } from './matcher';
 
 export interface Candidate
-  extends StoreInView, Pick<IndexedStore, 'number' | 'labels' | 'shelf' | 'timetable'> {
+  extends StoreInView, Pick<IndexedStore, 'number' | 'labels' | 'table' | 'timetable'> {
   store: IndexedStore['store'];
   history: KnownStore | null;
 }
@@ -38,19 +38,19 @@ function byStoreNumber(byId: ReadonlyMap<string, KnownStore>, index: StoreIndex)
 }
 
 /** The stores as one customer sees them, from one place, at one moment. */
-export class Viewpoint {
+export class SearchScope {
   readonly index: StoreIndex;
   private readonly takeawayRadiusKm: number;
   /** By store number. */
   private readonly known: ReadonlyMap<number, KnownStore>;
 
   constructor(
-    { catalog, settings }: Context,
+    { searchIndex, settings }: Context,
     private readonly point: Point,
     private readonly now: number,
     known: ReadonlyMap<string, KnownStore> = new Map(),
   ) {
-    this.index = catalog.index;
+    this.index = searchIndex.index;
     this.takeawayRadiusKm = settings.region.takeawayRadiusKm;
     this.known = byStoreNumber(known, this.index);
   }
@@ -73,10 +73,10 @@ export class Viewpoint {
   }
 
   /** Where a word has to find nothing before it is corrected. A filter that hides it is no reason. */
-  scopeFor(filters: StoreFilters, skipped: number): Scope {
+  spellingScope(filters: StoreFilters, skipped: number): SpellingScope {
     const tests = [this.testFor({}), this.testFor(filters)];
     const isInScope = (number: number) => {
-      const candidate = this.see(number);
+      const candidate = this.candidateOf(number);
       return candidate !== undefined && tests.some((passes) => passes(candidate));
     };
     return { index: this.index, skipped, finds: (matcher) => matcher.findsAny(isInScope) };
@@ -90,15 +90,16 @@ export class Viewpoint {
     return this.index.around(this.point, radiusKm);
   }
 
-  private see(number: number): Candidate | undefined {
+  /** A store with no products has nothing to offer, so it is in no list and no count. */
+  private candidateOf(number: number): Candidate | undefined {
     const indexed = this.index.stores[number];
-    if (!indexed) return undefined;
-    const { store, labels, shelf, timetable } = indexed;
+    if (!indexed || indexed.table.size === 0) return undefined;
+    const { store, labels, table, timetable } = indexed;
     return {
       number,
       store,
       labels,
-      shelf,
+      table,
       timetable,
       distanceKm: this.index.kmTo(this.point, number),
       isOpen: timetable.at(this.now).isOpen,
@@ -115,18 +116,18 @@ export class Viewpoint {
     const matching = matcher ? pool.filter((number) => matcher.score(number) > 0) : pool;
     // In the order of their numbers, stores lie close together in memory.
     for (const number of new Int32Array(matching).sort()) {
-      const candidate = this.see(number);
+      const candidate = this.candidateOf(number);
       if (candidate && passes(candidate)) selected.push(candidate);
     }
     return selected;
   }
 }
 
-export async function viewpointOf(
+export async function searchScopeOf(
   context: Context,
   userId: string,
   { lat, lng }: Point,
   now = context.clock().getTime(),
 ) {
-  return new Viewpoint(context, { lat, lng }, now, await knownStoresOf(context, userId));
+  return new SearchScope(context, { lat, lng }, now, await knownStoresOf(context, userId));
 }

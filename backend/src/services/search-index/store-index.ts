@@ -2,10 +2,10 @@ import { boxesAround, distanceKm, type Point } from '@home-delivery/core';
 import KDBush from 'kdbush';
 import { type Timetable, timetableOf } from '../hours/timetable';
 import type { HolidayRegion } from '../hours/wall-clock';
-import { addHolder, removeHolder } from './holders';
+import { addPosting, removePosting } from './postings';
 import { Lexicon, type Name } from './lexicon';
-import { factsOf, type StoreFacts, type AnyStoreRow } from './replies';
-import { NO_PRODUCTS, Shelf, type ShelfColumns } from './shelf';
+import { factsOf, type StoreFacts, type AnyStoreRow } from '../catalog/replies';
+import { NO_PRODUCTS, ProductTable, type ProductColumns } from './product-table';
 
 export interface IndexedStore {
   /** Its place in the index, by which a search keeps what it knows in plain arrays. */
@@ -14,7 +14,7 @@ export interface IndexedStore {
   timetable: Timetable;
   /** Its name, and then its tags. */
   labels: Name[];
-  shelf: Shelf;
+  table: ProductTable;
   version: number;
   productsVersion: number;
 }
@@ -22,7 +22,7 @@ export interface IndexedStore {
 /** Unused names and numbers are allowed up to this many, plus one per name in use. */
 const SPARE_ENTRIES = 50_000;
 
-function plantTree(stores: (IndexedStore | undefined)[]) {
+function buildTree(stores: (IndexedStore | undefined)[]) {
   const tree = new KDBush(stores.length);
   const degrees = new Float64Array(2 * stores.length);
   let widestKm = 0;
@@ -42,7 +42,7 @@ const NOWHERE = { lat: 1000, lng: 1000, deliveryRadiusKm: 0 };
 const hasSameReach = (a: StoreFacts, b: StoreFacts) =>
   a.lat === b.lat && a.lng === b.lng && a.deliveryRadiusKm === b.deliveryRadiusKm;
 
-const namesOf = ({ labels, shelf }: IndexedStore) => labels.length + shelf.size;
+const namesOf = ({ labels, table }: IndexedStore) => labels.length + table.size;
 
 /** Every store and product, in memory: by id, by position and by word. */
 export class StoreIndex {
@@ -53,8 +53,8 @@ export class StoreIndex {
   version = 0;
   private readonly byId = new Map<string, IndexedStore>();
   private namesInUse = 0;
-  /** The tree can't be changed, so it is dropped, and planted again when it is next needed. */
-  private planted: ReturnType<typeof plantTree> | undefined;
+  /** The tree can't be changed, so a change discards it and the next search rebuilds it. */
+  private tree: ReturnType<typeof buildTree> | undefined;
 
   constructor(private readonly region: HolidayRegion) {}
 
@@ -63,7 +63,7 @@ export class StoreIndex {
   }
 
   /** Names and numbers are never given back, so after many changes it pays to start afresh. */
-  get isCluttered() {
+  get needsRebuild() {
     return Math.max(this.lexicon.size, this.stores.length) > 2 * this.namesInUse + SPARE_ENTRIES;
   }
 
@@ -86,7 +86,7 @@ export class StoreIndex {
   }
 
   /** Without `products`, the store keeps those that it has. */
-  put(row: AnyStoreRow, products: ShelfColumns | undefined) {
+  put(row: AnyStoreRow, products: ProductColumns | undefined) {
     const before = this.byId.get(row.id);
     const store = factsOf(row);
     const indexed: IndexedStore = {
@@ -94,13 +94,16 @@ export class StoreIndex {
       store,
       timetable: timetableOf(store, this.region),
       labels: [store.name, ...store.tags].map((label) => this.lexicon.intern(label)),
-      shelf: before && !products ? before.shelf : new Shelf(products ?? NO_PRODUCTS, this.lexicon),
+      table:
+        before && !products
+          ? before.table
+          : new ProductTable(products ?? NO_PRODUCTS, this.lexicon),
       version: Number(row.version),
       productsVersion: Number(row.productsVersion),
     };
     if (before) this.release(before);
-    if (!before || !hasSameReach(before.store, store)) this.planted = undefined;
-    addHolder(this.lexicon, indexed);
+    if (!before || !hasSameReach(before.store, store)) this.tree = undefined;
+    addPosting(this.lexicon, indexed);
     this.namesInUse += namesOf(indexed);
     this.stores[indexed.number] = indexed;
     this.byId.set(row.id, indexed);
@@ -113,15 +116,15 @@ export class StoreIndex {
     this.release(indexed);
     this.stores[indexed.number] = undefined;
     this.byId.delete(id);
-    this.planted = undefined;
+    this.tree = undefined;
   }
 
   private release(indexed: IndexedStore) {
-    removeHolder(this.lexicon, indexed);
+    removePosting(this.lexicon, indexed);
     this.namesInUse -= namesOf(indexed);
   }
 
   private positions() {
-    return (this.planted ??= plantTree(this.stores));
+    return (this.tree ??= buildTree(this.stores));
   }
 }
