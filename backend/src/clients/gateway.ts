@@ -1,6 +1,5 @@
-import http, { type IncomingMessage, type RequestOptions } from 'node:http';
-import https from 'node:https';
 import { type PaymentMethod, paymentMethodSchema } from '@home-delivery/core';
+import ky from 'ky';
 import { z } from 'zod';
 import type { Basics } from '../context';
 import { SECOND } from '../lib/time';
@@ -9,7 +8,7 @@ import { SECOND } from '../lib/time';
 const METHODS_TIMEOUT_MS = 2 * SECOND;
 export const GATEWAY_TIMEOUT_MS = 7 * SECOND;
 
-const MAX_ANSWER_BYTES = 256 * 1024;
+const MAX_ANSWER_LENGTH = 256 * 1024;
 
 const methodsAnswer = z.object({ items: z.array(paymentMethodSchema) });
 const chargeAnswer = z.discriminatedUnion('state', [
@@ -31,67 +30,71 @@ interface Charge {
 }
 
 /** With a limit, so that a gateway gone wrong can't fill the memory. */
-async function readText(response: AsyncIterable<Buffer>) {
-  const chunks: Buffer[] = [];
-  let length = 0;
-  for await (const chunk of response) {
-    length += chunk.length;
-    if (length > MAX_ANSWER_BYTES) throw new Error("The gateway's answer is too long");
-    chunks.push(chunk);
+async function readText({ body }: Response, signal: AbortSignal) {
+  let text = '';
+  for await (const part of body?.pipeThrough(new TextDecoderStream(), { signal }) ?? []) {
+    text += part;
+    if (text.length > MAX_ANSWER_LENGTH) throw new Error("The gateway's answer is too long");
   }
-  return new TextDecoder().decode(Buffer.concat(chunks));
+  return text;
 }
 
-/** On Node's own client, which takes a fraction of the processor time that `fetch` does. */
-async function exchangeJson(url: URL, options: RequestOptions, body?: object): Promise<unknown> {
-  const response = await new Promise<IncomingMessage>((resolve, reject) => {
-    const request = (url.protocol === 'https:' ? https : http).request(url, options, resolve);
-    request.on('error', reject).end(body && JSON.stringify(body));
-  });
-  const answer = await readText(response);
-  const { statusCode = 0 } = response;
-  if (statusCode >= 300) throw new Error(`The gateway answered ${statusCode}`);
-  return JSON.parse(answer);
+type Read<Answer> = (response: Response, text: string) => Answer;
+
+function assertOk({ ok, status }: Response) {
+  if (!ok) throw new Error(`The gateway answered ${status}`);
 }
+
+const json =
+  <Answer>(schema: z.ZodType<Answer>): Read<Answer> =>
+  (response, text) => {
+    assertOk(response);
+    return schema.parse(JSON.parse(text));
+  };
+
+const deletion: Read<true> = (response) => {
+  if (response.status !== 404) assertOk(response);
+  return true;
+};
 
 /**
  * The operator's payment gateway, or null without one. No call throws: null means that the outcome
  * is unknown. Every call is safe to repeat, so the cure for that is to ask again.
  */
 export function createGateway({ settings, log }: Basics) {
-  const base = settings.PAYMENT_GATEWAY_URL?.replace(/\/$/, '');
-  if (!base) return null;
-  const authorization = `Bearer ${settings.PAYMENT_GATEWAY_KEY ?? ''}`;
+  if (!settings.PAYMENT_GATEWAY_URL) return null;
+  const http = ky.create({
+    prefixUrl: settings.PAYMENT_GATEWAY_URL,
+    headers: { authorization: `Bearer ${settings.PAYMENT_GATEWAY_KEY ?? ''}` },
+    redirect: 'error',
+    retry: 0,
+    // ky's own time limit ends with the headers, and its errors would put the request in the log.
+    timeout: false,
+    throwHttpErrors: false,
+  });
 
-  async function ask<Answer>(
-    method: string,
-    path: string,
-    answer: z.ZodType<Answer>,
-    body?: object,
-  ) {
+  async function ask<Answer>(method: string, path: string, read: Read<Answer>, body?: object) {
+    const signal = AbortSignal.timeout(method === 'GET' ? METHODS_TIMEOUT_MS : GATEWAY_TIMEOUT_MS);
     try {
-      const options = {
-        method,
-        headers: { authorization, ...(body && { 'content-type': 'application/json' }) },
-        signal: AbortSignal.timeout(method === 'GET' ? METHODS_TIMEOUT_MS : GATEWAY_TIMEOUT_MS),
-      };
-      return answer.parse(await exchangeJson(new URL(`${base}${path}`), options, body));
+      const response = await http(path, { method, json: body, signal });
+      return read(response, await readText(response, signal));
     } catch (err) {
-      log.warn(
-        { err, call: `${method} ${path.replace(/\?.*/, '')}` },
-        'no answer from the gateway',
-      );
+      const call = `${method} /${path.replace(/\?.*|(?<=^customers)\/.*/, '')}`;
+      log.warn({ err, call }, 'no answer from the gateway');
       return null;
     }
   }
 
   return {
     methods: async (customer: string): Promise<PaymentMethod[] | null> =>
-      (await ask('GET', `/methods?customer=${customer}`, methodsAnswer))?.items ?? null,
-    charge: (ref: string, charge: Charge) => ask('PUT', `/charges/${ref}`, chargeAnswer, charge),
-    void: (ref: string) => ask('DELETE', `/charges/${ref}`, voidAnswer),
+      (await ask('GET', `methods?customer=${customer}`, json(methodsAnswer)))?.items ?? null,
+    charge: (ref: string, charge: Charge) =>
+      ask('PUT', `charges/${ref}`, json(chargeAnswer), charge),
+    void: (ref: string) => ask('DELETE', `charges/${ref}`, json(voidAnswer)),
     refund: (ref: string, refund: { chargeRef: string; amountMinor: number }) =>
-      ask('PUT', `/refunds/${ref}`, refundAnswer, refund),
+      ask('PUT', `refunds/${ref}`, json(refundAnswer), refund),
+    /** True once the gateway holds nothing of this customer's, such as saved cards. */
+    deleteCustomer: (customer: string) => ask('DELETE', `customers/${customer}`, deletion),
   };
 }
 export type Gateway = NonNullable<ReturnType<typeof createGateway>>;

@@ -1,10 +1,10 @@
 import type { FastifyPluginCallback } from 'fastify';
 import { validatorCompiler, type ZodTypeProvider } from 'fastify-type-provider-zod';
 import { z } from 'zod';
-import { CARDS } from './cards';
 import type { Charge, Ledger } from './ledger';
 
 const params = z.object({ ref: z.string() });
+const ofCustomer = z.object({ customer: z.string() });
 const amountMinor = z.int().min(0);
 const chargeBody = z.object({
   customer: z.string(),
@@ -21,7 +21,7 @@ interface Options {
   pageUrl: (charge: Charge) => string;
 }
 
-/** The four calls that the backend makes to a payment gateway. */
+/** The calls that the backend makes to a payment gateway. */
 export const gatewayApi: FastifyPluginCallback<Options> = (scope, options, done) => {
   const { key, ledger, pageUrl } = options;
   const app = scope.setValidatorCompiler(validatorCompiler).withTypeProvider<ZodTypeProvider>();
@@ -31,7 +31,9 @@ export const gatewayApi: FastifyPluginCallback<Options> = (scope, options, done)
     else void reply.status(401).send({ error: 'Wrong key' });
   });
 
-  app.get('/methods', () => ({ items: CARDS.map(({ id, label }) => ({ id, label })) }));
+  app.get('/methods', { schema: { querystring: ofCustomer } }, ({ query }) => ({
+    items: ledger.cardsOf(query.customer).map(({ id, label }) => ({ id, label })),
+  }));
 
   app.put('/charges/:ref', { schema: { params, body: chargeBody } }, (request) => {
     const charge = ledger.charge(request.params.ref, request.body);
@@ -48,6 +50,10 @@ export const gatewayApi: FastifyPluginCallback<Options> = (scope, options, done)
     ledger.refund({ ...request.params, ...request.body })
       ? { state: 'refunded' }
       : reply.status(422).send({ error: "That charge doesn't hold this much" }),
+  );
+
+  app.delete('/customers/:customer', { schema: { params: ofCustomer } }, (request, reply) =>
+    reply.status(ledger.deleteCustomer(request.params.customer) ? 204 : 404).send(),
   );
 
   done();

@@ -4,6 +4,7 @@ import type { FastifyPluginAsync } from 'fastify';
 import { readForms } from '../web/forms';
 import { html } from '../web/html';
 import { sendPage } from '../web/page';
+import { NEW_CARD } from './cards';
 import type { Charge, Ledger } from './ledger';
 
 export const CONFIRM_PATH = '/demo/pay';
@@ -13,14 +14,18 @@ interface Visit {
   Body: { answer?: unknown } | null | undefined;
 }
 
-function question({ amountMinor, currency }: Charge) {
+function question({ amountMinor, currency, methodId }: Charge) {
+  const purpose =
+    methodId === NEW_CARD
+      ? "A real gateway would ask for your card's details here. This one saves a test card."
+      : "A real bank would check that it's you here.";
   const currencyDigits = currencyByCode(currency)?.digits ?? 2;
   return html`<main class="narrow">
     <form method="post" class="card stack">
       <p><span class="tag">Stand-in payment gateway</span></p>
       <h1>Confirm your payment</h1>
       <p class="figure">${moneyFormatter({ currency, currencyDigits }, 'en')(amountMinor)}</p>
-      <p class="secondary">A real bank would check that it's you here. No money moves.</p>
+      <p class="secondary">${purpose} No money moves.</p>
       <button class="main" name="answer" value="confirm">Confirm payment</button>
       <button name="answer" value="cancel">Cancel</button>
     </form>

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { sum } from '@home-delivery/core';
-import { CARDS } from './cards';
+import { CARDS, NEW_CARD, SAVED_CARD } from './cards';
 import { openJournal } from './journal';
 
 interface ChargeRequest {
@@ -24,7 +24,11 @@ interface Refund {
   amountMinor: number;
 }
 
-type Entry = { charge: Charge } | { refund: Refund } | { voided: string };
+type Entry =
+  | { charge: Charge }
+  | { refund: Refund }
+  | { voided: string }
+  | { customer: string; hasSavedCard: boolean };
 
 /** The gateway's books. The caller chooses each `ref`, so a repeated call moves no money. */
 export function openLedger(file?: string) {
@@ -32,13 +36,18 @@ export function openLedger(file?: string) {
   const refunds = new Map<string, Refund>();
   // A charge can be voided before it arrives, and must then never go through.
   const voided = new Set<string>();
+  const withSavedCard = new Set<string>();
 
   const record = openJournal<Entry>(file, (entry) => {
     if ('charge' in entry) charges.set(entry.charge.ref, entry.charge);
     else if ('refund' in entry) refunds.set(entry.refund.ref, entry.refund);
-    else voided.add(entry.voided);
+    else if ('voided' in entry) voided.add(entry.voided);
+    else if (entry.hasSavedCard) withSavedCard.add(entry.customer);
+    else withSavedCard.delete(entry.customer);
   });
   const save = (charge: Charge) => record({ charge }).charge;
+  const cardsOf = (customer: string) =>
+    withSavedCard.has(customer) ? [SAVED_CARD, ...CARDS] : CARDS;
 
   function heldMinor(ref: string) {
     const charge = charges.get(ref);
@@ -48,6 +57,7 @@ export function openLedger(file?: string) {
   }
 
   return {
+    cardsOf,
     charges: () => [...charges.values()],
     refunds: () => [...refunds.values()],
     /** What was taken and not given back. */
@@ -55,15 +65,26 @@ export function openLedger(file?: string) {
     byPage: (pageId: string) => [...charges.values()].find((charge) => charge.pageId === pageId),
 
     charge(ref: string, request: ChargeRequest): Charge {
-      const outcome = CARDS.find((card) => card.id === request.methodId)?.outcome ?? 'failed';
-      const state = voided.has(ref) ? 'void' : outcome;
+      const card = cardsOf(request.customer).find(({ id }) => id === request.methodId);
+      const state = voided.has(ref) ? 'void' : (card?.outcome ?? 'failed');
       return charges.get(ref) ?? save({ ...request, ref, state, pageId: randomUUID() });
     },
 
     /** The customer's answer on the gateway's page. Only the first one counts. */
     decide(ref: string, state: 'paid' | 'failed') {
       const charge = charges.get(ref);
-      if (charge?.state === 'action_required') save({ ...charge, state });
+      if (charge?.state !== 'action_required') return;
+      save({ ...charge, state });
+      if (state === 'paid' && charge.methodId === NEW_CARD) {
+        record({ customer: charge.customer, hasSavedCard: true });
+      }
+    },
+
+    /** False when nothing was saved for this customer. */
+    deleteCustomer(customer: string): boolean {
+      if (!withSavedCard.has(customer)) return false;
+      record({ customer, hasSavedCard: false });
+      return true;
     },
 
     void(ref: string) {
