@@ -99,7 +99,9 @@ test("another customer's photo can't be put on a line, even without their addres
 });
 
 test("a socket needs a live customer's token", async () => {
-  for (const token of [...Object.values(await deadTokens()), STORE_KEY, DELIVERY_KEY]) {
+  const { expired, ...dead } = await deadTokens();
+  await expect(connectSocket(server, expired)).rejects.toThrow('session_expired');
+  for (const token of [...Object.values(dead), STORE_KEY, DELIVERY_KEY]) {
     await expect(connectSocket(server, token)).rejects.toThrow('unauthorized');
   }
 });
