@@ -5,6 +5,19 @@ enum PaymentState {
   refunded
 }
 
+enum PaymentFailure {
+  declined
+  cancelled
+  timed_out
+  store_unavailable
+  out_of_stock
+}
+
+enum Reversal {
+  pending
+  done
+}
+
 enum Fulfilment {
   standard
   express
@@ -38,6 +51,12 @@ model CheckoutGroup {
   drafts          String?
   /// When to ask the gateway next: about the charge while pending, and for its void once failed.
   gatewayDueAt    DateTime?
+  /// Why a payment placed no orders.
+  failure         PaymentFailure?
+  /// Set when a failed payment may have taken money: whether the gateway has confirmed its void.
+  reversal        Reversal?
+  /// Whether the customer has yet to be told the outcome.
+  untold          Boolean      @default(false)
   createdAt       DateTime
 
   orders Order[]
@@ -85,6 +104,8 @@ model Order {
   refundedMinor    Int           @default(0)
   /// Set while a refund is owed: when to ask the gateway next.
   refundDueAt      DateTime?
+  /// Set when the gateway has refused the refund for good. It is still owed.
+  refundFailedAt   DateTime?
   cancelReason     String?
   readyAt          DateTime
   pickupAt         DateTime?

@@ -103,6 +103,9 @@ export async function checkOut(
     actionUrl: null,
     drafts: isCharged ? JSON.stringify(drafts) : null,
     gatewayDueAt: isCharged ? leaseFrom(now) : null,
+    failure: null,
+    reversal: null,
+    untold: false,
     createdAt: now,
   };
 
