@@ -62,3 +62,17 @@ model SignIn {
   @@index([userId])
   @@index([expiresAt])
 }
+
+/// A deleted account that its sign-in provider or the gateway has yet to be told of.
+model OwedErasure {
+  id        String        @id
+  /// Null for the gateway.
+  provider  AuthProvider?
+  /// The id by which they know the customer.
+  subject   String
+  grant     String?
+  dueAt     DateTime
+  createdAt DateTime
+
+  @@index([dueAt])
+}

@@ -59,8 +59,9 @@ model CheckoutGroup {
   untold          Boolean      @default(false)
   createdAt       DateTime
 
-  orders Order[]
-  holds  SlotHold[]
+  orders      Order[]
+  holds       SlotHold[]
+  restoreHold RestoreHold?
 
   @@unique([userId, idempotencyKey])
   @@index([userId, paymentState])
@@ -123,10 +124,11 @@ model Order {
   closedAt         DateTime?
   createdAt        DateTime
 
-  events   OrderEvent[]
-  messages Message[]
-  position AgentPosition?
-  review   Review?
+  events      OrderEvent[]
+  messages    Message[]
+  position    AgentPosition?
+  review      Review?
+  restoreHold RestoreHold?
 
   @@unique([storeId, pickupCode])
   @@index([userId, createdAt, id])
@@ -135,6 +137,15 @@ model Order {
   @@index([createdAt, id])
   @@index([groupId])
   @@index([refundDueAt])
+}
+
+/// An order or a charge that was open in a backup. It moves no money until the operator settles it.
+model RestoreHold {
+  id      String         @id
+  orderId String?        @unique
+  order   Order?         @relation(fields: [orderId], references: [id], onDelete: Cascade)
+  groupId String?        @unique
+  group   CheckoutGroup? @relation(fields: [groupId], references: [id], onDelete: Cascade)
 }
 
 enum ArrivalState {
