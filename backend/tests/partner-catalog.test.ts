@@ -85,6 +85,34 @@ describe("a partner's products", () => {
     expect((await lookUp(...products)).map((each) => each.ageRestricted)).toEqual([true, false]);
   });
 
+  test('must say whether they need a prescription when they are new to a pharmacy', async () => {
+    const { id } = await addStore(server, { category: 'medicine' });
+    const silent = { id: 'oxycodone', prescriptionRequired: undefined };
+    expect(await refusalOf(addProducts(server, id, ['Plasters', silent]))).toMatchObject({
+      status: 400,
+      errors: [{ pointer: '#/items/1/prescriptionRequired' }],
+    });
+    expect(await lookUp(silent)).toEqual([]);
+
+    const [plasters] = await addProducts(server, id, ['Plasters']);
+    await putProducts(id, [{ id: plasters.id, priceMinor: 5 }]);
+    await addStore(server, { products: [silent] });
+    expect(await lookUp(plasters, silent)).toHaveLength(2);
+  });
+
+  test('are age-restricted among alcoholic drinks unless the partner says otherwise', async () => {
+    const section = 'Beer & wine';
+    const { id, products } = await addStore(server, {
+      products: [{ section }, { section, ageRestricted: false }, { section: 'Wine gums' }, {}],
+    });
+    const restricted = async () =>
+      (await Promise.all(products.map((each) => lookUp(each)))).map(([each]) => each.ageRestricted);
+    expect(await restricted()).toEqual([true, false, false, false]);
+
+    await putProducts(id, [1, 3].map((at) => ({ id: products[at].id, section: 'Spirits' })));
+    expect(await restricted()).toEqual([true, false, false, true]);
+  });
+
   test("can't take the id of another store's product, and then none is written", async () => {
     const [taken] = (await addStore(server, { products: ['Milk'] })).products;
     const { id } = await addStore(server);

@@ -28,6 +28,7 @@ export const productInput = ({ settings }: TestServer['context'], given: GivenPr
   section: 'Everyday',
   priceMinor: 1000,
   currency: settings.region.currency,
+  prescriptionRequired: false,
   ...(typeof given === 'string' ? { name: given } : given),
 });
 

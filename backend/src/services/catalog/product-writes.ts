@@ -1,4 +1,4 @@
-import type { ProductInput } from '@home-delivery/core';
+import type { Category, ProductInput } from '@home-delivery/core';
 import { insertRows, selectTuples, type SqlBoolean, upsertRows } from '../../lib/database/bulk';
 import { takeNumbers } from '../../lib/database/counter';
 import type { Transaction } from '../../lib/database/database';
@@ -11,6 +11,7 @@ import {
   sentOrStored,
   writeInBatches,
 } from './changes';
+import { isDrinkSection } from './drink-sections';
 import { groupBy } from './group-by';
 import type { ProductRow } from './replies';
 import type { Tally } from './tally';
@@ -58,6 +59,23 @@ async function readRows({ db }: CatalogWriter, tx: Transaction, changes: Product
   return new Map(tuples.map((tuple) => [tuple[0], toRow(tuple)]));
 }
 
+async function categoriesOf({ db }: CatalogWriter, tx: Transaction, changes: ProductChange[]) {
+  const values = [...new Set(changes.map(({ storeId }) => storeId))];
+  const selection = { table: 'Store', columns: '"id", "category"', key: 'id', values };
+  return new Map(await selectTuples<[string, Category]>(db, selection, tx));
+}
+
+export const MUST_SAY_PRESCRIPTION =
+  'A new product of a medicine store must say whether it needs a prescription';
+
+/** No default is safe for a medicine: one puts it on free sale, and the other takes plasters off. */
+export const mustSayPrescription = (sent: ProductItem, isNew: boolean, category?: Category) =>
+  isNew && category === 'medicine' && sent.prescriptionRequired === undefined;
+
+/** Whether a product is put among alcoholic drinks with no word on age, now or before. */
+export const isRestrictedBySection = (sent: ProductItem, saidBefore: SqlBoolean | null = null) =>
+  (sent.ageRestricted ?? saidBefore) === null && isDrinkSection(sent.section ?? '');
+
 function merge(sent: ProductChange, stored: Row | undefined, index: number, currency: string): Row {
   const required = <Value>(field: string, value: Value | undefined) => {
     if (value === undefined) throw invalid(`items/${index}/${field}`, 'A new product needs this');
@@ -78,7 +96,7 @@ function merge(sent: ProductChange, stored: Row | undefined, index: number, curr
     description: sentOrStored(sent.description, stored?.description ?? null),
     priceMinor: required('priceMinor', sent.priceMinor ?? stored?.priceMinor),
     prescriptionRequired: sent.prescriptionRequired ?? stored?.prescriptionRequired ?? false,
-    ageRestricted: sent.ageRestricted ?? stored?.ageRestricted ?? null,
+    ageRestricted: isRestrictedBySection(sent, stored?.ageRestricted) || (sent.ageRestricted ?? stored?.ageRestricted ?? null),
     inStock: sent.inStock ?? stored?.inStock ?? true,
     imageUrl: sentOrStored(sent.imageUrl, stored?.imageUrl ?? null),
     position: stored?.position ?? 0,
@@ -110,9 +128,13 @@ export async function writeProducts(
   const { currency } = writer.settings.region;
   await lockCatalog(tx);
   const stored = await readRows(writer, tx, changes);
+  const categories = await categoriesOf(writer, tx, changes);
   const merged = new Map<string, Row>();
   changes.forEach((sent, index) => {
-    merged.set(sent.id, merge(sent, merged.get(sent.id) ?? stored.get(sent.id), index, currency));
+    const before = merged.get(sent.id) ?? stored.get(sent.id);
+    merged.set(sent.id, merge(sent, before, index, currency));
+    if (mustSayPrescription(sent, !before, categories.get(sent.storeId)))
+      throw invalid(`items/${index}/prescriptionRequired`, MUST_SAY_PRESCRIPTION);
   });
 
   // A section's products are numbered together, so it keeps its place when its first one goes.

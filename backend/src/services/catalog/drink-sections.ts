@@ -1,0 +1,79 @@
+import { fold } from '@home-delivery/core';
+import { LRUCache } from 'lru-cache';
+
+/* Words are written as `fold` leaves them: in lower case, without accents. */
+
+const anyOf = (...lists: string[]) => `(?:${lists.join(' ').split(' ').join('|')})`;
+
+const DRINK_WORD = anyOf(
+  // English
+  'alcohol alcoholic alcopops? booze liquors? liqueurs? spirits beers? ales? lagers? stouts? ipas?',
+  'pilsners? ciders? perry mead wines? winery champagnes? prosecco cava sherry sherries vermouths?',
+  'whiske?ys? whiskies bourbons? scotch vodkas? gins? rums? tequilas? mezcal brandy brandies',
+  'cognacs? schnapp?s sake soju aperitifs? digestifs? cocktails sangria bws',
+  // German and Dutch
+  'alkohol alkoholische?s? spirituosen biere?n? weine? sekt likore? alcoholische wijn(?:en)?',
+  'likeur(?:en)? gedistilleerd jenever slijterij',
+  // French, Spanish, Portuguese and Italian
+  'alcools? alcoolise(?:e?s)? vins? cidres? spiritueux rhums? alcoholes alcoholicas? cervezas?',
+  'vinos? licor(?:es)? sidras? ron(?:es)? ginebras? destilados alcoolicas? cervejas? vinhos?',
+  '(?:super)?alcolic(?:i|he) birr[ae] vini liquori spumanti distillati grapp[ae]',
+  // Nordic languages and Polish
+  'alkoholi(?:t|juomat)? olut oluet viinit? viinat? siiderit? lonkerot? likoorit? vakevat viskit?',
+  'alkoholdrycker viner sprit alkohole piw[ao] win[ao] wodk[ai]',
+  // Greek and Russian
+  'κρασια? μπυρ(?:α|εσ) αλκοολουχα алкоголь алкогольные пиво вин[оа] водка',
+);
+
+/** Languages that join words name the drink last, as in Rotwein and punaviinit. */
+const JOINED_DRINK =
+  '\\p{L}+(?:(?<!sch)weine?|bier(?:e|en)?|wijn(?:en)?|viinit?|oluet|olut|siiderit?)' +
+  '|(?:rod|vit|hvit|hvid|rose|stark|dessert)vin(?:er|e)?|(?:stark|folk|mellan)ol';
+
+/** In scripts without spaces. */
+const UNSPACED_DRINK = /酒(?![精杯器粕])|びーる|わいん|ういすきー|あるこーる|焼酎|주류|맥주|소주|와인/u;
+
+const DRINK = new RegExp(`(?:^| )(?:${DRINK_WORD}|${JOINED_DRINK}|hard seltzers?|sterke drank)(?= |$)`, 'u');
+
+const WITHOUT_ALCOHOL = new RegExp(
+  '(?:alcohol|alkohol) ?(?:free|frei|vrij|fri)|alkoholit|analcolic|bezalkohol|безалкогол|' +
+    '(?:non?|zero|ohne|zonder|sans|sin|sem|senza|utan|uden|uten) al[ck]o|(?:^| )0 0(?: |$)|' +
+    'のんあるこーる|无酒精|無酒精|무알코올',
+  'u',
+);
+
+/** Soft drinks, foods and other goods that are named after a drink. */
+const NAMESAKE = new RegExp(
+  `(?:^| )(?:${anyOf('ginger root birch')} ${anyOf('beers? ales?')}|ingwerbier|malzbier|gemberbier|` +
+    `inkivaari(?:olut|oluet)|${anyOf('rubbing isopropyl surgical white methylated')} \\p{L}+(?<=alcohol|spirits)|` +
+    `${anyOf('fruit prawn shrimp seafood virgin')} cocktails|vinagres? de \\p{L}+|vinaigres? de \\p{L}+|` +
+    `\\p{L}+ ${anyOf(
+      'gums? vinegars? glass(?:es)? glassware accessories openers? racks? mixers? mix(?:es)? snacks?',
+      'sauces? batter(?:ed)? cakes? chocolates? eggs? bonnets? tape wipes? swabs? pads? gels? tests?',
+    )})(?= |$)`,
+  'gu',
+);
+
+/** The kinds of goods that a section lists, as in "Beer, wine & mixers". */
+const BETWEEN_KINDS = /[,;/&+|>、・]| (?:and|und|en|et|y|e|ja|och|og|i) /;
+
+/** "Alcohol-free beer & wine" says it of the wine too. */
+const ALL_WITHOUT_ALCOHOL = /^(?:alcohol.free|non.alcoholic|alkoholfrei\w*|alkoholittomat) \p{L}/u;
+
+function namesDrinks(kind: string) {
+  const words = kind.replace(/[^\p{L}\p{N}]+/gu, ' ').trim();
+  if (WITHOUT_ALCOHOL.test(words)) return false;
+  return DRINK.test(words.replace(NAMESAKE, ' ')) || UNSPACED_DRINK.test(words);
+}
+
+const verdicts = new LRUCache<string, boolean>({
+  max: 10_000,
+  memoMethod(section) {
+    // Folded, the Danish word for beer would be the German one for oil.
+    const folded = fold(section.replace(/(?<!\p{L})øl(?!\p{L})/giu, 'beer'));
+    return !ALL_WITHOUT_ALCOHOL.test(folded) && folded.split(BETWEEN_KINDS).some(namesDrinks);
+  },
+});
+
+/** Whether a section's name says that it holds alcoholic drinks, if only among other things. */
+export const isDrinkSection = (section: string) => verdicts.memo(section);
