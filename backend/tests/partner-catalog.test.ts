@@ -109,7 +109,10 @@ describe("a partner's products", () => {
       (await Promise.all(products.map((each) => lookUp(each)))).map(([each]) => each.ageRestricted);
     expect(await restricted()).toEqual([true, false, false, false]);
 
-    await putProducts(id, [1, 3].map((at) => ({ id: products[at].id, section: 'Spirits' })));
+    await putProducts(
+      id,
+      [1, 3].map((at) => ({ id: products[at].id, section: 'Spirits' })),
+    );
     expect(await restricted()).toEqual([true, false, false, true]);
   });
 

@@ -54,7 +54,12 @@ export function createWorld({ origin, data }: { origin: string; data: string }) 
     const body = { ...defaults, ...north(km), ...fields };
     const saved = await storeSystem.putStore({ params, body });
     const usual = { name: 'Oat milk', section: 'Everyday', priceMinor: 1000, currency: 'USD' };
-    const items = products.map((product) => ({ id: randomUUID(), prescriptionRequired: false, ...usual, ...product }));
+    const items = products.map((product) => ({
+      id: randomUUID(),
+      prescriptionRequired: false,
+      ...usual,
+      ...product,
+    }));
     await storeSystem.putProducts({ params, body: { items } });
     return { ...saved, products: items.map((item) => ({ ...item, storeId: saved.id }) as Product) };
   }

@@ -28,6 +28,8 @@ model Store {
   /// Our own reviews, as a sum and a count so that the average stays exact.
   reviewStars      Int      @default(0)
   reviewCount      Int      @default(0)
+  /// A JSON list of the fields that came from OpenStreetMap, and that nobody has set since.
+  mapFields        String?
   /// Stamped at every change of the store or its products; other processes follow it.
   version          BigInt
   /// The version at which its products last changed, so that a review doesn't reload them.
@@ -55,6 +57,8 @@ model Product {
   description          String?
   priceMinor           Int
   prescriptionRequired Boolean @default(false)
+  /// Whether `prescriptionRequired` is known to be the partner's word, and not a default.
+  prescriptionSaid     Boolean @default(false)
   /// Null when the partner has not said, so that the store's category decides.
   ageRestricted        Boolean?
   inStock              Boolean @default(true)

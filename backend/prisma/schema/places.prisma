@@ -43,6 +43,8 @@ model MapShape {
   /// GeoJSON.
   geometry String
   credit   String
+  /// The feature's id in the file that it came from, by which a newer file replaces it.
+  sourceId String?
   west     Float
   south    Float
   east     Float

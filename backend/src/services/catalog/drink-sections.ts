@@ -31,9 +31,13 @@ const JOINED_DRINK =
   '|(?:rod|vit|hvit|hvid|rose|stark|dessert)vin(?:er|e)?|(?:stark|folk|mellan)ol';
 
 /** In scripts without spaces. */
-const UNSPACED_DRINK = /酒(?![精杯器粕])|びーる|わいん|ういすきー|あるこーる|焼酎|주류|맥주|소주|와인/u;
+const UNSPACED_DRINK =
+  /酒(?![精杯器粕])|びーる|わいん|ういすきー|あるこーる|焼酎|주류|맥주|소주|와인/u;
 
-const DRINK = new RegExp(`(?:^| )(?:${DRINK_WORD}|${JOINED_DRINK}|hard seltzers?|sterke drank)(?= |$)`, 'u');
+const DRINK = new RegExp(
+  `(?:^| )(?:${DRINK_WORD}|${JOINED_DRINK}|hard seltzers?|sterke drank)(?= |$)`,
+  'u',
+);
 
 const WITHOUT_ALCOHOL = new RegExp(
   '(?:alcohol|alkohol) ?(?:free|frei|vrij|fri)|alkoholit|analcolic|bezalkohol|безалкогол|' +

@@ -22,7 +22,7 @@ export type ProductChange = ProductItem & { storeId: string };
 type Row = Omit<ProductRow, 'position'> & { position: number };
 
 const COLUMNS = `"id", "storeId", "name", "section", "description", "priceMinor",
-  "prescriptionRequired", "ageRestricted", "inStock", "imageUrl", "position"`;
+  "prescriptionRequired", "ageRestricted", "inStock", "imageUrl", "position", "prescriptionSaid"`;
 
 type Tuple = [
   id: string,
@@ -36,6 +36,7 @@ type Tuple = [
   inStock: SqlBoolean,
   imageUrl: string | null,
   position: number,
+  prescriptionSaid: SqlBoolean,
 ];
 
 const toRow = (tuple: Tuple): Row => ({
@@ -50,6 +51,7 @@ const toRow = (tuple: Tuple): Row => ({
   inStock: Boolean(tuple[8]),
   imageUrl: tuple[9],
   position: tuple[10],
+  prescriptionSaid: Boolean(tuple[11]),
 });
 
 async function readRows({ db }: CatalogWriter, tx: Transaction, changes: ProductChange[]) {
@@ -96,7 +98,10 @@ function merge(sent: ProductChange, stored: Row | undefined, index: number, curr
     description: sentOrStored(sent.description, stored?.description ?? null),
     priceMinor: required('priceMinor', sent.priceMinor ?? stored?.priceMinor),
     prescriptionRequired: sent.prescriptionRequired ?? stored?.prescriptionRequired ?? false,
-    ageRestricted: isRestrictedBySection(sent, stored?.ageRestricted) || (sent.ageRestricted ?? stored?.ageRestricted ?? null),
+    prescriptionSaid: sent.prescriptionRequired !== undefined || Boolean(stored?.prescriptionSaid),
+    ageRestricted:
+      isRestrictedBySection(sent, stored?.ageRestricted) ||
+      (sent.ageRestricted ?? stored?.ageRestricted ?? null),
     inStock: sent.inStock ?? stored?.inStock ?? true,
     imageUrl: sentOrStored(sent.imageUrl, stored?.imageUrl ?? null),
     position: stored?.position ?? 0,

@@ -16,7 +16,11 @@ import {
 import { type StoreRow, toStore } from './replies';
 import type { Tally } from './tally';
 
-export type StoreChange = Partial<StoreInput> & { id: string };
+export type StoreChange = Partial<StoreInput> & {
+  id: string;
+  /** Given by an import of OpenStreetMap: the fields that the next such import may change. */
+  mapFields?: string[];
+};
 
 type PartnerFields = Omit<StoreRow, 'reviewStars' | 'reviewCount' | 'version' | 'productsVersion'>;
 
@@ -31,6 +35,9 @@ function zoneFor({ lat, lng }: Point, stored: PartnerFields | undefined) {
   return wasChosen ? stored.timeZone : zoneAt(lat, lng);
 }
 
+export const mapFieldsOf = (stored?: Pick<StoreRow, 'mapFields'>) =>
+  stored?.mapFields ? (JSON.parse(stored.mapFields) as string[]) : undefined;
+
 function merge(sent: StoreChange, stored: PartnerFields | undefined): PartnerFields {
   const lat = required('lat', sent.lat ?? stored?.lat);
   const lng = required('lng', sent.lng ?? stored?.lng);
@@ -38,6 +45,9 @@ function merge(sent: StoreChange, stored: PartnerFields | undefined): PartnerFie
     sent.priorRating,
     stored ? { avg: stored.priorRatingAvg, count: stored.priorRatingCount } : null,
   );
+  const mapFields =
+    sent.mapFields ??
+    mapFieldsOf(stored)?.filter((field) => sent[field as keyof StoreInput] === undefined);
   return {
     id: sent.id,
     name: required('name', sent.name ?? stored?.name),
@@ -60,6 +70,7 @@ function merge(sent: StoreChange, stored: PartnerFields | undefined): PartnerFie
     imageUrl: sentOrStored(sent.imageUrl, stored?.imageUrl ?? null),
     priorRatingAvg: rating?.avg ?? 0,
     priorRatingCount: rating?.count ?? 0,
+    mapFields: mapFields ? JSON.stringify(mapFields) : null,
   };
 }
 
