@@ -12,14 +12,18 @@ const MAX_ANSWER_LENGTH = 256 * 1024;
 
 const methodsAnswer = z.object({ items: z.array(paymentMethodSchema) });
 const chargeAnswer = z.discriminatedUnion('state', [
-  z.object({ state: z.enum(['paid', 'failed']) }),
+  z.object({ state: z.enum(['paid', 'processing']) }),
+  z.object({
+    state: z.literal('failed'),
+    reason: z.enum(['declined', 'cancelled']).optional().catch(undefined),
+  }),
   z.object({
     state: z.literal('action_required'),
     url: z.url({ protocol: /^https?$/ }).regex(/^[!-~]{1,8000}$/),
   }),
 ]);
 const voidAnswer = z.object({ state: z.literal('void') });
-const refundAnswer = z.object({ state: z.literal('refunded') });
+const refundAnswer = z.object({ state: z.enum(['refunded', 'processing', 'failed']) });
 
 interface Charge {
   customer: string;

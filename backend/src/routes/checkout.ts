@@ -1,7 +1,13 @@
 import { APP_SCHEME, PAYMENT_RETURN_PATH } from '@home-delivery/core';
 import type { Context } from '../context';
 import { checkOut } from '../services/checkout/checkout';
-import { cancelCheckout, getCheckout, withdrawCheckout } from '../services/checkout/groups';
+import {
+  acknowledgeCheckout,
+  cancelCheckout,
+  getCheckout,
+  listOpenCheckouts,
+  withdrawCheckout,
+} from '../services/checkout/groups';
 import { quoteCheckout } from '../services/checkout/quote';
 import { listPaymentMethods } from '../services/payments/methods';
 import { listPickupSlots } from '../services/pickup/slots';
@@ -23,6 +29,9 @@ export const checkoutHandlers = (context: Context) =>
       const attempt = { key: headers['idempotency-key'], returnUrl: home + PAYMENT_RETURN_PATH };
       return checkOut(context, userId, body, attempt);
     },
+    listOpenCheckouts: ({ userId }) => listOpenCheckouts(context, userId),
+    acknowledgeCheckout: ({ userId, params, body }) =>
+      acknowledgeCheckout(context, { userId, id: params.id }, body.reversal),
     getCheckout: ({ userId, params }) => getCheckout(context, { userId, id: params.id }),
     findCheckout: ({ userId, params }) =>
       getCheckout(context, { userId, idempotencyKey: params.key }),

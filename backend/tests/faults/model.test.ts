@@ -1,4 +1,4 @@
-import { FULFILMENTS, HANDOVER } from '@home-delivery/core';
+import { FULFILMENTS, HANDOVER, isOpenStatus } from '@home-delivery/core';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import {
@@ -64,20 +64,28 @@ const ACTIONS = {
   },
 };
 
-function takePlaced(world, { orders, paymentMethodId }) {
+function takePlaced(world, { id: groupId, orders, paymentMethodId }) {
   for (const { id, fulfilment, totalMinor, pickupCode } of orders) {
     const kind = { isTakeaway: fulfilment === 'takeaway', byCard: paymentMethodId !== HANDOVER };
-    world.orders.push({ id, totalMinor, pickupCode, ...kind, steps: ['placed'] });
+    world.orders.push({ id, groupId, totalMinor, pickupCode, ...kind, steps: ['placed'] });
   }
+}
+
+function refusalFor({ pending, orders }, paymentMethodId) {
+  if (pending) return 'payment_pending';
+  const unpaid = orders.filter((order) => !order.byCard && isOpenStatus(order.steps.at(-1)));
+  const isAtLimit = new Set(unpaid.map(({ groupId }) => groupId)).size >= 3;
+  return paymentMethodId === HANDOVER && isAtLimit ? 'method_unavailable' : null;
 }
 
 async function pay(world, { fulfilments, paymentMethodId, isReplyLost }) {
   const cart = fulfilments.map((fulfilment, index) => basket(world.shops[index], { fulfilment }));
   if (isReplyLost) gateway.misbehave('drop-reply');
   const paying = world.maya.pay(cart, { paymentMethodId });
-  await same('pay', paying, world.pending ? 'payment_pending' : 'ok');
+  const refusal = refusalFor(world, paymentMethodId);
+  await same('pay', paying, refusal ?? 'ok');
   gateway.recover();
-  if (world.pending) return;
+  if (refusal) return;
 
   const group = await paying;
   if (isReplyLost && paymentMethodId !== HANDOVER) world.pending = group;

@@ -38,7 +38,7 @@ export const gatewayApi: FastifyPluginCallback<Options> = (scope, options, done)
   app.put('/charges/:ref', { schema: { params, body: chargeBody } }, (request) => {
     const charge = ledger.charge(request.params.ref, request.body);
     if (charge.state === 'action_required') return { state: charge.state, url: pageUrl(charge) };
-    return { state: charge.state === 'paid' ? 'paid' : 'failed' };
+    return { state: charge.state === 'void' ? 'failed' : charge.state };
   });
 
   app.delete('/charges/:ref', { schema: { params } }, (request) => {
@@ -46,11 +46,12 @@ export const gatewayApi: FastifyPluginCallback<Options> = (scope, options, done)
     return { state: 'void' };
   });
 
-  app.put('/refunds/:ref', { schema: { params, body: refundBody } }, (request, reply) =>
-    ledger.refund({ ...request.params, ...request.body })
-      ? { state: 'refunded' }
-      : reply.status(422).send({ error: "That charge doesn't hold this much" }),
-  );
+  app.put('/refunds/:ref', { schema: { params, body: refundBody } }, (request, reply) => {
+    const state = ledger.refund({ ...request.params, ...request.body });
+    return state
+      ? { state }
+      : reply.status(422).send({ error: "That charge doesn't hold this much" });
+  });
 
   app.delete('/customers/:customer', { schema: { params: ofCustomer } }, (request, reply) =>
     reply.status(ledger.deleteCustomer(request.params.customer) ? 204 : 404).send(),

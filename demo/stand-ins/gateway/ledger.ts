@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { sum } from '@home-delivery/core';
-import { CARDS, NEW_CARD, SAVED_CARD } from './cards';
+import { type Card, CARDS, NEW_CARD, SAVED_CARD } from './cards';
 import { openJournal } from './journal';
 
 interface ChargeRequest {
@@ -13,7 +13,7 @@ interface ChargeRequest {
 
 export interface Charge extends ChargeRequest {
   ref: string;
-  state: 'paid' | 'failed' | 'action_required' | 'void';
+  state: 'paid' | 'failed' | 'action_required' | 'processing' | 'void';
   /** The unguessable part of the address at which the customer confirms. */
   pageId: string;
 }
@@ -23,6 +23,9 @@ interface Refund {
   chargeRef: string;
   amountMinor: number;
 }
+
+/** How often a slow card's charge or refund answers `processing`. */
+const SLOW_ANSWERS = 2;
 
 type Entry =
   | { charge: Charge }
@@ -49,6 +52,17 @@ export function openLedger(file?: string) {
   const cardsOf = (customer: string) =>
     withSavedCard.has(customer) ? [SAVED_CARD, ...CARDS] : CARDS;
 
+  const cardOf = (charge?: ChargeRequest) =>
+    charge && cardsOf(charge.customer).find(({ id }) => id === charge.methodId);
+
+  const timesAsked = new Map<string, number>();
+  function isProcessing(ref: string, card?: Card) {
+    if (!card?.isSlow) return false;
+    const times = (timesAsked.get(ref) ?? 0) + 1;
+    timesAsked.set(ref, times);
+    return times <= SLOW_ANSWERS;
+  }
+
   function heldMinor(ref: string) {
     const charge = charges.get(ref);
     if (charge?.state !== 'paid') return 0;
@@ -65,9 +79,12 @@ export function openLedger(file?: string) {
     byPage: (pageId: string) => [...charges.values()].find((charge) => charge.pageId === pageId),
 
     charge(ref: string, request: ChargeRequest): Charge {
-      const card = cardsOf(request.customer).find(({ id }) => id === request.methodId);
-      const state = voided.has(ref) ? 'void' : (card?.outcome ?? 'failed');
-      return charges.get(ref) ?? save({ ...request, ref, state, pageId: randomUUID() });
+      const known = charges.get(ref);
+      if (known && known.state !== 'processing') return known;
+      const card = cardOf(request);
+      const outcome = isProcessing(ref, card) ? 'processing' : (card?.outcome ?? 'failed');
+      const state = voided.has(ref) ? 'void' : outcome;
+      return save({ ...request, ref, state, pageId: randomUUID() });
     },
 
     /** The customer's answer on the gateway's page. Only the first one counts. */
@@ -93,12 +110,15 @@ export function openLedger(file?: string) {
       else record({ voided: ref });
     },
 
-    /** False when the charge doesn't hold that much. */
-    refund(refund: Refund): boolean {
-      if (refunds.has(refund.ref)) return true;
-      if (refund.amountMinor > heldMinor(refund.chargeRef)) return false;
+    /** Null when the charge doesn't hold that much. */
+    refund(refund: Refund) {
+      if (refunds.has(refund.ref)) return 'refunded';
+      if (refund.amountMinor > heldMinor(refund.chargeRef)) return null;
+      const card = cardOf(charges.get(refund.chargeRef));
+      if (isProcessing(refund.ref, card)) return 'processing';
+      if (card?.refundsFail) return 'failed';
       record({ refund });
-      return true;
+      return 'refunded';
     },
   };
 }

@@ -1,7 +1,7 @@
 import { type CheckoutBody, HANDOVER, type Quote } from '@home-delivery/core';
 import type { Context } from '../../context';
 import type { CheckoutGroup } from '../../generated/sqlite/client';
-import type { Transaction } from '../../lib/database/database';
+import type { Reader, Transaction } from '../../lib/database/database';
 import { isOutage } from '../../lib/database/faults';
 import { againstRule, conflict } from '../../lib/errors';
 import { newId, sha256 } from '../../lib/ids';
@@ -10,6 +10,7 @@ import { lockCustomer } from '../accounts/lock';
 import { photoIdsIn, placeOrders } from '../orders/place';
 import { pursueCharge, UNRESOLVED } from '../payments/charges';
 import { leaseFrom } from '../payments/lease';
+import { hasRoomForHandover } from '../payments/methods';
 import { redrawingTakenCodes } from '../pickup/codes';
 import { hasRoom } from '../pickup/slots';
 import { assertPhotosExist, keepPhotosUntil, UNUSED_PHOTO_MS } from '../prescriptions/photos';
@@ -19,29 +20,27 @@ import { readCheckout, toGroup } from './groups';
 import { assertNoProblems } from './problems';
 import { appraise, linesIn } from './quote';
 
-/** The group that was made under this key, if any. Refuses a second charge beside an open one. */
-async function findEarlier(
-  tx: Transaction,
-  { userId, idempotencyKey, requestHash }: CheckoutGroup,
-) {
-  const groups = await tx.checkoutGroup.findMany({
-    where: {
-      OR: [
-        { userId, idempotencyKey },
-        { userId, ...UNRESOLVED },
-      ],
-    },
-    select: { id: true, idempotencyKey: true, requestHash: true },
+type Attempt = Pick<CheckoutGroup, 'requestHash'> & { userId: string; idempotencyKey: string };
+
+/** The group that was made under this key, if any. */
+async function findEarlier(read: Reader, { requestHash, ...key }: Attempt) {
+  const earlier = await read.checkoutGroup.findUnique({
+    where: { userId_idempotencyKey: key },
+    select: { id: true, requestHash: true },
   });
-  const same = groups.find((group) => group.idempotencyKey === idempotencyKey);
-  if (same && same.requestHash !== requestHash) {
+  if (earlier && earlier.requestHash !== requestHash) {
     throw againstRule('idempotency_key_reused', 'That key was used for a different checkout.');
   }
-  if (!same && groups[0]) {
-    const detail = 'Your last payment is still being confirmed.';
-    throw conflict('payment_pending', detail, { groupId: groups[0].id });
-  }
-  return same;
+  return earlier;
+}
+
+async function assertNoOpenCharge(tx: Transaction, userId: string) {
+  const open = await tx.checkoutGroup.findFirst({
+    where: { userId, ...UNRESOLVED },
+    select: { id: true },
+  });
+  const detail = 'Your last payment is still being confirmed.';
+  if (open) throw conflict('payment_pending', detail, { groupId: open.id });
 }
 
 function assertPricesAsSeen(cart: Cart, { totalMinor, prices }: Quote, expected = totalMinor) {
@@ -65,7 +64,7 @@ async function holdSlots(tx: Transaction, groupId: string, { baskets }: Cart) {
 /** The card may be charged by the time that the database fails, so that is no plain refusal. */
 async function charge(context: Context, userId: string, group: CheckoutGroup) {
   try {
-    const placed = await pursueCharge(context, group);
+    const placed = await pursueCharge(context, group, { isNew: true });
     return await (placed
       ? toGroup(context, placed)
       : readCheckout(context, { userId, id: group.id }));
@@ -86,15 +85,18 @@ export async function checkOut(
   body: CheckoutBody,
   { key, returnUrl }: { key: string; returnUrl: string },
 ) {
+  const attempt = { userId, idempotencyKey: key, requestHash: sha256(JSON.stringify(body)) };
+  // Before the cart is read, since its address or store may have been deleted after it was paid.
+  const known = await findEarlier(context.db.read, attempt);
+  if (known) return readCheckout(context, { userId, id: known.id });
+
   const { cart, quote } = await appraise(context, userId, body);
   const drafts = draftOrders(cart, quote);
   const isCharged = body.paymentMethodId !== HANDOVER;
   const [id, now] = [newId(), context.clock()];
   const group: CheckoutGroup = {
     id,
-    userId,
-    idempotencyKey: key,
-    requestHash: sha256(JSON.stringify(body)),
+    ...attempt,
     paymentMethodId: body.paymentMethodId,
     paymentRef: `charge-${id}`,
     paymentState: 'pending',
@@ -105,17 +107,22 @@ export async function checkOut(
     gatewayDueAt: isCharged ? leaseFrom(now) : null,
     failure: null,
     reversal: null,
-    untold: false,
+    untold: body.willAcknowledge ?? false,
     createdAt: now,
   };
 
   const { earlier, orders } = await redrawingTakenCodes(() =>
     context.db.write(async (tx) => {
       await lockCustomer(tx, userId);
-      const earlier = await findEarlier(tx, group);
+      const earlier = await findEarlier(tx, attempt);
       if (earlier) return { earlier };
+      await assertNoOpenCharge(tx, userId);
       assertPricesAsSeen(cart, quote, body.expectedTotalMinor);
       assertNoProblems(quote.problems);
+      // Counted again, this time against the checkouts that are racing for the last place.
+      if (!isCharged && !(await hasRoomForHandover(tx, userId, now))) {
+        assertNoProblems([{ code: 'method_unavailable' }]);
+      }
       await assertPhotosExist(tx, photoIdsIn(drafts));
 
       await tx.checkoutGroup.create({ data: group, select: { id: true } });

@@ -5,7 +5,9 @@ import { conflict, notFound } from '../../lib/errors';
 import { newId } from '../../lib/ids';
 import { lockCustomer } from '../accounts/lock';
 import { ORDER_PARTS, type OrderWithParts, viewFor } from '../orders/customer-view';
-import { giveUpCharge, pursueCharge } from '../payments/charges';
+import { giveUpCharge, pursueCharge, UNRESOLVED } from '../payments/charges';
+
+const MAX_OPEN_LISTED = 20;
 
 type GroupKey = { userId: string } & ({ id: string } | { idempotencyKey: string });
 
@@ -25,6 +27,9 @@ export async function toGroup(
     paymentState,
     paymentMethodId,
     actionUrl,
+    failure: group.failure,
+    reversal: group.reversal,
+    untold: group.untold,
     orders: rows.map(await viewFor(context, rows)),
   };
 }
@@ -54,9 +59,35 @@ export async function getCheckout(context: Context, key: GroupKey) {
   return readCheckout(context, key);
 }
 
+/** What a device must follow or tell, whichever device paid. The newest, oldest first. */
+export async function listOpenCheckouts(context: Context, userId: string) {
+  const groups = await context.db.read.checkoutGroup.findMany({
+    where: { userId, OR: [UNRESOLVED, { reversal: 'pending' }, { untold: true }] },
+    orderBy: { createdAt: 'desc' },
+    take: MAX_OPEN_LISTED,
+  });
+  const items = await Promise.all(groups.toReversed().map((group) => withOrders(context, group)));
+  return { items, nextCursor: null };
+}
+
+/** A group that has moved on since the customer saw it stays untold. */
+export async function acknowledgeCheckout(
+  context: Context,
+  key: GroupKey,
+  reversal: GroupRow['reversal'],
+) {
+  await context.db.write((tx) =>
+    tx.checkoutGroup.updateMany({
+      where: { ...key, reversal, drafts: null },
+      data: { untold: false },
+    }),
+  );
+  return readCheckout(context, key);
+}
+
 export async function cancelCheckout(context: Context, userId: string, id: string) {
   await findGroup(context, { userId, id });
-  if (!(await giveUpCharge(context, id))) {
+  if (!(await giveUpCharge(context, id, 'cancelled'))) {
     throw conflict('not_cancellable', 'This payment is no longer waiting to be confirmed.');
   }
   return readCheckout(context, { userId, id });
@@ -75,6 +106,7 @@ export async function withdrawCheckout(context: Context, userId: string, idempot
         ...unused,
         id: newId(),
         paymentState: 'failed',
+        failure: 'cancelled',
         createdAt: context.clock(),
       },
       update: {},
@@ -82,6 +114,6 @@ export async function withdrawCheckout(context: Context, userId: string, idempot
   });
   // The customer may have confirmed on the gateway's page after all.
   const { id } = await getCheckout(context, key);
-  await giveUpCharge(context, id);
+  await giveUpCharge(context, id, 'cancelled');
   return readCheckout(context, key);
 }

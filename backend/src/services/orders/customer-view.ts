@@ -63,7 +63,7 @@ export async function viewFor(context: Context, orders: OrderWithParts[]) {
       deliveryFeeMinor: order.deliveryFeeMinor,
       tipMinor: order.tipMinor,
       refundedMinor: order.refundedMinor,
-      refundOwedMinor: order.refundDueAt ? order.totalMinor : 0,
+      refundOwedMinor: order.refundDueAt || order.refundFailedAt ? order.totalMinor : 0,
       paymentMethodId: order.paymentMethodId,
       cancelReason: order.cancelReason,
       pickupCode: order.pickupCode,

@@ -1,13 +1,14 @@
-import { HANDOVER } from '@home-delivery/core';
+import { HANDOVER, isDelivery, type PaymentFailure } from '@home-delivery/core';
 import type { Basics, Context } from '../../context';
 import type { CheckoutGroup, Prisma } from '../../generated/sqlite/client';
-import { later, MINUTE, SECOND } from '../../lib/time';
+import { later, MINUTE } from '../../lib/time';
+import { openingOf } from '../hours/timetable';
+import { linesOf } from '../orders/order-row';
 import { type OrderDraft, placeOrders } from '../orders/place';
 import { redrawingTakenCodes } from '../pickup/codes';
-import { leaseFrom } from './lease';
+import { ASK_AGAIN_MS, backOff, leaseFrom } from './lease';
 
 const GIVE_UP_AFTER_MS = 10 * MINUTE;
-const ASK_AGAIN_MS = 3 * SECOND;
 
 /** Groups whose charge has no outcome yet. Each outcome is written only over this, so one wins. */
 export const UNRESOLVED = {
@@ -31,34 +32,67 @@ function recordPaid(context: Context, group: CheckoutGroup, drafts: OrderDraft[]
   );
 }
 
-/** Returns false if the charge had an outcome already. */
-function recordFailed({ db }: Basics, id: string, voidDueAt: Date | null) {
+/**
+ * Returns false if the charge had an outcome already. Every failed charge is voided, even a declined
+ * one, since some banks approve a payment after they have refused it.
+ */
+function recordFailed(
+  { db, clock }: Basics,
+  id: string,
+  outcome: Pick<CheckoutGroup, 'failure' | 'reversal'>,
+) {
   return db.write(async (tx) => {
     const won = await tx.checkoutGroup.updateMany({
       where: { id, ...UNRESOLVED },
-      data: { ...RESOLVED, paymentState: 'failed', gatewayDueAt: voidDueAt },
+      data: { ...RESOLVED, ...outcome, paymentState: 'failed', gatewayDueAt: clock() },
     });
     if (won.count > 0) await tx.slotHold.deleteMany({ where: { groupId: id } });
     return won.count > 0;
   });
 }
 
-/** Fails an unresolved charge. The gateway may have taken the money, or may yet, so it is voided. */
-export const giveUpCharge = (basics: Basics, id: string) =>
-  recordFailed(basics, id, basics.clock());
+/** Fails an unresolved charge, for which the gateway may have taken the money, or may yet. */
+export const giveUpCharge = (basics: Basics, id: string, failure: PaymentFailure) =>
+  recordFailed(basics, id, { failure, reversal: 'pending' });
+
+/** What has come to stand in the way of these orders since checkout accepted them. */
+async function findObstacle({ db, clock, settings }: Basics, drafts: OrderDraft[]) {
+  const wanted = drafts.flatMap((draft) =>
+    linesOf(draft).map(({ productId }) => ({ productId, storeId: draft.storeId })),
+  );
+  const [stores, products] = await Promise.all([
+    db.read.store.findMany({ where: { id: { in: drafts.map(({ storeId }) => storeId) } } }),
+    db.read.product.findMany({
+      where: { id: { in: wanted.map(({ productId }) => productId) }, inStock: true },
+      select: { id: true, storeId: true },
+    }),
+  ]);
+  const takesOrder = ({ storeId, fulfilment }: OrderDraft) =>
+    stores.some(
+      (store) =>
+        store.id === storeId &&
+        openingOf(store, settings.region, clock()).isOpen &&
+        (isDelivery(fulfilment) || store.offersTakeaway),
+    );
+  if (!drafts.every(takesOrder)) return 'store_unavailable';
+  const sellerOf = new Map(products.map(({ id, storeId }) => [id, storeId]));
+  const isInStock = wanted.every(({ productId, storeId }) => sellerOf.get(productId) === storeId);
+  return isInStock ? null : 'out_of_stock';
+}
 
 /**
  * Asks the gateway about an unresolved charge, and records what it says. Returns the group with
  * its orders if this call placed them, which spares the usual checkout from reading them back.
+ * `isNew` says that checkout has only just checked the stores and their stock.
  */
-export async function pursueCharge(context: Context, group: CheckoutGroup) {
+export async function pursueCharge(context: Context, group: CheckoutGroup, { isNew = false } = {}) {
   const { db, clock, settings, ordering } = context;
   const { id, userId, totalMinor } = group;
   if (!group.drafts || !userId) return null;
   const drafts = JSON.parse(group.drafts) as OrderDraft[];
   if (totalMinor === 0) return recordPaid(context, group, drafts);
   if (clock() >= later(group.createdAt, GIVE_UP_AFTER_MS)) {
-    await giveUpCharge(context, id);
+    await giveUpCharge(context, id, 'timed_out');
     return null;
   }
 
@@ -69,15 +103,27 @@ export async function pursueCharge(context: Context, group: CheckoutGroup) {
     currency: settings.region.currency,
     returnUrl: group.returnUrl,
   });
-  if (answer?.state === 'paid') return recordPaid(context, group, drafts);
+  if (answer?.state === 'paid') {
+    const obstacle = isNew ? null : await findObstacle(context, drafts);
+    if (!obstacle) return recordPaid(context, group, drafts);
+    await giveUpCharge(context, id, obstacle);
+    return null;
+  }
   if (answer?.state === 'failed') {
-    await recordFailed(context, id, null);
+    const failure = answer.reason ?? (group.actionUrl ? 'cancelled' : 'declined');
+    await recordFailed(context, id, { failure, reversal: null });
     return null;
   }
 
   const data = {
+    // The outcome will come when whoever asked for it may be gone.
+    untold: true,
     gatewayDueAt: later(clock(), ASK_AGAIN_MS),
     ...(answer?.state === 'action_required' && { actionUrl: answer.url }),
+    ...(answer?.state === 'processing' && {
+      actionUrl: null,
+      gatewayDueAt: backOff(clock(), group.createdAt, MINUTE),
+    }),
   };
   await db.write((tx) => tx.checkoutGroup.updateMany({ where: { id, ...UNRESOLVED }, data }));
   return null;
@@ -104,6 +150,12 @@ export async function finishCharge(context: Context, group: CheckoutGroup) {
 
   if (paymentState === 'pending') await pursueCharge(context, group);
   else if (await ordering.gateway?.void(group.paymentRef)) {
-    await db.write((tx) => tx.checkoutGroup.updateMany({ where: { id }, data: RESOLVED }));
+    await db.write(async (tx) => {
+      await tx.checkoutGroup.updateMany({ where: { id }, data: RESOLVED });
+      await tx.checkoutGroup.updateMany({
+        where: { id, reversal: 'pending' },
+        data: { reversal: 'done', untold: true },
+      });
+    });
   }
 }

@@ -2,10 +2,13 @@ import {
   allowsHandover,
   type CheckoutBody,
   HANDOVER,
+  MAX_OPEN_HANDOVERS,
   type PaymentMethod,
 } from '@home-delivery/core';
 import type { Context } from '../../context';
+import type { Reader } from '../../lib/database/database';
 import { unavailable } from '../../lib/errors';
+import { activeAt } from '../orders/order-row';
 
 const HANDOVER_METHODS: Record<Context['settings']['PAY_ON_HANDOVER'], PaymentMethod[]> = {
   all: [{ id: HANDOVER, label: 'Pay on handover' }],
@@ -25,12 +28,22 @@ export async function listPaymentMethods(context: Context, userId: string) {
   const cards = (await askForMethods(context, userId)) ?? context.ordering.methods.get(userId);
   const handover = HANDOVER_METHODS[context.settings.PAY_ON_HANDOVER];
   if (!cards && handover.length === 0) throw unavailable();
-  return { items: [...(cards ?? []), ...handover], nextCursor: null };
+  return { items: [...(cards ?? []), ...handover], nextCursor: null, cardsUnavailable: !cards };
+}
+
+/** Paying on handover costs nothing up front, so one account could otherwise flood the stores. */
+export async function hasRoomForHandover(read: Reader, userId: string, now: Date) {
+  const open = await read.order.findMany({
+    where: { userId, paymentMethodId: HANDOVER, ...activeAt(now) },
+    select: { groupId: true },
+  });
+  return new Set(open.map(({ groupId }) => groupId)).size < MAX_OPEN_HANDOVERS;
 }
 
 export async function isMethodAvailable(context: Context, userId: string, body: CheckoutBody) {
   if (body.paymentMethodId === HANDOVER) {
-    return allowsHandover(context.settings.PAY_ON_HANDOVER, body.stores);
+    const isAllowed = allowsHandover(context.settings.PAY_ON_HANDOVER, body.stores);
+    return isAllowed && hasRoomForHandover(context.db.read, userId, context.clock());
   }
   const isChosen = ({ id }: PaymentMethod) => id === body.paymentMethodId;
   if (context.ordering.methods.get(userId)?.some(isChosen)) return true;

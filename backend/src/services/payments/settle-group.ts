@@ -2,10 +2,11 @@ import { HANDOVER, isHandedOver } from '@home-delivery/core';
 import type { Order, PaymentState } from '../../generated/sqlite/client';
 import type { Transaction } from '../../lib/database/database';
 
-type Outcome = Pick<Order, 'status' | 'closedAt' | 'refundDueAt'>;
+type Outcome = Pick<Order, 'status' | 'closedAt' | 'refundDueAt' | 'refundFailedAt'>;
 
 function finalState(paymentMethodId: string, orders: Outcome[]): PaymentState | null {
-  if (orders.some((order) => !order.closedAt || order.refundDueAt)) return null;
+  if (orders.some((order) => !order.closedAt || order.refundDueAt || order.refundFailedAt))
+    return null;
   const anyHandedOver = orders.some((order) => isHandedOver(order.status));
   if (paymentMethodId === HANDOVER) return anyHandedOver ? 'paid' : 'failed';
   return anyHandedOver ? null : 'refunded';
@@ -17,7 +18,7 @@ export async function settleGroup(tx: Transaction, { groupId, paymentMethodId }:
   await tx.lock(`group:${groupId}`);
   const orders = await tx.order.findMany({
     where: { groupId },
-    select: { status: true, closedAt: true, refundDueAt: true },
+    select: { status: true, closedAt: true, refundDueAt: true, refundFailedAt: true },
   });
   const paymentState = finalState(paymentMethodId, orders);
   if (paymentState)

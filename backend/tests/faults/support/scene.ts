@@ -118,6 +118,8 @@ export async function setScene(server: TestServer) {
     uploadPrescription: { for: 'customers', body: await blankImage(8, 8).png().toBuffer() },
     getPrescription: { for: 'owner', ...at(photo) },
     deletePrescription: { for: 'owner', ...at(scene.spare) },
+    listOpenCheckouts: { for: 'customers' },
+    acknowledgeCheckout: { for: 'owner', ...at(pending), body: { reversal: null } },
     getCheckout: { for: 'owner', ...at(pending) },
     findCheckout: { for: 'owner', params: { key: SECRET } },
     withdrawCheckout: { for: 'customers', params: { key: 'unused' } },

@@ -20,6 +20,7 @@ export const MAX_PHOTO_BYTES = 10 * 1024 * 1024;
 
 /** Paying the agent or the counter: the one method that needs no gateway. */
 export const HANDOVER = 'handover';
+export const MAX_OPEN_HANDOVERS = 3;
 
 const checkoutLineSchema = z.object({
   productId: id,
@@ -39,6 +40,8 @@ export const checkoutBodySchema = z.object({
   expectedTotalMinor: amountMinor.optional(),
   /** Where the gateway's own page returns to: the phone app, or the web build. */
   returnTo: z.enum(['app', 'web']).default('web'),
+  /** Keeps the outcome in `GET /checkout/open` until it is acknowledged, in case the reply is lost. */
+  willAcknowledge: z.boolean().optional(),
   stores: z
     .array(
       z.object({
@@ -95,6 +98,17 @@ export const quoteSchema = z.object({
 });
 export type Quote = z.output<typeof quoteSchema>;
 
+export const paymentFailureSchema = z.enum([
+  'declined',
+  'cancelled',
+  'timed_out',
+  'store_unavailable',
+  'out_of_stock',
+]);
+export type PaymentFailure = z.output<typeof paymentFailureSchema>;
+
+export const reversalSchema = z.enum(['pending', 'done']).nullable();
+
 export const checkoutGroupSchema = z.object({
   id: z.string(),
   userId: z.string(),
@@ -104,6 +118,12 @@ export const checkoutGroupSchema = z.object({
   paymentState: z.enum(['pending', 'paid', 'failed', 'refunded']),
   paymentMethodId: z.string(),
   actionUrl: z.string().nullable(),
+  /** Why a payment placed no orders. */
+  failure: paymentFailureSchema.nullable(),
+  /** For a failed payment: whether what it may have taken has gone back. Null if it took nothing. */
+  reversal: reversalSchema,
+  /** Whether the customer has yet to be told its outcome. */
+  untold: z.boolean(),
   orders: z.array(orderSchema),
 });
 export type CheckoutGroup = z.output<typeof checkoutGroupSchema>;
@@ -128,7 +148,10 @@ export const checkoutRoutes = {
     path: '/payment-methods',
     access: 'customer',
     summary: "The gateway's methods for this customer, and `handover`",
-    reply: pageOf(paymentMethodSchema),
+    reply: pageOf(paymentMethodSchema).extend({
+      /** The gateway did not answer, so its methods are missing from `items`. */
+      cardsUnavailable: z.boolean(),
+    }),
   }),
   listPickupSlots: route({
     method: 'GET',
@@ -180,6 +203,22 @@ export const checkoutRoutes = {
     summary: 'Pay, and create one order per store. Repeating a key never pays twice',
     headers: z.object({ 'idempotency-key': idempotencyKey }),
     body: checkoutBodySchema,
+    reply: checkoutGroupSchema,
+  }),
+  listOpenCheckouts: route({
+    method: 'GET',
+    path: '/checkout/open',
+    access: 'customer',
+    summary: 'Checkouts whose charge is unresolved or being reversed, or whose outcome is untold',
+    reply: pageOf(checkoutGroupSchema),
+  }),
+  acknowledgeCheckout: route({
+    method: 'POST',
+    path: '/checkout/:id/acknowledge',
+    access: 'customer',
+    summary: 'Record that the customer was told the outcome, with the `reversal` that they saw',
+    params: idParams,
+    body: z.object({ reversal: reversalSchema.default(null) }),
     reply: checkoutGroupSchema,
   }),
   getCheckout: route({
