@@ -2,6 +2,7 @@ import { fileURLToPath } from 'node:url';
 import { test as base, expect, type Page } from '@playwright/test';
 import { violationsOn } from './axe';
 import { type DemoServer, type ServerOptions, startDemoServer } from './demo-server';
+import { dateClicksApart } from './taps';
 import { createWorld, type Customer, type World } from './world';
 
 const ROOT = fileURLToPath(new URL('../..', import.meta.url));
@@ -28,6 +29,8 @@ interface TestFixtures {
   /** A new customer with a complete profile and no address, signed in on `page`. */
   customer: Customer;
   pageErrors: Error[];
+  /** Leaves clicks their real times, for tests of double taps. */
+  hurried: boolean;
 }
 
 interface WorkerFixtures {
@@ -46,6 +49,11 @@ export const test = base.extend<TestFixtures, WorkerFixtures>({
     },
     { scope: 'worker', timeout: 120_000 },
   ],
+  hurried: [false, { option: true }],
+  async context({ context, hurried }, use) {
+    if (!hurried) await context.addInitScript(dateClicksApart);
+    await use(context);
+  },
   baseURL: ({ server }, use) => use(server.origin),
   world: ({ server }, use) => use(createWorld(server)),
   async customer({ world, page }, use) {

@@ -3,6 +3,7 @@ import { useRef } from 'react';
 import type { View } from 'react-native';
 import { Button } from '@/components/ui/button';
 import { IconButton } from '@/components/ui/icon-button';
+import { plusTapId } from '@/components/ui/stepper';
 import { Tag } from '@/components/ui/tag';
 import { useAddLines } from '@/hooks/use-add-lines';
 import { lineOf } from '@/lib/cart/edits';
@@ -50,7 +51,13 @@ export function AddToCart({ product, store, compact }: AddToCartProps) {
   if (!product.inStock) return <Tag label="Out of stock" />;
 
   const label = `Add ${product.name}`;
-  const control = { ref: takeFocus, icon: Plus, variant: 'wash', onPress: add } as const;
+  const control = {
+    ref: takeFocus,
+    tapId: plusTapId(product.name),
+    icon: Plus,
+    variant: 'wash',
+    onPress: add,
+  } as const;
   return compact ? (
     <IconButton {...control} label={label} />
   ) : (

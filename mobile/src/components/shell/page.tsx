@@ -44,7 +44,7 @@ export function Page({
     <KeyboardAvoidingView behavior="padding" style={{ flex: 1, backgroundColor: page }}>
       <TopBar offlineHint={offlineHint}>
         {back !== false && (
-          <IconButton icon={ChevronLeft} label="Back" onPress={() => goBack(back)} />
+          <IconButton icon={ChevronLeft} label="Back" tapId="back" onPress={() => goBack(back)} />
         )}
         {leading}
         <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-2 p-1">

@@ -55,7 +55,13 @@ export function StoreShelves({ store, onSearch }: { store: Store; onSearch: () =
           pointerEvents="box-none"
           className="h-14 flex-row items-center justify-between gap-3 px-4"
         >
-          <IconButton variant={buttons} icon={ChevronLeft} label="Back" onPress={() => goBack()} />
+          <IconButton
+            variant={buttons}
+            icon={ChevronLeft}
+            label="Back"
+            tapId="back"
+            onPress={() => goBack()}
+          />
           {isPinned && (
             <Text variant="title" numberOfLines={1} aria-hidden className="flex-1">
               {store.name}

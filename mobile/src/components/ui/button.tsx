@@ -1,5 +1,6 @@
 import { clsx } from 'clsx';
 import type { LucideIcon } from 'lucide-react-native';
+import { useId } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 import type { ColorRole } from '@/theme/palette';
 import { shadows } from '@/theme/shadows';
@@ -54,6 +55,7 @@ export function Button({
   ...props
 }: ButtonProps) {
   const colors = useColors();
+  const id = useId();
   const isOff = Boolean(disabled) || Boolean(disabledReason);
   const isBare = variant === 'text' || variant === 'dangerText';
   const isLit = variant === 'main' && !isOff;
@@ -78,6 +80,8 @@ export function Button({
         className="min-h-11 min-w-11 justify-center rounded-full"
         disabled={isOff}
         aria-busy={busy}
+        // With other words it is another button to the customer.
+        tapId={id + label}
         // A busy button ignores presses but stays enabled, so that it keeps the keyboard's focus.
         onPress={busy ? undefined : onPress}
         {...props}

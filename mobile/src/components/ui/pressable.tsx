@@ -3,11 +3,20 @@ import { Pressable as NativePressable } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
 import { motion } from '@/theme/motion';
 import type { PressableProps } from './pressable-props';
+import { useTapGuard } from './use-tap-guard';
 
 const AnimatedPressable = Animated.createAnimatedComponent(NativePressable);
 
 /** Whatever can be tapped: it shrinks under the finger. A button, unless given another role. */
-export function Pressable({ style, onPressIn, onPressOut, ...props }: PressableProps) {
+export function Pressable({
+  style,
+  tapId,
+  onPress,
+  onPressIn,
+  onPressOut,
+  ...props
+}: PressableProps) {
+  const guarded = useTapGuard(tapId);
   const scale = useSharedValue(1);
   const pressed = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
 
@@ -16,6 +25,7 @@ export function Pressable({ style, onPressIn, onPressOut, ...props }: PressableP
       role="button"
       {...props}
       style={[style, pressed]}
+      onPress={guarded(onPress)}
       onPressIn={(event) => {
         scale.set(withSpring(0.97, motion.spring));
         onPressIn?.(event);

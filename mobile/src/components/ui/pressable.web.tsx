@@ -2,6 +2,7 @@ import { clsx } from 'clsx';
 import type { KeyboardEvent } from 'react';
 import { Pressable as NativePressable } from 'react-native';
 import type { PressableProps } from './pressable-props';
+import { useTapGuard } from './use-tap-guard';
 
 const ARROW_STEPS: Partial<Record<string, number>> = {
   ArrowLeft: -1,
@@ -30,12 +31,20 @@ function handleKey(event: KeyboardEvent<HTMLElement>) {
 }
 
 /** In a browser the press is a CSS transition, which costs a long list nothing. */
-export function Pressable({ className, role = 'button', ...props }: PressableProps) {
+export function Pressable({
+  className,
+  role = 'button',
+  tapId,
+  onPress,
+  ...props
+}: PressableProps) {
+  const guarded = useTapGuard(tapId);
   return (
     <NativePressable
       role={role}
       className={clsx('pressable', className)}
       {...(role !== 'button' && { onKeyDown: handleKey })}
+      onPress={guarded(onPress)}
       {...props}
     />
   );

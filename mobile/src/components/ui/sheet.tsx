@@ -17,6 +17,7 @@ import { IconButton } from './icon-button';
 import { SurfaceContext } from './surface';
 import { Text } from './text';
 import { useBrowserBack } from './use-browser-back';
+import { useTapGuard } from './use-tap-guard';
 
 const CLOSING_DRAG = 90;
 const CLOSING_SPEED = 900;
@@ -65,6 +66,7 @@ export function Sheet(props: SheetProps) {
 
 function SheetPanel({ visible, title, onClose, footer, children }: SheetProps) {
   const { scrim } = useColors();
+  const guarded = useTapGuard();
   const insets = useSafeAreaInsets();
   const travel = useWindowDimensions().height * 0.6;
   const shown = useSharedValue(0);
@@ -93,7 +95,7 @@ function SheetPanel({ visible, title, onClose, footer, children }: SheetProps) {
       <Animated.View
         style={[StyleSheet.absoluteFill, { backgroundColor: scrim }, fade]}
         onStartShouldSetResponder={() => true}
-        onResponderRelease={onClose}
+        onResponderRelease={guarded(onClose)}
       />
       <Animated.View style={[styles.panel, { marginTop: insets.top + 32 }, slide]}>
         <View

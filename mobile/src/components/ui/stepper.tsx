@@ -11,6 +11,9 @@ import { Text } from './text';
 
 const END = 'h-11 w-11 items-center justify-center rounded-full';
 
+/** For the control that a stepper replaces, whose next tap is meant for the plus. */
+export const plusTapId = (name: string) => `more ${name}`;
+
 interface StepperProps {
   /** What is counted, for the buttons' labels. */
   name: string;
@@ -57,6 +60,7 @@ export function Stepper({ name, value, max, onChange, variant = 'quiet', plusRef
       </Text>
       <Pressable
         ref={plusRef}
+        tapId={plusTapId(name)}
         aria-label={`One more ${name}`}
         className={END}
         disabled={isFull}
