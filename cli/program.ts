@@ -1,4 +1,5 @@
 import { Argument, Command } from 'commander';
+import type { DataOption } from './basics';
 import type { BackupOptions } from './commands/backup';
 import type { DemoOptions } from './commands/demo';
 import type { ImportCommandOptions, ImportKind } from './commands/import';
@@ -55,6 +56,17 @@ program
   .addOption(dataOption())
   .action(async (id: string, options: CancelOptions) =>
     (await import('./commands/orders')).cancelOrder(id, options),
+  );
+
+program
+  .command('accounts')
+  .description("step in on a customer's account")
+  .command('delete')
+  .description('delete accounts as their owners can, such as those that a restore brought back')
+  .argument('<id...>')
+  .addOption(dataOption())
+  .action(async (ids: string[], options: DataOption) =>
+    (await import('./commands/accounts')).deleteAccounts(ids, options),
   );
 
 program

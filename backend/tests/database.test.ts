@@ -1,8 +1,13 @@
 import { EventEmitter, once } from 'node:events';
 import { setTimeout as sleep } from 'node:timers/promises';
-import { expect, test } from 'vitest';
+import { expect, onTestFinished, test, vi } from 'vitest';
 import { takeNumbers } from '../src/lib/database/counter';
-import { serverForFile } from './support/server';
+import type { Transaction } from '../src/lib/database/database';
+import { isOutage } from '../src/lib/database/faults';
+import { openDatabase } from '../src/lib/database/open';
+import { postgresUrl } from './support/databases';
+import { addressAt } from './support/orders';
+import { refusalOf, serverForFile } from './support/server';
 
 const server = serverForFile();
 
@@ -70,4 +75,48 @@ test('a scan answers each of its reads, and fails with one that is wrong', async
     ),
   );
   expect((await failing).map(({ status }) => status)).toEqual(['rejected', 'rejected']);
+});
+
+test('a write that lost a race to a deletion is a 404, unless the account went', async () => {
+  const { db } = server.context;
+  const { id, api } = await server.customer();
+  const write = db.write.bind(db);
+  const writes = vi.spyOn(db, 'write');
+  onTestFinished(() => writes.mockRestore());
+  const statusWhen = async (lost: (tx: Transaction) => Promise<unknown>, before = () => {}) => {
+    writes.mockImplementationOnce(() => Promise.resolve(before()).then(() => write(lost)));
+    return (await refusalOf(api.addAddress({ body: addressAt(1) }))).status;
+  };
+  const addToWhatWent = (tx: Transaction) =>
+    tx.agentPosition.create({ data: { orderId: 'gone', lat: 0, lng: 0, atMs: 0 } });
+  const changeWhatWent = (tx: Transaction) =>
+    tx.address.update({ where: { id: 'gone' }, data: { label: 'Work' } });
+  const deleteAccount = () => write((tx) => tx.user.delete({ where: { id } }));
+
+  expect(await statusWhen(addToWhatWent)).toBe(404);
+  expect(await statusWhen(changeWhatWent)).toBe(404);
+  expect(await statusWhen(addToWhatWent, deleteAccount)).toBe(401);
+});
+
+test('an error is an outage by its code, whatever text it quotes', async () => {
+  const { read } = server.context.db;
+  const mistake = await read.$queryRaw`SELECT * FROM "ECONNREFUSED database is locked"`.catch(
+    (error) => error,
+  );
+  const readOnly = await read.fact.create({ data: { name: 'x', value: '' } }).catch((e) => e);
+  expect([isOutage(mistake), isOutage(readOnly)]).toEqual([false, true]);
+});
+
+test.runIf(postgresUrl)("options in the URL apply beside the server's own", async () => {
+  const url = new URL(server.place.databaseUrl);
+  url.searchParams.set('options', '-c work_mem=5MB');
+  const db = await openDatabase({ ...server.place, databaseUrl: url.href });
+  onTestFinished(() => db.close());
+  const shown = `SELECT current_setting('work_mem') AS memory, current_setting('lock_timeout') AS wait,
+    current_setting('transaction_read_only') AS frozen`;
+
+  expect(await db.select(shown)).toEqual([{ memory: '5MB', wait: '7s', frozen: 'on' }]);
+  expect(await db.write((tx) => tx.$queryRawUnsafe(shown))).toEqual([
+    { memory: '5MB', wait: '7s', frozen: 'off' },
+  ]);
 });

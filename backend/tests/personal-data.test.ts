@@ -1,5 +1,19 @@
-import { expect, test } from 'vitest';
-import { addShop, addShopper, at, basket, connectSocket, shopForFile } from './support/orders';
+import { readdirSync, readFileSync } from 'node:fs';
+import { join } from 'node:path';
+import Sqlite from 'better-sqlite3';
+import { expect, onTestFinished, test, vi } from 'vitest';
+import { sqliteFile } from '../src/lib/database/sqlite';
+import { postgresUrl } from './support/databases';
+import {
+  addressAt,
+  addShop,
+  addShopper,
+  at,
+  basket,
+  connectSocket,
+  shopForFile,
+  uploadPhoto,
+} from './support/orders';
 import { addSeasonedCustomer } from './support/seasoned-customer';
 import { refusalOf } from './support/server';
 import { readAllTables } from './support/tables';
@@ -68,4 +82,73 @@ test('a refund that is owed still goes out after the account is gone', async () 
   server.passMinutes(2);
   await server.sweep();
   expect(gateway.ledger.balanceMinor()).toBe(balance - order.totalMinor);
+});
+
+test('the export holds each prescription photo itself', async () => {
+  const { api } = await server.customer();
+  const photo = await uploadPhoto(api);
+  const [{ image }] = (await api.exportMe()).prescriptions;
+  const opened = await fetch(image);
+  expect({
+    contentType: opened.headers.get('content-type'),
+    bytes: new Uint8Array(await opened.arrayBuffer()),
+  }).toEqual(await api.getPrescription(at(photo)));
+});
+
+const isInFiles = (text: string) =>
+  readdirSync(server.place.dataDir).some((name) =>
+    readFileSync(join(server.place.dataDir, name)).includes(text),
+  );
+
+test.skipIf(postgresUrl)("a deleted account is gone from SQLite's files at once", async () => {
+  const customer = await addSeasonedCustomer(server);
+  const street = 'Wrenfield Hollow';
+  await customer.api.addAddress({ body: { ...addressAt(2), line: street } });
+  const traces = ['Quillfeather', street, 'gate code is 7731', 'eczema cream'];
+  expect(traces.filter(isInFiles)).toEqual(traces);
+
+  await customer.api.deleteMe();
+  expect(traces.filter(isInFiles)).toEqual([]);
+});
+
+test.skipIf(postgresUrl)('or, if a backup was reading them, after the next sweep', async () => {
+  const { api } = await server.customer({ name: 'Ottoline Marchbanks' });
+  const backup = new Sqlite(sqliteFile(server.place.dataDir), { readonly: true });
+  backup.exec('BEGIN; SELECT * FROM "User"');
+  await api.deleteMe();
+  backup.exec('COMMIT').close();
+
+  await server.sweep();
+  expect(isInFiles('Marchbanks')).toBe(false);
+});
+
+test('the gateway is told of a deletion until it has heard, less and less often', async () => {
+  const told = vi.spyOn(server.context.ordering.gateway!, 'deleteCustomer');
+  onTestFinished(() => told.mockRestore());
+  const { id, api } = await server.customer();
+  const timesTold = () => told.mock.calls.filter(([customer]) => customer === id).length;
+  gateway.misbehave('down');
+  server.passMinutes(0);
+  await api.deleteMe();
+  for (let minute = 1; minute <= 8; minute += 1) {
+    server.passMinutes(1);
+    await server.sweep();
+  }
+  expect(timesTold()).toBe(5);
+
+  gateway.recover();
+  server.passMinutes(8);
+  await server.sweep();
+  expect(timesTold()).toBe(6);
+  expect(await everything()).not.toContain(id);
+});
+
+test('after 30 days of silence the last trace of an account goes all the same', async () => {
+  const { id, api } = await server.customer();
+  gateway.misbehave('down');
+  await api.deleteMe();
+  expect(await everything()).toContain(id);
+  server.passMinutes(31 * 24 * 60);
+  await server.sweep();
+  expect(await everything()).not.toContain(id);
 });

@@ -1,6 +1,6 @@
 import { APP_SCHEME, PROVIDERS } from '@home-delivery/core';
 import { startStandInSignIn } from '@home-delivery/demo/sign-in';
-import { afterAll, afterEach, describe, expect, test } from 'vitest';
+import { afterAll, afterEach, describe, expect, test, vi } from 'vitest';
 import { refusalOf, serverForFile } from './support/server';
 import { beginSignIn, deliver, redeem, signInByHint, signInThroughPage } from './support/sign-in';
 
@@ -96,6 +96,29 @@ test.each(['apple', 'facebook'])("deleting an account revokes %s's grant", async
   expect(again.isNew).toBe(true);
   expect((await server.apiWith(again.token).getMe()).name).toBe('Maya Lindqvist');
 });
+
+test.each(['apple', 'facebook'])(
+  'a revocation that %s missed is tried again, unless the person has come back',
+  async (provider) => {
+    const signIn = () => signInThroughPage(server.origin, provider, 'Returning customer');
+    async function deleteWhileDown({ token }: { token: string }) {
+      vi.spyOn(standIn.providers[provider], 'revoke').mockRejectedValueOnce(new Error('down'));
+      await server.apiWith(token).deleteMe();
+    }
+    async function isApprovedLater() {
+      server.passMinutes(2);
+      await server.sweep();
+      server.setTime();
+      return standIn.authority.approvals.has(`${provider}:returning`);
+    }
+
+    await deleteWhileDown(await signIn());
+    const again = await signIn();
+    expect(await isApprovedLater()).toBe(true);
+    await deleteWhileDown(again);
+    expect(await isApprovedLater()).toBe(false);
+  },
+);
 
 test('the same hint is the same person', async () => {
   expect((await signInByHint(server.origin, 'kim')).isNew).toBe(true);

@@ -1,6 +1,7 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import type { Context } from '../context';
 import { MINUTE, SECOND } from '../lib/time';
+import { findDueErasures, sendErasure } from '../services/accounts/owed-erasures';
 import { forgetExpiredSessions } from '../services/accounts/sessions';
 import { closeDeadSockets } from '../services/events/sockets';
 import { cancelUnansweredOrder, findUnansweredOrders } from '../services/orders/moves';
@@ -33,6 +34,8 @@ const CHORES: Record<string, [everyMs: number, work: Work]> = {
   'unanswered orders': [SECOND, forEachDue(findUnansweredOrders, cancelUnansweredOrder)],
   charges: [SECOND, forEachDue(findDueCharges, finishCharge)],
   refunds: [SECOND, forEachDue(findOwedRefunds, sendRefund)],
+  erasures: [10 * SECOND, forEachDue(findDueErasures, sendErasure)],
+  'write-ahead log': [10 * SECOND, async ({ db }) => db.emptyLog?.()],
   sockets: [30 * SECOND, closeDeadSockets],
   sessions: [10 * MINUTE, forgetExpiredSessions],
   photos: [10 * MINUTE, deleteUnusedPhotos],

@@ -2,8 +2,11 @@ import { STATUS_CODES } from 'node:http';
 import type { Socket } from 'node:net';
 import type { Problem } from '@home-delivery/core';
 import type { ConnectionError, FastifyError, FastifyReply, FastifyRequest } from 'fastify';
-import { isMissingParent, isOutage } from '../lib/database/faults';
-import { invalid, Refusal, unauthorized, unavailable } from '../lib/errors';
+import type { Basics } from '../context';
+import { isOutage, isRowGone } from '../lib/database/faults';
+import { invalid, notFound, Refusal, unavailable } from '../lib/errors';
+import { requireUser } from '../services/accounts/profile';
+import type { Caller } from './caller';
 
 const MAX_FIELD_ERRORS = 20;
 /** Some messages quote what was sent. */
@@ -26,10 +29,15 @@ function toRefusal(error: FastifyError): Refusal {
   if (error.statusCode && error.statusCode < 500) {
     return invalid('', error.message.slice(0, MAX_DETAIL_LENGTH));
   }
-  // The one row that can be deleted from under a write is the caller's own account.
-  if (isMissingParent(error)) return unauthorized();
   if (isOutage(error)) return unavailable();
   return new Refusal(500, 'internal', 'Something went wrong on our side. Try again.');
+}
+
+/** A write that lost a race to a deletion is a 404, unless it is the caller's account that went. */
+export async function refuseLostRace({ db }: Basics, caller: Caller | null, error: unknown) {
+  if (!isRowGone(error)) return;
+  if (caller && 'userId' in caller) await requireUser(db.read, caller.userId);
+  throw notFound('item');
 }
 
 function problemText({ status, code, message, members }: Refusal) {

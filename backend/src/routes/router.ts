@@ -12,6 +12,7 @@ import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import type { Context } from '../context';
 import { admission } from '../middleware/admission';
 import type { Caller, Callers } from '../middleware/caller';
+import { refuseLostRace } from '../middleware/problems';
 import { routeSchema } from './route-schema';
 
 declare module 'fastify' {
@@ -78,11 +79,14 @@ export function serveRoutes(app: FastifyInstance, context: Context, handlers: Ha
       async handler(request, reply) {
         const { params, query, headers, caller } = request;
         const body = route.upload ? (request.body ?? Buffer.alloc(0)) : request.body;
-        return send(
-          route,
-          reply,
-          await handle({ params, query, headers, body, request, ...caller }),
-        );
+        let result: unknown;
+        try {
+          result = await handle({ params, query, headers, body, request, ...caller });
+        } catch (error) {
+          await refuseLostRace(context, caller, error);
+          throw error;
+        }
+        return send(route, reply, result);
       },
     });
   }

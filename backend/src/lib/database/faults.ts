@@ -1,31 +1,52 @@
-import { inspect } from 'node:util';
+/** What the errors of Prisma, its adapters, the drivers and Node say of themselves. */
+interface Coded {
+  code?: unknown;
+  originalCode?: unknown;
+  kind?: unknown;
+  cause?: unknown;
+  meta?: { driverAdapterError?: unknown };
+}
 
-// Prisma wraps a driver's error at varying depths, so look through the whole of it.
-const mentions = (pattern: RegExp) => (error: unknown) =>
-  error instanceof Error &&
-  error.name !== 'Refusal' &&
-  pattern.test(inspect(error, { depth: 5, maxStringLength: 2000 }));
+/** The codes of an error and of each that it wraps. */
+function codesOf(error: unknown): string[] {
+  if (typeof error !== 'object' || error === null) return [];
+  const { code, originalCode, kind, cause, meta } = error as Coded;
+  const own = [code, originalCode, kind].filter((each) => typeof each === 'string');
+  return [...own, ...codesOf(meta?.driverAdapterError ?? cause)];
+}
 
-export const isLockedOut = mentions(/SQLITE_BUSY|database is locked/);
+/** By their beginnings, since SQLite and PostgreSQL both name a class of codes that way. */
+const hasCode =
+  (...beginnings: string[]) =>
+  (error: unknown) =>
+    codesOf(error).some((code) => beginnings.some((beginning) => code.startsWith(beginning)));
 
-export const isDeadlock = mentions(/deadlock detected|TransactionWriteConflict/);
+export const isLockedOut = hasCode('SQLITE_BUSY');
+export const isDeadlock = hasCode('TransactionWriteConflict');
+export const isDuplicate = hasCode('P2002');
 
-const OUTAGE_SIGNS = [
-  /SQLITE_(BUSY|FULL|IOERR|CANTOPEN|READONLY)|database is locked/,
-  /\bE(CONN(REFUSED|RESET)|PIPE|TIMEDOUT|(HOST|NET)UNREACH|NOTFOUND|AI_AGAIN)\b/,
-  /DatabaseNotReachable|ConnectionClosed|SocketTimeout|TooManyConnections/,
-  /Connection terminated|connection error|timeout exceeded/,
-  // Prisma gave up on a transaction that took too long.
-  /code: 'P2028'/,
+/** A write needed a row that has been deleted: its parent, or the very one that it was to change. */
+export const isRowGone = hasCode('ForeignKeyConstraintViolation', 'P2025');
+
+const hasOutageCode = hasCode(
+  ...['SQLITE_BUSY', 'SQLITE_FULL', 'SQLITE_IOERR', 'SQLITE_CANTOPEN', 'SQLITE_READONLY'],
   // PostgreSQL's classes for connections, resources, shutdowns and disks; a held lock; a standby.
-  /(originalCode|code): '(08|53|57|58|55P03|25006|25P03)/,
-];
+  ...['08', '53', '57', '58', '55P03', '25006', '25P03'],
+  ...['ECONN', 'EPIPE', 'ETIMEDOUT', 'EHOSTUNREACH', 'ENETUNREACH', 'ENOTFOUND', 'EAI_AGAIN'],
+  ...['DatabaseNotReachable', 'ConnectionClosed', 'SocketTimeout'],
+  // Prisma gave up on a transaction that took too long.
+  'P2028',
+);
+
+/** node-postgres gives these no code. */
+const LOST_CONNECTIONS = new Set([
+  'Connection terminated',
+  'Connection terminated unexpectedly',
+  'Connection terminated due to connection timeout',
+  'Client has encountered a connection error and is not queryable',
+  'timeout exceeded when trying to connect',
+]);
 
 /** The database is locked, full, restarting or out of reach: worth trying again later. */
-export const isOutage = mentions(new RegExp(OUTAGE_SIGNS.map(({ source }) => source).join('|')));
-
-const hasCode = (code: string) => (error: unknown) =>
-  error instanceof Error && 'code' in error && error.code === code;
-
-export const isDuplicate = hasCode('P2002');
-export const isMissingParent = hasCode('P2003');
+export const isOutage = (error: unknown) =>
+  hasOutageCode(error) || (error instanceof Error && LOST_CONNECTIONS.has(error.message));

@@ -37,9 +37,11 @@ function allowSilence({ connection: { stream } }: pg.PoolClient, milliseconds: n
 
 /** A pool whose queries fail, and don't hang, when the database is locked or stops answering. */
 function openQueryPool(url: string, max: number, setting: string) {
-  const options = `-c lock_timeout=${WAIT_TIMEOUT_MS} -c ${setting}`;
+  // Not as start-up options, which PgBouncer refuses and `?options=` in the URL would replace.
+  const verify: pg.PoolConfig['verify'] = (client, done) =>
+    client.query(`SET lock_timeout = ${WAIT_TIMEOUT_MS}; SET ${setting}`, done);
   // The driver's own `query_timeout` would put a connection back with its transaction still open.
-  return openPool(url, { max, options })
+  return openPool(url, { max, verify })
     .on('connect', ({ connection: { stream } }) => stream.on('timeout', () => stream.destroy()))
     .on('acquire', (client) => allowSilence(client, SILENCE_TIMEOUT_MS))
     .on('release', (_error, client) => allowSilence(client, 0));

@@ -17,11 +17,14 @@ const LOCK_WAIT_MS = 2000;
 const LOCK_RETRY_MS = 3;
 /** The system caches the file already, and any write empties a reader's own cache. */
 const SMALL_CACHE = 'cache_size = -2000';
+/** What is deleted, or copied by a migration, must not stay readable in the file's free pages. */
+const OVERWRITE_DELETED = 'secure_delete = ON';
 
 async function prepare(file: string) {
   const connection = new Sqlite(file, { timeout: 30_000 });
   try {
     connection.pragma('journal_mode = WAL');
+    connection.pragma(OVERWRITE_DELETED);
     connection.exec('BEGIN IMMEDIATE');
     await migrate('sqlite', {
       execQuery: (sql) => {
@@ -48,8 +51,7 @@ export async function openSqlite(dataDir: string): Promise<Database> {
   // The driver waits for a lock synchronously, which would stall every request. We wait instead.
   const writer = clientOn({ url, timeout: 0 });
   await writer.$executeRaw`PRAGMA synchronous = FULL`;
-  // What an account's deletion removes must not stay readable in the file's free pages.
-  await writer.$queryRaw`PRAGMA secure_delete = ON`;
+  await writer.$queryRawUnsafe(`PRAGMA ${OVERWRITE_DELETED}`);
   const read = clientOn({ url, readonly: true });
   await read.$executeRawUnsafe(`PRAGMA ${SMALL_CACHE}`);
   const direct = new Sqlite(url, { readonly: true });
@@ -87,6 +89,9 @@ export async function openSqlite(dataDir: string): Promise<Database> {
     async write(work) {
       const giveUpAt = performance.now() + LOCK_WAIT_MS;
       return runEffects(await oneAtATime(() => transactWhenFree(work, giveUpAt)));
+    },
+    async emptyLog() {
+      await oneAtATime(() => writer.$queryRaw`PRAGMA wal_checkpoint(TRUNCATE)`);
     },
     pool: null,
     async close() {

@@ -2,8 +2,9 @@ import type { Context } from '../../context';
 import { conflict } from '../../lib/errors';
 import { anonymiseOrders, exportOrders, isCustomerBusy } from '../orders/personal-data';
 import { lockCustomer } from './lock';
+import { oweErasures, sendErasure } from './owed-erasures';
 import { requireUser, toUser } from './profile';
-import { endSessions } from './sessions';
+import { endSessions, type SessionEnder } from './sessions';
 
 /** Everything held about a customer, apart from secrets such as tokens. */
 export async function exportAccount(context: Context, userId: string) {
@@ -24,9 +25,10 @@ export async function exportAccount(context: Context, userId: string) {
   };
 }
 
-export async function deleteAccount(context: Context, userId: string) {
-  const { db, clock, providers, log } = context;
-  const user = await db.write(async (tx) => {
+/** Removes all that we hold, and returns what is owed to those outside who hold something too. */
+export async function eraseAccount(context: SessionEnder, userId: string) {
+  const { db, clock, log } = context;
+  const owed = await db.write(async (tx) => {
     await lockCustomer(tx, userId);
     await requireUser(tx, userId);
     if (await isCustomerBusy(tx, userId, clock())) {
@@ -38,12 +40,16 @@ export async function deleteAccount(context: Context, userId: string) {
     await anonymiseOrders(tx, userId);
     await endSessions(context, tx, { userId });
     // Addresses, searches and sign-ins under way go with the row.
-    return tx.user.delete({ where: { id: userId } });
+    return oweErasures(tx, await tx.user.delete({ where: { id: userId } }), clock());
   });
+  // A restore brings the account back, and this line is how the operator knows to repeat this.
+  log.info({ accountId: userId }, 'deleted an account');
+  await db.emptyLog?.().catch((err: unknown) => log.warn({ err }, "could not empty SQLite's log"));
+  return owed;
+}
 
-  // The account goes whether or not its provider can be reached.
-  const identity = { providerUserId: user.providerUserId, grant: user.providerGrant ?? undefined };
-  await providers[user.authProvider]?.revoke?.(identity).catch((err: unknown) => {
-    log.warn({ err, provider: user.authProvider }, 'could not revoke a sign-in grant');
-  });
+/** The account goes whether or not anyone outside can be told. The sweep does what is left. */
+export async function deleteAccount(context: Context, userId: string) {
+  const owed = await eraseAccount(context, userId);
+  await Promise.allSettled(owed.map((erasure) => sendErasure(context, erasure)));
 }

@@ -84,18 +84,21 @@ export function requireSessionAfresh(context: Context, token: string) {
   return requireSession(context, token);
 }
 
+/** A server, or a command in another process, whose work the servers notice by themselves. */
+export type SessionEnder = Basics & Partial<Pick<Context, 'sessions'>>;
+
 /** Ends one of the customer's sessions, or all of them. Returns how many there were. */
 export async function endSessions(
-  { sessions }: Context,
+  { sessions }: SessionEnder,
   tx: Transaction,
   where: { userId: string; id?: string },
 ) {
   const ending = await tx.session.findMany({ where, select: { id: true, tokenHash: true } });
   await tx.session.deleteMany({ where });
   tx.afterCommit(() => {
-    for (const { tokenHash } of ending) sessions.byTokenHash.delete(tokenHash);
+    for (const { tokenHash } of ending) sessions?.byTokenHash.delete(tokenHash);
     if (ending.length > 0)
-      sessions.events.emit(
+      sessions?.events.emit(
         'ended',
         ending.map(({ id }) => id),
       );

@@ -14,6 +14,8 @@ import type { Transaction } from '../../lib/database/database';
 import { invalid, notFound, unauthorized } from '../../lib/errors';
 import { newId, newSecret, sha256 } from '../../lib/ids';
 import { later, MINUTE } from '../../lib/time';
+import { lockCustomer } from './lock';
+import { requireUser } from './profile';
 import { startSession } from './sessions';
 
 const TIME_AT_PROVIDER = 15 * MINUTE;
@@ -128,6 +130,8 @@ export async function finishSignIn(
   if (!userId || signIn.appChallenge !== sha256(verifier)) throw unauthorized(FAILED);
 
   return context.db.write(async (tx) => {
+    await lockCustomer(tx, userId);
+    await requireUser(tx, userId);
     const first = await tx.user.updateMany({
       where: { id: userId, hasSignedIn: false },
       data: { hasSignedIn: true },

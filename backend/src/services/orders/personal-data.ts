@@ -1,3 +1,4 @@
+import { setImmediate as yieldToRequests } from 'node:timers/promises';
 import { HANDOVER, readAllPages } from '@home-delivery/core';
 import type { Context } from '../../context';
 import type { Reader, Transaction } from '../../lib/database/database';
@@ -49,12 +50,30 @@ export async function anonymiseOrders(tx: Transaction, userId: string) {
   await tx.orderEvent.updateMany({ where, data: { userId: null, notice: null } });
 }
 
+/** One at a time, since each is large. A browser opens `image` as it is. */
+async function exportPhotos(read: Reader, userId: string) {
+  const photos = await read.photo.findMany({
+    where: { userId },
+    orderBy: { createdAt: 'asc' },
+    select: { id: true, createdAt: true },
+  });
+  const exported = [];
+  for (const { id, createdAt } of photos) {
+    const photo = await read.photo.findUnique({ where: { id }, select: { bytes: true } });
+    if (!photo) continue;
+    const image = `data:image/jpeg;base64,${Buffer.from(photo.bytes).toString('base64')}`;
+    exported.push({ id, createdAt, url: photoUrl(id), image });
+    await yieldToRequests();
+  }
+  return exported;
+}
+
 /** All that buying has stored about a customer. */
 export async function exportOrders(context: Context, userId: string) {
   const { read } = context.db;
   const where = { userId };
   const orderBy = { createdAt: 'asc' } as const;
-  const [checkouts, orders, messages, reviews, photos, notifications] = await Promise.all([
+  const [checkouts, orders, messages, reviews, prescriptions, notifications] = await Promise.all([
     read.checkoutGroup.findMany({
       where,
       orderBy,
@@ -71,7 +90,7 @@ export async function exportOrders(context: Context, userId: string) {
     readAllPages((query) => listOrders(context, userId, query)),
     read.message.findMany({ where: { order: where }, orderBy }),
     read.review.findMany({ where, orderBy }),
-    read.photo.findMany({ where, orderBy, select: { id: true, createdAt: true } }),
+    exportPhotos(read, userId),
     readAllPages((query) => listNotifications(context, userId, query)),
   ]);
   return {
@@ -79,7 +98,7 @@ export async function exportOrders(context: Context, userId: string) {
     orders,
     messages: messages.map(toMessage),
     reviews: reviews.map(toReview),
-    prescriptions: photos.map((photo) => ({ ...photo, url: photoUrl(photo.id) })),
+    prescriptions,
     notifications,
   };
 }

@@ -1,0 +1,20 @@
+import { Refusal } from '@home-delivery/backend/lib/errors';
+import { eraseAccount } from '@home-delivery/backend/services/accounts/personal-data';
+import { type DataOption, withBasics } from '../basics';
+
+/** Goes on past an account that is gone or busy, so that one list can be given again and again. */
+export const deleteAccounts = (ids: string[], options: DataOption) =>
+  withBasics(options, async (basics) => {
+    for (const id of ids) {
+      try {
+        await eraseAccount(basics, id);
+        console.log(`Deleted ${id}.`);
+      } catch (error) {
+        if (!(error instanceof Refusal)) throw error;
+        if (error.code === 'account_busy') {
+          console.error(`${id} has an order or a payment open. Settle or cancel that first.`);
+          process.exitCode = 1;
+        } else console.log(`There is no account ${id}.`);
+      }
+    }
+  });
