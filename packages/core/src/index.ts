@@ -21,6 +21,7 @@ export * from './rules/fulfilment';
 export * from './rules/geo';
 export * from './rules/money';
 export * from './rules/order-status';
+export * from './rules/pasted-text';
 export * from './rules/pickup-code';
 export * from './rules/pricing';
 export * from './rules/time';

@@ -1,21 +1,28 @@
 import { z } from 'zod';
+import { cleanCode, cleanText } from '../rules/pasted-text';
 
 /** NUL and half a surrogate pair: PostgreSQL refuses or mangles them, where SQLite would not. */
 const STORABLE = /^[^\0\uD800-\uDFFF]*$/u;
 
-/** Text that people type: trimmed, possibly empty. */
+/** Text that people type: cleaned, possibly empty. */
 export const text = (max: number) =>
   z
     .string()
-    .trim()
+    .overwrite(cleanText)
     .max(max, { error: `Use at most ${max} characters`, abort: true })
     .regex(STORABLE, 'Remove the unreadable character');
 
 export const requiredText = (max: number, whenEmpty = 'Fill this in') =>
   text(max).min(1, whenEmpty);
 
+/** A phone number or a postal code. */
+export const codeText = (max: number) => text(max).overwrite(cleanCode);
+
+export const calendarDay = z.string().overwrite(cleanCode).check(z.iso.date('That date does not exist'));
+
 export const id = z
   .string()
+  .overwrite(cleanCode)
   .regex(/^[A-Za-z0-9._-]{1,64}$/, 'Use 1 to 64 of A-Z, a-z, 0-9, dot, underscore and hyphen');
 export const idParams = z.object({ id });
 
