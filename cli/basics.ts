@@ -1,8 +1,10 @@
 import { existsSync } from 'node:fs';
 import type { Basics } from '@home-delivery/backend/context';
 import { openDatabase } from '@home-delivery/backend/lib/database/open';
+import { OperatorError } from '@home-delivery/backend/lib/errors';
 import { createLog } from '@home-delivery/backend/lib/log';
 import { readSettings, type SettingName, type Settings } from '@home-delivery/backend/lib/settings';
+import { hasOwnHolidays } from '@home-delivery/backend/services/hours/holidays';
 
 export interface DataOption {
   data: string;
@@ -11,7 +13,14 @@ export interface DataOption {
 /** Settings from the environment, and then from `.env` in the current folder. */
 export function operatorSettings(required: SettingName[] = []) {
   if (existsSync('.env')) process.loadEnvFile();
-  return readSettings(process.env, required);
+  const settings = readSettings(process.env, required);
+  const { country, state } = settings.region;
+  if (state && !hasOwnHolidays(settings.region, new Date())) {
+    throw new OperatorError(
+      `REGION_STATE: no holidays are known for "${state}" in ${country}. Give its ISO 3166-2 code, such as US-CA or GB-SCT, or leave it unset.`,
+    );
+  }
+  return settings;
 }
 
 export async function openBasics(settings: Settings, { data }: DataOption): Promise<Basics> {

@@ -11,6 +11,7 @@ export function readDemoSettings(env: RawSettings, standInGateway: RawSettings) 
   };
   const settings = readSettings({
     LOG_LEVEL: 'warn',
+    MINIMUM_AGE: '18',
     ...given,
     ...(!given.PAYMENT_GATEWAY_URL && standInGateway),
     STORE_SYSTEM_KEY: keys.store,

@@ -1,17 +1,22 @@
 import { readFileSync } from 'node:fs';
-import { describe, expect, test, vi } from 'vitest';
+import { beforeAll, describe, expect, test, vi } from 'vitest';
+import { doubtAboutHours } from '../src/services/hours/doubts';
+import { hasOwnHolidays } from '../src/services/hours/holidays';
 import { openingOf, openIntervals } from '../src/services/hours/timetable';
 import { isReadableHours } from '../src/services/hours/wall-clock';
 import { isTimeZone, localDate, startOfLocalDay } from '../src/services/hours/zones';
 import { hasRealData, realData } from './support/real-data';
 
-const opening = (hours, at, timeZone = 'UTC', country = 'US') =>
-  openingOf({ hours, timeZone, paused: false }, { country }, new Date(at));
+const opening = (hours, at, timeZone = 'UTC', country = 'US', state?: string) =>
+  openingOf({ hours, timeZone, paused: false }, { country, state }, new Date(at));
 
 const intervals = (hours, timeZone, from, to) =>
   openIntervals({ hours, timeZone }, { country: 'US' }, Date.parse(from), Date.parse(to)).map(
     (open) => [open.from, open.to].map((at) => new Date(at).toISOString().slice(5, 16)).join(' '),
   );
+
+// The parser prints a complaint about each kind of holiday that it doesn't know.
+beforeAll(() => void vi.spyOn(console, 'error').mockReturnValue());
 
 describe('opening hours', () => {
   // 4 January 2027 is a Monday.
@@ -64,17 +69,112 @@ describe('opening hours', () => {
   });
 
   test("holiday rules are left out in a country whose holidays aren't known", () => {
-    const quiet = vi.spyOn(console, 'error').mockReturnValue();
     const hours = 'Mo-Sa 10:00-18:00; Su,PH 12:00-14:00; PH off';
     expect(opening(hours, '2027-01-04T11:00Z', 'UTC', 'IN').isOpen).toBe(true);
     expect(opening(hours, '2027-01-10T13:00Z', 'UTC', 'IN').isOpen).toBe(true);
-    quiet.mockRestore();
   });
 
   test.skipIf(!hasRealData)("nearly all of Helsinki's real hours can be read", () => {
     const lines = readFileSync(realData('helsinki/opening_hours.txt'), 'utf8').trim().split('\n');
     const readable = lines.filter((hours) => isReadableHours(hours, { country: 'FI' }));
     expect(readable.length / lines.length).toBeGreaterThan(0.97);
+  });
+});
+
+describe('hours as shopkeepers type them', () => {
+  const doubt = (hours) => doubtAboutHours(hours, { country: 'US' });
+
+  test.each([
+    ['9am-5:30pm', '09:00', '17:30'],
+    ['Mon to Fri 9 a.m. to 5.30 p.m.', '09:00', '17:30'],
+    ['Mon–Fri: 9:00 AM – 5:00 PM', '09:00', '17:00'],
+    ['Sun closed\nMon-Fri 9a-5p\nSat 10am-2pm', '09:00', '17:00'],
+    ['9-5pm', '09:00', '17:00'],
+    ['12-3pm', '12:00', '15:00'],
+    ['12:30am-noon', '00:30', '12:00'],
+    ['Mo-Fr 9-17; Sa 9-12; Feb 1-5 off; bank holidays closed', '09:00', '17:00'],
+    ['Mo-Su 09:00-17:00; Jan-Mar Mo-Su 10:00-16:00', '10:00', '16:00'],
+  ])('%j opens from %s to %s on a Monday', (hours, from, to) => {
+    expect(doubt(hours)).toBeNull();
+    expect(intervals(hours, 'UTC', '2027-01-04', '2027-01-05')).toEqual([
+      `01-04T${from} 01-04T${to}`,
+    ]);
+  });
+
+  test.each([
+    'Mo-Su 10:00-05:30',
+    '22:00-2:00',
+    'Su-Th 15-00; Fr-Sa 15-02',
+    '11am-2am',
+    '5pm-2',
+    '11-midnight',
+    'Mo-Su 11:00-14:00, Mo-Su 17:00-22:00',
+    'Mo 09:00-17:00; Mo 12:00-14:00 off',
+    'Mo 00:00-24:00; Tu 00:00-24:00',
+    '24/7; PH off',
+    'off',
+  ])('%j is not doubted', (hours) => {
+    expect(doubt(hours)).toBeNull();
+  });
+
+  test.each([
+    ['Mon-Sat 9:00-5:30', '"9:00-5:30" could mean two things. Write 09:00-17:30 or 09:00-05:30'],
+    ['Mo-Fr 9-5', '09:00-17:00'],
+    ['Mon-Sun 11-2, 5-10', '11:00-14:00'],
+    ['Tu-Su 5-10', '17:00-22:00'],
+    ['5-10pm', '17:00-22:00'],
+    ['9am-5', '09:00-17:00'],
+    ['9am-11', '09:00-23:00'],
+    ['Daily 7 to 11', '07:00-23:00'],
+    ['11:00-10:00', '11:00-22:00 or the times with am and pm'],
+    ['Mo-Su 11:00-14:00; Mo-Su 17:00-22:00', '"Mo-Su 11:00-14:00" is cancelled'],
+    ['Mo-Fr 11:00-14:00; Mo-Th 17:00-22:00; Fr 17:00-02:00', '"Mo-Fr 11:00-14:00" is cancelled'],
+    ['PH off; Mo-Su 09:00-17:00', '"PH off" is cancelled'],
+    ['Mo-Fr 08:00-19:00 Sa 09:00-15:00', 'semicolon'],
+    ['9-17 closed Sunday', 'semicolon'],
+    ['Mo-Fr', 'Give each rule its times'],
+  ])('%j is doubted: %s', (hours, advice) => {
+    expect(doubt(hours)).toContain(advice);
+  });
+
+  test('doubted hours that are already stored are read as they were', () => {
+    expect(opening('Mo-Fr 9-5', '2027-01-05T03:00Z').isOpen).toBe(true);
+  });
+
+  test.skipIf(!hasRealData)("few of Helsinki's are doubted, and none for a late night", () => {
+    const lines = readFileSync(realData('helsinki/opening_hours.txt'), 'utf8').trim().split('\n');
+    const doubts = lines.flatMap((hours) => doubtAboutHours(hours, { country: 'FI' }) ?? []);
+    expect(doubts.length / lines.length).toBeLessThan(0.04);
+    const ranges = doubts.flatMap((text) => /^"(.+)" could mean/.exec(text)?.[1] ?? []);
+    expect(ranges).toEqual(['12:00-10:00', '7:00-8:00']);
+  });
+});
+
+describe('public holidays', () => {
+  const SHOP = 'Mo-Sa 08:00-20:00; PH off';
+  const WITH_SCHOOL = 'Mo-Sa 08:00-20:00; SH Mo-Sa 10:00-16:00; PH off';
+  test.each([
+    ['GB', undefined, SHOP, '2027-01-01T12:00Z', false],
+    ['GB', undefined, SHOP, '2027-03-29T12:00Z', true],
+    ['GB', 'ENG', SHOP, '2027-03-29T12:00Z', false],
+    ['GB', 'Scotland', SHOP, '2027-11-30T12:00Z', false],
+    ['GB', undefined, SHOP, '2027-11-30T12:00Z', true],
+    ['GB', undefined, 'Mo-Sa 08:00-17:00; PH 10:00-22:00', '2027-03-29T21:00Z', false],
+    ['GB', undefined, 'Mo-Su 18:00-02:00; PH off', '2027-03-30T01:00Z', true],
+    ['GB', undefined, WITH_SCHOOL, '2027-01-01T12:00Z', false],
+    ['DE', undefined, WITH_SCHOOL, '2027-01-01T12:00Z', false],
+    ['DE', undefined, WITH_SCHOOL, '2027-01-06T12:00Z', true],
+    ['DE', 'DE-BY', WITH_SCHOOL, '2027-01-06T12:00Z', false],
+    ['DE', 'Bayern', WITH_SCHOOL, '2027-01-04T09:00Z', false],
+  ])('in %s, %s: %s at %s is open: %s', (country, state, hours, at, isOpen) => {
+    expect(opening(hours, at, 'UTC', country, state).isOpen).toBe(isOpen);
+    expect(doubtAboutHours(hours, { country, state })).toBeNull();
+  });
+
+  test('a misspelt state has none', () => {
+    const has = (country, state) => hasOwnHolidays({ country, state }, new Date('2027-01-01'));
+    expect([has('DE', 'BY'), has('GB', 'Wales')]).toEqual([true, true]);
+    expect([has('DE', 'Bayren'), has('GB', 'Whales')]).toEqual([false, false]);
   });
 });
 

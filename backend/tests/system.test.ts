@@ -1,7 +1,10 @@
 import { expect, test } from 'vitest';
+import { readSettings } from '../src/lib/settings';
 import { serverForFile } from './support/server';
 
-const server = serverForFile({ settings: { REGION_COUNTRY: 'jp', REGION_CURRENCY: 'JPY' } });
+const server = serverForFile({
+  settings: { REGION_COUNTRY: 'jp', REGION_CURRENCY: 'JPY', MINIMUM_AGE: undefined },
+});
 
 test('health and the region are open to anyone', async () => {
   expect(await server.stranger.getHealth()).toEqual({ status: 'ok' });
@@ -9,9 +12,14 @@ test('health and the region are open to anyone', async () => {
     country: 'JP',
     currency: 'JPY',
     currencyDigits: 0,
-    minimumAge: 18,
+    minimumAge: 20,
     providers: [],
   });
+});
+
+test("the minimum age is the country's drinking age, unless it is set", () => {
+  const ageWith = (given) => readSettings(given).region.minimumAge;
+  expect([{}, { REGION_COUNTRY: 'FI' }, { MINIMUM_AGE: '18' }].map(ageWith)).toEqual([21, 18, 18]);
 });
 
 test('the API describes itself at /docs', async () => {

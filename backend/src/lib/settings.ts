@@ -1,8 +1,9 @@
 import { createPrivateKey } from 'node:crypto';
-import { HANDOVER_RULES, type Region } from '@home-delivery/core';
+import { cleanText, HANDOVER_RULES, type Region } from '@home-delivery/core';
 import { code as currencyByCode } from 'currency-codes';
 import { isSupportedCountry } from 'libphonenumber-js/min';
 import { z } from 'zod';
+import { legalDrinkingAge } from './drinking-age';
 import { OperatorError } from './errors';
 
 export const isLoopback = (url: string) =>
@@ -85,12 +86,13 @@ const environmentSchema = z.object({
     .toUpperCase()
     .refine(isSupportedCountry, 'must be a two-letter country code, such as US')
     .default('US'),
+  REGION_STATE: optional,
   REGION_CURRENCY: z
     .string()
     .toUpperCase()
     .refine(currencyByCode, 'must be an ISO 4217 code, such as USD')
     .default('USD'),
-  MINIMUM_AGE: whole(1, 100).default(18),
+  MINIMUM_AGE: whole(1, 100).optional(),
   FEE_BASE_MINOR: whole(0, 10_000_000).default(190),
   FEE_PER_KM_MINOR: whole(0, 1_000_000).default(100),
   TAKEAWAY_RADIUS_KM: number(0, 1000).default(15),
@@ -101,7 +103,7 @@ const environmentSchema = z.object({
 
 type Environment = z.output<typeof environmentSchema>;
 export type SettingName = keyof Environment;
-export type Settings = Environment & { region: Region };
+export type Settings = Environment & { region: Region & { state?: string } };
 export type RawSettings = Record<string, string | undefined>;
 
 /** Each of these services needs all of its settings, or none. */
@@ -129,7 +131,7 @@ function* mistakesBetween(given: RawSettings, required: SettingName[]) {
 /** Checks the environment's settings, naming every mistake at once. An empty one is unset. */
 export function readSettings(raw: RawSettings, required: SettingName[] = []): Settings {
   const given = Object.fromEntries(
-    Object.entries(raw).map(([name, value]) => [name, value?.trim() ? value.trim() : undefined]),
+    Object.entries(raw).map(([name, value]) => [name, cleanText(value ?? '') || undefined]),
   );
   const { data, error } = environmentSchema.safeParse(given);
   const mistakes = [
@@ -143,9 +145,10 @@ export function readSettings(raw: RawSettings, required: SettingName[] = []): Se
     ...data,
     region: {
       country: data.REGION_COUNTRY,
+      state: data.REGION_STATE,
       currency: data.REGION_CURRENCY,
       currencyDigits: currencyByCode(data.REGION_CURRENCY)?.digits ?? 2,
-      minimumAge: data.MINIMUM_AGE,
+      minimumAge: data.MINIMUM_AGE ?? legalDrinkingAge(data.REGION_COUNTRY),
       feeBaseMinor: data.FEE_BASE_MINOR,
       feePerKmMinor: data.FEE_PER_KM_MINOR,
       takeawayRadiusKm: data.TAKEAWAY_RADIUS_KM,

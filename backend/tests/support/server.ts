@@ -18,6 +18,7 @@ export const testSettings = {
   STORE_SYSTEM_KEY: STORE_KEY,
   DELIVERY_SYSTEM_KEY: DELIVERY_KEY,
   RATE_LIMIT_PER_MINUTE: '1000000',
+  MINIMUM_AGE: '18',
   LOG_LEVEL: 'error',
 };
 

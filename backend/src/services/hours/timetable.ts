@@ -81,7 +81,7 @@ const timetables = new LRUCache<string, Timetable>({ max: 50_000 });
 /** Stores with the same hours in the same zone share one. A paused store's is never open. */
 export function timetableOf(store: Schedule & { paused: boolean }, region: HolidayRegion) {
   const schedule = { hours: store.paused ? 'off' : store.hours, timeZone: store.timeZone };
-  const key = `${region.country} ${schedule.timeZone} ${schedule.hours}`;
+  const key = `${region.country} ${region.state ?? ''} ${schedule.timeZone} ${schedule.hours}`;
   let timetable = timetables.get(key);
   if (!timetable) timetables.set(key, (timetable = new Timetable(schedule, region)));
   return timetable;

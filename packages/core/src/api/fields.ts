@@ -18,7 +18,10 @@ export const requiredText = (max: number, whenEmpty = 'Fill this in') =>
 /** A phone number or a postal code. */
 export const codeText = (max: number) => text(max).overwrite(cleanCode);
 
-export const calendarDay = z.string().overwrite(cleanCode).check(z.iso.date('That date does not exist'));
+export const calendarDay = z
+  .string()
+  .overwrite(cleanCode)
+  .check(z.iso.date('That date does not exist'));
 
 export const id = z
   .string()
