@@ -13,6 +13,8 @@ model User {
   name             String
   phone            String       @default("")
   dateOfBirth      String?
+  /// When a date that had been given was last changed. The first one is no change.
+  birthDateChangedAt DateTime?
   defaultAddressId String?
   /// False between the provider's first answer and the app's first session.
   hasSignedIn      Boolean      @default(false)
