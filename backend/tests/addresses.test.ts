@@ -1,5 +1,7 @@
-import { MAX_ADDRESSES } from '@home-delivery/core';
+import { randomUUID } from 'node:crypto';
+import { HANDOVER, MAX_ADDRESSES } from '@home-delivery/core';
 import { expect, test } from 'vitest';
+import { addShop, addShopper, basket, connectSocket, outcomeOf } from './support/orders';
 import { refusalOf, serverForFile } from './support/server';
 
 const server = serverForFile();
@@ -38,6 +40,62 @@ test('an edit replaces the address and keeps its id', async () => {
   expect(await saved(maya)).toMatchObject([
     { id, line: '7 Rue de l’Église 🏠', notes: body.notes },
   ]);
+});
+
+test('a change leaves the fields that it does not name', async () => {
+  const maya = await server.customer();
+  const address = await save(maya, { notes: 'Ring twice' });
+  const change = (body) => maya.api.changeAddress({ params: address, body });
+
+  expect(await change({})).toEqual(address);
+  await Promise.all([change({ label: 'Flat' }), change({ line: '50 Alder Street' })]);
+  expect(await saved(maya)).toEqual([{ ...address, label: 'Flat', line: '50 Alder Street' }]);
+});
+
+test('a save that is repeated under its key leaves one address, with the latest input', async () => {
+  const [maya, noor] = [await server.customer(), await server.customer()];
+  const id = randomUUID();
+  const saveOnce = ({ api }, changes = {}) =>
+    api.addAddress({ headers: { 'idempotency-key': id }, body: { ...home, ...changes } });
+
+  await Promise.all([saveOnce(maya), saveOnce(maya), saveOnce(maya)]);
+  const last = await saveOnce(maya, { notes: 'Ring twice' });
+  expect(await outcomeOf(saveOnce(noor, { line: '1 Other Road' }))).toBe('idempotency_key_reused');
+
+  expect(last).toEqual({ ...home, notes: 'Ring twice', id, userId: maya.id });
+  expect(await saved(maya)).toEqual([last]);
+  expect(await saved(noor)).toEqual([]);
+});
+
+test("each change to the profile or an address is told to that customer's devices alone", async () => {
+  const [maya, noor] = [await server.customer(), await server.customer()];
+  const mayas = await connectSocket(server, maya.token);
+  const noors = await connectSocket(server, noor.token);
+
+  const params = await save(maya);
+  await maya.api.changeAddress({ params, body: { label: 'Flat' } });
+  await maya.api.updateMe({ body: { name: 'Maya Lind' } });
+  await maya.api.deleteAddress({ params });
+
+  await expect.poll(() => mayas.heard('account:changed')).toHaveLength(4);
+  expect(noors.heard('account:changed')).toEqual([]);
+});
+
+test('an order goes only to the address that the customer was shown', async () => {
+  const [shop, maya] = [await addShop(server), await addShopper(server)];
+  const change = (body) => maya.api.changeAddress({ params: maya.address, body });
+  const pay = (expectedAddress, key?: string) =>
+    maya.pay([basket(shop)], { paymentMethodId: HANDOVER, expectedAddress }, key);
+
+  const moved = await change({ line: '9 New Road' });
+  expect(await outcomeOf(pay(maya.address))).toBe('address_changed');
+
+  await change({ notes: 'Use the side door' });
+  const group = await pay(moved, 'once');
+  expect(group.orders).toMatchObject([{ address: { line: '9 New Road' } }]);
+
+  await change({ line: '11 New Road' });
+  expect((await pay(moved, 'once')).id, 'a repeat still finds its order').toBe(group.id);
 });
 
 test('deleting the default promotes the oldest other address, until none is left', async () => {

@@ -13,8 +13,10 @@ import type { Handlers } from './router';
 export const placeHandlers = (context: Context) =>
   ({
     listAddresses: ({ userId, query }) => listAddresses(context, userId, query),
-    addAddress: ({ userId, body }) => addAddress(context, userId, body),
+    addAddress: ({ userId, body, headers }) =>
+      addAddress(context, userId, body, headers['idempotency-key']),
     updateAddress: ({ userId, params, body }) => updateAddress(context, userId, params.id, body),
+    changeAddress: ({ userId, params, body }) => updateAddress(context, userId, params.id, body),
     deleteAddress: ({ userId, params }) => deleteAddress(context, userId, params.id),
     geocode: ({ query }) => geocode(context, query),
     getMap: ({ query }) => readMap(context, query.bbox),

@@ -33,8 +33,25 @@ export const PAGED = {
 /** Refetches what is on screen, and has the rest refetched when it is next shown. */
 export const catchUp = () => void queryClient.invalidateQueries();
 
+/** The `useMutation` hooks that have run and are still mounted. */
+const mountedWrites = new Set<{ getCurrentResult(): { error: unknown }; reset(): void }>();
+queryClient.getMutationCache().subscribe((event) => {
+  if (event.type === 'observerAdded') mountedWrites.add(event.observer);
+  if (event.type === 'observerRemoved') mountedWrites.delete(event.observer);
+});
+
+/** "We can't reach the server" is no longer true, on whichever screen it stands. */
+function clearUnreachableErrors() {
+  for (const write of mountedWrites) {
+    const { error } = write.getCurrentResult();
+    if (error instanceof ApiError && error.unreachable) write.reset();
+  }
+}
+
 useConnectivity.subscribe(({ online }) => {
-  if (online) catchUp();
+  if (!online) return;
+  clearUnreachableErrors();
+  catchUp();
 });
 
 focusManager.setEventListener((setFocused) => {

@@ -1,10 +1,11 @@
 import { birthDateFault, type ProfileChanges, type User } from '@home-delivery/core';
 import { INVALID_PHONE, toE164 } from '@home-delivery/core/phone';
-import type { Basics } from '../../context';
+import type { Basics, Context } from '../../context';
 import type { User as UserRow } from '../../generated/sqlite/client';
-import type { Reader } from '../../lib/database/database';
+import type { Reader, Transaction } from '../../lib/database/database';
 import { invalid, notFound, unauthorized } from '../../lib/errors';
 import { HOUR, later } from '../../lib/time';
+import { announceAccountChange } from '../events/sockets';
 import { lockCustomer } from './lock';
 
 /** How far the calendar's earliest time zone is ahead of UTC. */
@@ -30,11 +31,22 @@ export async function requireUser(reader: Reader, id: string) {
 export const getProfile = async ({ db }: Basics, userId: string) =>
   toUser(await requireUser(db.read, userId));
 
-export function updateProfile(
-  { db, settings, clock }: Basics,
+/** A write to the profile or the addresses, of which the customer's devices then hear. */
+export async function changeAccount<Result>(
+  context: Context,
   userId: string,
-  changes: ProfileChanges,
+  change: (tx: Transaction) => Promise<Result>,
 ) {
+  const result = await context.db.write(async (tx) => {
+    await lockCustomer(tx, userId);
+    return change(tx);
+  });
+  announceAccountChange(context, userId);
+  return result;
+}
+
+export function updateProfile(context: Context, userId: string, changes: ProfileChanges) {
+  const { settings, clock } = context;
   const phone = changes.phone && toE164(changes.phone, settings.region.country);
   if (phone === null) throw invalid('phone', INVALID_PHONE);
 
@@ -42,8 +54,7 @@ export function updateProfile(
   const fault = changes.dateOfBirth && birthDateFault(changes.dateOfBirth, today);
   if (fault) throw invalid('dateOfBirth', fault);
 
-  return db.write(async (tx) => {
-    await lockCustomer(tx, userId);
+  return changeAccount(context, userId, async (tx) => {
     await requireUser(tx, userId);
     const id = changes.defaultAddressId;
     if (id && (await tx.address.count({ where: { id, userId } })) === 0) throw notFound('address');

@@ -1,26 +1,16 @@
 import {
   type Address,
+  type AddressChanges,
   type AddressInput,
   MAX_ADDRESSES,
   type Page,
   type PageQuery,
 } from '@home-delivery/core';
-import type { Basics } from '../../context';
+import type { Basics, Context } from '../../context';
 import { byCreation } from '../../lib/cursor';
-import type { Transaction } from '../../lib/database/database';
 import { againstRule, notFound } from '../../lib/errors';
 import { newId } from '../../lib/ids';
-import { lockCustomer } from '../accounts/lock';
-
-const changeAddresses = <Result>(
-  { db }: Basics,
-  userId: string,
-  change: (tx: Transaction) => Promise<Result>,
-) =>
-  db.write(async (tx) => {
-    await lockCustomer(tx, userId);
-    return change(tx);
-  });
+import { changeAccount } from '../accounts/profile';
 
 /** Oldest first. */
 export async function listAddresses(
@@ -33,16 +23,25 @@ export async function listAddresses(
   return toPage(rows, ({ createdAt, ...address }) => address);
 }
 
-export const addAddress = (basics: Basics, userId: string, input: AddressInput): Promise<Address> =>
-  changeAddresses(basics, userId, async (tx) => {
+/** A caller who chooses the id can repeat the call: the address then takes the latest input. */
+export const addAddress = (
+  context: Context,
+  userId: string,
+  input: AddressInput,
+  id = newId(),
+): Promise<Address> =>
+  changeAccount(context, userId, async (tx) => {
+    const earlier = await tx.address.findUnique({ where: { id } });
+    if (earlier?.userId === userId) return tx.address.update({ where: { id }, data: input });
+    if (earlier) throw againstRule('idempotency_key_reused', 'That key is taken.');
     if ((await tx.address.count({ where: { userId } })) >= MAX_ADDRESSES) {
       throw againstRule(
         'too_many_addresses',
         `You can save up to ${MAX_ADDRESSES} addresses. Delete one to add another.`,
       );
     }
-    const address = { ...input, id: newId(), userId };
-    await tx.address.create({ data: { ...address, createdAt: basics.clock() } });
+    const address = { ...input, id, userId };
+    await tx.address.create({ data: { ...address, createdAt: context.clock() } });
     await tx.user.updateMany({
       where: { id: userId, defaultAddressId: null },
       data: { defaultAddressId: address.id },
@@ -51,20 +50,19 @@ export const addAddress = (basics: Basics, userId: string, input: AddressInput):
   });
 
 export const updateAddress = (
-  basics: Basics,
+  context: Context,
   userId: string,
   id: string,
-  input: AddressInput,
+  changes: AddressChanges,
 ): Promise<Address> =>
-  changeAddresses(basics, userId, async (tx) => {
-    const { count } = await tx.address.updateMany({ where: { id, userId }, data: input });
-    if (count === 0) throw notFound('address');
-    return { ...input, id, userId };
+  changeAccount(context, userId, async (tx) => {
+    if ((await tx.address.count({ where: { id, userId } })) === 0) throw notFound('address');
+    return tx.address.update({ where: { id }, data: changes });
   });
 
 /** Deleting the default promotes the oldest of the others. */
-export const deleteAddress = (basics: Basics, userId: string, id: string) =>
-  changeAddresses(basics, userId, async (tx) => {
+export const deleteAddress = (context: Context, userId: string, id: string) =>
+  changeAccount(context, userId, async (tx) => {
     const { count } = await tx.address.deleteMany({ where: { id, userId } });
     if (count === 0) throw notFound('address');
     const oldest = await tx.address.findFirst({

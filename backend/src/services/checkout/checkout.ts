@@ -1,4 +1,4 @@
-import { type CheckoutBody, HANDOVER, type Quote } from '@home-delivery/core';
+import { type CheckoutBody, HANDOVER, isSameDestination, type Quote } from '@home-delivery/core';
 import type { Context } from '../../context';
 import type { CheckoutGroup } from '../../generated/sqlite/client';
 import type { Reader, Transaction } from '../../lib/database/database';
@@ -41,6 +41,14 @@ async function assertNoOpenCharge(tx: Transaction, userId: string) {
   });
   const detail = 'Your last payment is still being confirmed.';
   if (open) throw conflict('payment_pending', detail, { groupId: open.id });
+}
+
+function assertAddressAsSeen({ address }: Cart, { expectedAddress }: CheckoutBody) {
+  if (address && expectedAddress && !isSameDestination(address, expectedAddress))
+    throw conflict(
+      'address_changed',
+      'That address has just been edited. Check it, and pay again.',
+    );
 }
 
 function assertPricesAsSeen(cart: Cart, { totalMinor, prices }: Quote, expected = totalMinor) {
@@ -117,6 +125,7 @@ export async function checkOut(
       const earlier = await findEarlier(tx, attempt);
       if (earlier) return { earlier };
       await assertNoOpenCharge(tx, userId);
+      assertAddressAsSeen(cart, body);
       assertPricesAsSeen(cart, quote, body.expectedTotalMinor);
       assertNoProblems(quote.problems);
       // Counted again, this time against the checkouts that are racing for the last place.

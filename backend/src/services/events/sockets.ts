@@ -64,6 +64,10 @@ export async function tellCustomers({ db }: Basics, sockets: Sockets, heads: Eve
   }
 }
 
+/** Has each of the customer's devices, on any server, read the profile and addresses again. */
+export const announceAccountChange = ({ ordering }: Context, userId: string) =>
+  void ordering.sockets.to(customerRoom(userId)).emit('account:changed');
+
 /** Closes the sockets of sessions that have expired, or whose end this server did not hear of. */
 export async function closeDeadSockets({ db, clock, ordering }: Context) {
   const connected = [...ordering.sockets.sockets.sockets.values()];

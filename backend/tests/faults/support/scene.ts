@@ -95,6 +95,7 @@ export async function setScene(server: TestServer) {
     listAddresses: { for: 'customers' },
     addAddress: { for: 'customers', body: addressAt(2) },
     updateAddress: { for: 'owner', ...at(address), body: addressAt(2) },
+    changeAddress: { for: 'owner', ...at(address), body: addressAt(2) },
     deleteAddress: { for: 'owner', ...at(address) },
     geocode: { for: 'customers', query: { postalCode: '10001', ...CENTRE } },
     getMap: { for: 'customers', query: { bbox: '-74,40,-73,41' } },

@@ -35,7 +35,7 @@ export function ProfileForm({
   const isOnline = useOnline();
   const form = useProfileForm(needsAge);
   const { control } = form;
-  const { isDirty, isSubmitting, errors } = useFormState({ control });
+  const { isDirty } = useFormState({ control });
   const { discardSheet, allowLeaving } = useUnsavedGuard(isDirty);
 
   const save = () =>
@@ -46,11 +46,11 @@ export function ProfileForm({
 
   const footer = (
     <>
-      {errors.root?.message ? <Notice tone="danger" title={errors.root.message} /> : null}
+      {form.error ? <Notice tone="danger" title={form.error} /> : null}
       <Button
         size="large"
         label="Save"
-        busy={isSubmitting}
+        busy={form.busy}
         disabledReason={isOnline ? null : "You can save once you're back online."}
         onPress={save}
       />

@@ -1,7 +1,9 @@
-import { ApiError } from '@home-delivery/core';
+import { ApiError, type ProfileChanges } from '@home-delivery/core';
 import { zodResolver } from '@hookform/resolvers/zod';
+import { useMutation } from '@tanstack/react-query';
 import { useForm } from 'react-hook-form';
 import { useConfig } from '@/hooks/use-config';
+import { useFormChanges } from '@/hooks/use-form-changes';
 import { useMe } from '@/hooks/use-me';
 import { now } from '@/lib/clock';
 import { calendarDate } from '@/lib/format';
@@ -12,36 +14,48 @@ import { asTyped, profileFormSchema } from './profile-rules';
 
 const FIELDS = ['name', 'phone', 'dateOfBirth'] as const;
 
+/** The first of the form's fields that the server refused. */
+function fieldFault(error: unknown) {
+  const faults = error instanceof ApiError ? (error.problem.errors ?? []) : [];
+  return faults.flatMap(({ pointer, detail }) =>
+    FIELDS.filter((name) => pointer.endsWith(`/${name}`)).map((name) => ({ name, detail })),
+  )[0];
+}
+
 export function useProfileForm(needsAge: boolean) {
   const { country } = useConfig();
+  const me = useMe();
   const form = useForm({
-    defaultValues: asTyped(useMe()),
+    defaultValues: asTyped(me),
     resolver: zodResolver(profileFormSchema({ country, today: calendarDate(now()), needsAge })),
   });
 
-  function showRefusal(error: unknown) {
-    const faults = error instanceof ApiError ? (error.problem.errors ?? []) : [];
-    for (const name of FIELDS) {
-      const fault = faults.find(({ pointer }) => pointer.endsWith(`/${name}`));
-      if (!fault) continue;
-      form.setError(name, { message: fault.detail });
-      return;
-    }
-    form.setError('root', { message: errorMessage(error) });
-  }
+  const changesIn = useFormChanges<ProfileChanges>(me);
+  const saving = useMutation({
+    mutationFn: (values: ProfileChanges) => updateMe(changesIn(values)),
+    onError(error) {
+      const fault = fieldFault(error);
+      if (fault) form.setError(fault.name, { message: fault.detail });
+    },
+  });
 
   function save(onSaved: () => void) {
-    void form.handleSubmit(async (changes) => {
-      try {
-        await updateMe(changes);
-      } catch (error) {
-        showRefusal(error);
-        return;
-      }
-      haptics.success();
-      onSaved();
-    })();
+    void form.handleSubmit((values) =>
+      saving.mutate(values, {
+        onSuccess() {
+          haptics.success();
+          onSaved();
+        },
+      }),
+    )();
   }
 
-  return { control: form.control, setFocus: form.setFocus, save };
+  return {
+    control: form.control,
+    setFocus: form.setFocus,
+    save,
+    busy: saving.isPending,
+    /** A failure that belongs to no field. */
+    error: saving.error && !fieldFault(saving.error) ? errorMessage(saving.error) : null,
+  };
 }

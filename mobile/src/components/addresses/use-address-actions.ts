@@ -8,7 +8,7 @@ import { haptics } from '@/lib/haptics';
 import { updateMe } from '@/services/account';
 import { addAddress, deleteAddress } from '@/services/addresses';
 import { errorMessage } from '@/services/api';
-import { chooseAddress, usePlaceChoice } from '@/stores/place';
+import { chooseAddress } from '@/stores/place';
 
 /** Why addresses can't be changed just now, or `null` when they can. */
 export const useReadOnlyReason = () =>
@@ -16,14 +16,10 @@ export const useReadOnlyReason = () =>
 
 const showFailure = (error: unknown) => showToast(errorMessage(error));
 
-/** Saves a deleted address again, with the roles that it had. A second try adds no second copy. */
-function restorer({ id, userId, ...input }: Address, wasDefault: boolean) {
-  let restored: Address | undefined;
-  return async () => {
-    restored ??= await addAddress(input);
-    if (usePlaceChoice.getState().addressId === id) chooseAddress(restored);
-    if (wasDefault) await updateMe({ defaultAddressId: restored.id });
-  };
+/** Under its old id, so that a device that had chosen it has it again. */
+async function restore({ id, userId, ...input }: Address, wasDefault: boolean) {
+  await addAddress(id, input);
+  if (wasDefault) await updateMe({ defaultAddressId: id });
 }
 
 function offerUndo(message: string, undo: () => Promise<void>) {
@@ -37,7 +33,9 @@ export function useDeleteAddress() {
     async mutationFn(address: Address) {
       await deleteAddress(address.id);
       haptics.warning();
-      offerUndo(`"${address.label}" deleted`, restorer(address, address.id === defaultAddressId));
+      offerUndo(`"${address.label}" deleted`, () =>
+        restore(address, address.id === defaultAddressId),
+      );
     },
     onError: showFailure,
   });

@@ -1,17 +1,41 @@
+import { type Address, isSameDestination } from '@home-delivery/core';
+import { useState } from 'react';
 import { iconOfLabel } from '@/components/addresses/labels';
+import { Dismiss } from '@/components/cart/notices';
+import { Notice } from '@/components/ui/notice';
 import { usePlace } from '@/hooks/use-place';
 import type { Fix } from '@/lib/checkout/obstacles';
+import { usePlaceChoice } from '@/stores/place';
 import { ChoiceCard } from './choice-card';
 
 export function DeliveryCard({ onFix }: { onFix: (fix: Fix) => void }) {
   const address = usePlace().place?.address;
+  // Choosing an address is no news to the customer, so each choice starts the notice afresh.
+  const chosenId = usePlaceChoice((choice) => choice.addressId);
   return (
-    <ChoiceCard
-      icon={iconOfLabel(address?.label ?? '')}
-      title={address?.label ?? 'Delivery address'}
-      subtitle={address?.line ?? 'The agent needs a door to come to'}
-      isChosen={Boolean(address)}
-      onPress={() => onFix({ to: 'choose_address' })}
+    <>
+      {address && <AddressChangedNotice key={chosenId} address={address} />}
+      <ChoiceCard
+        icon={iconOfLabel(address?.label ?? '')}
+        title={address?.label ?? 'Delivery address'}
+        subtitle={address?.line ?? 'The agent needs a door to come to'}
+        isChosen={Boolean(address)}
+        onPress={() => onFix({ to: 'choose_address' })}
+      />
+    </>
+  );
+}
+
+/** Speaks up when the address changes under an open Checkout, as another device can make it. */
+function AddressChangedNotice({ address }: { address: Address }) {
+  const [seen, setSeen] = useState(address);
+  if (isSameDestination(seen, address)) return null;
+  return (
+    <Notice
+      tone="warning"
+      title="Your delivery address has changed"
+      message="Check it before you pay."
+      action={<Dismiss onPress={() => setSeen(address)} />}
     />
   );
 }

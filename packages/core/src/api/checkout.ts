@@ -10,6 +10,7 @@ import {
   sentInstant,
 } from './fields';
 import { fulfilmentSchema, orderSchema } from './orders';
+import { destinationSchema } from './places';
 import { route } from './route';
 
 export const MAX_QTY = 20;
@@ -32,6 +33,8 @@ const checkoutLineSchema = z.object({
 
 export const checkoutBodySchema = z.object({
   addressId: id.nullish(),
+  /** The address as the customer saw it. If it has been edited since, nothing is ordered. */
+  expectedAddress: destinationSchema.optional(),
   paymentMethodId: requiredText(200),
   ageConfirmed: z.boolean().default(false),
   tip: z

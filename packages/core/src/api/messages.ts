@@ -36,8 +36,10 @@ export const notificationSchema = z.object({
 });
 export type OrderNotification = z.output<typeof notificationSchema>;
 
-/** Socket events, sent to the order's customer only. */
+/** Socket events, sent only to the customer whom they concern. */
 export interface ServerEvents {
+  /** The profile or an address changed, on this device or another. */
+  'account:changed': () => void;
   'order:status': (change: Pick<Order, 'id' | 'status' | 'pickupCode'>) => void;
   /** Something other than the status changed, such as the ready time, the agent or a refund. */
   'order:changed': (order: Pick<Order, 'id'>) => void;

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import {
+  id,
   idParams,
   latitude,
   longitude,
@@ -27,6 +28,9 @@ export const addressInputSchema = z.object({
 });
 export type AddressInput = z.output<typeof addressInputSchema>;
 
+const addressChangesSchema = addressInputSchema.extend({ notes: text(MAX_NOTES_LENGTH) }).partial();
+export type AddressChanges = z.output<typeof addressChangesSchema>;
+
 /** An address without its owner, as an order keeps it. */
 export const addressCopySchema = z.object({
   label: z.string(),
@@ -38,6 +42,14 @@ export const addressCopySchema = z.object({
   notes: z.string(),
 });
 export type AddressCopy = z.output<typeof addressCopySchema>;
+
+/** The fields that say where a delivery goes. They only make sense together. */
+export const destinationSchema = addressCopySchema.omit({ label: true, notes: true });
+export type Destination = z.output<typeof destinationSchema>;
+export const DESTINATION_FIELDS = destinationSchema.keyof().options;
+
+export const isSameDestination = (a: Destination, b: Destination) =>
+  DESTINATION_FIELDS.every((name) => a[name] === b[name]);
 
 export const addressSchema = addressCopySchema.extend({ id: z.string(), userId: z.string() });
 export type Address = z.output<typeof addressSchema>;
@@ -114,6 +126,12 @@ export const placeRoutes = {
     path: '/addresses',
     access: 'customer',
     summary: 'Save an address; the first becomes the default',
+    headers: z.object({
+      'idempotency-key': id
+        .min(16)
+        .optional()
+        .describe('A random id for the address, such as a UUID. Repeating it saves no second one'),
+    }),
     body: addressInputSchema,
     reply: addressSchema,
   }),
@@ -121,9 +139,18 @@ export const placeRoutes = {
     method: 'PUT',
     path: '/addresses/:id',
     access: 'customer',
-    summary: 'Change an address',
+    summary: 'Replace an address',
     params: idParams,
     body: addressInputSchema,
+    reply: addressSchema,
+  }),
+  changeAddress: route({
+    method: 'PATCH',
+    path: '/addresses/:id',
+    access: 'customer',
+    summary: 'Change the fields that are sent',
+    params: idParams,
+    body: addressChangesSchema,
     reply: addressSchema,
   }),
   deleteAddress: route({

@@ -7,7 +7,7 @@ export type Partner = 'store' | 'delivery';
 export type Access = 'anyone' | 'customer' | Partner | 'partner';
 
 export interface Route {
-  method: 'GET' | 'POST' | 'PUT' | 'DELETE';
+  method: 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
   /** Relative to `/api`, with `:name` for each of `params`. */
   path: string;
   access: Access;

@@ -30,21 +30,22 @@ interface AddressFormProps {
   onSaved: (address: Address) => void;
 }
 
-export function AddressForm({ title, existing, others, onSaved }: AddressFormProps) {
+export function AddressForm({ title, existing, others: listed, onSaved }: AddressFormProps) {
   const format = useFormat();
   const readOnlyReason = useReadOnlyReason();
   const { mutate: remove } = useDeleteAddress();
   const map = useRef<MapHandle>(null);
   const scroller = useRef<ScrollView>(null);
-  const { form, pinning, submit, busy, error, doubt, saveAnyway, dropDoubt } = useAddressForm({
-    existing,
-    others,
-    map,
-    onSaved(address) {
-      allowLeaving();
-      onSaved(address);
-    },
-  });
+  const { form, pinning, others, submit, busy, error, doubt, saveAnyway, dropDoubt } =
+    useAddressForm({
+      existing,
+      others: listed,
+      map,
+      onSaved(address) {
+        allowLeaving();
+        onSaved(address);
+      },
+    });
   const { isDirty, errors, submitCount } = useFormState({ control: form.control });
   const { discardSheet, allowLeaving } = useUnsavedGuard(isDirty);
   const label = useWatch({ control: form.control, name: 'label' });
@@ -79,9 +80,8 @@ export function AddressForm({ title, existing, others, onSaved }: AddressFormPro
         <View className="grow gap-2.5 bg-card px-5 py-3">
           <PinNotices pinning={pinning} isMissed={isPinMissed} />
           <AreaFields form={form} pinning={pinning} />
-          {/* Just after a save, the list holds this very address. */}
-          <LineField form={form} pin={pinning.pin} others={busy ? [] : others} />
-          <LabelField form={form} others={busy ? [] : others} />
+          <LineField form={form} pin={pinning.pin} others={others} />
+          <LabelField form={form} others={others} />
           <NotesField form={form} />
           {existing && (
             <Button

@@ -2,6 +2,7 @@ import {
   type Address,
   type AddressInput,
   addressInputSchema,
+  DESTINATION_FIELDS,
   strayDistanceKm,
 } from '@home-delivery/core';
 import { zodResolver } from '@hookform/resolvers/zod';
@@ -9,8 +10,9 @@ import { useMutation } from '@tanstack/react-query';
 import { type RefObject, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import type { MapHandle } from '@/components/map/map-view';
+import { useFormChanges } from '@/hooks/use-form-changes';
 import { haptics } from '@/lib/haptics';
-import { addAddress, updateAddress } from '@/services/addresses';
+import { addAddress, changeAddress, newAddressId } from '@/services/addresses';
 import { usePin } from './use-pin';
 import { type AddressValues, blankValues } from './values';
 
@@ -30,9 +32,11 @@ export function useAddressForm({ existing, others, map, onSaved }: Options) {
   /** An address whose pin and postal code disagree, held until the customer vouches for it. */
   const [doubt, setDoubt] = useState<{ input: AddressInput; km: number } | null>(null);
 
+  const [id] = useState(() => existing?.id ?? newAddressId());
+  const changesIn = useFormChanges<AddressInput>(existing, DESTINATION_FIELDS);
   const saving = useMutation({
     mutationFn: (input: AddressInput) =>
-      existing ? updateAddress(existing.id, input) : addAddress(input),
+      existing ? changeAddress(id, changesIn(input)) : addAddress(id, input),
   });
   function save(input: AddressInput) {
     setDoubt(null);
@@ -60,6 +64,8 @@ export function useAddressForm({ existing, others, map, onSaved }: Options) {
   return {
     form,
     pinning,
+    // The list holds a new address as soon as it is saved, even if the reply was lost.
+    others: others.filter((address) => address.id !== id),
     submit: () => checking.mutate(),
     busy: checking.isPending || saving.isPending || saving.isSuccess,
     error: saving.error,
