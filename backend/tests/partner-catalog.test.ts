@@ -77,6 +77,23 @@ describe("a partner's products", () => {
     ]);
   });
 
+  test('keep their keywords, diets and allergens, and tell none from not declared', async () => {
+    const described = { keywords: ['crisps'], diets: ['vegan'], allergens: ['soy'] };
+    const { id, products } = await addStore(server, {
+      products: [described, { allergens: [] }, {}],
+    });
+    await putProducts(id, [{ id: products[0].id, priceMinor: 5 }]);
+    const expected = [described, { allergens: [] }, { keywords: [], diets: [], allergens: null }];
+    expect(await lookUp(...products)).toMatchObject(expected);
+    expect((await api.listProducts({ params: { id }, query: {} })).items).toMatchObject(expected);
+
+    await putProducts(id, [{ id: products[0].id, allergens: null }]);
+    expect(await lookUp(products[0])).toMatchObject([{ ...described, allergens: null }]);
+    expect(await refusalOf(putProducts(id, [{ id: 'a', allergens: ['nut'] }]))).toMatchObject({
+      status: 400,
+    });
+  });
+
   test('are age-restricted in an alcohol store unless the partner says otherwise', async () => {
     const { products } = await addStore(server, {
       category: 'alcohol',

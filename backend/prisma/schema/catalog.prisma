@@ -35,7 +35,8 @@ model Store {
   /// The version at which its products last changed, so that a review doesn't reload them.
   productsVersion  BigInt
 
-  products Product[]
+  products        Product[]
+  removedProducts RemovedProduct[]
 
   @@index([version])
 }
@@ -65,8 +66,36 @@ model Product {
   imageUrl             String?
   /// Rises in the order in which the partner listed the products.
   position             BigInt
+  /// JSON lists.
+  keywords             String  @default("[]")
+  diets                String  @default("[]")
+  /// A JSON list, or null when the partner has not declared them.
+  allergens            String?
+  /// Stamped at every change, so that the search index reads only what has changed.
+  version              BigInt  @default(0)
 
   @@index([storeId])
+  @@index([version, position])
+}
+
+/// What a deleted product leaves behind, so that the search index drops it too.
+model RemovedProduct {
+  storeId String
+  store   Store  @relation(fields: [storeId], references: [id], onDelete: Cascade)
+  id      String
+  version BigInt
+
+  @@id([storeId, id])
+  @@index([version])
+}
+
+/// An operator's own word for a thing, such as a local name.
+model SearchWord {
+  /// The word without case or accents.
+  id      String @id
+  word    String
+  means   String
+  version BigInt
 }
 
 model RecentSearch {

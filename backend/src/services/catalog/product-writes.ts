@@ -19,10 +19,11 @@ import type { Tally } from './tally';
 type ProductItem = Partial<ProductInput> & { id: string };
 export type ProductChange = ProductItem & { storeId: string };
 
-type Row = Omit<ProductRow, 'position'> & { position: number };
+type Row = Omit<ProductRow, 'position' | 'version'> & { position: number };
 
 const COLUMNS = `"id", "storeId", "name", "section", "description", "priceMinor",
-  "prescriptionRequired", "ageRestricted", "inStock", "imageUrl", "position", "prescriptionSaid"`;
+  "prescriptionRequired", "ageRestricted", "inStock", "imageUrl", "position", "prescriptionSaid",
+  "keywords", "diets", "allergens"`;
 
 type Tuple = [
   id: string,
@@ -37,6 +38,9 @@ type Tuple = [
   imageUrl: string | null,
   position: number,
   prescriptionSaid: SqlBoolean,
+  keywords: string,
+  diets: string,
+  allergens: string | null,
 ];
 
 const toRow = (tuple: Tuple): Row => ({
@@ -52,6 +56,9 @@ const toRow = (tuple: Tuple): Row => ({
   imageUrl: tuple[9],
   position: tuple[10],
   prescriptionSaid: Boolean(tuple[11]),
+  keywords: tuple[12],
+  diets: tuple[13],
+  allergens: tuple[14],
 });
 
 async function readRows({ db }: CatalogWriter, tx: Transaction, changes: ProductChange[]) {
@@ -77,6 +84,8 @@ export const mustSayPrescription = (sent: ProductItem, isNew: boolean, category?
 /** Whether a product is put among alcoholic drinks with no word on age, now or before. */
 export const isRestrictedBySection = (sent: ProductItem, saidBefore: SqlBoolean | null = null) =>
   (sent.ageRestricted ?? saidBefore) === null && isDrinkSection(sent.section ?? '');
+
+const listText = (list: string[] | null | undefined) => list && JSON.stringify([...new Set(list)]);
 
 function merge(sent: ProductChange, stored: Row | undefined, index: number, currency: string): Row {
   const required = <Value>(field: string, value: Value | undefined) => {
@@ -104,6 +113,9 @@ function merge(sent: ProductChange, stored: Row | undefined, index: number, curr
       (sent.ageRestricted ?? stored?.ageRestricted ?? null),
     inStock: sent.inStock ?? stored?.inStock ?? true,
     imageUrl: sentOrStored(sent.imageUrl, stored?.imageUrl ?? null),
+    keywords: listText(sent.keywords) ?? stored?.keywords ?? '[]',
+    diets: listText(sent.diets) ?? stored?.diets ?? '[]',
+    allergens: sentOrStored(listText(sent.allergens), stored?.allergens ?? null),
     position: stored?.position ?? 0,
   };
 }
@@ -121,9 +133,10 @@ async function stampProducts(writer: CatalogWriter, tx: Transaction, storeIds: s
     data: { version, productsVersion: version },
   });
   if (count < storeIds.length) throw notFound('store');
+  return version;
 }
 
-/** `productCount` is given when all changes are to one store, which has that many products. */
+/** `productCount` is given when all changes are to one store, which has that many products or more. */
 export async function writeProducts(
   writer: CatalogWriter,
   tx: Transaction,
@@ -158,9 +171,12 @@ export async function writeProducts(
   });
   const changed = [...created, ...updated];
   if (changed.length > 0) {
-    await stampProducts(writer, tx, [...new Set(changed.map((row) => row.storeId))]);
-    await insertRows(writer.db.dialect, tx, 'Product', created);
-    await upsertRows(writer.db.dialect, tx, 'Product', updated);
+    const version = await stampProducts(writer, tx, [
+      ...new Set(changed.map((row) => row.storeId)),
+    ]);
+    const stamp = (row: Row) => ({ ...row, version });
+    await insertRows(writer.db.dialect, tx, 'Product', created.map(stamp));
+    await upsertRows(writer.db.dialect, tx, 'Product', updated.map(stamp));
   }
   return {
     created: created.length,
@@ -179,9 +195,23 @@ export function putProducts(writer: CatalogWriter, storeId: string, items: Produ
     await lockCatalog(tx);
     if ((await tx.store.count({ where: { id: storeId } })) === 0) throw notFound('store');
     const changes = items.map((item) => ({ ...item, storeId }));
-    await writeProducts(writer, tx, changes, await tx.product.count({ where: { storeId } }));
+    const productCount = await tx.product.count({ where: { storeId }, take: items.length + 1 });
+    await writeProducts(writer, tx, changes, productCount);
     return { count: items.length };
   });
+}
+
+/** Deletes products of one store. The caller holds the catalogue's lock. */
+export async function removeProducts(
+  writer: CatalogWriter,
+  tx: Transaction,
+  storeId: string,
+  ids: string[],
+) {
+  await tx.product.deleteMany({ where: { storeId, id: { in: ids } } });
+  const version = await stampProducts(writer, tx, [storeId]);
+  const removed = ids.map((id) => ({ storeId, id, version }));
+  await upsertRows(writer.db.dialect, tx, 'RemovedProduct', removed, ['storeId', 'id']);
 }
 
 export function deleteProduct(writer: CatalogWriter, id: string) {
@@ -189,7 +219,6 @@ export function deleteProduct(writer: CatalogWriter, id: string) {
     await lockCatalog(tx);
     const product = await tx.product.findUnique({ where: { id }, select: { storeId: true } });
     if (!product) throw notFound('product');
-    await tx.product.delete({ where: { id } });
-    await stampProducts(writer, tx, [product.storeId]);
+    await removeProducts(writer, tx, product.storeId, [id]);
   });
 }

@@ -1,4 +1,4 @@
-import type { Category, Product, Store } from '@home-delivery/core';
+import type { Allergen, Category, Diet, Product, Store } from '@home-delivery/core';
 import { LRUCache } from 'lru-cache';
 import type { Basics } from '../../context';
 import type { Product as ProductRow, Store as StoreRow } from '../../generated/sqlite/client';
@@ -64,20 +64,30 @@ export const toStore = ({ settings, clock }: Basics, row: StoreRow): Store => ({
 export const isAgeRestricted = (said: boolean | null, category: Category) =>
   said ?? category === 'alcohol';
 
+type DetailsRow = Pick<ProductRow, 'description' | 'imageUrl' | 'keywords' | 'diets' | 'allergens'>;
+
+/** The fields of a product's reply that the search index leaves in the database. */
+export const detailsOf = (row: DetailsRow) => ({
+  description: row.description,
+  imageUrl: row.imageUrl,
+  keywords: JSON.parse(row.keywords) as string[],
+  diets: JSON.parse(row.diets) as Diet[],
+  allergens: JSON.parse(row.allergens ?? 'null') as Allergen[] | null,
+});
+
 export const toProduct = (
   { settings }: Pick<Basics, 'settings'>,
-  row: Omit<ProductRow, 'position'>,
+  row: Omit<ProductRow, 'position' | 'version'>,
   store: { category: Category },
 ): Product => ({
   id: row.id,
   storeId: row.storeId,
   name: row.name,
   section: row.section,
-  description: row.description,
   priceMinor: row.priceMinor,
   currency: settings.region.currency,
   prescriptionRequired: row.prescriptionRequired,
   ageRestricted: isAgeRestricted(row.ageRestricted, store.category),
   inStock: row.inStock,
-  imageUrl: row.imageUrl,
+  ...detailsOf(row),
 });

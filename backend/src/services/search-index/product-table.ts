@@ -20,7 +20,7 @@ export const PRODUCT_COLUMNS = [
     + CASE WHEN "prescriptionRequired" THEN ${FLAG.prescription} ELSE 0 END
     + CASE "ageRestricted"
         WHEN true THEN ${FLAG.saidRestricted} WHEN false THEN ${FLAG.saidUnrestricted} ELSE 0 END
-    + CASE WHEN coalesce("description", "imageUrl") IS NULL THEN 0 ELSE ${FLAG.hasDetails} END`,
+    + CASE WHEN coalesce("description", "imageUrl", "allergens") IS NULL AND "keywords" = '[]' AND "diets" = '[]' THEN 0 ELSE ${FLAG.hasDetails} END`,
 ];
 
 export type ProductColumns = [

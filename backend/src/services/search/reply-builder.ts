@@ -7,12 +7,19 @@ import {
 } from '@home-delivery/core';
 import type { Context } from '../../context';
 import { selectTuples } from '../../lib/database/bulk';
-import { isAgeRestricted } from '../catalog/replies';
+import { detailsOf, isAgeRestricted } from '../catalog/replies';
 import { FLAG } from '../search-index/product-table';
 import type { IndexedStore } from '../search-index/store-index';
 import type { Candidate } from './search-scope';
 
-type Details = [id: string, description: string | null, imageUrl: string | null];
+type Details = [
+  id: string,
+  description: string | null,
+  imageUrl: string | null,
+  keywords: string,
+  diets: string,
+  allergens: string | null,
+];
 
 /** Makes the stores and products of one reply from the index. */
 export class ReplyBuilder {
@@ -63,6 +70,9 @@ export class ReplyBuilder {
       ageRestricted: isAgeRestricted(saidRestricted, store.category),
       inStock: !table.has(slot, FLAG.outOfStock),
       imageUrl: null,
+      keywords: [],
+      diets: [],
+      allergens: null,
     };
     if (table.has(slot, FLAG.hasDetails)) this.undetailed.push(product);
     return product;
@@ -73,14 +83,17 @@ export class ReplyBuilder {
     if (this.undetailed.length === 0) return reply;
     const rows = await selectTuples<Details>(this.context.db, {
       table: 'Product',
-      columns: '"id", "description", "imageUrl"',
+      columns: '"id", "description", "imageUrl", "keywords", "diets", "allergens"',
       key: 'id',
       values: this.undetailed.map(({ id }) => id),
     });
-    const byId = new Map(rows.map((row) => [row[0], row]));
-    for (const product of this.undetailed) {
-      [, product.description = null, product.imageUrl = null] = byId.get(product.id) ?? [];
-    }
+    const byId = new Map(
+      rows.map(([id, description, imageUrl, keywords, diets, allergens]) => [
+        id,
+        detailsOf({ description, imageUrl, keywords, diets, allergens }),
+      ]),
+    );
+    for (const product of this.undetailed) Object.assign(product, byId.get(product.id));
     return reply;
   }
 }

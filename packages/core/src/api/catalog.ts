@@ -17,6 +17,36 @@ export const CATEGORIES = ['food', 'medicine', 'grocery', 'alcohol'] as const;
 export const categorySchema = z.enum(CATEGORIES);
 export type Category = z.output<typeof categorySchema>;
 
+export const DIETS = [
+  'vegan',
+  'vegetarian',
+  'gluten_free',
+  'lactose_free',
+  'halal',
+  'kosher',
+] as const;
+export const dietSchema = z.enum(DIETS);
+export type Diet = z.output<typeof dietSchema>;
+
+export const ALLERGENS = [
+  'gluten',
+  'crustaceans',
+  'eggs',
+  'fish',
+  'peanuts',
+  'soy',
+  'milk',
+  'nuts',
+  'celery',
+  'mustard',
+  'sesame',
+  'sulphites',
+  'lupin',
+  'molluscs',
+] as const;
+export const allergenSchema = z.enum(ALLERGENS);
+export type Allergen = z.output<typeof allergenSchema>;
+
 export const MAX_QUERY_LENGTH = 200;
 const MAX_PRODUCTS_PER_CALL = 5000;
 
@@ -59,6 +89,11 @@ export const productSchema = z.object({
   ageRestricted: z.boolean(),
   inStock: z.boolean(),
   imageUrl: z.string().nullable(),
+  keywords: z.array(z.string()),
+  /** The diets that the store says it suits. */
+  diets: z.array(dietSchema),
+  /** Null when the store has not declared them, which never means that there are none. */
+  allergens: z.array(allergenSchema).nullable(),
 });
 export type Product = z.output<typeof productSchema>;
 
@@ -96,6 +131,9 @@ export const productInputSchema = z.object({
   prescriptionRequired: z.boolean().optional(),
   ageRestricted: z.boolean().optional(),
   inStock: z.boolean().optional(),
+  keywords: z.array(requiredText(60)).max(30).optional(),
+  diets: z.array(dietSchema).max(30).optional(),
+  allergens: z.array(allergenSchema).max(30).nullish(),
   imageUrl: imageUrl.nullish(),
 });
 export type ProductInput = z.output<typeof productInputSchema>;
