@@ -1,15 +1,22 @@
-import { type Ref, useLayoutEffect, useRef } from 'react';
+import { type RefObject, useLayoutEffect, useRef } from 'react';
 import { View, type ViewProps } from 'react-native';
+import { useReadingOrder } from './use-reading-order';
+
+interface ListCellProps extends ViewProps {
+  index: number;
+  ref: RefObject<View | null>;
+}
 
 /**
  * A row's frame in a FlashList. A layout is reported a moment late, and the list throws if it has
  * shrunk past that row meanwhile. So a report goes to the row as it is now, or to nobody.
  */
-export function ListCell({ onLayout, ...frame }: ViewProps & { ref?: Ref<View> }) {
+export function ListCell({ index, ref, onLayout, ...frame }: ListCellProps) {
+  useReadingOrder(ref, index);
   const report = useRef(onLayout);
   useLayoutEffect(() => {
     report.current = onLayout;
     return () => void (report.current = undefined);
   }, [onLayout]);
-  return <View {...frame} onLayout={(event) => report.current?.(event)} />;
+  return <View {...frame} ref={ref} onLayout={(event) => report.current?.(event)} />;
 }
