@@ -16,7 +16,12 @@ test('results are in the same order in the document as on the screen, search aft
   customer,
 }) => {
   await customer.address();
-  const shelves = { Alder: ['Figs'], Birch: ['Figs', 'Rice'], Cedar: ['Rice', 'Soap'], Elm: ['Soap', 'Figs'] };
+  const shelves = {
+    Alder: ['Figs'],
+    Birch: ['Figs', 'Rice'],
+    Cedar: ['Rice', 'Soap'],
+    Elm: ['Soap', 'Figs'],
+  };
   for (const [index, [name, products]] of Object.entries(shelves).entries())
     await world.store({ name, km: 1 + index / 2, products: products.map((name) => ({ name })) });
   const cards = page.getByRole('group', { name: /^(Alder|Birch|Cedar|Elm)$/ });

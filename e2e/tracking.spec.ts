@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { expect, test } from './support/fixtures';
-import { button, heading } from './support/locators';
+import { button, heading, shown } from './support/locators';
+import { backdateOrders } from './support/backdate';
 
 test('Check 9: live tracking', async ({ page, world, customer }) => {
   const store = await world.store({ name: 'Willow Pharmacy', category: 'medicine', km: 2 });
@@ -128,7 +129,6 @@ test('after three reconnections the status is current and each message shows onc
     await expect(page.getByText('Not sent')).toBeVisible();
     isLosingAnswers = false;
     await context.setOffline(false);
-    await button(page, 'Retry').click();
     await expect(page.getByText(/ · Sent$/)).toBeVisible();
     await page.unroute('**/messages?*');
   });
@@ -169,11 +169,71 @@ test('a draft and a message that never left are still there after a relaunch', a
   await field.fill('Third floor');
 
   await page.reload();
-  await expect(page.getByRole('article')).toHaveText(/^Blue doorNot sent/);
+  await expect(page.getByRole('article')).toHaveText(/^Blue doorSending/);
   await expect(field).toHaveValue('Third floor');
-  isInTunnel = false;
-  await button(page, 'Retry').click();
-  await expect(page.getByRole('article')).toHaveText(/^Blue door.* · Sent$/);
+
+  await test.step('the map says that it is unsent, until it goes out by itself', async () => {
+    await button(page, 'Back').click();
+    await page.context().setOffline(true);
+    await expect(shown(page, '1 message not sent')).toBeVisible();
+    isInTunnel = false;
+    await page.context().setOffline(false);
+    await expect
+      .poll(async () => (await customer.api.listMessages({ params: { id: order.id } })).items)
+      .toMatchObject([{ text: 'Blue door' }]);
+    await expect(shown(page, /1 message/)).toHaveCount(0);
+  });
+});
+
+test("agents' messages stay unread until the chat opens, each under its writer's name", async ({
+  page,
+  world,
+  customer,
+}) => {
+  const order = await customer.order(await world.store(), { until: 'picked_up_by_agent' });
+  const params = { id: order.id };
+  const agentWrites = (text) => world.deliverySystem.sendAgentMessage({ params, body: { text } });
+  const unread = async () => (await customer.api.listNotifications()).unread;
+  await agentWrites('Flat tyre, sorry');
+
+  await page.goto(`/orders/${order.id}`);
+  await expect(button(page, 'Message agent, 1 unread')).toBeVisible();
+  await expect.poll(unread).toBe(1);
+  await world.deliverySystem.assignAgent({ params, body: { agentId: 'agent-8', name: 'Diego' } });
+  await agentWrites('I have it now');
+  await button(page, 'Message agent, 2 unread').click();
+
+  await expect(page.getByRole('article', { name: 'From Sam' })).toHaveText(/^Flat tyre.*Sam · /);
+  await expect(page.getByRole('article', { name: 'From Diego' })).toContainText('I have it now');
+  await expect(page.getByText(/^Sam picked up your order/)).toBeVisible();
+  await expect.poll(unread).toBe(0);
+
+  await agentWrites('At the gate');
+  await expect(page.getByRole('article').last()).toContainText('At the gate');
+  await expect.poll(unread).toBe(0);
+  await button(page, 'Back').click();
+  await expect(button(page, 'Message agent')).toBeVisible();
+});
+
+test('an overdue delivery is running late wherever it shows, with whom to ask', async ({
+  page,
+  world,
+  customer,
+}) => {
+  const store = await world.store({ phone: '+12025550188' });
+  const order = await customer.order(store, { until: 'picked_up_by_agent' });
+  await backdateOrders(page, 43);
+
+  await page.goto('/');
+  await shown(page, 'Running late').click();
+  await expect(heading(page, 'Running late')).toBeVisible();
+  await expect(shown(page, 'Sam still has your order')).toBeVisible();
+  await expect(button(page, 'Call the store')).toBeVisible();
+  await button(page, 'Ask your agent').click();
+  await expect(page).toHaveURL(`/orders/${order.id}/chat`);
+
+  await page.goto('/orders');
+  await expect(page.getByRole('link', { name: 'Running late, was due' })).toBeVisible();
 });
 
 test('Check 11: review', async ({ page, context, world, customer }) => {
@@ -224,6 +284,55 @@ test('Check 11: review', async ({ page, context, world, customer }) => {
   });
 });
 
+test('a review is kept until it is submitted, and never replaces another unseen', async ({
+  page,
+  context,
+  world,
+  customer,
+}) => {
+  const order = await customer.order(await world.store(), { until: 'delivered' });
+  const params = { id: order.id };
+  const words = page.getByRole('textbox', { name: 'Your review' });
+  const stored = async () => (await customer.api.getOrder({ params })).review;
+  await page.goto('/orders?tab=past');
+  await page.getByRole('link', { name: 'Corner Market' }).click();
+
+  await test.step('written offline, it outlasts Back and a relaunch', async () => {
+    await button(page, 'Rate store').click();
+    await context.setOffline(true);
+    await page.getByRole('radio', { name: '2 stars' }).click();
+    await words.fill('Cold on arrival');
+    await button(page, 'Close').click();
+    await expect(page.getByRole('dialog')).toHaveCount(0);
+    await button(page, 'Back').click();
+    await context.setOffline(false);
+    await page.goto(`/orders/${order.id}`);
+    await expect(shown(page, "isn't submitted yet")).toBeVisible();
+    await button(page, 'Rate store').click();
+    await expect(words).toHaveValue('Cold on arrival');
+    await expect(page.getByRole('radio', { name: '2 stars' })).toBeChecked();
+  });
+
+  const saved = page.getByRole('dialog').getByRole('article');
+  await customer.api.addReview({ params, body: { stars: 5, text: 'From the tablet' } });
+  await expect(saved).toContainText('From the tablet');
+  await expect(button(page, 'Submit')).toHaveCount(0);
+  await expect(words).toHaveValue('Cold on arrival');
+  await button(page, 'Replace it').click();
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+  expect(await stored()).toMatchObject({ stars: 2, text: 'Cold on arrival' });
+
+  await test.step('an edit made elsewhere is shown too, and can be kept', async () => {
+    await button(page, 'Edit review').click();
+    await words.fill('Cold, and late');
+    await customer.api.updateReview({ params, body: { stars: 3, text: 'They made it good' } });
+    await expect(saved).toContainText('They made it good');
+    await button(page, 'Keep the saved review').click();
+    await expect(shown(page, "isn't submitted yet")).toHaveCount(0);
+    expect(await stored()).toMatchObject({ stars: 3 });
+  });
+});
+
 test("one checkout's orders end separately, each with its reason and refund", async ({
   page,
   world,
@@ -248,12 +357,22 @@ test("one checkout's orders end separately, each with its reason and refund", as
 
   await card.getByRole('link', { name: 'Green Basket' }).click();
   await button(page, 'Cancel').click();
+  await expect(shown(page, 'You get $12.90 back. Your other orders go ahead.')).toBeVisible();
   await button(page, 'Cancel order').click();
   await expect(page.getByText('$12.90 has been refunded.')).toBeVisible();
+  await expect(shown(page, 'Total$12.90Refunded-$12.90Final total$0.00')).toBeVisible();
+  await expect(shown(page, 'Paid in the app')).toHaveCount(0);
   await button(page, 'Back').click();
-  await expect(card.getByRole('link')).toHaveText([/^Cork.*Placed/, /^Green Basket.*Cancelled/]);
+  await expect(card.getByRole('link')).toHaveText([
+    /^Cork.*Placed.*\$12\.90$/,
+    /^Green Basket.*Cancelled.*\$12\.90 refunded$/,
+  ]);
+  await expect(card).toContainText('2 stores$12.90');
 
   await card.getByRole('link', { name: 'Cork' }).click();
+  await button(page, 'Cancel').click();
+  await expect(shown(page, /^You get \$12\.90 back\.$/)).toBeVisible();
+  await button(page, 'Keep order').click();
   const body = { status: 'cancelled', reason: 'We have run out' } as const;
   await world.storeSystem.reportStatus({ params: { id: orders[1].id }, body });
   await expect(page.getByText('We have run out', { exact: true }).first()).toBeVisible();

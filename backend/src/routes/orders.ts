@@ -22,6 +22,5 @@ export const orderHandlers = (context: Context) =>
     listReviews: ({ params, query }) => listReviews(context, params.id, query),
     listMessages: ({ userId, params, query }) => listMessages(context, userId, params.id, query),
     listNotifications: ({ userId, query }) => listNotifications(context, userId, query),
-    markNotificationsRead: ({ userId, body }) =>
-      markNotificationsRead(context, userId, body.orderId),
+    markNotificationsRead: ({ userId, body }) => markNotificationsRead(context, userId, body),
   }) satisfies Partial<Handlers>;

@@ -9,8 +9,11 @@ import { sendChat } from './socket';
 
 export type UnsentMessage = ChatSend & { state: 'sending' | ChatError };
 
+type Tries = Record<string, UnsentMessage['state']>;
+
 /** How each unsent message's last try went. One from before a relaunch has no entry. */
-const useTries = create<Record<string, UnsentMessage['state']>>(() => ({}));
+const useTries = create<Tries>(() => ({}));
+const stateOf = (clientId: string, tries: Tries) => tries[clientId] ?? 'unavailable';
 
 const chatKey = (orderId: string) => ['chat', orderId];
 
@@ -54,15 +57,27 @@ export function sendMessage(orderId: string, text: string) {
   void trySending(message);
 }
 
+/** Sends again whatever the server hasn't refused for good, one at a time to keep their order. */
+export async function resendUnsent() {
+  for (const message of useOutbox.getState().unsent) {
+    const { clientId } = message;
+    const state = stateOf(clientId, useTries.getState());
+    const isStillWanted = useOutbox.getState().unsent.some((each) => each.clientId === clientId);
+    if (isStillWanted && (state === 'unavailable' || state === 'too_fast'))
+      await trySending(message);
+  }
+}
+
+export function useUnsentMessages(orderId: string) {
+  const tries = useTries();
+  return useOutbox((outbox) => outbox.unsent)
+    .filter((message) => message.orderId === orderId)
+    .map((message): UnsentMessage => ({ ...message, state: stateOf(message.clientId, tries) }));
+}
+
 export function useChat(orderId: string) {
   const query = useQuery(chatQuery(orderId));
-  const tries = useTries();
   const stored = new Set(query.data?.map((message) => message.clientId));
-  const unsent = useOutbox((outbox) => outbox.unsent)
-    .filter((message) => message.orderId === orderId && !stored.has(message.clientId))
-    .map((message): UnsentMessage => ({
-      ...message,
-      state: tries[message.clientId] ?? 'unavailable',
-    }));
+  const unsent = useUnsentMessages(orderId).filter(({ clientId }) => !stored.has(clientId));
   return { query, unsent };
 }

@@ -1,7 +1,8 @@
-import type { OrderNotification } from '@home-delivery/core';
+import type { NotificationFilter, OrderNotification } from '@home-delivery/core';
 import { infiniteQueryOptions, useInfiniteQuery } from '@tanstack/react-query';
 import { ignore } from '@/lib/ignore';
 import { api } from './api';
+import { refreshOrders } from './orders';
 import { PAGED, queryClient, SAVED_OFFLINE } from './query-client';
 
 export const notificationsQuery = infiniteQueryOptions({
@@ -15,11 +16,15 @@ export const notificationsQuery = infiniteQueryOptions({
 export const useUnreadCount = () =>
   useInfiniteQuery({ ...notificationsQuery, select: ({ pages }) => pages[0]?.unread }).data ?? 0;
 
-export const refreshNotifications = () => queryClient.invalidateQueries(notificationsQuery);
+/** Each order counts its unread messages, so news of those makes the orders stale too. */
+export function refreshNotifications({ kind }: NotificationFilter) {
+  void queryClient.invalidateQueries(notificationsQuery);
+  if (kind !== 'status') void refreshOrders();
+}
 
-/** One order's, or all. If that fails they stay unread, which the list shows. */
-export function markNotificationsRead(orderId?: string) {
-  api.markNotificationsRead({ body: { orderId } }).then(refreshNotifications).catch(ignore);
+/** If that fails they stay unread, which the list shows. */
+export function markNotificationsRead(body: NotificationFilter = {}) {
+  api.markNotificationsRead({ body }).then(() => refreshNotifications(body), ignore);
 }
 
 export const pageAbout = ({ kind, orderId }: Pick<OrderNotification, 'kind' | 'orderId'>) =>

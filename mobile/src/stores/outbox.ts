@@ -2,12 +2,23 @@ import { type ChatSend, chatSendSchema } from '@home-delivery/core';
 import { z } from 'zod';
 import { persistedStore } from './persisted';
 
+const ratingSchema = z.object({ stars: z.int(), text: z.string() });
+const reviewDraftSchema = ratingSchema.extend({
+  /** The review that stood when this was begun, so that a later one isn't replaced unseen. */
+  replaces: ratingSchema.nullable(),
+});
+type ReviewDraft = z.output<typeof reviewDraftSchema>;
+
 /** What the customer has written and the server hasn't confirmed. A relaunch loses none of it. */
 export const useOutbox = persistedStore({
   name: 'outbox',
   keptFor: 'session',
-  schema: z.object({ unsent: z.array(chatSendSchema), drafts: z.record(z.string(), z.string()) }),
-  initial: { unsent: [], drafts: {} },
+  schema: z.object({
+    unsent: z.array(chatSendSchema),
+    drafts: z.record(z.string(), z.string()),
+    reviews: z.record(z.string(), reviewDraftSchema),
+  }),
+  initial: { unsent: [], drafts: {}, reviews: {} },
 });
 
 export const addUnsent = (message: ChatSend) =>
@@ -21,4 +32,9 @@ export const removeUnsent = (clientId: string) =>
 export const setDraft = (orderId: string, text: string) =>
   void useOutbox.setState(({ drafts: { [orderId]: _replaced, ...others } }) => ({
     drafts: text ? { ...others, [orderId]: text } : others,
+  }));
+
+export const setReviewDraft = (orderId: string, draft: ReviewDraft | null) =>
+  void useOutbox.setState(({ reviews: { [orderId]: _replaced, ...others } }) => ({
+    reviews: draft ? { ...others, [orderId]: draft } : others,
   }));

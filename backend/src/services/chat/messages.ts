@@ -26,8 +26,9 @@ function addMessage(context: Context, key: OrderKey, said: Said) {
       throw conflict('chat_closed', 'Chat is open only while a delivery is under way.');
     }
 
+    const senderName = senderRole === 'agent' ? order.agentName : null;
     const message = await tx.message.create({
-      data: { id: newId(), orderId: order.id, createdAt: context.clock(), ...said },
+      data: { id: newId(), orderId: order.id, senderName, createdAt: context.clock(), ...said },
     });
     await appendEvents(context, tx, [order], {
       kind: 'message',

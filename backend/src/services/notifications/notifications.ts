@@ -1,4 +1,9 @@
-import type { OrderNotification, OrderStatus, PageQuery } from '@home-delivery/core';
+import type {
+  NotificationFilter,
+  OrderNotification,
+  OrderStatus,
+  PageQuery,
+} from '@home-delivery/core';
 import { z } from 'zod';
 import type { Basics } from '../../context';
 import type { Prisma } from '../../generated/sqlite/client';
@@ -6,7 +11,7 @@ import { readCursor, toPage } from '../../lib/cursor';
 import { storeOf } from '../orders/order-row';
 
 export const NOTIFICATION_PARTS = {
-  order: { select: { store: true, pickupCode: true, cancelReason: true, agentName: true } },
+  order: { select: { store: true, pickupCode: true, cancelReason: true, pickedUpBy: true } },
   message: true,
 } satisfies Prisma.OrderEventInclude;
 
@@ -15,7 +20,7 @@ type NotifyingEvent = Prisma.OrderEventGetPayload<{ include: typeof NOTIFICATION
 // A notification can show on a locked screen, so none names a product or the pickup code.
 function wordingOf({ status, order, message }: NotifyingEvent): [title: string, body: string] {
   const store = storeOf(order).name;
-  const agent = order.agentName ?? 'Your agent';
+  const agent = (message ? message.senderName : order.pickedUpBy) ?? 'Your agent';
   if (!status) return [`${agent} sent a message`, message?.text ?? ''];
   const wordings: Record<OrderStatus, [string, string]> = {
     placed: ['Order placed', `We sent your order to ${store}.`],
@@ -57,11 +62,14 @@ export async function listNotifications({ db }: Basics, userId: string, query: P
   return { ...toPage(events, query.limit, ({ number }) => Number(number), toNotification), unread };
 }
 
-/** Marks one order's notifications as read, or all of the customer's. */
-export async function markNotificationsRead({ db }: Basics, userId: string, orderId?: string) {
+export async function markNotificationsRead(
+  { db }: Basics,
+  userId: string,
+  { orderId, kind }: NotificationFilter = {},
+) {
   await db.write((tx) =>
     tx.orderEvent.updateMany({
-      where: { userId, orderId, notice: 'unread' },
+      where: { userId, orderId, kind, notice: 'unread' },
       data: { notice: 'read' },
     }),
   );

@@ -43,9 +43,19 @@ function etaOf(order: OrderWithParts, position: AgentPosition | null): Date {
   return later(order.readyAt, minutes * MINUTE);
 }
 
+async function countUnreadMessages({ db }: Context, orders: OrderWithParts[]) {
+  const counts = await db.read.orderEvent.groupBy({
+    by: ['orderId'],
+    where: { orderId: { in: orders.map(({ id }) => id) }, kind: 'message', notice: 'unread' },
+    _count: true,
+  });
+  return new Map(counts.map(({ orderId, _count }) => [orderId, _count]));
+}
+
 /** Returns the function that shows any of these orders to its customer. */
 export async function viewFor(context: Context, orders: OrderWithParts[]) {
   const pickupWindowOf = await pickupWindowsFor(context, orders);
+  const unreadMessages = await countUnreadMessages(context, orders);
   const now = context.clock();
 
   return (order: OrderWithParts): Order => {
@@ -64,6 +74,7 @@ export async function viewFor(context: Context, orders: OrderWithParts[]) {
       tipMinor: order.tipMinor,
       refundedMinor: order.refundedMinor,
       refundOwedMinor: order.refundDueAt || order.refundFailedAt ? order.totalMinor : 0,
+      refundDelayed: order.refundFailedAt !== null,
       paymentMethodId: order.paymentMethodId,
       cancelReason: order.cancelReason,
       pickupCode: order.pickupCode,
@@ -71,7 +82,9 @@ export async function viewFor(context: Context, orders: OrderWithParts[]) {
       arrival: arrivalOf(order),
       notCollected: !order.closedAt && order.lapsesAt !== null && order.lapsesAt <= now,
       etaAt: order.closedAt ? null : etaOf(order, agentPosition).toISOString(),
+      pickedUpBy: order.pickedUpBy,
       agentPosition,
+      unreadMessages: unreadMessages.get(order.id) ?? 0,
       prescriptionPhotoUrls: photoIdsOf(photosOf(order)).map(photoUrl),
       review: order.review && toReview(order.review),
     };

@@ -44,6 +44,7 @@ function changesOf(order: Order, { to, by, reason, readyAt }: Move, now: Date): 
     const dueAt = order.pickupAt && order.pickupAt > now ? order.pickupAt : now;
     return { readyAt: now, lapsesAt: later(dueAt, DAY) };
   }
+  if (to === 'picked_up_by_agent') return { pickedUpBy: order.agentName };
   return isOpenStatus(to) ? { readyAt } : { closedAt: now };
 }
 

@@ -1,5 +1,6 @@
 import {
   isHandedOver,
+  isReviewEditable,
   type PageQuery,
   type PublicReview,
   type Review,
@@ -12,7 +13,6 @@ import { byCreation } from '../../lib/cursor';
 import type { Transaction } from '../../lib/database/database';
 import { conflict, notFound } from '../../lib/errors';
 import { newId } from '../../lib/ids';
-import { DAY, later } from '../../lib/time';
 import { lockCustomer } from '../accounts/lock';
 import { addToRating } from '../catalog/changes';
 import { appendEvents } from '../events/append';
@@ -56,7 +56,7 @@ export function updateReview(
   return context.db.write(async (tx) => {
     const { order, review } = await lockReview(tx, userId, orderId);
     if (!review) throw notFound('review');
-    if (context.clock() > later(review.createdAt, REVIEW_EDIT_DAYS * DAY)) {
+    if (!isReviewEditable(review, context.clock())) {
       throw conflict('review_closed', `A review can be changed for ${REVIEW_EDIT_DAYS} days.`);
     }
     const changed = await tx.review.update({ where: { orderId }, data: input });

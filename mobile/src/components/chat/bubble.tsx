@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import { Button } from '@/components/ui/button';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
+import { joinFacts } from '@/lib/join-facts';
 import { trySending, type UnsentMessage } from '@/services/chat';
 import { removeUnsent } from '@/stores/outbox';
 
@@ -42,16 +43,18 @@ function Bubble({ text, from, children }: BubbleProps) {
 
 interface StoredBubbleProps {
   message: Message;
-  agentName: string;
+  /** The present agent, whom the page's title names. Any other is named under the bubble. */
+  agentName: string | null;
   time: string;
 }
 
 export function StoredBubble({ message, agentName, time }: StoredBubbleProps) {
-  const isMine = message.senderRole === 'customer';
+  const { senderRole, senderName, text } = message;
+  const isMine = senderRole === 'customer';
   return (
-    <Bubble text={message.text} from={isMine ? undefined : agentName}>
+    <Bubble text={text} from={isMine ? undefined : (senderName ?? 'your agent')}>
       <Text variant="tiny" weight="regular" color="muted" numeric>
-        {isMine ? `${time} · Sent` : time}
+        {joinFacts(senderName !== agentName && senderName, time, isMine && 'Sent')}
       </Text>
       {isMine && <Icon icon={Check} size={12} color="muted" />}
     </Bubble>
@@ -59,6 +62,7 @@ export function StoredBubble({ message, agentName, time }: StoredBubbleProps) {
 }
 
 const FAILURES: Partial<Record<ChatError, string>> = {
+  unavailable: 'Not sent yet',
   chat_closed: 'Not sent: the chat has closed',
   too_fast: 'Not sent: wait a moment',
   invalid: "Not sent: we can't accept this text",

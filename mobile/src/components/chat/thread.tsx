@@ -1,7 +1,9 @@
 import type { Message, Order } from '@home-delivery/core';
+import { focusManager } from '@tanstack/react-query';
+import { useFocusEffect } from 'expo-router';
 import Bike from 'lucide-react-native/icons/bike';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
-import { Fragment } from 'react';
+import { Fragment, useCallback } from 'react';
 import { ScrollView, View } from 'react-native';
 import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
@@ -12,6 +14,7 @@ import { useAnnouncement } from '@/components/ui/use-announcement';
 import { useFormat } from '@/hooks/use-format';
 import { isActive, reachedAt } from '@/lib/orders/changes';
 import { useChat } from '@/services/chat';
+import { markNotificationsRead } from '@/services/notifications';
 import { StoredBubble, UnsentBubble } from './bubble';
 import { useLatestFirst } from './use-latest-first';
 
@@ -26,7 +29,7 @@ interface HistoryProps {
 function History({ order, messages, isWhole }: HistoryProps) {
   const format = useFormat();
   const zone = order.store.timeZone;
-  const agentName = order.agentName ?? 'Your agent';
+  const pickedUpBy = order.pickedUpBy ?? 'Your agent';
   const pickedUpAt = reachedAt(order, 'picked_up_by_agent');
   const entries = [
     ...messages.map((message) => ({ at: message.sentAt, message })),
@@ -44,11 +47,11 @@ function History({ order, messages, isWhole }: HistoryProps) {
         </Text>
       )}
       {message ? (
-        <StoredBubble message={message} agentName={agentName} time={format.time(at, zone)} />
+        <StoredBubble message={message} agentName={order.agentName} time={format.time(at, zone)} />
       ) : (
         <Tag
           icon={Bike}
-          label={`${agentName} picked up your order at ${format.time(at, zone)}`}
+          label={`${pickedUpBy} picked up your order at ${format.time(at, zone)}`}
           className="self-center rounded-full border border-outline px-3 py-1.5"
         />
       )}
@@ -69,9 +72,24 @@ function NoMessages({ order }: { order: Order }) {
   );
 }
 
+/** Messages count as read once the thread has loaded, on a page and in an app that are in front. */
+function useMarkRead({ id, unreadMessages }: Order, loadedAt: number) {
+  useFocusEffect(
+    useCallback(() => {
+      if (unreadMessages === 0 || loadedAt === 0) return;
+      const markIfInFront = () => {
+        if (focusManager.isFocused()) markNotificationsRead({ orderId: id, kind: 'message' });
+      };
+      markIfInFront();
+      return focusManager.subscribe(markIfInFront);
+    }, [id, unreadMessages, loadedAt]),
+  );
+}
+
 export function Thread({ order, canSend }: { order: Order; canSend: boolean }) {
   const { query, unsent } = useChat(order.id);
   const { scrolling, foldedCount, showEarlier } = useLatestFirst(query.data?.length ?? 0);
+  useMarkRead(order, query.dataUpdatedAt);
   const latest = query.data?.at(-1);
   useAnnouncement(latest?.senderRole === 'agent' ? latest.text : null);
 

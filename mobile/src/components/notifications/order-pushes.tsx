@@ -1,8 +1,9 @@
 import { distanceKm, type OrderNotification } from '@home-delivery/core';
+import { focusManager } from '@tanstack/react-query';
 import { router, usePathname } from 'expo-router';
 import { useEffect, useRef } from 'react';
 import { useFormat } from '@/hooks/use-format';
-import { markNotificationsRead, pageAbout, refreshNotifications } from '@/services/notifications';
+import { pageAbout, refreshNotifications } from '@/services/notifications';
 import { useActiveOrders } from '@/services/orders';
 import { pushService } from '@/services/push';
 import { useSocketEvent } from '@/services/socket';
@@ -30,15 +31,11 @@ export function OrderPushes() {
   useEffect(() => pushService.onTap(({ url }) => router.navigate(url)), []);
 
   useSocketEvent('notification', (notification) => {
-    const { kind, orderId, title, body } = notification;
+    const { kind, title, body } = notification;
     const url = pageAbout(notification);
-    const isBeingRead = kind === 'message' && pathname === url;
-    if (isBeingRead) {
-      markNotificationsRead(orderId);
-      return;
-    }
-    void refreshNotifications();
-    void pushService.show({ id: pushId(notification), title, body, url });
+    const isBeingRead = kind === 'message' && pathname === url && focusManager.isFocused();
+    refreshNotifications(notification);
+    if (!isBeingRead) void pushService.show({ id: pushId(notification), title, body, url });
   });
 
   useSocketEvent('agent:position', (position) => {

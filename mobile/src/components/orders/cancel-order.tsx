@@ -6,7 +6,7 @@ import { useFormat } from '@/hooks/use-format';
 import { useOnline } from '@/hooks/use-online';
 import { haptics } from '@/lib/haptics';
 import { errorMessage } from '@/services/api';
-import { useCancelOrder } from '@/services/orders';
+import { useActiveOrders, useCancelOrder } from '@/services/orders';
 
 /** The sheet outlives the button, so that it can say so if the store accepts first. */
 export function CancelOrder({ order }: { order: Order }) {
@@ -20,6 +20,10 @@ export function CancelOrder({ order }: { order: Order }) {
     order.paymentMethodId === HANDOVER
       ? 'Nothing has been charged.'
       : `You get ${format.money(order.totalMinor)} back.`;
+
+  const others = (useActiveOrders().data ?? []).filter(
+    ({ id, groupId }) => groupId === order.groupId && id !== order.id,
+  );
 
   function close() {
     setAsking(false);
@@ -40,7 +44,7 @@ export function CancelOrder({ order }: { order: Order }) {
         danger
         visible={isAsking && order.status !== 'cancelled'}
         title="Cancel this order?"
-        message={order.groupSize > 1 ? `${money} Your other orders go ahead.` : money}
+        message={others.length > 0 ? `${money} Your other orders go ahead.` : money}
         confirmLabel="Cancel order"
         cancelLabel="Keep order"
         busy={cancel.isPending}

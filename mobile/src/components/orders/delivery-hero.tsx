@@ -9,8 +9,9 @@ import { durationText, minutesUntil } from '@/lib/duration';
 import type { Format } from '@/lib/format';
 import { joinFacts } from '@/lib/join-facts';
 import { isActive } from '@/lib/orders/changes';
-import { arrivalTime, lastStepTime } from '@/lib/orders/times';
+import { arrivalTime, isLate, lastStepTime } from '@/lib/orders/times';
 import { useSocketConnected } from '@/services/socket';
+import { LateNotice } from './late-notice';
 import { clockText, statusLook } from './order-words';
 
 const LIVE_FOR_MS = MINUTE;
@@ -23,10 +24,13 @@ function heroWords(order: Order, format: Format, now: number) {
   const arrival = arrivalTime(order);
   const minutes = minutesUntil(arrival, now);
   const isUnderWay = order.status === 'picked_up_by_agent';
-  if (minutes === 0) return { above: label, figure: isUnderWay ? 'Any minute' : 'Running late' };
+  const due = clockText(arrival, order, format, now);
+  if (isLate(order, now))
+    return { above: joinFacts(label, `was due ${due}`), figure: 'Running late' };
+  if (minutes === 0) return { above: label, figure: 'Any minute' };
   const arrives = isUnderWay ? 'arrives' : 'arrives about';
   return {
-    above: joinFacts(label, `${arrives} ${clockText(arrival, order, format, now)}`),
+    above: joinFacts(label, `${arrives} ${due}`),
     figure: durationText(minutes),
   };
 }
@@ -42,7 +46,8 @@ function PositionAge({ position, zone }: { position: AgentPosition; zone: string
 }
 
 export function DeliveryHero({ order }: { order: Order }) {
-  const { above, figure } = heroWords(order, useFormat(), useNow(5000));
+  const now = useNow(5000);
+  const { above, figure } = heroWords(order, useFormat(), now);
   return (
     <View>
       <Text color="muted" numeric>
@@ -61,6 +66,7 @@ export function DeliveryHero({ order }: { order: Order }) {
           <PositionAge position={order.agentPosition} zone={order.store.timeZone} />
         )}
       </View>
+      {isLate(order, now) && <LateNotice order={order} />}
     </View>
   );
 }

@@ -1,10 +1,10 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { usePickupReminders } from '@/components/pickup/use-pickup-reminders';
 import { Text } from '@/components/ui/text';
 import { useAnnouncement } from '@/components/ui/use-announcement';
-import { receiveMessage } from '@/services/chat';
+import { receiveMessage, resendUnsent } from '@/services/chat';
 import { applyPosition, applyStatus, refreshOrders } from '@/services/orders';
-import { useSocketEvent } from '@/services/socket';
+import { useSocketConnected, useSocketEvent } from '@/services/socket';
 import { statusLook } from './order-words';
 
 /** Mounted once while signed in: keeps every screen's orders and chats up to date. */
@@ -12,6 +12,11 @@ export function OrderEvents() {
   const [news, setNews] = useState('');
   useAnnouncement(news);
   usePickupReminders();
+
+  const isConnected = useSocketConnected();
+  useEffect(() => {
+    if (isConnected) void resendUnsent();
+  }, [isConnected]);
 
   useSocketEvent('order:status', (change) => {
     const order = applyStatus(change);

@@ -1,8 +1,10 @@
+import { sum } from '@home-delivery/core';
 import { View } from 'react-native';
 import { Card } from '@/components/ui/card';
 import { Divided } from '@/components/ui/divider';
 import { Text } from '@/components/ui/text';
 import { useFormat } from '@/hooks/use-format';
+import { netTotalMinor } from '@/lib/orders/amounts';
 import type { OrderGroup } from '@/lib/orders/groups';
 import { plural } from '@/lib/plural';
 import { OrderRow } from './order-row';
@@ -10,7 +12,7 @@ import { ReorderButton } from './reorder-button';
 
 export function OrderGroupCard({ group, isPast }: { group: OrderGroup; isPast: boolean }) {
   const format = useFormat();
-  const [{ createdAt, groupSize, groupTotalMinor, store }] = group;
+  const [{ createdAt, groupSize, store }] = group;
   const when = format.dayAndTime(createdAt, store.timeZone);
   const stores = `${group.length < groupSize ? `${group.length} of ` : ''}${plural(groupSize, 'store')}`;
 
@@ -23,7 +25,7 @@ export function OrderGroupCard({ group, isPast }: { group: OrderGroup; isPast: b
             <Text color="muted" weight="regular">{` · ${stores}`}</Text>
           </Text>
           <Text variant="row" weight="bold" numeric>
-            {format.money(groupTotalMinor)}
+            {format.money(sum(group.map(netTotalMinor)))}
           </Text>
         </View>
         {group.map((order) => (

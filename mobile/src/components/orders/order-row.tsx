@@ -2,6 +2,7 @@ import type { Order } from '@home-delivery/core';
 import { router } from 'expo-router';
 import QrCode from 'lucide-react-native/icons/qr-code';
 import { View } from 'react-native';
+import { UnsentTag } from '@/components/chat/unsent-tag';
 import { PickupCode } from '@/components/pickup/pickup-code';
 import { Button } from '@/components/ui/button';
 import { Picture } from '@/components/ui/picture';
@@ -13,7 +14,7 @@ import { useFormat } from '@/hooks/use-format';
 import { now } from '@/lib/clock';
 import { joinFacts } from '@/lib/join-facts';
 import { isActive } from '@/lib/orders/changes';
-import { itemsText, progressOf, statusLook, whenText } from './order-words';
+import { amountText, itemsText, progressOf, statusLook, whenText } from './order-words';
 import { ReorderButton } from './reorder-button';
 
 export function OrderRow({ order, offersReorder }: { order: Order; offersReorder: boolean }) {
@@ -38,9 +39,10 @@ export function OrderRow({ order, offersReorder }: { order: Order; offersReorder
               {joinFacts(
                 whenText(order, format, now()),
                 itemsText(order),
-                format.money(order.totalMinor),
+                amountText(order, format),
               )}
             </Text>
+            {isActive(order) && <UnsentTag orderId={order.id} />}
           </View>
         </View>
         {isActive(order) && <ProgressSegments {...progressOf(order)} />}

@@ -8,8 +8,9 @@ import {
 } from '@home-delivery/core';
 import { durationText, minutesUntil } from '@/lib/duration';
 import { dayNumber, type Format } from '@/lib/format';
+import { isUncharged } from '@/lib/orders/amounts';
 import { isActive } from '@/lib/orders/changes';
-import { dueTime, lastStepTime } from '@/lib/orders/times';
+import { dueTime, isLate, lastStepTime } from '@/lib/orders/times';
 import { plural } from '@/lib/plural';
 import type { Tone } from '@/theme/tones';
 
@@ -43,9 +44,18 @@ export function clockText(moment: number, { store }: Order, format: Format, now:
   return `${time} ${daysApart === 1 ? day.toLowerCase() : `on ${day}`}`;
 }
 
+/** "$12.90", "$12.90 refunded", "Not charged" */
+export function amountText(order: Order, { money }: Format) {
+  if (isUncharged(order)) return 'Not charged';
+  if (order.refundOwedMinor > 0) return `${money(order.refundOwedMinor)} to be refunded`;
+  if (order.refundedMinor > 0) return `${money(order.refundedMinor)} refunded`;
+  return money(order.totalMinor);
+}
+
 export function whenText(order: Order, format: Format, now: number) {
   if (!isActive(order)) return `At ${format.time(lastStepTime(order), order.store.timeZone)}`;
   const due = clockText(dueTime(order), order, format, now);
+  if (isLate(order, now)) return `Running late, was due ${due}`;
   if (order.status === 'ready') return `Ready since ${due}`;
   if (order.status === 'picked_up_by_agent') return `Arrives ${due}`;
   if (isDelivery(order.fulfilment)) return `Arrives about ${due}`;
@@ -55,6 +65,7 @@ export function whenText(order: Order, format: Format, now: number) {
 /** An open order in a few words: "Arriving in 5 min", "Ready for pickup". */
 export function countdownText(order: Order, now: number) {
   if (order.status === 'ready') return 'Ready for pickup';
+  if (isLate(order, now)) return 'Running late';
   const minutes = minutesUntil(dueTime(order), now);
   const verb = isDelivery(order.fulfilment) ? 'Arriving' : 'Ready';
   return minutes > 0 ? `${verb} in ${durationText(minutes)}` : `${verb} soon`;

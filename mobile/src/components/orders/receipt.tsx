@@ -7,15 +7,45 @@ import { Picture } from '@/components/ui/picture';
 import { Text } from '@/components/ui/text';
 import { useFormat } from '@/hooks/use-format';
 import { joinFacts } from '@/lib/join-facts';
+import { isUncharged, netTotalMinor } from '@/lib/orders/amounts';
 import { AmountRow } from './amount-row';
 import { itemsText } from './order-words';
 
 const FEE_LABELS = { standard: 'Standard delivery', express: 'Express delivery' };
 
+function paymentText(order: Order) {
+  if (isUncharged(order) || order.refundDelayed) return null;
+  if (order.paymentMethodId === HANDOVER)
+    return `Payment to ${isDelivery(order.fulfilment) ? 'the agent' : 'the counter'}`;
+  return netTotalMinor(order) < order.totalMinor
+    ? 'Refunds go back the way you paid'
+    : 'Paid in the app';
+}
+
+/** The total, and then whatever was taken off it. */
+function Totals({ order }: { order: Order }) {
+  const deductions = [
+    { label: 'Not charged', minor: isUncharged(order) ? order.totalMinor : 0 },
+    { label: 'Refunded', minor: order.refundedMinor },
+    { label: 'To be refunded', minor: order.refundOwedMinor },
+  ].filter(({ minor }) => minor > 0);
+
+  return (
+    <>
+      <AmountRow isTotal={deductions.length === 0} label="Total" minor={order.totalMinor} />
+      {deductions.map(({ label, minor }) => (
+        <AmountRow key={label} label={label} minor={-minor} />
+      ))}
+      {deductions.length > 0 && (
+        <AmountRow isTotal label="Final total" minor={netTotalMinor(order)} />
+      )}
+    </>
+  );
+}
+
 export function Receipt({ order }: { order: Order }) {
   const { money } = useFormat();
   const { address, fulfilment } = order;
-  const handedTo = isDelivery(fulfilment) ? 'the agent' : 'the counter';
 
   return (
     <Card className="gap-2">
@@ -44,10 +74,10 @@ export function Receipt({ order }: { order: Order }) {
           <AmountRow label="Tip" minor={order.tipMinor} />
         </>
       )}
-      <AmountRow isTotal label="Total" minor={order.totalMinor} />
+      <Totals order={order} />
       <Text variant="secondary">
         {joinFacts(
-          order.paymentMethodId === HANDOVER ? `Payment to ${handedTo}` : 'Paid in the app',
+          paymentText(order),
           address && `To ${address.line}, ${address.city}`,
           address?.notes && `“${address.notes}”`,
         )}

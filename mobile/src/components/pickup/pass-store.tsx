@@ -1,8 +1,6 @@
 import { type Order, distanceKm } from '@home-delivery/core';
-import Phone from 'lucide-react-native/icons/phone';
-import { Linking, View } from 'react-native';
-import { showToast } from '@/components/shell/toast';
-import { Button } from '@/components/ui/button';
+import { View } from 'react-native';
+import { CallButton } from '@/components/orders/call-button';
 import { Text } from '@/components/ui/text';
 import { useFormat } from '@/hooks/use-format';
 import { useNow } from '@/hooks/use-now';
@@ -14,12 +12,6 @@ import { useTravelMode } from '@/stores/travel-mode';
 import { OpenInMaps } from './open-in-maps';
 import { opensOrClosesText } from './pass-words';
 import { travelText } from './travel';
-
-/** OpenStreetMap lists several numbers with semicolons between them. */
-const call = (phone: string) =>
-  void Linking.openURL(`tel:${phone.replace(/;.*|[^\d+]/g, '')}`).catch(() =>
-    showToast("This device can't make calls"),
-  );
 
 export function PassStore({ order }: { order: Order }) {
   const format = useFormat();
@@ -43,14 +35,7 @@ export function PassStore({ order }: { order: Order }) {
       <OpenInMaps store={store} variant="wash" size="small" />
       {phone ? (
         <View className="-mb-2 w-full items-start">
-          <Button
-            variant="text"
-            size="small"
-            icon={Phone}
-            label={phone}
-            aria-label={`Call ${phone}`}
-            onPress={() => call(phone)}
-          />
+          <CallButton phone={phone} variant="text" label={phone} aria-label={`Call ${phone}`} />
         </View>
       ) : null}
     </View>

@@ -1,5 +1,5 @@
-import { arrivalAt, isDelivery, type Order } from '@home-delivery/core';
-import { reachedAt } from './changes';
+import { arrivalAt, isDelivery, MINUTE, type Order } from '@home-delivery/core';
+import { isActive, reachedAt } from './changes';
 
 /** When a takeaway is, or is expected to be, at the counter. */
 export const readyTime = (order: Order) =>
@@ -19,6 +19,16 @@ export function arrivalTime(order: Order) {
 
 export const dueTime = (order: Order) =>
   isDelivery(order.fulfilment) ? arrivalTime(order) : readyTime(order);
+
+/** Time to park and find the door, or to finish packing. */
+const GRACE_MS = 5 * MINUTE;
+
+/** A delivery that hasn't even left its store when it should arrive gets no grace. */
+export function isLate(order: Order, now: number) {
+  if (!isActive(order) || order.status === 'ready') return false;
+  const isStillAtStore = isDelivery(order.fulfilment) && order.status !== 'picked_up_by_agent';
+  return now >= dueTime(order) + (isStillAtStore ? 0 : GRACE_MS);
+}
 
 export const lastStepTime = (order: Order) =>
   Date.parse(order.timeline.at(-1)?.at ?? order.createdAt);

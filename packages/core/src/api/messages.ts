@@ -10,6 +10,8 @@ export const messageSchema = z.object({
   id: z.string(),
   orderId: z.string(),
   senderRole: z.enum(['customer', 'agent']),
+  /** The agent's name when the agent wrote it. Null for the customer, and before an agent is named. */
+  senderName: z.string().nullable(),
   text: z.string(),
   sentAt: instant,
   clientId: z.string().nullable(),
@@ -35,6 +37,12 @@ export const notificationSchema = z.object({
   read: z.boolean(),
 });
 export type OrderNotification = z.output<typeof notificationSchema>;
+
+const notificationFilterSchema = z.object({
+  orderId: id.optional(),
+  kind: notificationSchema.shape.kind.optional(),
+});
+export type NotificationFilter = z.output<typeof notificationFilterSchema>;
 
 /** Socket events, sent only to the customer whom they concern. */
 export interface ServerEvents {
@@ -74,7 +82,7 @@ export const messageRoutes = {
     method: 'POST',
     path: '/notifications/read',
     access: 'customer',
-    summary: "Mark notifications as read: one order's, or all",
-    body: z.object({ orderId: id.optional() }),
+    summary: 'Mark notifications as read: all, or only those of one order or one kind',
+    body: notificationFilterSchema,
   }),
 };

@@ -69,8 +69,10 @@ export const orderSchema = z.object({
   totalMinor: z.int(),
   /** What the gateway has confirmed as given back. */
   refundedMinor: z.int(),
-  /** A cancelled order's refund, while it is on its way. */
+  /** A cancelled order's refund, until it has been made. */
   refundOwedMinor: z.int(),
+  /** The gateway refused that refund, so the operator has to repay it another way. */
+  refundDelayed: z.boolean().default(false),
   paymentMethodId: z.string(),
   status: orderStatusSchema,
   timeline: z.array(z.object({ status: orderStatusSchema, at: instant })),
@@ -89,7 +91,11 @@ export const orderSchema = z.object({
   etaAt: instant.nullable(),
   agentId: z.string().nullable(),
   agentName: z.string().nullable(),
+  /** The name of the agent who took it from the store. Another may have it by now. */
+  pickedUpBy: z.string().nullable().default(null),
   agentPosition: agentPositionSchema.nullable(),
+  /** How many of the agent's messages the customer has yet to open. */
+  unreadMessages: z.int().default(0),
   prescriptionPhotoUrls: z.array(z.string()),
   review: reviewSchema.nullable(),
   createdAt: instant,

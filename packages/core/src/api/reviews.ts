@@ -1,9 +1,14 @@
+import dayjs from 'dayjs';
 import { z } from 'zod';
 import { idParams, instant, pageOf, pageQuery, text } from './fields';
 import { route } from './route';
 
 export const MAX_REVIEW_LENGTH = 500;
 export const REVIEW_EDIT_DAYS = 7;
+
+/** Counted in hours, so that a clock change doesn't move the end. */
+export const isReviewEditable = (review: { createdAt: Date | string }, now: Date | number) =>
+  dayjs(now).diff(review.createdAt, 'hour', true) <= REVIEW_EDIT_DAYS * 24;
 
 export const reviewInputSchema = z.object({
   stars: z.int().min(1, 'Choose 1 to 5 stars').max(5, 'Choose 1 to 5 stars'),

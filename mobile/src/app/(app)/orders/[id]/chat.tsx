@@ -1,6 +1,5 @@
 import { isDelivery } from '@home-delivery/core';
 import { Redirect, useLocalSearchParams } from 'expo-router';
-import { useEffect } from 'react';
 import { Composer } from '@/components/chat/composer';
 import { Thread } from '@/components/chat/thread';
 import { OrderPending } from '@/components/orders/order-pending';
@@ -9,7 +8,6 @@ import { Avatar } from '@/components/ui/avatar';
 import { Text } from '@/components/ui/text';
 import { joinFacts } from '@/lib/join-facts';
 import { isActive } from '@/lib/orders/changes';
-import { markNotificationsRead } from '@/services/notifications';
 import { useOrder } from '@/services/orders';
 import { useSocketConnected } from '@/services/socket';
 
@@ -17,7 +15,6 @@ export default function ChatScreen() {
   const { id } = useLocalSearchParams<{ id: string }>();
   const { order, query } = useOrder(id);
   const isConnected = useSocketConnected();
-  useEffect(() => markNotificationsRead(id), [id]);
 
   if (!order) return <OrderPending title="Chat" query={query} />;
   if (!isDelivery(order.fulfilment)) return <Redirect href={`/orders/${id}`} />;

@@ -12,7 +12,7 @@ export default function OrderScreen() {
   const { order, query } = useOrder(id);
   const status = order?.status;
   useEffect(() => {
-    if (status) markNotificationsRead(id);
+    if (status) markNotificationsRead({ orderId: id, kind: 'status' });
   }, [id, status]);
 
   if (!order) return <OrderPending title="Order" query={query} />;
