@@ -1,3 +1,4 @@
+import type { ColumnChoice } from '@home-delivery/backend/services/imports/columns';
 import { InvalidArgumentError, Option } from 'commander';
 
 function parsePort(text: string) {
@@ -9,6 +10,14 @@ export function parseRadius(text: string) {
   const km = Number(text.replace(',', '.'));
   if (text.trim() && km >= 0 && km <= 200) return km;
   throw new InvalidArgumentError('Use a number from 0 to 200.');
+}
+
+export function addColumnChoice(text: string, earlier: ColumnChoice[] = []) {
+  const [, theirs, ours] = /^(.+)=([^=]+)$/s.exec(text) ?? [];
+  if (theirs && ours) return [...earlier, { theirs, ours }];
+  throw new InvalidArgumentError(
+    'Write it as "Their heading=ourColumn" or "Their heading=ignore".',
+  );
 }
 
 export function parseReason(text: string) {

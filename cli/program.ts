@@ -5,7 +5,7 @@ import type { DemoOptions } from './commands/demo';
 import type { ImportCommandOptions, ImportKind } from './commands/import';
 import type { CancelOptions } from './commands/orders';
 import type { ServeOptions } from './commands/serve';
-import { dataOption, parseRadius, parseReason, portOption } from './options';
+import { addColumnChoice, dataOption, parseRadius, parseReason, portOption } from './options';
 
 export const program = new Command('home-delivery')
   .description('The backend and web app of Home Delivery. Settings come from the environment.')
@@ -42,9 +42,20 @@ program
   .addOption(dataOption())
   .option('--dry-run', 'check the file and change nothing', false)
   .option('--radius-km <km>', 'the delivery radius of stores from OpenStreetMap', parseRadius, 3)
+  .option(
+    '--column <theirs=ours>',
+    'read a column as one of ours, or drop it with "=ignore"; can be repeated',
+    addColumnChoice,
+  )
   .action(async (kind: ImportKind, file: string, options: ImportCommandOptions) =>
     (await import('./commands/import')).importFile(kind, file, options),
   );
+
+program
+  .command('review')
+  .description('list the stored hours, positions and products that deserve a second look')
+  .addOption(dataOption())
+  .action(async (options: DataOption) => (await import('./commands/review')).review(options));
 
 program
   .command('orders')

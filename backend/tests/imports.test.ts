@@ -121,7 +121,7 @@ describe('products', () => {
       /row 2, column name: this is not UTF-8/,
     );
     await expect(importProducts(clean(id).replace('Required', 'Requierd'))).rejects.toThrow(
-      /Rename it to prescriptionRequired/,
+      '--column "prescriptionRequierd=prescriptionRequired"',
     );
     await expect(importProducts(clean(id).replace(',price', ',cost'))).rejects.toThrow(
       /the column price is missing/,

@@ -153,6 +153,18 @@ describe("a partner's products", () => {
   });
 });
 
+test("a partner's reply names each field that was not understood, once", async () => {
+  const { id, products, ignoredFields } = await addStore(server, { products: ['Milk', 'Rum'] });
+  expect(ignoredFields).toEqual([]);
+  const store = { closed: true, priorRating: { avg: 4, count: 1, source: 'web' }, phone: null };
+  expect((await putStore(id, store)).ignoredFields).toEqual(['closed', 'source']);
+  const items = products.map((each) => ({ id: each.id, in_stock: false, toString: 1 }));
+  expect(await putProducts(id, items)).toEqual({
+    count: 2,
+    ignoredFields: ['in_stock', 'toString'],
+  });
+});
+
 describe('bulk writes', () => {
   test('store every value exactly, and change nothing the second time', async () => {
     const degrees = fc.double({ min: -80, max: 80, noNaN: true }).map((value) => value + 0);

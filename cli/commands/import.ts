@@ -1,5 +1,6 @@
 import { setFlagsFromString } from 'node:v8';
 import type { Basics } from '@home-delivery/backend/context';
+import type { ColumnChoice } from '@home-delivery/backend/services/imports/columns';
 import type { Importer } from '@home-delivery/backend/services/imports/importer';
 import { mapImporter } from '@home-delivery/backend/services/imports/map';
 import { postalCodeImporter } from '@home-delivery/backend/services/imports/postal-codes';
@@ -15,11 +16,13 @@ import { type DataOption, withBasics } from '../basics';
 export interface ImportCommandOptions extends DataOption {
   dryRun: boolean;
   radiusKm: number;
+  column?: ColumnChoice[];
 }
 
 const IMPORTERS = {
-  stores: (basics: Basics, { radiusKm }: ImportCommandOptions) => storeImporter(basics, radiusKm),
-  products: productImporter,
+  stores: (basics: Basics, { radiusKm, column }: ImportCommandOptions) =>
+    storeImporter(basics, radiusKm, column),
+  products: (basics: Basics, { column }: ImportCommandOptions) => productImporter(basics, column),
   'postal-codes': postalCodeImporter,
   map: mapImporter,
 };
@@ -33,7 +36,13 @@ function drawProgress(stage: Stage, fraction: number) {
   process.stderr.write(`${CLEAR_LINE}${stage.padEnd(8)} ${bar} ${Math.floor(fraction * 100)}%`);
 }
 
-function describe({ noun, count, tally, notes }: ImportSummary, dryRun: boolean) {
+function describeNote(reason: string, times: number, examples: string[] = []) {
+  const rest =
+    examples.length > 0 && times > examples.length ? [`and ${times - examples.length} more`] : [];
+  return [`  ${times} ${reason}`, ...examples, ...rest].join('\n      ');
+}
+
+function describe({ noun, count, tally, notes, examples }: ImportSummary, dryRun: boolean) {
   const outcome = tally
     ? `: ${tally.created} new, ${tally.updated} changed, ${tally.unchanged} unchanged`
     : '';
@@ -41,7 +50,7 @@ function describe({ noun, count, tally, notes }: ImportSummary, dryRun: boolean)
     dryRun
       ? `Checked ${count} ${noun}. Nothing was changed.`
       : `Imported ${count} ${noun}${outcome}.`,
-    ...[...notes].map(([reason, times]) => `  ${times} ${reason}`),
+    ...[...notes].map(([reason, times]) => describeNote(reason, times, examples.get(reason))),
   ].join('\n');
 }
 

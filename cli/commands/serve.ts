@@ -1,6 +1,7 @@
 import { buildServer } from '@home-delivery/backend/app';
 import { configuredProviders } from '@home-delivery/backend/clients/sign-in/configured';
 import { isLoopback } from '@home-delivery/backend/lib/settings';
+import { logFirstReview } from '@home-delivery/backend/services/catalog/review';
 import { claimDatabase } from '@home-delivery/backend/services/database/owner';
 import { hasMap } from '@home-delivery/backend/services/map/map-features';
 import { type DataOption, openBasics, operatorSettings } from '../basics';
@@ -31,6 +32,8 @@ export async function serve(options: ServeOptions) {
     const who = settings.MAPBOX_TOKEN ? 'Customers in a browser' : 'Customers';
     log.warn(`${who} will have no map to place their pin on. Run \`import map\`.`);
   }
+
+  await logFirstReview(basics);
 
   const host = options.host ?? (isLoopback(publicUrl) ? '127.0.0.1' : '0.0.0.0');
   closeOnStop(() => app.close().then(() => db.close()));

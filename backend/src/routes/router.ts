@@ -19,6 +19,8 @@ declare module 'fastify' {
   interface FastifyRequest {
     /** Set on API routes before the body is read. */
     caller: Caller | null;
+    /** The body as it came, before parsing dropped the fields that the route doesn't know. */
+    sentBody: unknown;
   }
 }
 
@@ -76,6 +78,10 @@ export function serveRoutes(app: FastifyInstance, context: Context, handlers: Ha
       async onRequest(request, reply) {
         request.caller = await admit(route, request, reply);
       },
+      preValidation(request, _reply, done) {
+        request.sentBody = request.body;
+        done();
+      },
       async handler(request, reply) {
         const { params, query, headers, caller } = request;
         const body = route.upload ? (request.body ?? Buffer.alloc(0)) : request.body;
@@ -92,6 +98,7 @@ export function serveRoutes(app: FastifyInstance, context: Context, handlers: Ha
   }
 
   app.decorateRequest('caller', null);
+  app.decorateRequest('sentBody', null);
   const names = Object.keys(routes) as RouteName[];
   for (const kind of ['json', 'bytes', 'none'] as const) {
     void app.register((scope, _options, done) => {

@@ -14,6 +14,7 @@ import {
   writeInBatches,
 } from './changes';
 import { type StoreRow, toStore } from './replies';
+import { isSwapped, SWAPPED } from './swapped-position';
 import type { Tally } from './tally';
 
 export type StoreChange = Partial<StoreInput> & {
@@ -114,6 +115,7 @@ export async function putStore(writer: CatalogWriter, change: StoreChange) {
   const { hours, id } = change;
   const doubt = hours !== undefined && doubtAboutHours(hours, writer.settings.region);
   if (doubt) throw invalid('hours', doubt);
+  if (isSwapped(change, writer.settings.region.country)) throw invalid('lat', SWAPPED);
   const row = await writer.db.write(async (tx) => {
     await writeStores(writer, tx, [change]);
     return tx.store.findUniqueOrThrow({ where: { id } });

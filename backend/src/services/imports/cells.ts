@@ -2,29 +2,49 @@ import type { z } from 'zod';
 import { CellError, quoted } from './mistakes';
 import type { DecimalMark, PriceReader } from './prices';
 
-const YES = new Set(['true', 'yes', 'y', '1', 't', 'x']);
-const NO = new Set(['false', 'no', 'n', '0', 'f']);
+const words = (list: string) => new Set(list.split(' '));
+const YES = words(
+  'true yes y 1 t x ✓ ✔ ja kyllä oui sí si sì sim wahr tosi sant waar vrai verdadero',
+);
+const NO = words('false no n 0 f nein nee nej ei non não falsch epätosi falskt onwaar faux falso');
+
+export function yesOrNo(text: string) {
+  const word = text.toLowerCase().replace(/(?<=^[01])[.,]0+$/, '');
+  return YES.has(word) || NO.has(word) ? YES.has(word) : undefined;
+}
+
+/** 6.41E12 or 6E+12, but not 6E12, which could be anyone's id. */
+const SHORTENED_NUMBER = /^\d(?:[.,]\d+E\+?|E\+)\d+$/i;
 
 /** One row's cells, read as people type them. A blank cell is a field that is left out. */
 export class Cells<Name extends string> {
   constructor(
     private readonly texts: Partial<Record<Name, string>>,
     private readonly decimalMark: DecimalMark,
+    /** The columns in which yes means no. */
+    private readonly opposites: readonly Name[],
   ) {}
 
   text(name: Name): string | undefined {
-    return this.texts[name];
+    const text = this.texts[name];
+    if (!text || !SHORTENED_NUMBER.test(text)) return text;
+    return this.refuse(
+      name,
+      'is a long number that a spreadsheet has shortened. Format the column as text, and enter the number again',
+    );
   }
 
   list(name: Name) {
     return this.texts[name]?.split(/\s*[,;|]\s*/).filter(Boolean);
   }
 
-  flag(name: Name) {
-    const text = this.texts[name]?.toLowerCase();
+  /** `readOther` knows the column's own ways to say yes and no, such as "sold out". */
+  flag(name: Name, readOther?: (text: string) => boolean | undefined) {
+    const text = this.texts[name];
     if (text === undefined) return undefined;
-    if (YES.has(text) || NO.has(text)) return YES.has(text);
-    return this.refuse(name, 'is not yes or no');
+    const isOpposite = this.opposites.includes(name);
+    const answer = yesOrNo(text) ?? (isOpposite ? undefined : readOther?.(text));
+    return answer === undefined ? this.refuse(name, 'is not yes or no') : answer !== isOpposite;
   }
 
   /** For positions and radii, which never reach a thousand: a comma is a decimal mark. */

@@ -1,49 +1,50 @@
 import { pipeline } from 'node:stream';
 import { CsvError, parse } from 'csv-parse';
-import { Cells } from './cells';
-import { type Columns, CSV_OPTIONS, headingKey, readHeader } from './csv-header';
+import type { Cells } from './cells';
+import type { ColumnMap } from './columns';
+import { CSV_OPTIONS, findHeader } from './csv-header';
 import type { Entry } from './importer';
-import { CellError, isGarbled, NOT_UTF8 } from './mistakes';
+import { CellError } from './mistakes';
 import type { Source } from './source';
+import { Table } from './table';
 
-const isBlank = (cell: string) => cell.trim() === '';
+const LINE_BREAK = /[\r\n]+/;
 
-const IS_PLAIN = /^[ -~]*$/;
-
-function tidied(text: string, column: string) {
-  if (isGarbled(text)) throw new CellError(column, NOT_UTF8);
-  return text.normalize().replaceAll('\u00A0', ' ');
-}
-
-function cellsByName<Name extends string>(record: string[], names: (Name | null)[]) {
-  const texts: Partial<Record<Name, string>> = {};
-  record.forEach((cell, index) => {
-    const name = names[index];
-    const text = cell.trim();
-    if (!text) return;
-    if (name === undefined) {
-      throw new CellError(
-        String(index + 1),
-        'there are more cells than headings. Put quotes around a value that holds the separator',
-      );
-    }
-    if (name) texts[name] = IS_PLAIN.test(text) ? text : tidied(text, name);
-  });
-  return texts;
-}
+const STRAY_QUOTE =
+  'a quote opens here and takes in the cells after it. Close it, or write the value out if it is a ditto mark';
 
 /** Reads a CSV file's rows as items. Rows are numbered as a spreadsheet shows them. */
 export async function* readCsv<Name extends string, Item>(
   source: Source,
-  columns: Columns<Name>,
+  map: ColumnMap<Name>,
   toItem: (cells: Cells<Name>) => Item,
 ): AsyncGenerator<Entry<Item>> {
-  const { delimiter, names, row: headerRow } = await readHeader(source, columns);
-  const keys = names.map((name) => name && headingKey(name));
-  const isHeader = (record: string[]) =>
-    keys.every((key, index) => !key || headingKey(record[index] ?? '') === key);
+  const { delimiter, ...header } = await findHeader(source, map);
   // Spreadsheets switch to semicolons where the comma is the decimal mark.
-  const decimalMark = delimiter === ';' ? ',' : '.';
+  const table = new Table(source, map, header, delimiter === ';' ? ',' : '.');
+
+  function readsAsRow(record: string[]) {
+    try {
+      toItem(table.cellsOf(record));
+      return true;
+    } catch (error) {
+      if (error instanceof CellError) return false;
+      throw error;
+    }
+  }
+
+  /** Two stray quotes are valid CSV: they make one cell of all that lies between them. */
+  function refuseStrayQuotes(record: string[]) {
+    record.forEach((cell, index) => {
+      if (!cell.includes(delimiter)) return;
+      const name = table.headings[index]?.name;
+      const isProse = !name || map.columns[name].multiline;
+      const [, ...laterLines] = cell.split(LINE_BREAK).map((line) => line.split(delimiter));
+      laterLines.at(-1)?.push(...record.slice(index + 1));
+      if (cell === delimiter || (isProse ? laterLines.some(readsAsRow) : laterLines.length > 0))
+        throw new CellError(name ?? String(index + 1), STRAY_QUOTE);
+    });
+  }
 
   const records: AsyncIterable<string[]> = pipeline(
     source.bytes(),
@@ -54,16 +55,13 @@ export async function* readCsv<Name extends string, Item>(
   try {
     for await (const record of records) {
       row += 1;
-      // Files that were joined end to end repeat their header.
-      if (row <= headerRow || record.every(isBlank) || isHeader(record)) continue;
+      if (row <= header.row || !table.isData(record)) continue;
       try {
-        yield {
-          place: `row ${row}`,
-          item: toItem(new Cells(cellsByName(record, names), decimalMark)),
-        };
+        refuseStrayQuotes(record);
+        yield { place: `row ${row}`, item: toItem(table.cellsOf(record)) };
       } catch (error) {
         if (!(error instanceof CellError)) throw error;
-        source.mistakes.add(`row ${row}, column ${error.column}`, error.message);
+        source.mistakes.add(`row ${row}, column ${table.label(error.column)}`, error.message);
       }
     }
   } catch (error) {
@@ -72,4 +70,5 @@ export async function* readCsv<Name extends string, Item>(
       `a quote that opens in row ${Number(error.records) + 1} is never closed, or the row is too long.`,
     );
   }
+  table.reportColumns();
 }

@@ -1,5 +1,4 @@
 import type { Tally } from '../catalog/tally';
-import type { Mistakes } from './mistakes';
 import type { Source } from './source';
 
 export interface Entry<Item> {
@@ -15,7 +14,9 @@ export interface Importer<Item> {
   read(source: Source): AsyncIterable<Entry<Item>>;
   /** Where items have ids, none may stand in the file twice. */
   idOf?(item: Item): string;
-  /** Adds the mistakes that only show beside what is in the database. */
-  check?(entries: Entry<Item>[], mistakes: Mistakes): Promise<void>;
-  save(items: Item[]): Promise<Tally | undefined>;
+  /** Adds the mistakes and notes that only show beside what is in the database. */
+  check?(entries: Entry<Item>[], source: Source): Promise<void>;
+  save(items: Item[], source: Source): Promise<Tally | undefined>;
+  /** Runs once every item is saved. */
+  finish?(source: Source): Promise<void>;
 }

@@ -1,6 +1,7 @@
 import { type MapFeatureKind, text } from '@home-delivery/core';
 import type { Basics } from '../../context';
 import { type MapFeatureInput, saveMapFeatures } from '../map/map-features';
+import { MapEdition } from '../map/map-edition';
 import { type OsmFeature, readFeatures } from './geojson';
 import type { Importer } from './importer';
 
@@ -40,7 +41,7 @@ function shapesOf(geometry: OsmFeature['geometry']): MapFeatureInput['geometry']
 const nameSchema = text(200).min(1).nullable().catch(null);
 
 /** The feature's shapes, or why it is left out. */
-function toMapFeatures({ geometry, tags }: OsmFeature): MapFeatureInput[] | string {
+function toMapFeatures({ id, geometry, tags }: OsmFeature): MapFeatureInput[] | string {
   const shapes = shapesOf(geometry);
   const pairs = Object.entries(tags).map((pair) => pair.join('='));
   const kinds = shapes[0]?.type === 'Polygon' ? AREAS : LINES;
@@ -48,19 +49,28 @@ function toMapFeatures({ geometry, tags }: OsmFeature): MapFeatureInput[] | stri
   if (!kind || shapes.length === 0) return 'not a street, water, park or building';
   if (tags.tunnel === 'yes' || tags.tunnel === 'culvert') return 'underground';
   const properties = { kind, name: nameSchema.parse(tags.name) };
-  return shapes.map((shape) => ({ geometry: shape, properties }));
+  return shapes.map((shape) => ({ geometry: shape, properties, sourceId: id }));
 }
 
-export const mapImporter = (basics: Basics): Importer<MapFeatureInput> => ({
-  noun: 'map features',
+export function mapImporter(basics: Basics): Importer<MapFeatureInput> {
+  const edition = new MapEdition(CREDIT);
+  return {
+    noun: 'map features',
 
-  async *read(source) {
-    for await (const { place, item: feature } of readFeatures(source)) {
-      const features = toMapFeatures(feature);
-      if (typeof features === 'string') source.note(`skipped: ${features}`);
-      else for (const item of features) yield { place, item };
-    }
-  },
+    async *read(source) {
+      for await (const { place, item: feature } of readFeatures(source)) {
+        const features = toMapFeatures(feature);
+        if (typeof features === 'string') source.note(`skipped: ${features}`);
+        else for (const item of features) yield { place, item };
+      }
+    },
 
-  save: (features) => saveMapFeatures(basics, features, CREDIT).then(() => undefined),
-});
+    async save(features) {
+      edition.add(await saveMapFeatures(basics, features, CREDIT));
+      return undefined;
+    },
+
+    finish: (source) =>
+      edition.removeOlder(basics, () => source.note('removed: replaced by this map')),
+  };
+}

@@ -35,8 +35,8 @@ export class Mistakes {
 }
 
 /** A user's text inside a message: short, and with no control characters for the terminal. */
-export const quoted = (text: string) =>
-  JSON.stringify(text.length > 60 ? `${text.slice(0, 60)}…` : text);
+export const quoted = (text: string, longest = 60) =>
+  JSON.stringify(text.length > longest ? `${text.slice(0, longest)}…` : text);
 
 /** Bytes that are not UTF-8 are decoded to this character. */
 export const isGarbled = (text: string) => text.includes('\uFFFD');

@@ -1,5 +1,6 @@
 import { type Category, id, storeInputSchema, sum } from '@home-delivery/core';
 import type { StoreChange } from '../catalog/store-writes';
+import { isSwapped, SWAPPED } from '../catalog/swapped-position';
 import { type HolidayRegion, isReadableHours } from '../hours/wall-clock';
 import { type OsmFeature, type Position, readFeatures } from './geojson';
 import type { Entry } from './importer';
@@ -77,6 +78,7 @@ export async function* readOsmStores(
     }
     if (!feature.id)
       source.mistakes.stop(`${place} has no id. Export with: osmium export -u type_id`);
+    if (isSwapped(fields, region.country)) source.mistakes.add(`${place}, geometry`, SWAPPED);
 
     const given = feature.tags.opening_hours;
     const hours = given && isReadableHours(given, region) ? given : '';

@@ -1,34 +1,39 @@
 import { id, productInputSchema } from '@home-delivery/core';
 import { compile } from 'zod';
 import type { Basics } from '../../context';
-import { selectTuples } from '../../lib/database/bulk';
-import { type ProductChange, upsertProducts } from '../catalog/product-writes';
+import { selectTuples, type SqlBoolean } from '../../lib/database/bulk';
+import {
+  isRestrictedBySection,
+  MUST_SAY_PRESCRIPTION,
+  mustSayPrescription,
+  type ProductChange,
+  upsertProducts,
+} from '../catalog/product-writes';
 import { checkCurrency, claimCurrency } from '../database/currency';
 import type { Cells } from './cells';
+import { type ColumnChoice, ColumnMap } from './columns';
 import { readCsv } from './csv-rows';
 import type { Importer } from './importer';
+import { quoted } from './mistakes';
 import { currencyTest, priceReader } from './prices';
-
-const COLUMNS = {
-  required: ['id', 'storeId', 'name', 'section', 'price', 'currency'],
-  optional: ['description', 'prescriptionRequired', 'ageRestricted', 'inStock', 'imageUrl'],
-} as const;
-type Column = (typeof COLUMNS)[keyof typeof COLUMNS][number];
+import { PRODUCT_COLUMNS, type ProductColumn, readRules, readTerms } from './product-columns';
 
 const rowSchema = compile(productInputSchema.extend({ storeId: id }));
 
-export async function productImporter(basics: Basics): Promise<Importer<ProductChange>> {
+export async function productImporter(
+  basics: Basics,
+  choices?: ColumnChoice[],
+): Promise<Importer<ProductChange>> {
   await checkCurrency(basics);
   const { db } = basics;
   const { region } = basics.settings;
   const readPrice = priceReader(region);
   const isOurCurrency = currencyTest(region);
-  const storeIds = new Set(
-    (await db.read.store.findMany({ select: { id: true } })).map((store) => store.id),
-  );
+  const stores = await db.read.store.findMany({ select: { id: true, category: true } });
+  const categories = new Map(stores.map(({ id, category }) => [id, category]));
   let claimed: Promise<void> | undefined;
 
-  function toProduct(cells: Cells<Column>) {
+  function toProduct(cells: Cells<ProductColumn>) {
     if (!isOurCurrency(cells.text('currency') ?? '')) {
       cells.refuse(
         'currency',
@@ -43,30 +48,46 @@ export async function productImporter(basics: Basics): Promise<Importer<ProductC
       priceMinor: cells.price('price', readPrice),
       currency: region.currency,
       description: cells.text('description'),
-      prescriptionRequired: cells.flag('prescriptionRequired'),
-      ageRestricted: cells.flag('ageRestricted'),
-      inStock: cells.flag('inStock'),
+      ...readRules(cells, region.minimumAge),
       imageUrl: cells.text('imageUrl'),
+      keywords: cells.list('keywords'),
+      diets: readTerms(cells, 'diets'),
+      allergens: readTerms(cells, 'allergens'),
     };
     const product = cells.checked(rowSchema, fields, { priceMinor: 'price' });
-    if (!storeIds.has(product.storeId))
+    if (!categories.has(product.storeId))
       cells.refuse('storeId', 'is no store. Import the stores first');
     return product;
   }
 
   return {
     noun: 'products',
-    read: (source) => readCsv(source, COLUMNS, toProduct),
+    read: (source) => readCsv(source, new ColumnMap(PRODUCT_COLUMNS, choices), toProduct),
     idOf: (product) => product.id,
 
-    async check(entries, mistakes) {
+    async check(entries, source) {
       const values = entries.map(({ item }) => item.id);
-      const selection = { table: 'Product', columns: '"id", "storeId"', key: 'id', values };
-      const owners = new Map(await selectTuples<[string, string]>(db, selection));
+      const columns = '"id", "storeId", "ageRestricted"';
+      const selection = { table: 'Product', columns, key: 'id', values };
+      const tuples = await selectTuples<[string, string, SqlBoolean | null]>(db, selection);
+      const stored = new Map(tuples.map((tuple) => [tuple[0], tuple]));
       for (const { place, item } of entries) {
-        const owner = owners.get(item.id) ?? item.storeId;
-        if (owner !== item.storeId)
-          mistakes.add(`${place}, column id`, `${item.id} is a product of the store ${owner}`);
+        const [, owner, saidRestricted] = stored.get(item.id) ?? [];
+        const category = categories.get(item.storeId);
+        if (owner && owner !== item.storeId)
+          source.mistakes.add(
+            `${place}, column id`,
+            `${item.id} is a product of the store ${owner}`,
+          );
+        if (mustSayPrescription(item, !owner, category))
+          source.mistakes.add(
+            `${place}, column prescriptionRequired`,
+            `${MUST_SAY_PRESCRIPTION}. Write yes or no in this column`,
+          );
+        if (category !== 'alcohol' && isRestrictedBySection(item, saidRestricted)) {
+          const reason = `age-restricted by the section ${quoted(item.section ?? '')}`;
+          source.note(reason, `${item.id} ${quoted(item.name ?? '')}`);
+        }
       }
     },
 

@@ -18,6 +18,7 @@ export interface ImportSummary {
   /** Where the kind of item can tell new from changed. */
   tally: Tally | null;
   notes: ReadonlyMap<string, number>;
+  examples: ReadonlyMap<string, string[]>;
 }
 
 async function* inBatches<Item>(items: AsyncIterable<Item>) {
@@ -45,7 +46,7 @@ async function checkFile<Item>(importer: Importer<Item>, source: Source, spool: 
     // The database and the disk work on one batch while the next is parsed.
     await checking;
     checking = Promise.all([
-      importer.check?.(entries, source.mistakes),
+      importer.check?.(entries, source),
       spool.add(entries.map(({ item }) => item)),
     ]);
     checking.catch(() => undefined);
@@ -61,16 +62,18 @@ async function checkFile<Item>(importer: Importer<Item>, source: Source, spool: 
 
 async function saveAll<Item>(
   importer: Importer<Item>,
+  source: Source,
   spool: Spool<Item>,
   onSaved: (count: number) => void,
 ) {
   let total: Tally | null = null;
   let count = 0;
   for await (const items of spool.batches()) {
-    const tally = await importer.save(items);
+    const tally = await importer.save(items, source);
     if (tally) total = addTallies(total ?? NO_CHANGES, tally);
     onSaved((count += items.length));
   }
+  await importer.finish?.(source);
   return total;
 }
 
@@ -85,8 +88,8 @@ export async function runImport<Item>(
   try {
     const count = await checkFile(importer, source, spool);
     const onSaved = (saved: number) => onProgress?.('Saving', saved / count);
-    const tally = dryRun ? null : await saveAll(importer, spool, onSaved);
-    return { noun: importer.noun, count, tally, notes: source.notes };
+    const tally = dryRun ? null : await saveAll(importer, source, spool, onSaved);
+    return { noun: importer.noun, count, tally, notes: source.notes, examples: source.examples };
   } finally {
     await spool.close();
   }

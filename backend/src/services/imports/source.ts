@@ -3,11 +3,15 @@ import { stat } from 'node:fs/promises';
 import { OperatorError } from '../../lib/errors';
 import { Mistakes } from './mistakes';
 
+const MOST_EXAMPLES = 20;
+
 /** One reading of an import file. */
 export class Source {
   readonly mistakes: Mistakes;
   /** Counts of what was left out or assumed, by reason. */
   readonly notes = new Map<string, number>();
+  /** The first few items of each reason, where the operator should look them over. */
+  readonly examples = new Map<string, string[]>();
 
   private constructor(
     readonly file: string,
@@ -44,7 +48,10 @@ export class Source {
     return Buffer.alloc(0);
   }
 
-  note(reason: string) {
-    this.notes.set(reason, (this.notes.get(reason) ?? 0) + 1);
+  note(reason: string, example?: string) {
+    const times = (this.notes.get(reason) ?? 0) + 1;
+    this.notes.set(reason, times);
+    if (example && times <= MOST_EXAMPLES)
+      this.examples.set(reason, [...(this.examples.get(reason) ?? []), example]);
   }
 }

@@ -1,10 +1,13 @@
 import { id, storeInputSchema } from '@home-delivery/core';
 import type { Basics } from '../../context';
+import { upsertMapStores } from '../catalog/map-stores';
 import { type StoreChange, upsertStores } from '../catalog/store-writes';
+import { isSwapped, SWAPPED } from '../catalog/swapped-position';
 import { doubtAboutHours } from '../hours/doubts';
 import type { HolidayRegion } from '../hours/wall-clock';
 import { isTimeZone } from '../hours/zones';
 import type { Cells } from './cells';
+import { type ColumnChoice, ColumnMap, type Columns } from './columns';
 import { readCsv } from './csv-rows';
 import { startsAsJson } from './geojson';
 import type { Importer } from './importer';
@@ -12,29 +15,36 @@ import { readOsmStores } from './osm-stores';
 import type { Source } from './source';
 
 const COLUMNS = {
-  required: ['id', 'name', 'category', 'lat', 'lng', 'hours', 'offersTakeaway', 'deliveryRadiusKm'],
-  optional: [
-    'timeZone',
-    'paused',
-    'address',
-    'phone',
-    'tags',
-    'imageUrl',
-    'prepMinutes',
-    'slotCapacity',
-  ],
-} as const;
-type Column = (typeof COLUMNS)[keyof typeof COLUMNS][number];
+  id: { required: true },
+  name: { required: true },
+  category: { required: true },
+  lat: { required: true },
+  lng: { required: true },
+  hours: { required: true, multiline: true },
+  offersTakeaway: { required: true },
+  deliveryRadiusKm: { required: true },
+  timeZone: {},
+  paused: {},
+  address: { multiline: true },
+  phone: {},
+  tags: { multiline: true },
+  imageUrl: {},
+  prepMinutes: {},
+  slotCapacity: {},
+} satisfies Columns<string>;
+type Column = keyof typeof COLUMNS;
 
 const rowSchema = storeInputSchema.extend({ id });
 
 function toStore(cells: Cells<Column>, source: Source, region: HolidayRegion) {
+  const [lat, lng] = [cells.number('lat'), cells.number('lng')];
+  if (isSwapped({ lat, lng }, region.country)) cells.refuse('lat', `can't be used. ${SWAPPED}`);
   const store = cells.checked(rowSchema, {
     id: cells.text('id'),
     name: cells.text('name'),
     category: cells.text('category')?.toLowerCase(),
-    lat: cells.number('lat'),
-    lng: cells.number('lng'),
+    lat,
+    lng,
     hours: cells.text('hours') ?? '',
     offersTakeaway: cells.flag('offersTakeaway'),
     deliveryRadiusKm: cells.number('deliveryRadiusKm'),
@@ -56,20 +66,30 @@ function toStore(cells: Cells<Column>, source: Source, region: HolidayRegion) {
   return store;
 }
 
-export function storeImporter(basics: Basics, osmRadiusKm: number): Importer<StoreChange> {
+export function storeImporter(
+  basics: Basics,
+  osmRadiusKm: number,
+  choices?: ColumnChoice[],
+): Importer<StoreChange> {
   const { region } = basics.settings;
+  let isFromMap = false;
   return {
     noun: 'stores',
 
     async *read(source) {
-      yield* (await startsAsJson(source))
+      isFromMap = await startsAsJson(source);
+      yield* isFromMap
         ? readOsmStores(source, osmRadiusKm, region)
-        : readCsv(source, COLUMNS, (cells) => toStore(cells, source, region));
+        : readCsv(source, new ColumnMap(COLUMNS, choices), (cells) =>
+            toStore(cells, source, region),
+          );
     },
 
     idOf: (store) => store.id,
 
-    async save(stores) {
+    async save(stores, source) {
+      if (isFromMap)
+        return upsertMapStores(basics, stores, (reason, id) => source.note(reason, id));
       // A file that has no hours for a store must not undo those that its partner has set.
       const withoutHours = stores.filter((store) => !store.hours).map((store) => store.id);
       const rows = await basics.db.read.store.findMany({

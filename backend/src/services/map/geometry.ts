@@ -14,9 +14,11 @@ export function mapLines(geometry: Geometry, change: (line: Position[]) => Posit
 
 export const isDrawable = (geometry: Geometry) => (linesOf(geometry)[0]?.length ?? 0) > 1;
 
+export const pointsOf = (geometry: Geometry) => linesOf(geometry).flat();
+
 export function boundsOf(geometry: Geometry): Box {
   let [west, south, east, north] = [180, 90, -180, -90];
-  for (const [lng, lat] of linesOf(geometry).flat()) {
+  for (const [lng, lat] of pointsOf(geometry)) {
     west = Math.min(west, lng);
     south = Math.min(south, lat);
     east = Math.max(east, lng);

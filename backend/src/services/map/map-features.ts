@@ -7,7 +7,10 @@ import { insertInBatches } from './batches';
 import { boundsOf, type Geometry, isDrawable, mapLines, rounded, thinned } from './geometry';
 import { cellOf, cellsFor, levelOfCell, spanOf } from './grid';
 
-export type MapFeatureInput = Pick<MapFeature, 'geometry' | 'properties'>;
+export type MapFeatureInput = Pick<MapFeature, 'geometry' | 'properties'> & {
+  /** Its id in the data that it came from. */
+  sourceId?: string | null;
+};
 
 const MAX_FEATURES = 8000;
 /** Detail finer than this share of the box would be under a pixel. */
@@ -28,24 +31,31 @@ export async function saveMapFeatures(
   features: MapFeatureInput[],
   credit: string,
 ) {
-  const rows = features
+  const shapes = features
     .filter(({ geometry }) => isDrawable(geometry))
-    .map(({ geometry, properties: { kind, name } }) => {
+    .map(({ geometry, properties: { kind, name }, sourceId = null }) => {
       const shape = mapLines(geometry, rounded);
-      const bounds = boundsOf(shape);
       const content = [kind, name, JSON.stringify(shape), credit];
       const id = sha256(content.join('\t')).slice(0, 16);
-      return [id, cellOf(kind, bounds), ...content, ...bounds];
+      return { id, sourceId, kind, shape, content, bounds: boundsOf(shape) };
     });
   await insertInBatches(
     db,
-    rows,
+    shapes.map(({ id, sourceId, kind, content, bounds }) => [
+      id,
+      sourceId,
+      cellOf(kind, bounds),
+      ...content,
+      ...bounds,
+    ]),
     (values) => Prisma.sql`
-      INSERT INTO "MapShape"
-        ("id", "cell", "kind", "name", "geometry", "credit", "west", "south", "east", "north")
+      INSERT INTO "MapShape" ("id", "sourceId", "cell", "kind", "name", "geometry", "credit",
+        "west", "south", "east", "north")
       VALUES ${values} ON CONFLICT ("id") DO NOTHING`,
   );
+  return shapes;
 }
+export type SavedShape = Awaited<ReturnType<typeof saveMapFeatures>>[number];
 
 async function shapesIn(read: Reader, box: Box, view: Box) {
   const [west, south, east, north] = box;

@@ -138,6 +138,10 @@ export const productInputSchema = z.object({
 });
 export type ProductInput = z.output<typeof productInputSchema>;
 
+const ignoredFields = z
+  .array(z.string())
+  .describe('The names of the fields that were sent but not understood, up to 100');
+
 export const catalogRoutes = {
   getStore: route({
     method: 'GET',
@@ -179,7 +183,7 @@ export const catalogRoutes = {
     summary: 'Create a store, or change the fields that are sent',
     params: idParams,
     body: storeInputSchema.partial(),
-    reply: storeSchema,
+    reply: storeSchema.extend({ ignoredFields }),
   }),
   deleteStore: route({
     method: 'DELETE',
@@ -198,7 +202,7 @@ export const catalogRoutes = {
       items: z.array(productInputSchema.partial().extend({ id })).max(MAX_PRODUCTS_PER_CALL),
     }),
     bodyLimit: 16 * 1024 * 1024,
-    reply: z.object({ count: z.int() }),
+    reply: z.object({ count: z.int(), ignoredFields }),
   }),
   deleteProduct: route({
     method: 'DELETE',

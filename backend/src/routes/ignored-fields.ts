@@ -1,0 +1,20 @@
+const MOST_NAMED = 100;
+const LONGEST_NAME = 100;
+
+const isObject = (value: unknown): value is Record<string, unknown> =>
+  typeof value === 'object' && value !== null;
+
+/** The names of the fields, at any depth, that parsing dropped from a body. Each is named once. */
+export function ignoredFields(sentBody: unknown, parsedBody: unknown) {
+  const names = new Set<string>();
+  function compare(sent: unknown, parsed: unknown) {
+    if (!isObject(sent) || !isObject(parsed)) return;
+    for (const name of Object.keys(sent)) {
+      if (Object.hasOwn(parsed, name)) compare(sent[name], parsed[name]);
+      else if (names.size < MOST_NAMED && !Array.isArray(sent))
+        names.add(name.slice(0, LONGEST_NAME));
+    }
+  }
+  compare(sentBody, parsedBody);
+  return [...names];
+}
