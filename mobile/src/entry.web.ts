@@ -1,4 +1,5 @@
 import './lib/polyfills';
+import { endHistory } from './lib/browser/ended-history';
 import './lib/browser/history-moves';
 import 'expo-router/entry';
 import './lib/browser/chunk-loading';
@@ -6,3 +7,6 @@ import './lib/browser/chunk-loading';
 import './app/_layout';
 import './app/auth/done';
 import './app/sign-in';
+import { onSignOut } from './stores/session';
+
+onSignOut(endHistory);

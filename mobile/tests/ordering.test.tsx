@@ -1,10 +1,19 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
+import { File, Paths } from 'expo-file-system';
 import * as Haptics from 'expo-haptics';
 import { router } from 'expo-router';
 import * as WebBrowser from 'expo-web-browser';
 import { launchApp, newWorld, press } from './support/app';
 
 const mockResize = jest.fn();
+const mockFiles: File[] = [];
+
+function mockSavePicture(folder: string) {
+  const file = new File(Paths.cache, folder, 'rx.jpg');
+  file.create({ intermediates: true });
+  mockFiles.push(file);
+  return file.uri;
+}
 
 jest.mock('expo-camera', () => {
   const { useEffect, useEffectEvent, useImperativeHandle } = jest.requireActual('react');
@@ -12,7 +21,7 @@ jest.mock('expo-camera', () => {
     useCameraPermissions: () => [{ granted: true }],
     CameraView: function CameraView({ ref, onCameraReady }) {
       useImperativeHandle(ref, () => ({
-        takePictureAsync: async () => ({ uri: 'file:///rx.jpg' }),
+        takePictureAsync: async () => ({ uri: mockSavePicture('Camera') }),
       }));
       const ready = useEffectEvent(onCameraReady);
       useEffect(() => void ready(), []);
@@ -24,7 +33,8 @@ jest.mock('expo-camera', () => {
 jest.mock('expo-image-manipulator', () => {
   const base64 =
     '/9j/2wBDACgcHiMeGSgjISMtKygwPGRBPDc3PHtYXUlkkYCZlo+AjIqgtObDoKrarYqMyP/L2u71////m8H////6/+b9//j/2wBDASstLTw1PHZBQXb4pYyl+Pj4+Pj4+Pj4+Pj4+Pj4+Pj4+Pj4+Pj4+Pj4+Pj4+Pj4+Pj4+Pj4+Pj4+Pj4+Pj4+Pj/wAARCAAIAAgDASIAAhEBAxEB/8QAFQABAQAAAAAAAAAAAAAAAAAAAAX/xAAUEAEAAAAAAAAAAAAAAAAAAAAA/8QAFQEBAQAAAAAAAAAAAAAAAAAAAAH/xAAUEQEAAAAAAAAAAAAAAAAAAAAA/9oADAMBAAIRAxEAPwCyAg//2Q==';
-  const photo = { width: 3000, height: 4000, saveAsync: async () => ({ base64 }) };
+  const saveAsync = async () => ({ base64, uri: mockSavePicture('ImageManipulator') });
+  const photo = { width: 3000, height: 4000, saveAsync };
   const editor = { renderAsync: async () => photo, resize: (size) => (mockResize(size), editor) };
   return { ImageManipulator: { manipulate: () => editor }, SaveFormat: { JPEG: 'jpeg' } };
 });
@@ -77,7 +87,7 @@ test('one payment orders a delivery from one store and a takeaway from another',
   expect(await screen.findByText(takeaway.pickupCode)).toBeOnTheScreen();
 });
 
-test("a prescription from the camera is shrunk, and sent through the phone's fetch", async () => {
+test('a prescription from the camera is shrunk and sent, and leaves no file', async () => {
   const { app, orders } = await startAtCheckout({ prescriptionRequired: true });
   await screen.findByText('Oat milk needs a prescription photo.');
   expect(screen.getByRole('button', { name: /^Pay \$/ })).toBeDisabled();
@@ -88,6 +98,7 @@ test("a prescription from the camera is shrunk, and sent through the phone's fet
 
   expect(await screen.findByLabelText('Photo 1')).toBeOnTheScreen();
   expect(mockResize).toHaveBeenCalledWith({ height: 1600 });
+  expect(mockFiles.map((file) => file.exists)).toEqual([false, false]);
   await press('Pay $12.90');
   await waitFor(() => expect(app.getPathname()).toBe('/orders'));
   expect((await orders())[0].prescriptionPhotoUrls).toHaveLength(1);

@@ -1,9 +1,9 @@
 import '../../global.css';
-import { QueryClientProvider } from '@tanstack/react-query';
+import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
 import type { ErrorBoundaryProps } from 'expo-router';
 import type { PropsWithChildren } from 'react';
 import { AfterAccount } from '@/components/session/after-account';
-import { ErrorScreen } from '@/components/session/error-screen';
+import { ErrorScreen, UnreadableDevice } from '@/components/session/error-screen';
 import { GestureRoot } from '@/components/session/gesture-root';
 import { PageStack } from '@/components/session/page-stack';
 import { SignedIn } from '@/components/session/signed-in';
@@ -12,6 +12,7 @@ import { ToastHost } from '@/components/shell/toast';
 import { useLaunch } from '@/hooks/use-launch';
 import { useServiceWorker } from '@/hooks/use-service-worker';
 import { queryClient } from '@/services/query-client';
+import { persistOptions } from '@/stores/offline-cache';
 import { ThemeProvider } from '@/theme/theme-provider';
 
 /** Guarded from here, so that a visitor's browser never fetches their code. */
@@ -29,10 +30,19 @@ function Frame({ children }: PropsWithChildren) {
 
 export default function RootLayout() {
   useServiceWorker();
-  if (!useLaunch()) return null;
+  const { isReady, retry } = useLaunch();
+  if (!isReady) {
+    return (
+      retry && (
+        <Frame>
+          <UnreadableDevice onRetry={retry} />
+        </Frame>
+      )
+    );
+  }
 
   return (
-    <QueryClientProvider client={queryClient}>
+    <PersistQueryClientProvider client={queryClient} persistOptions={persistOptions}>
       <Frame>
         <AfterAccount>
           <PageStack
@@ -43,7 +53,7 @@ export default function RootLayout() {
         </AfterAccount>
         <ToastHost />
       </Frame>
-    </QueryClientProvider>
+    </PersistQueryClientProvider>
   );
 }
 

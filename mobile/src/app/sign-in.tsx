@@ -5,11 +5,11 @@ import { OVER_THE_TABS } from '@/components/session/page-stack';
 import { SignInPage } from '@/components/sign-in/sign-in-page';
 import { useServerOrigin } from '@/stores/server';
 import { useSignedIn } from '@/stores/session';
-import { rememberWantedPage, wantedPage } from '@/stores/wanted-page';
+import { forgetWantedPage, wantedPage } from '@/stores/wanted-page';
 
 function ToWantedPage() {
   const [href] = useState(wantedPage);
-  useEffect(() => rememberWantedPage('/'), []);
+  useEffect(forgetWantedPage, []);
   return <Redirect href={href} {...OVER_THE_TABS} />;
 }
 

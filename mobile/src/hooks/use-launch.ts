@@ -1,34 +1,52 @@
 import * as SplashScreen from 'expo-splash-screen';
 import { useEffect, useState } from 'react';
+import { deleteCachedFiles } from '@/lib/files';
 import { ignore } from '@/lib/ignore';
 import { watchConnectivity } from '@/services/connectivity';
-import { keepOfflineCacheSaved, restoreOfflineCache } from '@/stores/offline-cache';
+import { finishSignOuts } from '@/services/sign-out';
 import { loadPersistedStores } from '@/stores/persisted';
 import { restoreSession } from '@/stores/session';
+
+const RETRY_MS = 400;
+/** After this many failures the splash screen gives way to an explanation, and a Retry button. */
+const MAX_TRIES = 4;
 
 SplashScreen.preventAutoHideAsync().catch(ignore);
 
 /** Nothing here waits for the network, so a stored session opens the app at once. */
 async function readDevice() {
-  await loadPersistedStores().catch(ignore);
+  await loadPersistedStores();
   await restoreSession();
-  restoreOfflineCache();
 }
 
-/** True once what the device remembers has been read. The splash screen stays until then. */
+/**
+ * Reads what the device remembers. No page opens until that has worked, since a page would take
+ * unread data for none, and save over it.
+ */
 export function useLaunch() {
   const [isReady, setReady] = useState(false);
+  const [failures, setFailures] = useState(0);
+  const hasFailed = failures === MAX_TRIES;
 
   useEffect(() => {
-    void readDevice().finally(() => setReady(true));
-  }, []);
+    if (hasFailed) return SplashScreen.hide();
+    const read = () =>
+      void readDevice().then(
+        () => setReady(true),
+        () => setFailures(failures + 1),
+      );
+    if (failures === 0) return read();
+    const timer = setTimeout(read, RETRY_MS);
+    return () => clearTimeout(timer);
+  }, [failures, hasFailed]);
 
   useEffect(() => {
     if (!isReady) return;
     SplashScreen.hide();
-    const stops = [watchConnectivity(), keepOfflineCacheSaved()];
+    deleteCachedFiles();
+    const stops = [watchConnectivity(), finishSignOuts()];
     return () => stops.forEach((stop) => stop());
   }, [isReady]);
 
-  return isReady;
+  return { isReady, retry: hasFailed ? () => setFailures(0) : null };
 }

@@ -1,16 +1,19 @@
-import { MAX_PAGE_SIZE, type ProfileChanges } from '@home-delivery/core';
+import { ApiError, MAX_PAGE_SIZE, type ProfileChanges } from '@home-delivery/core';
 import { queryOptions, useMutation } from '@tanstack/react-query';
-import { ignore } from '@/lib/ignore';
-import { forgetSavedFile, saveJsonFile } from '@/lib/save-file';
-import { claimDeviceFor, endSession, onSignOut, useSession } from '@/stores/session';
+import { deleteCachedFiles, saveExport } from '@/lib/files';
+import { claimDeviceFor, endSession, onSignOut, useDeletion } from '@/stores/session';
 import { api } from './api';
 import { queryClient, SAVED_OFFLINE } from './query-client';
+
+const DELETION = { mutationKey: ['delete-account'] };
 
 export const meQuery = queryOptions({
   queryKey: ['me'],
   async queryFn({ signal }) {
     const me = await api.getMe({}, { signal });
     claimDeviceFor(me.id);
+    // The account is still there, so a deletion whose reply was lost never arrived.
+    if (!queryClient.isMutating(DELETION)) useDeletion.setState({ isAsked: false });
     return me;
   },
   ...SAVED_OFFLINE,
@@ -30,26 +33,32 @@ export async function updateMe(changes: ProfileChanges) {
   return me;
 }
 
-/** Works offline too: the device forgets the token, whether or not the server hears of it. */
-export function signOut() {
-  if (useSession.getState().token) api.signOut().catch(ignore);
-  endSession('left');
-}
-
 export const useSignOutDevice = () =>
   useMutation({
     mutationFn: (id: string) => api.signOutDevice({ params: { id } }),
     onSettled: () => queryClient.invalidateQueries(devicesQuery),
   });
 
-export const useDeleteAccount = () =>
-  useMutation({ mutationFn: () => api.deleteMe(), onSuccess: () => endSession('left') });
+/** If the reply is lost, the next call shows whether the account went: see `endRefusedSession`. */
+async function deleteAccount() {
+  // Shows that the session is alive, so that a 401 from here on can only mean the deletion.
+  await api.getMe();
+  useDeletion.setState({ isAsked: true });
+  try {
+    await api.deleteMe();
+    endSession('deleted');
+  } catch (error) {
+    const isRefusal = error instanceof ApiError && !error.unreachable && error.status < 500;
+    if (isRefusal) useDeletion.setState({ isAsked: false });
+    throw error;
+  }
+}
 
-const EXPORT_NAME = 'home-delivery-data.json';
-onSignOut(() => forgetSavedFile(EXPORT_NAME));
+export const useDeleteAccount = () => useMutation({ ...DELETION, mutationFn: deleteAccount });
+
+onSignOut(deleteCachedFiles);
 
 export const useDownloadMyData = () =>
   useMutation({
-    mutationFn: async () =>
-      saveJsonFile(EXPORT_NAME, JSON.stringify(await api.exportMe(), null, 2)),
+    mutationFn: async () => saveExport(JSON.stringify(await api.exportMe(), null, 2)),
   });

@@ -1,6 +1,6 @@
 import { ApiError, createApi } from '@home-delivery/core';
 import { serverOrigin } from '@/stores/server';
-import { endSession, useSession } from '@/stores/session';
+import { endRefusedSession, useSession } from '@/stores/session';
 import { markOffline } from './connectivity';
 
 const currentToken = () => useSession.getState().token;
@@ -11,7 +11,7 @@ export const api = createApi({
   onSettled(error, token) {
     if (error?.unreachable) markOffline();
     // A late refusal of an earlier token says nothing about this session.
-    if (error?.status === 401 && token && token === currentToken()) endSession('expired');
+    if (error?.status === 401 && token && token === currentToken()) endRefusedSession(error.code);
   },
 });
 

@@ -15,7 +15,7 @@ import {
 } from '@tanstack/react-query';
 import { isActive, type StatusChange, withPosition, withStatus } from '@/lib/orders/changes';
 import { useSavedActiveOrders } from '@/stores/active-orders';
-import { api } from './api';
+import { api, isMissing } from './api';
 import { PAGED, queryClient, SAVED_OFFLINE } from './query-client';
 
 // An order has one home in the cache: the active list while it is open, its own query after that.
@@ -37,6 +37,9 @@ const activeQuery = queryOptions({
     const orders = await readAllPages((page) =>
       api.listOrders({ query: { ...page, tab: 'active' } }, { signal }),
     );
+    // One that has ended stays here until Past has it, so that offline it is always in a list.
+    const ended = (activeOrders() ?? []).filter(({ id }) => !find(orders, id));
+    await Promise.all(ended.map(({ id }) => fetchEnded(id, signal)));
     // The server stores positions in batches, so a fetch can be behind the socket.
     return orders.map((order) =>
       withPosition(order, find(activeOrders(), order.id)?.agentPosition),
@@ -51,8 +54,10 @@ const pastQuery = infiniteQueryOptions({
   queryFn: ({ pageParam: cursor, signal }) =>
     api.listOrders({ query: { tab: 'past', cursor: cursor || undefined } }, { signal }),
   ...PAGED,
-  ...SAVED_OFFLINE,
 });
+
+// The list may be begun by an order that ends, before any screen has asked for it.
+queryClient.setQueryDefaults(orderKeys.past, SAVED_OFFLINE);
 
 const pastOrders = () =>
   queryClient.getQueryData(pastQuery.queryKey)?.pages.flatMap((page) => page.items);
@@ -84,16 +89,36 @@ export function useOrder(id: string) {
   return { order: active ?? query.data, query };
 }
 
-/** Shown until the server's own copy has been fetched. */
-const setAside = (order: Order) =>
+const NO_PAST_ORDERS = { pages: [{ items: [], nextCursor: null }], pageParams: [''] };
+
+/** Shown, on its page and under Past, until the server's own copies have been fetched. */
+function moveToPast(order: Order) {
   queryClient.setQueryData(orderKeys.one(order.id), order, { updatedAt: 0 });
+  queryClient.setQueryData(pastQuery.queryKey, (past = NO_PAST_ORDERS) => ({
+    ...past,
+    pages: past.pages.map((page, index) => {
+      const others = page.items.filter(({ id }) => id !== order.id);
+      const items = index === 0 ? [order, ...others] : others;
+      return { ...page, items: items.sort((a, b) => b.createdAt.localeCompare(a.createdAt)) };
+    }),
+  }));
+  void queryClient.invalidateQueries(pastQuery);
+}
+
+async function fetchEnded(id: string, signal: AbortSignal) {
+  try {
+    const order = await api.getOrder({ params: { id } }, { signal });
+    if (!isActive(order)) moveToPast(order);
+  } catch (error) {
+    if (!isMissing(error)) throw error;
+  }
+}
 
 queryClient.getQueryCache().subscribe(({ type, query }) => {
   if (type !== 'updated' || query.queryHash !== hashKey(orderKeys.active)) return;
   const orders = activeOrders();
   const saved = useSavedActiveOrders.getState().orders;
   if (!orders || orders === saved) return;
-  for (const order of saved ?? []) if (!find(orders, order.id)) setAside(order);
   useSavedActiveOrders.setState({ orders });
 });
 
@@ -109,7 +134,7 @@ export function rememberOrders(orders: Order[]) {
   const added = orders.filter((order) => !find(known, order.id));
   const updated = known.map((order) => find(orders, order.id) ?? order);
   queryClient.setQueryData(activeQuery.queryKey, [...added, ...updated].filter(isActive));
-  orders.filter((order) => !isActive(order)).forEach(setAside);
+  orders.filter((order) => !isActive(order)).forEach(moveToPast);
   void refreshOrders();
 }
 

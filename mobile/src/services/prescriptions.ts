@@ -1,7 +1,10 @@
 import { type FileBytes, HOUR } from '@home-delivery/core';
 import { useMutation, useQuery } from '@tanstack/react-query';
+import { useState } from 'react';
 import { attachPhoto, detachPhoto } from '@/lib/cart/edits';
 import { shrinkPhoto } from '@/lib/checkout/shrink-photo';
+import { deleteCachedFile } from '@/lib/files';
+import { whileProgressing } from '@/lib/upload';
 import { editCart } from '@/stores/cart';
 import { api, isMissing } from './api';
 
@@ -24,9 +27,26 @@ export const usePrescriptionPhoto = (id: string) =>
     staleTime: HOUR,
   });
 
-/** Takes the address of a picture on this device, and attaches it to the product's line. */
-export const useAddPrescriptionPhoto = (productId: string) =>
-  useMutation({
-    mutationFn: async (uri: string) => api.uploadPrescription({ file: await shrinkPhoto(uri) }),
+/** The picture's file goes as soon as it is read, so a failed upload is repeated from memory. */
+const readPhoto = (uri: string) => shrinkPhoto(uri).finally(() => deleteCachedFile(uri));
+
+/** Sends a picture on this device, and attaches it to the product's line. */
+export function useAddPrescriptionPhoto(productId: string, onAdded: () => void) {
+  const [progress, setProgress] = useState(0);
+  const { mutate, variables, isPending, error } = useMutation({
+    async mutationFn(photo: Promise<FileBytes>) {
+      setProgress(0);
+      const file = await photo;
+      return api.uploadPrescription({ file }, whileProgressing(file, setProgress));
+    },
     onSuccess: ({ id }) => editCart((cart) => attachPhoto(cart, productId, id)),
   });
+  const send = (photo: Promise<FileBytes>) => mutate(photo, { onSuccess: onAdded });
+  return {
+    add: (uri: string) => send(readPhoto(uri)),
+    retry: () => variables && send(variables),
+    isPending,
+    progress,
+    error,
+  };
+}

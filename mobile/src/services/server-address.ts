@@ -1,7 +1,7 @@
 import { configSchema, createApi } from '@home-delivery/core';
 import { chooseServer, serverOrigin } from '@/stores/server';
-import { signOut } from './account';
 import { checkServer } from './connectivity';
+import { signOut } from './sign-out';
 
 /** Home and office networks, where a demo runs without https. */
 const LOCAL_HOST =

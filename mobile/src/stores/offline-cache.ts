@@ -1,8 +1,10 @@
 import { addressSchema, configSchema, userSchema } from '@home-delivery/core';
-import { dehydrate, type DehydratedState, hydrate, type Query } from '@tanstack/react-query';
+import type { DehydratedState, Query } from '@tanstack/react-query';
+import type { Persister } from '@tanstack/react-query-persist-client';
 import Constants from 'expo-constants';
 import { AppState } from 'react-native';
 import { z } from 'zod';
+import { shallow } from 'zustand/shallow';
 import { queryClient, SAVED_OFFLINE } from '@/services/query-client';
 import { persistedStore } from './persisted';
 import { useSession } from './session';
@@ -42,84 +44,73 @@ const useOfflineCache = persistedStore({
   initial: { version: APP_VERSION, queries: [] },
 });
 
-const isWorthSaving = (query: Query) =>
-  query.meta?.savedOffline === true && query.state.data !== undefined;
+type Queries = DehydratedState['queries'];
 
 const sizeOf = (data: unknown) => JSON.stringify(data).length;
 
+/** The last good answer, whatever happened to later refetches, and due for a refetch itself. */
+const AT_REST = { status: 'success', error: null, fetchFailureReason: null, isInvalidated: true };
+
 /** What is on screen comes first, then the newest. */
-function queriesThatFit() {
-  const candidates = queryClient.getQueryCache().getAll().filter(isWorthSaving);
-  candidates.sort(
-    (a, b) =>
-      Number(b.isActive()) - Number(a.isActive()) || b.state.dataUpdatedAt - a.state.dataUpdatedAt,
-  );
+function thoseThatFit(queries: Queries) {
+  const shown = (hash: string) => Number(queryClient.getQueryCache().get(hash)?.isActive() ?? 0);
   let room = MAX_CHARACTERS;
-  return new Set(
-    candidates.filter((query) => {
-      const size = sizeOf(query.state.data) + 2 * query.queryHash.length;
-      if (size > room) return false;
-      room -= size;
-      return true;
-    }),
+  return [...queries]
+    .sort(
+      (a, b) =>
+        shown(b.queryHash) - shown(a.queryHash) || b.state.dataUpdatedAt - a.state.dataUpdatedAt,
+    )
+    .flatMap(({ queryKey, state, ...query }) => {
+      const size = sizeOf(state.data);
+      const needed = size + 2 * query.queryHash.length;
+      if (needed > room) return [];
+      room -= needed;
+      return { ...query, queryKey: [...queryKey], size, state: { ...state, ...AT_REST } };
+    });
+}
+
+function isUsable({ queryKey, size, state: { data } }: z.output<typeof savedQuery>) {
+  const isCurrent = useOfflineCache.getState().version === APP_VERSION;
+  return (
+    size === sizeOf(data) &&
+    (isCurrent || KEPT_ACROSS_VERSIONS.get(queryKey[0])?.safeParse(data).success)
   );
 }
 
-/** The last good answer, whatever happened to later refetches, and due for a refetch itself. */
-const AT_REST = {
-  status: 'success',
-  fetchStatus: 'idle',
-  error: null,
-  fetchFailureReason: null,
-  isInvalidated: true,
-};
+let latest: Queries = [];
+let timer: ReturnType<typeof setTimeout> | undefined;
 
 function save() {
-  if (!useSession.getState().token) return;
-  const fitting = queriesThatFit();
-  const { queries } = dehydrate(queryClient, {
-    shouldDehydrateQuery: (query) => fitting.has(query),
-  });
-  useOfflineCache.setState({
-    version: APP_VERSION,
-    queries: queries.map((query) => ({
-      ...query,
-      queryKey: [...query.queryKey],
-      size: sizeOf(query.state.data),
-      state: { ...query.state, ...AT_REST },
-    })),
-  });
+  if (timer === undefined) return;
+  clearTimeout(timer);
+  timer = undefined;
+  if (useSession.getState().token)
+    useOfflineCache.setState({ version: APP_VERSION, queries: thoseThatFit(latest) });
 }
 
-export function restoreOfflineCache() {
-  const { version, queries } = useOfflineCache.getState();
-  const usable = queries.filter(({ queryKey, size, state: { data } }) => {
-    const fits = () => KEPT_ACROSS_VERSIONS.get(queryKey[0])?.safeParse(data).success;
-    return size === sizeOf(data) && (version === APP_VERSION || fits());
-  });
-  hydrate(queryClient, { mutations: [], queries: usable } as unknown as DehydratedState, {
-    defaultOptions: { queries: SAVED_OFFLINE },
-  });
-}
+// Leaving the foreground may be the last thing that the app hears.
+AppState.addEventListener('change', save);
 
-export function keepOfflineCacheSaved() {
-  let timer: ReturnType<typeof setTimeout> | undefined;
-  function saveIfDue() {
-    if (timer === undefined) return;
-    clearTimeout(timer);
-    timer = undefined;
-    save();
-  }
-  const stopListening = queryClient.getQueryCache().subscribe((event) => {
-    const changed =
-      event.type === 'removed' || (event.type === 'updated' && event.action.type === 'success');
-    if (changed && event.query.meta?.savedOffline) timer ??= setTimeout(saveIfDue, SAVE_DELAY_MS);
-  });
-  // Leaving the foreground may be the last thing that the app hears.
-  const leaving = AppState.addEventListener('change', saveIfDue);
-  return () => {
-    stopListening();
-    leaving.remove();
-    saveIfDue();
-  };
-}
+const answersOf = (queries: Queries) =>
+  queries.flatMap(({ state }) => [state.data, state.dataUpdatedAt]);
+
+const persister: Persister = {
+  // Called for every event of any query, while a save writes up to the whole limit.
+  persistClient({ clientState: { queries } }) {
+    if (!shallow(answersOf(queries), answersOf(latest))) timer ??= setTimeout(save, SAVE_DELAY_MS);
+    latest = queries;
+  },
+  restoreClient() {
+    const queries = useOfflineCache.getState().queries.filter(isUsable) as unknown as Queries;
+    return { timestamp: Date.now(), buster: '', clientState: { mutations: [], queries } };
+  },
+  removeClient: () => void useOfflineCache.setState({ queries: [] }),
+};
+
+const isWorthSaving = ({ meta, state }: Query) => !!meta?.savedOffline && state.data !== undefined;
+
+export const persistOptions = {
+  persister,
+  dehydrateOptions: { shouldDehydrateQuery: isWorthSaving },
+  hydrateOptions: { defaultOptions: { queries: SAVED_OFFLINE } },
+};

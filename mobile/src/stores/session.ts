@@ -4,8 +4,14 @@ import { ignore } from '@/lib/ignore';
 import { tokenVault } from '@/lib/token-vault';
 import { forgetPersisted, persistedStore } from './persisted';
 
-/** `left`: the customer signed out. `expired`: the server no longer takes the token. */
-type Ending = 'left' | 'expired';
+/**
+ * How a session ended.
+ * - `left`: the customer signed out on this device.
+ * - `deleted`: they deleted their account on it.
+ * - `revoked`: it was signed out, or the account deleted, from elsewhere.
+ * - `expired`: it merely ran out. Only then does anything stay for the customer's return.
+ */
+type Ending = 'left' | 'deleted' | 'revoked' | 'expired';
 
 interface Session {
   token: string | null;
@@ -24,6 +30,14 @@ const useOwner = persistedStore({
   initial: { userId: null },
 });
 
+/** Set from asking for the account's deletion until the server says that it still exists. */
+export const useDeletion = persistedStore({
+  name: 'deletion',
+  keptFor: 'session',
+  schema: z.object({ isAsked: z.boolean() }),
+  initial: { isAsked: false },
+});
+
 const resets: (() => unknown)[] = [];
 
 /** For what lives outside persisted stores, which empty themselves. Runs however a session ends. */
@@ -31,15 +45,19 @@ export function onSignOut(reset: () => unknown) {
   resets.push(reset);
 }
 
-function forgetSession() {
+function runResets() {
   for (const reset of resets) reset();
+}
+
+function forgetSavedSession() {
   forgetPersisted('session');
   forgetPersisted('cache');
 }
 
+/** Rejects if the token can't be read, which says nothing about whether there is one. */
 export async function restoreSession() {
-  const token = await tokenVault.read().catch(() => null);
-  if (!token) forgetSession();
+  const token = await tokenVault.read();
+  if (!token) forgetSavedSession();
   useSession.setState({ token, lastEnding: null });
 }
 
@@ -52,8 +70,15 @@ export async function startSession(token: string) {
 export function endSession(ending: Ending) {
   useSession.setState({ token: null, lastEnding: ending });
   tokenVault.clear().catch(ignore);
-  forgetSession();
-  if (ending === 'left') forgetPersisted('customer');
+  runResets();
+  forgetSavedSession();
+  if (ending !== 'expired') forgetPersisted('customer');
+}
+
+/** For a 401. After a deletion whose reply was lost, it is how the app learns the outcome. */
+export function endRefusedSession(code: string) {
+  if (code === 'session_expired') endSession('expired');
+  else endSession(useDeletion.getState().isAsked ? 'deleted' : 'revoked');
 }
 
 /** Called before any screen shows this customer, so that nobody meets another's cart. */
@@ -64,7 +89,11 @@ export function claimDeviceFor(userId: string) {
   useOwner.setState({ userId });
 }
 
+// The tab that ended a session has emptied the storage. This one still has it in memory.
 tokenVault.watch((token) => {
+  const previous = useSession.getState().token;
+  if (token === previous) return;
   useSession.setState({ token, lastEnding: token ? null : 'left' });
-  if (!token) forgetSession();
+  if (previous) runResets();
+  if (!token) forgetSavedSession();
 });

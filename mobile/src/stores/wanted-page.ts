@@ -1,16 +1,32 @@
 import { z } from 'zod';
 import { persistedStore } from './persisted';
+import { useSession } from './session';
 
-/** Where to go once signed in. It is saved because signing in can relaunch the app. */
-const useWantedPage = persistedStore({
-  name: 'wanted-page',
-  keptFor: 'device',
-  schema: z.object({ href: z.string().regex(/^\/(?![/\\])/) }),
-  initial: { href: '/' },
-});
+const HOME = { href: '/' };
+const page = { schema: z.object({ href: z.string().regex(/^\/(?![/\\])/) }), initial: HOME };
 
-export const wantedPage = () => useWantedPage.getState().href;
+// Both are saved, because signing in can relaunch the app.
 
+/** A link that was opened with nobody signed in. It is for whoever signs in. */
+const useLinkedPage = persistedStore({ name: 'wanted-page', keptFor: 'device', ...page });
+
+/** Where a customer was when their session ran out. It is for them alone. */
+const useLastPage = persistedStore({ name: 'last-page', keptFor: 'customer', ...page });
+
+/** Called on the way from a page to Sign-in. */
 export function rememberWantedPage(href: string) {
-  useWantedPage.setState({ href });
+  const { lastEnding } = useSession.getState();
+  if (lastEnding === null) useLinkedPage.setState({ href });
+  if (lastEnding === 'expired') useLastPage.setState({ href });
+}
+
+/** Where to go once signed in. */
+export function wantedPage() {
+  const { href } = useLinkedPage.getState();
+  return href === HOME.href ? useLastPage.getState().href : href;
+}
+
+export function forgetWantedPage() {
+  useLinkedPage.setState(HOME);
+  useLastPage.setState(HOME);
 }

@@ -72,6 +72,30 @@ Object.assign(native, {
   },
 });
 
+// As much of it as an upload uses.
+globalThis.XMLHttpRequest = class {
+  status = 0;
+  upload = {};
+  headers = [];
+  open(method, url) {
+    Object.assign(this, { method, url });
+  }
+  setRequestHeader(name, value) {
+    this.headers.push([name, value]);
+  }
+  async send(body) {
+    const response = new native.NativeResponse();
+    try {
+      await new native.NativeRequest(response).start(this.url, this, body);
+      this.upload.onprogress({ loaded: body.length });
+      Object.assign(this, { status: response.status, responseText: await response.text() });
+    } catch {
+      // A failure is a status of 0.
+    }
+    this.onloadend();
+  }
+};
+
 // Keep this last: requiring whatwg-fetch touches the lazy global fetch, which binds the classes above.
 const { AbortController, AbortSignal } = require('abort-controller/dist/abort-controller');
 const { Request, Response, Headers } = require('whatwg-fetch');

@@ -6,6 +6,7 @@ import { OrderEvents } from '@/components/orders/order-events';
 import { PageStack } from '@/components/session/page-stack';
 import { useMe } from '@/hooks/use-me';
 import { loadPagesAhead } from '@/lib/signed-in-layouts';
+import { eraseRemovedPhotos } from '@/services/removed-photos';
 import { openSocket } from '@/services/socket';
 import { useSession } from '@/stores/session';
 
@@ -17,6 +18,7 @@ export default function SignedInLayout() {
   const token = useSession((session) => session.token);
   useEffect(() => (token ? openSocket(token) : undefined), [token]);
   useEffect(loadPagesAhead, []);
+  useEffect(eraseRemovedPhotos, []);
 
   if (!name || !phone) return <Redirect href="/profile/setup" />;
   return (

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { ProfileForm } from '@/components/account/profile-form';
 import { OVER_THE_TABS } from '@/components/session/page-stack';
 import { Button } from '@/components/ui/button';
-import { signOut } from '@/services/account';
+import { signOut } from '@/services/sign-out';
 
 /** Outside the signed-in layout, which sends everyone without a name and a phone number here. */
 export default function ProfileSetupScreen() {

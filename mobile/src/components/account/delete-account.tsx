@@ -2,7 +2,6 @@ import Archive from 'lucide-react-native/icons/archive';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 import { View } from 'react-native';
-import { showToast } from '@/components/shell/toast';
 import { Button } from '@/components/ui/button';
 import { ConfirmSheet } from '@/components/ui/confirm-sheet';
 import { ListRow } from '@/components/ui/list-row';
@@ -11,11 +10,6 @@ import { haptics } from '@/lib/haptics';
 import { ignore } from '@/lib/ignore';
 import { useDeleteAccount } from '@/services/account';
 import { errorMessage } from '@/services/api';
-
-function confirmDeleted() {
-  haptics.warning();
-  showToast('Your account has been deleted');
-}
 
 export function DeleteAccount() {
   const [isAsking, setAsking] = useState(false);
@@ -40,7 +34,7 @@ export function DeleteAccount() {
         busy={deletion.isPending}
         error={deletion.error && errorMessage(deletion.error)}
         disabledReason={isOnline ? null : "You can delete it once you're back online."}
-        onConfirm={() => void deletion.mutateAsync().then(confirmDeleted, ignore)}
+        onConfirm={() => void deletion.mutateAsync().then(haptics.warning, ignore)}
         onClose={close}
       >
         <View>

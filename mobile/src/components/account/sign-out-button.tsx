@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { Button } from '@/components/ui/button';
 import { ConfirmSheet } from '@/components/ui/confirm-sheet';
 import { plural } from '@/lib/plural';
-import { signOut } from '@/services/account';
+import { signOut } from '@/services/sign-out';
 import { useCartSummary } from '@/stores/cart';
 
 /** Asks first only when there is a cart to lose. */

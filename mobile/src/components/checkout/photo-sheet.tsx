@@ -43,17 +43,15 @@ function NewPhoto({ productId, onAdded }: { productId: string; onAdded: () => vo
   const online = useOnline();
   const [isCameraOn, setCameraOn] = useState(false);
   const [pickFailed, setPickFailed] = useState(false);
-  const { mutate, isPending, error, variables: lastUri } = useAddPrescriptionPhoto(productId);
+  const { add, retry, isPending, progress, error } = useAddPrescriptionPhoto(productId, () => {
+    haptics.success();
+    onAdded();
+  });
 
   function send(uri: string) {
     setCameraOn(false);
     setPickFailed(false);
-    mutate(uri, {
-      onSuccess() {
-        haptics.success();
-        onAdded();
-      },
-    });
+    add(uri);
   }
 
   function pick() {
@@ -63,15 +61,16 @@ function NewPhoto({ productId, onAdded }: { productId: string; onAdded: () => vo
     );
   }
 
-  if (isPending) return <Button busy variant="quiet" label="Sending your photo" />;
+  if (isPending) {
+    const label = `Sending your photo · ${Math.floor(progress * 100)}%`;
+    return <Button busy variant="quiet" label={label} />;
+  }
   const wasLost = error instanceof ApiError && (error.unreachable || error.status >= 500);
   return (
     <>
       {(error !== null || pickFailed) && (
         <Notice tone="danger" title={error instanceof ApiError ? error.message : UNREADABLE}>
-          {wasLost && lastUri ? (
-            <Button variant="outlined" size="small" label="Retry" onPress={() => send(lastUri)} />
-          ) : null}
+          {wasLost && <Button variant="outlined" size="small" label="Retry" onPress={retry} />}
         </Notice>
       )}
       {isCameraOn ? (

@@ -41,3 +41,17 @@ export function ErrorScreen({ error }: { error: Error }) {
     </BarePage>
   );
 }
+
+export function UnreadableDevice({ onRetry }: { onRetry: () => void }) {
+  return (
+    <BarePage>
+      <EmptyState
+        icon={TriangleAlert}
+        tone="warning"
+        title="Your saved data can't be read just now"
+        hint="Nothing has been erased. If trying again doesn't help, restart your phone."
+        action={{ label: 'Retry', onPress: onRetry }}
+      />
+    </BarePage>
+  );
+}

@@ -5,17 +5,16 @@ import { Button } from '@/components/ui/button';
 import { QueryState } from '@/components/ui/query-state';
 import { ConfigContext } from '@/hooks/use-config';
 import { MeContext } from '@/hooks/use-me';
-import { meQuery, signOut } from '@/services/account';
+import { meQuery } from '@/services/account';
 import { useConfigQuery } from '@/services/config';
-import { useSession, useSignedIn } from '@/stores/session';
+import { signOut } from '@/services/sign-out';
+import { useSession } from '@/stores/session';
 import { rememberWantedPage } from '@/stores/wanted-page';
 import { BarePage } from './bare-page';
 
 function ToSignIn() {
   const [wanted] = useState(useUnstableGlobalHref());
-  useEffect(() => {
-    rememberWantedPage(useSession.getState().lastEnding === 'left' ? '/' : wanted);
-  }, [wanted]);
+  useEffect(() => rememberWantedPage(wanted), [wanted]);
   return <Redirect href="/sign-in" />;
 }
 
@@ -42,5 +41,7 @@ export function WithAccount({ children }: PropsWithChildren) {
 
 /** Shows its children to a signed-in customer, and sends anyone else to Sign-in and back. */
 export function SignedIn({ children }: PropsWithChildren) {
-  return useSignedIn() ? <WithAccount>{children}</WithAccount> : <ToSignIn />;
+  const token = useSession((session) => session.token);
+  // A tab that was asleep can wake to find another customer's token.
+  return token ? <WithAccount key={token}>{children}</WithAccount> : <ToSignIn />;
 }

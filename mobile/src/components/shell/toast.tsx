@@ -9,6 +9,7 @@ import { Icon } from '@/components/ui/icon';
 import { Pressable } from '@/components/ui/pressable';
 import { Text } from '@/components/ui/text';
 import { useAnnouncement } from '@/components/ui/use-announcement';
+import { onSignOut } from '@/stores/session';
 import { shadows } from '@/theme/shadows';
 import { useCramped } from '@/theme/use-cramped';
 
@@ -34,6 +35,9 @@ const dismiss = () => useToast.setState({ toast: null });
 export function showToast(message: string, options?: ToastOptions) {
   useToast.setState({ toast: { message, ...options } });
 }
+
+// A toast can name what the customer did, and its action can bring that back.
+onSignOut(dismiss);
 
 const useFooterHeight = create(() => 0);
 

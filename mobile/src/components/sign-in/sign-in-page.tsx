@@ -21,9 +21,11 @@ import { Welcome } from './welcome';
 
 function Outcome() {
   const failed = useSignInProgress((progress) => progress.failed);
-  const expired = useSession((session) => session.lastEnding === 'expired');
+  const ending = useSession((session) => session.lastEnding);
   if (failed) return <Notice tone="danger" title="Sign-in failed, try again" />;
-  return expired && <Notice title="You were signed out" message="Sign in again to carry on." />;
+  if (ending === 'deleted') return <Notice tone="success" title="Your account has been deleted" />;
+  if (ending === null || ending === 'left') return null;
+  return <Notice title="You were signed out" message="Sign in again to carry on." />;
 }
 
 export function SignInPage() {

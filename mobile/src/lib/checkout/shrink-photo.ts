@@ -1,5 +1,6 @@
 import type { FileBytes } from '@home-delivery/core';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
+import { deleteCachedFile } from '../files';
 
 /** Enough to read handwriting, and a few hundred kilobytes to send. */
 const LONGEST_SIDE = 1600;
@@ -13,11 +14,12 @@ export async function shrinkPhoto(uri: string): Promise<FileBytes> {
     const size = image.width > image.height ? { width: LONGEST_SIDE } : { height: LONGEST_SIDE };
     image = await editor.resize(size).renderAsync();
   }
-  const { base64 = '' } = await image.saveAsync({
+  const { base64 = '', uri: copy } = await image.saveAsync({
     format: SaveFormat.JPEG,
     compress: JPEG_QUALITY,
     base64: true,
   });
+  deleteCachedFile(copy);
   const bytes = Uint8Array.from(atob(base64), (character) => character.charCodeAt(0));
   return { bytes, contentType: 'image/jpeg' };
 }

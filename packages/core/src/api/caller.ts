@@ -1,5 +1,5 @@
 import ky, { type KyResponse } from 'ky';
-import { ApiError, problemSchema, unreachableError } from './problem';
+import { ApiError, problemSchema, sessionEndedError, unreachableError } from './problem';
 import type { FileBytes, Route, RouteInput, RouteReply } from './route';
 import { API_PREFIX, type RouteName, type Routes, routes } from './routes';
 
@@ -9,6 +9,8 @@ interface CallOptions {
   signal?: AbortSignal;
   /** For the reply to begin, and then for the rest of it. */
   timeout?: number;
+  /** Sends the request in place of the platform's `fetch`. */
+  fetch?: typeof fetch;
 }
 
 type Call<R extends Route> =
@@ -70,7 +72,7 @@ export function createApi({ origin, token: currentToken, onSettled }: ApiOptions
   async function call(route: Route, input: AnyInput = {}, options: CallOptions = {}) {
     const token = currentToken?.() ?? null;
     const { file } = input;
-    const { signal, timeout = REQUEST_TIMEOUT_MS } = options;
+    const { signal, fetch, timeout = REQUEST_TIMEOUT_MS } = options;
     try {
       const response = await ky(routeUrl(origin(), route, input), {
         method: route.method,
@@ -81,12 +83,16 @@ export function createApi({ origin, token: currentToken, onSettled }: ApiOptions
         },
         ...(file ? { body: file.bytes } : { json: input.body }),
         signal,
+        fetch,
         timeout,
         // Whether a call is safe to repeat is its caller's to decide.
         retry: 0,
         throwHttpErrors: false,
       });
       const reply = await within(timeout, readReply(route, response));
+      // A reply that comes after its customer has left must not reach whoever is there now.
+      if (route.access === 'customer' && token && token !== currentToken?.())
+        throw sessionEndedError();
       onSettled?.(null, token);
       return reply;
     } catch (cause) {

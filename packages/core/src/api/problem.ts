@@ -38,6 +38,15 @@ export class ApiError extends Error {
   }
 }
 
+export const sessionEndedError = () =>
+  new ApiError({
+    type: 'about:blank',
+    title: 'Unauthorized',
+    status: 401,
+    code: 'session_ended',
+    detail: 'Sign in to continue.',
+  });
+
 export const unreachableError = (cause: unknown) =>
   new ApiError(
     {
