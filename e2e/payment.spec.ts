@@ -24,7 +24,7 @@ test('a declined card keeps the cart, and another card then pays', async ({ page
   expect(await ordersOf(customer)).toHaveLength(1);
 });
 
-test("backing out of the gateway's page keeps the cart, and confirming there pays", async ({
+test("leaving the gateway's page only checks, Cancel keeps the cart, and confirming there pays", async ({
   page,
   customer,
 }) => {
@@ -32,6 +32,8 @@ test("backing out of the gateway's page keeps the cart, and confirming there pay
   await payButton(page).click();
   await expect(button(page, 'Confirm payment')).toBeVisible();
   await page.goBack();
+  await expect(shown(page, 'Finish paying on the payment page')).toBeVisible();
+  await button(page, 'Cancel payment').click();
   await expect(shown(page, 'Payment cancelled')).toBeVisible();
   expect(await ordersOf(customer)).toEqual([]);
 
@@ -128,6 +130,7 @@ test('a charge left open on another device blocks this one until it is cancelled
   world,
   customer,
 }) => {
+  await expect(payButton(page)).toBeEnabled();
   const { id: storeId, products } = await world.store();
   const lines = [{ productId: products[0].id, qty: 1, priceMinor: 1000 }];
   await customer.api.checkout({

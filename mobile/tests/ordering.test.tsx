@@ -104,11 +104,16 @@ test('a prescription from the camera is shrunk and sent, and leaves no file', as
   expect((await orders())[0].prescriptionPhotoUrls).toHaveLength(1);
 });
 
-test("backing out of the gateway's page keeps the cart, unless it was confirmed there", async () => {
+test("coming back from the gateway's page only checks, and the button alone cancels", async () => {
   const { app, orders } = await startAtCheckout();
   await press(/Charged now/);
   await press(/asks you to confirm/, 'radio');
+  jest
+    .mocked(WebBrowser.openAuthSessionAsync)
+    .mockResolvedValueOnce({ type: WebBrowser.WebBrowserResultType.DISMISS });
   await press('Pay $12.90');
+  await screen.findByText('Finish paying on the payment page');
+  await press('Cancel payment');
   await screen.findByText('Payment cancelled');
   expect(await orders()).toEqual([]);
 

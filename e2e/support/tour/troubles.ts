@@ -38,7 +38,8 @@ export const unpaid: Walk = async ({ page, world, stop }) => {
   const pay = () => button(page, /^Pay /).click();
   await customer.address();
   await signIn(page, customer);
-  await fillCart(page, customer, await world.store());
+  const store = await world.store();
+  await fillCart(page, customer, store);
 
   await page.goto('/checkout');
   await chooseMethod(page, 'Test card that is declined');
@@ -48,7 +49,7 @@ export const unpaid: Walk = async ({ page, world, stop }) => {
   await pay();
   await stop("the gateway's page", 'Confirm payment');
   await button(page, 'Cancel').click();
-  await stop('back from the gateway', /^Payment cancelled|didn't go through/);
+  await stop('back from the gateway', 'Payment cancelled');
 
   await page.route('**/api/checkout{,/by-key/*}', (route) => route.abort());
   await page.context().setOffline(true);
@@ -56,6 +57,11 @@ export const unpaid: Walk = async ({ page, world, stop }) => {
   await page.context().setOffline(false);
   await pay();
   await stop('unconfirmed payment', 'Your payment is being confirmed');
+
+  await page.goto('/');
+  await world.storeSystem.putStore({ params: { id: store.id }, body: { paused: true } });
+  await page.unrouteAll();
+  await stop('outcome of a payment', 'Your order was not placed');
 };
 
 /** Each screen while it waits for its data, once that is refused, and then with no network. */

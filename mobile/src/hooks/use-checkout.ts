@@ -1,13 +1,22 @@
-import { allowsHandover, type CheckoutProblem, HANDOVER, hasDelivery } from '@home-delivery/core';
+import {
+  allowsHandover,
+  type CheckoutProblem,
+  HANDOVER,
+  hasDelivery,
+  MAX_OPEN_HANDOVERS,
+} from '@home-delivery/core';
+import { useEffect } from 'react';
+import type { Cart } from '@/lib/cart/model';
 import { previewPrice, problemsOf } from '@/lib/cart/preview';
 import { type Obstacle, obstacleOf } from '@/lib/checkout/obstacles';
-import { draftOf, methodToUse } from '@/lib/checkout/request';
+import { draftOf, firstMethod } from '@/lib/checkout/request';
 import { readTip } from '@/lib/checkout/tip';
 import { errorMessage } from '@/services/api';
 import { useFreshCart, usePaymentMethods, useQuote } from '@/services/checkout';
 import { RETURN_TO } from '@/services/gateway-page';
 import { pay } from '@/services/payment';
-import { useCart } from '@/stores/cart';
+import { useEarlierCharge } from '@/services/payment-outcomes';
+import { editCart, useCart } from '@/stores/cart';
 import { useConfig } from './use-config';
 import { useFormat } from './use-format';
 import { useMe } from './use-me';
@@ -21,8 +30,38 @@ const UNREADABLE_TIP: Obstacle = {
   fix: { to: 'drop_tip', label: 'Remove tip' },
 };
 
+const EARLIER_CHARGE: Obstacle = { reason: 'Another payment is still being confirmed.' };
+const NO_CARDS: Obstacle = {
+  reason: 'Cards are unavailable just now.',
+  fix: { to: 'retry', label: 'Retry' },
+};
+const NO_METHOD: Obstacle = {
+  reason: 'Choose how to pay for this order.',
+  fix: { to: 'choose_method', label: 'Choose' },
+};
+const TOO_MANY_UNPAID: Obstacle = {
+  reason: `You already have ${MAX_OPEN_HANDOVERS} orders to pay on handover.`,
+  fix: { to: 'choose_method', label: 'Pay another way' },
+};
+
 const failure = (error: Error | null): Obstacle | null =>
   error && { reason: errorMessage(error), fix: { to: 'retry', label: 'Retry' } };
+
+/** The cart keeps the first method that is shown, so that only the customer ever changes it. */
+function useMethod({ groups, paymentMethodId }: Cart) {
+  const methods = usePaymentMethods();
+  const { items = [], cardsUnavailable = false } = methods.data ?? {};
+  const handoverAllowed = allowsHandover(useConfig().payOnHandover, groups);
+  const offered = items.filter(({ id }) => id !== HANDOVER || handoverAllowed);
+  const chosenId = paymentMethodId ?? firstMethod(offered, cardsUnavailable)?.id ?? null;
+  useEffect(() => {
+    if (chosenId)
+      editCart((cart) => ({ ...cart, paymentMethodId: cart.paymentMethodId ?? chosenId }));
+  }, [chosenId]);
+
+  const method = offered.find(({ id }) => id === chosenId) ?? null;
+  return { methods, method, cardsUnavailable, handoverAllowed };
+}
 
 export type Checkout = ReturnType<typeof useCheckout>;
 
@@ -35,12 +74,10 @@ export function useCheckout() {
   const me = useMe();
   const { place, loading: placeIsLoading } = usePlace();
   const online = useOnline();
-  const methods = usePaymentMethods();
+  const { methods, method, cardsUnavailable, handoverAllowed } = useMethod(cart);
+  const earlier = useEarlierCharge();
   useFreshCart();
 
-  const handoverAllowed = allowsHandover(config.payOnHandover, groups);
-  const offered = methods.data?.filter(({ id }) => id !== HANDOVER || handoverAllowed) ?? [];
-  const method = methodToUse(offered, cart.paymentMethodId);
   const tip = readTip(cart.tip, config.currencyDigits);
   const address = place?.address ?? null;
   const draft = draftOf(cart, { address, paymentMethodId: method?.id ?? HANDOVER, tip });
@@ -65,10 +102,17 @@ export function useCheckout() {
     !online && OFFLINE,
     (methods.isPending || placeIsLoading) && CHECKING,
     !methods.data && failure(methods.error),
-    ...problems.map((problem) => obstacleOf(problem, facts)),
+    !!earlier.data && EARLIER_CHARGE,
+    !method && (cardsUnavailable ? NO_CARDS : NO_METHOD),
+    ...problems.map((problem) =>
+      problem.code === 'method_unavailable' && method?.id === HANDOVER
+        ? TOO_MANY_UNPAID
+        : obstacleOf(problem, facts),
+    ),
     hasDelivery(groups) && tip === null && UNREADABLE_TIP,
     failure(quote.error),
-    !quoted && CHECKING,
+    failure(earlier.error),
+    (!quoted || !earlier.isFetchedAfterMount) && CHECKING,
   ];
 
   return {
@@ -77,10 +121,18 @@ export function useCheckout() {
     problems,
     tipError: tip === null ? 'unreadable' : preview.tipTooHigh ? 'too_high' : null,
     maxTipMinor: preview.maxTipMinor,
-    methods: methods.data ?? [],
+    methods: methods.data?.items ?? [],
+    cardsUnavailable,
+    earlierCharge: earlier.data ?? null,
     handoverAllowed,
     method,
     obstacle: obstacles.find((obstacle) => !!obstacle) ?? null,
-    pay: () => pay({ ...draft, expectedTotalMinor: price.totalMinor, returnTo: RETURN_TO }),
+    pay: () =>
+      pay({
+        ...draft,
+        expectedTotalMinor: price.totalMinor,
+        returnTo: RETURN_TO,
+        willAcknowledge: true,
+      }),
   } as const;
 }

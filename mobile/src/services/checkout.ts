@@ -1,5 +1,5 @@
 import type { Address, User } from '@home-delivery/core';
-import { keepPreviousData, useMutation, useQuery } from '@tanstack/react-query';
+import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { useShallow } from 'zustand/react/shallow';
 import { linesOf } from '@/lib/cart/model';
 import { applyCatalogue, applyPrices } from '@/lib/cart/refresh';
@@ -58,11 +58,7 @@ export const usePickupSlots = (storeId: string, enabled: boolean) =>
 
 export const usePaymentMethods = () =>
   useQuery({
-    queryKey: [LIVE_KEY, 'methods'],
-    queryFn: async ({ signal }) => (await api.listPaymentMethods({}, { signal })).items,
+    queryKey: [LIVE_KEY, 'payment-methods'],
+    queryFn: ({ signal }) => api.listPaymentMethods({}, { signal }),
     ...SAVED_OFFLINE,
   });
-
-/** Gives up on an unresolved charge that was begun elsewhere, which blocks any new one. */
-export const useCancelCharge = () =>
-  useMutation({ mutationFn: (id: string) => api.cancelCheckout({ params: { id } }) });

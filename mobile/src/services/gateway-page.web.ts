@@ -6,15 +6,10 @@ export const RETURN_TO: CheckoutBody['returnTo'] = 'web';
  * Leaves for the gateway's page in this tab. Its address is known only after a call to the server,
  * by when a browser would block a popup. The saved payment resumes when the app loads again.
  */
-export function visitGatewayPage(url: string): Promise<'finished' | 'backed_out'> {
+export function visitGatewayPage(url: string): Promise<void> {
   window.location.assign(url);
   return new Promise((resolve) => {
     // Heard only where the browser kept this page alive for its Back button.
-    window.addEventListener('pageshow', () => resolve('backed_out'), { once: true });
+    window.addEventListener('pageshow', () => resolve(), { once: true });
   });
-}
-
-export function launchedByBackingOut(): boolean {
-  const [launch] = performance.getEntriesByType('navigation') as PerformanceNavigationTiming[];
-  return launch?.type === 'back_forward';
 }

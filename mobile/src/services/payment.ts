@@ -6,7 +6,7 @@
 import { ApiError, type CheckoutBody, type CheckoutGroup, MINUTE } from '@home-delivery/core';
 import { create } from 'zustand';
 import { emptied } from '@/lib/cart/edits';
-import type { Outcome } from '@/lib/cart/model';
+import { isSuccess, type Outcome, outcomeOf } from '@/lib/checkout/outcome';
 import { now } from '@/lib/clock';
 import { ignore } from '@/lib/ignore';
 import { newPaymentKey, useCart } from '@/stores/cart';
@@ -14,8 +14,9 @@ import { persistedWrites } from '@/stores/persisted';
 import { onSignOut } from '@/stores/session';
 import { api, isMissing } from './api';
 import { recheckCart } from './checkout';
-import { launchedByBackingOut, visitGatewayPage } from './gateway-page';
+import { visitGatewayPage } from './gateway-page';
 import { rememberOrders } from './orders';
+import { queueOutcome } from './payment-outcomes';
 
 /** After this, a payment that never arrived is dropped: nobody wants last night's dinner sent. */
 const RESEND_WITHIN_MS = 5 * MINUTE;
@@ -24,15 +25,11 @@ interface Progress {
   doing: 'sending' | 'resending' | 'cancelling' | null;
   /** The gateway's page, while the payment waits for the customer there. */
   actionUrl: string | null;
-  /** Why the server would not start the last payment. Nothing was charged. */
-  refusal: ApiError | null;
 }
 
-const IDLE: Progress = { doing: null, actionUrl: null, refusal: null };
+const IDLE: Progress = { doing: null, actionUrl: null };
 
 export const usePaymentProgress = create(() => IDLE);
-
-export const forgetRefusal = () => usePaymentProgress.setState({ refusal: null });
 
 onSignOut(() => usePaymentProgress.setState(IDLE));
 
@@ -41,28 +38,43 @@ function openPayment() {
   return payment && paymentKey ? { ...payment, key: paymentKey } : null;
 }
 
-/** For a key that has no group. The cart keeps it, in case the request still turns up. */
-function release(key: string, outcome: Outcome | null) {
-  if (openPayment()?.key === key) useCart.setState({ payment: null, outcome });
-}
+/** Why a request never became a checkout. */
+type Cause = Pick<Outcome, 'ending' | 'detail'>;
 
-function follow(key: string, group: CheckoutGroup) {
+const REFUSALS: Record<string, string> = {
+  prices_changed: 'The total changed.',
+  payment_pending: 'Another payment was still open.',
+};
+
+const causeOf = ({ code, message }: ApiError): Cause => ({
+  ending: 'refused',
+  detail: REFUSALS[code] ?? message,
+});
+
+function follow(key: string, group: CheckoutGroup, cause?: Cause) {
   const cart = useCart.getState();
   if (cart.paymentKey !== key) return;
   usePaymentProgress.setState({ actionUrl: group.actionUrl });
+  const outcome = outcomeOf(group, true);
+  if (!outcome) return;
 
-  // Orders, not `paymentState`, show success: paying on handover stays `pending` until handed over.
-  if (group.orders.length > 0) {
+  if (isSuccess(outcome)) {
     rememberOrders(group.orders);
+    queueOutcome(outcome);
     useCart.setState({ ...emptied(cart), paymentKey: newPaymentKey(), outcome: 'placed' });
-  } else if (group.paymentState !== 'pending') {
-    const cancelled = usePaymentProgress.getState().doing === 'cancelling';
-    const outcome = cancelled ? 'cancelled' : 'declined';
-    useCart.setState({ payment: null, paymentKey: newPaymentKey(), outcome });
+  } else {
+    // A key that was withdrawn before its request arrived has no `paymentRef`.
+    queueOutcome({ ...outcome, ...(!group.paymentRef && cause) });
+    useCart.setState({ payment: null, paymentKey: newPaymentKey() });
   }
 }
 
-/** Only a refusal proves that nothing was charged. A reused key has a group, which is asked for. */
+/** The server closes the key, so a request that is still on its way can charge nothing. */
+async function withdraw(key: string, cause?: Cause) {
+  follow(key, await api.withdrawCheckout({ params: { key } }), cause);
+}
+
+/** Only a refusal proves that a request charged nothing. A reused key has a group, which is asked for. */
 const isRefusal = (error: unknown): error is ApiError =>
   error instanceof ApiError &&
   error.status >= 400 &&
@@ -70,14 +82,13 @@ const isRefusal = (error: unknown): error is ApiError =>
   error.status !== 401 &&
   error.code !== 'idempotency_key_reused';
 
+/** Answers with the refusal, if there is one. */
 async function send(key: string, body: CheckoutBody) {
   try {
     follow(key, await api.checkout({ headers: { 'idempotency-key': key }, body }));
+    return null;
   } catch (error) {
-    if (!isRefusal(error)) return;
-    release(key, null);
-    await recheckCart();
-    usePaymentProgress.setState({ refusal: error });
+    return isRefusal(error) ? error : null;
   }
 }
 
@@ -102,7 +113,12 @@ export async function pay(body: CheckoutBody) {
   await whileDoing('sending', async () => {
     useCart.setState({ paymentKey: key, payment: { body, sentAt: now() }, outcome: null });
     await persistedWrites();
-    await send(key, body);
+    const refusal = await send(key, body);
+    if (!refusal || openPayment()?.key !== key) return;
+    const uncharged = { id: newPaymentKey(), reversal: null, amountMinor: 0, isOwn: true };
+    queueOutcome({ ...uncharged, ...causeOf(refusal) });
+    useCart.setState({ payment: null });
+    await recheckCart();
   });
   await continueAtGateway();
 }
@@ -115,31 +131,28 @@ export async function checkPayment() {
   const group = await find(key);
   if (openPayment()?.key !== key || isBusy()) return;
 
-  if (group) follow(key, group);
-  else if (Math.abs(now() - sentAt) > RESEND_WITHIN_MS) release(key, 'never_arrived');
-  else await whileDoing('resending', () => send(key, body));
-}
-
-/** The server decides: Android reports some finished visits to the gateway as backed out. */
-export async function cancelPayment() {
-  const key = openPayment()?.key;
-  if (key === undefined || isBusy()) return;
-  await whileDoing('cancelling', async () => {
-    follow(key, await api.withdrawCheckout({ params: { key } }));
+  if (group) return follow(key, group);
+  await whileDoing('resending', async () => {
+    if (Math.abs(now() - sentAt) > RESEND_WITHIN_MS) {
+      return withdraw(key, { ending: 'never_arrived' });
+    }
+    const refusal = await send(key, body);
+    if (refusal) await withdraw(key, causeOf(refusal));
   });
 }
 
-/** If anything fails here the payment stays open, and Checkout offers the page and Cancel. */
-export async function continueAtGateway() {
-  const { actionUrl } = usePaymentProgress.getState();
-  if (!actionUrl || !openPayment()) return;
-  await visitGatewayPage(actionUrl)
-    .then((visit) => (visit === 'backed_out' ? cancelPayment() : checkPayment()))
-    .catch(ignore);
+/** The server decides, since the payment may have gone through by now. */
+export async function cancelPayment() {
+  const key = openPayment()?.key;
+  if (key !== undefined && !isBusy()) await whileDoing('cancelling', () => withdraw(key));
 }
 
-/** Picks up a payment that was open when the app last closed. */
-export async function resumePayment() {
-  await checkPayment();
-  if (usePaymentProgress.getState().actionUrl && launchedByBackingOut()) await cancelPayment();
+/**
+ * Coming back only checks, since the customer may be half-way through their bank's app. While the
+ * payment stays open, Checkout offers the page and Cancel.
+ */
+export async function continueAtGateway() {
+  const { actionUrl } = usePaymentProgress.getState();
+  if (actionUrl && openPayment())
+    await visitGatewayPage(actionUrl).then(checkPayment).catch(ignore);
 }

@@ -47,13 +47,13 @@ export function OpenPayment() {
           icon={Hourglass}
           tone="info"
           title="Your payment is being confirmed"
-          hint={`There is no need to pay again. We keep checking on your ${amount}, and your order goes out the moment it is confirmed.`}
+          hint={`There is no need to pay again. We keep checking on your ${amount}, and will tell you how it ends.`}
         />
       ) : (
         <EmptyState
           icon={CreditCard}
           title="Finish paying on the payment page"
-          hint={`Your order goes out once you have approved ${amount} there.`}
+          hint={`Nothing is ordered until you have approved ${amount} there.`}
         />
       )}
     </Page>

@@ -1,6 +1,5 @@
 import { HANDOVER, hasDelivery } from '@home-delivery/core';
 import Lock from 'lucide-react-native/icons/lock';
-import { useEffect } from 'react';
 import { View } from 'react-native';
 import { Button } from '@/components/ui/button';
 import { Text } from '@/components/ui/text';
@@ -8,31 +7,24 @@ import { useAnnouncement } from '@/components/ui/use-announcement';
 import type { Checkout } from '@/hooks/use-checkout';
 import { useFormat } from '@/hooks/use-format';
 import type { Fix, Obstacle } from '@/lib/checkout/obstacles';
-import { forgetRefusal, usePaymentProgress } from '@/services/payment';
-import { PaymentSetback } from './payment-setback';
+import { usePaymentProgress } from '@/services/payment';
+import { clearSetbacks, EarlierCharge, PaymentSetbacks } from './payment-setback';
 
 export function PayFooter({ checkout, onFix }: { checkout: Checkout; onFix: (fix: Fix) => void }) {
-  const { groups, price, method, methods } = checkout;
+  const { groups, price, method, methods, earlierCharge } = checkout;
   const { money } = useFormat();
-  const { doing, refusal } = usePaymentProgress();
-  const isSending = doing === 'sending';
+  const isSending = usePaymentProgress(({ doing }) => doing === 'sending');
   const obstacle = isSending ? null : checkout.obstacle;
   const later = hasDelivery(groups) ? ' on handover' : ' at the counter';
   const chooseMethod = methods.length > 1 ? () => onFix({ to: 'choose_method' }) : undefined;
 
-  // Most refusals come back in the next quote, which can say the same thing with its fix.
-  const isSuperseded = refusal !== null && obstacle?.fix !== undefined;
-  useEffect(() => {
-    if (isSuperseded) forgetRefusal();
-  }, [isSuperseded]);
-  useEffect(() => forgetRefusal, []);
-
   return (
     <>
-      {obstacle ? (
-        <Reason {...obstacle} onFix={onFix} />
+      <PaymentSetbacks onChooseMethod={chooseMethod} />
+      {earlierCharge ? (
+        <EarlierCharge group={earlierCharge} />
       ) : (
-        <PaymentSetback onChooseMethod={chooseMethod} />
+        obstacle && <Reason {...obstacle} onFix={onFix} />
       )}
       <Button
         size="large"
@@ -40,7 +32,10 @@ export function PayFooter({ checkout, onFix }: { checkout: Checkout; onFix: (fix
         label={`Pay ${money(price.totalMinor)}${method?.id === HANDOVER ? later : ''}`}
         busy={isSending}
         disabled={obstacle !== null}
-        onPress={() => void checkout.pay()}
+        onPress={() => {
+          clearSetbacks();
+          void checkout.pay();
+        }}
       />
     </>
   );

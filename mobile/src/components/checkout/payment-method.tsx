@@ -2,15 +2,19 @@ import { HANDOVER, hasDelivery, isDelivery, type PaymentMethod } from '@home-del
 import Banknote from 'lucide-react-native/icons/banknote';
 import CreditCard from 'lucide-react-native/icons/credit-card';
 import { View } from 'react-native';
+import { Button } from '@/components/ui/button';
 import { Divided } from '@/components/ui/divider';
+import { Notice } from '@/components/ui/notice';
 import { Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
 import { Radio } from '@/components/ui/toggles';
 import type { Checkout } from '@/hooks/use-checkout';
 import type { CartGroup } from '@/lib/cart/model';
 import type { Fix } from '@/lib/checkout/obstacles';
+import { recheckCart } from '@/services/checkout';
 import { editCart } from '@/stores/cart';
 import { ChoiceCard } from './choice-card';
+import { clearSetbacks } from './payment-setback';
 
 function describe({ id, label }: PaymentMethod, groups: CartGroup[]) {
   if (id !== HANDOVER) return { icon: CreditCard, title: label, subtitle: 'Charged now' };
@@ -42,16 +46,26 @@ interface MethodSheetProps {
 }
 
 export function MethodSheet({ checkout, visible, onClose }: MethodSheetProps) {
-  const { methods, method, groups, handoverAllowed } = checkout;
+  const { methods, method, groups, handoverAllowed, cardsUnavailable } = checkout;
 
   function choose(paymentMethodId: string) {
     // How the last try ended says nothing about the next way to pay.
-    editCart((cart) => ({ ...cart, paymentMethodId, outcome: null }));
+    clearSetbacks();
+    editCart((cart) => ({ ...cart, paymentMethodId }));
     onClose();
   }
 
   return (
     <Sheet visible={visible} title="Payment method" onClose={onClose}>
+      {cardsUnavailable && (
+        <Notice
+          tone="warning"
+          title="Cards are unavailable just now"
+          action={
+            <Button variant="text" size="small" label="Retry" onPress={() => void recheckCart()} />
+          }
+        />
+      )}
       {methods.length === 0 && <Text color="muted">No way to pay is available just now.</Text>}
       <View role="radiogroup" aria-label="Payment method">
         <Divided>

@@ -1,73 +1,80 @@
+import type { CheckoutGroup } from '@home-delivery/core';
+import { usePathname } from 'expo-router';
+import { useEffect } from 'react';
+import { create } from 'zustand';
 import { Dismiss } from '@/components/cart/notices';
 import { Button } from '@/components/ui/button';
 import { Notice } from '@/components/ui/notice';
-import { linesOf, type Outcome } from '@/lib/cart/model';
+import { useFormat } from '@/hooks/use-format';
+import { isSuccess, type Outcome, outcomeWords } from '@/lib/checkout/outcome';
 import { errorMessage } from '@/services/api';
-import { useCancelCharge } from '@/services/checkout';
-import { forgetRefusal, usePaymentProgress } from '@/services/payment';
-import { editCart, useCart } from '@/stores/cart';
+import { markTold, useCancelCharge, useOutcomes } from '@/services/payment-outcomes';
+import { useCartFrozen } from '@/stores/cart';
 
-export const SETBACKS: Record<Exclude<Outcome, 'placed'>, string> = {
-  declined: "Your payment didn't go through",
-  cancelled: 'Payment cancelled',
-  never_arrived: 'Your payment never reached us',
-};
+const useSetbacks = create<{ shown: Outcome[] }>(() => ({ shown: [] }));
 
-const NO_HARM = 'Nothing was charged, and your cart is as you left it.';
+export const clearSetbacks = () => useSetbacks.setState({ shown: [] });
 
-/** Why the last tap on Pay placed no order. */
-export function PaymentSetback({ onChooseMethod }: { onChooseMethod?: () => void }) {
-  const outcome = useCart((cart) => cart.outcome);
-  const refusal = usePaymentProgress((progress) => progress.refusal);
-  const isRepriced = useCart((cart) => linesOf(cart).some((line) => line.wasMinor !== null));
-  const dismiss = <Dismiss onPress={forgetRefusal} />;
-
-  if (outcome && outcome !== 'placed') {
-    return (
-      <Notice
-        tone={outcome === 'cancelled' ? 'warning' : 'danger'}
-        title={SETBACKS[outcome]}
-        message={NO_HARM}
-        action={<Dismiss onPress={() => editCart((cart) => ({ ...cart, outcome: null }))} />}
-      >
-        {outcome === 'declined' && onChooseMethod && (
-          <Button
-            variant="outlined"
-            size="small"
-            label="Try another way to pay"
-            onPress={onChooseMethod}
-          />
-        )}
-      </Notice>
-    );
-  }
-  if (!refusal) return null;
-
-  const { groupId } = refusal.problem;
-  if (typeof groupId === 'string') return <EarlierCharge groupId={groupId} />;
-  if (refusal.code === 'prices_changed') {
-    const title = isRepriced ? 'Check the new total, then pay again' : 'Prices updated';
-    return <Notice tone="warning" title={title} message={NO_HARM} action={dismiss} />;
-  }
-  return <Notice tone="danger" title={refusal.message} message={NO_HARM} action={dismiss} />;
+function show(outcome: Outcome) {
+  useSetbacks.setState(({ shown }) => {
+    const isOwn = outcome.isOwn || shown.some((other) => other.id === outcome.id && other.isOwn);
+    return { shown: [...shown.filter(({ id }) => id !== outcome.id), { ...outcome, isOwn }] };
+  });
+  markTold(outcome);
 }
 
-function EarlierCharge({ groupId }: { groupId: string }) {
+/** Tells the outcomes that placed no order, beside Pay, while Checkout is in front. */
+export function PaymentSetbacks({ onChooseMethod }: { onChooseMethod?: () => void }) {
+  const { money } = useFormat();
+  const { shown } = useSetbacks();
+  const next = useOutcomes(({ untold }) => untold.find((outcome) => !isSuccess(outcome)));
+  const isInFront = usePathname() === '/checkout';
+  const frozen = useCartFrozen();
+
+  useEffect(() => {
+    if (next && isInFront && !frozen) show(next);
+  }, [next, isInFront, frozen]);
+  useEffect(() => clearSetbacks, []);
+
+  return shown.map((outcome) => (
+    <Notice
+      key={outcome.id}
+      tone={outcome.ending === 'declined' ? 'danger' : 'warning'}
+      {...outcomeWords(outcome, money(outcome.amountMinor))}
+      action={
+        <Dismiss
+          onPress={() => useSetbacks.setState({ shown: shown.filter((one) => one !== outcome) })}
+        />
+      }
+    >
+      {outcome.ending === 'declined' && onChooseMethod && (
+        <Button
+          variant="outlined"
+          size="small"
+          label="Try another way to pay"
+          onPress={onChooseMethod}
+        />
+      )}
+    </Notice>
+  ));
+}
+
+export function EarlierCharge({ group }: { group: CheckoutGroup }) {
+  const { money } = useFormat();
   const { mutate, isPending, error } = useCancelCharge();
+  const advice = `It is for ${money(group.totalMinor)}. Wait to hear how it ends, or cancel it to pay for this cart.`;
   return (
     <Notice
       tone="warning"
       title="Another payment of yours is still being confirmed"
-      message={
-        error ? errorMessage(error) : 'Wait for it to end, or cancel it to pay for this cart.'
-      }
+      message={error ? errorMessage(error) : advice}
     >
       <Button
         variant="outlined"
         size="small"
         label="Cancel that payment"
         busy={isPending}
-        onPress={() => mutate(groupId, { onSuccess: forgetRefusal })}
+        onPress={() => mutate(group.id)}
       />
     </Notice>
   );

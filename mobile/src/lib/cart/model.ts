@@ -74,9 +74,6 @@ export type TipChoice = z.output<typeof tipChoiceSchema>;
 
 const paymentSchema = z.object({ body: checkoutBodySchema, sentAt: z.number() });
 
-const outcomeSchema = z.enum(['placed', 'declined', 'cancelled', 'never_arrived']);
-export type Outcome = z.output<typeof outcomeSchema>;
-
 /** Every field has a fallback, so a cart that an older version saved still opens. */
 export const cartSchema = z.object({
   groups: readableOf(groupSchema),
@@ -92,8 +89,8 @@ export const cartSchema = z.object({
   paymentKey: z.string().min(1).nullable().catch(null),
   /** Set from just before a payment is sent until its outcome is known. It freezes the cart. */
   payment: paymentSchema.nullable().catch(null),
-  /** How the last payment ended. It is saved, because it may end on any screen or in any window. */
-  outcome: outcomeSchema.nullable().catch(null),
+  /** Says that an empty cart was ordered. It is saved, since that may happen in any window. */
+  outcome: z.literal('placed').nullable().catch(null),
 });
 export type Cart = z.output<typeof cartSchema>;
 

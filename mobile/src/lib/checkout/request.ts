@@ -9,15 +9,9 @@ import {
 } from '@home-delivery/core';
 import type { Cart } from '../cart/model';
 
-/** The customer's last choice while it is on offer, else the gateway's first, else handover. */
-export function methodToUse(offered: readonly PaymentMethod[], chosenId: string | null) {
-  return (
-    offered.find((method) => method.id === chosenId) ??
-    offered.find((method) => method.id !== HANDOVER) ??
-    offered[0] ??
-    null
-  );
-}
+/** The gateway's first method, else handover. Not handover merely because the gateway is silent. */
+export const firstMethod = (offered: readonly PaymentMethod[], cardsUnavailable: boolean) =>
+  offered.find(({ id }) => id !== HANDOVER) ?? (cardsUnavailable ? undefined : offered[0]);
 
 interface Choices {
   address: Address | null;
@@ -25,7 +19,7 @@ interface Choices {
   tip: Tip | null;
 }
 
-export type Draft = Omit<CheckoutBody, 'expectedTotalMinor' | 'returnTo'>;
+export type Draft = Omit<CheckoutBody, 'expectedTotalMinor' | 'returnTo' | 'willAcknowledge'>;
 
 export function draftOf(cart: Cart, { address, paymentMethodId, tip }: Choices): Draft {
   const delivered = hasDelivery(cart.groups);
