@@ -5,6 +5,7 @@ import type { DemoOptions } from './commands/demo';
 import type { ImportCommandOptions, ImportKind } from './commands/import';
 import type { CancelOptions } from './commands/orders';
 import type { ServeOptions } from './commands/serve';
+import type { SettleOptions } from './commands/settle';
 import { addColumnChoice, dataOption, parseRadius, parseReason, portOption } from './options';
 
 export const program = new Command('home-delivery')
@@ -57,9 +58,9 @@ program
   .addOption(dataOption())
   .action(async (options: DataOption) => (await import('./commands/review')).review(options));
 
-program
-  .command('orders')
-  .description('step in on an order')
+const orders = program.command('orders').description('step in on an order');
+
+orders
   .command('cancel')
   .description('cancel and refund an order at any open status')
   .argument('<id>')
@@ -67,6 +68,19 @@ program
   .addOption(dataOption())
   .action(async (id: string, options: CancelOptions) =>
     (await import('./commands/orders')).cancelOrder(id, options),
+  );
+
+orders
+  .command('settle')
+  .description('list the orders and charges that a restore put on hold, or say what became of them')
+  .argument('[id...]')
+  .option('--delivered', 'it was paid and handed over: close it, and keep the money')
+  .option('--refunded', 'it was cancelled and paid back: close it, and send nothing more')
+  .option('--release', 'let it carry on, with its time-outs, void or refund')
+  .option('--all', 'everything that is held')
+  .addOption(dataOption())
+  .action(async (ids: string[], options: SettleOptions) =>
+    (await import('./commands/settle')).settleOrders(ids, options),
   );
 
 program
@@ -98,4 +112,12 @@ program
   .option('--force', 'replace the data that is there')
   .action(async (file: string, options: BackupOptions) =>
     (await import('./commands/backup')).restoreCommand(file, options),
+  );
+
+program
+  .command('restored')
+  .description('after pg_restore: end all sessions, reset feed cursors and hold what is open')
+  .addOption(dataOption())
+  .action(async (options: DataOption) =>
+    (await import('./commands/backup')).restoredCommand(options),
   );

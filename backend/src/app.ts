@@ -20,6 +20,7 @@ import { createSessionCache } from './services/accounts/sessions';
 import { claimCurrency } from './services/database/currency';
 import { createAtlas } from './services/map/atlas';
 import { openOrdering } from './services/orders/ordering';
+import { openRestoreWatch } from './services/restores/restored';
 import { openSearchIndex } from './services/search-index/live-index';
 import { createHistoryCache } from './services/search/history';
 
@@ -51,6 +52,7 @@ export async function buildServer(parts: ServerParts): Promise<Server> {
   const context: Context = {
     ...basics,
     providers,
+    restoreWatch: await openRestoreWatch(db),
     sessions: createSessionCache(),
     searchIndex: await openSearchIndex(basics),
     histories: createHistoryCache(),

@@ -5,6 +5,7 @@ import type { Settings } from './lib/settings';
 import type { SessionCache } from './services/accounts/sessions';
 import type { Atlas } from './services/map/atlas';
 import type { Ordering } from './services/orders/ordering';
+import type { RestoreWatch } from './services/restores/restored';
 import type { LiveIndex } from './services/search-index/live-index';
 import type { HistoryCache } from './services/search/history';
 
@@ -24,4 +25,5 @@ export interface Context extends Basics {
   histories: HistoryCache;
   atlas: Atlas;
   ordering: Ordering;
+  restoreWatch: RestoreWatch;
 }

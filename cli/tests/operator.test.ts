@@ -1,6 +1,7 @@
 import { copyFileSync, existsSync, readdirSync, truncateSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { openSqlite } from '@home-delivery/backend/lib/database/sqlite';
+import { startSession } from '@home-delivery/backend/services/accounts/sessions';
 import { claimDatabase } from '@home-delivery/backend/services/database/owner';
 import { scratchFolder } from '@home-delivery/backend/tests/support/files';
 import {
@@ -27,7 +28,7 @@ function inScratchFolder() {
   return { cwd, run, backUp: () => run('backup', 'copy.db', '--data', server.place.dataDir) };
 }
 
-test("a running server's backup brings everything back, and resets the partners' cursors", async () => {
+test("a running server's backup brings everything back, but no session and no partner's cursor", async () => {
   const { cwd, run, backUp } = inScratchFolder();
   const customer = await addSeasonedCustomer(server);
   const { nextCursor } = await server.storeSystem.listEvents();
@@ -35,9 +36,13 @@ test("a running server's backup brings everything back, and resets the partners'
   expect((await run('restore', 'copy.db')).code).toBe(0);
 
   const restored = await startCommand(['serve'], { cwd, env: PRODUCTION });
-  const api = restored.apiWith(customer.token);
+  expect((await refusalOf(restored.apiWith(customer.token).getMe())).code).toBe('unauthorized');
+  const db = await openSqlite(join(cwd, 'data/server'));
+  const signingIn = db.write((tx) => startSession(tx, customer.id, 'New phone', new Date()));
+  const api = restored.apiWith(await signingIn.finally(() => db.close()));
   expect(await api.exportMe()).toEqual({
     ...(await customer.api.exportMe()),
+    devices: [expect.objectContaining({ deviceName: 'New phone' })],
     exportedAt: expect.any(String),
   });
   expect(await api.getPrescription(at(customer.photo))).toEqual(
@@ -121,4 +126,32 @@ test('the operator cancels an order that is under way, and the customer hears wh
   });
   expect(gateway.ledger.refunds()).toHaveLength(1);
   expect((await cancel()).code).toBe(1);
+});
+
+test('after a restore the operator settles what is held, and repeats a deletion', async () => {
+  const { run, backUp } = inScratchFolder();
+  const customer = await addShopper(server);
+  const shop = await addShop(server, { name: 'Corner Dairy' });
+  const [first, second] = [await customer.order(basket(shop)), await customer.order(basket(shop))];
+  await backUp();
+  expect((await run('restore', 'copy.db')).stdout).toContain('on hold: 2');
+
+  const [settle, deletion] = [
+    (...args) => run('orders', 'settle', ...args),
+    () => run('accounts', 'delete', 'unknown', customer.id),
+  ];
+  expect((await settle()).stdout).toMatch(
+    new RegExp(`${first.id}.*${first.number}.*placed.*charge-${first.groupId}.*Corner Dairy`),
+  );
+  expect(await deletion()).toMatchObject(refusal('Settle or cancel that first'));
+  expect(await settle(first.id)).toMatchObject(refusal('Add one of'));
+  expect(await settle('typo', first.id, '--delivered')).toMatchObject({
+    ...refusal('typo: Nothing with that id is held'),
+    stdout: expect.stringContaining(`${first.id}: recorded as paid`),
+  });
+  expect((await run('restored')).stdout).toContain('on hold: 1');
+  expect((await settle('--all', '--refunded')).stdout).toBe(
+    `${second.id}: recorded as cancelled and paid back.\n`,
+  );
+  expect(await deletion()).toMatchObject({ code: 0, stdout: expect.stringContaining('Deleted') });
 });

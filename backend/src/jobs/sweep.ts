@@ -22,6 +22,8 @@ const forEachDue =
   async (context, stopping) => {
     while (!stopping?.aborted) {
       const rows = await find(context, BATCH_SIZE);
+      // What a restore brought back may look overdue before it has been held.
+      if (rows.length > 0) await context.restoreWatch.check(context);
       const outcomes = await Promise.allSettled(rows.map((row) => handle(context, row)));
       for (const outcome of outcomes) if (outcome.status === 'rejected') throw outcome.reason;
       if (rows.length < BATCH_SIZE) return;
@@ -30,6 +32,7 @@ const forEachDue =
 
 /** Everything that is pending, owed or overdue. Any number of servers may run these at once. */
 const CHORES: Record<string, [everyMs: number, work: Work]> = {
+  restores: [SECOND / 2, (context) => context.restoreWatch.check(context)],
   positions: [SECOND / 2, ({ ordering }) => ordering.positions.save()],
   'unanswered orders': [SECOND, forEachDue(findUnansweredOrders, cancelUnansweredOrder)],
   charges: [SECOND, forEachDue(findDueCharges, finishCharge)],

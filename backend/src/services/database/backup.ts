@@ -4,20 +4,24 @@ import { dirname, join, resolve } from 'node:path';
 import { OperatorError } from '../../lib/errors';
 import { openSqlite, sqliteFile } from '../../lib/database/sqlite';
 import { inspectFile, isInUse, writeSnapshot } from '../../lib/database/sqlite-files';
-import { resetFeedCursors } from '../events/feed';
+import { markRestored } from '../restores/restored';
 
 export interface Overwriting {
   force?: boolean;
 }
 
 /** Prepares a file beside its destination and then renames it, so nobody sees half of one. */
-async function replaceWith(destination: string, prepare: (folder: string) => Promise<void> | void) {
+async function replaceWith<Result>(
+  destination: string,
+  prepare: (folder: string) => Promise<Result> | Result,
+) {
   const folder = await mkdtemp(join(dirname(destination), '.home-delivery-'));
   try {
-    await prepare(folder);
+    const result = await prepare(folder);
     const file = await open(sqliteFile(folder), 'r+');
     await Promise.all([file.chmod(0o600), file.sync()]).finally(() => file.close());
     await rename(sqliteFile(folder), destination);
+    return result;
   } finally {
     await rm(folder, { recursive: true, force: true });
   }
@@ -44,12 +48,13 @@ function checkReplaceable(database: string, backupOwner: string | null, { force 
   }
 }
 
+/** Returns how many orders and charges are held. */
 export async function restore(dataDir: string, file: string, options: Overwriting = {}) {
   if (!existsSync(file)) throw new OperatorError(`${file}: there is no such file.`);
   const database = sqliteFile(dataDir);
   await mkdir(dataDir, { recursive: true, mode: 0o700 });
 
-  await replaceWith(database, async (folder) => {
+  return replaceWith(database, async (folder) => {
     await copyFile(file, sqliteFile(folder));
     await chmod(sqliteFile(folder), 0o600);
     const backup = inspectFile(sqliteFile(folder));
@@ -58,8 +63,9 @@ export async function restore(dataDir: string, file: string, options: Overwritin
 
     // Opening it migrates an older backup and refuses a newer one.
     const db = await openSqlite(folder);
-    await resetFeedCursors({ db }).finally(() => db.close());
+    const held = await markRestored(db).finally(() => db.close());
     // A journal that a crash left behind would be replayed into the restored file.
     for (const suffix of ['-wal', '-shm']) await rm(database + suffix, { force: true });
+    return held;
   });
 }

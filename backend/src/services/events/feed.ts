@@ -1,10 +1,9 @@
-import { randomInt } from 'node:crypto';
 import type { Partner, PartnerEvent } from '@home-delivery/core';
 import { z } from 'zod';
-import type { Basics, Context } from '../../context';
+import type { Context } from '../../context';
 import type { EventKind, Prisma } from '../../generated/sqlite/client';
 import { readCursor, writeCursor } from '../../lib/cursor';
-import type { Reader } from '../../lib/database/database';
+import type { Reader, Transaction } from '../../lib/database/database';
 import { conflict } from '../../lib/errors';
 import { SECOND } from '../../lib/time';
 import { EVENT_COUNTER } from './append';
@@ -22,14 +21,19 @@ const typeOf = (kind: EventKind): PartnerEvent['type'] =>
 
 const cursorSchema = z.tuple([z.int().min(0), z.int().min(0)]);
 
-async function startingPoint(read: Reader, cursor: string | undefined) {
-  const given = readCursor(cursorSchema, cursor, 'after');
+export async function readFeedHead(read: Reader) {
   const counters = await read.counter.findMany({
     where: { name: { in: [EPOCH_COUNTER, EVENT_COUNTER] } },
   });
   const valueOf = (name: string) => Number(counters.find((row) => row.name === name)?.value ?? 0);
-  const [epoch, after] = given ?? [valueOf(EPOCH_COUNTER), 0];
-  if (epoch !== valueOf(EPOCH_COUNTER) || after > valueOf(EVENT_COUNTER)) {
+  return { epoch: valueOf(EPOCH_COUNTER), newest: valueOf(EVENT_COUNTER) };
+}
+
+async function startingPoint(read: Reader, cursor: string | undefined) {
+  const given = readCursor(cursorSchema, cursor, 'after');
+  const head = await readFeedHead(read);
+  const [epoch, after] = given ?? [head.epoch, 0];
+  if (epoch !== head.epoch || after > head.newest) {
     throw conflict('cursor_reset', 'The data was restored. Read the feed again from the start.');
   }
   return { epoch, after };
@@ -64,10 +68,8 @@ export async function readFeed(
 }
 
 /** Makes every cursor given out so far answer `cursor_reset`. */
-export async function resetFeedCursors({ db }: Pick<Basics, 'db'>) {
-  // Random, since restoring one backup twice must not give the same epoch twice.
-  const epoch = { name: EPOCH_COUNTER, value: randomInt(1, 2 ** 48) };
-  await db.write((tx) =>
-    tx.counter.upsert({ where: { name: epoch.name }, create: epoch, update: epoch }),
-  );
+export async function resetFeedCursors(tx: Transaction) {
+  // The time, since restoring one backup twice must give a later epoch the second time.
+  const epoch = { name: EPOCH_COUNTER, value: Date.now() };
+  await tx.counter.upsert({ where: { name: epoch.name }, create: epoch, update: epoch });
 }

@@ -12,8 +12,9 @@ export async function openTail(
   { db, log }: Basics,
   onEvents: (events: EventHead[]) => Promise<void>,
 ) {
-  const newest = await db.read.orderEvent.aggregate({ _max: { number: true } });
-  let position = newest._max.number ?? 0n;
+  const readNewest = async () =>
+    (await db.read.orderEvent.aggregate({ _max: { number: true } }))._max.number ?? 0n;
+  let position = await readNewest();
   let stopped = false;
   const waiters = new Set<(moved: boolean) => void>();
 
@@ -49,6 +50,11 @@ export async function openTail(
   return {
     catchUp,
     position: () => position,
+    /** Goes on from the newest event, after a restore has taken the numbers back. */
+    async restart() {
+      await catchUp();
+      position = await readNewest();
+    },
     /** True once the tail is past `from`. False if the time runs out, or the server stops. */
     movesPast(from: bigint, withinMs: number): Promise<boolean> {
       if (stopped || withinMs <= 0) return Promise.resolve(false);

@@ -13,6 +13,7 @@ import { conflict } from '../../lib/errors';
 import { DAY, later, MINUTE } from '../../lib/time';
 import { appendEvents, type EventWriter } from '../events/append';
 import { settleGroup } from '../payments/settle-group';
+import { assertNotHeld, liftHold, NOT_HELD } from '../restores/holds';
 import { lockOrder } from './order-row';
 
 const CANCEL_REASONS: Partial<Record<Actor, string>> = {
@@ -48,10 +49,16 @@ function changesOf(order: Order, { to, by, reason, readyAt }: Move, now: Date): 
   return isOpenStatus(to) ? { readyAt } : { closedAt: now };
 }
 
-/** The one way in which a locked order's status changes: one update and one event. */
+/** Changes a locked order's status, if this actor may. */
 export async function moveOrder(writer: EventWriter, tx: Transaction, order: Order, move: Move) {
-  const { id, status, groupId, storeId } = order;
   if (!canMove(order, move.to, move.by)) throw invalidTransition(order, move.to);
+  if (move.to === 'cancelled' && move.by !== 'operator') await assertNotHeld(tx, order.id);
+  await recordMove(writer, tx, order, move);
+}
+
+/** The one way in which a status is written: one update and one event. */
+export async function recordMove(writer: EventWriter, tx: Transaction, order: Order, move: Move) {
+  const { id, status, groupId, storeId } = order;
   const changes = changesOf(order, move, writer.clock());
   await tx.order.update({
     where: { id, status },
@@ -62,6 +69,7 @@ export async function moveOrder(writer: EventWriter, tx: Transaction, order: Ord
   if (changes.closedAt) {
     const cancelled = move.to === 'cancelled';
     tx.afterCommit(() => writer.ordering?.positions.forget(id));
+    await liftHold(tx, id);
     if (isDelivery(order.fulfilment)) await tx.agentPosition.deleteMany({ where: { orderId: id } });
     if (cancelled && order.pickupAt) await tx.slotHold.deleteMany({ where: { groupId, storeId } });
     if (cancelled || order.paymentMethodId === HANDOVER) await settleGroup(tx, order);
@@ -92,7 +100,7 @@ export function cancelAsOperator(writer: EventWriter, id: string, reason: string
 export function findUnansweredOrders({ db, clock, settings }: Basics, take: number) {
   const placedBy = later(clock(), -settings.STORE_ANSWER_MINUTES * MINUTE);
   return db.read.order.findMany({
-    where: { status: 'placed', createdAt: { lte: placedBy } },
+    where: { status: 'placed', createdAt: { lte: placedBy }, ...NOT_HELD },
     select: { id: true },
     orderBy: { createdAt: 'asc' },
     take,

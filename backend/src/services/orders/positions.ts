@@ -77,6 +77,12 @@ export function createPositions({ db }: Basics, sockets: Sockets) {
       justClosed.set(orderId, true);
     },
 
+    /** After a restore, which may have reopened an order or lost it. */
+    clear() {
+      recent.clear();
+      justClosed.clear();
+    },
+
     async save() {
       if (unsaved.size === 0) return;
       // Sorted, so that two servers take the rows' locks in the same order.

@@ -1,11 +1,14 @@
 import { HANDOVER, isDelivery, type PaymentFailure } from '@home-delivery/core';
 import type { Basics, Context } from '../../context';
 import type { CheckoutGroup, Prisma } from '../../generated/sqlite/client';
+import type { Transaction } from '../../lib/database/database';
 import { later, MINUTE } from '../../lib/time';
+import type { EventWriter } from '../events/append';
 import { openingOf } from '../hours/timetable';
 import { linesOf } from '../orders/order-row';
 import { type OrderDraft, placeOrders } from '../orders/place';
 import { redrawingTakenCodes } from '../pickup/codes';
+import { assertNotHeld, NOT_HELD } from '../restores/holds';
 import { ASK_AGAIN_MS, backOff, leaseFrom } from './lease';
 
 const GIVE_UP_AFTER_MS = 10 * MINUTE;
@@ -18,42 +21,53 @@ export const UNRESOLVED = {
 
 const RESOLVED = { drafts: null, actionUrl: null, gatewayDueAt: null };
 
-function recordPaid(context: Context, group: CheckoutGroup, drafts: OrderDraft[]) {
+/** Places a charge's orders. Returns null if it had an outcome already. */
+export async function markPaid(
+  writer: EventWriter,
+  tx: Transaction,
+  group: CheckoutGroup,
+  drafts: OrderDraft[],
+) {
   const data = { ...RESOLVED, paymentState: 'paid' } as const;
-  return redrawingTakenCodes(() =>
-    context.db.write(async (tx) => {
-      const won = await tx.checkoutGroup.updateMany({
-        where: { id: group.id, ...UNRESOLVED },
-        data,
-      });
-      if (won.count === 0) return null;
-      return { ...group, ...data, orders: await placeOrders(context, tx, group, drafts) };
-    }),
-  );
+  const won = await tx.checkoutGroup.updateMany({ where: { id: group.id, ...UNRESOLVED }, data });
+  if (won.count === 0) return null;
+  return { ...group, ...data, orders: await placeOrders(writer, tx, group, drafts) };
 }
+
+const recordPaid = (context: Context, group: CheckoutGroup, drafts: OrderDraft[]) =>
+  redrawingTakenCodes(() => context.db.write((tx) => markPaid(context, tx, group, drafts)));
 
 /**
  * Returns false if the charge had an outcome already. Every failed charge is voided, even a declined
  * one, since some banks approve a payment after they have refused it.
  */
-function recordFailed(
-  { db, clock }: Basics,
+export async function markFailed(
+  { clock }: Basics,
+  tx: Transaction,
   id: string,
   outcome: Pick<CheckoutGroup, 'failure' | 'reversal'>,
 ) {
-  return db.write(async (tx) => {
-    const won = await tx.checkoutGroup.updateMany({
-      where: { id, ...UNRESOLVED },
-      data: { ...RESOLVED, ...outcome, paymentState: 'failed', gatewayDueAt: clock() },
-    });
-    if (won.count > 0) await tx.slotHold.deleteMany({ where: { groupId: id } });
-    return won.count > 0;
+  const won = await tx.checkoutGroup.updateMany({
+    where: { id, ...UNRESOLVED },
+    data: { ...RESOLVED, ...outcome, paymentState: 'failed', gatewayDueAt: clock() },
+  });
+  if (won.count === 0) return false;
+  await assertNotHeld(tx, id);
+  await tx.slotHold.deleteMany({ where: { groupId: id } });
+  return true;
+}
+
+export async function markVoided(tx: Transaction, id: string) {
+  await tx.checkoutGroup.updateMany({ where: { id }, data: RESOLVED });
+  await tx.checkoutGroup.updateMany({
+    where: { id, reversal: 'pending' },
+    data: { reversal: 'done', untold: true },
   });
 }
 
 /** Fails an unresolved charge, for which the gateway may have taken the money, or may yet. */
 export const giveUpCharge = (basics: Basics, id: string, failure: PaymentFailure) =>
-  recordFailed(basics, id, { failure, reversal: 'pending' });
+  basics.db.write((tx) => markFailed(basics, tx, id, { failure, reversal: 'pending' }));
 
 /** What has come to stand in the way of these orders since checkout accepted them. */
 async function findObstacle({ db, clock, settings }: Basics, drafts: OrderDraft[]) {
@@ -111,7 +125,7 @@ export async function pursueCharge(context: Context, group: CheckoutGroup, { isN
   }
   if (answer?.state === 'failed') {
     const failure = answer.reason ?? (group.actionUrl ? 'cancelled' : 'declined');
-    await recordFailed(context, id, { failure, reversal: null });
+    await db.write((tx) => markFailed(context, tx, id, { failure, reversal: null }));
     return null;
   }
 
@@ -131,7 +145,7 @@ export async function pursueCharge(context: Context, group: CheckoutGroup, { isN
 
 export const findDueCharges = ({ db, clock }: Basics, take: number) =>
   db.read.checkoutGroup.findMany({
-    where: { gatewayDueAt: { lte: clock() } },
+    where: { gatewayDueAt: { lte: clock() }, ...NOT_HELD },
     orderBy: { gatewayDueAt: 'asc' },
     take,
   });
@@ -142,7 +156,7 @@ export async function finishCharge(context: Context, group: CheckoutGroup) {
   const { id, paymentState } = group;
   const claimed = await db.write((tx) =>
     tx.checkoutGroup.updateMany({
-      where: { id, paymentState, gatewayDueAt: { lte: clock() } },
+      where: { id, paymentState, gatewayDueAt: { lte: clock() }, ...NOT_HELD },
       data: { gatewayDueAt: leaseFrom(clock()) },
     }),
   );
@@ -150,12 +164,6 @@ export async function finishCharge(context: Context, group: CheckoutGroup) {
 
   if (paymentState === 'pending') await pursueCharge(context, group);
   else if (await ordering.gateway?.void(group.paymentRef)) {
-    await db.write(async (tx) => {
-      await tx.checkoutGroup.updateMany({ where: { id }, data: RESOLVED });
-      await tx.checkoutGroup.updateMany({
-        where: { id, reversal: 'pending' },
-        data: { reversal: 'done', untold: true },
-      });
-    });
+    await db.write((tx) => markVoided(tx, id));
   }
 }

@@ -1,26 +1,48 @@
 import type { Basics, Context } from '../../context';
+import type { Transaction } from '../../lib/database/database';
 import { HOUR } from '../../lib/time';
-import { appendEvents } from '../events/append';
+import { appendEvents, type EventWriter } from '../events/append';
 import { lockOrder } from '../orders/order-row';
+import { NOT_HELD } from '../restores/holds';
 import { backOff, leaseFrom } from './lease';
 import { settleGroup } from './settle-group';
 
 export const findOwedRefunds = ({ db, clock }: Basics, take: number) =>
   db.read.order.findMany({
-    where: { refundDueAt: { lte: clock() } },
-    select: { id: true, totalMinor: true, closedAt: true, group: { select: { paymentRef: true } } },
+    where: { refundDueAt: { lte: clock() }, ...NOT_HELD },
+    select: { id: true, totalMinor: true, group: { select: { paymentRef: true } } },
     orderBy: { refundDueAt: 'asc' },
     take,
   });
 
 type OwedRefund = Awaited<ReturnType<typeof findOwedRefunds>>[number];
 
-export async function sendRefund(context: Context, owed: OwedRefund) {
+/** Writes what became of an order's refund, if that is still owed. */
+export async function recordRefund(
+  writer: EventWriter,
+  tx: Transaction,
+  id: string,
+  state: 'processing' | 'refunded' | 'failed',
+) {
+  const order = await lockOrder(tx, { id });
+  if (!order.refundDueAt) return;
+  const now = writer.clock();
+  const changes = {
+    processing: { refundDueAt: backOff(now, order.closedAt ?? now, HOUR) },
+    refunded: { refundDueAt: null, refundedMinor: order.totalMinor },
+    failed: { refundDueAt: null, refundFailedAt: now },
+  };
+  await tx.order.updateMany({ where: { id }, data: changes[state] });
+  if (state === 'processing') return;
+  await settleGroup(tx, order);
+  await appendEvents(writer, tx, [order], { kind: 'change' });
+}
+
+export async function sendRefund(context: Context, { id, totalMinor, group }: OwedRefund) {
   const { db, clock, log, ordering } = context;
-  const { id, totalMinor, closedAt, group } = owed;
   const claimed = await db.write((tx) =>
     tx.order.updateMany({
-      where: { id, refundDueAt: { lte: clock() } },
+      where: { id, refundDueAt: { lte: clock() }, ...NOT_HELD },
       data: { refundDueAt: leaseFrom(clock()) },
     }),
   );
@@ -30,22 +52,8 @@ export async function sendRefund(context: Context, owed: OwedRefund) {
   const refund = { chargeRef: group.paymentRef, amountMinor: totalMinor };
   const answer = await ordering.gateway?.refund(`refund-${id}`, refund);
   if (!answer) return;
-
-  await db.write(async (tx) => {
-    const order = await lockOrder(tx, { id });
-    if (!order.refundDueAt) return;
-    const now = clock();
-    const changes = {
-      processing: { refundDueAt: backOff(now, closedAt ?? now, HOUR) },
-      refunded: { refundDueAt: null, refundedMinor: totalMinor },
-      failed: { refundDueAt: null, refundFailedAt: now },
-    };
-    await tx.order.updateMany({ where: { id }, data: changes[answer.state] });
-    if (answer.state === 'processing') return;
-    if (answer.state === 'failed') {
-      log.error({ orderId: id, ...refund }, 'a refund failed and must be repaid by hand');
-    }
-    await settleGroup(tx, order);
-    await appendEvents(context, tx, [order], { kind: 'change' });
-  });
+  if (answer.state === 'failed') {
+    log.error({ orderId: id, ...refund }, 'a refund failed and must be repaid by hand');
+  }
+  await db.write((tx) => recordRefund(context, tx, id, answer.state));
 }

@@ -13,6 +13,8 @@ export interface LiveIndex {
   readonly index: StoreIndex;
   /** Takes in every change committed so far. If the database is away, the next poll does. */
   catchUp(): Promise<void>;
+  /** Reads everything again, since after a restore the versions say nothing. */
+  rebuild(): Promise<void>;
   close(): Promise<void>;
 }
 
@@ -118,6 +120,10 @@ export async function openSearchIndex(basics: Basics): Promise<LiveIndex> {
       return index;
     },
     catchUp,
+    rebuild: () =>
+      oneAtATime(async () => {
+        index = await bringUpToDate(basics, undefined);
+      }),
     close() {
       closing.abort();
       clearInterval(polling);

@@ -1,0 +1,106 @@
+import { isDelivery } from '@home-delivery/core';
+import type { Basics } from '../../context';
+import type { CheckoutGroup, Order } from '../../generated/sqlite/client';
+import type { Transaction } from '../../lib/database/database';
+import { conflict } from '../../lib/errors';
+import { moveOrder, recordMove } from '../orders/moves';
+import { commonPartsOf, lockOrder, STEPS, storeOf } from '../orders/order-row';
+import type { OrderDraft } from '../orders/place';
+import { markFailed, markPaid, markVoided } from '../payments/charges';
+import { recordRefund } from '../payments/refunds';
+import { redrawingTakenCodes } from '../pickup/codes';
+import { liftHold } from './holds';
+
+/**
+ * What the operator has found out. `release` lets the server carry on from where the backup was.
+ * The others record what has happened since, and call no gateway.
+ */
+export const SETTLEMENTS = ['release', 'delivered', 'refunded'] as const;
+export type Settlement = (typeof SETTLEMENTS)[number];
+
+/** An order or a charge, with what finds it at its store and at the gateway. */
+export interface Held {
+  id: string;
+  number: string;
+  state: string;
+  stores: string[];
+  totalMinor: number;
+  paymentMethodId: string;
+  paymentRef: string;
+  createdAt: Date;
+}
+
+const draftsOf = ({ drafts }: CheckoutGroup) => JSON.parse(drafts ?? '[]') as OrderDraft[];
+
+const PAGE_SIZE = 200;
+
+async function readHeld({ db }: Basics, after: string): Promise<Held[]> {
+  const holds = await db.read.restoreHold.findMany({
+    where: { id: { gt: after } },
+    include: { group: true, order: { include: { events: STEPS, group: true } } },
+    orderBy: { id: 'asc' },
+    take: PAGE_SIZE,
+  });
+  return holds.flatMap(({ order, group }) => {
+    if (order) {
+      const state = order.refundDueAt ? 'refund owed' : order.status;
+      const { number, store } = commonPartsOf(order);
+      return { ...order, number, state, stores: [store.name], paymentRef: order.group.paymentRef };
+    }
+    if (!group) return [];
+    const state = group.drafts ? 'charge pending' : 'void owed';
+    const stores = draftsOf(group).map((draft) => storeOf(draft).name);
+    return { ...group, number: '', state, stores };
+  });
+}
+
+/** Oldest first. In pages, since SQLite can't join more than a thousand rows to their parts. */
+export async function listHeld(basics: Basics) {
+  const held: Held[] = [];
+  for (;;) {
+    const page = await readHeld(basics, held.at(-1)?.id ?? '');
+    held.push(...page);
+    if (page.length < PAGE_SIZE) return held;
+  }
+}
+
+const endedAlready = () =>
+  conflict('invalid_transition', 'It had been cancelled before the backup was made.');
+
+/** Past the table of moves: the steps between were taken, and lost in the restore. */
+function recordHandover(basics: Basics, tx: Transaction, order: Order) {
+  if (order.closedAt) throw endedAlready();
+  const to = isDelivery(order.fulfilment) ? 'delivered' : 'collected';
+  return recordMove(basics, tx, order, { to, by: 'operator' });
+}
+
+async function closeOrder(basics: Basics, tx: Transaction, id: string, as: Settlement) {
+  const order = await lockOrder(tx, { id });
+  if (as === 'delivered') return recordHandover(basics, tx, order);
+  const reason = 'This order was cancelled.';
+  if (!order.closedAt)
+    await moveOrder(basics, tx, order, { to: 'cancelled', by: 'operator', reason });
+  await recordRefund(basics, tx, id, 'refunded');
+}
+
+async function closeCharge(basics: Basics, tx: Transaction, group: CheckoutGroup, as: Settlement) {
+  if (as === 'delivered') {
+    const paid = await markPaid(basics, tx, group, draftsOf(group));
+    if (!paid) throw endedAlready();
+    for (const order of paid.orders) await recordHandover(basics, tx, order);
+  } else {
+    await markFailed(basics, tx, group.id, { failure: 'cancelled', reversal: 'pending' });
+    await markVoided(tx, group.id);
+  }
+}
+
+export function settleHeld(basics: Basics, id: string, as: Settlement) {
+  return redrawingTakenCodes(() =>
+    basics.db.write(async (tx) => {
+      if (!(await liftHold(tx, id))) throw conflict('not_held', 'Nothing with that id is held.');
+      if (as === 'release') return;
+      const group = await tx.checkoutGroup.findUnique({ where: { id } });
+      await (group ? closeCharge(basics, tx, group, as) : closeOrder(basics, tx, id, as));
+    }),
+  );
+}

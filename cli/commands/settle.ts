@@ -1,0 +1,69 @@
+import type { Basics } from '@home-delivery/backend/context';
+import { OperatorError, Refusal } from '@home-delivery/backend/lib/errors';
+import {
+  type Held,
+  listHeld,
+  settleHeld,
+  type Settlement,
+  SETTLEMENTS,
+} from '@home-delivery/backend/services/restores/settle';
+import { HANDOVER, moneyFormatter } from '@home-delivery/core';
+import { type DataOption, withBasics } from '../basics';
+
+export type SettleOptions = DataOption & Partial<Record<Settlement | 'all', boolean>>;
+
+const DONE: Record<Settlement, string> = {
+  release: 'released',
+  delivered: 'recorded as paid and handed over',
+  refunded: 'recorded as cancelled and paid back',
+};
+
+const HOW_TO_SETTLE = `Ask the stores and the gateway what became of each, and run \`orders settle ID…\` with:
+  --delivered  if the customer has it. The money stays.
+  --refunded   if it was cancelled and the money is back. Nothing more is sent.
+  --release    to carry on. A time-out, void or refund that is due happens at once.`;
+
+function printHeld({ settings }: Basics, held: Held[]) {
+  if (held.length === 0) return console.log('Nothing is held.');
+  const money = moneyFormatter(settings.region, 'en');
+  console.table(
+    held.map((each) => ({
+      id: each.id,
+      number: each.number,
+      state: each.state,
+      began: each.createdAt.toISOString(),
+      total: money(each.totalMinor),
+      charge: each.paymentMethodId === HANDOVER ? 'on handover' : each.paymentRef,
+      stores: each.stores.join(', '),
+    })),
+  );
+  console.log(HOW_TO_SETTLE);
+}
+
+/** Goes on past one that is refused, and then fails. */
+async function settleEach(basics: Basics, ids: string[], as: Settlement) {
+  for (const id of ids) {
+    try {
+      await settleHeld(basics, id, as);
+      console.log(`${id}: ${DONE[as]}.`);
+    } catch (error) {
+      if (!(error instanceof Refusal)) throw error;
+      console.error(`${id}: ${error.message}`);
+      process.exitCode = 1;
+    }
+  }
+}
+
+export function settleOrders(ids: string[], { all = false, ...options }: SettleOptions) {
+  const [as, another] = SETTLEMENTS.filter((each) => options[each]);
+  const named = ids.length > 0;
+  if (another || (!as && (named || all))) {
+    throw new OperatorError('Add one of --delivered, --refunded and --release.');
+  }
+  if (as && named === all) throw new OperatorError('Give either ids or --all.');
+
+  return withBasics(options, async (basics) => {
+    if (!as) return printHeld(basics, await listHeld(basics));
+    await settleEach(basics, all ? (await listHeld(basics)).map(({ id }) => id) : ids, as);
+  });
+}
