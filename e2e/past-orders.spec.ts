@@ -27,6 +27,6 @@ test('an order that ends, watched or not, is under Past with no network', async 
   await page.route('**/api/**', (route) => route.abort());
   await page.goto('/orders?tab=past');
   await expect(shown(page, "You're offline").first()).toBeVisible();
-  await expect(shown(page, 'Corner Market')).toBeVisible();
-  await expect(shown(page, 'Night Grocer')).toBeVisible();
+  await expect(page.getByRole('link', { name: /^Corner Market Delivered/ })).toBeVisible();
+  await expect(page.getByRole('link', { name: /^Night Grocer Delivered/ })).toBeVisible();
 });

@@ -39,14 +39,17 @@ test('an upload at 128 kbit/s goes on past the limit of other calls', async ({ p
   await expect(shown(page, "You're offline")).toBeHidden();
 });
 
-test('a stalled upload can be repeated, and a removed photo is erased', async ({
+test('a grainy photo is made to fit, sent again after a stall, and erased once removed', async ({
   page,
   customer,
 }) => {
   await page.route('**/api/prescriptions', () => undefined, { times: 1 });
   const stalled = page.waitForRequest('**/api/prescriptions');
-  await choosePhoto(page, 100);
-  await stalled;
+  await choosePhoto(page, 1600);
+  const { length } = (await stalled).postDataBuffer()!;
+  expect(length, 'what a slow link carries in the time that the server waits').toBeLessThan(
+    700_001,
+  );
   await page.clock.fastForward('00:31');
 
   const uploaded = page.waitForResponse('**/api/prescriptions');

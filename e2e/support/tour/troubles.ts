@@ -31,6 +31,13 @@ export const mishaps: Walk = async ({ page, town, visit, stop, sheet }) => {
   await visit('/stores/gone', 'missing store', 'This store is no longer here');
   await page.route('**/js/web/notifications-*', (route) => route.abort());
   await visit('/notifications', 'crash', 'Something went wrong');
+
+  await page.addInitScript(() => {
+    Storage.prototype.getItem = () => {
+      throw new Error('Unreadable');
+    };
+  });
+  await visit('/', 'unreadable device', "Your saved data can't be read just now");
 };
 
 export const unpaid: Walk = async ({ page, world, stop }) => {
