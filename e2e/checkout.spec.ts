@@ -71,6 +71,35 @@ test('Check 6: alcohol age check', async ({ page, world, customer }) => {
   await expect(shown(page, 'Your cart is empty')).toBeVisible();
 });
 
+test('a mistyped birth year is shown and put right from Checkout, and whoever checks ID is told', async ({
+  page,
+  world,
+  customer,
+}) => {
+  await customer.api.updateMe({ body: { dateOfBirth: '2019-05-17' } });
+  await customer.address();
+  const gum = { name: 'Nicotine gum', ageRestricted: true };
+  await fillCart(page, customer, await world.store({ products: [gum] }));
+
+  await page.goto('/checkout');
+  await expect(shown(page, 'You must be of legal age to order age-restricted items')).toBeVisible();
+  await expect(page.getByText('alcohol')).toHaveCount(0);
+  await page.getByRole('button', { name: /Your date of birth.*May 17, 2019/ }).click();
+  await page.getByLabel('Year').clear();
+  await page.keyboard.insertText('\u200E1991');
+  await page.getByLabel('Phone').fill('\u202A+1\u00A0(202)\u202F555\u20110199\u202C');
+  await button(page, 'Save').click();
+
+  await expect(shown(page, 'May 17, 1991')).toBeVisible();
+  await page.getByRole('checkbox', { name: "I'm 18 or older" }).click();
+  await payButton(page).click();
+  await expect(page).toHaveURL('/orders');
+  expect((await customer.api.getMe()).phone).toBe('+12025550199');
+  const [{ id }] = await ordersOf(customer);
+  const order = await world.deliverySystem.getPartnerOrder({ params: { id } });
+  expect(order.birthDateChanged).toBe(true);
+});
+
 test('a missing birth date is asked for, and then the age is confirmed', async ({
   page,
   world,

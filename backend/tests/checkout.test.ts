@@ -211,7 +211,7 @@ describe('what stands in the way', () => {
       { code: 'out_of_stock', ...gone },
       { code: 'out_of_range', storeId: closed.id },
       { code: 'takeaway_not_offered', storeId: other.id },
-      { code: 'under_age', ...wine },
+      { code: 'under_age', ...wine, notAlcohol: true },
       { code: 'age_not_confirmed', ...wine },
       { code: 'prescription_required', ...pills },
       { code: 'tip_too_high' },
@@ -277,6 +277,49 @@ describe('age', () => {
     expect(await outcomeOf(maya.pay(stores))).toBe('age_not_confirmed');
     const order = await maya.order(stores[0]!, { ageConfirmed: true });
     expect((await server.deliverySystem.getPartnerOrder(at(order))).checkId).toBe(true);
+  });
+
+  test.each([
+    ['medicine', { name: 'Nicotine gum' }, 'age-restricted items'],
+    ['alcohol', { name: 'Marlboro', section: 'Tobacco' }, 'age-restricted items'],
+    ['grocery', { name: 'Heineken', section: 'Beer & wine' }, 'alcohol'],
+    ['grocery', { name: 'Lager, 6 cans', section: 'Drinks' }, 'alcohol'],
+  ] as const)('in a %s store, %j is refused as %s', async (category, product, what) => {
+    const products = [{ ...product, ageRestricted: true, prescriptionRequired: false }];
+    const stores = [basket(await addShop(server, { category, products }))];
+    const maya = await addShopper(server, { dateOfBirth: '2020-01-01' });
+    expect((await refusalOf(maya.pay(stores))).detail).toBe(
+      `You must be of legal age to order ${what}`,
+    );
+  });
+
+  test('whoever checks ID is told of a recently changed date, and not the date', async () => {
+    const [wine, milk] = [await addShop(server, { category: 'alcohol' }), await addShop(server)];
+    const seenWith = async (shopper, store = wine) => {
+      const order = await shopper.order(basket(store), { ageConfirmed: true });
+      return server.deliverySystem.getPartnerOrder(at(order));
+    };
+    const born = (shopper, dateOfBirth) => shopper.api.updateMe({ body: { dateOfBirth } });
+
+    const first = await addShopper(server, { dateOfBirth: null });
+    await born(first, '1990-05-17');
+    await born(first, '1990-05-17');
+    expect((await seenWith(first)).birthDateChanged).toBe(false);
+
+    const teen = await addShopper(server, { dateOfBirth: '2015-05-17' });
+    await born(teen, '1995-05-17');
+    const seen = await seenWith(teen);
+    expect(seen).toMatchObject({ checkId: true, birthDateChanged: true });
+    expect(JSON.stringify(seen)).not.toContain('-05-17');
+    expect((await seenWith(teen, milk)).birthDateChanged).toBe(false);
+    server.passMinutes(31 * 24 * 60);
+    expect((await seenWith(teen)).birthDateChanged).toBe(false);
+
+    // Clearing the date first, and waiting, is no way round it.
+    await born(teen, null);
+    server.passMinutes(31 * 24 * 60);
+    await born(teen, '1994-05-17');
+    expect((await seenWith(teen)).birthDateChanged).toBe(true);
   });
 
   test('is not asked for what an alcohol store marks as unrestricted', async () => {

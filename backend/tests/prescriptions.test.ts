@@ -94,6 +94,7 @@ test("the store opens an order's own photos, until a day after it closes", async
   });
   expect((await response.blob()).type).toBe('image/jpeg');
   expect(lines.map((line) => line.prescriptionPhotoUrls?.length)).toEqual([1, 1, 0]);
+  expect((await server.deliverySystem.getPartnerOrder(at(order))).checkId).toBe(true);
   expect(await open(server.storeSystem, needless)).toBe('not_found');
   expect(await open(server.deliverySystem, used)).toBe('forbidden');
 

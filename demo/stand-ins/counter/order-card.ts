@@ -105,6 +105,7 @@ export function orderCard({ order, delivery }: OrderView, money: (minor: number)
     order.customerName,
     collectMinor > 0 ? `Collect ${money(collectMinor)}` : `${money(order.totalMinor)} paid`,
     order.checkId && 'Check ID',
+    order.birthDateChanged && 'Date of birth recently changed',
     pickupAt && `Pickup ${timeAt(pickupAt, store.timeZone)}`,
     isInKitchen && readyAt && `Ready ${timeAt(readyAt, store.timeZone)}`,
   ];

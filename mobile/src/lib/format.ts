@@ -10,7 +10,7 @@ const NEAR_DAYS: Record<number, string> = { [-1]: 'Yesterday', 0: 'Today', 1: 'T
 
 /** Building a formatter costs far more than using one, so each zone's is kept. */
 function inAnyZone(locale: string, options: Intl.DateTimeFormatOptions) {
-  const byZone = new Map<string | undefined, Intl.DateTimeFormat>();
+  const byZone = new Map<string | number, Intl.DateTimeFormat>();
   function build(timeZone?: string) {
     try {
       return new Intl.DateTimeFormat(locale, { ...options, timeZone });
@@ -20,8 +20,10 @@ function inAnyZone(locale: string, options: Intl.DateTimeFormatOptions) {
     }
   }
   return (moment: Moment, zone?: string) => {
-    const formatter = byZone.get(zone) ?? build(zone);
-    byZone.set(zone, formatter);
+    // The device's own zone changes when its owner travels.
+    const key = zone ?? new Date().getTimezoneOffset();
+    const formatter = byZone.get(key) ?? build(zone);
+    byZone.set(key, formatter);
     return formatter.format(new Date(moment));
   };
 }
@@ -57,9 +59,26 @@ export function createFormat(
     maximumFractionDigits: 1,
   });
   const whole = new Intl.NumberFormat(digits, { maximumFractionDigits: 0 });
-  const time = inAnyZone(locale, { hour: 'numeric', minute: '2-digit' });
+  const clock = inAnyZone(locale, { hour: 'numeric', minute: '2-digit' });
+  const clockAndZone = inAnyZone(locale, {
+    hour: 'numeric',
+    minute: '2-digit',
+    timeZoneName: 'short',
+  });
   const weekdayAndDate = inAnyZone(locale, { weekday: 'short', day: 'numeric', month: 'short' });
   const date = inAnyZone(locale, { day: 'numeric', month: 'short', year: 'numeric' });
+
+  const isOnDeviceClock = (moment: Moment, zone?: string) =>
+    clock(moment, zone) === clock(moment) && dayNumber(moment, zone) === dayNumber(moment);
+
+  const time = (moment: Moment, zone?: string) =>
+    (isOnDeviceClock(moment, zone) ? clock : clockAndZone)(moment, zone);
+
+  function zoneNote(moment: Moment, zone: string) {
+    if (isOnDeviceClock(moment, zone)) return null;
+    const name = clockAndZone(moment, zone).split(/\s/).at(-1) ?? zone;
+    return `Times are the store's (${name})`;
+  }
 
   function day(moment: Moment, zone?: string) {
     const daysAhead = dayNumber(moment, zone) - dayNumber(now(), zone);
@@ -75,8 +94,15 @@ export function createFormat(
       const amount = Math.max(km / unit.km, 0.1);
       return `${(amount < 9.95 ? tenths : whole).format(amount)} ${unit.label}`;
     },
-    /** "5:24 PM", "17:24" */
+    /**
+     * "5:24 PM", "17:24". All that happens at a store or to an order is told on the store's clock,
+     * and names its zone where the device's clock differs: "5:24 PM EST".
+     */
     time,
+    /** The time without its zone, for a row or a grid of them that has one `zoneNote`. */
+    clock,
+    /** "Times are the store's (EST)", or null if they are the device's too. */
+    zoneNote,
     /** "Today", "Tomorrow", "Yesterday", "Mon, Jan 4" */
     day,
     /** "Jan 4, 2027" */

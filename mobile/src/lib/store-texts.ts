@@ -72,9 +72,13 @@ export const orderedText = (count: number) =>
   count === 1 ? 'Ordered once' : `Ordered ${count} times`;
 
 /** "Ordered 3 times · last on Sat, Jan 2" */
-export function historyText(history: NonNullable<ListedStore['history']>, format: Format) {
-  const day = format.day(history.lastOrderedAt);
-  const isRecent = dayNumber(now()) - dayNumber(history.lastOrderedAt) <= 1;
+export function historyText(
+  history: NonNullable<ListedStore['history']>,
+  zone: string,
+  format: Format,
+) {
+  const day = format.day(history.lastOrderedAt, zone);
+  const isRecent = dayNumber(now(), zone) - dayNumber(history.lastOrderedAt, zone) <= 1;
   const when = isRecent ? day.toLowerCase() : `on ${day}`;
   return joinFacts(orderedText(history.orderCount), history.orderCount > 1 ? `last ${when}` : when);
 }

@@ -14,6 +14,7 @@ export async function exportAccount(context: Context, userId: string) {
   return {
     exportedAt: context.clock().toISOString(),
     profile: toUser(user),
+    birthDateChangedAt: user.birthDateChangedAt,
     providerUserId: user.providerUserId,
     addresses: await read.address.findMany({ where, orderBy: { createdAt: 'asc' } }),
     devices: await read.session.findMany({

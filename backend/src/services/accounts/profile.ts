@@ -45,6 +45,12 @@ export async function changeAccount<Result>(
   return result;
 }
 
+/** The first date that a customer gives is no change, but one given after clearing it is. */
+const changesBirthDate = (before: UserRow, { dateOfBirth }: ProfileChanges) =>
+  dateOfBirth !== undefined &&
+  dateOfBirth !== before.dateOfBirth &&
+  (before.dateOfBirth !== null || before.birthDateChangedAt !== null);
+
 export function updateProfile(context: Context, userId: string, changes: ProfileChanges) {
   const { settings, clock } = context;
   const phone = changes.phone && toE164(changes.phone, settings.region.country);
@@ -55,11 +61,16 @@ export function updateProfile(context: Context, userId: string, changes: Profile
   if (fault) throw invalid('dateOfBirth', fault);
 
   return changeAccount(context, userId, async (tx) => {
-    await requireUser(tx, userId);
+    const before = await requireUser(tx, userId);
     const id = changes.defaultAddressId;
     if (id && (await tx.address.count({ where: { id, userId } })) === 0) throw notFound('address');
     // A customer with addresses always has a default, so null changes nothing.
-    const data = { ...changes, phone, defaultAddressId: id ?? undefined };
+    const data = {
+      ...changes,
+      phone,
+      defaultAddressId: id ?? undefined,
+      ...(changesBirthDate(before, changes) && { birthDateChangedAt: clock() }),
+    };
     return toUser(await tx.user.update({ where: { id: userId }, data }));
   });
 }

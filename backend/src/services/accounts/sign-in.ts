@@ -1,5 +1,6 @@
 import {
   APP_SCHEME,
+  cleanText,
   MAX_NAME_LENGTH,
   type ParsedRequest,
   type Provider,
@@ -71,7 +72,7 @@ async function spend(context: Context, provider: Provider, secret: string) {
 }
 
 const storableName = (name: string) =>
-  Array.from(name.replace(/[\p{Cc}\p{Cs}]/gu, '').trim())
+  Array.from(cleanText(name.replace(/[\p{Cc}\p{Cs}]/gu, '')))
     .slice(0, MAX_NAME_LENGTH)
     .join('');
 

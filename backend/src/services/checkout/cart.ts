@@ -8,12 +8,14 @@ import {
 } from '@home-delivery/core';
 import type { Basics } from '../../context';
 import { invalid, notFound, unauthorized } from '../../lib/errors';
+import { isDrinkSection } from '../catalog/drink-sections';
 import { isAgeRestricted, type ProductRow, type StoreRow } from '../catalog/replies';
 import { keptAt } from '../prescriptions/photos';
 
 export interface CartLine extends OrderLine {
   seenPriceMinor: number;
   inStock: boolean;
+  isAlcohol: boolean;
   photoIds: string[];
 }
 
@@ -43,6 +45,15 @@ function refuseRepeats(stores: AskedStore[]) {
   }
 }
 
+/** What alcohol stores sell beside drinks that has an age limit too. */
+const SMOKING_OR_GAMBLING = /nicotine|tobacco|cigar|\bvap|\bsnus|lottery/i;
+
+function isAlcohol({ name, section }: ProductRow, { category }: StoreRow) {
+  if (SMOKING_OR_GAMBLING.test(name)) return false;
+  if (isDrinkSection(section) || isDrinkSection(name)) return true;
+  return category === 'alcohol' && !SMOKING_OR_GAMBLING.test(section);
+}
+
 function toLine(asked: AskedStore['lines'][number], store: StoreRow, found?: ProductRow): CartLine {
   // A product that is gone keeps the price that was seen, so it reads as missing, not as repriced.
   const product = found?.storeId === store.id ? found : undefined;
@@ -56,6 +67,7 @@ function toLine(asked: AskedStore['lines'][number], store: StoreRow, found?: Pro
     ageRestricted: product ? isAgeRestricted(product.ageRestricted, store.category) : false,
     seenPriceMinor: asked.priceMinor,
     inStock: product?.inStock ?? false,
+    isAlcohol: product ? isAlcohol(product, store) : false,
     // The store gets a photo only for a line that needs one.
     photoIds: product?.prescriptionRequired ? [...new Set(asked.prescriptionIds)] : [],
   };

@@ -4,6 +4,7 @@ import {
   deliversAt,
   isDelivery,
   isOfAge,
+  underAgeText,
 } from '@home-delivery/core';
 import type { Basics } from '../../context';
 import { againstRule } from '../../lib/errors';
@@ -14,7 +15,7 @@ import type { Basket, Cart } from './cart';
 
 type Code = CheckoutProblem['code'];
 
-const DETAILS: Record<Code, string> = {
+const DETAILS: Record<Exclude<Code, 'under_age'>, string> = {
   profile_incomplete: 'Add your name and phone number to your profile first.',
   address_required: 'Choose an address for the delivery.',
   store_closed: 'A store in your cart is closed.',
@@ -22,7 +23,6 @@ const DETAILS: Record<Code, string> = {
   out_of_range: 'A store in your cart does not deliver to this address.',
   takeaway_not_offered: 'A store in your cart does not offer takeaway.',
   slot_unavailable: 'That pickup time is not available. Choose another.',
-  under_age: 'You must be of legal age to order alcohol',
   age_not_confirmed: 'Confirm that you are of legal age.',
   prescription_required: 'Add a photo of your prescription.',
   tip_too_high: 'A tip can be at most half of the subtotal.',
@@ -31,7 +31,12 @@ const DETAILS: Record<Code, string> = {
 
 export function assertNoProblems(problems: CheckoutProblem[]) {
   const [first] = problems;
-  if (first) throw againstRule(first.code, DETAILS[first.code], { problems });
+  if (!first) return;
+  const detail =
+    first.code === 'under_age'
+      ? underAgeText(problems.filter(({ code }) => code === 'under_age'))
+      : DETAILS[first.code];
+  throw againstRule(first.code, detail, { problems });
 }
 
 /** The problems whose condition holds. */
@@ -73,16 +78,22 @@ export async function basketProblems(
     slot_unavailable:
       isTakeaway && isOpen && store.offersTakeaway && !(await canPickUp(basics, basket)),
   };
-  const ofLines = lines.flatMap((line) =>
-    problemsWhere(
-      {
-        out_of_stock: !line.inStock,
-        under_age: line.ageRestricted && underAge,
-        age_not_confirmed: line.ageRestricted && !ageConfirmed,
-        prescription_required: line.prescriptionRequired && line.photoIds.length === 0,
-      },
-      { storeId, productId: line.productId },
-    ),
-  );
+  const ofLines = lines.flatMap((line) => {
+    const about = { storeId, productId: line.productId };
+    return [
+      ...problemsWhere(
+        { under_age: line.ageRestricted && underAge },
+        line.isAlcohol ? about : { ...about, notAlcohol: true },
+      ),
+      ...problemsWhere(
+        {
+          out_of_stock: !line.inStock,
+          age_not_confirmed: line.ageRestricted && !ageConfirmed,
+          prescription_required: line.prescriptionRequired && line.photoIds.length === 0,
+        },
+        about,
+      ),
+    ];
+  });
   return [...problemsWhere(ofStore, { storeId }), ...ofLines];
 }

@@ -44,6 +44,7 @@ export function toNotification(event: NotifyingEvent): OrderNotification {
     title,
     body,
     at: event.at.toISOString(),
+    timeZone: storeOf(event.order).timeZone,
     read: event.notice === 'read',
   };
 }

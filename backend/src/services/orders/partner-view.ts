@@ -1,6 +1,7 @@
 import { HANDOVER, type Partner, type PartnerOrder, routes, routeUrl } from '@home-delivery/core';
 import type { Context } from '../../context';
 import type { Prisma } from '../../generated/sqlite/client';
+import { DAY, later } from '../../lib/time';
 import {
   addressOf,
   arrivalOf,
@@ -13,10 +14,13 @@ import {
   STEPS,
 } from './order-row';
 
+/** How long after changing their date of birth a customer's orders say so. */
+const BIRTH_DATE_DOUBT_MS = 30 * DAY;
+
 export const PARTNER_ORDER_PARTS = {
   events: STEPS,
   position: true,
-  user: { select: { name: true, phone: true } },
+  user: { select: { name: true, phone: true, birthDateChangedAt: true } },
 } satisfies Prisma.OrderInclude;
 
 /** An order with only what this partner's job needs, for only as long as it needs it. */
@@ -27,10 +31,15 @@ export function toPartnerOrder(
 ): PartnerOrder {
   const personal = isPrivateNow(order, clock()) ? null : order;
   const lines = linesOf(order);
+  const changedAt = personal?.user?.birthDateChangedAt;
+  const isBirthDateNew = changedAt
+    ? order.createdAt < later(changedAt, BIRTH_DATE_DOUBT_MS)
+    : false;
   const common = {
     ...commonPartsOf(order),
     collectMinor: order.paymentMethodId === HANDOVER ? order.totalMinor : 0,
-    checkId: lines.some((line) => line.ageRestricted),
+    checkId: lines.some((line) => line.ageRestricted || line.prescriptionRequired),
+    birthDateChanged: isBirthDateNew && lines.some((line) => line.ageRestricted),
     customerName: personal?.user?.name ?? null,
   };
 

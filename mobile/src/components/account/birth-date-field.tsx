@@ -14,6 +14,9 @@ const PARTS = [
 // Browsers and phones name these autofill hints differently.
 const AUTOFILL = (Platform.OS === 'web' ? 'bday' : 'birthdate') as 'birthdate';
 
+/** In place of `maxLength`, which would count the invisible marks of pasted text and cut a digit. */
+const digitsOf = (typed: string, most: number) => typed.replace(/\D/g, '').slice(0, most);
+
 interface BirthDateFieldProps {
   value: TypedDate;
   onChange: (value: TypedDate) => void;
@@ -47,12 +50,13 @@ export function BirthDateField({
             className={name === 'year' ? 'grow-[1.5] basis-[4.5rem]' : 'grow basis-[3rem]'}
             inputMode="numeric"
             autoComplete={`${AUTOFILL}-${name}`}
-            maxLength={part.placeholder.length}
             autoFocus={autoFocus && name === 'day'}
             aria-invalid={Boolean(error)}
             aria-describedby={noteId}
             value={value[name]}
-            onChangeText={(typed) => onChange({ ...value, [name]: typed.replace(/\D/g, '') })}
+            onChangeText={(typed) =>
+              onChange({ ...value, [name]: digitsOf(typed, part.placeholder.length) })
+            }
             onSubmitEditing={onSubmit}
           />
         ))}

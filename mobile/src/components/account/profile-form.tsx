@@ -100,7 +100,9 @@ export function ProfileForm({
               onSubmit={save}
               autoFocus={needsAge}
               hint={
-                needsAge ? 'Needed to order alcohol.' : 'Optional. Needed only to order alcohol.'
+                needsAge
+                  ? 'Needed for alcohol and other age-restricted items.'
+                  : 'Optional. Needed only for alcohol and other age-restricted items.'
               }
               error={fieldState.error?.message}
             />

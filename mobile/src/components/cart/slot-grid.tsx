@@ -22,7 +22,7 @@ interface SlotGridProps extends SlotChoice {
 const CELL = 'w-1/4 min-w-[4.5rem] p-1';
 
 export function SlotGrid({ label, room, slots, timeZone, value, onChange }: SlotGridProps) {
-  const { time } = useFormat();
+  const { clock } = useFormat();
   const open = slots.filter(({ available }) => available);
   const entry = open.find(({ at }) => at === value) ?? open[0];
 
@@ -31,7 +31,7 @@ export function SlotGrid({ label, room, slots, timeZone, value, onChange }: Slot
       {slots.map(({ at, available }) => (
         <Slot
           key={at}
-          label={time(at, timeZone)}
+          label={clock(at, timeZone)}
           available={available}
           chosen={available && at === value}
           isEntry={at === entry?.at}

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { ZoneNote } from '@/components/stores/zone-note';
 import { Chip } from '@/components/ui/chip';
 import { Rail } from '@/components/ui/rail';
 import { SegmentedControl } from '@/components/ui/segmented-control';
@@ -26,6 +27,7 @@ export function SlotPicker({ slots, ...choice }: SlotChoice) {
     <>
       <Text variant="caption">Or choose a time</Text>
       <SegmentedControl role="tab" label="Day" options={DAYS} value={day} onChange={setDay} />
+      {ofDay[0] && <ZoneNote at={ofDay[0].at} timeZone={choice.timeZone} />}
       {ofDay.length === 0 ? (
         <Text color="muted" className="py-6 text-center">
           {`No pickup times ${day}.`}

@@ -1,4 +1,4 @@
-import { messageText } from '@home-delivery/core';
+import { cleanText, messageText } from '@home-delivery/core';
 import SendHorizontal from 'lucide-react-native/icons/send-horizontal';
 import { View } from 'react-native';
 import { Chip } from '@/components/ui/chip';
@@ -14,7 +14,7 @@ const QUICK_DIRECTIONS = ['Leave at door', 'Ring twice', "I'll come down"];
 export function Composer({ orderId, canSend }: { orderId: string; canSend: boolean }) {
   const draft = useOutbox((outbox) => outbox.drafts[orderId] ?? '');
   const { data: text, error } = messageText.safeParse(draft);
-  const typed = draft.trim();
+  const typed = cleanText(draft);
 
   function send() {
     if (!canSend || !text) return;

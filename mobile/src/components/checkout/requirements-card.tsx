@@ -31,8 +31,8 @@ export function RequirementsCard({ groups, problems, onFix }: RequirementsCardPr
         {restricted.length > 0 && (
           <AgeCheck
             groups={restricted}
-            refused={problems.some(({ code }) => code === 'under_age')}
-            onAddBirthDate={() => onFix({ to: 'add_birth_date' })}
+            refusals={problems.filter(({ code }) => code === 'under_age')}
+            onEditBirthDate={() => onFix({ to: 'add_birth_date' })}
           />
         )}
       </Divided>

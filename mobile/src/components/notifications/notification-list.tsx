@@ -15,9 +15,9 @@ import { pageAbout } from '@/services/notifications';
 import { useColors } from '@/theme/use-colors';
 
 function NotificationRow({ notification }: { notification: OrderNotification }) {
-  const { kind, title, body, at, read } = notification;
+  const { kind, title, body, at, read, timeZone } = notification;
   const { brandTint } = useColors();
-  const time = useFormat().time(at);
+  const time = useFormat().time(at, timeZone);
 
   return (
     <Card
@@ -51,6 +51,8 @@ function NotificationRow({ notification }: { notification: OrderNotification }) 
   );
 }
 
+const dayOf = ({ at, timeZone }: OrderNotification) => dayNumber(at, timeZone);
+
 interface NotificationListProps {
   notifications: OrderNotification[];
   paging: UseInfiniteQueryResult;
@@ -62,7 +64,7 @@ export function NotificationList({ notifications, paging }: NotificationListProp
     const newer = notifications[index - 1];
     return {
       notification,
-      startsDay: !newer || dayNumber(newer.at) !== dayNumber(notification.at),
+      startsDay: !newer || dayOf(newer) !== dayOf(notification),
     };
   });
 
@@ -76,7 +78,7 @@ export function NotificationList({ notifications, paging }: NotificationListProp
         <View className="gap-2 pb-2">
           {item.startsDay && (
             <Text variant="caption" heading={2} className="px-1 pt-2">
-              {format.day(item.notification.at)}
+              {format.day(item.notification.at, item.notification.timeZone)}
             </Text>
           )}
           <NotificationRow notification={item.notification} />

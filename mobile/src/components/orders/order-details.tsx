@@ -1,5 +1,6 @@
 import { type Order, isHandedOver, statusPath } from '@home-delivery/core';
 import { ReviewCard } from '@/components/reviews/review-card';
+import { ZoneNote } from '@/components/stores/zone-note';
 import { Card } from '@/components/ui/card';
 import { Timeline, type TimelineStep } from '@/components/ui/timeline';
 import { useFormat } from '@/hooks/use-format';
@@ -23,7 +24,7 @@ function timelineSteps(order: Order, format: Format) {
     const at = reachedAt(order, status);
     return {
       label: STATUS_LOOKS[status].label,
-      time: at && format.time(at, order.store.timeZone),
+      time: at && format.clock(at, order.store.timeZone),
       state: index === latest ? latestState : index < latest ? 'done' : 'upcoming',
     };
   });
@@ -36,8 +37,9 @@ export function OrderDetails({ order }: { order: Order }) {
     <>
       <CancelOrder order={order} />
       {order.status === 'cancelled' && <CancellationNotice order={order} />}
-      <Card padding="none" className="px-2 py-3.5">
+      <Card padding="none" className="gap-2 px-2 py-3.5">
         <Timeline steps={timelineSteps(order, format)} />
+        <ZoneNote at={order.createdAt} timeZone={order.store.timeZone} />
       </Card>
       {order.review && <ReviewCard title="Your review" review={order.review} />}
       <Receipt order={order} />

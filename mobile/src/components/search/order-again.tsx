@@ -30,7 +30,11 @@ function LastOrder({ store }: { store: OrderAgainStore }) {
         className="max-w-full shrink grow basis-[10rem]"
         leading={<Picture category={store.category} imageUrl={store.imageUrl} />}
         title={store.name}
-        subtitle={joinFacts(items, format.money(subtotalMinor), farAway ?? format.day(createdAt))}
+        subtitle={joinFacts(
+          items,
+          format.money(subtotalMinor),
+          farAway ?? format.day(createdAt, store.timeZone),
+        )}
         trailing={false}
         onPress={() => openStore(store)}
       />

@@ -53,7 +53,11 @@ export function ResultCard({ store, isPickup, asked, onOpen }: ResultCardProps) 
       </Pressable>
       {history && (
         <View className="rounded-[9px] bg-brand-wash px-2.5 py-1.5">
-          <Fact icon={History} color="brandInk" text={historyText(history, format)} />
+          <Fact
+            icon={History}
+            color="brandInk"
+            text={historyText(history, store.timeZone, format)}
+          />
         </View>
       )}
       {!history && matches.length > 0 && <Divider />}

@@ -19,6 +19,7 @@ import { Tag } from '@/components/ui/tag';
 import { Text } from '@/components/ui/text';
 import { useConfig } from '@/hooks/use-config';
 import { useFormat } from '@/hooks/use-format';
+import { now } from '@/lib/clock';
 import { FULFILMENT_LABELS } from '@/lib/fulfilment-labels';
 import { joinFacts } from '@/lib/join-facts';
 import { usePlace } from '@/hooks/use-place';
@@ -84,7 +85,11 @@ export function StoreInfo({ store }: { store: Store }) {
       </Pressable>
       <View className="gap-1 pb-3">
         {where ? <Fact icon={MapPin} text={where} color="muted" /> : null}
-        <Fact icon={Clock} text={hoursText(store.hours)} color="muted" />
+        <Fact
+          icon={Clock}
+          text={joinFacts(hoursText(store.hours), format.zoneNote(now(), store.timeZone))}
+          color="muted"
+        />
       </View>
       <View className="gap-2">
         <Fulfilments store={store} km={km} />

@@ -1,5 +1,14 @@
 import { z } from 'zod';
-import { id, idParams, instant, pageOf, pageQuery, requiredText, text } from './fields';
+import {
+  calendarDay,
+  id,
+  idParams,
+  instant,
+  pageOf,
+  pageQuery,
+  requiredText,
+  text,
+} from './fields';
 import { route } from './route';
 
 export const PROVIDERS = ['google', 'facebook', 'apple'] as const;
@@ -29,7 +38,7 @@ export const profileChangesSchema = z
   .object({
     name: requiredText(MAX_NAME_LENGTH, 'Enter your name'),
     phone: requiredText(64, 'Enter your phone number'),
-    dateOfBirth: z.iso.date('That date does not exist').nullable(),
+    dateOfBirth: calendarDay.nullable(),
     defaultAddressId: id.nullable(),
   })
   .partial();

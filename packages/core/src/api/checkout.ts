@@ -80,6 +80,8 @@ export const checkoutProblemSchema = z.object({
   code: z.enum(CHECKOUT_PROBLEM_CODES),
   storeId: z.string().optional(),
   productId: z.string().optional(),
+  /** With `under_age`: the product has its age limit for another reason, as tobacco does. */
+  notAlcohol: z.boolean().optional(),
 });
 export type CheckoutProblem = z.output<typeof checkoutProblemSchema>;
 

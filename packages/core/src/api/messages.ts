@@ -34,6 +34,8 @@ export const notificationSchema = z.object({
   title: z.string(),
   body: z.string(),
   at: instant,
+  /** The store's, in which an order's times are shown. One saved by an older app has none. */
+  timeZone: z.string().optional(),
   read: z.boolean(),
 });
 export type OrderNotification = z.output<typeof notificationSchema>;

@@ -50,6 +50,8 @@ export const partnerOrderSchema = orderSchema
     ),
     collectMinor: z.int(),
     checkId: z.boolean(),
+    /** The order is age-restricted, and the customer changed their date of birth shortly before. */
+    birthDateChanged: z.boolean(),
     customerName: z.string().nullable(),
     // For the store system only.
     prescriptionPhotoUrls: z.array(z.string()).optional(),

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import {
+  codeText,
   id,
   idParams,
   latitude,
@@ -20,7 +21,7 @@ export const MAX_NOTES_LENGTH = 200;
 export const addressInputSchema = z.object({
   label: requiredText(MAX_LABEL_LENGTH, 'Give this address a label'),
   line: requiredText(200, 'Enter the street and number'),
-  postalCode: requiredText(20, 'Enter the postal code'),
+  postalCode: codeText(20).min(1, 'Enter the postal code'),
   city: requiredText(180, 'Enter the city'),
   lat: latitude,
   lng: longitude,
@@ -97,7 +98,7 @@ const mapSchema = z.object({
 export type MapData = z.output<typeof mapSchema>;
 
 const geocodeQuery = pageQuery.extend(pointQuery.partial().shape).extend({
-  postalCode: text(40).optional(),
+  postalCode: codeText(40).optional(),
   country: z
     .string()
     .regex(/^[A-Za-z]{2}$/, 'Use a two-letter country code, such as US')

@@ -9,3 +9,9 @@ function ageOn(today: string, dateOfBirth: string): number {
 
 export const isOfAge = (today: string, dateOfBirth: string | null, minimumAge: number) =>
   dateOfBirth !== null && ageOn(today, dateOfBirth) >= minimumAge;
+
+/** What a customer who is too young is told, given the refused products. */
+export const underAgeText = (refusals: readonly { notAlcohol?: boolean }[]) =>
+  refusals.every(({ notAlcohol }) => notAlcohol)
+    ? 'You must be of legal age to order age-restricted items'
+    : 'You must be of legal age to order alcohol';

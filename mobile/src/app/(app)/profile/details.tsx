@@ -10,7 +10,11 @@ export default function ProfileDetailsScreen() {
   return (
     <ProfileForm
       title="Your details"
-      intro={needsAge ? 'Add your date of birth, and carry on with your order.' : undefined}
+      intro={
+        needsAge
+          ? 'Enter your date of birth as it is on your ID, and carry on with your order.'
+          : undefined
+      }
       back={back}
       needsAge={needsAge}
       onSaved={() => {
