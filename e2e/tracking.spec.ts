@@ -328,8 +328,11 @@ test('a review is kept until it is submitted, and never replaces another unseen'
     await customer.api.updateReview({ params, body: { stars: 3, text: 'They made it good' } });
     await expect(saved).toContainText('They made it good');
     await button(page, 'Keep the saved review').click();
+    await expect(page.getByRole('dialog')).toHaveCount(0);
     await expect(shown(page, "isn't submitted yet")).toHaveCount(0);
     expect(await stored()).toMatchObject({ stars: 3 });
+    await button(page, 'Undo').click();
+    await expect(shown(page, "isn't submitted yet")).toBeVisible();
   });
 });
 

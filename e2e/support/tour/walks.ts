@@ -1,4 +1,5 @@
 import { signInThroughPage } from '@home-delivery/backend/tests/support/sign-in';
+import { backdateOrders } from '../backdate';
 import { fillCart } from '../cart';
 import { signIn } from '../fixtures';
 import { button } from '../locators';
@@ -87,13 +88,15 @@ const waiting: Walk = async ({ page, town, visit, stop, sheet }) => {
   await stop('past orders', 'Delivered');
   await town.reportAgent();
   await visit(`/orders/${onTheWay.id}`, 'tracking', /^Live/);
-  await button(page, 'Message agent').click();
+  await button(page, /^Message agent/).click();
   await stop('chat', /^I have your order/);
   await visit(`/orders/${placed.id}`, 'placed order', /^Cancel$/);
   await sheet(/^Cancel$/, 'cancel sheet', 'Keep order');
   await visit(`/orders/${delivered.id}`, 'delivered order', 'Rate store');
   await sheet('Rate store', 'review sheet', 'Your review');
   await visit(`/orders/${cancelled.id}`, 'cancelled order', /cancelled/i);
+  await backdateOrders(page, 90);
+  await visit(`/orders/${onTheWay.id}`, 'late delivery', /still has your order$/);
 };
 
 const collecting: Walk = async ({ page, town, visit, stop, sheet }) => {

@@ -28,7 +28,7 @@ export function LateNotice({ order }: { order: Order }) {
           variant="outlined"
           size="small"
           icon={MessageCircle}
-          label="Ask your agent"
+          label={order.agentId ? 'Ask your agent' : 'Ask in the chat'}
           onPress={() => router.push(`/orders/${order.id}/chat`)}
         />
         {phone ? <CallButton phone={phone} variant="outlined" label="Call the store" /> : null}

@@ -71,6 +71,9 @@ export function ReviewSheet({ order, visible, onClose }: ReviewSheetProps) {
     setReviewDraft(order.id, null);
     save.reset();
     onClose();
+    if (!form.hasChanges) return;
+    const action = { label: 'Undo', onPress: () => setReviewDraft(order.id, form.draft) };
+    showToast('Draft discarded', { action });
   }
 
   const submitting = {
