@@ -34,6 +34,7 @@ describe('a rule of sale under another heading', () => {
     ['Reseptilääke', 'kyllä', 'ei', 'prescriptionRequired'],
     ['18+', 'x', 'no', 'ageRestricted'],
     ['Age limit', '18', '0', 'ageRestricted'],
+    ['Minimum age', '18.0', '0.0', 'ageRestricted'],
     ['Available', 'yes', 'no', 'inStock'],
     ['Stock', '12', '0', 'inStock'],
     ['Stock status', 'instock', 'Sold out', 'inStock'],

@@ -10,17 +10,17 @@ const DRINK_WORD = anyOf(
   'alcohol alcoholic alcopops? booze liquors? liqueurs? spirits beers? ales? lagers? stouts? ipas?',
   'pilsners? ciders? perry mead wines? winery champagnes? prosecco cava sherry sherries vermouths?',
   'whiske?ys? whiskies bourbons? scotch vodkas? gins? rums? tequilas? mezcal brandy brandies',
-  'cognacs? schnapp?s sake soju aperitifs? digestifs? cocktails sangria bws',
+  'cognacs? schnapp?s sake soju aperitifs? digestifs? cocktails sangria bws armagnacs? calvados',
   // German and Dutch
   'alkohol alkoholische?s? spirituosen biere?n? weine? sekt likore? alcoholische wijn(?:en)?',
-  'likeur(?:en)? gedistilleerd jenever slijterij',
+  'likeur(?:en)? gedistilleerd gedestilleerde jenever slijterij champagner wodkas?',
   // French, Spanish, Portuguese and Italian
   'alcools? alcoolise(?:e?s)? vins? cidres? spiritueux rhums? alcoholes alcoholicas? cervezas?',
-  'vinos? licor(?:es)? sidras? ron(?:es)? ginebras? destilados alcoolicas? cervejas? vinhos?',
+  'vinos? licor(?:es)? sidras? ron(?:es)? ginebras? destilad[oa]s champan alcoolicas? cervejas? vinhos?',
   '(?:super)?alcolic(?:i|he) birr[ae] vini liquori spumanti distillati grapp[ae]',
   // Nordic languages and Polish
   'alkoholi(?:t|juomat)? olut oluet viinit? viinat? siiderit? lonkerot? likoorit? vakevat viskit?',
-  'alkoholdrycker viner sprit alkohole piw[ao] win[ao] wodk[ai]',
+  'samppanjat? rommit? votkat? alkoholdrycker viner sprit alkohole piw[ao] win[ao] wodk[ai]',
   // Greek and Russian
   'κρασια? μπυρ(?:α|εσ) αλκοολουχα алкоголь алкогольные пиво вин[оа] водка',
 );
@@ -35,7 +35,7 @@ const UNSPACED_DRINK =
   /酒(?![精杯器粕])|びーる|わいん|ういすきー|あるこーる|焼酎|주류|맥주|소주|와인/u;
 
 const DRINK = new RegExp(
-  `(?:^| )(?:${DRINK_WORD}|${JOINED_DRINK}|hard seltzers?|sterke drank)(?= |$)`,
+  `(?:^| )(?:${DRINK_WORD}|${JOINED_DRINK}|hard seltzers?|sterke drank|eaux? de vie|off licen[cs]e)(?= |$)`,
   'u',
 );
 
@@ -48,12 +48,12 @@ const WITHOUT_ALCOHOL = new RegExp(
 
 /** Soft drinks, foods and other goods that are named after a drink. */
 const NAMESAKE = new RegExp(
-  `(?:^| )(?:${anyOf('ginger root birch')} ${anyOf('beers? ales?')}|ingwerbier|malzbier|gemberbier|` +
+  `(?:^| )(?:${anyOf('ginger root birch')} ${anyOf('beers? ales?')}|ingwerbier|malzbier|gemberbier(?:en)?|cooking wines?|` +
     `inkivaari(?:olut|oluet)|${anyOf('rubbing isopropyl surgical white methylated')} \\p{L}+(?<=alcohol|spirits)|` +
     `${anyOf('fruit prawn shrimp seafood virgin')} cocktails|vinagres? de \\p{L}+|vinaigres? de \\p{L}+|` +
     `\\p{L}+ ${anyOf(
       'gums? vinegars? glass(?:es)? glassware accessories openers? racks? mixers? mix(?:es)? snacks?',
-      'sauces? batter(?:ed)? cakes? chocolates? eggs? bonnets? tape wipes? swabs? pads? gels? tests?',
+      'sauces? sausages? jams? butter beef batter(?:ed)? cakes? chocolates? eggs? bonnets? tape wipes? swabs? pads? gels? tests?',
     )})(?= |$)`,
   'gu',
 );
@@ -64,6 +64,10 @@ const BETWEEN_KINDS = /[,;/&+|>、・]| (?:and|und|en|et|y|e|ja|och|og|i) /;
 /** "Alcohol-free beer & wine" says it of the wine too. */
 const ALL_WITHOUT_ALCOHOL = /^(?:alcohol.free|non.alcoholic|alkoholfrei\w*|alkoholittomat) \p{L}/u;
 
+/** "Öl" is beer in Swedish and oil in German, so it is beer unless the words beside it say oil. */
+const NORDIC_BEER = /(?<!\p{L})[öø]l(?!\p{L})/giu;
+const BESIDE_OIL = /essig|fett|gewürz|sauce|soße|butter|oliven| und /i;
+
 function namesDrinks(kind: string) {
   const words = kind.replace(/[^\p{L}\p{N}]+/gu, ' ').trim();
   if (WITHOUT_ALCOHOL.test(words)) return false;
@@ -73,8 +77,7 @@ function namesDrinks(kind: string) {
 const verdicts = new LRUCache<string, boolean>({
   max: 10_000,
   memoMethod(section) {
-    // Folded, the Danish word for beer would be the German one for oil.
-    const folded = fold(section.replace(/(?<!\p{L})øl(?!\p{L})/giu, 'beer'));
+    const folded = fold(BESIDE_OIL.test(section) ? section : section.replace(NORDIC_BEER, 'beer'));
     return !ALL_WITHOUT_ALCOHOL.test(folded) && folded.split(BETWEEN_KINDS).some(namesDrinks);
   },
 });

@@ -53,7 +53,7 @@ const readStock = yesOrNoBy(
 );
 
 /** An age from 15 up. A toy's "3+" is no rule of sale. */
-const AGE_LIMIT = /^(?:K-?)?(1[5-9]|2\d) ?\+?$/i;
+const AGE_LIMIT = /^(?:K-?)?(1[5-9]|2\d)(?:[.,]0+)? ?\+?$/i;
 const readAgeLimit = yesOrNoBy(AGE_LIMIT, /^none$/i);
 
 /** The three columns that decide who can buy a product. */
