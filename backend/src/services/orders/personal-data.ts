@@ -82,6 +82,8 @@ export async function exportOrders(context: Context, userId: string) {
         paymentRef: true,
         paymentMethodId: true,
         paymentState: true,
+        failure: true,
+        reversal: true,
         totalMinor: true,
         createdAt: true,
       },
