@@ -1,6 +1,7 @@
 import { existsSync } from 'node:fs';
 import type { Basics } from '@home-delivery/backend/context';
 import { openDatabase } from '@home-delivery/backend/lib/database/open';
+import { sqliteFile } from '@home-delivery/backend/lib/database/sqlite';
 import { OperatorError } from '@home-delivery/backend/lib/errors';
 import { createLog } from '@home-delivery/backend/lib/log';
 import { readSettings, type SettingName, type Settings } from '@home-delivery/backend/lib/settings';
@@ -32,4 +33,14 @@ export async function openBasics(settings: Settings, { data }: DataOption): Prom
 export async function withBasics(options: DataOption, work: (basics: Basics) => Promise<void>) {
   const basics = await openBasics(operatorSettings(), options);
   await work(basics).finally(() => basics.db.close());
+}
+
+/** The same, for a command whose answer from a new, empty database would mislead. */
+export function withExistingData(options: DataOption, work: (basics: Basics) => Promise<void>) {
+  if (!operatorSettings().DATABASE_URL && !existsSync(sqliteFile(options.data))) {
+    throw new OperatorError(
+      `There is no database in ${options.data}, and DATABASE_URL is not set.`,
+    );
+  }
+  return withBasics(options, work);
 }

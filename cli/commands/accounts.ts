@@ -1,10 +1,10 @@
 import { Refusal } from '@home-delivery/backend/lib/errors';
 import { eraseAccount } from '@home-delivery/backend/services/accounts/personal-data';
-import { type DataOption, withBasics } from '../basics';
+import { type DataOption, withExistingData } from '../basics';
 
 /** Goes on past an account that is gone or busy, so that one list can be given again and again. */
 export const deleteAccounts = (ids: string[], options: DataOption) =>
-  withBasics(options, async (basics) => {
+  withExistingData(options, async (basics) => {
     for (const id of ids) {
       try {
         await eraseAccount(basics, id);

@@ -1,7 +1,7 @@
 import { OperatorError } from '@home-delivery/backend/lib/errors';
 import { backUp, type Overwriting, restore } from '@home-delivery/backend/services/database/backup';
 import { markRestored } from '@home-delivery/backend/services/restores/restored';
-import { type DataOption, operatorSettings, withBasics } from '../basics';
+import { type DataOption, operatorSettings, withExistingData } from '../basics';
 
 export type BackupOptions = DataOption & Overwriting;
 
@@ -34,4 +34,4 @@ export async function restoreCommand(file: string, options: BackupOptions) {
 }
 
 export const restoredCommand = (options: DataOption) =>
-  withBasics(options, async ({ db }) => sayWhatIsLeft(await markRestored(db)));
+  withExistingData(options, async ({ db }) => sayWhatIsLeft(await markRestored(db)));

@@ -1,13 +1,13 @@
 import { OperatorError, Refusal } from '@home-delivery/backend/lib/errors';
 import { cancelAsOperator } from '@home-delivery/backend/services/orders/moves';
-import { type DataOption, withBasics } from '../basics';
+import { type DataOption, withExistingData } from '../basics';
 
 export interface CancelOptions extends DataOption {
   reason: string;
 }
 
 export const cancelOrder = (id: string, options: CancelOptions) =>
-  withBasics(options, async (basics) => {
+  withExistingData(options, async (basics) => {
     await cancelAsOperator(basics, id, options.reason).catch((error: unknown) => {
       throw error instanceof Refusal ? new OperatorError(`${id}: ${error.message}`) : error;
     });

@@ -8,7 +8,7 @@ import {
   SETTLEMENTS,
 } from '@home-delivery/backend/services/restores/settle';
 import { HANDOVER, moneyFormatter } from '@home-delivery/core';
-import { type DataOption, withBasics } from '../basics';
+import { type DataOption, withExistingData } from '../basics';
 
 export type SettleOptions = DataOption & Partial<Record<Settlement | 'all', boolean>>;
 
@@ -24,7 +24,10 @@ const HOW_TO_SETTLE = `Ask the stores and the gateway what became of each, and r
   --release    to carry on. A time-out, void or refund that is due happens at once.`;
 
 function printHeld({ settings }: Basics, held: Held[]) {
-  if (held.length === 0) return console.log('Nothing is held.');
+  if (held.length === 0) {
+    console.log('Nothing is held.');
+    return;
+  }
   const money = moneyFormatter(settings.region, 'en');
   console.table(
     held.map((each) => ({
@@ -62,8 +65,9 @@ export function settleOrders(ids: string[], { all = false, ...options }: SettleO
   }
   if (as && named === all) throw new OperatorError('Give either ids or --all.');
 
-  return withBasics(options, async (basics) => {
-    if (!as) return printHeld(basics, await listHeld(basics));
-    await settleEach(basics, all ? (await listHeld(basics)).map(({ id }) => id) : ids, as);
+  return withExistingData(options, async (basics) => {
+    const held = await listHeld(basics);
+    if (as) await settleEach(basics, all ? held.map(({ id }) => id) : ids, as);
+    else printHeld(basics, held);
   });
 }

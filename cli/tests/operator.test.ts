@@ -98,6 +98,12 @@ test('backing up a folder with no database is an error, not an empty backup', as
   expect(existsSync(join(cwd, 'copy.db'))).toBe(false);
 });
 
+test('a forgotten DATABASE_URL is an error, not a restore with nothing held', async () => {
+  const { run } = inScratchFolder();
+  expect(await run('restored')).toMatchObject(refusal('DATABASE_URL is not set'));
+  expect(await run('orders', 'settle')).toMatchObject(refusal('DATABASE_URL is not set'));
+});
+
 test('the operator cancels an order that is under way, and the customer hears why and is refunded', async () => {
   const { run } = inScratchFolder();
   const customer = await addShopper(server);
