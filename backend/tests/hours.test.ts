@@ -1,9 +1,12 @@
 import { readFileSync } from 'node:fs';
+import fc from 'fast-check';
 import { beforeAll, describe, expect, test, vi } from 'vitest';
 import { doubtAboutHours } from '../src/services/hours/doubts';
 import { hasOwnHolidays } from '../src/services/hours/holidays';
+import { parsedIntervals } from '../src/services/hours/parser';
 import { openingOf, openIntervals } from '../src/services/hours/timetable';
 import { isReadableHours } from '../src/services/hours/wall-clock';
+import { readWeekly, weeklyIntervals } from '../src/services/hours/weekly';
 import { isTimeZone, localDate, startOfLocalDay } from '../src/services/hours/zones';
 import { hasRealData, realData } from './support/real-data';
 
@@ -147,6 +150,47 @@ describe('hours as shopkeepers type them', () => {
     expect(doubts.length / lines.length).toBeLessThan(0.04);
     const ranges = doubts.flatMap((text) => /^"(.+)" could mean/.exec(text)?.[1] ?? []);
     expect(ranges).toEqual(['12:00-10:00', '7:00-8:00']);
+  });
+});
+
+describe('plain weekly hours, which are read without the parser', () => {
+  const region = { country: 'FI' };
+  // Three weeks with holidays on weekdays and weekends, alone and in a row.
+  const span = { from: Date.UTC(2026, 11, 21), to: Date.UTC(2027, 0, 11) };
+  function expectSame(hours) {
+    // The parser also ends an interval where a holiday's name does.
+    const edges = parsedIntervals(hours, region, span)!.flatMap(({ from, to }) => [from, to]);
+    expect(
+      weeklyIntervals(readWeekly(hours)!, region, span).flatMap(({ from, to }) => [from, to]),
+      hours,
+    ).toEqual(edges.filter((at, index) => at !== edges[index - 1] && at !== edges[index + 1]));
+  }
+
+  test('mean just what the parser says', () => {
+    const listOf = (item) => fc.array(item, { minLength: 1, maxLength: 2 }).map(String);
+    const day = fc.constantFrom('Mo', 'Tu', 'We', 'Th', 'Fr', 'Sa', 'Su');
+    const range = (from, to) => fc.tuple(from, to).map((ends) => ends.join('-'));
+    const time = fc.constantFrom('00:00', '02:00', '9:30', '12:00', '18:15', '23:00');
+    const days = listOf(fc.oneof(day, range(day, day), fc.constant('PH')));
+    const times = listOf(range(time, fc.oneof(time, fc.constant('24:00'))));
+    const rule = fc.tuple(days, fc.oneof(times, times, fc.constant('off')));
+    const text = fc
+      .array(fc.tuple(fc.constantFrom('; ', ', '), rule), { minLength: 1, maxLength: 4 })
+      .map((rules) =>
+        rules
+          .map(([before, parts]) => before + parts.join(' '))
+          .join('')
+          .slice(2),
+      )
+      .filter((hours) => readWeekly(hours) !== null);
+    fc.assert(fc.property(text, expectSame), { numRuns: 300 });
+  });
+
+  test.skipIf(!hasRealData)("are nine in ten of Helsinki's", () => {
+    const lines = readFileSync(realData('helsinki/opening_hours.txt'), 'utf8').trim().split('\n');
+    const weekly = lines.filter((hours) => readWeekly(hours));
+    expect(weekly.length / lines.length).toBeGreaterThan(0.9);
+    weekly.forEach(expectSame);
   });
 });
 

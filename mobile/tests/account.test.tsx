@@ -103,7 +103,7 @@ describe('the server address', () => {
       expect(await screen.findByText(reason)).toBeOnTheScreen();
     }
 
-    await type('Address', ` ${new URL(server.origin).host}/ `);
+    await type('Address', `\u200B ${new URL(server.origin).host}/\u202C `);
     await press('Test connection');
     await press('Use this server');
     expect(await screen.findByText('Continue with Google')).toBeOnTheScreen();

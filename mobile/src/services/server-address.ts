@@ -1,4 +1,4 @@
-import { configSchema, createApi } from '@home-delivery/core';
+import { cleanCode, configSchema, createApi } from '@home-delivery/core';
 import { chooseServer, serverOrigin } from '@/stores/server';
 import { checkServer } from './connectivity';
 import { signOut } from './sign-out';
@@ -9,8 +9,9 @@ const LOCAL_HOST =
 
 function toOrigin(typed: string) {
   const [, scheme, host = '', port = ''] =
-    /^(?:(https?):\/\/)?([a-z\d.-]+)(:\d{1,5})?(?:[/?#]\S*)?$/.exec(typed.trim().toLowerCase()) ??
-    [];
+    /^(?:(https?):\/\/)?([a-z\d.-]+)(:\d{1,5})?(?:[/?#]\S*)?$/.exec(
+      cleanCode(typed).toLowerCase(),
+    ) ?? [];
   if (!host) throw new Error('Enter an address such as https://delivery.example.org');
   const isLocal = LOCAL_HOST.test(host);
   if (scheme === 'http' && !isLocal)

@@ -5,6 +5,7 @@ import { partsOf, withKnownHolidays } from './holidays';
 import { askParser, type HolidayRegion } from './parser';
 import { ambiguousRange, inParserSpelling } from './typed-times';
 import { ANY_MONDAY } from './wall-clock';
+import { hasOneRuleADay, readWeekly } from './weekly';
 
 const UNREADABLE = 'Use OpenStreetMap opening_hours, such as Mo-Fr 09:00-17:00';
 const RUN_TOGETHER =
@@ -73,6 +74,9 @@ const doubts = new LRUCache<string, string>({ max: 20_000 });
 
 /** Why these hours can't be taken at their word, and how to write them. Null if they can. */
 export function doubtAboutHours(hours: string, wholeRegion: HolidayRegion): string | null {
+  const weekly = readWeekly(hours);
+  if (weekly && hasOneRuleADay(weekly) && !ambiguousRange(hours)) return null;
+
   const [region = wholeRegion] = partsOf(wholeRegion);
   const key = `${region.country} ${region.state ?? ''} ${hours}`;
   const doubt =

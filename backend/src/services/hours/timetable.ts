@@ -1,3 +1,4 @@
+import { setImmediate as yieldToRequests } from 'node:timers/promises';
 import { LRUCache } from 'lru-cache';
 import { DAY } from '../../lib/time';
 import { type HolidayRegion, type Interval, wallClockIntervals } from './wall-clock';
@@ -7,6 +8,8 @@ interface Schedule {
   hours: string;
   timeZone: string;
 }
+
+type Store = Schedule & { paused: boolean | 0 | 1 };
 
 export interface Opening {
   isOpen: boolean;
@@ -18,6 +21,8 @@ export interface Opening {
 const BLOCK = 14 * DAY;
 /** An opening is kept for a day at most, so this always covers the coming week. */
 const LOOK_AHEAD = 8 * DAY;
+const PREPARED_FOR = 3 * DAY;
+const TURN_MS = 5;
 
 function* intervalsOfBlock({ hours, timeZone }: Schedule, region: HolidayRegion, start: number) {
   const onTheWall = wallClockIntervals(hours, region, start - DAY, start + BLOCK + DAY) ?? [];
@@ -53,6 +58,8 @@ export class Timetable {
   private opening = CLOSED;
   private validFrom = 0;
   private validUntil = 0;
+  private span: Interval = { from: 0, to: 0 };
+  private intervals: Interval[] = [];
 
   constructor(
     private readonly schedule: Schedule,
@@ -64,10 +71,18 @@ export class Timetable {
     return this.opening;
   }
 
+  /** Reads the hours far enough ahead that `at` needn't for the next `forMs`. */
+  prepare(now: number, forMs: number) {
+    if (this.span.from <= now && now + forMs + LOOK_AHEAD <= this.span.to) return;
+    this.span = { from: now, to: now + LOOK_AHEAD + PREPARED_FOR };
+    this.intervals = openIntervals(this.schedule, this.region, now, this.span.to);
+  }
+
   private workOut(now: number) {
+    this.prepare(now, 0);
     const horizon = now + LOOK_AHEAD;
-    const [next] = openIntervals(this.schedule, this.region, now, horizon);
-    const isOpen = next?.from === now;
+    const next = this.intervals.find(({ to }) => to > now);
+    const isOpen = next !== undefined && next.from <= now;
     const changesAt = (isOpen ? next.to : next?.from) ?? horizon;
     const change = changesAt < horizon ? new Date(changesAt).toISOString() : null;
     this.opening = { isOpen, opensAt: isOpen ? null : change, closesAt: isOpen ? change : null };
@@ -76,10 +91,23 @@ export class Timetable {
   }
 }
 
+/** Does the slow work for many stores in short turns, so that no request does it or waits for it. */
+export async function prepareTimetables(all: Iterable<Timetable>, now: number, stop?: AbortSignal) {
+  let turnEnds = performance.now() + TURN_MS;
+  for (const timetable of all) {
+    if (stop?.aborted) return;
+    timetable.prepare(now, DAY);
+    timetable.at(now);
+    if (performance.now() < turnEnds) continue;
+    await yieldToRequests();
+    turnEnds = performance.now() + TURN_MS;
+  }
+}
+
 const timetables = new LRUCache<string, Timetable>({ max: 50_000 });
 
 /** Stores with the same hours in the same zone share one. A paused store's is never open. */
-export function timetableOf(store: Schedule & { paused: boolean }, region: HolidayRegion) {
+export function timetableOf(store: Store, region: HolidayRegion) {
   const schedule = { hours: store.paused ? 'off' : store.hours, timeZone: store.timeZone };
   const key = `${region.country} ${region.state ?? ''} ${schedule.timeZone} ${schedule.hours}`;
   let timetable = timetables.get(key);
@@ -87,8 +115,5 @@ export function timetableOf(store: Schedule & { paused: boolean }, region: Holid
   return timetable;
 }
 
-export const openingOf = (
-  store: Schedule & { paused: boolean },
-  region: HolidayRegion,
-  now: Date,
-) => timetableOf(store, region).at(now.getTime());
+export const openingOf = (store: Store, region: HolidayRegion, now: Date) =>
+  timetableOf(store, region).at(now.getTime());

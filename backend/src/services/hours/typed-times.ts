@@ -58,15 +58,15 @@ function otherReading(opens: Time, closes: Time, uses24Hours: boolean) {
 
 /**
  * The first range that could mean two things, such as "9-5". `parsed` is the text in the parser's
- * own spelling, which tells ranges of times from those of dates and weeks.
+ * own spelling, which tells ranges of times from those of dates and weeks, if it has any.
  */
-export function ambiguousRange(hours: string, parsed: string) {
+export function ambiguousRange(hours: string, parsed?: string) {
   const ranges = [...withDigits(hours).matchAll(RANGE)]
     .map((match) => {
       const [opens, closes] = [timeOf(match.slice(1, 4)), timeOf(match.slice(4))];
       return { typed: match[0], opens, closes, literal: `${opens.text}-${closes.text}` };
     })
-    .filter(({ literal }) => parsed.includes(literal));
+    .filter(({ literal }) => parsed?.includes(literal) ?? true);
   const uses24Hours = ranges.some(({ opens, closes }) => opens.is24Hour || closes.is24Hour);
   for (const { typed, opens, closes, literal } of ranges) {
     const other = otherReading(opens, closes, uses24Hours);

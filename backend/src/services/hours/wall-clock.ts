@@ -3,6 +3,7 @@ import { DAY } from '../../lib/time';
 import { onSharedHolidays, partsOf, withKnownHolidays } from './holidays';
 import { type HolidayRegion, type Interval, parsedIntervals } from './parser';
 import { inParserSpelling } from './typed-times';
+import { readWeekly, weeklyIntervals } from './weekly';
 
 export type { HolidayRegion, Interval };
 
@@ -22,6 +23,9 @@ const expansions = new LRUCache<string, { intervals: Interval[] | null }>({ max:
  * clock showed UTC. Null if the text can't be read. Parsing is slow, so answers are kept.
  */
 export function wallClockIntervals(hours: string, region: HolidayRegion, from: number, to: number) {
+  const weekly = readWeekly(hours);
+  if (weekly) return weeklyIntervals(weekly, region, { from, to });
+
   const key = `${region.country} ${region.state ?? ''} ${from} ${to} ${hours}`;
   let expansion = expansions.get(key);
   if (!expansion)

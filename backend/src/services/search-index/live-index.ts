@@ -3,8 +3,10 @@ import pLimit from 'p-limit';
 import type { Basics } from '../../context';
 import { selectColumns, selectRows } from '../../lib/database/bulk';
 import type { Selector } from '../../lib/database/database';
+import { HOUR } from '../../lib/time';
 import { VERSION_COUNTER } from '../catalog/changes';
 import type { AnyStoreRow } from '../catalog/replies';
+import { prepareTimetables, timetableOf } from '../hours/timetable';
 import { NO_PRODUCTS, PRODUCT_COLUMNS, type ProductColumns } from './product-table';
 import { StoreIndex } from './store-index';
 
@@ -41,7 +43,7 @@ async function readStores(db: Selector, index: StoreIndex, ids: string[]) {
 }
 
 /** Reads a few batches ahead, so that the database prepares one while we take in another. */
-async function load(db: Selector, index: StoreIndex, ids: string[]) {
+async function load({ settings, clock }: Basics, db: Selector, index: StoreIndex, ids: string[]) {
   const reads: ReturnType<typeof readStores>[] = [];
   while (ids.length > 0 || reads.length > 0) {
     while (ids.length > 0 && reads.length < READS_AT_ONCE) {
@@ -50,7 +52,10 @@ async function load(db: Selector, index: StoreIndex, ids: string[]) {
       read.catch(() => undefined);
       reads.push(read);
     }
-    for (const { row, table } of (await reads.shift()) ?? []) index.put(row, table);
+    const stores = (await reads.shift()) ?? [];
+    const timetables = stores.map(({ row }) => timetableOf(row, settings.region));
+    await prepareTimetables(timetables, clock().getTime());
+    for (const { row, table } of stores) index.put(row, table);
     if (reads.length > 0) await yieldToRequests();
   }
 }
@@ -74,7 +79,7 @@ async function bringUpToDate(basics: Basics, current: StoreIndex | undefined) {
     index.version,
   );
   const ids = changed.map(({ id }) => id);
-  const loadFrom = (selector: Selector) => load(selector, index, ids);
+  const loadFrom = (selector: Selector) => load(basics, selector, index, ids);
   await (ids.length < STORES_WORTH_A_SCAN ? loadFrom(basics.db) : basics.db.scan(loadFrom));
   for (const { id, version } of await read.removedStore.findMany({ where })) {
     index.remove(id, Number(version));
@@ -83,20 +88,10 @@ async function bringUpToDate(basics: Basics, current: StoreIndex | undefined) {
   return index;
 }
 
-/** Hours are slow to parse. This does it between requests, so that no search has to do them all. */
-async function parseHoursAhead({ clock }: Basics, { stores }: StoreIndex, stop: AbortSignal) {
-  for (const timetable of new Set(stores.map((indexed) => indexed?.timetable))) {
-    await yieldToRequests();
-    if (stop.aborted) return;
-    timetable?.at(clock().getTime());
-  }
-}
-
 /** Builds the index from the database, and keeps it following every process's writes. */
 export async function openSearchIndex(basics: Basics): Promise<LiveIndex> {
   let index = await bringUpToDate(basics, undefined);
   const closing = new AbortController();
-  void parseHoursAhead(basics, index, closing.signal);
   let isFailing = false;
   const oneAtATime = pLimit(1);
 
@@ -114,6 +109,10 @@ export async function openSearchIndex(basics: Basics): Promise<LiveIndex> {
   const polling = setInterval(() => {
     if (oneAtATime.activeCount === 0) void catchUp();
   }, POLL_EVERY_MS).unref();
+  const preparing = setInterval(() => {
+    const timetables = index.stores.flatMap((indexed) => indexed?.timetable ?? []);
+    void prepareTimetables(timetables, basics.clock().getTime(), closing.signal);
+  }, HOUR).unref();
 
   return {
     get index() {
@@ -127,6 +126,7 @@ export async function openSearchIndex(basics: Basics): Promise<LiveIndex> {
     close() {
       closing.abort();
       clearInterval(polling);
+      clearInterval(preparing);
       return oneAtATime(() => undefined);
     },
   };

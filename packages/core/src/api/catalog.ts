@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import {
+  codeText,
   id,
   idParams,
   instant,
@@ -110,7 +111,7 @@ export const storeInputSchema = z.object({
   timeZone: requiredText(64).optional(),
   paused: z.boolean().optional(),
   address: text(300).nullish(),
-  phone: text(40).nullish(),
+  phone: codeText(40).nullish(),
   tags: z.array(requiredText(60)).max(30).optional(),
   imageUrl: imageUrl.nullish(),
   prepMinutes: z.int().min(0).max(1440).optional(),
