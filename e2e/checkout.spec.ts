@@ -166,6 +166,8 @@ test('a mixed cart tips its delivered part only, by percentage or as typed', asy
   await page.getByRole('radio', { name: 'Custom' }).click();
   await amount.fill('lots');
   await expect(shown(page, 'The tip is not an amount.')).toBeVisible();
+  await amount.fill('10%');
+  await expect(feeRow(page, 'Tip')).toContainText('$2.00');
   await amount.fill('10.01');
   await expect(shown(page, 'The tip can be at most $10.00.')).toBeVisible();
   await expect(payButton(page)).toBeDisabled();

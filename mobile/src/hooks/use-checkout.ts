@@ -78,7 +78,7 @@ export function useCheckout() {
   const earlier = useEarlierCharge();
   useFreshCart();
 
-  const tip = readTip(cart.tip, config.currencyDigits);
+  const tip = readTip(cart.tip, config);
   const address = place?.address ?? null;
   const draft = draftOf(cart, { address, paymentMethodId: method?.id ?? HANDOVER, tip });
   const quote = useQuote(draft, me, address);

@@ -25,6 +25,7 @@ export * from './rules/pasted-text';
 export * from './rules/pickup-code';
 export * from './rules/pricing';
 export * from './rules/time';
+export * from './rules/typed-money';
 export * from './pickup';
 export * from './places';
 export * from './search';

@@ -1,6 +1,6 @@
+import type { DecimalMark, MoneyReader } from '@home-delivery/core';
 import type { z } from 'zod';
 import { CellError, quoted } from './mistakes';
-import type { DecimalMark, PriceReader } from './prices';
 
 const words = (list: string) => new Set(list.split(' '));
 const YES = words(
@@ -64,7 +64,7 @@ export class Cells<Name extends string> {
       : this.refuse(name, 'is not a whole number in plain digits');
   }
 
-  price(name: Name, read: PriceReader) {
+  price(name: Name, read: MoneyReader) {
     const reading = read(this.texts[name] ?? this.refuse(name, ''), this.decimalMark);
     return typeof reading === 'number' ? reading : this.refuse(name, reading);
   }

@@ -1,4 +1,4 @@
-import { id, productInputSchema } from '@home-delivery/core';
+import { currencyTest, id, moneyReader, productInputSchema } from '@home-delivery/core';
 import { compile } from 'zod';
 import type { Basics } from '../../context';
 import { selectTuples, type SqlBoolean } from '../../lib/database/bulk';
@@ -15,7 +15,6 @@ import { type ColumnChoice, ColumnMap } from './columns';
 import { readCsv } from './csv-rows';
 import type { Importer } from './importer';
 import { quoted } from './mistakes';
-import { currencyTest, priceReader } from './prices';
 import { PRODUCT_COLUMNS, type ProductColumn, readRules, readTerms } from './product-columns';
 
 const rowSchema = compile(productInputSchema.extend({ storeId: id }));
@@ -27,8 +26,9 @@ export async function productImporter(
   await checkCurrency(basics);
   const { db } = basics;
   const { region } = basics.settings;
-  const readPrice = priceReader(region);
-  const isOurCurrency = currencyTest(region);
+  const locale = new Intl.Locale(`und-${region.country}`).maximize().baseName;
+  const readPrice = moneyReader(region, locale);
+  const isOurCurrency = currencyTest(region, locale);
   const stores = await db.read.store.findMany({ select: { id: true, category: true } });
   const categories = new Map(stores.map(({ id, category }) => [id, category]));
   let claimed: Promise<void> | undefined;

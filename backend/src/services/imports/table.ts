@@ -1,8 +1,7 @@
-import { cleanText } from '@home-delivery/core';
+import { cleanText, type DecimalMark } from '@home-delivery/core';
 import { Cells, yesOrNo } from './cells';
 import { type ColumnMap, type Heading, headingKey, mapOrIgnore } from './columns';
 import { CellError, isGarbled, NOT_UTF8, quoted } from './mistakes';
-import type { DecimalMark } from './prices';
 import type { Source } from './source';
 
 const IS_PLAIN = /^[ -~]*$/;

@@ -18,7 +18,7 @@ export function TipCard({ checkout: { groups, tipError, maxTipMinor } }: { check
   const [wantsKeyboard, setWantsKeyboard] = useState(false);
   const deliveries = groups.filter((group) => isDelivery(group.fulfilment)).length;
   const errors = {
-    unreadable: `Enter an amount, such as ${money(Math.floor(maxTipMinor / 5))}`,
+    unreadable: `Enter an amount, such as ${money(Math.floor(maxTipMinor / 5))}, or a whole percentage`,
     too_high: `Enter ${money(maxTipMinor)} or less`,
   };
 

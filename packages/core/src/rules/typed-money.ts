@@ -1,23 +1,20 @@
-import type { Region } from '@home-delivery/core';
+import type { Currency } from './money';
 
 export type DecimalMark = '.' | ',';
 
-/** Gives minor units, or why the text is no price. `usualMark` is what the file's format suggests. */
-export type PriceReader = (text: string, usualMark: DecimalMark) => number | string;
+/** Gives minor units, or why the text is no price. `usualMark` is what its writer is likely to use. */
+export type MoneyReader = (text: string, usualMark: DecimalMark) => number | string;
 
-const signKey = (sign: string) => sign.normalize('NFKC').replace(/[.\s]/g, '').toUpperCase();
+const signKey = (sign: string) => sign.normalize('NFKC').replace(/[\p{Cf}.\s]/gu, '').toUpperCase();
 
-/** Returns whether a text is the region's currency, by its code or its sign. */
-export function currencyTest({ currency, country }: Region) {
-  const locales = ['en', new Intl.Locale(`und-${country}`).maximize().baseName];
-  const signs = locales.flatMap((locale) =>
-    (['symbol', 'narrowSymbol'] as const).flatMap((currencyDisplay) =>
-      new Intl.NumberFormat(locale, { style: 'currency', currency, currencyDisplay })
-        .formatToParts(1)
-        .filter((part) => part.type === 'currency')
-        .map((part) => signKey(part.value)),
-    ),
-  );
+/** Returns whether a text is this currency, by its code or its sign in English or in the locale. */
+export function currencyTest({ currency }: Currency, locale: string) {
+  // Phones have no `formatToParts`, so the sign is what is left of an amount without its digits.
+  const signIn = (locale: string, currencyDisplay: 'symbol' | 'narrowSymbol') =>
+    signKey(
+      new Intl.NumberFormat(locale, { style: 'currency', currency, currencyDisplay, minimumFractionDigits: 0, maximumFractionDigits: 0 }).format(1).replace(/\p{Nd}/u, ''),
+    );
+  const signs = ['en', locale].flatMap((each) => [signIn(each, 'symbol'), signIn(each, 'narrowSymbol')]);
   const known = new Set([currency, `${currency.slice(0, 2)}${signs[1] ?? ''}`, ...signs]);
   return (text: string) => text === currency || known.has(signKey(text));
 }
@@ -37,9 +34,10 @@ function inPlainDigits(text: string, decimals: number) {
   return isExact ? Number(text.replace(',', '.')).toFixed(9) : text.normalize('NFKC');
 }
 
-export function priceReader(region: Region): PriceReader {
+/** Reads money as people and spreadsheets write it: `2`, `2,50 €`, `$1,000.00`. */
+export function moneyReader(region: Currency, locale: string): MoneyReader {
   const { currency, currencyDigits } = region;
-  const isOurCurrency = currencyTest(region);
+  const isOurCurrency = currencyTest(region, locale);
 
   /** Where the fraction starts, or null if that can't be known. */
   function fractionAt(figures: string, usualMark: DecimalMark) {

@@ -1,9 +1,10 @@
 import { expect, test } from 'vitest';
-import { readSettings } from '../src/lib/settings';
-import { priceReader } from '../src/services/imports/prices';
+import { moneyReader } from '../src';
 
-const read = (text, REGION_CURRENCY = 'USD', mark = '.', REGION_COUNTRY = 'US') =>
-  priceReader(readSettings({ REGION_CURRENCY, REGION_COUNTRY }).region)(text, mark);
+const DIGITS = { JPY: 0, KWD: 3 };
+
+const read = (text, currency = 'USD', mark = '.', locale = 'en-US') =>
+  moneyReader({ currency, currencyDigits: DIGITS[currency] ?? 2 }, locale)(text, mark);
 
 test.each([
   ['4.60', 460],
@@ -12,6 +13,8 @@ test.each([
   ['4', 400],
   ['.99', 99],
   ['0', 0],
+  ['3.', 300],
+  ['$ .75', 75],
   ['1.24040E+03', 124040],
   ['1.24E+03', 'is not a price'],
   ['４．６０', 460],
@@ -30,6 +33,8 @@ test.each([
   ['(4.60)', 'is not a price'],
   ['4.6.0', 'is not a price'],
   ['4 60', 'is not a price'],
+  ['1e3', 'is not a price'],
+  ['10%', 'is not a price in USD'],
   ['free', 'is not a price'],
   ['€4.60', 'is not a price in USD'],
   ['60¢', 'is not a price in USD'],
@@ -48,6 +53,7 @@ test('a number with two readings is refused, unless the currency and the file se
 });
 
 test("the region's own sign for its currency is known", () => {
-  expect(read('4,60 €', 'EUR', ',', 'FI')).toBe(460);
-  expect(read('kr. 12,50', 'DKK', ',', 'DK')).toBe(1250);
+  expect(read('4,60 €', 'EUR', ',', 'fi-FI')).toBe(460);
+  expect(read('kr. 12,50', 'DKK', ',', 'da-DK')).toBe(1250);
+  expect(read('1.250 د.ك', 'KWD', '.', 'ar-KW')).toBe(1250);
 });
