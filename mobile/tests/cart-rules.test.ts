@@ -1,5 +1,5 @@
 import { allowsHandover, MAX_CART_STORES, MAX_QTY, MAX_STORE_LINES } from '@home-delivery/core';
-import { addLine, limitReached, lineOf, setQty } from '@/lib/cart/edits';
+import { addLine, limitReached, lineOf, removeLines, restoreLines, setQty } from '@/lib/cart/edits';
 import { EMPTY_CART } from '@/lib/cart/model';
 import { applyPrices } from '@/lib/cart/refresh';
 import { readTip } from '@/lib/checkout/tip';
@@ -85,6 +85,16 @@ test('where only takeaways may be paid on handover, one delivery rules it out', 
   const [collected, delivered] = cartOf([line('far', 'a', { lat: 46 }), line()]).groups;
   expect(allowsHandover('takeaway', [collected])).toBe(true);
   expect(allowsHandover('takeaway', [collected, delivered])).toBe(false);
+});
+
+test('an undone removal puts lines and stores back where they were', () => {
+  const before = cartOf([line('a', 'a1'), line('b', 'b1'), line('b', 'b2'), line('b', 'b3')]);
+  for (const ids of [['a1'], ['b2'], ['a1', 'b1', 'b3'], ['a1', 'b1', 'b2', 'b3']]) {
+    expect(restoreLines(removeLines(before, ids), before, ids)).toEqual(before);
+  }
+
+  const changed = setQty(removeLines(before, ['b1']), 'b2', 3);
+  expect(restoreLines(changed, before, ['b2'])).toEqual(changed);
 });
 
 test.each([

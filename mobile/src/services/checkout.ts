@@ -5,6 +5,7 @@ import { linesOf } from '@/lib/cart/model';
 import { applyCatalogue, applyPrices } from '@/lib/cart/refresh';
 import type { Draft } from '@/lib/checkout/request';
 import { editCart, useCart, useCartFrozen } from '@/stores/cart';
+import { refreshAccount } from './addresses';
 import { api } from './api';
 import { queryClient, SAVED_OFFLINE } from './query-client';
 
@@ -12,7 +13,9 @@ import { queryClient, SAVED_OFFLINE } from './query-client';
 const LIVE = { staleTime: 0, gcTime: 0, refetchInterval: 15_000 };
 const LIVE_KEY = 'checkout';
 
-export const recheckCart = () => queryClient.invalidateQueries({ queryKey: [LIVE_KEY] });
+/** Reads again all that a checkout depends on, the address included. */
+export const recheckCart = () =>
+  Promise.all([queryClient.invalidateQueries({ queryKey: [LIVE_KEY] }), refreshAccount()]);
 
 /** Keeps the cart's copies of its products and stores up to date. */
 export function useFreshCart() {

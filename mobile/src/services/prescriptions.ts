@@ -33,8 +33,10 @@ const readPhoto = (uri: string) => shrinkPhoto(uri).finally(() => deleteCachedFi
 /** Sends a picture on this device, and attaches it to the product's line. */
 export function useAddPrescriptionPhoto(productId: string, onAdded: () => void) {
   const [progress, setProgress] = useState(0);
-  const { mutate, variables, isPending, error } = useMutation({
+  const [lastPhoto, setLastPhoto] = useState<Promise<FileBytes> | null>(null);
+  const { mutate, isIdle, isPending, error } = useMutation({
     async mutationFn(photo: Promise<FileBytes>) {
+      setLastPhoto(photo);
       setProgress(0);
       const file = await photo;
       return api.uploadPrescription({ file }, whileProgressing(file, setProgress));
@@ -44,7 +46,9 @@ export function useAddPrescriptionPhoto(productId: string, onAdded: () => void) 
   const send = (photo: Promise<FileBytes>) => mutate(photo, { onSuccess: onAdded });
   return {
     add: (uri: string) => send(readPhoto(uri)),
-    retry: () => variables && send(variables),
+    retry: () => lastPhoto && send(lastPhoto),
+    /** The server is back and its error has gone, but the photo is still to be sent. */
+    isWaiting: isIdle && lastPhoto !== null,
     isPending,
     progress,
     error,

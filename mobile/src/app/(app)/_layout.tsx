@@ -4,6 +4,7 @@ import { PaymentWatcher } from '@/components/checkout/payment-watcher';
 import { OrderPushes } from '@/components/notifications/order-pushes';
 import { OrderEvents } from '@/components/orders/order-events';
 import { PageStack } from '@/components/session/page-stack';
+import { useFollowAccount } from '@/hooks/use-follow-account';
 import { useMe } from '@/hooks/use-me';
 import { loadPagesAhead } from '@/lib/signed-in-layouts';
 import { eraseRemovedPhotos } from '@/services/removed-photos';
@@ -19,6 +20,7 @@ export default function SignedInLayout() {
   useEffect(() => (token ? openSocket(token) : undefined), [token]);
   useEffect(loadPagesAhead, []);
   useEffect(eraseRemovedPhotos, []);
+  useFollowAccount();
 
   if (!name || !phone) return <Redirect href="/profile/setup" />;
   return (

@@ -1,7 +1,6 @@
 import type { Address } from '@home-delivery/core';
 import { useMutation } from '@tanstack/react-query';
-import Trash from 'lucide-react-native/icons/trash-2';
-import { showToast } from '@/components/shell/toast';
+import { showToast, showUndo } from '@/components/shell/toast';
 import { useMe } from '@/hooks/use-me';
 import { useOnline } from '@/hooks/use-online';
 import { haptics } from '@/lib/haptics';
@@ -24,7 +23,7 @@ async function restore({ id, userId, ...input }: Address, wasDefault: boolean) {
 
 function offerUndo(message: string, undo: () => Promise<void>) {
   const tryUndo = () => void undo().catch((error: unknown) => offerUndo(errorMessage(error), undo));
-  showToast(message, { icon: Trash, action: { label: 'Undo', onPress: tryUndo } });
+  showUndo(message, tryUndo);
 }
 
 export function useDeleteAddress() {

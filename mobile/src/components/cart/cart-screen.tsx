@@ -16,7 +16,7 @@ import { useCart, useCartFrozen, useCartSummary } from '@/stores/cart';
 import { EmptyCart } from './empty-cart';
 import { GroupCard } from './group-card';
 import { LeftOutNotice, OnHoldNotice, PricesUpdatedNotice } from './notices';
-import { removeGroups } from './remove-groups';
+import { removeGroups } from './remove-from-cart';
 import { type CardSlice, slicesOf } from './slices';
 
 const renderSlice = ({ item }: { item: CardSlice }) => (

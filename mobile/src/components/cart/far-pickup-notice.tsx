@@ -2,7 +2,7 @@ import { Button } from '@/components/ui/button';
 import { Notice } from '@/components/ui/notice';
 import { useFarAway } from '@/hooks/use-far-away';
 import type { CartGroup } from '@/lib/cart/model';
-import { removeGroups } from './remove-groups';
+import { removeGroups } from './remove-from-cart';
 
 export function FarPickupNotice({ group, className }: { group: CartGroup; className?: string }) {
   const farAway = useFarAway(group.store);

@@ -8,10 +8,9 @@ import { Picture } from '@/components/ui/picture';
 import { Tag } from '@/components/ui/tag';
 import { Text } from '@/components/ui/text';
 import { useFormat } from '@/hooks/use-format';
-import { removeLines } from '@/lib/cart/edits';
 import type { CartLine } from '@/lib/cart/model';
-import { editCartOrExplain } from './edit-or-explain';
 import { LineStepper } from './line-stepper';
+import { removeFromCart } from './remove-from-cart';
 
 interface LineRowProps {
   line: CartLine;
@@ -48,7 +47,7 @@ export const LineRow = memo(function LineRow({ line, category }: LineRowProps) {
         <IconButton
           icon={Trash}
           label={`Remove ${product.name}`}
-          onPress={() => editCartOrExplain((cart) => removeLines(cart, [product.id]))}
+          onPress={() => removeFromCart([product.id])}
         />
       )}
     </View>

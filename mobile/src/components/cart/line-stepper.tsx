@@ -5,6 +5,7 @@ import { Stepper } from '@/components/ui/stepper';
 import { setQty } from '@/lib/cart/edits';
 import type { CartProduct } from '@/lib/cart/model';
 import { editCartOrExplain } from './edit-or-explain';
+import { removeFromCart } from './remove-from-cart';
 
 interface LineStepperProps extends Pick<ComponentProps<typeof Stepper>, 'variant' | 'plusRef'> {
   product: CartProduct;
@@ -14,9 +15,12 @@ interface LineStepperProps extends Pick<ComponentProps<typeof Stepper>, 'variant
 
 export function LineStepper({ product, qty, onRemoved, ...stepper }: LineStepperProps) {
   function change(wanted: number) {
+    if (wanted === 0) {
+      if (removeFromCart([product.id])) onRemoved?.();
+      return;
+    }
     if (!editCartOrExplain((cart) => setQty(cart, product.id, wanted))) return;
     if (wanted === MAX_QTY) showToast(`You can order up to ${MAX_QTY} of one item`);
-    if (wanted === 0) onRemoved?.();
   }
 
   return <Stepper name={product.name} value={qty} max={MAX_QTY} onChange={change} {...stepper} />;

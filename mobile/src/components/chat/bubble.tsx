@@ -3,12 +3,13 @@ import { clsx } from 'clsx';
 import Check from 'lucide-react-native/icons/check';
 import type { PropsWithChildren } from 'react';
 import { View } from 'react-native';
+import { showUndo } from '@/components/shell/toast';
 import { Button } from '@/components/ui/button';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { joinFacts } from '@/lib/join-facts';
 import { trySending, type UnsentMessage } from '@/services/chat';
-import { removeUnsent } from '@/stores/outbox';
+import { addUnsent, removeUnsent } from '@/stores/outbox';
 
 interface BubbleProps extends PropsWithChildren {
   text: string;
@@ -69,7 +70,14 @@ const FAILURES: Partial<Record<ChatError, string>> = {
 };
 
 export function UnsentBubble({ message, canSend }: { message: UnsentMessage; canSend: boolean }) {
-  const { text, state, clientId } = message;
+  const { state, ...unsent } = message;
+  const { text, clientId } = unsent;
+
+  function remove() {
+    removeUnsent(clientId);
+    showUndo('Message removed', () => addUnsent(unsent));
+  }
+
   if (state === 'sending') {
     return (
       <Bubble text={text}>
@@ -91,12 +99,7 @@ export function UnsentBubble({ message, canSend }: { message: UnsentMessage; can
         disabled={!canSend}
         onPress={() => void trySending(message)}
       />
-      <Button
-        variant="dangerText"
-        size="small"
-        label="Remove"
-        onPress={() => removeUnsent(clientId)}
-      />
+      <Button variant="dangerText" size="small" label="Remove" onPress={remove} />
     </Bubble>
   );
 }

@@ -1,12 +1,11 @@
 import type { CheckoutProblem } from '@home-delivery/core';
 import { View } from 'react-native';
+import { removeFromCart } from '@/components/cart/remove-from-cart';
 import { Button } from '@/components/ui/button';
 import { Notice } from '@/components/ui/notice';
 import { Tag } from '@/components/ui/tag';
 import { Text } from '@/components/ui/text';
-import { removeLines } from '@/lib/cart/edits';
 import type { CartGroup } from '@/lib/cart/model';
-import { editCart } from '@/stores/cart';
 
 interface BlockedLinesProps {
   groups: CartGroup[];
@@ -47,7 +46,7 @@ export function BlockedLines({ groups, problems }: BlockedLinesProps) {
         variant="outlined"
         size="small"
         label="Remove from cart"
-        onPress={() => editCart((cart) => removeLines(cart, ids))}
+        onPress={() => removeFromCart(ids)}
       />
     </Notice>
   );

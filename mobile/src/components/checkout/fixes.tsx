@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 import { PlaceSheet } from '@/components/addresses/place-sheet';
 import { PickupTimeSheet } from '@/components/cart/pickup-time-sheet';
+import { removeFromCart } from '@/components/cart/remove-from-cart';
 import type { Checkout } from '@/hooks/use-checkout';
 import { linesOf } from '@/lib/cart/model';
 import { applyFix, type Fix } from '@/lib/checkout/obstacles';
@@ -25,6 +26,9 @@ export function useFixes() {
         break;
       case 'add_birth_date':
         router.navigate('/profile/details?for=age');
+        break;
+      case 'remove':
+        removeFromCart(fix.productIds);
         break;
       case 'retry':
         catchUp();

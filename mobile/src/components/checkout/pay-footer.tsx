@@ -55,7 +55,15 @@ function Reason({ reason, fix, onFix }: Obstacle & { onFix: (fix: Fix) => void }
       >
         {reason}
       </Text>
-      {fix && <Button variant="wash" size="small" label={fix.label} onPress={() => onFix(fix)} />}
+      {fix && (
+        <Button
+          variant="wash"
+          size="small"
+          label={fix.label}
+          tapId={reason}
+          onPress={() => onFix(fix)}
+        />
+      )}
     </View>
   );
 }

@@ -43,10 +43,13 @@ function NewPhoto({ productId, onAdded }: { productId: string; onAdded: () => vo
   const online = useOnline();
   const [isCameraOn, setCameraOn] = useState(false);
   const [pickFailed, setPickFailed] = useState(false);
-  const { add, retry, isPending, progress, error } = useAddPrescriptionPhoto(productId, () => {
-    haptics.success();
-    onAdded();
-  });
+  const { add, retry, isWaiting, isPending, progress, error } = useAddPrescriptionPhoto(
+    productId,
+    () => {
+      haptics.success();
+      onAdded();
+    },
+  );
 
   function send(uri: string) {
     setCameraOn(false);
@@ -66,11 +69,17 @@ function NewPhoto({ productId, onAdded }: { productId: string; onAdded: () => vo
     return <Button busy variant="quiet" label={label} />;
   }
   const wasLost = error instanceof ApiError && (error.unreachable || error.status >= 500);
+  const retryButton = <Button variant="outlined" size="small" label="Retry" onPress={retry} />;
   return (
     <>
       {(error !== null || pickFailed) && (
         <Notice tone="danger" title={error instanceof ApiError ? error.message : UNREADABLE}>
-          {wasLost && <Button variant="outlined" size="small" label="Retry" onPress={retry} />}
+          {wasLost && retryButton}
+        </Notice>
+      )}
+      {isWaiting && (
+        <Notice tone="warning" title="Your photo wasn't sent">
+          {retryButton}
         </Notice>
       )}
       {isCameraOn ? (

@@ -3,17 +3,23 @@ import Camera from 'lucide-react-native/icons/camera';
 import Check from 'lucide-react-native/icons/check';
 import X from 'lucide-react-native/icons/x';
 import { View } from 'react-native';
+import { editCartOrExplain } from '@/components/cart/edit-or-explain';
+import { showUndo } from '@/components/shell/toast';
 import { Icon } from '@/components/ui/icon';
 import { Pressable } from '@/components/ui/pressable';
 import { Text } from '@/components/ui/text';
-import { detachPhoto } from '@/lib/cart/edits';
+import { attachPhoto, detachPhoto } from '@/lib/cart/edits';
 import type { CartLine } from '@/lib/cart/model';
-import { editCart } from '@/stores/cart';
 import { PrescriptionPhoto } from './prescription-photo';
 
 export function PrescriptionRow({ line, onAdd }: { line: CartLine; onAdd: () => void }) {
   const { product, photoIds } = line;
   const isMet = photoIds.length > 0;
+
+  function remove(id: string) {
+    if (!editCartOrExplain((cart) => detachPhoto(cart, id, product.id))) return;
+    showUndo('Photo removed', () => editCartOrExplain((cart) => attachPhoto(cart, product.id, id)));
+  }
 
   return (
     <View
@@ -38,7 +44,7 @@ export function PrescriptionRow({ line, onAdd }: { line: CartLine; onAdd: () => 
             <Pressable
               aria-label={`Remove photo ${index + 1}`}
               className="absolute -right-3 -top-3 h-11 w-11 items-end rounded-full p-1"
-              onPress={() => editCart((cart) => detachPhoto(cart, id, product.id))}
+              onPress={() => remove(id)}
             >
               <View className="h-[22px] w-[22px] items-center justify-center rounded-full border-2 border-card bg-ink">
                 <Icon icon={X} size={11} color="card" strokeWidth={3} />

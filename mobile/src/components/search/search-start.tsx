@@ -2,6 +2,7 @@ import type { Point } from '@home-delivery/core';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import { ScrollView, View } from 'react-native';
 import { PAGE_PADDING } from '@/components/shell/page-body';
+import { showUndo } from '@/components/shell/toast';
 import { Card } from '@/components/ui/card';
 import { Chip } from '@/components/ui/chip';
 import { ListRow } from '@/components/ui/list-row';
@@ -11,7 +12,7 @@ import { UNDER_FIELD } from '@/components/ui/under-field';
 import type { Criteria } from '@/lib/search/criteria';
 import { readSearchText } from '@/lib/search/search-text';
 import { isFirstLoad } from '@/services/query-client';
-import { forgetSearch } from '@/services/recent-searches';
+import { forgetSearch, recordSearch } from '@/services/recent-searches';
 import { useBuyAgain, useOrderAgain } from '@/services/search';
 import { BuyAgain } from './buy-again';
 import { CategoryShortcuts } from './category-shortcuts';
@@ -25,13 +26,23 @@ interface SearchStartProps {
   onWriteList: () => void;
 }
 
+function forgetOne(query: string) {
+  forgetSearch(query);
+  showUndo(`"${query}" removed`, () => recordSearch(query));
+}
+
+function forgetAll(newestFirst: string[]) {
+  forgetSearch();
+  showUndo('Recent searches cleared', () => [...newestFirst].reverse().forEach(recordSearch));
+}
+
 function RecentSearches({ recent, onSearch }: Pick<SearchStartProps, 'recent' | 'onSearch'>) {
   if (!recent?.length) return null;
   return (
     <View role="group" aria-label="Recent searches">
       <SectionHeader
         title="Recent searches"
-        action={{ label: 'Clear all', onPress: () => forgetSearch() }}
+        action={{ label: 'Clear all', onPress: () => forgetAll(recent) }}
       />
       <View className="flex-row flex-wrap gap-x-2">
         {recent.map((query) => (
@@ -40,7 +51,7 @@ function RecentSearches({ recent, onSearch }: Pick<SearchStartProps, 'recent' | 
             label={query}
             icon={readSearchText(query).kind === 'list' ? ListChecks : undefined}
             onPress={() => onSearch(query)}
-            onRemove={() => forgetSearch(query)}
+            onRemove={() => forgetOne(query)}
           />
         ))}
       </View>

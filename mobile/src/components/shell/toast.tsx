@@ -16,6 +16,7 @@ import { useCramped } from '@/theme/use-cramped';
 const SHOWN_MS = 3500;
 /** Reaching a button takes longer than reading, above all by keyboard or screen reader. */
 const SHOWN_WITH_ACTION_MS = 7000;
+const MOST_IN_VIEW = 3;
 const ABOVE_TAB_BAR = 96;
 const ABOVE_FOOTER = 12;
 
@@ -26,18 +27,35 @@ interface ToastOptions {
   action?: { label: string; onPress: () => void };
 }
 
-const useToast = create<{ toast: (ToastOptions & { message: string }) | null }>(() => ({
-  toast: null,
-}));
-
-const dismiss = () => useToast.setState({ toast: null });
-
-export function showToast(message: string, options?: ToastOptions) {
-  useToast.setState({ toast: { message, ...options } });
+interface Toast extends ToastOptions {
+  id: number;
+  message: string;
+  /** Its action is the only way back, so no other toast replaces it. */
+  isUndo?: boolean;
 }
 
+/** Oldest first. */
+const useToasts = create<{ toasts: Toast[] }>(() => ({ toasts: [] }));
+
+const dismiss = (toast: Toast) =>
+  useToasts.setState(({ toasts }) => ({ toasts: toasts.filter((each) => each !== toast) }));
+
+let lastId = 0;
+
+function show(toast: Omit<Toast, 'id'>) {
+  useToasts.setState(({ toasts }) => ({
+    toasts: [...toasts.filter(({ isUndo }) => isUndo), { ...toast, id: ++lastId }],
+  }));
+}
+
+export const showToast = (message: string, options?: ToastOptions) => show({ message, ...options });
+
+/** Says what was removed, and offers the way back. Several can stand at once. */
+export const showUndo = (message: string, undo: () => void) =>
+  show({ message, isUndo: true, action: { label: 'Undo', onPress: undo } });
+
 // A toast can name what the customer did, and its action can bring that back.
-onSignOut(dismiss);
+onSignOut(() => useToasts.setState({ toasts: [] }));
 
 const useFooterHeight = create(() => 0);
 
@@ -53,67 +71,77 @@ export function useToastsAbove(footerHeight: number) {
 
 /** Mounted once, over every page. */
 export function ToastHost() {
-  const { toast } = useToast();
+  const { toasts } = useToasts();
   const { bottom } = useSafeAreaInsets();
   const footerHeight = useFooterHeight();
-  const isCramped = useCramped();
-  // A toast stays for as long as its button has the focus.
-  const [held, setHeld] = useState<object | null>(null);
-  useAnnouncement(toast?.message);
-
-  useEffect(() => {
-    if (!toast || toast === held) return;
-    const timer = setTimeout(dismiss, toast.action ? SHOWN_WITH_ACTION_MS : SHOWN_MS);
-    return () => clearTimeout(timer);
-  }, [toast, held]);
+  const inView = toasts.slice(useCramped() ? -1 : -MOST_IN_VIEW);
+  useAnnouncement(toasts.at(-1)?.message);
 
   return (
     <View
       role="status"
       aria-live="polite"
-      className="absolute inset-x-3 items-center"
-      pointerEvents={toast?.action ? 'box-none' : 'none'}
+      aria-atomic={false}
+      className="absolute inset-x-3 items-center gap-1.5"
+      pointerEvents={inView.some(({ action }) => action) ? 'box-none' : 'none'}
       style={{ bottom: Math.max(bottom + ABOVE_TAB_BAR, footerHeight + ABOVE_FOOTER) }}
     >
-      {toast && (
-        <FadeUp key={toast.message}>
-          <View
-            className="min-h-12 flex-row items-center gap-2.5 rounded-sheet bg-toast px-4"
-            style={shadows.floating}
-          >
-            {toast.icon && !isCramped && <Icon icon={toast.icon} size={16} color="white" />}
-            <View className="shrink py-2">
-              <Text variant={isCramped ? 'secondary' : 'body'} color="white">
-                {toast.message}
-              </Text>
-              {toast.detail && !isCramped ? (
-                <Text variant="secondary" color="white" numberOfLines={2}>
-                  {toast.detail}
-                </Text>
-              ) : null}
-            </View>
-            {toast.action && (
-              <Pressable
-                className="min-h-11 min-w-11 items-end justify-center"
-                onFocus={() => setHeld(toast)}
-                onBlur={() => setHeld(null)}
-                onPress={() => {
-                  dismiss();
-                  toast.action?.onPress();
-                }}
-              >
-                <Text
-                  variant={isCramped ? 'secondary' : 'body'}
-                  color="brandLight"
-                  weight="semibold"
-                >
-                  {toast.action.label}
-                </Text>
-              </Pressable>
-            )}
-          </View>
-        </FadeUp>
-      )}
+      {toasts.map((toast) => (
+        <ToastBar key={toast.id} toast={toast} isInView={inView.includes(toast)} />
+      ))}
     </View>
+  );
+}
+
+/** One that is out of view comes back, if its time isn't up, as the newer ones are answered. */
+function ToastBar({ toast, isInView }: { toast: Toast; isInView: boolean }) {
+  const isCramped = useCramped();
+  // A toast stays for as long as its button has the focus.
+  const [hasFocus, setFocus] = useState(false);
+  const isHeld = hasFocus && isInView;
+
+  useEffect(() => {
+    if (isHeld) return;
+    const timer = setTimeout(() => dismiss(toast), toast.action ? SHOWN_WITH_ACTION_MS : SHOWN_MS);
+    return () => clearTimeout(timer);
+  }, [toast, isHeld]);
+
+  if (!isInView) return null;
+  return (
+    <FadeUp>
+      <View
+        role="group"
+        aria-label={toast.message}
+        className="min-h-12 flex-row items-center gap-2.5 rounded-sheet bg-toast px-4"
+        style={shadows.floating}
+      >
+        {toast.icon && !isCramped && <Icon icon={toast.icon} size={16} color="white" />}
+        <View className="shrink py-2">
+          <Text variant={isCramped ? 'secondary' : 'body'} color="white">
+            {toast.message}
+          </Text>
+          {toast.detail && !isCramped ? (
+            <Text variant="secondary" color="white" numberOfLines={2}>
+              {toast.detail}
+            </Text>
+          ) : null}
+        </View>
+        {toast.action && (
+          <Pressable
+            className="min-h-11 min-w-11 items-end justify-center"
+            onFocus={() => setFocus(true)}
+            onBlur={() => setFocus(false)}
+            onPress={() => {
+              dismiss(toast);
+              toast.action?.onPress();
+            }}
+          >
+            <Text variant={isCramped ? 'secondary' : 'body'} color="brandLight" weight="semibold">
+              {toast.action.label}
+            </Text>
+          </Pressable>
+        )}
+      </View>
+    </FadeUp>
   );
 }

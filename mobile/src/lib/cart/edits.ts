@@ -111,15 +111,34 @@ export const setQty = (cart: Cart, productId: string, qty: number) =>
 export const removeLines = (cart: Cart, productIds: readonly string[]) =>
   changeLines(cart, (line) => (productIds.includes(line.product.id) ? null : line));
 
-/** Undoes a removal of whole stores. One that is in the cart again by now stays as it is. */
-export const restoreGroups = (cart: Cart, removed: readonly CartGroup[]) =>
-  withGroups(
-    cart,
-    [...cart.groups, ...removed.filter(({ store }) => !groupOf(cart, store.id))].slice(
-      0,
-      MAX_CART_STORES,
-    ),
+/** Puts what `isBack` picks from an earlier list into today's, each at its old place, while there is room. */
+function putBack<Item>(now: Item[], before: Item[], isBack: (item: Item) => boolean, most: number) {
+  const items = [...now];
+  for (const [index, item] of before.entries()) {
+    if (isBack(item) && items.length < most) items.splice(index, 0, item);
+  }
+  return items;
+}
+
+/** Undoes `removeLines` on the cart `before`. A product that is in the cart again stays as it is. */
+export function restoreLines(cart: Cart, before: Cart, productIds: readonly string[]) {
+  const isBack = ({ product }: CartLine) =>
+    productIds.includes(product.id) && !lineOf(cart, product);
+  const linesBefore = ({ id }: CartStore) => groupOf(before, id)?.lines ?? [];
+  const groups = putBack(
+    cart.groups,
+    before.groups.map((group) => ({ ...group, lines: [] })),
+    ({ store }) => !groupOf(cart, store.id) && linesBefore(store).some(isBack),
+    MAX_CART_STORES,
   );
+  return withGroups(
+    cart,
+    groups.map((group) => ({
+      ...group,
+      lines: putBack(group.lines, linesBefore(group.store), isBack, MAX_STORE_LINES),
+    })),
+  );
+}
 
 export const setFulfilment = (cart: Cart, storeId: string, fulfilment: Fulfilment) =>
   changeGroup(cart, storeId, { fulfilment });

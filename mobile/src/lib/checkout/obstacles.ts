@@ -1,5 +1,5 @@
 import type { CheckoutProblem, Fulfilment } from '@home-delivery/core';
-import { removeLines, setFulfilment } from '../cart/edits';
+import { setFulfilment } from '../cart/edits';
 import { type Cart, type CartGroup, type CartLine, linesOf } from '../cart/model';
 
 export type Fix =
@@ -126,8 +126,6 @@ export function obstacleOf(problem: CheckoutProblem, facts: Facts): Obstacle | n
 /** The fixes that are no more than a change to the cart. The others lead to a page or a sheet. */
 export function applyFix(cart: Cart, fix: Fix): Cart {
   switch (fix.to) {
-    case 'remove':
-      return removeLines(cart, fix.productIds);
     case 'switch':
       return setFulfilment(cart, fix.storeId, fix.fulfilment);
     case 'confirm_age':

@@ -1,6 +1,7 @@
 import {
   type Address,
   type CheckoutBody,
+  destinationSchema,
   HANDOVER,
   hasDelivery,
   isDelivery,
@@ -25,6 +26,7 @@ export function draftOf(cart: Cart, { address, paymentMethodId, tip }: Choices):
   const delivered = hasDelivery(cart.groups);
   return {
     addressId: delivered && address ? address.id : null,
+    expectedAddress: delivered && address ? destinationSchema.parse(address) : undefined,
     tip: delivered ? tip : null,
     paymentMethodId,
     ageConfirmed: cart.ageConfirmed,

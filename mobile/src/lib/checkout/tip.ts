@@ -1,4 +1,10 @@
-import { cleanText, MAX_AMOUNT_MINOR, moneyReader, type Region, type Tip } from '@home-delivery/core';
+import {
+  cleanText,
+  MAX_AMOUNT_MINOR,
+  moneyReader,
+  type Region,
+  type Tip,
+} from '@home-delivery/core';
 import { getLocales } from 'expo-localization';
 import type { TipChoice } from '../cart/model';
 

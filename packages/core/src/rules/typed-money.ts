@@ -5,16 +5,31 @@ export type DecimalMark = '.' | ',';
 /** Gives minor units, or why the text is no price. `usualMark` is what its writer is likely to use. */
 export type MoneyReader = (text: string, usualMark: DecimalMark) => number | string;
 
-const signKey = (sign: string) => sign.normalize('NFKC').replace(/[\p{Cf}.\s]/gu, '').toUpperCase();
+const signKey = (sign: string) =>
+  sign
+    .normalize('NFKC')
+    .replace(/[\p{Cf}.\s]/gu, '')
+    .toUpperCase();
 
 /** Returns whether a text is this currency, by its code or its sign in English or in the locale. */
 export function currencyTest({ currency }: Currency, locale: string) {
   // Phones have no `formatToParts`, so the sign is what is left of an amount without its digits.
   const signIn = (locale: string, currencyDisplay: 'symbol' | 'narrowSymbol') =>
     signKey(
-      new Intl.NumberFormat(locale, { style: 'currency', currency, currencyDisplay, minimumFractionDigits: 0, maximumFractionDigits: 0 }).format(1).replace(/\p{Nd}/u, ''),
+      new Intl.NumberFormat(locale, {
+        style: 'currency',
+        currency,
+        currencyDisplay,
+        minimumFractionDigits: 0,
+        maximumFractionDigits: 0,
+      })
+        .format(1)
+        .replace(/\p{Nd}/u, ''),
     );
-  const signs = ['en', locale].flatMap((each) => [signIn(each, 'symbol'), signIn(each, 'narrowSymbol')]);
+  const signs = ['en', locale].flatMap((each) => [
+    signIn(each, 'symbol'),
+    signIn(each, 'narrowSymbol'),
+  ]);
   const known = new Set([currency, `${currency.slice(0, 2)}${signs[1] ?? ''}`, ...signs]);
   return (text: string) => text === currency || known.has(signKey(text));
 }
