@@ -14,6 +14,7 @@ export const PROJECT_ROOT = findRoot(import.meta.dirname);
 
 export const paths = {
   migrations: join(PROJECT_ROOT, MIGRATIONS),
+  vocabulary: join(PROJECT_ROOT, 'backend/vocabulary'),
   webBuild: join(PROJECT_ROOT, 'dist/web'),
   artwork: join(PROJECT_ROOT, 'dist/artwork'),
 };

@@ -47,6 +47,7 @@ const LONGEST_TAIL = 24;
 
 const tidy = (text: string) =>
   fold(text)
+    .replace(/&#?\w+;/g, ' & ')
     .replace(/'s\b/g, 's')
     .replace(/([1-9]\d*),(\d{3})(?!\d)/g, '$1$2')
     .replace(/(\d),(\d)/g, '$1.$2');
@@ -80,6 +81,17 @@ export interface Term extends Word {
   /** It also matches words that begin with it. A number never does: 100 mg is not 1000 mg. */
   isPrefix: boolean;
 }
+
+/** Words that join others. A search doesn't need them to match, so "and" finds "&". */
+const STOP_WORDS = new Set('a an and n of the with for in on or my some any'.split(' '));
+export const isStopWord = (word: string) => STOP_WORDS.has(word);
+
+/** A text's words, grouped by the punctuation between them. */
+export const clausesOf = (text: string): string[][] =>
+  tidy(text)
+    .split(/[,;:()[\]|/]| - /)
+    .map(split)
+    .filter((words) => words.length > 0);
 
 export const termsOf = (query: string): Term[] =>
   split(tidy(query)).map((text) => ({ text, stem: stemOf(text), isPrefix: !isNumber(text) }));
