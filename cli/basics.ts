@@ -1,7 +1,6 @@
 import { existsSync } from 'node:fs';
 import type { Basics } from '@home-delivery/backend/context';
 import { openDatabase } from '@home-delivery/backend/lib/database/open';
-import { sqliteFile } from '@home-delivery/backend/lib/database/sqlite';
 import { OperatorError } from '@home-delivery/backend/lib/errors';
 import { createLog } from '@home-delivery/backend/lib/log';
 import { readSettings, type SettingName, type Settings } from '@home-delivery/backend/lib/settings';
@@ -36,7 +35,12 @@ export async function withBasics(options: DataOption, work: (basics: Basics) => 
 }
 
 /** The same, for a command whose answer from a new, empty database would mislead. */
-export function withExistingData(options: DataOption, work: (basics: Basics) => Promise<void>) {
+export async function withExistingData(
+  options: DataOption,
+  work: (basics: Basics) => Promise<void>,
+) {
+  // Loaded here, so that a server on PostgreSQL never loads SQLite.
+  const { sqliteFile } = await import('@home-delivery/backend/lib/database/sqlite');
   if (!operatorSettings().DATABASE_URL && !existsSync(sqliteFile(options.data))) {
     throw new OperatorError(
       `There is no database in ${options.data}, and DATABASE_URL is not set.`,
