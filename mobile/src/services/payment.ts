@@ -123,6 +123,13 @@ export async function pay(body: CheckoutBody) {
   await continueAtGateway();
 }
 
+async function resend(key: string, body: CheckoutBody, sentAt: number) {
+  if (Math.abs(now() - sentAt) > RESEND_WITHIN_MS)
+    return withdraw(key, { ending: 'never_arrived' });
+  const refusal = await send(key, body);
+  if (refusal) await withdraw(key, causeOf(refusal));
+}
+
 /** Asks what became of the open payment, and sends it again if it never arrived. */
 export async function checkPayment() {
   const payment = openPayment();
@@ -131,14 +138,8 @@ export async function checkPayment() {
   const group = await find(key);
   if (openPayment()?.key !== key || isBusy()) return;
 
-  if (group) return follow(key, group);
-  await whileDoing('resending', async () => {
-    if (Math.abs(now() - sentAt) > RESEND_WITHIN_MS) {
-      return withdraw(key, { ending: 'never_arrived' });
-    }
-    const refusal = await send(key, body);
-    if (refusal) await withdraw(key, causeOf(refusal));
-  });
+  if (group) follow(key, group);
+  else await whileDoing('resending', () => resend(key, body, sentAt));
 }
 
 /** The server decides, since the payment may have gone through by now. */
