@@ -29,15 +29,14 @@ export function useLaunch() {
   const hasFailed = failures === MAX_TRIES;
 
   useEffect(() => {
-    if (hasFailed) return SplashScreen.hide();
-    const read = () =>
-      void readDevice().then(
-        () => setReady(true),
-        () => setFailures(failures + 1),
-      );
-    if (failures === 0) return read();
-    const timer = setTimeout(read, RETRY_MS);
-    return () => clearTimeout(timer);
+    if (hasFailed) {
+      SplashScreen.hide();
+      return;
+    }
+    readDevice().then(
+      () => setReady(true),
+      () => setTimeout(setFailures, RETRY_MS, failures + 1),
+    );
   }, [failures, hasFailed]);
 
   useEffect(() => {

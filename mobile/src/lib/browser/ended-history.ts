@@ -8,9 +8,9 @@ const KEY = 'ended-history';
 const { navigation } = window as { navigation?: Navigation };
 
 /** A browser that blocks site data throws, and its sessions don't outlast the page either. */
-function withTabStorage<Result>(use: (storage: Storage) => Result) {
+function withTabStorage<Result>(access: (storage: Storage) => Result) {
   try {
-    return use(window.sessionStorage);
+    return access(window.sessionStorage);
   } catch {
     return undefined;
   }
