@@ -149,6 +149,41 @@ test('a closed store in the cart says when it opens', async ({ page, world, cust
   await expect(page.getByRole('link', { name: /^Corner Market Opens \d/ })).toBeVisible();
 });
 
+test("totals leave out what has sold out and follow today's prices, from the store to Checkout", async ({
+  page,
+  world,
+  customer,
+}) => {
+  await customer.address();
+  const grocer = await world.store({ products: [{ name: 'Oat milk' }, { name: 'Figs' }] });
+  const baker = await world.store({ name: 'Early Loaf', products: [{ name: 'Rye bread' }] });
+  await fillCart(page, customer, grocer, baker);
+  const change = ({ id }, items) =>
+    world.storeSystem.putProducts({ params: { id }, body: { items } });
+  const [milk, figs] = grocer.products;
+  await change(grocer, [
+    { id: milk.id, priceMinor: 1200 },
+    { id: figs.id, inStock: false },
+  ]);
+  await change(baker, [{ id: baker.products[0].id, inStock: false }]);
+
+  await page.goto(`/stores/${grocer.id}`);
+  await expect(button(page, /^View cart/)).toContainText('$12.00');
+  await expect(button(page, 'One more Figs')).toHaveCount(0);
+  await button(page, /^View cart/).click();
+
+  await expect(shown(page, 'Oat milk was $10.00 and is now $12.00.')).toBeVisible();
+  await expect(page.getByRole('group', { name: 'Corner Market' })).toContainText('$12.00Subtotal');
+  await expect(shown(page, 'Items $12.00 + delivery $2.90')).toBeVisible();
+  await button(page, 'Checkout $14.90').click();
+
+  await expect(feeRow(page, 'Total')).toHaveText('Total$14.90');
+  await expect(shown(page, 'Corner Market · 1 item')).toBeVisible();
+  await button(page, 'Remove from cart').click();
+  await button(page, 'Pay $14.90').click();
+  await expect(page).toHaveURL('/orders');
+});
+
 test('a damaged saved cart keeps what can be read, and marks a product that has vanished', async ({
   page,
   world,

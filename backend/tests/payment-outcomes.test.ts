@@ -165,7 +165,7 @@ describe('a gateway that is slow to settle', () => {
     ]);
     expect(await reread()).toMatchObject({
       paymentState: 'paid',
-      orders: [{ refundedMinor: 0, refundOwedMinor: 1290 }],
+      orders: [{ refundedMinor: 0, refundOwedMinor: 1290, refundDelayed: true }],
     });
   });
 });

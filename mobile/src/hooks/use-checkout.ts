@@ -87,7 +87,9 @@ export function useCheckout() {
   const preview = previewPrice(groups, place, tip, config);
   const quoted = quote.isError ? undefined : quote.data;
   const isPriced = !quote.isPlaceholderData && (address !== null || !hasDelivery(groups));
-  const price = quoted && isPriced ? quoted : preview;
+  // The server's total counts sold-out lines, which nobody would pay for.
+  const isWhole = !quoted?.problems.some(({ code }) => code === 'out_of_stock');
+  const price = quoted && isPriced && isWhole ? quoted : preview;
   const problems: CheckoutProblem[] =
     quoted?.problems ?? groups.flatMap((group) => problemsOf(group, place));
 

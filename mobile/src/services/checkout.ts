@@ -2,7 +2,7 @@ import type { Address, User } from '@home-delivery/core';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { useShallow } from 'zustand/react/shallow';
 import { linesOf } from '@/lib/cart/model';
-import { applyCatalogue, applyPrices } from '@/lib/cart/refresh';
+import { applyCatalogue, applyQuote } from '@/lib/cart/refresh';
 import type { Draft } from '@/lib/checkout/request';
 import { editCart, useCart, useCartFrozen } from '@/stores/cart';
 import { refreshAccount } from './addresses';
@@ -42,7 +42,7 @@ export function useQuote(draft: Draft, me: User, address: Address | null) {
     queryKey: [LIVE_KEY, 'quote', draft, me, address],
     async queryFn({ signal }) {
       const quote = await api.quoteCheckout({ body: draft }, { signal });
-      editCart((cart) => applyPrices(cart, quote.prices));
+      editCart((cart) => applyQuote(cart, quote));
       return quote;
     },
     enabled: draft.stores.length > 0 && !frozen,

@@ -2,7 +2,7 @@ import { itemCount, subtotalOf } from '@home-delivery/core';
 import { replaceEqualDeep } from '@tanstack/react-query';
 import { getRandomBytes } from 'expo-crypto';
 import { useShallow } from 'zustand/react/shallow';
-import { type Cart, cartSchema, EMPTY_CART, linesOf, pricedLines } from '@/lib/cart/model';
+import { type Cart, cartSchema, EMPTY_CART, linesOf, payableLines } from '@/lib/cart/model';
 import { persistedStore } from './persisted';
 
 export const useCart = persistedStore({
@@ -31,7 +31,7 @@ export const useCartFrozen = () => useCart((cart) => cart.payment !== null);
 export const useCartSummary = () =>
   useCart(
     useShallow((cart) => {
-      const lines = pricedLines(linesOf(cart));
-      return { count: itemCount(lines), subtotalMinor: subtotalOf(lines) };
+      const lines = linesOf(cart);
+      return { count: itemCount(lines), subtotalMinor: subtotalOf(payableLines(lines)) };
     }),
   );

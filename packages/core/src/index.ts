@@ -15,6 +15,7 @@ export * from './api/routes';
 export * from './api/search';
 export * from './api/system';
 export * from './rules/age';
+export * from './rules/availability';
 export * from './rules/birth-date';
 export * from './rules/estimates';
 export * from './rules/fulfilment';

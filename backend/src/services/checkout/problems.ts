@@ -1,7 +1,7 @@
 import {
+  availabilityProblems,
   CHECKOUT_PROBLEM_CODES,
   type CheckoutProblem,
-  deliversAt,
   isDelivery,
   isOfAge,
   underAgeText,
@@ -72,9 +72,6 @@ export async function basketProblems(
     !isOfAge(localDate(store.timeZone, now), customer.dateOfBirth, region.minimumAge);
 
   const ofStore = {
-    store_closed: !isOpen,
-    out_of_range: !isTakeaway && !deliversAt(store, basket.distanceKm),
-    takeaway_not_offered: isTakeaway && !store.offersTakeaway,
     slot_unavailable:
       isTakeaway && isOpen && store.offersTakeaway && !(await canPickUp(basics, basket)),
   };
@@ -87,7 +84,6 @@ export async function basketProblems(
       ),
       ...problemsWhere(
         {
-          out_of_stock: !line.inStock,
           age_not_confirmed: line.ageRestricted && !ageConfirmed,
           prescription_required: line.prescriptionRequired && line.photoIds.length === 0,
         },
@@ -95,5 +91,9 @@ export async function basketProblems(
       ),
     ];
   });
-  return [...problemsWhere(ofStore, { storeId }), ...ofLines];
+  return [
+    ...availabilityProblems({ ...store, isOpen }, basket),
+    ...problemsWhere(ofStore, { storeId }),
+    ...ofLines,
+  ];
 }

@@ -37,6 +37,7 @@ export function AddToCart({ product, store, compact }: AddToCartProps) {
     wasPressed.current = addLines([{ product, store, qty: 1 }]);
   }
 
+  if (!product.inStock) return <Tag label="Out of stock" />;
   if (qty > 0) {
     return (
       <LineStepper
@@ -48,7 +49,6 @@ export function AddToCart({ product, store, compact }: AddToCartProps) {
       />
     );
   }
-  if (!product.inStock) return <Tag label="Out of stock" />;
 
   const label = `Add ${product.name}`;
   const control = {

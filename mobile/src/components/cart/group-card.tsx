@@ -11,7 +11,7 @@ import { Picture } from '@/components/ui/picture';
 import { Text } from '@/components/ui/text';
 import { useFormat } from '@/hooks/use-format';
 import { usePlace } from '@/hooks/use-place';
-import { type CartGroup, pricedLines } from '@/lib/cart/model';
+import { type CartGroup, payableLines } from '@/lib/cart/model';
 import { distanceTo, problemsOf, refusalOf } from '@/lib/cart/preview';
 import { applyFix, storeObstacle } from '@/lib/checkout/obstacles';
 import { openingText } from '@/lib/store-texts';
@@ -96,7 +96,7 @@ function GroupHeader({ group }: { group: CartGroup }) {
       onPress={() => openStore(store)}
     >
       <Text variant="row" weight="bold" numeric>
-        {money(subtotalOf(pricedLines(lines)))}
+        {money(subtotalOf(payableLines(lines)))}
       </Text>
       <Text variant="secondary">Subtotal</Text>
     </WrappingRow>

@@ -31,13 +31,16 @@ export const LineRow = memo(function LineRow({ line, category }: LineRowProps) {
           {product.name}
         </Text>
         <View className="flex-row flex-wrap items-center gap-x-1.5 gap-y-0.5">
-          <Text variant="secondary" numberOfLines={2} className="shrink">
-            <Text color="ink" weight="bold" numeric>
-              {money(qty * product.priceMinor)}
+          {product.inStock ? (
+            <Text variant="secondary" numberOfLines={2} className="shrink">
+              <Text color="ink" weight="bold" numeric>
+                {money(qty * product.priceMinor)}
+              </Text>
+              {detail ? ` · ${detail}` : ''}
             </Text>
-            {detail ? ` · ${detail}` : ''}
-          </Text>
-          {!product.inStock && <Tag tone="danger" label="Out of stock" />}
+          ) : (
+            <Tag tone="danger" label="Out of stock" />
+          )}
           <ProductTags product={product} />
         </View>
       </View>

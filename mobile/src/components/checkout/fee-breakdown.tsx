@@ -4,7 +4,7 @@ import { AmountRow } from '@/components/orders/amount-row';
 import { Card } from '@/components/ui/card';
 import { Divider } from '@/components/ui/divider';
 import { useFormat } from '@/hooks/use-format';
-import type { CartGroup } from '@/lib/cart/model';
+import { type CartGroup, payableLines } from '@/lib/cart/model';
 import { joinFacts } from '@/lib/join-facts';
 import { plural } from '@/lib/plural';
 import { useCart } from '@/stores/cart';
@@ -20,7 +20,7 @@ export function FeeBreakdown({ groups, price: { orders, totalMinor } }: FeeBreak
   const fees = orders.map((order) => order.deliveryFeeMinor).filter((fee) => fee > 0);
   const rows = [
     ...groups.map(({ store, lines }) => ({
-      label: joinFacts(store.name, plural(itemCount(lines), 'item')),
+      label: joinFacts(store.name, plural(itemCount(payableLines(lines)), 'item')),
       minor: orders.find((order) => order.storeId === store.id)?.subtotalMinor ?? 0,
     })),
     {

@@ -6,7 +6,7 @@ import {
   reviewInputSchema,
 } from '@home-delivery/core';
 import { useState } from 'react';
-import { showToast } from '@/components/shell/toast';
+import { showToast, showUndo } from '@/components/shell/toast';
 import { Button } from '@/components/ui/button';
 import { Field } from '@/components/ui/field';
 import { Notice } from '@/components/ui/notice';
@@ -71,9 +71,7 @@ export function ReviewSheet({ order, visible, onClose }: ReviewSheetProps) {
     setReviewDraft(order.id, null);
     save.reset();
     onClose();
-    if (!form.hasChanges) return;
-    const action = { label: 'Undo', onPress: () => setReviewDraft(order.id, form.draft) };
-    showToast('Draft discarded', { action });
+    if (form.hasChanges) showUndo('Draft discarded', () => setReviewDraft(order.id, form.draft));
   }
 
   const submitting = {

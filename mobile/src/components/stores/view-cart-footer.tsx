@@ -3,6 +3,7 @@ import ShoppingBag from 'lucide-react-native/icons/shopping-bag';
 import { Button } from '@/components/ui/button';
 import { useFormat } from '@/hooks/use-format';
 import { plural } from '@/lib/plural';
+import { useFreshCart } from '@/services/checkout';
 import { useCartSummary } from '@/stores/cart';
 import { PageFooter } from '@/components/shell/page-footer';
 
@@ -10,6 +11,7 @@ import { PageFooter } from '@/components/shell/page-footer';
 export function ViewCartFooter() {
   const format = useFormat();
   const { count, subtotalMinor } = useCartSummary();
+  useFreshCart();
   return (
     <PageFooter>
       {count > 0 && (

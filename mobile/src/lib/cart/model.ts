@@ -99,5 +99,8 @@ export const EMPTY_CART = cartSchema.parse({});
 export const linesOf = ({ groups }: { groups: readonly CartGroup[] }) =>
   groups.flatMap((group) => group.lines);
 
-export const pricedLines = (lines: readonly CartLine[]) =>
-  lines.map(({ product, qty }) => ({ productId: product.id, qty, priceMinor: product.priceMinor }));
+/** What would be paid for. A line that has sold out stays in the cart, and is in no total. */
+export const payableLines = (lines: readonly CartLine[]) =>
+  lines
+    .filter(({ product }) => product.inStock)
+    .map(({ product, qty }) => ({ qty, priceMinor: product.priceMinor }));

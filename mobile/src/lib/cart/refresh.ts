@@ -1,4 +1,4 @@
-import type { Product, Store } from '@home-delivery/core';
+import type { Product, Quote, Store } from '@home-delivery/core';
 import { changeLines, type NewLine } from './edits';
 import { type Cart, type CartLine, cartProductSchema, cartStoreSchema } from './model';
 
@@ -10,6 +10,8 @@ interface Catalogue {
 
 const byId = <Item extends { id: string }>(items: Item[]) =>
   new Map(items.map((item) => [item.id, item]));
+
+const soldOut = (line: CartLine) => ({ ...line, product: { ...line.product, inStock: false } });
 
 function repriced(line: CartLine, priceMinor: number): CartLine {
   if (priceMinor === line.product.priceMinor) return line;
@@ -28,6 +30,15 @@ export function applyPrices(cart: Cart, prices: { productId: string; priceMinor:
   );
 }
 
+/** A quote knows of prices, and of what has sold out. */
+export function applyQuote(cart: Cart, { prices, problems }: Quote) {
+  const isSoldOut = (id: string) =>
+    problems.some(({ code, productId }) => code === 'out_of_stock' && productId === id);
+  return changeLines(applyPrices(cart, prices), (line) =>
+    isSoldOut(line.product.id) ? soldOut(line) : line,
+  );
+}
+
 /** A product that was asked about and has vanished stays in the cart, marked as out of stock. */
 export function applyCatalogue(cart: Cart, askedIds: string[], catalogue: Catalogue): Cart {
   const asked = new Set(askedIds);
@@ -43,7 +54,7 @@ export function applyCatalogue(cart: Cart, askedIds: string[], catalogue: Catalo
     const product = products.get(line.product.id);
     return product?.storeId === line.product.storeId
       ? { ...repriced(line, product.priceMinor), product: cartProductSchema.parse(product) }
-      : { ...line, product: { ...line.product, inStock: false } };
+      : soldOut(line);
   });
 }
 
