@@ -2,6 +2,7 @@ import fc from 'fast-check';
 import { beforeAll, describe, expect, test } from 'vitest';
 import { addToRating } from '../src/services/catalog/changes';
 import { upsertProducts } from '../src/services/catalog/product-writes';
+import { reviewCatalog } from '../src/services/catalog/review';
 import { upsertStores } from '../src/services/catalog/store-writes';
 import { addProducts, addStore, storeInput } from './support/catalog';
 import { refusalOf, serverForFile } from './support/server';
@@ -115,6 +116,17 @@ describe("a partner's products", () => {
     await putProducts(id, [{ id: plasters.id, priceMinor: 5 }]);
     await addStore(server, { products: [silent] });
     expect(await lookUp(plasters, silent)).toHaveLength(2);
+  });
+
+  test('are put up for review if their store becomes a pharmacy, until they say', async () => {
+    const products = [{ id: 'codeine', name: 'Codeine', prescriptionRequired: undefined }];
+    const { id } = await addStore(server, { products });
+    await putStore(id, { category: 'medicine' });
+    expect(await reviewCatalog(server.context)).toMatchObject([
+      { items: [`${id} codeine "Codeine"`] },
+    ]);
+    await putProducts(id, [{ id: 'codeine', prescriptionRequired: false }]);
+    expect(await reviewCatalog(server.context)).toEqual([]);
   });
 
   test('are age-restricted among alcoholic drinks unless the partner says otherwise', async () => {

@@ -72,6 +72,8 @@ describe('the demo town', () => {
     await demo
       .storeSystem()
       .putStore({ params: { id: 'real' }, body: { ...body, ...place, deliveryRadiusKm: 3 } });
+    const items = [{ id: 'pie', name: 'Pie', section: 'Pies', priceMinor: 500, currency: 'USD' }];
+    await demo.storeSystem().putProducts({ params: { id: 'real' }, body: { items } });
     expect(await storesAt(await demo.signIn('visitor'), place)).toMatchObject([{ id: 'real' }]);
   });
 
