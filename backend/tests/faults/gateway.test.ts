@@ -2,6 +2,7 @@ import { once } from 'node:events';
 import { createServer } from 'node:http';
 import { Readable } from 'node:stream';
 import { GATEWAY_FAULTS, startTestGateway } from '@home-delivery/demo/tests/support/gateway';
+import Sqlite from 'better-sqlite3';
 import { expect, onTestFinished, test } from 'vitest';
 import { GATEWAY_TIMEOUT_MS } from '../../src/clients/gateway';
 import { createLog } from '../../src/lib/log';
@@ -74,8 +75,9 @@ test('a database that fails just after the charge leaves the payment pending, an
   const { server, gateway, db } = await startShop();
   const [maya, shop] = [await addShopper(server), await addShop(server)];
   const { write } = db;
+  const diskFull = new Sqlite.SqliteError('database or disk is full', 'SQLITE_FULL');
   db.write = (work) =>
-    gateway.ledger.charges().length > 0 ? Promise.reject(new Error('SQLITE_FULL')) : write(work);
+    gateway.ledger.charges().length > 0 ? Promise.reject(diskFull) : write(work);
 
   const group = await maya.pay([basket(shop)]);
   expect(group).toMatchObject({ paymentState: 'pending', orders: [] });
