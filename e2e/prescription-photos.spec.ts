@@ -52,11 +52,14 @@ test('a grainy photo is made to fit, sent again after a stall, and erased once r
   );
   await page.clock.fastForward('00:31');
 
+  await expect(shown(page, "Your photo wasn't sent")).toBeVisible();
   const uploaded = page.waitForResponse('**/api/prescriptions');
   await page.getByRole('dialog').getByRole('button', { name: 'Retry' }).click();
   const params = { id: (await (await uploaded).json()).id };
   await expect(page.getByRole('img', { name: 'Photo 1' })).toBeVisible();
 
+  await button(page, 'Remove photo 1').click();
+  await button(page, 'Undo').click();
   await button(page, 'Remove photo 1').click();
   await expect(shown(page, 'Amoxicillin needs a prescription photo.')).toBeVisible();
   await page.clock.fastForward('00:11');

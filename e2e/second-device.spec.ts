@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { fillCart, ordersOf, payButton, payJustAfter } from './support/cart';
+import { feeRow, fillCart, ordersOf, payButton, payJustAfter } from './support/cart';
 import { expect, test } from './support/fixtures';
 import { button, field, shown } from './support/locators';
 
@@ -63,10 +63,12 @@ test('Home and Checkout follow the default address', async ({ page, world, custo
   await makeDefault(work);
   await expect(switcher).toContainText('210 Foundry Avenue');
 
+  await page.setViewportSize({ width: 320, height: 480 });
   await page.goto('/checkout');
   await expect(payButton(page)).toBeEnabled();
+  await feeRow(page, 'Total').scrollIntoViewIfNeeded();
   await makeDefault(home);
-  await expect(notice).toBeVisible();
+  await expect(notice).toBeInViewport();
   await expect(shown(page, '48 Alder Street')).toBeVisible();
 
   await test.step("the customer's own choice of another address stands", async () => {

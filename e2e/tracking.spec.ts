@@ -127,6 +127,10 @@ test('after three reconnections the status is current and each message shows onc
     await page.route('**/messages?*', (route) => route.fulfill({ json: { items: [] } }));
     await context.setOffline(true);
     await expect(page.getByText('Not sent')).toBeVisible();
+    await button(page, 'Remove').click();
+    await expect(page.getByText('Not sent')).toBeHidden();
+    await button(page, 'Undo').click();
+    await expect(page.getByText('Not sent')).toBeVisible();
     isLosingAnswers = false;
     await context.setOffline(false);
     await expect(page.getByText(/ · Sent$/)).toBeVisible();

@@ -143,3 +143,30 @@ test("a row's late layout reaches the row as it is now, and no row that has left
   reportLate('once gone');
   expect([before.mock.calls, after.mock.calls]).toEqual([[], [['while there']]]);
 });
+
+test("the rest of a double tap is ignored by another control, but a screen reader's press never", () => {
+  const [checkOut, pay] = [jest.fn(), jest.fn()];
+  render(
+    <ThemeProvider>
+      <Button label="Checkout" onPress={checkOut} />
+      <Button label="Pay" onPress={pay} />
+    </ThemeProvider>,
+  );
+  const press = (name: string, nativeEvent: object) =>
+    fireEvent.press(screen.getByRole('button', { name }), { nativeEvent });
+  const touch = (name: string, timestamp: number, pageY = 700) =>
+    press(name, { pageX: 200, pageY, timestamp });
+
+  touch('Checkout', 1000);
+  touch('Checkout', 1120);
+  touch('Pay', 1570, 710);
+  touch('Pay', 2000);
+  expect(checkOut).toHaveBeenCalledTimes(2);
+  expect(pay).not.toHaveBeenCalled();
+
+  touch('Pay', 3000);
+  touch('Checkout', 3100, 650);
+  press('Pay', {});
+  expect(checkOut).toHaveBeenCalledTimes(3);
+  expect(pay).toHaveBeenCalledTimes(2);
+});

@@ -43,13 +43,16 @@ export const mishaps: Walk = async ({ page, town, visit, stop, sheet }) => {
 export const unpaid: Walk = async ({ page, world, stop }) => {
   const customer = await world.customer();
   const pay = () => button(page, /^Pay /).click();
-  await customer.address();
+  const home = await customer.address();
   await signIn(page, customer);
   const store = await world.store();
   await fillCart(page, customer, store);
 
   await page.goto('/checkout');
   await chooseMethod(page, 'Test card that is declined');
+  await customer.api.changeAddress({ params: home, body: { line: '9 New Road' } });
+  await stop('address changed', 'Your delivery address has changed');
+  await button(page, 'Dismiss').click();
   await pay();
   await stop('declined', "Your payment didn't go through");
   await chooseMethod(page, 'Test card that asks you to confirm');

@@ -5,6 +5,7 @@ import { FarFromAddressNotice } from '@/components/addresses/far-from-address-no
 import { PricesUpdatedNotice } from '@/components/cart/notices';
 import { Page } from '@/components/shell/page';
 import { useCheckout } from '@/hooks/use-checkout';
+import { usePlace } from '@/hooks/use-place';
 import { linesOf } from '@/lib/cart/model';
 import { BlockedLines } from './blocked-lines';
 import { DeliveryCard } from './delivery-card';
@@ -22,12 +23,16 @@ export function CheckoutForm() {
   const { onFix, sheet } = useFixes();
   const delivered = hasDelivery(groups);
 
-  // A new price is announced at the top, and Pay is at the bottom.
+  // A new price or address is announced at the top, and Pay is at the bottom.
   const page = useRef<ScrollView>(null);
   const isRepriced = linesOf(checkout).some((line) => line.wasMinor !== null);
   useEffect(() => {
     if (isRepriced) page.current?.scrollTo({ y: 0 });
   }, [isRepriced]);
+  const address = usePlace().place?.address;
+  useEffect(() => {
+    page.current?.scrollTo({ y: 0 });
+  }, [address]);
 
   return (
     <Page
