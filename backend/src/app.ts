@@ -18,7 +18,6 @@ import type { Hints } from './routes/system';
 import { answerBrokenLink, serveWebBuild } from './routes/web';
 import { createSessionCache } from './services/accounts/sessions';
 import { claimCurrency } from './services/database/currency';
-import { createAtlas } from './services/map/atlas';
 import { openOrdering } from './services/orders/ordering';
 import { openRestoreWatch } from './services/restores/restored';
 import { openSearchIndex } from './services/search-index/live-index';
@@ -56,7 +55,6 @@ export async function buildServer(parts: ServerParts): Promise<Server> {
     sessions: createSessionCache(),
     searchIndex: await openSearchIndex(basics),
     histories: createHistoryCache(),
-    atlas: createAtlas(),
     ordering: await openOrdering(basics),
   };
 

@@ -3,7 +3,6 @@ import type { SignInProviders } from './clients/sign-in/provider';
 import type { Database } from './lib/database/database';
 import type { Settings } from './lib/settings';
 import type { SessionCache } from './services/accounts/sessions';
-import type { Atlas } from './services/map/atlas';
 import type { Ordering } from './services/orders/ordering';
 import type { RestoreWatch } from './services/restores/restored';
 import type { LiveIndex } from './services/search-index/live-index';
@@ -23,7 +22,6 @@ export interface Context extends Basics {
   sessions: SessionCache;
   searchIndex: LiveIndex;
   histories: HistoryCache;
-  atlas: Atlas;
   ordering: Ordering;
   restoreWatch: RestoreWatch;
 }

@@ -4,9 +4,9 @@ import fc from 'fast-check';
 import pLimit from 'p-limit';
 import { beforeAll, describe, expect, test } from 'vitest';
 import { openDatabase } from '../src/lib/database/open';
-import { geocode } from '../src/services/map/geocode';
-import { parseGeoNamesLine } from '../src/services/map/geonames';
-import { savePostalCodes } from '../src/services/map/postal-codes';
+import { geocode } from '../src/services/places/geocode';
+import { parseGeoNamesLine } from '../src/services/places/geonames';
+import { savePostalCodes } from '../src/services/places/postal-codes';
 import { hasRealData, realData } from './support/real-data';
 import { refusalOf, serverForFile } from './support/server';
 

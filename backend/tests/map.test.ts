@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { beforeAll, expect, test } from 'vitest';
-import { cellOf, cellsFor } from '../src/services/map/grid';
-import { hasMap, saveMapFeatures } from '../src/services/map/map-features';
+import { cellOf, cellsFor } from '../src/services/places/grid';
+import { hasMap, saveMapFeatures } from '../src/services/places/map-features';
 import { refusalOf, serverForFile } from './support/server';
 
 const server = serverForFile();

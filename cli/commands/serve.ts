@@ -3,7 +3,7 @@ import { configuredProviders } from '@home-delivery/backend/clients/sign-in/conf
 import { isLoopback } from '@home-delivery/backend/lib/settings';
 import { logFirstReview } from '@home-delivery/backend/services/catalog/review';
 import { claimDatabase } from '@home-delivery/backend/services/database/owner';
-import { hasMap } from '@home-delivery/backend/services/map/map-features';
+import { hasMap } from '@home-delivery/backend/services/places/map-features';
 import { type DataOption, openBasics, operatorSettings } from '../basics';
 import { closeOnStop } from '../stop-signals';
 

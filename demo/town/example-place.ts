@@ -1,7 +1,7 @@
 import type { Basics } from '@home-delivery/backend/context';
-import { BUILT_IN_COUNTRY } from '@home-delivery/backend/services/map/built-in-codes';
-import { findMapStart } from '@home-delivery/backend/services/map/map-start';
-import { importedAround } from '@home-delivery/backend/services/map/postal-codes';
+import { BUILT_IN_COUNTRY } from '@home-delivery/backend/services/places/built-in-codes';
+import { findMapStart } from '@home-delivery/backend/services/places/map-start';
+import { importedAround } from '@home-delivery/backend/services/places/postal-codes';
 import type { PostalPlace } from '@home-delivery/core';
 
 const PORTLAND = {

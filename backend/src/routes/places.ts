@@ -5,9 +5,9 @@ import {
   listAddresses,
   updateAddress,
 } from '../services/addresses/addresses';
-import { geocode } from '../services/map/geocode';
-import { readMap } from '../services/map/map-features';
-import { findMapStart } from '../services/map/map-start';
+import { geocode } from '../services/places/geocode';
+import { readMap } from '../services/places/map-features';
+import { findMapStart } from '../services/places/map-start';
 import type { Handlers } from './router';
 
 export const placeHandlers = (context: Context) =>

@@ -1,10 +1,10 @@
 import type { Basics } from '@home-delivery/backend/context';
-import { spanOf } from '@home-delivery/backend/services/map/grid';
+import { spanOf } from '@home-delivery/backend/services/places/grid';
 import {
   type MapFeatureInput,
   readMap,
   saveMapFeatures,
-} from '@home-delivery/backend/services/map/map-features';
+} from '@home-delivery/backend/services/places/map-features';
 import type { Box } from '@home-delivery/core';
 import { DISTRICT, districtOf } from './plan';
 import { buildingsOf, groundOf, type Shape } from './shapes';

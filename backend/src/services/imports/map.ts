@@ -1,7 +1,7 @@
 import { type MapFeatureKind, text } from '@home-delivery/core';
 import type { Basics } from '../../context';
-import { type MapFeatureInput, saveMapFeatures } from '../map/map-features';
-import { MapEdition } from '../map/map-edition';
+import { type MapFeatureInput, saveMapFeatures } from '../places/map-features';
+import { MapReplacement } from '../places/map-replacement';
 import { type OsmFeature, readFeatures } from './geojson';
 import type { Importer } from './importer';
 
@@ -53,7 +53,7 @@ function toMapFeatures({ id, geometry, tags }: OsmFeature): MapFeatureInput[] | 
 }
 
 export function mapImporter(basics: Basics): Importer<MapFeatureInput> {
-  const edition = new MapEdition(CREDIT);
+  const replacement = new MapReplacement(CREDIT);
   return {
     noun: 'map features',
 
@@ -66,11 +66,11 @@ export function mapImporter(basics: Basics): Importer<MapFeatureInput> {
     },
 
     async save(features) {
-      edition.add(await saveMapFeatures(basics, features, CREDIT));
+      replacement.add(await saveMapFeatures(basics, features, CREDIT));
       return undefined;
     },
 
     finish: (source) =>
-      edition.removeOlder(basics, () => source.note('removed: replaced by this map')),
+      replacement.removeOlder(basics, () => source.note('removed: replaced by this map')),
   };
 }

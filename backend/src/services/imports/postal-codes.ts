@@ -2,8 +2,8 @@ import { createInterface } from 'node:readline';
 import { Readable } from 'node:stream';
 import type { Basics } from '../../context';
 import { OperatorError } from '../../lib/errors';
-import { parseGeoNamesLine, type PostalRow } from '../map/geonames';
-import { savePostalCodes } from '../map/postal-codes';
+import { parseGeoNamesLine, type PostalRow } from '../places/geonames';
+import { savePostalCodes } from '../places/postal-codes';
 import type { Importer } from './importer';
 import { isGarbled, NOT_UTF8 } from './mistakes';
 

@@ -7,7 +7,7 @@ import type { SavedShape } from './map-features';
 type OlderShape = Pick<MapShape, 'id' | 'sourceId' | 'kind' | 'geometry'>;
 
 const PAGE_ROWS = 1000;
-/** About 1 km: how far outside the file's shapes to look for their older selves. */
+/** About 1 km: how far outside the file's shapes to look for their older versions. */
 const MARGIN = 0.01;
 
 /** Squares of about 500 m. */
@@ -21,7 +21,7 @@ const grown = (box: Box, [west, south, east, north]: Box): Box => [
   Math.max(box[3], north),
 ];
 
-/** Knows a line again where its file has no ids. */
+/** Identifies a line where its file has no ids. */
 const endsOf = (kind: string, { type, coordinates }: Geometry) =>
   type === 'LineString' ? JSON.stringify([kind, coordinates[0], coordinates.at(-1)]) : null;
 
@@ -33,9 +33,9 @@ const isBetween = (value: number, one: number, other: number) =>
  * is, and its long roads and coasts reach far into the next town's map. So the area is the smallest
  * box that touches every shape, less the squares in which the file has nothing.
  */
-export class MapEdition {
+export class MapReplacement {
   readonly #ids = new Set<string>();
-  /** What a shape has in common with its older self. */
+  /** What identifies a shape across versions: its source's id, or else its ends. */
   readonly #marks = new Set<string>();
   readonly #kinds = new Set<string>();
   readonly #squares = new Set<number>();

@@ -8,14 +8,14 @@ import {
   type PostalPlace,
 } from '@home-delivery/core';
 import { z } from 'zod';
-import type { Context } from '../../context';
+import type { Basics } from '../../context';
 import { readCursor, toPage } from '../../lib/cursor';
 import { invalid } from '../../lib/errors';
-import { BUILT_IN_COUNTRY } from './built-in-codes';
+import { BUILT_IN_COUNTRY, builtInCodes } from './built-in-codes';
 import type { PostalRow } from './geonames';
 import { importedAround, importedWithKeys } from './postal-codes';
 
-type Sources = Pick<Context, 'db' | 'settings' | 'atlas'>;
+type Sources = Pick<Basics, 'db' | 'settings'>;
 
 /** The search widens until it finds a place, so a dense city reads as few rows as a desert. */
 const SEARCH_RADII_KM = [0.25, 1, 3, 8, 20, 50];
@@ -27,19 +27,19 @@ const nearestTo = (point: Point) => (a: PostalRow, b: PostalRow) =>
 const surestFirst = (a: PostalRow, b: PostalRow) =>
   b.accuracy - a.accuracy || a.city.localeCompare(b.city);
 
-async function placesOfCode({ db, atlas }: Sources, code: string, country: string) {
+async function placesOfCode({ db }: Sources, code: string, country: string) {
   const keys = postalCodeKeys(code, country);
   if (keys.length === 0) return [];
   let rows = await importedWithKeys(db, country, keys);
   if (rows.length === 0 && country === BUILT_IN_COUNTRY) {
-    rows = (await atlas.builtInCodes()).withKeys(keys);
+    rows = (await builtInCodes()).withKeys(keys);
   }
   const byKey = keys.map((key) => rows.filter((row) => postalCodeKey(row.postalCode) === key));
   return byKey.find((places) => places.length > 0) ?? [];
 }
 
-async function placesNear({ db, atlas }: Sources, point: Point) {
-  const builtIn = await atlas.builtInCodes();
+async function placesNear({ db }: Sources, point: Point) {
+  const builtIn = await builtInCodes();
   for (const radiusKm of SEARCH_RADII_KM) {
     const imported = await importedAround(db, point, radiusKm, MAX_NEARBY_PLACES);
     const isImported = ({ country, postalCode }: PostalRow) =>
