@@ -5,7 +5,7 @@ import { button } from './support/locators';
 const field = (page: Page) => page.getByRole('searchbox');
 const result = (page: Page, name: string) => page.getByRole('group', { name, exact: true });
 
-/** The names of the result cards, from the top. Recycled rows are in no order in the document. */
+/** The names of the result cards, from the top. */
 const listed = (page: Page) =>
   page
     .getByRole('group')

@@ -96,7 +96,7 @@ const waiting: Walk = async ({ page, town, visit, stop, sheet }) => {
   await sheet('Rate store', 'review sheet', 'Your review');
   await visit(`/orders/${cancelled.id}`, 'cancelled order', /cancelled/i);
   await backdateOrders(page, 90);
-  await visit(`/orders/${onTheWay.id}`, 'late delivery', /still has your order$/);
+  await visit(`/orders/${placed.id}`, 'late delivery', /you can still cancel it$/);
 };
 
 const collecting: Walk = async ({ page, town, visit, stop, sheet }) => {

@@ -55,7 +55,7 @@ export function DeliveryHero({ order }: { order: Order }) {
       </Text>
       <View className="flex-row flex-wrap items-end justify-between gap-x-3">
         <Text
-          variant={isActive(order) ? 'figure' : 'greeting'}
+          variant={isActive(order) && !isLate(order, now) ? 'figure' : 'greeting'}
           heading={2}
           numeric
           className="max-w-full"
