@@ -28,13 +28,18 @@ test.skipIf(!hasRealData)(
       onSale.has(stemsOf(word)[0]),
     );
 
+    const { vocabulary } = server.context.searchIndex.index;
     const missed: string[] = [];
     for (const { misspelling: q, word } of pairs) {
       const { items, correctedQuery } = await api.listStores({
         query: { ...centreOf(0), q, limit: 5 },
       });
       const found = items.flatMap(({ matches }) => matches.flatMap(({ name }) => stemsOf(name)));
-      if (!found.includes(stemsOf(word)[0])) missed.push(`${q} as ${correctedQuery}`);
+      // A kind such as "restaurant" or "alcohol" is answered by its members, which lack the word.
+      const kind = vocabulary.named(word);
+      const hasMembers = kind && items.length > 0 && vocabulary.named(correctedQuery ?? q) === kind;
+      if (!hasMembers && !found.includes(stemsOf(word)[0]))
+        missed.push(`${q} as ${correctedQuery}`);
     }
     expect(pairs.length).toBeGreaterThan(100);
     expect(missed.length / pairs.length, missed.join(', ')).toBeLessThanOrEqual(0.05);

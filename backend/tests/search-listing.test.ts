@@ -93,7 +93,13 @@ const anyStore = fc.record({
   offersTakeaway: fc.boolean(),
   deliveryRadiusKm: fc.constantFrom(0, 5, 12, 25),
   priorRating: fc.record({ avg: fc.constantFrom(2, 3, 3.94, 3.96, 4.45, 5), count: fc.nat(4) }),
-  products: fc.array(fc.record({ name: fc.constantFrom(...WORDS), inStock: fc.boolean() })),
+  products: fc.array(
+    fc.record({
+      name: fc.constantFrom(...WORDS),
+      inStock: fc.boolean(),
+      diets: fc.subarray(['halal', 'kosher']),
+    }),
+  ),
   orders: fc.array(
     fc.record({
       status: fc.constantFrom('delivered', 'collected', 'cancelled'),
@@ -110,6 +116,7 @@ const anyFilters = fc.record({
   maxKm: maybe(fc.constantFrom(8, 14, 30)),
   orderedWithinDays: maybe(fc.constantFrom(7, 30, 90)),
   minOrders: maybe(fc.constantFrom(1, 3)),
+  diet: maybe(fc.constant('halal')),
   minMyRating: maybe(fc.constant(4)),
   ...Object.fromEntries(
     ['openNow', 'takeaway', 'delivers', 'previouslyOrdered', 'pickedUpBefore', 'newToMe'].map(
@@ -130,6 +137,7 @@ function isListed(store, centre, filters) {
     minMyRating: stars >= filters.minMyRating,
     pickedUpBefore: orders.some(({ status }) => status === 'collected'),
   };
+  const onSale = store.products.filter(({ inStock }) => inStock);
   const { avg, count } = store.priorRating;
   const checks = {
     ...byHistory,
@@ -140,7 +148,10 @@ function isListed(store, centre, filters) {
     openNow: store.hours !== '13:00-20:00',
     takeaway: store.offersTakeaway,
     delivers: km <= store.deliveryRadiusKm,
-    q: store.products.some(({ name, inStock }) => inStock && name.startsWith(filters.q)),
+    q: onSale.some(({ name }) => name.startsWith(filters.q)),
+    diet: onSale.some(
+      ({ name, diets }) => name.startsWith(filters.q ?? '') && diets.includes(filters.diet),
+    ),
   };
   const active = Object.keys(filters).filter((name) => (filters[name] ?? false) !== false);
   const isLifted = active.some((name) => name === 'maxKm' || name in byHistory);
@@ -213,7 +224,7 @@ test('results, counts and the filter to loosen agree with a brute-force filter',
         const { choices } = await api.countStores({ query });
         for (const [choice, count] of Object.entries(choices)) {
           const [name, text] = choice.split('=');
-          const value = name === 'category' ? text : JSON.parse(text);
+          const value = ['category', 'diet'].includes(name) ? text : JSON.parse(text);
           expect(count, choice).toBe(expected({ [name]: value }).length);
         }
       }

@@ -22,6 +22,10 @@ describe('a search finds', () => {
     ['ben jerrys', "Ben & Jerry's"],
     ['cocacola', 'Coca-Cola'],
     ['ibuprofen 200', 'Ibuprofen 200mg'],
+    ['sun screen', 'Sunscreen'],
+    ['nimbus cloud', 'Nimbuscloud'],
+    ['nimbusclouds', 'The Nimbus Cloud'],
+    ['salt and vinegar', 'Salt & vinegar'],
     ['sourd', 'Sourdough'],
     ['牛乳', '明治おいしい牛乳'],
     ['らーめん', '醤油ラーメン'],
@@ -77,6 +81,7 @@ describe('typos', () => {
     ['mlik', 'Milk', 'milk'],
     ['ibuprofin 200', 'Ibuprofen 200 mg', 'ibuprofen 200'],
     ['choclate bisciuts', 'Chocolate biscuits', 'chocolate biscuits'],
+    ['diapres', 'Nappies', 'diapers'],
     ['paracit', 'Paracetamol', 'paracetamol'],
     ['tez', 'Tea', null],
     ['brxxd', 'Bread', null],
@@ -90,27 +95,48 @@ describe('typos', () => {
   });
 
   test('are corrected only when the word finds nothing nearby, filters aside', async () => {
-    const withBeer = await newTown(
+    const withBrand = await newTown(
       server,
       api,
-      { products: ['Beef'] },
-      { category: 'alcohol', products: ['Beer'] },
+      { products: ['Zesta'] },
+      { category: 'alcohol', products: ['Zesto'] },
     );
-    expect(await withBeer.search({ q: 'beer', category: 'grocery' })).toMatchObject({
+    expect(await withBrand.search({ q: 'zesto', category: 'grocery' })).toMatchObject({
       total: 0,
       correctedQuery: null,
       loosen: { filter: 'category', total: 1 },
     });
-    const without = await newTown(server, api, { products: ['Beef'] });
-    expect((await without.search({ q: 'beer' })).correctedQuery).toBe('beef');
+    const without = await newTown(server, api, { products: ['Zesta'] });
+    expect((await without.search({ q: 'zesto' })).correctedQuery).toBe('zesta');
   });
 
-  test('leave a place in the first five for another plausible word', async () => {
-    const stores = [...Array(7).fill('Batter'), 'Butter'].map((name) => ({ products: [name] }));
+  test.each([
+    ['liquor', 'Washing-up liquid', null],
+    ['diapers', 'Diner fries', null],
+    ['coke', 'Cake', null],
+    ['condoms', 'London loaf', null],
+    ['beef', 'Beer', null],
+    ['juusto', 'Juste', null],
+    ['gin', 'Ginger', null],
+    ['saltted', 'Unsalted', null],
+    ['hypotonik', 'Hypertonic', null],
+    ['salted butter', 'Unsalted butter', 'butter'],
+    ['stilton', 'Gorgonzola', 'blue cheese'],
+    ['desert', 'Dessert', 'dessert'],
+  ])('%s is never replaced by %s', async (q, name, suggestedQuery) => {
+    const town = await newTown(server, api, { products: [name] });
+    expect(await town.search({ q })).toMatchObject({
+      total: 0,
+      correctedQuery: null,
+      suggestedQuery,
+    });
+  });
+
+  test('give only the results of the correction that is named', async () => {
+    const stores = ['Butter', 'Butter', 'Batter'].map((name) => ({ products: [name] }));
     const town = await newTown(server, api, ...stores);
-    expect(new Set(await town.products({ q: 'botter', limit: 5 }))).toEqual(
-      new Set(['Batter', 'Butter']),
-    );
+    expect((await town.search({ q: 'botter' })).correctedQuery).toBe('butter');
+    expect(await town.products({ q: 'botter' })).toEqual(['Butter', 'Butter']);
   });
 
   test('only offer a prescription medicine, and never one that merely looks alike', async () => {

@@ -3,12 +3,14 @@ import { listBuyAgain, listOrderAgain } from '../services/search/again';
 import { forgetSearches, listRecentSearches, recordSearch } from '../services/search/recent';
 import { planList } from '../services/search/shopping-list';
 import { countStores, getCoverage, listStores } from '../services/search/stores';
+import { listSuggestions } from '../services/search/suggestions';
 import type { Handlers } from './router';
 
 export const searchHandlers = (context: Context) =>
   ({
     listStores: ({ userId, query }) => listStores(context, userId, query),
     countStores: ({ userId, query }) => countStores(context, userId, query),
+    listSuggestions: ({ userId, query }) => listSuggestions(context, userId, query),
     getCoverage: ({ query }) => getCoverage(context, query),
     planList: ({ userId, body }) => planList(context, userId, body),
     listRecentSearches: ({ userId, query }) => listRecentSearches(context, userId, query),

@@ -53,31 +53,28 @@ export async function selectTuples<Tuple>(db: Selector, selection: Selection, tx
   return JSON.parse(row?.json ?? '[]') as Tuple[];
 }
 
-interface Grouping extends Omit<Selection, 'columns'> {
-  /** SQL expressions, each of which becomes a list. */
-  columns: readonly string[];
+interface Range extends Pick<Selection, 'table' | 'columns'> {
+  /** Two whole-number columns that have an index together and no two rows alike. */
+  order: [string, string];
+  after: [number, number];
+  limit: number;
 }
 
-/** Reads each key's rows as lists in one order: of their ids, and then of each column. */
-export async function selectColumns<Lists>(db: Selector, grouping: Grouping) {
-  const { columns, key, values } = grouping;
-  if (values.length === 0) return new Map<string, Lists>();
-  const lists = columns.map((column) =>
-    db.dialect === 'sqlite' ? `json_group_array(${column})` : `json_agg(${column})::text`,
+/** Reads as tuples the first rows that come after a place in an order. */
+export async function selectFirstTuples<Tuple>(db: Selector, range: Range) {
+  const { table, columns, after, limit } = range;
+  const order = quoted(range.order);
+  const list =
+    db.dialect === 'sqlite'
+      ? `json_group_array(json_array(${columns}))`
+      : `json_agg(json_build_array(${columns}) ORDER BY ${order})::text`;
+  const [row] = await db.select<{ json: string | null }>(
+    `SELECT ${list} AS "json" FROM (SELECT * FROM "${table}"
+       WHERE (${order}) > (CAST(? AS BIGINT), CAST(? AS BIGINT))
+       ORDER BY ${order} LIMIT ${limit}) AS "${table}"`,
+    ...after,
   );
-  // `JSON.parse` would enter each id in V8's table of short strings.
-  const groups = await db.select<{ key: string; ids: string; json: string }>(
-    `SELECT "${key}" AS "key", string_agg("id", ',') AS "ids",
-       '[' || ${lists.join(` || ',' || `)} || ']' AS "json"
-     ${rowsOf(db.dialect, grouping)} GROUP BY "${key}"`,
-    listOf(db.dialect, values),
-  );
-  return new Map(
-    groups.map(({ key, ids, json }) => [
-      key,
-      [ids.split(','), ...(JSON.parse(json) as unknown[])] as Lists,
-    ]),
-  );
+  return JSON.parse(row?.json ?? '[]') as Tuple[];
 }
 
 const fromJson = (columns: string[], rows: readonly object[]) => ({

@@ -1,16 +1,37 @@
-import { isNumber, type Phrase, phraseOf, type Term, toWord, type Word } from '@home-delivery/core';
+import { createHash } from 'node:crypto';
+import {
+  clausesOf,
+  dietsNamedIn,
+  isNumber,
+  type Phrase,
+  phraseOf,
+  toWord,
+  type Word,
+} from '@home-delivery/core';
 import SearchableMap from 'minisearch/SearchableMap';
+import type { Kind } from '../vocabulary/kinds';
+import {
+  type NameReading,
+  readName,
+  readSection,
+  type SectionReading,
+} from '../vocabulary/recognise';
+import type { Vocabulary } from '../vocabulary/vocabulary';
+import { dietFlags } from './flags';
+import { withPosting } from './postings';
 
 export interface KnownWord extends Word {
-  /** The names that have it. */
-  nameIds: number[];
+  /** The texts that have it, descriptions aside. */
+  textIds: number[];
+  descriptionIds: number[];
 }
 
-export interface Name extends Phrase {
+/** A name, section, tag or list of keywords. */
+export interface Text extends Phrase, NameReading {
   id: number;
   text: string;
-  /** The stores that use it, each with how: see `postings.ts`. */
-  postings: number[];
+  /** The flags of the diets that it names. */
+  diets: number;
 }
 
 /** One bit per letter. Words whose bits differ much can't be a typo apart. */
@@ -20,57 +41,122 @@ export function letterBits(text: string) {
   return bits;
 }
 
-/** Every distinct name of a store, tag or product, held once, and the words that they are made of. */
+const NONE: never[] = [];
+
+/** Every distinct text of the catalogue, held and read once, and the words that they are made of. */
 export class Lexicon {
-  private readonly names: Name[] = [];
-  private readonly nameByText = new Map<string, Name>();
-  private readonly wordByText = new Map<string, KnownWord>();
-  private readonly wordsByStem = new Map<string, KnownWord[]>();
-  private readonly wordsByPrefix = new SearchableMap<KnownWord>();
+  /** By text id: the postings of the stores that use it. The empty text has the id 0. */
+  readonly storesByText: number[][] = [];
   /** The words that a typo can be corrected to, by length, beside their `letterBits`. */
   readonly spellings: ({ words: KnownWord[]; bits: number[] } | undefined)[] = [];
+  /** By id. A description has none, since only its words are kept. */
+  private readonly texts: (Text | undefined)[] = [];
+  private readonly textsByValue = new Map<string, Text>();
+  private readonly descriptionIds = new Map<string, number>();
+  private readonly sections = new Map<Text, SectionReading>();
+  private readonly textIdsByKind = new Map<Kind, number[]>();
+  private readonly wordByText = new Map<string, KnownWord>();
+  private readonly wordsByForm = new Map<string, KnownWord[]>();
+  private readonly wordsByPrefix = new SearchableMap<KnownWord>();
+
+  constructor(private readonly vocabulary: Vocabulary) {
+    this.intern('');
+    // A typo of "diapers" must lead to nappies, though no product has that word.
+    for (const word of vocabulary.words) this.word(word);
+  }
 
   get size() {
-    return this.names.length;
+    return this.texts.length;
   }
 
-  name(id: number): Name {
-    const name = this.names[id];
-    if (!name) throw new RangeError(`No name has the id ${id}`);
-    return name;
+  text(id: number): Text {
+    const text = this.texts[id];
+    if (!text) throw new RangeError(`No text has the id ${id}`);
+    return text;
   }
 
-  intern(text: string): Name {
-    return this.nameByText.get(text) ?? this.addName(text);
+  intern(value: string): Text {
+    return this.textsByValue.get(value) ?? this.addText(value);
   }
 
-  /** The singular and plural forms of a word. */
-  formsOf({ stem }: Word): KnownWord[] {
-    return this.wordsByStem.get(stem) ?? [];
+  internDescription(value: string) {
+    const digest = createHash('md5').update(value).digest().toString('latin1', 0, 10);
+    let id = this.descriptionIds.get(digest);
+    if (id === undefined) {
+      this.descriptionIds.set(digest, (id = this.texts.push(undefined) - 1));
+      this.storesByText.push(NONE);
+      for (const { text } of phraseOf(value, (spelling) => this.word(spelling)).words) {
+        const word = this.word(text);
+        word.descriptionIds = withPosting(word.descriptionIds, id);
+      }
+    }
+    return id;
   }
 
-  wordsMatching(term: Term): KnownWord[] {
-    const begun = term.isPrefix ? this.wordsByPrefix.atPrefix(term.text).values() : [];
-    return [...this.formsOf(term), ...begun];
+  asSection(text: Text) {
+    let reading = this.sections.get(text);
+    if (!reading) this.sections.set(text, (reading = readSection(this.vocabulary, text.text)));
+    return reading;
   }
 
-  private addName(text: string) {
-    const id = this.names.length;
-    const { words, length, subjectLength } = phraseOf(text, (spelling) => {
-      const word = this.wordByText.get(spelling) ?? this.addWord(spelling);
-      word.nameIds.push(id);
+  /** The ids of the texts that name this kind, by any of its names. */
+  textsNaming(kind: Kind): readonly number[] {
+    return this.textIdsByKind.get(kind) ?? NONE;
+  }
+
+  /** The word in the singular and plural, and as the region's language inflects it. */
+  formsOf(word: Word): KnownWord[] {
+    return [...new Set(this.keysOf(word).flatMap((key) => this.wordsByForm.get(key) ?? NONE))];
+  }
+
+  exactly(text: string) {
+    return this.wordByText.get(text);
+  }
+
+  wordsBegunBy(start: string): Iterable<KnownWord> {
+    return this.wordsByPrefix.atPrefix(start).values();
+  }
+
+  wordsEndedBy(end: string): KnownWord[] {
+    return this.spellings.flatMap(
+      (group) => group?.words.filter(({ text }) => text.endsWith(end)) ?? [],
+    );
+  }
+
+  private keysOf({ text, stem }: Word) {
+    const { language } = this.vocabulary;
+    if (language.codes.length === 0 || isNumber(text)) return [stem];
+    const bases = language.basesOf(text).filter((base) => base.length > 3);
+    return [...new Set([stem, ...bases, language.stemOf(text) ?? stem])];
+  }
+
+  private addText(value: string) {
+    const id = this.texts.length;
+    const { words, length, subjectLength } = phraseOf(value, (spelling) => {
+      const word = this.word(spelling);
+      word.textIds = withPosting(word.textIds, id);
       return word;
     });
-    const name = { id, text, words, length, subjectLength, postings: [] };
-    this.names.push(name);
-    this.nameByText.set(text, name);
-    return name;
+    const { reading, mentioned } = readName(this.vocabulary, clausesOf(value));
+    for (const kind of mentioned)
+      this.textIdsByKind.set(kind, withPosting(this.textIdsByKind.get(kind) ?? NONE, id));
+    const { head, sign } = reading;
+    const things = reading.things.length > 0 ? reading.things.slice() : NONE;
+    const diets = dietFlags(dietsNamedIn(value));
+    const text = { id, text: value, words, length, subjectLength, head, things, sign, diets };
+    this.texts.push(text);
+    this.storesByText.push(NONE);
+    this.textsByValue.set(value, text);
+    return text;
   }
 
-  private addWord(text: string) {
-    const word: KnownWord = { text, stem: toWord(text).stem, nameIds: [] };
+  private word(text: string) {
+    const known = this.wordByText.get(text);
+    if (known) return known;
+    const word: KnownWord = { text, stem: toWord(text).stem, textIds: NONE, descriptionIds: NONE };
     this.wordByText.set(text, word);
-    this.wordsByStem.set(word.stem, this.formsOf(word).concat(word));
+    for (const key of this.keysOf(word))
+      this.wordsByForm.set(key, (this.wordsByForm.get(key) ?? []).concat(word));
     if (!isNumber(text)) {
       this.wordsByPrefix.set(text, word);
       const sameLength = (this.spellings[text.length] ??= { words: [], bits: [] });

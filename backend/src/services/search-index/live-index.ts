@@ -1,13 +1,14 @@
 import { setImmediate as yieldToRequests } from 'node:timers/promises';
 import pLimit from 'p-limit';
 import type { Basics } from '../../context';
-import { selectColumns, selectRows } from '../../lib/database/bulk';
+import { selectRows } from '../../lib/database/bulk';
 import type { Selector } from '../../lib/database/database';
 import { HOUR } from '../../lib/time';
 import { VERSION_COUNTER } from '../catalog/changes';
 import type { AnyStoreRow } from '../catalog/replies';
 import { prepareTimetables, timetableOf } from '../hours/timetable';
-import { NO_PRODUCTS, PRODUCT_COLUMNS, type ProductColumns } from './product-table';
+import { type LocalWord, Vocabulary } from '../vocabulary/vocabulary';
+import { productsChangedAfter } from './product-feed';
 import { StoreIndex } from './store-index';
 
 /** The search index of a running server, which follows the catalogue in the database. */
@@ -22,42 +23,65 @@ export interface LiveIndex {
 
 /** How often to look for what other processes wrote. */
 const POLL_EVERY_MS = 250;
-/** Few enough that requests don't wait long. */
-const STORES_PER_READ = 100;
-const READS_AT_ONCE = 4;
+const STORES_PER_READ = 200;
 /** With fewer stores, starting a scan would take longer than it saves. */
 const STORES_WORTH_A_SCAN = 1000;
+/** How long indexing may go on before requests get a turn. */
+const SLICE_MS = 15;
 
-/** The stores, each with its products if those are not the ones in the index. */
-async function readStores(db: Selector, index: StoreIndex, ids: string[]) {
-  const rows = await selectRows<AnyStoreRow>(db, { table: 'Store', key: 'id', values: ids });
-  const hasNewProducts = (row: AnyStoreRow) =>
-    index.get(row.id)?.productsVersion !== Number(row.productsVersion);
-  const values = rows.filter(hasNewProducts).map(({ id }) => id);
-  const selection = { table: 'Product', columns: PRODUCT_COLUMNS, key: 'storeId', values };
-  const products = await selectColumns<ProductColumns>(db, selection);
-  return rows.map((row) => ({
-    row,
-    table: hasNewProducts(row) ? (products.get(row.id) ?? NO_PRODUCTS) : undefined,
-  }));
+async function forEachInSlices<Item>(items: Item[], visit: (item: Item) => void) {
+  let until = performance.now() + SLICE_MS;
+  for (let at = 0; at < items.length; at += 1) {
+    visit(items[at] as Item);
+    if (at % 16 > 0 || performance.now() < until) continue;
+    await yieldToRequests();
+    until = performance.now() + SLICE_MS;
+  }
 }
 
-/** Reads a few batches ahead, so that the database prepares one while we take in another. */
-async function load({ settings, clock }: Basics, db: Selector, index: StoreIndex, ids: string[]) {
-  const reads: ReturnType<typeof readStores>[] = [];
-  while (ids.length > 0 || reads.length > 0) {
-    while (ids.length > 0 && reads.length < READS_AT_ONCE) {
-      const read = readStores(db, index, ids.splice(0, STORES_PER_READ));
-      // It fails in its turn, unless an earlier one has.
-      read.catch(() => undefined);
-      reads.push(read);
-    }
-    const stores = (await reads.shift()) ?? [];
-    const timetables = stores.map(({ row }) => timetableOf(row, settings.region));
-    await prepareTimetables(timetables, clock().getTime());
-    for (const { row, table } of stores) index.put(row, table);
-    if (reads.length > 0) await yieldToRequests();
+const changedAfter = <Row>(db: Selector, table: string, columns: string, version: number) =>
+  db.select<Row>(
+    `SELECT ${columns} FROM "${table}" WHERE "version" > CAST(? AS BIGINT) ORDER BY "version"`,
+    version,
+  );
+
+async function loadStores(basics: Basics, db: Selector, index: StoreIndex, ids: string[]) {
+  for (let start = 0; start < ids.length; start += STORES_PER_READ) {
+    const values = ids.slice(start, start + STORES_PER_READ);
+    const rows = await selectRows<AnyStoreRow>(db, { table: 'Store', key: 'id', values });
+    const timetables = rows.map((row) => timetableOf(row, basics.settings.region));
+    await prepareTimetables(timetables, basics.clock().getTime());
+    for (const row of rows) index.putStore(row);
+    if (ids.length > STORES_PER_READ) await yieldToRequests();
   }
+}
+
+async function loadProducts(db: Selector, index: StoreIndex) {
+  let batches = 0;
+  for await (const batch of productsChangedAfter(db, index.version)) {
+    if (batches++ > 0) await yieldToRequests();
+    await forEachInSlices(batch, (tuple) => index.putProduct(tuple));
+    index.pack();
+  }
+}
+
+/** Removals come first, since whatever was made again afterwards is among the changes. */
+async function applyRemovals(db: Selector, index: StoreIndex) {
+  type Removed = { id: string; storeId: string };
+  const stores = await changedAfter<Removed>(db, 'RemovedStore', '"id"', index.version);
+  for (const { id } of stores) index.removeStore(id);
+  const products = await changedAfter<Removed>(
+    db,
+    'RemovedProduct',
+    '"id", "storeId"',
+    index.version,
+  );
+  await forEachInSlices(products, ({ storeId, id }) => index.removeProduct(storeId, id));
+}
+
+async function emptyIndex({ db, settings }: Basics) {
+  const words = await changedAfter<LocalWord>(db, 'SearchWord', '"word", "means"', -1);
+  return new StoreIndex(settings.region, new Vocabulary(settings.region.country, words));
 }
 
 /**
@@ -65,25 +89,27 @@ async function load({ settings, clock }: Basics, db: Selector, index: StoreIndex
  * runs has a later one, so the next call reads it again.
  */
 async function bringUpToDate(basics: Basics, current: StoreIndex | undefined) {
-  const { read } = basics.db;
-  const counter = await read.counter.findUnique({ where: { name: VERSION_COUNTER } });
+  const { db } = basics;
+  const counter = await db.read.counter.findUnique({ where: { name: VERSION_COUNTER } });
   const newest = Number(counter?.value ?? 0);
   if (newest === current?.version) return current;
 
-  // The version goes back when the database is restored from a backup.
-  const isUsable = current && current.version < newest && !current.needsRebuild;
-  const index = isUsable ? current : new StoreIndex(basics.settings.region);
-  const where = { version: { gt: index.version } };
-  const changed = await basics.db.select<{ id: string }>(
-    'SELECT "id" FROM "Store" WHERE "version" > CAST(? AS BIGINT) ORDER BY "version"',
-    index.version,
-  );
+  // The version goes back when a backup is restored. New words can change what any product is.
+  const isUsable =
+    current &&
+    current.version < newest &&
+    !current.needsRebuild &&
+    (await changedAfter(db, 'SearchWord', '"id"', current.version)).length === 0;
+  const index = isUsable ? current : await emptyIndex(basics);
+  if (isUsable) await applyRemovals(db, index);
+
+  const changed = await changedAfter<{ id: string }>(db, 'Store', '"id"', index.version);
   const ids = changed.map(({ id }) => id);
-  const loadFrom = (selector: Selector) => load(basics, selector, index, ids);
-  await (ids.length < STORES_WORTH_A_SCAN ? loadFrom(basics.db) : basics.db.scan(loadFrom));
-  for (const { id, version } of await read.removedStore.findMany({ where })) {
-    index.remove(id, Number(version));
-  }
+  const loadFrom = async (selector: Selector) => {
+    await loadStores(basics, selector, index, ids);
+    await loadProducts(selector, index);
+  };
+  await (ids.length < STORES_WORTH_A_SCAN ? loadFrom(db) : db.scan(loadFrom));
   index.version = newest;
   return index;
 }

@@ -1,115 +1,130 @@
 import { groupBy } from '../catalog/group-by';
-import type { Lexicon } from './lexicon';
+import { FLAG } from './flags';
+import { IdList } from './id-list';
 
-export const FLAG = {
-  outOfStock: 1,
-  prescription: 2,
-  saidRestricted: 4,
-  saidUnrestricted: 8,
-  /** It has a description or a picture. */
-  hasDetails: 16,
+/** A product's row. The first four are ids of the lexicon's texts, and `kind` is the vocabulary's. */
+export const COLUMN = {
+  name: 0,
+  section: 1,
+  keywords: 2,
+  description: 3,
+  kind: 4,
+  flags: 5,
+  price: 6,
+  position: 7,
 } as const;
-const FLAG_BITS = 5;
+export const ROW_LENGTH = 8;
 
-export const PRODUCT_COLUMNS = [
-  '"position"',
-  '"name"',
-  '"section"',
-  '"priceMinor"',
-  `CASE WHEN "inStock" THEN 0 ELSE ${FLAG.outOfStock} END
-    + CASE WHEN "prescriptionRequired" THEN ${FLAG.prescription} ELSE 0 END
-    + CASE "ageRestricted"
-        WHEN true THEN ${FLAG.saidRestricted} WHEN false THEN ${FLAG.saidUnrestricted} ELSE 0 END
-    + CASE WHEN coalesce("description", "imageUrl", "allergens") IS NULL AND "keywords" = '[]' AND "diets" = '[]' THEN 0 ELSE ${FLAG.hasDetails} END`,
-];
+/** A table this large keeps its spare room and its hash table, so that one change stays cheap. */
+const LARGE = 1000;
 
-export type ProductColumns = [
-  ids: string[],
-  positions: number[],
-  names: string[],
-  sections: string[],
-  prices: number[],
-  flags: number[],
-];
+interface Summary {
+  /** Every flag that a product in stock has. */
+  flags: number;
+  meanPriceMinor: number;
+}
 
-export const NO_PRODUCTS: ProductColumns = [[], [], [], [], [], []];
-
-/**
- * One store's products in the order of its page, where a product is its slot: a number from 0 to
- * `size`. Each takes 16 bytes and its id. Descriptions and pictures stay in the database.
- */
+/** One store's products, each a row of integers. A product is known by its slot: its row's number. */
 export class ProductTable {
-  readonly size: number;
-  readonly sections: string[];
-  /** Four columns of `size`: name ids, prices, sections with flags, and where each id ends. */
-  readonly cells: Int32Array;
-  private readonly ids: string;
+  /** Searches read this directly. A removed product keeps its row, with a flag. */
+  rows = new Int32Array(0);
+  /** How many products there are. */
+  size = 0;
+  private readonly ids = new IdList();
+  private page: { slots: Int32Array; sectionIds: number[] } | undefined;
+  private summed: Summary | undefined;
 
-  constructor([ids, positions, names, sections, prices, flags]: ProductColumns, lexicon: Lexicon) {
-    const rows = ids.map((_, row) => row).sort((a, b) => (positions[a] ?? 0) - (positions[b] ?? 0));
-    const bySection = groupBy(rows, (row) => sections[row] ?? '');
-    const size = rows.length;
-    const cells = new Int32Array(4 * size);
-    const ordered: string[] = [];
-    let idEnd = 0;
-    [...bySection.values()].forEach((section, sectionIndex) => {
-      for (const row of section) {
-        const id = ids[row] ?? '';
-        const slot = ordered.push(id) - 1;
-        cells[slot] = lexicon.intern(names[row] ?? '').id;
-        cells[size + slot] = prices[row] ?? 0;
-        cells[2 * size + slot] = (sectionIndex << FLAG_BITS) | (flags[row] ?? 0);
-        cells[3 * size + slot] = idEnd += id.length;
-      }
-    });
-    this.size = size;
-    this.sections = [...bySection.keys()];
-    this.cells = cells;
-    this.ids = ordered.join('');
+  get slotCount() {
+    return this.ids.size;
   }
 
-  slots() {
-    return new Array<number>(this.size).fill(0).map((_, slot) => slot);
+  cell(slot: number, column: number) {
+    return this.rows[slot * ROW_LENGTH + column] ?? 0;
   }
 
-  nameId(slot: number) {
-    return this.cell(0, slot);
+  id(slot: number) {
+    return this.ids.at(slot);
   }
 
   priceMinor(slot: number) {
-    return this.cell(1, slot);
-  }
-
-  section(slot: number) {
-    return this.sections[this.cell(2, slot) >> FLAG_BITS] ?? '';
-  }
-
-  flags(slot: number) {
-    return this.cell(2, slot) & ((1 << FLAG_BITS) - 1);
+    return this.cell(slot, COLUMN.price);
   }
 
   /** Whether the product has any of these flags. */
   has(slot: number, flags: number) {
-    return (this.flags(slot) & flags) !== 0;
+    return (this.cell(slot, COLUMN.flags) & flags) !== 0;
   }
 
-  id(slot: number) {
-    return this.ids.slice(this.idStart(slot), this.cell(3, slot));
+  slotOf(id: string) {
+    const slot = this.ids.numberOf(id);
+    return slot === undefined || this.has(slot, FLAG.removed) ? undefined : slot;
   }
 
-  slotOf(id: string): number | undefined {
-    for (let slot = 0; slot < this.size; slot += 1) {
-      const start = this.idStart(slot);
-      if (this.cell(3, slot) - start === id.length && this.ids.startsWith(id, start)) return slot;
+  /** The products and sections in the order of the store's page. */
+  get order() {
+    if (this.page) return this.page;
+    const slots = Array.from({ length: this.slotCount }, (_, slot) => slot)
+      .filter((slot) => !this.has(slot, FLAG.removed))
+      .sort((a, b) => this.comparePositions(a, b));
+    const sections = groupBy(slots, (slot) => this.cell(slot, COLUMN.section));
+    return (this.page = {
+      slots: Int32Array.from([...sections.values()].flat()),
+      sectionIds: [...sections.keys()],
+    });
+  }
+
+  /** Positions are cut to 32 bits, in which their difference is still right. */
+  comparePositions(a: number, b: number) {
+    return (this.cell(a, COLUMN.position) - this.cell(b, COLUMN.position)) | 0;
+  }
+
+  get summary(): Summary {
+    if (this.summed) return this.summed;
+    let [flags, total, count] = [0, 0, 0];
+    for (let slot = 0; slot < this.slotCount; slot += 1) {
+      if (this.has(slot, FLAG.removed | FLAG.outOfStock)) continue;
+      flags |= this.cell(slot, COLUMN.flags);
+      total += this.priceMinor(slot);
+      count += 1;
     }
-    return undefined;
+    return (this.summed = { flags, meanPriceMinor: count > 0 ? total / count : 0 });
   }
 
-  private idStart(slot: number) {
-    return slot === 0 ? 0 : this.cell(3, slot - 1);
+  /** The product's slot. A new one's row is all zeros until `write`. */
+  slotFor(id: string) {
+    const known = this.slotCount;
+    const slot = this.ids.add(id);
+    if (slot === known || this.has(slot, FLAG.removed)) {
+      this.size += 1;
+      this.page = undefined;
+    }
+    if (slot * ROW_LENGTH >= this.rows.length) this.resize(Math.ceil(1.25 * slot) + 128);
+    return slot;
   }
 
-  private cell(column: number, slot: number) {
-    return this.cells[column * this.size + slot] ?? 0;
+  write(slot: number, row: readonly number[]) {
+    const isMoved = (column: number) => this.cell(slot, column) !== ((row[column] ?? 0) | 0);
+    if (isMoved(COLUMN.section) || isMoved(COLUMN.position)) this.page = undefined;
+    this.rows.set(row, slot * ROW_LENGTH);
+    this.summed = undefined;
+  }
+
+  remove(slot: number) {
+    this.rows[slot * ROW_LENGTH + COLUMN.flags] = FLAG.removed;
+    this.size -= 1;
+    this.page = this.summed = undefined;
+  }
+
+  /** Call after a run of changes, to free the memory that they took. */
+  pack() {
+    const isLarge = this.slotCount >= LARGE;
+    this.ids.pack(isLarge);
+    if (!isLarge && this.rows.length > this.slotCount * ROW_LENGTH) this.resize(this.slotCount);
+  }
+
+  private resize(slots: number) {
+    const rows = new Int32Array(slots * ROW_LENGTH);
+    rows.set(this.rows.subarray(0, rows.length));
+    this.rows = rows;
   }
 }

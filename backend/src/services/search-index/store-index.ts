@@ -1,11 +1,16 @@
-import { boxesAround, distanceKm, type Point } from '@home-delivery/core';
+import { type Allergen, boxesAround, type Diet, distanceKm, type Point } from '@home-delivery/core';
 import KDBush from 'kdbush';
+import { type AnyStoreRow, factsOf, type StoreFacts } from '../catalog/replies';
 import { type Timetable, timetableOf } from '../hours/timetable';
 import type { HolidayRegion } from '../hours/wall-clock';
-import { addPosting, removePosting } from './postings';
-import { Lexicon, type Name } from './lexicon';
-import { factsOf, type StoreFacts, type AnyStoreRow } from '../catalog/replies';
-import { NO_PRODUCTS, ProductTable, type ProductColumns } from './product-table';
+import type { Kind } from '../vocabulary/kinds';
+import { kindsOfStore, recognise } from '../vocabulary/recognise';
+import type { Vocabulary } from '../vocabulary/vocabulary';
+import { allergenFlags, dietFlags } from './flags';
+import { Lexicon, type Text } from './lexicon';
+import { withPosting } from './postings';
+import type { ProductTuple } from './product-feed';
+import { COLUMN, ProductTable } from './product-table';
 
 export interface IndexedStore {
   /** Its place in the index, by which a search keeps what it knows in plain arrays. */
@@ -13,13 +18,13 @@ export interface IndexedStore {
   store: StoreFacts;
   timetable: Timetable;
   /** Its name, and then its tags. */
-  labels: Name[];
+  labels: Text[];
+  /** What it is and is known for, the most telling first. */
+  kinds: Kind[];
   table: ProductTable;
-  version: number;
-  productsVersion: number;
 }
 
-/** Unused names and numbers are allowed up to this many, plus one per name in use. */
+/** Stale entries are allowed up to this many, plus one for each product. */
 const SPARE_ENTRIES = 50_000;
 
 function buildTree(stores: (IndexedStore | undefined)[]) {
@@ -42,29 +47,51 @@ const NOWHERE = { lat: 1000, lng: 1000, deliveryRadiusKm: 0 };
 const hasSameReach = (a: StoreFacts, b: StoreFacts) =>
   a.lat === b.lat && a.lng === b.lng && a.deliveryRadiusKm === b.deliveryRadiusKm;
 
-const namesOf = ({ labels, table }: IndexedStore) => labels.length + table.size;
+const hasSameLabels = (a: StoreFacts, b: StoreFacts) =>
+  a.name === b.name && a.category === b.category && a.tags.join('\n') === b.tags.join('\n');
 
-/** Every store and product, in memory: by id, by position and by word. */
+function post(lists: number[][], id: number, number: number) {
+  lists[id] = withPosting(lists[id] ?? [], number);
+}
+
+const listOf = <Item>(json: string) => JSON.parse(json) as Item[];
+
+/** Every store and product, in memory: by id, by position, by word and by kind. */
 export class StoreIndex {
-  readonly lexicon = new Lexicon();
+  readonly lexicon: Lexicon;
   /** By number. A removed store leaves a gap. */
   readonly stores: (IndexedStore | undefined)[] = [];
-  /** Every change up to this version of the catalogue is in. */
-  version = 0;
+  /** By kind id: the postings of the stores that have or are it. */
+  readonly storesByKind: number[][];
+  /** Every change up to this version of the catalogue is in. The first version is 0. */
+  version = -1;
   private readonly byId = new Map<string, IndexedStore>();
-  private namesInUse = 0;
+  private readonly unpacked = new Set<ProductTable>();
+  private productCount = 0;
+  /** How many products, texts and labels were removed or replaced. Their memory stays taken. */
+  private staleCount = 0;
   /** The tree can't be changed, so a change discards it and the next search rebuilds it. */
   private tree: ReturnType<typeof buildTree> | undefined;
 
-  constructor(private readonly region: HolidayRegion) {}
+  constructor(
+    private readonly region: HolidayRegion,
+    readonly vocabulary: Vocabulary,
+  ) {
+    this.lexicon = new Lexicon(vocabulary);
+    this.storesByKind = Array.from({ length: vocabulary.kinds.length + 1 }, () => []);
+  }
 
   get(id: string) {
     return this.byId.get(id);
   }
 
-  /** Names and numbers are never given back, so after many changes it pays to start afresh. */
   get needsRebuild() {
-    return Math.max(this.lexicon.size, this.stores.length) > 2 * this.namesInUse + SPARE_ENTRIES;
+    return this.staleCount > this.productCount + SPARE_ENTRIES;
+  }
+
+  /** What the product in a slot was recognised as. */
+  kindOf(table: ProductTable, slot: number) {
+    return this.vocabulary.kind(table.cell(slot, COLUMN.kind));
   }
 
   /** The largest delivery radius of any store. */
@@ -85,43 +112,96 @@ export class StoreIndex {
     return distanceKm({ lat: degrees[2 * number] ?? 0, lng: degrees[2 * number + 1] ?? 0 }, point);
   }
 
-  /** Without `products`, the store keeps those that it has. */
-  put(row: AnyStoreRow, products: ProductColumns | undefined) {
+  putStore(row: AnyStoreRow) {
     const before = this.byId.get(row.id);
     const store = factsOf(row);
-    const indexed: IndexedStore = {
-      number: before?.number ?? this.stores.length,
-      store,
-      timetable: timetableOf(store, this.region),
-      labels: [store.name, ...store.tags].map((label) => this.lexicon.intern(label)),
-      table:
-        before && !products
-          ? before.table
-          : new ProductTable(products ?? NO_PRODUCTS, this.lexicon),
-      version: Number(row.version),
-      productsVersion: Number(row.productsVersion),
-    };
-    if (before) this.release(before);
+    const number = before?.number ?? this.stores.length;
+    const isRelabelled = !before || !hasSameLabels(before.store, store);
+    const { labels, kinds } = isRelabelled ? this.readLabels(store, number) : before;
+    const timetable = timetableOf(store, this.region);
+    const table = before?.table ?? new ProductTable();
+    const indexed = { number, store, timetable, labels, kinds, table };
+    if (before && isRelabelled) this.staleCount += 1;
     if (!before || !hasSameReach(before.store, store)) this.tree = undefined;
-    addPosting(this.lexicon, indexed);
-    this.namesInUse += namesOf(indexed);
-    this.stores[indexed.number] = indexed;
+    this.stores[number] = indexed;
     this.byId.set(row.id, indexed);
   }
 
-  /** A store that was made again after `version` stays. */
-  remove(id: string, version: number) {
+  removeStore(id: string) {
     const indexed = this.byId.get(id);
-    if (!indexed || indexed.version > version) return;
-    this.release(indexed);
+    if (!indexed) return;
+    this.productCount -= indexed.table.size;
+    this.staleCount += indexed.table.size + 1;
     this.stores[indexed.number] = undefined;
     this.byId.delete(id);
     this.tree = undefined;
   }
 
-  private release(indexed: IndexedStore) {
-    removePosting(this.lexicon, indexed);
-    this.namesInUse -= namesOf(indexed);
+  /** Adds or changes a product. Call `pack` after a run of these. */
+  putProduct(tuple: ProductTuple) {
+    const indexed = this.byId.get(tuple[3]);
+    if (!indexed) return;
+    const { number, table } = indexed;
+    const row = this.rowOf(tuple);
+    const sizeBefore = table.size;
+    const slot = table.slotFor(tuple[2]);
+    for (let column: number = COLUMN.name; column <= COLUMN.kind; column += 1) {
+      const [was, id = 0] = [table.cell(slot, column), row[column]];
+      if (id === was) continue;
+      if (was !== 0) this.staleCount += 1;
+      if (id !== 0)
+        post(column === COLUMN.kind ? this.storesByKind : this.lexicon.storesByText, id, number);
+    }
+    table.write(slot, row);
+    this.productCount += table.size - sizeBefore;
+    this.unpacked.add(table);
+  }
+
+  removeProduct(storeId: string, id: string) {
+    const table = this.byId.get(storeId)?.table;
+    const slot = table?.slotOf(id);
+    if (!table || slot === undefined) return;
+    table.remove(slot);
+    this.productCount -= 1;
+    this.staleCount += 1;
+  }
+
+  pack() {
+    for (const table of this.unpacked) table.pack();
+    this.unpacked.clear();
+  }
+
+  /** In the order of `COLUMN`. */
+  private rowOf(tuple: ProductTuple) {
+    const [, position, , , nameText, sectionText, description, price, flags] = tuple;
+    const { 9: keywordList, 10: diets, 11: allergens } = tuple;
+    const { lexicon } = this;
+    const [name, section] = [lexicon.intern(nameText), lexicon.intern(sectionText)];
+    const keywords = keywordList ? lexicon.intern(listOf(keywordList).join(', ')) : undefined;
+    const reading = lexicon.asSection(section);
+    // A section called "Vegan & vegetarian" doesn't say which of the two a product is.
+    const named = name.diets | (reading.isList ? 0 : section.diets) | (keywords?.diets ?? 0);
+    const declared =
+      (diets ? dietFlags(listOf<Diet>(diets)) : 0) |
+      (allergens ? allergenFlags(listOf<Allergen>(allergens)) : 0);
+    return [
+      name.id,
+      section.id,
+      keywords?.id ?? 0,
+      description ? lexicon.internDescription(description) : 0,
+      recognise(name, reading, keywords)?.id ?? 0,
+      flags | named | declared,
+      price,
+      position,
+    ];
+  }
+
+  private readLabels(store: StoreFacts, number: number) {
+    const labels = [store.name, ...store.tags].map((label) => this.lexicon.intern(label));
+    const kinds = kindsOfStore(this.vocabulary, store);
+    for (const { id } of labels) post(this.lexicon.storesByText, id, number);
+    for (const { id } of kinds) post(this.storesByKind, id, number);
+    return { labels, kinds };
   }
 
   private positions() {

@@ -1,7 +1,7 @@
 import { type OrderLine, type PageQuery, type Point, precedes } from '@home-delivery/core';
 import type { Context } from '../../context';
 import { readCursor, toPage } from '../../lib/cursor';
-import { FLAG } from '../search-index/product-table';
+import { FLAG } from '../search-index/flags';
 import { ReplyBuilder } from './reply-builder';
 import { habitOf, purchasesOf } from './history';
 import { firstRanked, positionOf, rankSchema } from './ranked-page';

@@ -1,56 +1,87 @@
-import type { Term } from '@home-delivery/core';
-import { FLAG } from '../search-index/product-table';
+import {
+  GRADE,
+  isBegun,
+  isNumber,
+  type QueryFilter,
+  readQuery,
+  type Term,
+  termsOf,
+  withoutDetails,
+} from '@home-delivery/core';
+import { FLAG } from '../search-index/flags';
 import type { StoreIndex } from '../search-index/store-index';
-import { Matcher, MAX_READINGS, type Reading } from './matcher';
+import { isA, type Kind } from '../vocabulary/kinds';
+import { Matcher } from './matcher';
+import { parseQuery, withCompoundsSplit } from './query';
 import { byLikelihood, correctionsOf } from './spelling';
 
-interface Interpretation {
+export interface Interpretation {
   matcher: Matcher;
+  /** The filters and sort that its words ask for. The caller applies them. */
+  filters: QueryFilter[];
+  /** What was searched for in place of a typo. */
   correctedQuery: string | null;
+  /** Another search that finds something, when this one finds nothing or may be a typo of it. */
   suggestedQuery: string | null;
 }
 
-export interface SpellingScope {
+/** Where a query has to find nothing before it is read in another way. */
+export interface SearchArea {
   index: StoreIndex;
-  /** Whether the matcher finds anything nearby. */
-  finds: (matcher: Matcher) => boolean;
+  /** Whether the matcher finds anything there whose grade is enough. */
+  finds: (matcher: Matcher, isEnough: (grade: number) => boolean) => boolean;
   /** Flags of the products that don't count. */
   skipped: number;
+  /** The words are not still being typed, as on a shopping list. */
+  isFinished?: boolean;
 }
 
 interface Guess {
-  terms: Reading;
+  words: string[];
   typos: number;
   doubt: number;
 }
 
 /** These bound the work that one query can ask for. */
 const MAX_GUESSES = 12;
-const MAX_CORRECTED_TERMS = 8;
+const MAX_CORRECTED_WORDS = 8;
 
-function finds(scope: SpellingScope, terms: Reading, skipped: number) {
-  if (terms.some((term) => scope.index.lexicon.wordsMatching(term).length === 0)) return false;
-  return scope.finds(new Matcher(scope.index, [terms], skipped));
+const matcherFor = ({ index, skipped, isFinished }: SearchArea, text: string) =>
+  new Matcher(index, parseQuery(index.vocabulary, text, isFinished), skipped);
+
+/** The matcher, if the text finds something. Where no gin is sold, "gin" doesn't find ginger. */
+export function finding(area: SearchArea, text: string) {
+  const matcher = matcherFor(area, text);
+  const { terms, named } = matcher.query;
+  const lastBit = 1 << (terms.length - 1);
+  const isWord = area.index.vocabulary.words.has(terms.at(-1)?.text ?? '');
+  const isComplete = isWord && named.some(({ bits }) => bits & lastBit);
+  const isEnough = (grade: number) => grade > GRADE.none && !(isComplete && isBegun(grade));
+  return matcher.hasText && area.finds(matcher, isEnough) ? matcher : undefined;
 }
 
-/** Readings with each word that finds nothing corrected, the likeliest first. */
-function guessesFor(scope: SpellingScope, typed: Term[]): Guess[] {
-  let guesses: Guess[] = [{ terms: [], typos: 0, doubt: 0 }];
-  for (const [at, term] of typed.entries()) {
-    const isRight = typed.length > 1 && finds(scope, [term], scope.skipped);
-    const options = isRight
-      ? [{ term, typos: 0, doubt: 0 }]
-      : correctionsOf(scope.index.lexicon, term, term.isPrefix && at === typed.length - 1).map(
-          ({ word: { text, stem }, typos, doubt }) => ({
-            term: { text, stem, isPrefix: false },
-            typos,
-            doubt,
-          }),
-        );
+/** Tries the text as it is, and then in looser forms that ask for the same thing. */
+function findingLoosely(area: SearchArea, text: string) {
+  const plain = withoutDetails(text);
+  for (const form of new Set([text, plain, withCompoundsSplit(area.index.vocabulary, plain)])) {
+    const matcher = finding(area, form);
+    if (matcher) return matcher;
+  }
+  return undefined;
+}
+
+/** The text with each word that `isDoubted` corrected, the likeliest reading first. */
+function guessesFor(area: SearchArea, typed: Term[], isDoubted: (term: Term) => boolean): Guess[] {
+  let guesses: Guess[] = [{ words: [], typos: 0, doubt: 0 }];
+  for (const term of typed) {
+    const isUnfinished = !area.isFinished && term === typed.at(-1);
+    const options = isDoubted(term)
+      ? correctionsOf(area.index, term, isUnfinished)
+      : [{ text: term.text, typos: 0, doubt: 0 }];
     guesses = guesses
       .flatMap((guess) =>
         options.map((option) => ({
-          terms: [...guess.terms, option.term],
+          words: [...guess.words, option.text],
           typos: guess.typos + option.typos,
           doubt: guess.doubt + option.doubt,
         })),
@@ -61,45 +92,71 @@ function guessesFor(scope: SpellingScope, typed: Term[]): Guess[] {
   return guesses.filter((guess) => guess.typos > 0);
 }
 
-/** A typo more weighs as much as a word that is a hundred times rarer. */
-const DOUBT_PER_TYPO = 2;
+const overTheCounter = (area: SearchArea) => ({
+  ...area,
+  skipped: area.skipped | FLAG.prescription,
+});
 
-/** The guesses that are as near as the best one, or as likely in every other way. */
-const runnersUpTo = (best: Guess, others: Guess[]) =>
-  others
-    .filter((guess) => guess.typos === best.typos || guess.doubt <= best.doubt)
-    .sort((a, b) => (a.typos - b.typos) * DOUBT_PER_TYPO + a.doubt - b.doubt);
-
-const textOf = (guess: Guess | undefined) => guess?.terms.map(({ text }) => text).join(' ') ?? null;
-
-/**
- * Decides what to search for. A query that finds something stands as typed. A correction never
- * leads to a prescription medicine, since look-alike names are different drugs: it is only offered.
- */
-export function interpret(scope: SpellingScope, typed: Term[]): Interpretation {
-  const { index, skipped } = scope;
-  const asTyped = (suggestedQuery: string | null) => ({
-    matcher: new Matcher(index, [typed], skipped),
-    correctedQuery: null,
-    suggestedQuery,
-  });
-  if (typed.length > MAX_CORRECTED_TERMS || finds(scope, typed, skipped)) return asTyped(null);
-
-  const overTheCounter = skipped | FLAG.prescription;
-  let offered: Guess | undefined;
-  const applied: Guess[] = [];
-  let guesses = guessesFor(scope, typed);
-  for (let guess = guesses.shift(); guess; guess = guesses.shift()) {
-    if (applied.length === MAX_READINGS || (offered && guess.typos > offered.typos)) break;
-    if (finds(scope, guess.terms, overTheCounter)) {
-      if (applied.push(guess) === 1) guesses = runnersUpTo(guess, guesses);
-    } else if (!offered && finds(scope, guess.terms, skipped)) offered = guess;
+/** A correction never leads to a prescription medicine, since look-alike names are different drugs. */
+function correct(area: SearchArea, typed: Term[]) {
+  const { vocabulary } = area.index;
+  const isTypo = ({ text }: Term) =>
+    !isNumber(text) && !vocabulary.knows(text) && (typed.length === 1 || !finding(area, text));
+  let suggestedQuery: string | null = null;
+  let mostTypos = Infinity;
+  for (const { words, typos } of guessesFor(area, typed, isTypo)) {
+    if (typos > mostTypos) continue;
+    const text = words.join(' ');
+    const matcher = findingLoosely({ ...overTheCounter(area), isFinished: true }, text);
+    if (matcher) return { matcher, correctedQuery: text, suggestedQuery };
+    if (finding(area, text)) suggestedQuery ??= text;
+    // A typo of something that isn't sold here doesn't become a word that is further off.
+    if (suggestedQuery ?? vocabulary.named(text)) mostTypos = typos;
   }
-  if (applied.length === 0) return asTyped(textOf(offered));
-  const readings = applied.map(({ terms }) => terms);
-  return {
-    matcher: new Matcher(index, readings, overTheCounter),
-    correctedQuery: textOf(applied[0]),
-    suggestedQuery: textOf(offered),
-  };
+  return { suggestedQuery };
+}
+
+/** The kinds above one, as long as another of their members could stand in for it. */
+function broaderKinds({ index }: SearchArea, kind: Kind): Kind[] {
+  const { parent } = kind;
+  const medicine = index.vocabulary.named('health');
+  const isTooBroad = !parent?.parent || parent.isBroad || (medicine && isA(kind, medicine));
+  return isTooBroad || kind.type !== 'thing' ? [] : [parent];
+}
+
+/** For real words that find nothing: the thing without its details, a broader one, or a near word. */
+function suggest(area: SearchArea, text: string) {
+  const { head, words } = parseQuery(area.index.vocabulary, text);
+  const options = head
+    ? [head, ...broaderKinds(area, head)].map(({ name }) => name)
+    : guessesFor(area, words, () => words.length === 1)
+        .filter(({ typos }) => typos === 1)
+        .map((guess) => guess.words.join(' '));
+  const sureArea = { ...overTheCounter(area), isFinished: true };
+  return options.find((option) => finding(sureArea, option)) ?? null;
+}
+
+/** Decides what to search for. A query that finds something stands, and only typos are corrected. */
+export function interpret(area: SearchArea, q: string): Interpretation {
+  const { vocabulary } = area.index;
+  const asTyped = { correctedQuery: null, suggestedQuery: null };
+  const read = readQuery(q);
+  const { filters } = read;
+  const text = vocabulary.withEmojiSpelt(read.text);
+
+  // "7 up" has no quantity, and a store called Cheap Eats no sort.
+  if (termsOf(read.text).length < termsOf(q).length) {
+    const whole = matcherFor(area, q);
+    if (vocabulary.named(q) ?? area.finds(whole, (grade) => grade >= GRADE.storeWords))
+      return { matcher: whole, filters: [], ...asTyped };
+  }
+  const typed = termsOf(text);
+  const matcher = typed.length === 0 ? matcherFor(area, '') : findingLoosely(area, text);
+  if (matcher) return { matcher, filters, ...asTyped };
+
+  const nothing = { matcher: matcherFor({ ...area, isFinished: true }, text), filters, ...asTyped };
+  if (typed.length > MAX_CORRECTED_WORDS) return nothing;
+  const corrected = { ...nothing, ...correct(area, typed) };
+  if (corrected.correctedQuery ?? corrected.suggestedQuery) return corrected;
+  return { ...nothing, suggestedQuery: suggest(area, text) };
 }

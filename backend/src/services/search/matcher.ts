@@ -1,172 +1,194 @@
-import { GRADE, gradeProduct, gradeStore, hasTerm, type Term } from '@home-delivery/core';
-import { AS_LABEL, storeNumberOf } from '../search-index/postings';
-import type { Lexicon, Name } from '../search-index/lexicon';
-import type { ProductTable } from '../search-index/product-table';
-import type { StoreIndex } from '../search-index/store-index';
+import { costOf, GRADE, gradeStoreName, type Match } from '@home-delivery/core';
+import { FLAG } from '../search-index/flags';
+import { COLUMN, type ProductTable, ROW_LENGTH } from '../search-index/product-table';
+import type { IndexedStore, StoreIndex } from '../search-index/store-index';
+import { isA, type Kind } from '../vocabulary/kinds';
+import { ProductGrader } from './product-grader';
+import type { Query } from './query';
+import { TERM_BITS, TermMasks, wholeIn } from './term-masks';
 
-/** One way to read a query: as it was typed, or with its typos corrected. */
-export type Reading = Term[];
-
-interface Searchable {
-  labels: Name[];
-  table: ProductTable;
+export interface ProductMatch extends Match {
+  slot: number;
+  priceMinor: number;
 }
 
-export const MAX_READINGS = 4;
-const GRADES = 16;
+export interface ProductOptions {
+  /** Flags that a product must all have, such as those of a diet. */
+  required?: number;
+  byPrice?: boolean;
+}
 
-/** A score orders matches by their reading, and then by their grade. 0 is no match. */
-const scoreOf = (reading: number, grade: number) =>
-  grade === GRADE.none ? 0 : (MAX_READINGS - reading) * GRADES + grade;
+/** A store's products, and with its labels, the words that they may share with it. */
+type Searched = Pick<IndexedStore, 'table'> & Partial<Pick<IndexedStore, 'labels' | 'kinds'>>;
 
-export const gradeOf = (score: number) => score % GRADES;
-export const readingOf = (score: number) => MAX_READINGS - Math.floor(score / GRADES);
+const categoryOf = (kind: Kind | undefined): Kind['category'] =>
+  kind && (kind.category ?? categoryOf(kind.parent));
 
-/** What is known of a name that has no score. */
-const HAS_NO_TERM = 0;
-const NOT_GRADED = 1;
-const HAS_SOME_TERMS = 2;
-
-/** Added to a store's score while its own name and tags are still to be graded. */
-const LABELS_DUE = 128;
-
-/** Scores stores and products for a query, grading each name once, when it is first needed. */
+/**
+ * Grades stores and products for one query, each when it is first needed. Make it, use it and drop
+ * it without awaiting anything, since the index changes between turns.
+ */
 export class Matcher {
-  private readonly lexicon: Lexicon;
-  /** The ids of the names that have any of the query's words. */
-  private readonly nameIds: number[] = [];
-  /** By name id. */
-  private readonly marks: Uint8Array;
-  /** By store number. */
-  private storeScores: Uint8Array | undefined;
+  private readonly masks: TermMasks;
+  private readonly grader: ProductGrader;
+  private readonly skipped: number;
+  private readonly asksForDish: boolean;
+  private storeBits: Uint16Array | undefined;
+  /** By required flags, and then by store number: its grade plus one, once it is known. */
+  private readonly storeGrades = new Map<number, Uint8Array>();
 
   /** Products with any of the `skipped` flags don't count. */
   constructor(
     private readonly index: StoreIndex,
-    private readonly readings: Reading[],
-    private readonly skipped: number,
+    readonly query: Query,
+    skipped: number,
   ) {
-    const { lexicon } = index;
-    this.lexicon = lexicon;
-    this.marks = new Uint8Array(lexicon.size);
-    for (const word of new Set(readings.flat().flatMap((term) => lexicon.wordsMatching(term)))) {
-      for (const id of word.nameIds) {
-        if (this.marks[id] === HAS_NO_TERM) this.nameIds.push(id);
-        this.marks[id] = NOT_GRADED;
-      }
-    }
+    this.masks = new TermMasks(index, query);
+    this.grader = new ProductGrader(index, query, this.masks);
+    this.skipped = skipped | FLAG.removed;
+    const dish = query.head && index.vocabulary.named('dish');
+    this.asksForDish = Boolean(query.head && dish && isA(query.head, dish));
   }
 
-  /** Whether any of the stores with these numbers matches. Stops at the first. */
-  findsAny(isInScope: (number: number) => boolean) {
-    return this.nameIds.some((id) =>
-      this.lexicon.name(id).postings.some((posting) => {
-        const number = storeNumberOf(posting);
-        return posting & AS_LABEL
-          ? isInScope(number) && this.scoreByLabels(number, 0) > 0
-          : !(posting & this.skipped) && this.scoreName(id) > 0 && isInScope(number);
-      }),
+  get hasText() {
+    return this.query.allBits !== 0;
+  }
+
+  /** Whether a product of this grade is surely what was asked for, and not a guess. */
+  isSure(grade: number) {
+    return grade >= (this.query.head ? GRADE.thingByKeyword : GRADE.kind);
+  }
+
+  /** Whether any store that passes the test has a grade that is enough. Stops at the first. */
+  findsAny(passes: (number: number) => boolean, isEnough: (grade: number) => boolean) {
+    const { allBits } = this.query;
+    return this.possibleBits().some(
+      (bits, number) => bits === allBits && passes(number) && isEnough(this.grade(number)),
     );
   }
 
-  /** The store's best score, by its own name and tags or by a product. */
-  score(number: number): number {
-    const scores = (this.storeScores ??= this.scoreStores());
-    const score = scores[number] ?? 0;
-    if (score < LABELS_DUE) return score;
-    return (scores[number] = this.scoreByLabels(number, score - LABELS_DUE));
+  hasAny(searched: Searched, isEnough: (grade: number) => boolean) {
+    let isFound = false;
+    this.scan(searched, 0, (grade) => (isFound ||= isEnough(grade)));
+    return isFound;
   }
 
-  /** The store's matching products, best first: by score, then the shorter name. */
-  products({ labels, table }: Searchable) {
-    const found: { slot: number; score: number }[] = [];
-    for (let slot = this.next(table, 0); slot >= 0; slot = this.next(table, slot + 1)) {
-      const score = this.scoreName(table.nameId(slot));
-      if (score > 0) found.push({ slot, score });
-    }
-    const lengthAt = (slot: number) => this.lexicon.name(table.nameId(slot)).length;
-    const matches = found.length === 0 ? this.shared(labels, table) : found;
-    return matches.sort((a, b) => b.score - a.score || lengthAt(a.slot) - lengthAt(b.slot));
+  /** False rules the store out, far quicker than grading it. */
+  mayMatch(number: number) {
+    return !this.hasText || this.possibleBits()[number] === this.query.allBits;
   }
 
-  /** By store number: the score of its best product. `labelled` gets those whose labels may match. */
-  scoreProducts(labelled: number[] = []) {
-    const scores = new Uint8Array(this.index.stores.length);
-    for (const id of this.nameIds) {
-      const score = this.scoreName(id);
-      for (const posting of this.lexicon.name(id).postings) {
-        const number = storeNumberOf(posting);
-        if (posting & AS_LABEL) labelled.push(number);
-        else if (!(posting & this.skipped) && score > (scores[number] ?? 0)) scores[number] = score;
-      }
-    }
-    return scores;
-  }
-
-  /** The slot of the cheapest product with this score, or -1. */
-  cheapest(table: ProductTable, score: number) {
-    let pick = -1;
-    for (let slot = this.next(table, 0); slot >= 0; slot = this.next(table, slot + 1)) {
-      if (this.scoreName(table.nameId(slot)) !== score) continue;
-      if (pick < 0 || table.priceMinor(slot) < table.priceMinor(pick)) pick = slot;
-    }
-    return pick;
-  }
-
-  private scoreStores() {
-    const labelled: number[] = [];
-    const scores = this.scoreProducts(labelled);
-    for (const number of labelled) scores[number] = (scores[number] ?? 0) | LABELS_DUE;
-    return scores;
-  }
-
-  private scoreByLabels(number: number, byProducts: number) {
+  /** The store's grade, by its own name, tags and category or by its best product. */
+  grade(number: number, required = 0): number {
+    if (!this.hasText && required === 0) return GRADE.thing;
+    if (!this.mayMatch(number)) return GRADE.none;
+    let grades = this.storeGrades.get(required);
+    if (!grades)
+      this.storeGrades.set(required, (grades = new Uint8Array(this.index.stores.length)));
     const indexed = this.index.stores[number];
-    if (!indexed) return 0;
-    const best = this.readings.reduce(
-      (most, terms, reading) => Math.max(most, scoreOf(reading, gradeStore(indexed.labels, terms))),
-      byProducts,
-    );
-    return best || (this.shared(indexed.labels, indexed.table)[0]?.score ?? 0);
+    return (grades[number] ||= 1 + (indexed ? this.gradeStore(indexed, required) : GRADE.none)) - 1;
   }
 
-  private scoreName(id: number) {
-    if (this.marks[id] === NOT_GRADED) this.marks[id] = this.grade(this.lexicon.name(id));
-    const mark = this.marks[id] ?? HAS_NO_TERM;
-    return mark > HAS_SOME_TERMS ? mark : 0;
-  }
-
-  private grade(name: Name) {
-    for (const [reading, terms] of this.readings.entries()) {
-      const grade = gradeProduct(name, terms);
-      if (grade !== GRADE.none) return scoreOf(reading, grade);
-    }
-    return HAS_SOME_TERMS;
-  }
-
-  /** The first slot from `start` whose product has any of the words, or -1. */
-  private next(table: ProductTable, start: number) {
-    const { marks } = this;
-    const { cells, size } = table;
-    for (let slot = start; slot < size; slot += 1) {
-      if (marks[cells[slot] ?? 0] !== HAS_NO_TERM && !table.has(slot, this.skipped)) return slot;
-    }
-    return -1;
-  }
-
-  /** Products that have the words which the store's own name and tags lack. */
-  private shared(labels: Name[], table: ProductTable) {
-    return this.readings.flatMap((terms, reading) => {
-      const rest = terms.filter((term) => !labels.some((label) => hasTerm(label, term)));
-      const found: { slot: number; score: number }[] = [];
-      if (rest.length === 0 || rest.length === terms.length) return found;
-      for (let slot = this.next(table, 0); slot >= 0; slot = this.next(table, slot + 1)) {
-        const name = this.lexicon.name(table.nameId(slot));
-        if (rest.every((term) => hasTerm(name, term))) {
-          found.push({ slot, score: scoreOf(reading, GRADE.shared) });
-        }
-      }
-      return found;
+  /** The store's matching products, best first: by grade and then the shorter name, or by price. */
+  products(searched: Searched, { required = 0, byPrice }: ProductOptions = {}): ProductMatch[] {
+    const { table } = searched;
+    const found: ProductMatch[] = [];
+    this.scan(searched, required, (grade, slot) => {
+      found.push({ slot, grade, priceMinor: table.priceMinor(slot) });
     });
+    const lengthOf = ({ slot }: ProductMatch) =>
+      this.hasText ? this.index.lexicon.text(table.cell(slot, COLUMN.name)).length : 0;
+    return found.sort(
+      (a, b) =>
+        (byPrice ? costOf(a) - costOf(b) : b.grade - a.grade) ||
+        lengthOf(a) - lengthOf(b) ||
+        table.comparePositions(a.slot, b.slot),
+    );
+  }
+
+  /** The best product and of equal ones the cheapest, without sorting the others. */
+  best(searched: Searched, { required = 0, byPrice }: ProductOptions = {}) {
+    let best: ProductMatch | undefined;
+    this.scan(searched, required, (grade, slot) => {
+      const match = { slot, grade, priceMinor: searched.table.priceMinor(slot) };
+      const gain = !best ? 1 : byPrice ? costOf(best) - costOf(match) : grade - best.grade;
+      if ((gain || (best?.priceMinor ?? 0) - match.priceMinor) > 0) best = match;
+    });
+    return best;
+  }
+
+  reason(table: ProductTable, slot: number) {
+    return this.hasText ? this.grader.reason(table, slot) : undefined;
+  }
+
+  private possibleBits() {
+    return (this.storeBits ??= this.masks.ofStores());
+  }
+
+  private scan(searched: Searched, required: number, visit: (grade: number, slot: number) => void) {
+    const { rows, slotCount } = searched.table;
+    const storeBits = this.labelMask(searched) & TERM_BITS;
+    const tested = this.skipped | required;
+    for (let slot = 0; slot < slotCount; slot += 1) {
+      if (((rows[slot * ROW_LENGTH + COLUMN.flags] ?? 0) & tested) !== required) continue;
+      const grade = this.grader.grade(rows, slot, storeBits);
+      if (grade !== GRADE.none) visit(grade, slot);
+    }
+  }
+
+  private gradeStore(indexed: IndexedStore, required: number): number {
+    const { labels, store, table } = indexed;
+    const hasSuitable = required === 0 || (table.summary.flags & required) === required;
+    let byProducts: number = GRADE.none;
+    if (hasSuitable)
+      this.scan(indexed, required, (grade) => (byProducts = Math.max(byProducts, grade)));
+
+    const saysDiet =
+      (labels.reduce((flags, { diets }) => flags | diets, 0) & required) === required;
+    if (!this.hasText) return byProducts || (saysDiet ? GRADE.kind : GRADE.none);
+    const byLabels = saysDiet || byProducts > 0 ? this.gradeLabels(indexed) : GRADE.none;
+    const isLabelled = byLabels >= GRADE.kind;
+
+    if (this.query.head?.type === 'store') {
+      if (isLabelled) return Math.max(byLabels, GRADE.specialist);
+      // Any restaurant with pizzas will do as a pizzeria, but a grocer with meat is no butcher.
+      const counts =
+        store.category === 'food' || byProducts < GRADE.sharedThing || byProducts > GRADE.thing;
+      return Math.max(
+        byLabels,
+        counts
+          ? Math.min(byProducts, store.category === 'food' ? GRADE.kind : GRADE.mentioned)
+          : GRADE.none,
+      );
+    }
+    const isKnownForIt = isLabelled || (this.asksForDish && store.category === 'food');
+    const hasThing = this.query.head !== undefined && byProducts >= GRADE.sharedThing;
+    return Math.max(byLabels, isKnownForIt && hasThing ? GRADE.specialist : byProducts);
+  }
+
+  private gradeLabels(indexed: IndexedStore): number {
+    const { allBits, head, words } = this.query;
+    const { labels, kinds, store } = indexed;
+    const mask = this.labelMask(indexed);
+    if ((mask & TERM_BITS) !== allBits) return GRADE.none;
+    const byName = labels[0] ? gradeStoreName(labels[0], words) : GRADE.none;
+    if (byName) return byName;
+
+    const counts = (kind: Kind) =>
+      kind.type === 'store' ||
+      (!kind.category &&
+        (head?.type !== 'store' || (categoryOf(head) ?? store.category) === store.category));
+    const whole = wholeIn(mask) | (this.labelMask({ kinds: kinds.filter(counts) }) & TERM_BITS);
+    if (whole === allBits) return GRADE.kind;
+    if ((this.labelMask({ labels }) & TERM_BITS) === allBits) return GRADE.kindBegun;
+    return head?.type === 'store' ? GRADE.none : GRADE.category;
+  }
+
+  private labelMask({ labels = [], kinds = [] }: Partial<Searched>) {
+    if (!this.hasText) return 0;
+    let mask = 0;
+    for (const { id } of labels) mask |= this.masks.texts[id] ?? 0;
+    for (const { id } of kinds) mask |= (this.masks.kinds[id] ?? 0) & TERM_BITS;
+    return mask;
   }
 }

@@ -1,62 +1,61 @@
-import { id, type PageQuery, termsOf } from '@home-delivery/core';
+import { type Diet, id, type PageQuery } from '@home-delivery/core';
 import { z } from 'zod';
 import type { Context } from '../../context';
 import { readCursor, toPage } from '../../lib/cursor';
 import { notFound } from '../../lib/errors';
-import type { ProductTable } from '../search-index/product-table';
+import { dietFlags } from '../search-index/flags';
+import { COLUMN, type ProductTable } from '../search-index/product-table';
+import { interpret, type SearchArea } from './interpret';
 import { ReplyBuilder } from './reply-builder';
-import { interpret, type SpellingScope } from './interpret';
 
 /** The last product's id, and its place in the list in case it is gone by the next page. */
 const cursorSchema = z.tuple([id, z.int().min(0)]);
 
-type ProductQuery = PageQuery & { q?: string; section?: string; fromSection?: string };
+type ProductQuery = PageQuery & { q?: string; diet?: Diet; section?: string; fromSection?: string };
 
-function startOf(table: ProductTable, slots: number[], { cursor, fromSection }: ProductQuery) {
-  const after = readCursor(cursorSchema, cursor);
-  if (!after) {
-    return fromSection
-      ? Math.max(
-          0,
-          slots.findIndex((slot) => table.section(slot) === fromSection),
-        )
-      : 0;
-  }
-  const place = slots.indexOf(table.slotOf(after[0]) ?? -1);
-  return place < 0 ? after[1] : place + 1;
+function startAfter(table: ProductTable, slots: Int32Array, [lastId, place]: [string, number]) {
+  const at = slots.indexOf(table.slotOf(lastId) ?? -1);
+  return at < 0 ? place : at + 1;
 }
 
 /** A store's page: its products in its own order, or those that match `q`, best first. */
 export function listProducts(context: Context, storeId: string, query: ProductQuery) {
-  const { q = '', section, limit } = query;
+  const { q = '', diet, section, fromSection, limit } = query;
   const { index } = context.searchIndex;
   const indexed = index.get(storeId);
   if (!indexed) throw notFound('store');
   const { table } = indexed;
 
-  const terms = termsOf(q);
-  const products = { labels: [], table };
-  const scope: SpellingScope = {
+  const area: SearchArea = {
     index,
     skipped: 0,
-    finds: (matcher) => matcher.products(products).length > 0,
+    finds: (matcher, isEnough) => matcher.hasAny({ table }, isEnough),
   };
-  const text = terms.length > 0 ? interpret(scope, terms) : undefined;
-  const found = text?.matcher.products(products).map(({ slot }) => slot) ?? table.slots();
-  const slots = section ? found.filter((slot) => table.section(slot) === section) : found;
+  const { matcher, filters, correctedQuery, suggestedQuery } = interpret(area, q);
+  // The other filter words are about stores.
+  const diets = filters.flatMap(({ filter, value }) => (filter === 'diet' ? [value as Diet] : []));
+  const required = dietFlags(diet ? [diet, ...diets] : diets);
+  const byPrice = filters.some(({ value }) => value === 'price');
+  const found =
+    matcher.hasText || required || byPrice
+      ? Int32Array.from(matcher.products({ table }, { required, byPrice }), ({ slot }) => slot)
+      : table.order.slots;
+
+  const textOf = (textId: number) => index.lexicon.text(textId).text;
+  const isIn = (name?: string) => (slot: number) =>
+    textOf(table.cell(slot, COLUMN.section)) === name;
+  const slots = section ? found.filter(isIn(section)) : found;
+  const after = readCursor(cursorSchema, query.cursor);
+  const first = fromSection ? Math.max(0, slots.findIndex(isIn(fromSection))) : 0;
+  const start = after ? startAfter(table, slots, after) : first;
 
   const reply = new ReplyBuilder(context);
-  const start = startOf(table, slots, query);
   const page = toPage(
-    slots.slice(start, start + limit + 1),
+    [...slots.subarray(start, start + limit + 1)],
     limit,
     (slot) => [table.id(slot), start + limit - 1],
-    (slot) => reply.product(indexed, slot),
+    (slot) => reply.product(indexed, slot, matcher),
   );
-  return reply.finish({
-    ...page,
-    sections: table.sections,
-    correctedQuery: text?.correctedQuery ?? null,
-    suggestedQuery: text?.suggestedQuery ?? null,
-  });
+  const sections = table.order.sectionIds.map(textOf);
+  return reply.finish({ ...page, sections, correctedQuery, suggestedQuery });
 }

@@ -1,6 +1,7 @@
 import {
   deliversAt,
   deliveryFeeMinor,
+  type FoundProduct,
   type ListedStore,
   listedMinutes,
   type Product,
@@ -8,8 +9,10 @@ import {
 import type { Context } from '../../context';
 import { selectTuples } from '../../lib/database/bulk';
 import { detailsOf, isAgeRestricted } from '../catalog/replies';
-import { FLAG } from '../search-index/product-table';
+import { FLAG } from '../search-index/flags';
+import { COLUMN } from '../search-index/product-table';
 import type { IndexedStore } from '../search-index/store-index';
+import type { Matcher } from './matcher';
 import type { Candidate } from './search-scope';
 
 type Details = [
@@ -33,7 +36,7 @@ export class ReplyBuilder {
     this.now = context.clock().getTime();
   }
 
-  store(candidate: Candidate, forPickup = false, matches: Product[] = []): ListedStore {
+  store(candidate: Candidate, forPickup = false, matches: FoundProduct[] = []): ListedStore {
     const { store, distanceKm, history } = candidate;
     const { isOpen, opensAt, closesAt } = candidate.timetable.at(this.now);
     const delivers = deliversAt(store, distanceKm);
@@ -54,15 +57,19 @@ export class ReplyBuilder {
     });
   }
 
-  product({ store, table }: Pick<IndexedStore, 'store' | 'table'>, slot: number): Product {
+  product(
+    { store, table }: Pick<IndexedStore, 'store' | 'table'>,
+    slot: number,
+    foundBy?: Matcher,
+  ): FoundProduct {
     const saidRestricted = table.has(slot, FLAG.saidRestricted | FLAG.saidUnrestricted)
       ? table.has(slot, FLAG.saidRestricted)
       : null;
     const product = {
       id: table.id(slot),
       storeId: store.id,
-      name: this.lexicon.name(table.nameId(slot)).text,
-      section: table.section(slot),
+      name: this.lexicon.text(table.cell(slot, COLUMN.name)).text,
+      section: this.lexicon.text(table.cell(slot, COLUMN.section)).text,
       description: null,
       priceMinor: table.priceMinor(slot),
       currency: this.context.settings.region.currency,
@@ -73,6 +80,7 @@ export class ReplyBuilder {
       keywords: [],
       diets: [],
       allergens: null,
+      reason: foundBy?.reason(table, slot),
     };
     if (table.has(slot, FLAG.hasDetails)) this.undetailed.push(product);
     return product;

@@ -9,11 +9,10 @@ import {
 import type { Context } from '../../context';
 import type { IndexedStore, StoreIndex } from '../search-index/store-index';
 import { type KnownStore, knownStoresOf } from './history';
-import type { SpellingScope } from './interpret';
-import type { Matcher } from './matcher';
+import type { SearchArea } from './interpret';
 
 export interface Candidate
-  extends StoreInView, Pick<IndexedStore, 'number' | 'labels' | 'table' | 'timetable'> {
+  extends StoreInView, Pick<IndexedStore, 'number' | 'labels' | 'kinds' | 'table' | 'timetable'> {
   store: IndexedStore['store'];
   history: KnownStore | null;
 }
@@ -59,27 +58,32 @@ export class SearchScope {
     return filterTest(filters, { now: this.now, takeawayRadiusKm: this.takeawayRadiusKm });
   }
 
-  /** The stores that are listed under these filters, and match the text if there is one. */
-  listed(filters: StoreFilters, matcher?: Matcher): Candidate[] {
+  /** The stores that are listed under these filters, of those whose number is `wanted`. */
+  listed(filters: StoreFilters, wanted?: (number: number) => boolean): Candidate[] {
     const pool = needsHistory(filters) ? [...this.known.keys()] : this.within(filters.maxKm);
-    return this.select(pool, matcher, this.testFor(filters));
+    return this.listedAmong(wanted ? pool.filter(wanted) : pool, filters);
   }
 
-  /** Every match that could be listed once one of the filters is added, changed or removed. */
-  reachable({ maxKm = 0 }: StoreFilters, matcher?: Matcher): Candidate[] {
+  listedAmong(numbers: number[], filters: StoreFilters = {}): Candidate[] {
+    return this.select(numbers, this.testFor(filters));
+  }
+
+  /** Every wanted store that could be listed once one of the filters is added, changed or removed. */
+  reachable({ maxKm = 0 }: StoreFilters, wanted: (number: number) => boolean): Candidate[] {
     const around = this.within(Math.max(maxKm, ...FILTER_CHOICES.maxKm, this.usualReachKm));
     const pool = [...around.filter((number) => !this.known.has(number)), ...this.known.keys()];
-    return this.select(pool, matcher, () => true);
+    return this.select(pool.filter(wanted), () => true);
   }
 
   /** Where a word has to find nothing before it is corrected. A filter that hides it is no reason. */
-  spellingScope(filters: StoreFilters, skipped: number): SpellingScope {
+  area(filters: StoreFilters, skipped: number): SearchArea {
     const tests = [this.testFor({}), this.testFor(filters)];
-    const isInScope = (number: number) => {
+    const isInArea = (number: number) => {
       const candidate = this.candidateOf(number);
       return candidate !== undefined && tests.some((passes) => passes(candidate));
     };
-    return { index: this.index, skipped, finds: (matcher) => matcher.findsAny(isInScope) };
+    const finds: SearchArea['finds'] = (matcher, isEnough) => matcher.findsAny(isInArea, isEnough);
+    return { index: this.index, skipped, finds };
   }
 
   private get usualReachKm() {
@@ -94,11 +98,12 @@ export class SearchScope {
   private candidateOf(number: number): Candidate | undefined {
     const indexed = this.index.stores[number];
     if (!indexed || indexed.table.size === 0) return undefined;
-    const { store, labels, table, timetable } = indexed;
+    const { store, labels, kinds, table, timetable } = indexed;
     return {
       number,
       store,
       labels,
+      kinds,
       table,
       timetable,
       distanceKm: this.index.kmTo(this.point, number),
@@ -107,15 +112,10 @@ export class SearchScope {
     };
   }
 
-  private select(
-    pool: number[],
-    matcher: Matcher | undefined,
-    passes: (each: Candidate) => boolean,
-  ) {
+  private select(numbers: number[], passes: (each: Candidate) => boolean) {
     const selected: Candidate[] = [];
-    const matching = matcher ? pool.filter((number) => matcher.score(number) > 0) : pool;
     // In the order of their numbers, stores lie close together in memory.
-    for (const number of new Int32Array(matching).sort()) {
+    for (const number of new Int32Array(numbers).sort()) {
       const candidate = this.candidateOf(number);
       if (candidate && passes(candidate)) selected.push(candidate);
     }

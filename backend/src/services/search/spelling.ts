@@ -1,34 +1,18 @@
-import { isNumber, type Term, type Word } from '@home-delivery/core';
+import type { Term } from '@home-delivery/core';
 import { type KnownWord, letterBits, type Lexicon } from '../search-index/lexicon';
+import type { StoreIndex } from '../search-index/store-index';
+import { typosBetween } from '../vocabulary/edit-distance';
+import type { Vocabulary } from '../vocabulary/vocabulary';
 
 interface Correction {
-  word: Word;
+  text: string;
   typos: number;
-  /** Orders corrections with the same number of typos. Lower is likelier. */
+  /** How unlikely it is, apart from its typos. */
   doubt: number;
 }
 
 const typosAllowed = ({ length }: string) => (length >= 6 ? 2 : length >= 4 ? 1 : 0);
 const SHORTEST_UNFINISHED = 5;
-
-/** Insertions, deletions, changes and swaps of neighbours. Gives up at `limit + 1`. */
-function typosBetween(a: string, b: string, limit: number, i = 0, j = 0): number {
-  for (; i < a.length && a.charCodeAt(i) === b.charCodeAt(j); i += 1) j += 1;
-  const gap = Math.abs(a.length - i - (b.length - j));
-  if (i === a.length || j === b.length) return Math.min(gap, limit + 1);
-  if (limit === 0 || gap > limit) return limit + 1;
-
-  const isSwap = a[i] === b[j + 1] && a[i + 1] === b[j];
-  return (
-    1 +
-    Math.min(
-      typosBetween(a, b, limit - 1, i + 1, j + 1),
-      typosBetween(a, b, limit - 1, i + 1, j),
-      typosBetween(a, b, limit - 1, i, j + 1),
-      isSwap ? typosBetween(a, b, limit - 1, i + 2, j + 2) : limit,
-    )
-  );
-}
 
 /** Whether at most `limit` bits are set, for a limit up to 2. */
 function hasFewBits(bits: number, limit: number) {
@@ -77,39 +61,72 @@ function wordsBegunNear(lexicon: Lexicon, typed: string): Near[] {
     .map((word) => [word, 1]);
 }
 
-/** Roughly how a word sounds: people mostly misspell vowels, doubled letters and c, k and s. */
+/** Roughly how a word sounds: people mostly misspell vowels, doubled letters, c, k and s, and m and n. */
 const soundOf = (text: string) =>
   text
     .replace(/ph/g, 'f')
+    .replace(/ae/g, 'e')
+    .replace(/gn/g, 'n')
+    .replace(/(?<=...)e$/, '')
     .replace(/c(?=[eiy])|z/g, 's')
     .replace(/[cq]/g, 'k')
+    .replace(/m/g, 'n')
     .replace(/(.)\1/g, '$1')
     .replace(/[aeiouy]+/g, 'a');
 
-function doubtOf(typed: string, word: KnownWord) {
-  const soundsAlike = soundOf(typed) === soundOf(word.text);
-  const hasSameLetters = letterBits(typed) === letterBits(word.text);
+const soundsAlike = (a: string, b: string) => soundOf(a) === soundOf(b);
+
+/** Two typos can make a short word into almost anything, so they must leave it much the same. */
+function isPlausible(typed: string, [{ text }, typos]: Near) {
+  if (typos < 2 || typed.length > 8 || soundsAlike(typed, text)) return true;
+  const keepsLetters = (letterBits(typed) & ~letterBits(text)) === 0;
+  return text[0] === typed[0] && (typed.length === 8 || keepsLetters);
+}
+
+const NEGATION = /^(un|non|de|dis|anti|in|on|hypo|hyper)/;
+
+/** "salted" and "unsalted", or "hypotonic" and "hypertonic": alike but for a prefix that negates. */
+function areOpposites(vocabulary: Vocabulary, typed: string, word: string) {
+  const [typedPrefix = '', prefix = ''] = [typed, word].map((each) => NEGATION.exec(each)?.[0]);
+  const rest = word.slice(prefix.length);
   return (
-    (soundsAlike || hasSameLetters ? 0 : 2) +
-    (word.text[0] === typed[0] ? 0 : 2) +
-    (word.text.length < typed.length ? 0.5 : 0) -
-    Math.log10(word.nameIds.length)
+    typedPrefix !== prefix &&
+    (prefix.startsWith('hyp') || vocabulary.knows(rest)) &&
+    typosBetween(typed.slice(typedPrefix.length), rest, 1) < typosBetween(typed, word, 2)
   );
 }
 
-export const byLikelihood = (a: Omit<Correction, 'word'>, b: Omit<Correction, 'word'>) =>
-  a.typos - b.typos || a.doubt - b.doubt;
+function doubtOf(vocabulary: Vocabulary, typed: string, { text, textIds }: KnownWord) {
+  const isAlike = soundsAlike(typed, text) || letterBits(typed) === letterBits(text);
+  return (
+    (isAlike ? 0 : 2) +
+    (text[0] === typed[0] ? 0 : 2) +
+    (text.length < typed.length ? 1 : 0) +
+    // Catalogues have typos of their own.
+    (vocabulary.words.has(text) ? 0 : vocabulary.knows(text) ? 0.5 : 3) -
+    Math.log10(textIds.length + 1)
+  );
+}
 
-/** The catalogue's words that the term may have been meant as, the nearest first. */
-export function correctionsOf(lexicon: Lexicon, term: Term, isUnfinished: boolean): Correction[] {
-  if (isNumber(term.text)) return [];
-  let near = wordsNear(lexicon, term.text);
-  if (near.length === 0 && term.stem !== term.text) near = wordsNear(lexicon, term.stem);
+/** A typo more weighs as much as a word that is a few hundred times rarer. */
+const DOUBT_PER_TYPO = 2.5;
+
+export const byLikelihood = (a: Omit<Correction, 'text'>, b: Omit<Correction, 'text'>) =>
+  (a.typos - b.typos) * DOUBT_PER_TYPO + a.doubt - b.doubt;
+
+/** The words of the catalogue and the vocabulary that the term may have been meant as, nearest first. */
+export function correctionsOf(index: StoreIndex, term: Term, isUnfinished: boolean): Correction[] {
+  const { lexicon, vocabulary } = index;
+  const nearTo = (text: string) =>
+    wordsNear(lexicon, text).filter((each) => isPlausible(text, each));
+  let near = nearTo(term.text);
+  if (near.length === 0 && term.stem !== term.text) near = nearTo(term.stem);
   if (near.length === 0 && isUnfinished) near = wordsBegunNear(lexicon, term.text);
 
   const stems = new Set([term.stem]);
   return near
-    .map(([word, typos]) => ({ word, typos, doubt: doubtOf(term.text, word) }))
+    .filter(([word]) => !areOpposites(vocabulary, term.text, word.text))
+    .map(([word, typos]) => ({ ...word, typos, doubt: doubtOf(vocabulary, term.text, word) }))
     .sort(byLikelihood)
-    .filter(({ word }) => !stems.has(word.stem) && stems.add(word.stem));
+    .filter(({ stem }) => !stems.has(stem) && stems.add(stem));
 }

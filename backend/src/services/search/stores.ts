@@ -1,109 +1,124 @@
 import {
   activeFilters,
+  applyQueryFilters,
   choiceKey,
   type Coverage,
+  type Diet,
   FILTER_CHOICES,
   FILTER_NAMES,
+  GRADE,
+  isForPickup,
+  type Match,
   type PageQuery,
   type Point,
+  rankStore,
+  type ShoppingMode,
   type Sort,
   type StoreFilters,
-  termsOf,
 } from '@home-delivery/core';
 import { z } from 'zod';
 import type { Context } from '../../context';
 import { readCursor, toPage } from '../../lib/cursor';
 import { HOUR } from '../../lib/time';
-import { FLAG } from '../search-index/product-table';
-import { ReplyBuilder } from './reply-builder';
+import { dietFlags, FLAG } from '../search-index/flags';
 import { interpret } from './interpret';
-import { type Matcher, readingOf } from './matcher';
 import { firstRanked, positionOf, rankSchema } from './ranked-page';
-import { type Hit, promoteRunnersUp, toHit } from './ranking';
+import { ReplyBuilder } from './reply-builder';
 import { type Candidate, SearchScope, searchScopeOf } from './search-scope';
 
-type Search = Point & StoreFilters & { q?: string };
+type Search = Point & StoreFilters & { q?: string; sort?: Sort; mode?: ShoppingMode };
 
 const MAX_MATCHES = 3;
 
-function interpretNearby(scope: SearchScope, search: Search) {
-  const terms = termsOf(search.q ?? '');
-  return terms.length > 0
-    ? interpret(scope.spellingScope(search, FLAG.outOfStock), terms)
-    : undefined;
+/** A search with its text read, and with the filters that the text asks for. */
+function understand(scope: SearchScope, asked: Search) {
+  const { filters, ...text } = interpret(scope.area(asked, FLAG.outOfStock), asked.q ?? '');
+  const typedDiets = filters.flatMap(({ filter, value }) =>
+    filter === 'diet' ? [value as Diet] : [],
+  );
+  return {
+    ...text,
+    ...applyQueryFilters(asked, filters),
+    /** The flags that a product needs under these filters. A query can name several diets. */
+    requiredBy: ({ diet }: StoreFilters) => (diet ? dietFlags([diet, ...typedDiets]) : 0),
+  };
 }
+type Understood = ReturnType<typeof understand>;
 
 /** Returns a count of what the search would find with some of its filters changed. */
-function counterFor(scope: SearchScope, search: Search, matcher: Matcher | undefined) {
-  const found = scope.reachable(search, matcher);
+function counterFor(scope: SearchScope, { search, matcher, requiredBy }: Understood) {
+  const found = scope.reachable(search, (number) => matcher.grade(number) > GRADE.none);
   return (change: StoreFilters) => {
-    const passes = scope.testFor({ ...search, ...change });
+    const filters = { ...search, ...change };
+    const [passes, required] = [scope.testFor(filters), requiredBy(filters)];
     let count = 0;
-    for (const candidate of found) if (passes(candidate)) count += 1;
+    for (const each of found) {
+      if (passes(each) && (required === 0 || matcher.grade(each.number, required))) count += 1;
+    }
     return count;
   };
 }
 
-function filterToLoosen(scope: SearchScope, search: Search, matcher: Matcher | undefined) {
-  const active = activeFilters(search);
+function filterToLoosen(scope: SearchScope, understood: Understood) {
+  const active = activeFilters(understood.search);
   if (active.length === 0) return null;
-  const countWith = counterFor(scope, search, matcher);
+  const countWith = counterFor(scope, understood);
   const [best] = active
     .map((filter) => ({ filter, total: countWith({ [filter]: undefined }) }))
     .sort((a, b) => b.total - a.total);
   return best?.total ? best : null;
 }
 
-/** The best products, but each correction's best comes before a second of any. */
-function slotsToShow(matcher: Matcher, candidate: Candidate) {
-  const found = matcher.products(candidate);
-  const leads = found.filter(
-    ({ score }, at) => readingOf(score) !== readingOf(found[at - 1]?.score ?? 0),
-  );
-  const shown = new Set([...leads, ...found.slice(0, MAX_MATCHES)].map(({ slot }) => slot));
-  return [...shown].slice(0, MAX_MATCHES);
-}
-
 /** Later pages rank as of the first page's moment, so a store that closes doesn't come twice. */
 const cursorSchema = z.tuple([rankSchema, z.number()]);
 
-export async function listStores(
-  context: Context,
-  userId: string,
-  search: Search & PageQuery & { sort: Sort },
-) {
+export async function listStores(context: Context, userId: string, asked: Search & PageQuery) {
   const now = context.clock().getTime();
-  const [after, began = now] = readCursor(cursorSchema, search.cursor) ?? [];
+  const [after, began = now] = readCursor(cursorSchema, asked.cursor) ?? [];
   const rankedAt = Math.abs(now - began) < HOUR ? began : now;
-  const scope = await searchScopeOf(context, userId, search, rankedAt);
+  const scope = await searchScopeOf(context, userId, asked, rankedAt);
 
-  const text = interpretNearby(scope, search);
-  const forPickup = search.takeaway === true;
-  const hits = scope
-    .listed(search, text?.matcher)
-    .map((each) => toHit(each, text?.matcher.score(each.number) ?? 0, search.sort, forPickup));
-  if (text?.correctedQuery && search.sort === 'best') promoteRunnersUp(hits);
+  const understood = understand(scope, asked);
+  const { search, matcher, correctedQuery, suggestedQuery, queryFilters } = understood;
+  const { sort = 'best' } = search;
+  const mode = search.takeaway ? 'takeaway' : search.mode;
+  const options = { required: understood.requiredBy(search), byPrice: sort === 'price' };
+  const showsProducts = matcher.hasText || options.required !== 0;
+
+  function matchOf(candidate: Candidate): Match {
+    const grade = matcher.grade(candidate.number, options.required);
+    if (!options.byPrice || grade === GRADE.none) return { grade };
+    if (showsProducts) return matcher.best(candidate, options) ?? { grade };
+    return { grade, priceMinor: candidate.table.summary.meanPriceMinor };
+  }
+  const hits = [];
+  for (const candidate of scope.listed(search, (number) => matcher.mayMatch(number))) {
+    const match = matchOf(candidate);
+    if (match.grade === GRADE.none) continue;
+    const { first, second, id } = rankStore(candidate, match, sort, mode);
+    hits.push({ first, second, id, candidate });
+  }
 
   const reply = new ReplyBuilder(context);
-  const toListed = ({ candidate }: Hit) => {
-    const slots = text ? slotsToShow(text.matcher, candidate) : [];
-    const matches = slots.map((slot) => reply.product(candidate, slot));
-    return reply.store(candidate, forPickup, matches);
+  const toListed = ({ candidate }: { candidate: Candidate }) => {
+    const found = showsProducts ? matcher.products(candidate, options).slice(0, MAX_MATCHES) : [];
+    const matches = found.map(({ slot }) => reply.product(candidate, slot, matcher));
+    return reply.store(candidate, isForPickup(candidate.store, mode), matches);
   };
-  const ranked = firstRanked(hits, search.limit + 1, after);
+  const ranked = firstRanked(hits, asked.limit + 1, after);
   return reply.finish({
-    ...toPage(ranked, search.limit, (hit) => [positionOf(hit), rankedAt], toListed),
+    ...toPage(ranked, asked.limit, (hit) => [positionOf(hit), rankedAt], toListed),
     total: hits.length,
-    correctedQuery: text?.correctedQuery ?? null,
-    suggestedQuery: text?.suggestedQuery ?? null,
-    loosen: hits.length === 0 ? filterToLoosen(scope, search, text?.matcher) : null,
+    correctedQuery,
+    suggestedQuery,
+    queryFilters,
+    loosen: hits.length === 0 ? filterToLoosen(scope, understood) : null,
   });
 }
 
-export async function countStores(context: Context, userId: string, search: Search) {
-  const scope = await searchScopeOf(context, userId, search);
-  const text = interpretNearby(scope, search);
-  const countWith = counterFor(scope, search, text?.matcher);
+export async function countStores(context: Context, userId: string, asked: Search) {
+  const scope = await searchScopeOf(context, userId, asked);
+  const countWith = counterFor(scope, understand(scope, asked));
   const choices = FILTER_NAMES.flatMap((name) =>
     FILTER_CHOICES[name].map(
       (value) => [choiceKey(name, value), countWith({ [name]: value })] as const,

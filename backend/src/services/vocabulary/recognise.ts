@@ -84,7 +84,7 @@ function readClause(words: string[], mentions: Mention[]) {
 }
 
 /** "Cheddar cheese" is cheddar. */
-const narrowest = (kind: Kind, others: Kind[]) =>
+export const narrowest = (kind: Kind, others: Kind[]) =>
   others.reduce((best, other) => (isA(other, best) ? other : best), kind);
 
 /** `mentioned` is every kind that the text names, also as a flavour or an extra. */
@@ -118,7 +118,7 @@ export function readSection(vocabulary: Vocabulary, text: string): SectionReadin
   const things = mentioned.filter((kind) => kind.type === 'thing');
   const [first] = things;
   const whole = vocabulary.named(text);
-  if (whole?.type === 'thing') return { things, kind: whole, isList: false };
+  if (whole?.type === 'thing') return { things, kind: whole, isList: JOINED.test(text) };
 
   const narrow = first && narrowest(first, things);
   const isOneThing = narrow && things.every((kind) => isA(narrow, kind));

@@ -41,10 +41,11 @@ export class Vocabulary {
   readonly kinds = [...builtInKinds()];
   readonly language: RegionLanguage;
   /** The names in English and the region's languages, as written, for suggestions. */
-  readonly names: string[] = [];
+  readonly names: { name: string; folded: string; kind: Kind }[] = [];
   /** The words of those names. */
   readonly words = new Set<string>();
   private readonly categoryKinds = this.kinds.filter((kind) => kind.category);
+  private readonly members = new Map<Kind, Kind[]>();
   private readonly byName = new Map<string, Kind>();
   private readonly byEnglishStem = new Map<string, Kind>();
   private readonly byRegionStem = new Map<string, Kind>();
@@ -89,7 +90,9 @@ export class Vocabulary {
 
   /** The kind itself, its kinds, and for a need whatever answers it. */
   membersOf(kind: Kind) {
-    return this.kinds.filter((each) => isA(each, kind));
+    let members = this.members.get(kind);
+    if (!members) this.members.set(kind, (members = this.kinds.filter((each) => isA(each, kind))));
+    return members;
   }
 
   /** What every store of a category is and sells. */
@@ -181,7 +184,7 @@ export class Vocabulary {
       setIfNew(this.byEnglishStem, keyOf([...words.slice(0, -1), toWord(last).stem]), kind);
     if (this.language.joinsWords && kind.type === 'thing' && key.length >= (isRegional ? 3 : 4))
       setIfNew(this.byEnding, key, kind);
-    this.names.push(name);
+    this.names.push({ name, folded: words.join(' '), kind });
     for (const word of words) this.words.add(word);
   }
 
@@ -189,9 +192,9 @@ export class Vocabulary {
   private addForeignName(name: string, kind: Kind) {
     const key = keyOf(wordsOf(name));
     const looksEnglish = kind.names.en?.some((en) => typosBetween(key, en, 1) <= 1);
-    if (key.length < 3 || looksEnglish || isCommonEnglish(key)) return;
+    if (key.length < 4 || looksEnglish || isCommonEnglish(key)) return;
     setIfNew(this.byName, key, kind);
-    if (kind.type === 'thing' && key.length >= 4) setIfNew(this.byEnding, key, kind);
+    if (kind.type === 'thing') setIfNew(this.byEnding, key, kind);
   }
 
   /** What it means becomes a kind of its own if it isn't one, such as a maker's product. */

@@ -103,6 +103,7 @@ export async function setScene(server: TestServer) {
 
     listStores: nearby,
     countStores: nearby,
+    listSuggestions: { for: 'customers', query: { ...CENTRE, q: 'mi' } },
     getCoverage: { for: 'customers', query: CENTRE },
     listOrderAgain: { for: 'customers', query: CENTRE },
     listBuyAgain: { for: 'customers', query: CENTRE },

@@ -1,4 +1,5 @@
 import {
+  type Diet,
   type FilterName,
   OFTEN_ORDER_COUNT,
   type Sort,
@@ -12,6 +13,16 @@ export const SORT_LABELS: Record<Sort, string> = {
   distance: 'Nearest',
   rating: 'Top rated',
   eta: 'Fastest',
+  price: 'Cheapest',
+};
+
+export const DIET_LABELS: Record<Diet, string> = {
+  vegan: 'Vegan',
+  vegetarian: 'Vegetarian',
+  gluten_free: 'Gluten-free',
+  lactose_free: 'Lactose-free',
+  halal: 'Halal',
+  kosher: 'Kosher',
 };
 
 /** "3 km", "2 mi": round where a measured distance would say "2.0 mi". */
@@ -35,6 +46,7 @@ export function filterLabel(name: FilterName, filters: StoreFilters, format: For
     minMyRating: `I rated ${minMyRating}+`,
     pickedUpBefore: 'Picked up before',
     newToMe: 'New to me',
+    diet: DIET_LABELS[filters.diet ?? 'vegan'],
   };
   return labels[name];
 }

@@ -1,5 +1,6 @@
 import {
   activeFilters,
+  applyQueryFilters,
   byRank,
   deliversAt,
   deliveryFeeMinor,
@@ -14,8 +15,10 @@ import {
   type Point,
   type Product,
   rankStore,
+  readQuery,
   type Region,
   type StoreFilters,
+  suitsDiet,
   type Term,
   termsOf,
 } from '@home-delivery/core';
@@ -77,16 +80,22 @@ function graded(store: ListedStore, products: Product[], terms: Term[]) {
   };
 }
 
-/** The server's rules for matching, filtering and ranking, over what is saved. Typos are not corrected. */
+/** The server's filters and ranking, over what is saved. Words match only by their spelling. */
 export function searchStoresOffline(
   { stores, productsOf }: SavedCatalog,
   point: Point,
-  { q = '', filters, sort = 'best' }: Criteria,
+  criteria: Criteria,
   region: Region,
 ) {
   if (stores.length === 0) return null;
-  const terms = termsOf(q);
+  const query = readQuery(criteria.q ?? '');
+  const asked = { ...criteria.filters, sort: criteria.sort };
+  const { search: filters, queryFilters } = applyQueryFilters(asked, query.filters);
+  const { sort = 'best', diet } = filters;
+  const terms = termsOf(query.text);
   const isPickup = filters.takeaway === true;
+  const suitableAt = ({ id }: ListedStore) =>
+    (productsOf.get(id) ?? []).filter((product) => !diet || suitsDiet(product, diet));
   const passes = filterTest(withoutServer(filters), { ...region, now: now() });
   const isListed = (store: ListedStore) => {
     const history = store.history && {
@@ -101,18 +110,20 @@ export function searchStoresOffline(
   const items: ListedStore[] = stores
     .map((store) => seenFrom(point, store, isPickup, region))
     .filter(isListed)
-    .map((store) => graded(store, productsOf.get(store.id) ?? [], terms))
+    .filter((store) => !diet || suitableAt(store).length > 0)
+    .map((store) => graded(store, suitableAt(store), terms))
     .filter(({ grade }) => grade > 0)
-    .map(({ store, grade }) => ({
-      store,
-      ...rankStore({ ...store, store }, grade, sort, isPickup),
-    }))
+    .map(({ store, grade }) => {
+      const match = { grade, priceMinor: store.matches[0]?.priceMinor };
+      const mode = isPickup ? 'takeaway' : undefined;
+      return { store, ...rankStore({ ...store, store }, match, sort, mode) };
+    })
     .sort(byRank)
     .map(({ store }) => store);
-  return { ...AS_TYPED, items, total: items.length, loosen: null };
+  return { ...AS_TYPED, items, total: items.length, queryFilters, loosen: null };
 }
 
 export function searchProductsOffline(products: Product[], q: string) {
-  const items = matching(products, termsOf(q)).map(({ product }) => product);
+  const items = matching(products, termsOf(readQuery(q).text)).map(({ product }) => product);
   return { ...AS_TYPED, items, sections: [] };
 }

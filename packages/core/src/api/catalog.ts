@@ -98,6 +98,14 @@ export const productSchema = z.object({
 });
 export type Product = z.output<typeof productSchema>;
 
+export const foundProductSchema = productSchema.extend({
+  /** Why a search found it, when its name doesn't say. `text` is the kind, need, section or words. */
+  reason: z
+    .object({ by: z.enum(['kind', 'need', 'section', 'keyword', 'description']), text: z.string() })
+    .optional(),
+});
+export type FoundProduct = z.output<typeof foundProductSchema>;
+
 const imageUrl = text(2000).regex(/^(https?:\/\/|\/(?!\/))\S+$/, 'Use a web address or a path');
 
 export const storeInputSchema = z.object({
@@ -160,10 +168,11 @@ export const catalogRoutes = {
     params: idParams,
     query: pageQuery.extend({
       q: text(MAX_QUERY_LENGTH).optional(),
+      diet: dietSchema.optional(),
       section: text(100).optional(),
       fromSection: text(100).optional().describe('Start at this section, and go on past it'),
     }),
-    reply: pageOf(productSchema).extend({
+    reply: pageOf(foundProductSchema).extend({
       sections: z.array(z.string()),
       correctedQuery: z.string().nullable(),
       suggestedQuery: z.string().nullable(),

@@ -1,5 +1,12 @@
 import { z } from 'zod';
-import { categorySchema, MAX_QUERY_LENGTH, productSchema, storeSchema } from './catalog';
+import {
+  categorySchema,
+  dietSchema,
+  foundProductSchema,
+  MAX_QUERY_LENGTH,
+  productSchema,
+  storeSchema,
+} from './catalog';
 import {
   instant,
   pageOf,
@@ -16,7 +23,7 @@ import { route } from './route';
 export const MAX_LIST_ITEMS = 30;
 export const MAX_RECENT_SEARCHES = 20;
 
-export const SORTS = ['best', 'distance', 'rating', 'eta'] as const;
+export const SORTS = ['best', 'distance', 'rating', 'eta', 'price'] as const;
 export type Sort = (typeof SORTS)[number];
 
 export const storeFiltersSchema = z
@@ -33,10 +40,22 @@ export const storeFiltersSchema = z
     minMyRating: queryNumber(z.number().min(1).max(5)),
     pickedUpBefore: queryFlag,
     newToMe: queryFlag,
+    diet: dietSchema,
   })
   .partial();
 export type StoreFilters = z.output<typeof storeFiltersSchema>;
 export type FilterName = keyof StoreFilters;
+
+/** A filter or sort that was read from the words of `q`, and applied. */
+export const queryFilterSchema = z.object({
+  filter: z.enum([...storeFiltersSchema.keyof().options, 'sort']),
+  value: z.union([z.string(), z.boolean()]),
+  /** As they were typed. */
+  words: z.string(),
+  /** The query that removes it. */
+  queryWithout: z.string(),
+});
+export type QueryFilter = z.output<typeof queryFilterSchema>;
 
 const searchQuery = pointQuery
   .extend(storeFiltersSchema.shape)
@@ -44,12 +63,12 @@ const searchQuery = pointQuery
 
 export const listedStoreSchema = storeSchema.extend({
   distanceKm: z.number(),
-  /** By Standard delivery, or for pickup with `takeaway=true` or out of range. Null when closed. */
+  /** By Standard delivery, or for pickup with `takeaway=true`, in takeaway mode or out of range. Null when closed. */
   etaMinutes: z.int().nullable(),
   delivers: z.boolean(),
   /** The Standard fee. Null when the store does not deliver there. */
   deliveryFeeMinor: z.int().nullable(),
-  matches: z.array(productSchema),
+  matches: z.array(foundProductSchema),
   history: z.object({ orderCount: z.int(), lastOrderedAt: instant }).nullable(),
 });
 export type ListedStore = z.output<typeof listedStoreSchema>;
@@ -102,11 +121,18 @@ export const searchRoutes = {
     path: '/stores',
     access: 'customer',
     summary: 'Stores near a point, by text and filters',
-    query: searchQuery.extend(pageQuery.shape).extend({ sort: z.enum(SORTS).default('best') }),
+    query: searchQuery.extend(pageQuery.shape).extend({
+      sort: z.enum(SORTS).default('best'),
+      mode: z
+        .enum(SHOPPING_MODES)
+        .optional()
+        .describe('Whose times to give and sort by. It hides no store'),
+    }),
     reply: pageOf(listedStoreSchema).extend({
       total: z.int(),
       correctedQuery: z.string().nullable(),
       suggestedQuery: z.string().nullable(),
+      queryFilters: z.array(queryFilterSchema),
       /** When nothing matches: the one filter whose removal brings the most stores back. */
       loosen: z.object({ filter: storeFiltersSchema.keyof(), total: z.int() }).nullable(),
     }),
@@ -122,6 +148,14 @@ export const searchRoutes = {
       /** Keyed by choice, such as `category=food`, `minRating=4.5` or `newToMe=true`. */
       choices: z.record(z.string(), z.int()),
     }),
+  }),
+  listSuggestions: route({
+    method: 'GET',
+    path: '/search/suggestions',
+    access: 'customer',
+    summary: "Completions of a query that find something there, the customer's own searches first",
+    query: pointQuery.extend({ q: text(MAX_QUERY_LENGTH).optional() }).extend(pageQuery.shape),
+    reply: pageOf(z.object({ text: z.string(), source: z.enum(['history', 'store', 'goods']) })),
   }),
   getCoverage: route({
     method: 'GET',

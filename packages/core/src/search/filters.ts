@@ -1,4 +1,4 @@
-import { CATEGORIES, type Store } from '../api/catalog';
+import { CATEGORIES, DIETS, type Store } from '../api/catalog';
 import type { FilterName, StoreFilters } from '../api/search';
 import { deliversAt } from '../rules/fulfilment';
 import { DAY } from '../rules/time';
@@ -30,7 +30,10 @@ export const needsHistory = (filters: StoreFilters) =>
   filters.pickedUpBefore === true ||
   (filters.orderedWithinDays ?? filters.minOrders ?? filters.minMyRating) !== undefined;
 
-/** Returns the test of whether a store is listed: it is in range, and passes every filter. */
+/**
+ * Returns the test of whether a store is listed: it is in range, and passes every filter but `diet`,
+ * which is a test of its products.
+ */
 export function filterTest(
   filters: StoreFilters,
   { now, takeawayRadiusKm }: { now: number; takeawayRadiusKm: number },
@@ -81,6 +84,7 @@ export const FILTER_CHOICES = {
   minMyRating: [4],
   pickedUpBefore: [true],
   newToMe: [true],
+  diet: DIETS,
 } as const satisfies { [Name in FilterName]-?: readonly StoreFilters[Name][] };
 
 export const FILTER_NAMES = Object.keys(FILTER_CHOICES) as FilterName[];

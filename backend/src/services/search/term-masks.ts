@@ -1,0 +1,176 @@
+import { isNumber, type Term, toWord, type Word } from '@home-delivery/core';
+import type { KnownWord, Lexicon } from '../search-index/lexicon';
+import type { StoreIndex } from '../search-index/store-index';
+import type { Kind } from '../vocabulary/kinds';
+import { isEnglishWord } from '../vocabulary/language';
+import { MAX_TERMS, type Query } from './query';
+
+/*
+ * A text's mask has a term's bit if it matches the term in any way, and the same bit `MAX_TERMS`
+ * higher if it has the whole word. A kind's mask has the bits of the terms that it answers.
+ */
+
+export const TERM_BITS = (1 << MAX_TERMS) - 1;
+export const wholeIn = (mask: number) => mask >> MAX_TERMS;
+const asWhole = (bits: number) => bits | (bits << MAX_TERMS);
+
+/** What else a kind's mask says about it. */
+export const KIND = {
+  /** It is what the query asks for. */
+  asked: 1 << MAX_TERMS,
+  /** It is one step broader: milk, for "whole milk". */
+  broader: 2 << MAX_TERMS,
+  /** It has the word but is something else: ginger beer, for "beer". */
+  falseFriend: 4 << MAX_TERMS,
+} as const;
+
+const SHORTEST_ENDING = 4;
+const SHORTEST_JOINED = 5;
+const LONGEST_JOINED = 40;
+/** Starts of a word that are too short to be a compound's first part, or that negate the rest. */
+const NO_MODIFIER = /^(.{0,2}|non|niet|nicht|epa)$/;
+
+/** Whether some words in a row spell the term: "greenbasket" in "The Green Basket". */
+function spellsOut(words: Word[], term: Term) {
+  return words.some((first, start) => {
+    let before = first.text;
+    for (let at = start + 1; at < words.length && term.text.startsWith(before); at += 1) {
+      const { text = '', stem = '' } = words[at] ?? {};
+      if (before + stem === term.stem || before + text === term.text) return true;
+      before += text;
+    }
+    return false;
+  });
+}
+
+/** Which of a query's terms each text and each kind matches. */
+export class TermMasks {
+  /** By text id. */
+  readonly texts: Int32Array;
+  /** By kind id. */
+  readonly kinds: Int32Array;
+  /** The catalogue's words that match a term. */
+  readonly words = new Set<Word>();
+  private readonly textIds: number[] = [];
+  private readonly kindIds: number[] = [];
+  private readonly lexicon: Lexicon;
+
+  constructor(
+    private readonly index: StoreIndex,
+    private readonly query: Query,
+  ) {
+    this.lexicon = index.lexicon;
+    const isEmpty = query.terms.length === 0;
+    this.texts = new Int32Array(isEmpty ? 0 : index.lexicon.size);
+    this.kinds = new Int32Array(isEmpty ? 0 : index.vocabulary.kinds.length + 1);
+    query.terms.forEach((term, at) => this.markTerm(term, at));
+    for (const { kind, bits } of query.named) this.markNamedKind(kind, bits);
+    if (query.head) this.markHead(query.head);
+  }
+
+  /** By store number: the bits of the terms that it may match, somewhere among all that it has. */
+  ofStores() {
+    const bits = new Uint16Array(this.index.stores.length);
+    const spread = (ids: number[], masks: Int32Array, postingsById: number[][]) => {
+      for (const id of ids) {
+        const [mask, postings = []] = [(masks[id] ?? 0) & TERM_BITS, postingsById[id]];
+        for (let at = 0; at < postings.length; at += 1) {
+          const number = postings[at] ?? 0;
+          bits[number] = (bits[number] ?? 0) | mask;
+        }
+      }
+    };
+    spread(this.textIds, this.texts, this.lexicon.storesByText);
+    spread(this.kindIds, this.kinds, this.index.storesByKind);
+    return bits;
+  }
+
+  private markTerm(term: Term, at: number) {
+    const { lexicon, query } = this;
+    const bit = 1 << at;
+    for (const word of lexicon.formsOf(term)) this.markWord(word, asWhole(bit));
+    if (term.isPrefix) for (const word of lexicon.wordsBegunBy(term.text)) this.markWord(word, bit);
+    if (isNumber(term.text)) return;
+
+    const next = query.terms[at + 1];
+    const joined = next ? lexicon.formsOf(toWord(term.text + next.text)) : [];
+    for (const word of joined) this.markWord(word, asWhole(3 << at));
+    if (query.named.some(({ bits }) => bits & bit)) return;
+    if (term.text.length >= SHORTEST_JOINED && term.text.length <= LONGEST_JOINED)
+      this.markSpeltOut(term, bit);
+    if (this.index.vocabulary.language.joinsWords) this.markCompounds(term, bit);
+  }
+
+  /** Marks the texts that have the term as several words, by the words that it could end in. */
+  private markSpeltOut(term: Term, bit: number) {
+    const { lexicon } = this;
+    const { text } = term;
+    const cuts = [...text].flatMap((_, at) => (at >= 2 && at <= text.length - 2 ? at : []));
+    if (!cuts.some((cut) => lexicon.exactly(text.slice(0, cut)))) return;
+    for (const last of cuts.flatMap((cut) => lexicon.formsOf(toWord(text.slice(cut))))) {
+      const ids = last.textIds.filter((id) => spellsOut(lexicon.text(id).words, term));
+      this.markTexts(ids, asWhole(bit));
+    }
+  }
+
+  private markCompounds({ text }: Term, bit: number) {
+    if (text.length < SHORTEST_ENDING) return;
+    for (const word of this.lexicon.wordsEndedBy(text)) {
+      const modifier = word.text.slice(0, -text.length);
+      if (!NO_MODIFIER.test(modifier) && !isEnglishWord(word.text))
+        this.markWord(word, asWhole(bit));
+    }
+  }
+
+  private markNamedKind(kind: Kind, bits: number) {
+    const members = this.index.vocabulary.membersOf(kind);
+    this.markKinds(members, bits);
+    // "fruit yogurt" finds strawberry yogurt, but "fruit" alone doesn't.
+    const isFlavour = kind !== this.query.head && kind.type === 'thing';
+    for (const each of isFlavour ? members : [kind])
+      this.markTexts(this.lexicon.textsNaming(each), bits);
+  }
+
+  private markHead(head: Kind) {
+    const { vocabulary } = this.index;
+    const members = vocabulary.membersOf(head);
+    this.markKinds(members, KIND.asked);
+    if (head.parent && !head.parent.isBroad) this.markKinds([head.parent], KIND.broader);
+
+    const headBits = this.query.named.find(({ kind }) => kind === head)?.bits ?? 0;
+    if (headBits === this.query.allBits) {
+      const falseFriends = vocabulary.kinds.filter(
+        ({ not }) => not.length > 0 && not.includes(head),
+      );
+      this.markKinds(falseFriends, KIND.falseFriend);
+    }
+    // A pizzeria is known by its pizzas. A whole category, such as restaurants, needs no such help.
+    const sold =
+      head.type === 'store' && !head.category ? members.flatMap(({ sells }) => sells) : [];
+    for (const kind of sold) this.markKinds(vocabulary.membersOf(kind), headBits | KIND.asked);
+  }
+
+  /** Descriptions are long, so only a whole word counts there. */
+  private markWord(word: KnownWord, mask: number) {
+    this.words.add(word);
+    this.markTexts(word.textIds, mask);
+    if (wholeIn(mask)) this.markTexts(word.descriptionIds, mask);
+  }
+
+  private markTexts(ids: readonly number[], mask: number) {
+    const { texts, textIds } = this;
+    if (mask === 0) return;
+    for (const id of ids) {
+      const before = texts[id] ?? 0;
+      if (before === 0) textIds.push(id);
+      texts[id] = before | mask;
+    }
+  }
+
+  private markKinds(kinds: Kind[], mask: number) {
+    for (const { id } of kinds) {
+      if (this.kinds[id] === 0) this.kindIds.push(id);
+      this.kinds[id] = (this.kinds[id] ?? 0) | mask;
+    }
+  }
+}
