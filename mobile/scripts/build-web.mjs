@@ -22,7 +22,7 @@ function exportApp() {
   });
 }
 
-/** The app loads this chunk when it first needs it: see src/lib/browser/chunk-loading.ts. */
+/** The app loads this chunk when it first needs it: see src/chunk-loading.ts. */
 function deferSharedChunk(html) {
   const tag = /<script src="([^"]*\/__common-[^"]*)" defer><\/script>/;
   return html.replace(tag, '<meta name="shared-chunk" content="$1">');

@@ -1,8 +1,8 @@
 import { allowsHandover, MAX_CART_STORES, MAX_QTY, MAX_STORE_LINES } from '@home-delivery/core';
+import { readTip } from '@/components/checkout/tip';
 import { addLine, limitReached, lineOf, removeLines, restoreLines, setQty } from '@/lib/cart/edits';
 import { EMPTY_CART } from '@/lib/cart/model';
 import { applyPrices } from '@/lib/cart/refresh';
-import { readTip } from '@/lib/checkout/tip';
 
 const HERE = { lat: 45, lng: 7 };
 const DELIVERY = { mode: 'delivery', place: HERE } as const;

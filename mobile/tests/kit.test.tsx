@@ -1,19 +1,19 @@
-import { execFileSync } from 'node:child_process';
-import { join } from 'node:path';
 import { CATEGORIES } from '@home-delivery/core';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { execFileSync } from 'node:child_process';
+import { join } from 'node:path';
 import { Dimensions, Platform, View } from 'react-native';
 import { registerCSS, setupAllComponents } from 'react-native-css-interop/test';
+import { ThemeProvider } from '@/components/shell/theme-provider';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { Field } from '@/components/ui/field';
 import { ListCell } from '@/components/ui/list-cell';
 import { Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
-import { chooseAppearance } from '@/theme/appearance';
+import { chooseAppearance } from '@/stores/appearance';
 import { inkOn } from '@/theme/categories';
 import { palettes } from '@/theme/palette';
-import { ThemeProvider } from '@/theme/theme-provider';
 import { TONES } from '@/theme/tones';
 
 jest.mock('expo-system-ui', () => ({ setBackgroundColorAsync: async () => {} }));

@@ -2,18 +2,18 @@ import '../../global.css';
 import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
 import type { ErrorBoundaryProps } from 'expo-router';
 import type { PropsWithChildren } from 'react';
-import { AfterAccount } from '@/components/session/after-account';
+import { WaitForLayouts } from '@/components/session/wait-for-layouts';
 import { ErrorScreen, UnreadableDevice } from '@/components/session/error-screen';
 import { GestureRoot } from '@/components/session/gesture-root';
 import { PageStack } from '@/components/session/page-stack';
 import { SignedIn } from '@/components/session/signed-in';
 import { Column } from '@/components/shell/column';
 import { ToastHost } from '@/components/shell/toast';
-import { useLaunch } from '@/hooks/use-launch';
-import { useServiceWorker } from '@/hooks/use-service-worker';
+import { useLaunch } from '@/components/session/use-launch';
+import { useServiceWorker } from '@/components/session/use-service-worker';
 import { queryClient } from '@/services/query-client';
-import { persistOptions } from '@/stores/offline-cache';
-import { ThemeProvider } from '@/theme/theme-provider';
+import { persistOptions } from '@/services/offline-cache';
+import { ThemeProvider } from '@/components/shell/theme-provider';
 
 /** Guarded from here, so that a visitor's browser never fetches their code. */
 const FOR_CUSTOMERS = ['(app)', 'profile/setup'];
@@ -44,13 +44,13 @@ export default function RootLayout() {
   return (
     <PersistQueryClientProvider client={queryClient} persistOptions={persistOptions}>
       <Frame>
-        <AfterAccount>
+        <WaitForLayouts>
           <PageStack
             screenLayout={({ route, children }) =>
               FOR_CUSTOMERS.includes(route.name) ? <SignedIn>{children}</SignedIn> : children
             }
           />
-        </AfterAccount>
+        </WaitForLayouts>
         <ToastHost />
       </Frame>
     </PersistQueryClientProvider>

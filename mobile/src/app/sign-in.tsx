@@ -1,7 +1,7 @@
 import { Redirect } from 'expo-router';
 import { useEffect, useState } from 'react';
-import { AfterAccount } from '@/components/session/after-account';
-import { OVER_THE_TABS } from '@/components/session/page-stack';
+import { ANCHOR_TO_TABS } from '@/components/session/page-stack';
+import { WaitForLayouts } from '@/components/session/wait-for-layouts';
 import { SignInPage } from '@/components/sign-in/sign-in-page';
 import { useServerOrigin } from '@/stores/server';
 import { useSignedIn } from '@/stores/session';
@@ -10,16 +10,16 @@ import { forgetWantedPage, wantedPage } from '@/stores/wanted-page';
 function ToWantedPage() {
   const [href] = useState(wantedPage);
   useEffect(forgetWantedPage, []);
-  return <Redirect href={href} {...OVER_THE_TABS} />;
+  return <Redirect href={href} {...ANCHOR_TO_TABS} />;
 }
 
 export default function SignInScreen() {
   const hasServer = useServerOrigin() !== '';
   if (useSignedIn()) {
     return (
-      <AfterAccount>
+      <WaitForLayouts>
         <ToWantedPage />
-      </AfterAccount>
+      </WaitForLayouts>
     );
   }
   return hasServer ? <SignInPage /> : <Redirect href="/server" />;

@@ -1,6 +1,6 @@
 import type { CartStore } from '@/lib/cart/model';
 import { distanceTo } from '@/lib/cart/preview';
-import { useConfig } from './use-config';
+import { useConfig } from '@/services/config';
 import { useFormat } from './use-format';
 import { usePlace } from './use-place';
 

@@ -1,7 +1,7 @@
 import type { Config } from '@home-delivery/core';
 import { getLocales } from 'expo-localization';
 import { createFormat, type Format } from '@/lib/format';
-import { useConfig } from './use-config';
+import { useConfig } from '@/services/config';
 
 const formats = new WeakMap<Config, Format>();
 

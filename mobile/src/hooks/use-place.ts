@@ -1,7 +1,7 @@
 import type { Address, Point } from '@home-delivery/core';
+import { useMe } from '@/services/account';
 import { useAddresses } from '@/services/addresses';
 import { usePlaceChoice } from '@/stores/place';
-import { useMe } from './use-me';
 
 export interface Place extends Point {
   label: string;

@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import type { DeviceStorage } from './device-storage-types';
+import type { DeviceStorage } from './device-storage';
 
 /** Null in a browser that blocks site data, where even naming `localStorage` throws. */
 function browserStorage() {

@@ -7,7 +7,7 @@ const STALLED_AFTER_MS = 30 * SECOND;
  * Options for a call that sends a file: it goes on for as long as it makes progress. `fetch` can't
  * report an upload's progress, on a phone or over HTTP/1.1, and `XMLHttpRequest` can.
  */
-export function whileProgressing({ bytes }: FileBytes, onProgress: (fraction: number) => void) {
+export function withUploadProgress({ bytes }: FileBytes, onProgress: (fraction: number) => void) {
   const send = ({ method, url, headers }: Request) =>
     new Promise<Response>((resolve, reject) => {
       const xhr = new XMLHttpRequest();

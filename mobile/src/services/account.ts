@@ -1,5 +1,6 @@
-import { ApiError, MAX_PAGE_SIZE, type ProfileChanges } from '@home-delivery/core';
+import { ApiError, MAX_PAGE_SIZE, type ProfileChanges, type User } from '@home-delivery/core';
 import { queryOptions, useMutation } from '@tanstack/react-query';
+import { createContext, use } from 'react';
 import { deleteCachedFiles, saveExport } from '@/lib/files';
 import { claimDeviceFor, endSession, onSignOut, useDeletion } from '@/stores/session';
 import { api } from './api';
@@ -62,3 +63,12 @@ export const useDownloadMyData = () =>
   useMutation({
     mutationFn: async () => saveExport(JSON.stringify(await api.exportMe(), null, 2)),
   });
+
+export const MeContext = createContext<User | null>(null);
+
+/** The signed-in customer. The signed-in layout waits for them, so no screen has to. */
+export function useMe() {
+  const me = use(MeContext);
+  if (!me) throw new Error('useMe() needs the signed-in layout above it');
+  return me;
+}

@@ -13,6 +13,9 @@ export const useConnectivity = create(() => ({ online: true }));
 
 export const isOnline = () => useConnectivity.getState().online;
 
+/** False with no network, and also when the server can't be reached. */
+export const useOnline = () => useConnectivity((connectivity) => connectivity.online);
+
 export function markOffline() {
   if (isOnline()) useConnectivity.setState({ online: false });
 }

@@ -27,5 +27,5 @@ export function markNotificationsRead(body: NotificationFilter = {}) {
   api.markNotificationsRead({ body }).then(() => refreshNotifications(body), ignore);
 }
 
-export const pageAbout = ({ kind, orderId }: Pick<OrderNotification, 'kind' | 'orderId'>) =>
+export const notificationUrl = ({ kind, orderId }: Pick<OrderNotification, 'kind' | 'orderId'>) =>
   kind === 'message' ? `/orders/${orderId}/chat` : `/orders/${orderId}`;

@@ -40,7 +40,7 @@ export function queueOutcome(outcome: Outcome) {
   }
 }
 
-export function markTold(outcome: Outcome) {
+export function markOutcomeShown(outcome: Outcome) {
   useOutcomes.setState(({ untold, told }) => ({
     untold: untold.filter((waiting) => stageOf(waiting) !== stageOf(outcome)),
     told: [...new Set([...told, outcome.id, stageOf(outcome)])].slice(-MAX_TOLD),

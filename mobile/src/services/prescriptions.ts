@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { attachPhoto, detachPhoto } from '@/lib/cart/edits';
 import { shrinkPhoto } from '@/lib/checkout/shrink-photo';
 import { deleteCachedFile } from '@/lib/files';
-import { whileProgressing } from '@/lib/upload';
+import { withUploadProgress } from '@/lib/upload';
 import { editCart } from '@/stores/cart';
 import { api, isMissing } from './api';
 
@@ -39,7 +39,7 @@ export function useAddPrescriptionPhoto(productId: string, onAdded: () => void) 
       setLastPhoto(photo);
       setProgress(0);
       const file = await photo;
-      return api.uploadPrescription({ file }, whileProgressing(file, setProgress));
+      return api.uploadPrescription({ file }, withUploadProgress(file, setProgress));
     },
     onSuccess: ({ id }) => editCart((cart) => attachPhoto(cart, productId, id)),
   });

@@ -31,7 +31,7 @@ export const PAGED = {
 };
 
 /** Refetches what is on screen, and has the rest refetched when it is next shown. */
-export const catchUp = () => void queryClient.invalidateQueries();
+export const refetchAll = () => void queryClient.invalidateQueries();
 
 /** The `useMutation` hooks that have run and are still mounted. */
 const mountedWrites = new Set<{ getCurrentResult(): { error: unknown }; reset(): void }>();
@@ -51,7 +51,7 @@ function clearUnreachableErrors() {
 useConnectivity.subscribe(({ online }) => {
   if (!online) return;
   clearUnreachableErrors();
-  catchUp();
+  refetchAll();
 });
 
 focusManager.setEventListener((setFocused) => {

@@ -2,9 +2,9 @@ import { ApiError, fold, MAX_QUERY_LENGTH, MAX_RECENT_SEARCHES } from '@home-del
 import { queryOptions, useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { z } from 'zod';
-import { useOnline } from '@/hooks/use-online';
 import { persistedStore } from '@/stores/persisted';
 import { api } from './api';
+import { useOnline } from './connectivity';
 import { queryClient, SAVED_OFFLINE } from './query-client';
 
 const changeSchema = z.discriminatedUnion('kind', [

@@ -3,7 +3,7 @@ import { useInfiniteQuery, useMutation } from '@tanstack/react-query';
 import { setReviewDraft, useOutbox } from '@/stores/outbox';
 import { api } from './api';
 import { refreshOrders, rememberOrders } from './orders';
-import { catchUp, PAGED, SAVED_OFFLINE } from './query-client';
+import { refetchAll, PAGED, SAVED_OFFLINE } from './query-client';
 
 export const useStoreReviews = (id: string) =>
   useInfiniteQuery({
@@ -30,7 +30,7 @@ export const useSaveReview = (order: Order) =>
       setReviewDraft(order.id, null);
       rememberOrders([{ ...order, review }]);
       // The store's rating is in every list that shows it, and in the history filters.
-      catchUp();
+      refetchAll();
     },
     onError: () => void refreshOrders(),
   });

@@ -2,7 +2,7 @@ import { ApiError, createApi, DAY } from '@home-delivery/core';
 import { z } from 'zod';
 import { now } from '@/lib/clock';
 import { ignore } from '@/lib/ignore';
-import { tokenVault } from '@/lib/token-vault';
+import { tokenStorage } from '@/lib/token-storage';
 import { serverOrigin } from '@/stores/server';
 import { endSession, useSession } from '@/stores/session';
 import { useConnectivity } from './connectivity';
@@ -14,7 +14,7 @@ const signOutSchema = z.object({ origin: z.string(), token: z.string(), at: z.nu
 type SignOut = z.output<typeof signOutSchema>;
 
 async function readUnsent() {
-  const json = await tokenVault.readSignedOut();
+  const json = await tokenStorage.readSignedOut();
   return z
     .array(signOutSchema)
     .catch([])
@@ -26,7 +26,7 @@ let lastChange: Promise<unknown> = Promise.resolve();
 /** One change at a time, since each reads the list and writes it back. */
 function changeUnsent(change: (unsent: SignOut[]) => SignOut[]) {
   lastChange = lastChange
-    .then(async () => tokenVault.writeSignedOut(JSON.stringify(change(await readUnsent()))))
+    .then(async () => tokenStorage.writeSignedOut(JSON.stringify(change(await readUnsent()))))
     .catch(ignore);
   return lastChange;
 }

@@ -8,12 +8,11 @@ import {
 import { useEffect, useEffectEvent } from 'react';
 import { io, type Socket } from 'socket.io-client';
 import { create } from 'zustand';
-import { useOnline } from '@/hooks/use-online';
 import { ignore } from '@/lib/ignore';
 import { serverOrigin } from '@/stores/server';
 import { api } from './api';
-import { checkServer, useConnectivity } from './connectivity';
-import { catchUp } from './query-client';
+import { checkServer, useConnectivity, useOnline } from './connectivity';
+import { refetchAll } from './query-client';
 
 const LONGEST_WAIT_MS = 30_000;
 
@@ -55,7 +54,7 @@ export function openSocket(token: string) {
   socket.on('connect', () => {
     useSocketLink.setState({ socket });
     // The server keeps nothing for an absent socket.
-    catchUp();
+    refetchAll();
   });
   socket.on('disconnect', () => useSocketLink.setState({ socket: null }));
   const stopComingBack = comeBackAfterRefusals(socket);

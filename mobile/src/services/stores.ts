@@ -1,9 +1,9 @@
 import { ApiError, type Point, pointOf, type Store } from '@home-delivery/core';
 import { keepPreviousData, skipToken, useInfiniteQuery, useQuery } from '@tanstack/react-query';
-import { useConfig } from '@/hooks/use-config';
 import type { Criteria } from '@/lib/search/criteria';
 import { searchProductsOffline, searchStoresOffline } from '@/lib/search/offline';
 import { api } from './api';
+import { useConfig } from './config';
 import { isOnline } from './connectivity';
 import { PAGED, SAVED_OFFLINE } from './query-client';
 import { newestById, savedCatalog, savedProducts, savedStores, storeKeys } from './saved-catalog';

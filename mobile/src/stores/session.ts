@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { create } from 'zustand';
 import { ignore } from '@/lib/ignore';
-import { tokenVault } from '@/lib/token-vault';
+import { tokenStorage } from '@/lib/token-storage';
 import { forgetPersisted, persistedStore } from './persisted';
 
 /**
@@ -56,20 +56,20 @@ function forgetSavedSession() {
 
 /** Rejects if the token can't be read, which says nothing about whether there is one. */
 export async function restoreSession() {
-  const token = await tokenVault.read();
+  const token = await tokenStorage.read();
   if (!token) forgetSavedSession();
   useSession.setState({ token, lastEnding: null });
 }
 
 export async function startSession(token: string) {
   // If the vault refuses, the session still lasts until the app closes.
-  await tokenVault.write(token).catch(ignore);
+  await tokenStorage.write(token).catch(ignore);
   useSession.setState({ token, lastEnding: null });
 }
 
 export function endSession(ending: Ending) {
   useSession.setState({ token: null, lastEnding: ending });
-  tokenVault.clear().catch(ignore);
+  tokenStorage.clear().catch(ignore);
   runResets();
   forgetSavedSession();
   if (ending !== 'expired') forgetPersisted('customer');
@@ -90,7 +90,7 @@ export function claimDeviceFor(userId: string) {
 }
 
 // The tab that ended a session has emptied the storage. This one still has it in memory.
-tokenVault.watch((token) => {
+tokenStorage.watch((token) => {
   const previous = useSession.getState().token;
   if (token === previous) return;
   useSession.setState({ token, lastEnding: token ? null : 'left' });

@@ -5,13 +5,13 @@ html {
   -webkit-tap-highlight-color: transparent;
 }
 
-.deck {
+.navigator {
   position: relative;
   z-index: 0;
   flex: 1;
 }
 
-.deck-page {
+.navigator-page {
   position: absolute;
   inset: 0;
   display: flex;
@@ -20,20 +20,20 @@ html {
 }
 
 /* It keeps its layout, but is not painted, and neither a key nor a screen reader reaches it. */
-.deck-covered {
+.navigator-page-covered {
   z-index: -1;
   content-visibility: hidden;
 }
 
 @supports not (content-visibility: hidden) {
-  .deck-covered {
+  .navigator-page-covered {
     visibility: hidden;
   }
 }
 
 /* The app, or a page, whose code is still on its way. A quick one never shows this. */
 #root:empty::after,
-.deck-page:empty::after,
+.navigator-page:empty::after,
 .awaiting-code::after {
   content: '';
   content: '' / 'Loading';
@@ -97,7 +97,7 @@ body textarea:focus-visible {
     animation: pulse 800ms ease-in-out infinite alternate;
   }
 
-  .tab-swell {
+  .tab-icon-scale {
     transition: scale 320ms cubic-bezier(0.34, 1.56, 0.64, 1);
   }
 }

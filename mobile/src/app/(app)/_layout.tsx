@@ -1,12 +1,12 @@
 import { Redirect } from 'expo-router';
 import { useEffect } from 'react';
+import { useAccountSync } from '@/components/account/use-account-sync';
 import { PaymentWatcher } from '@/components/checkout/payment-watcher';
 import { OrderPushes } from '@/components/notifications/order-pushes';
 import { OrderEvents } from '@/components/orders/order-events';
 import { PageStack } from '@/components/session/page-stack';
-import { useFollowAccount } from '@/hooks/use-follow-account';
-import { useMe } from '@/hooks/use-me';
-import { loadPagesAhead } from '@/lib/signed-in-layouts';
+import { loadPagesAhead } from '@/components/session/signed-in-layouts';
+import { useMe } from '@/services/account';
 import { eraseRemovedPhotos } from '@/services/removed-photos';
 import { openSocket } from '@/services/socket';
 import { useSession } from '@/stores/session';
@@ -20,7 +20,7 @@ export default function SignedInLayout() {
   useEffect(() => (token ? openSocket(token) : undefined), [token]);
   useEffect(loadPagesAhead, []);
   useEffect(eraseRemovedPhotos, []);
-  useFollowAccount();
+  useAccountSync();
 
   if (!name || !phone) return <Redirect href="/profile/setup" />;
   return (

@@ -5,7 +5,7 @@ import { Page } from '@/components/shell/page';
 import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
 import { QueryState } from '@/components/ui/query-state';
-import { useOnline } from '@/hooks/use-online';
+import { useOnline } from '@/services/connectivity';
 import {
   markNotificationsRead,
   notificationsQuery,

@@ -1,14 +1,14 @@
 import { router } from 'expo-router';
 import ShoppingBag from 'lucide-react-native/icons/shopping-bag';
 import { OpenInMaps } from '@/components/pickup/open-in-maps';
-import { RunPlan } from '@/components/pickup/run-plan';
+import { planRun } from '@/components/pickup/pickups';
+import { RunPlan } from '@/components/pickup/run/run-plan';
+import { useTripStart } from '@/components/pickup/use-trip-start';
 import { Page } from '@/components/shell/page';
 import { EmptyState } from '@/components/ui/empty-state';
 import { QueryState } from '@/components/ui/query-state';
 import { Text } from '@/components/ui/text';
 import { useNow } from '@/hooks/use-now';
-import { useTripStart } from '@/hooks/use-trip-start';
-import { planRun } from '@/lib/orders/pickups';
 import { plural } from '@/lib/plural';
 import { useWaitingPickups } from '@/services/orders';
 import { useTravelMode } from '@/stores/travel-mode';

@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import { ProfileForm } from '@/components/account/profile-form';
-import { OVER_THE_TABS } from '@/components/session/page-stack';
+import { ANCHOR_TO_TABS } from '@/components/session/page-stack';
 import { Button } from '@/components/ui/button';
 import { signOut } from '@/services/sign-out';
 
@@ -11,7 +11,7 @@ export default function ProfileSetupScreen() {
       title="Profile setup"
       intro="Welcome. Tell us who the orders are for, and then where to bring them."
       back={false}
-      onSaved={() => router.replace('/addresses', OVER_THE_TABS)}
+      onSaved={() => router.replace('/addresses', ANCHOR_TO_TABS)}
     >
       <Button variant="text" label="Use another account" onPress={signOut} />
     </ProfileForm>

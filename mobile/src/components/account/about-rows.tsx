@@ -9,8 +9,8 @@ import { Divided } from '@/components/ui/divider';
 import { Icon } from '@/components/ui/icon';
 import { ListRow } from '@/components/ui/list-row';
 import { Sheet } from '@/components/ui/sheet';
-import { useConfig } from '@/hooks/use-config';
 import { openLink } from '@/lib/open-link';
+import { useConfig } from '@/services/config';
 import { RowGroup } from './row-group';
 
 const CREDITS = [

@@ -9,7 +9,7 @@ import { ListRow } from '@/components/ui/list-row';
 import { Sheet } from '@/components/ui/sheet';
 import { Radio } from '@/components/ui/toggles';
 import { useAddresses } from '@/services/addresses';
-import { APPEARANCES, chooseAppearance, useAppearance } from '@/theme/appearance';
+import { APPEARANCES, chooseAppearance, useAppearance } from '@/stores/appearance';
 import { RowGroup } from './row-group';
 
 const APPEARANCE_NAMES = { system: 'System', light: 'Light', dark: 'Dark' };

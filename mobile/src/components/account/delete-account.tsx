@@ -5,11 +5,11 @@ import { View } from 'react-native';
 import { Button } from '@/components/ui/button';
 import { ConfirmSheet } from '@/components/ui/confirm-sheet';
 import { ListRow } from '@/components/ui/list-row';
-import { useOnline } from '@/hooks/use-online';
 import { haptics } from '@/lib/haptics';
 import { ignore } from '@/lib/ignore';
 import { useDeleteAccount } from '@/services/account';
 import { errorMessage } from '@/services/api';
+import { useOnline } from '@/services/connectivity';
 
 export function DeleteAccount() {
   const [isAsking, setAsking] = useState(false);

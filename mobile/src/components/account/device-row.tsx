@@ -3,11 +3,11 @@ import MonitorSmartphone from 'lucide-react-native/icons/monitor-smartphone';
 import { Button } from '@/components/ui/button';
 import { ListRow } from '@/components/ui/list-row';
 import { Tag } from '@/components/ui/tag';
-import { showToast } from '@/components/shell/toast';
 import { useFormat } from '@/hooks/use-format';
-import { useOnline } from '@/hooks/use-online';
 import { useSignOutDevice } from '@/services/account';
 import { errorMessage } from '@/services/api';
+import { useOnline } from '@/services/connectivity';
+import { showToast } from '@/stores/toasts';
 
 export function DeviceRow({ device }: { device: Device }) {
   const format = useFormat();

@@ -2,11 +2,11 @@ import { useQuery } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import Download from 'lucide-react-native/icons/download';
 import Smartphone from 'lucide-react-native/icons/smartphone';
-import { showToast } from '@/components/shell/toast';
 import { ListRow } from '@/components/ui/list-row';
-import { useOnline } from '@/hooks/use-online';
 import { devicesQuery, useDownloadMyData } from '@/services/account';
 import { errorMessage } from '@/services/api';
+import { useOnline } from '@/services/connectivity';
+import { showToast } from '@/stores/toasts';
 import { RowGroup } from './row-group';
 
 export function PrivacyRows() {

@@ -7,10 +7,10 @@ import { Field } from '@/components/ui/field';
 import { FormField } from '@/components/ui/form-field';
 import { Notice } from '@/components/ui/notice';
 import { Text } from '@/components/ui/text';
-import { useConfig } from '@/hooks/use-config';
-import { useOnline } from '@/hooks/use-online';
-import { useUnsavedGuard } from '@/hooks/use-unsaved-guard';
+import { useUnsavedGuard } from '@/components/ui/use-unsaved-guard';
 import { phoneAsTyped } from '@/lib/phone';
+import { useConfig } from '@/services/config';
+import { useOnline } from '@/services/connectivity';
 import { BirthDateField } from './birth-date-field';
 import { useProfileForm } from './use-profile-form';
 

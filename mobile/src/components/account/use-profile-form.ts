@@ -2,14 +2,13 @@ import { ApiError, type ProfileChanges } from '@home-delivery/core';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useMutation } from '@tanstack/react-query';
 import { useForm } from 'react-hook-form';
-import { useConfig } from '@/hooks/use-config';
 import { useFormChanges } from '@/hooks/use-form-changes';
-import { useMe } from '@/hooks/use-me';
 import { now } from '@/lib/clock';
 import { calendarDate } from '@/lib/format';
 import { haptics } from '@/lib/haptics';
-import { updateMe } from '@/services/account';
+import { updateMe, useMe } from '@/services/account';
 import { errorMessage } from '@/services/api';
+import { useConfig } from '@/services/config';
 import { asTyped, profileFormSchema } from './profile-rules';
 
 const FIELDS = ['name', 'phone', 'dateOfBirth'] as const;

@@ -6,8 +6,8 @@ import { Avatar } from '@/components/ui/avatar';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { Text } from '@/components/ui/text';
-import { useMe } from '@/hooks/use-me';
 import { showPhone } from '@/lib/phone';
+import { useMe } from '@/services/account';
 
 export function UserCard() {
   const { name, phone, authProvider } = useMe();

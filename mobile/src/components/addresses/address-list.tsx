@@ -7,7 +7,7 @@ import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
 import { FadeUp } from '@/components/ui/fade-up';
 import { Text } from '@/components/ui/text';
-import { useMe } from '@/hooks/use-me';
+import { useMe } from '@/services/account';
 import { AddressCard } from './address-card';
 import { useMakeDefault, useReadOnlyReason } from './use-address-actions';
 

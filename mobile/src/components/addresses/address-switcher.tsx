@@ -4,12 +4,12 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { Icon } from '@/components/ui/icon';
 import { Pressable } from '@/components/ui/pressable';
-import { Bone } from '@/components/ui/skeleton';
+import { SkeletonBlock } from '@/components/ui/skeleton';
 import { Text } from '@/components/ui/text';
 import { type Place, usePlace } from '@/hooks/use-place';
 import { useShoppingMode } from '@/stores/shopping-mode';
 import { useCramped } from '@/theme/use-cramped';
-import { useFollowPhone } from './current-location';
+import { useTrackCurrentLocation } from './current-location';
 import { PlaceSheet } from './place-sheet';
 
 function titleOf(place: Place | null, isDelivery: boolean) {
@@ -24,7 +24,7 @@ export function AddressSwitcher() {
   const [mode] = useShoppingMode();
   const [isOpen, setOpen] = useState(false);
   const isCramped = useCramped();
-  useFollowPhone();
+  useTrackCurrentLocation();
   const title = titleOf(place, mode === 'delivery');
   const line = place?.line ?? 'Your location or a postal code';
 
@@ -38,7 +38,7 @@ export function AddressSwitcher() {
       >
         {!isCramped && <Icon icon={MapPin} size={22} color="brand" />}
         {loading ? (
-          <Bone className="h-5 w-36" />
+          <SkeletonBlock className="h-5 w-36" />
         ) : (
           <View className="shrink">
             <View className="flex-row items-center gap-1">

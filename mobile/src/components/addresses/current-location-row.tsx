@@ -1,18 +1,18 @@
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import { ActivityIndicator } from 'react-native';
-import { useLocate } from '@/hooks/use-locate';
 import { usePlaceChoice } from '@/stores/place';
 import { useColors } from '@/theme/use-colors';
 import { browseFrom, CURRENT_LOCATION } from './current-location';
 import { LocateFailureNotice } from './locate-failure-notice';
 import { PlaceRow } from './place-row';
+import { useLocate } from './use-locate';
 
 export function CurrentLocationRow({ onChosen }: { onChosen: () => void }) {
   const { info } = useColors();
   const spot = usePlaceChoice((choice) => choice.spot);
   const isChosen = spot?.source === 'position';
-  const locating = useLocate((fix) => {
-    void browseFrom(fix);
+  const locating = useLocate((position) => {
+    void browseFrom(position);
     onChosen();
   });
   const idleLine = isChosen ? spot.line : 'Browse without saving anything';

@@ -24,12 +24,12 @@ export async function browseFrom({ lat, lng }: Point) {
 }
 
 /** Keeps "Current location" true after the customer has travelled. */
-export function useFollowPhone() {
+export function useTrackCurrentLocation() {
   const own = useOwnPosition();
   const spot = usePlaceChoice((choice) => choice.spot);
   const hasLeft = own !== null && spot?.source === 'position' && isAwayFrom(own, spot);
-  // Only a new fix moves it, or two tabs with different fixes would take turns for ever.
-  const follow = useEffectEvent((fix: Point) => hasLeft && void browseFrom(fix));
+  // Only a new position moves it, or two tabs with different positions would take turns for ever.
+  const follow = useEffectEvent((position: Point) => hasLeft && void browseFrom(position));
   useEffect(() => {
     if (own) follow(own);
   }, [own]);

@@ -6,7 +6,7 @@ import { Chip } from '@/components/ui/chip';
 import type { FieldProps } from '@/components/ui/field';
 import { Rail } from '@/components/ui/rail';
 import { Text } from '@/components/ui/text';
-import { useConfig } from '@/hooks/use-config';
+import { useConfig } from '@/services/config';
 
 /** What makes a field one for postal codes, which have letters in many countries. */
 export function usePostalCodeInput(find: () => void, busy: boolean) {

@@ -1,13 +1,12 @@
 import type { Address } from '@home-delivery/core';
 import { useMutation } from '@tanstack/react-query';
-import { showToast, showUndo } from '@/components/shell/toast';
-import { useMe } from '@/hooks/use-me';
-import { useOnline } from '@/hooks/use-online';
 import { haptics } from '@/lib/haptics';
-import { updateMe } from '@/services/account';
+import { updateMe, useMe } from '@/services/account';
 import { addAddress, deleteAddress } from '@/services/addresses';
 import { errorMessage } from '@/services/api';
+import { useOnline } from '@/services/connectivity';
 import { chooseAddress } from '@/stores/place';
+import { showToast, showUndo } from '@/stores/toasts';
 
 /** Why addresses can't be changed just now, or `null` when they can. */
 export const useReadOnlyReason = () =>

@@ -1,22 +1,22 @@
 import { hasDelivery, sum } from '@home-delivery/core';
 import { router } from 'expo-router';
 import { FlatList, View } from 'react-native';
+import { removeGroups } from '@/components/products/cart-actions';
 import { Page } from '@/components/shell/page';
 import { PAGE_PADDING } from '@/components/shell/page-body';
 import { Button } from '@/components/ui/button';
 import { FadeUp } from '@/components/ui/fade-up';
 import { Text } from '@/components/ui/text';
-import { useConfig } from '@/hooks/use-config';
 import { useFormat } from '@/hooks/use-format';
 import { usePlace } from '@/hooks/use-place';
 import { previewPrice } from '@/lib/cart/preview';
 import { plural } from '@/lib/plural';
 import { useFreshCart } from '@/services/checkout';
+import { useConfig } from '@/services/config';
 import { useCart, useCartFrozen, useCartSummary } from '@/stores/cart';
 import { EmptyCart } from './empty-cart';
 import { GroupCard } from './group-card';
 import { LeftOutNotice, OnHoldNotice, PricesUpdatedNotice } from './notices';
-import { removeGroups } from './remove-from-cart';
 import { type CardSlice, slicesOf } from './slices';
 
 const renderSlice = ({ item }: { item: CardSlice }) => (

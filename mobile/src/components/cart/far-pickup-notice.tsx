@@ -1,8 +1,8 @@
+import { removeGroups } from '@/components/products/cart-actions';
 import { Button } from '@/components/ui/button';
 import { Notice } from '@/components/ui/notice';
 import { useFarAway } from '@/hooks/use-far-away';
 import type { CartGroup } from '@/lib/cart/model';
-import { removeGroups } from './remove-from-cart';
 
 export function FarPickupNotice({ group, className }: { group: CartGroup; className?: string }) {
   const farAway = useFarAway(group.store);

@@ -1,16 +1,16 @@
 import { deliveryFeeMinor, type Fulfilment, FULFILMENTS, isDelivery } from '@home-delivery/core';
 import PiggyBank from 'lucide-react-native/icons/piggy-bank';
+import { editCartOrExplain } from '@/components/products/cart-actions';
 import { Notice } from '@/components/ui/notice';
 import { SegmentedControl } from '@/components/ui/segmented-control';
 import { Text } from '@/components/ui/text';
-import { useConfig } from '@/hooks/use-config';
 import { useFormat } from '@/hooks/use-format';
 import { usePlace } from '@/hooks/use-place';
 import { setFulfilment } from '@/lib/cart/edits';
 import type { CartGroup } from '@/lib/cart/model';
 import { distanceTo, refusalOf } from '@/lib/cart/preview';
 import { FULFILMENT_LABELS } from '@/lib/fulfilment-labels';
-import { editCartOrExplain } from './edit-or-explain';
+import { useConfig } from '@/services/config';
 
 const REFUSALS = { out_of_range: 'Too far', takeaway_not_offered: 'Not offered' };
 

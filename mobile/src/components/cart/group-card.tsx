@@ -2,6 +2,7 @@ import { estimatedMinutes, isDelivery, subtotalOf } from '@home-delivery/core';
 import { clsx } from 'clsx';
 import { useState } from 'react';
 import { View } from 'react-native';
+import { editCartOrExplain } from '@/components/products/cart-actions';
 import { openStore } from '@/components/stores/open-store';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
@@ -13,9 +14,8 @@ import { useFormat } from '@/hooks/use-format';
 import { usePlace } from '@/hooks/use-place';
 import { type CartGroup, payableLines } from '@/lib/cart/model';
 import { distanceTo, problemsOf, refusalOf } from '@/lib/cart/preview';
-import { applyFix, storeObstacle } from '@/lib/checkout/obstacles';
+import { applyRemedy, storeObstacle } from '@/lib/checkout/obstacles';
 import { openingText } from '@/lib/store-texts';
-import { editCartOrExplain } from './edit-or-explain';
 import { FarPickupNotice } from './far-pickup-notice';
 import { FulfilmentChooser } from './fulfilment-chooser';
 import { LineRow } from './line-row';
@@ -108,16 +108,16 @@ function StoreProblem({ group }: { group: CartGroup }) {
   const { place } = usePlace();
   const problem = problemsOf(group, place).find(({ productId }) => productId === undefined);
   const obstacle = problem && storeObstacle(problem, group, place?.label ?? 'you');
-  if (!obstacle?.fix) return null;
+  if (!obstacle?.remedy) return null;
 
-  const { reason, fix } = obstacle;
+  const { reason, remedy } = obstacle;
   return (
     <Notice tone="warning" title={reason}>
       <Button
         variant="outlined"
         size="small"
-        label={fix.label}
-        onPress={() => editCartOrExplain((cart) => applyFix(cart, fix))}
+        label={remedy.label}
+        onPress={() => editCartOrExplain((cart) => applyRemedy(cart, remedy))}
       />
     </Notice>
   );

@@ -2,15 +2,15 @@ import type { Category } from '@home-delivery/core';
 import Trash from 'lucide-react-native/icons/trash-2';
 import { memo } from 'react';
 import { View } from 'react-native';
-import { ProductTags } from '@/components/stores/product-tags';
+import { removeFromCart } from '@/components/products/cart-actions';
+import { LineStepper } from '@/components/products/line-stepper';
+import { ProductTags } from '@/components/products/product-tags';
 import { IconButton } from '@/components/ui/icon-button';
 import { Picture } from '@/components/ui/picture';
 import { Tag } from '@/components/ui/tag';
 import { Text } from '@/components/ui/text';
 import { useFormat } from '@/hooks/use-format';
 import type { CartLine } from '@/lib/cart/model';
-import { LineStepper } from './line-stepper';
-import { removeFromCart } from './remove-from-cart';
 
 interface LineRowProps {
   line: CartLine;

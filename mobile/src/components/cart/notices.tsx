@@ -11,7 +11,7 @@ interface Placed {
   className?: string;
 }
 
-export function Dismiss({ onPress }: { onPress: () => void }) {
+export function DismissButton({ onPress }: { onPress: () => void }) {
   return <IconButton icon={X} label="Dismiss" variant="plain" onPress={onPress} />;
 }
 
@@ -31,7 +31,7 @@ export function PricesUpdatedNotice({ className }: Placed) {
       tone="warning"
       title="Prices updated"
       message={changes.join('\n')}
-      action={<Dismiss onPress={() => editCart(acknowledgePrices)} />}
+      action={<DismissButton onPress={() => editCart(acknowledgePrices)} />}
     />
   );
 }
@@ -45,7 +45,7 @@ export function LeftOutNotice({ className }: Placed) {
       tone="warning"
       title="No longer available, so not added"
       message={leftOut.join('\n')}
-      action={<Dismiss onPress={() => editCart((cart) => ({ ...cart, leftOut: [] }))} />}
+      action={<DismissButton onPress={() => editCart((cart) => ({ ...cart, leftOut: [] }))} />}
     />
   );
 }

@@ -1,5 +1,7 @@
 import Zap from 'lucide-react-native/icons/zap';
 import { useState } from 'react';
+import { SlotPicker } from '@/components/pickup/slot-picker';
+import { editCartOrExplain } from '@/components/products/cart-actions';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { QueryState } from '@/components/ui/query-state';
@@ -9,9 +11,7 @@ import { useFormat } from '@/hooks/use-format';
 import { setPickupAt } from '@/lib/cart/edits';
 import type { CartGroup } from '@/lib/cart/model';
 import { usePickupSlots } from '@/services/checkout';
-import { editCartOrExplain } from './edit-or-explain';
 import { PickupPlace } from './pickup-place';
-import { SlotPicker } from './slot-picker';
 
 interface PickupTimeSheetProps {
   group: CartGroup;

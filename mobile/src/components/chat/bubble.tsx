@@ -3,13 +3,13 @@ import { clsx } from 'clsx';
 import Check from 'lucide-react-native/icons/check';
 import type { PropsWithChildren } from 'react';
 import { View } from 'react-native';
-import { showUndo } from '@/components/shell/toast';
 import { Button } from '@/components/ui/button';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { joinFacts } from '@/lib/join-facts';
 import { trySending, type UnsentMessage } from '@/services/chat';
 import { addUnsent, removeUnsent } from '@/stores/outbox';
+import { showUndo } from '@/stores/toasts';
 
 interface BubbleProps extends PropsWithChildren {
   text: string;

@@ -3,11 +3,11 @@ import { Button } from '@/components/ui/button';
 import { ListRow } from '@/components/ui/list-row';
 import { Notice } from '@/components/ui/notice';
 import { Checkbox } from '@/components/ui/toggles';
-import { useConfig } from '@/hooks/use-config';
 import { useFormat } from '@/hooks/use-format';
-import { useMe } from '@/hooks/use-me';
 import { type CartGroup, linesOf } from '@/lib/cart/model';
 import { plural } from '@/lib/plural';
+import { useMe } from '@/services/account';
+import { useConfig } from '@/services/config';
 import { editCart, useCart } from '@/stores/cart';
 
 interface AgeCheckProps {

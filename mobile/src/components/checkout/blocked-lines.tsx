@@ -1,6 +1,6 @@
 import type { CheckoutProblem } from '@home-delivery/core';
 import { View } from 'react-native';
-import { removeFromCart } from '@/components/cart/remove-from-cart';
+import { removeFromCart } from '@/components/products/cart-actions';
 import { Button } from '@/components/ui/button';
 import { Notice } from '@/components/ui/notice';
 import { Tag } from '@/components/ui/tag';

@@ -1,10 +1,10 @@
 import { useQuery } from '@tanstack/react-query';
 import { QueryState } from '@/components/ui/query-state';
-import { Bone, Skeleton } from '@/components/ui/skeleton';
+import { SkeletonBlock, Skeleton } from '@/components/ui/skeleton';
 
 const LOADING = (
   <Skeleton>
-    <Bone className="h-80" />
+    <SkeletonBlock className="h-80" />
   </Skeleton>
 );
 

@@ -4,23 +4,23 @@ import type { ScrollView } from 'react-native';
 import { FarFromAddressNotice } from '@/components/addresses/far-from-address-notice';
 import { PricesUpdatedNotice } from '@/components/cart/notices';
 import { Page } from '@/components/shell/page';
-import { useCheckout } from '@/hooks/use-checkout';
 import { usePlace } from '@/hooks/use-place';
 import { linesOf } from '@/lib/cart/model';
 import { BlockedLines } from './blocked-lines';
 import { DeliveryCard } from './delivery-card';
 import { FeeBreakdown } from './fee-breakdown';
-import { FixSheet, useFixes } from './fixes';
-import { MethodCard } from './payment-method';
 import { PayFooter } from './pay-footer';
+import { MethodCard } from './payment-method';
 import { PickupCard } from './pickup-card';
+import { RemedySheet, useRemedies } from './remedies';
 import { RequirementsCard } from './requirements-card';
 import { TipCard } from './tip-card';
+import { useCheckout } from './use-checkout';
 
 export function CheckoutForm() {
   const checkout = useCheckout();
   const { groups, problems } = checkout;
-  const { onFix, sheet } = useFixes();
+  const { onRemedy, sheet } = useRemedies();
   const delivered = hasDelivery(groups);
 
   // A new price or address is announced at the top, and Pay is at the bottom.
@@ -40,24 +40,24 @@ export function CheckoutForm() {
       back="/cart"
       offlineHint="Your cart is saved on this device."
       scrollRef={page}
-      footer={<PayFooter checkout={checkout} onFix={onFix} />}
+      footer={<PayFooter checkout={checkout} onRemedy={onRemedy} />}
     >
       <PricesUpdatedNotice />
       <BlockedLines groups={groups} problems={problems} />
       {delivered && (
-        <FarFromAddressNotice onChooseAnother={() => onFix({ to: 'choose_address' })} />
+        <FarFromAddressNotice onChooseAnother={() => onRemedy({ to: 'choose_address' })} />
       )}
-      {delivered && <DeliveryCard onFix={onFix} />}
+      {delivered && <DeliveryCard onRemedy={onRemedy} />}
       {groups
         .filter((group) => !isDelivery(group.fulfilment))
         .map((group) => (
-          <PickupCard key={group.store.id} group={group} problems={problems} onFix={onFix} />
+          <PickupCard key={group.store.id} group={group} problems={problems} onRemedy={onRemedy} />
         ))}
       {delivered && <TipCard checkout={checkout} />}
-      <RequirementsCard groups={groups} problems={problems} onFix={onFix} />
-      <MethodCard checkout={checkout} onFix={onFix} />
+      <RequirementsCard groups={groups} problems={problems} onRemedy={onRemedy} />
+      <MethodCard checkout={checkout} onRemedy={onRemedy} />
       <FeeBreakdown groups={groups} price={checkout.price} />
-      <FixSheet checkout={checkout} {...sheet} />
+      <RemedySheet checkout={checkout} {...sheet} />
     </Page>
   );
 }

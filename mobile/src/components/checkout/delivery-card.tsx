@@ -1,14 +1,14 @@
 import { type Address, isSameDestination } from '@home-delivery/core';
 import { useState } from 'react';
 import { iconOfLabel } from '@/components/addresses/labels';
-import { Dismiss } from '@/components/cart/notices';
+import { DismissButton } from '@/components/cart/notices';
 import { Notice } from '@/components/ui/notice';
 import { usePlace } from '@/hooks/use-place';
-import type { Fix } from '@/lib/checkout/obstacles';
+import type { Remedy } from '@/lib/checkout/obstacles';
 import { usePlaceChoice } from '@/stores/place';
 import { ChoiceCard } from './choice-card';
 
-export function DeliveryCard({ onFix }: { onFix: (fix: Fix) => void }) {
+export function DeliveryCard({ onRemedy }: { onRemedy: (remedy: Remedy) => void }) {
   const address = usePlace().place?.address;
   // Choosing an address is no news to the customer, so each choice starts the notice afresh.
   const chosenId = usePlaceChoice((choice) => choice.addressId);
@@ -20,7 +20,7 @@ export function DeliveryCard({ onFix }: { onFix: (fix: Fix) => void }) {
         title={address?.label ?? 'Delivery address'}
         subtitle={address?.line ?? 'The agent needs a door to come to'}
         isChosen={Boolean(address)}
-        onPress={() => onFix({ to: 'choose_address' })}
+        onPress={() => onRemedy({ to: 'choose_address' })}
       />
     </>
   );
@@ -35,7 +35,7 @@ function AddressChangedNotice({ address }: { address: Address }) {
       tone="warning"
       title="Your delivery address has changed"
       message="Check it before you pay."
-      action={<Dismiss onPress={() => setSeen(address)} />}
+      action={<DismissButton onPress={() => setSeen(address)} />}
     />
   );
 }

@@ -1,6 +1,6 @@
 import { hasDelivery, itemCount, type Quote, sum } from '@home-delivery/core';
 import { View } from 'react-native';
-import { AmountRow } from '@/components/orders/amount-row';
+import { AmountRow } from '@/components/ui/amount-row';
 import { Card } from '@/components/ui/card';
 import { Divider } from '@/components/ui/divider';
 import { useFormat } from '@/hooks/use-format';

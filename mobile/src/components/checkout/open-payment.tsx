@@ -6,8 +6,8 @@ import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
 import { Notice } from '@/components/ui/notice';
 import { useFormat } from '@/hooks/use-format';
-import { useOnline } from '@/hooks/use-online';
 import { errorMessage } from '@/services/api';
+import { useOnline } from '@/services/connectivity';
 import { cancelPayment, continueAtGateway, usePaymentProgress } from '@/services/payment';
 import { useCart } from '@/stores/cart';
 

@@ -4,27 +4,33 @@ import { View } from 'react-native';
 import { Button } from '@/components/ui/button';
 import { Text } from '@/components/ui/text';
 import { useAnnouncement } from '@/components/ui/use-announcement';
-import type { Checkout } from '@/hooks/use-checkout';
 import { useFormat } from '@/hooks/use-format';
-import type { Fix, Obstacle } from '@/lib/checkout/obstacles';
+import type { Remedy, Obstacle } from '@/lib/checkout/obstacles';
 import { usePaymentProgress } from '@/services/payment';
-import { clearSetbacks, EarlierCharge, PaymentSetbacks } from './payment-setback';
+import { clearPaymentFailures, EarlierCharge, PaymentFailures } from './payment-failures';
+import type { Checkout } from './use-checkout';
 
-export function PayFooter({ checkout, onFix }: { checkout: Checkout; onFix: (fix: Fix) => void }) {
+export function PayFooter({
+  checkout,
+  onRemedy,
+}: {
+  checkout: Checkout;
+  onRemedy: (remedy: Remedy) => void;
+}) {
   const { groups, price, method, methods, earlierCharge } = checkout;
   const { money } = useFormat();
   const isSending = usePaymentProgress(({ doing }) => doing === 'sending');
   const obstacle = isSending ? null : checkout.obstacle;
   const later = hasDelivery(groups) ? ' on handover' : ' at the counter';
-  const chooseMethod = methods.length > 1 ? () => onFix({ to: 'choose_method' }) : undefined;
+  const chooseMethod = methods.length > 1 ? () => onRemedy({ to: 'choose_method' }) : undefined;
 
   return (
     <>
-      <PaymentSetbacks onChooseMethod={chooseMethod} />
+      <PaymentFailures onChooseMethod={chooseMethod} />
       {earlierCharge ? (
         <EarlierCharge group={earlierCharge} />
       ) : (
-        obstacle && <Reason {...obstacle} onFix={onFix} />
+        obstacle && <Reason {...obstacle} onRemedy={onRemedy} />
       )}
       <Button
         size="large"
@@ -33,7 +39,7 @@ export function PayFooter({ checkout, onFix }: { checkout: Checkout; onFix: (fix
         busy={isSending}
         disabled={obstacle !== null}
         onPress={() => {
-          clearSetbacks();
+          clearPaymentFailures();
           void checkout.pay();
         }}
       />
@@ -41,27 +47,27 @@ export function PayFooter({ checkout, onFix }: { checkout: Checkout; onFix: (fix
   );
 }
 
-function Reason({ reason, fix, onFix }: Obstacle & { onFix: (fix: Fix) => void }) {
+function Reason({ reason, remedy, onRemedy }: Obstacle & { onRemedy: (remedy: Remedy) => void }) {
   useAnnouncement(reason);
   return (
     <View className="flex-row flex-wrap items-center justify-end gap-x-3">
       <Text
         variant="label"
         weight="medium"
-        color={fix ? 'ink' : 'muted'}
+        color={remedy ? 'ink' : 'muted'}
         role="status"
         aria-live="polite"
-        className={fix ? 'grow basis-[8rem]' : 'grow text-center'}
+        className={remedy ? 'grow basis-[8rem]' : 'grow text-center'}
       >
         {reason}
       </Text>
-      {fix && (
+      {remedy && (
         <Button
           variant="wash"
           size="small"
-          label={fix.label}
+          label={remedy.label}
           tapId={reason}
-          onPress={() => onFix(fix)}
+          onPress={() => onRemedy(remedy)}
         />
       )}
     </View>

@@ -8,13 +8,13 @@ import { Notice } from '@/components/ui/notice';
 import { Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
 import { Radio } from '@/components/ui/toggles';
-import type { Checkout } from '@/hooks/use-checkout';
 import type { CartGroup } from '@/lib/cart/model';
-import type { Fix } from '@/lib/checkout/obstacles';
+import type { Remedy } from '@/lib/checkout/obstacles';
 import { recheckCart } from '@/services/checkout';
 import { editCart } from '@/stores/cart';
 import { ChoiceCard } from './choice-card';
-import { clearSetbacks } from './payment-setback';
+import { clearPaymentFailures } from './payment-failures';
+import type { Checkout } from './use-checkout';
 
 function describe({ id, label }: PaymentMethod, groups: CartGroup[]) {
   if (id !== HANDOVER) return { icon: CreditCard, title: label, subtitle: 'Charged now' };
@@ -28,13 +28,19 @@ function describe({ id, label }: PaymentMethod, groups: CartGroup[]) {
 
 const NO_METHOD = { icon: CreditCard, title: 'Payment method' };
 
-export function MethodCard({ checkout, onFix }: { checkout: Checkout; onFix: (fix: Fix) => void }) {
+export function MethodCard({
+  checkout,
+  onRemedy,
+}: {
+  checkout: Checkout;
+  onRemedy: (remedy: Remedy) => void;
+}) {
   const { method, groups } = checkout;
   return (
     <ChoiceCard
       {...(method ? describe(method, groups) : NO_METHOD)}
       isChosen={method !== null}
-      onPress={() => onFix({ to: 'choose_method' })}
+      onPress={() => onRemedy({ to: 'choose_method' })}
     />
   );
 }
@@ -50,7 +56,7 @@ export function MethodSheet({ checkout, visible, onClose }: MethodSheetProps) {
 
   function choose(paymentMethodId: string) {
     // How the last try ended says nothing about the next way to pay.
-    clearSetbacks();
+    clearPaymentFailures();
     editCart((cart) => ({ ...cart, paymentMethodId }));
     onClose();
   }

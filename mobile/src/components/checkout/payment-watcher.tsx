@@ -2,7 +2,6 @@ import { useQuery } from '@tanstack/react-query';
 import { router, usePathname } from 'expo-router';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useEffect, useEffectEvent } from 'react';
-import { showToast } from '@/components/shell/toast';
 import { Button } from '@/components/ui/button';
 import { Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
@@ -10,8 +9,9 @@ import { useFormat } from '@/hooks/use-format';
 import { isSuccess, moneyWords, type Outcome, outcomeWords } from '@/lib/checkout/outcome';
 import { haptics } from '@/lib/haptics';
 import { checkPayment } from '@/services/payment';
-import { markTold, useEarlierCharge, useOutcomes } from '@/services/payment-outcomes';
+import { markOutcomeShown, useEarlierCharge, useOutcomes } from '@/services/payment-outcomes';
 import { useCart, useCartFrozen } from '@/stores/cart';
+import { showToast } from '@/stores/toasts';
 
 const CHECK_EVERY_MS = 2000;
 
@@ -47,7 +47,7 @@ function OutcomeToast({ outcome }: { outcome: Outcome }) {
     haptics.success();
     const message = isSuccess(told) ? 'Order placed' : moneyWords(told, money(told.amountMinor));
     showToast(message, { icon: CircleCheck });
-    markTold(told);
+    markOutcomeShown(told);
   });
   useEffect(() => tell(outcome), [outcome]);
   return null;
@@ -57,7 +57,7 @@ function OutcomeToast({ outcome }: { outcome: Outcome }) {
 function OutcomeSheet({ outcome }: { outcome: Outcome }) {
   const { money } = useFormat();
   const { title, message } = outcomeWords(outcome, money(outcome.amountMinor));
-  const close = () => markTold(outcome);
+  const close = () => markOutcomeShown(outcome);
   const next = isSuccess(outcome)
     ? ({ label: 'See your orders', path: '/orders' } as const)
     : outcome.isOwn && ({ label: 'Back to checkout', path: '/checkout' } as const);

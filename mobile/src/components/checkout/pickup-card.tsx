@@ -3,20 +3,20 @@ import IdCard from 'lucide-react-native/icons/id-card';
 import { FarPickupNotice } from '@/components/cart/far-pickup-notice';
 import { PickupPlace } from '@/components/cart/pickup-place';
 import { PickupTimeRow } from '@/components/cart/pickup-time-row';
+import { needsIdCheck } from '@/components/pickup/pickups';
 import { Card } from '@/components/ui/card';
 import { Divider } from '@/components/ui/divider';
 import { Notice } from '@/components/ui/notice';
 import type { CartGroup } from '@/lib/cart/model';
-import type { Fix } from '@/lib/checkout/obstacles';
-import { needsIdCheck } from '@/lib/orders/pickups';
+import type { Remedy } from '@/lib/checkout/obstacles';
 
 interface PickupCardProps {
   group: CartGroup;
   problems: CheckoutProblem[];
-  onFix: (fix: Fix) => void;
+  onRemedy: (remedy: Remedy) => void;
 }
 
-export function PickupCard({ group, problems, onFix }: PickupCardProps) {
+export function PickupCard({ group, problems, onRemedy }: PickupCardProps) {
   const { store, lines } = group;
   const needsId = lines.some(({ product }) => needsIdCheck(product));
   const refused = problems.some(
@@ -32,7 +32,7 @@ export function PickupCard({ group, problems, onFix }: PickupCardProps) {
       <PickupTimeRow
         group={group}
         refused={refused}
-        onPress={() => onFix({ to: 'choose_time', storeId: store.id })}
+        onPress={() => onRemedy({ to: 'choose_time', storeId: store.id })}
       />
     </Card>
   );

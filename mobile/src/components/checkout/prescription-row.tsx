@@ -3,13 +3,13 @@ import Camera from 'lucide-react-native/icons/camera';
 import Check from 'lucide-react-native/icons/check';
 import X from 'lucide-react-native/icons/x';
 import { View } from 'react-native';
-import { editCartOrExplain } from '@/components/cart/edit-or-explain';
-import { showUndo } from '@/components/shell/toast';
+import { editCartOrExplain } from '@/components/products/cart-actions';
 import { Icon } from '@/components/ui/icon';
 import { Pressable } from '@/components/ui/pressable';
 import { Text } from '@/components/ui/text';
 import { attachPhoto, detachPhoto } from '@/lib/cart/edits';
 import type { CartLine } from '@/lib/cart/model';
+import { showUndo } from '@/stores/toasts';
 import { PrescriptionPhoto } from './prescription-photo';
 
 export function PrescriptionRow({ line, onAdd }: { line: CartLine; onAdd: () => void }) {

@@ -2,18 +2,18 @@ import type { CheckoutProblem } from '@home-delivery/core';
 import { Card } from '@/components/ui/card';
 import { Divided } from '@/components/ui/divider';
 import { type CartGroup, linesOf } from '@/lib/cart/model';
-import type { Fix } from '@/lib/checkout/obstacles';
+import type { Remedy } from '@/lib/checkout/obstacles';
 import { AgeCheck } from './age-check';
 import { PrescriptionRow } from './prescription-row';
 
 interface RequirementsCardProps {
   groups: CartGroup[];
   problems: CheckoutProblem[];
-  onFix: (fix: Fix) => void;
+  onRemedy: (remedy: Remedy) => void;
 }
 
 /** Prescription photos and the age check, for a cart that needs them. */
-export function RequirementsCard({ groups, problems, onFix }: RequirementsCardProps) {
+export function RequirementsCard({ groups, problems, onRemedy }: RequirementsCardProps) {
   const prescribed = linesOf({ groups }).filter(({ product }) => product.prescriptionRequired);
   const restricted = groups.filter(({ lines }) => lines.some((line) => line.product.ageRestricted));
   if (prescribed.length === 0 && restricted.length === 0) return null;
@@ -25,14 +25,14 @@ export function RequirementsCard({ groups, problems, onFix }: RequirementsCardPr
           <PrescriptionRow
             key={line.product.id}
             line={line}
-            onAdd={() => onFix({ to: 'add_photo', productId: line.product.id })}
+            onAdd={() => onRemedy({ to: 'add_photo', productId: line.product.id })}
           />
         ))}
         {restricted.length > 0 && (
           <AgeCheck
             groups={restricted}
             refusals={problems.filter(({ code }) => code === 'under_age')}
-            onEditBirthDate={() => onFix({ to: 'add_birth_date' })}
+            onEditBirthDate={() => onRemedy({ to: 'add_birth_date' })}
           />
         )}
       </Divided>

@@ -5,10 +5,10 @@ import { Card } from '@/components/ui/card';
 import { Chip } from '@/components/ui/chip';
 import { Field } from '@/components/ui/field';
 import { Text } from '@/components/ui/text';
-import type { Checkout } from '@/hooks/use-checkout';
 import { useFormat } from '@/hooks/use-format';
 import type { TipChoice } from '@/lib/cart/model';
 import { editCart, useCart } from '@/stores/cart';
+import type { Checkout } from './use-checkout';
 
 const chooseTip = (tip: TipChoice) => editCart((cart) => ({ ...cart, tip }));
 

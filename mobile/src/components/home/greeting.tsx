@@ -1,7 +1,7 @@
 import { MINUTE } from '@home-delivery/core';
 import { Text } from '@/components/ui/text';
-import { useMe } from '@/hooks/use-me';
 import { useNow } from '@/hooks/use-now';
+import { useMe } from '@/services/account';
 
 function partOfDay(hour: number) {
   if (hour >= 5 && hour < 12) return 'morning';

@@ -2,6 +2,7 @@ import type { OrderAgainStore, Point } from '@home-delivery/core';
 import { router } from 'expo-router';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import { View } from 'react-native';
+import { useReorder } from '@/components/orders/use-reorder';
 import { openStore } from '@/components/stores/open-store';
 import { Card } from '@/components/ui/card';
 import { IconButton } from '@/components/ui/icon-button';
@@ -11,7 +12,6 @@ import { Rail } from '@/components/ui/rail';
 import { SectionHeader } from '@/components/ui/section-header';
 import { Text } from '@/components/ui/text';
 import { useFarAway } from '@/hooks/use-far-away';
-import { useReorder } from '@/hooks/use-reorder';
 import { orderedText } from '@/lib/store-texts';
 import { useOrderAgain } from '@/services/search';
 

@@ -8,11 +8,15 @@ import {
 import { router } from 'expo-router';
 import MapIcon from 'lucide-react-native/icons/map';
 import StoreIcon from 'lucide-react-native/icons/store';
+import { useState } from 'react';
 import { View } from 'react-native';
-import { OperatorNotice } from '@/components/account/operator-notice';
+import { FarFromAddressNotice } from '@/components/addresses/far-from-address-notice';
+import { PlaceSheet } from '@/components/addresses/place-sheet';
 import { ActiveOrderHero } from '@/components/orders/active-order-hero';
 import { TravelModeChooser } from '@/components/pickup/travel-mode-chooser';
+import { OperatorNotice } from '@/components/shell/operator-notice';
 import { PAGE_PADDING } from '@/components/shell/page-body';
+import { ModeSwitch } from '@/components/stores/mode-switch';
 import { StoreCard } from '@/components/stores/store-card';
 import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
@@ -21,19 +25,17 @@ import { PagedList } from '@/components/ui/paged-list';
 import { QueryState } from '@/components/ui/query-state';
 import { SectionHeader } from '@/components/ui/section-header';
 import { SkeletonCards } from '@/components/ui/skeleton';
-import { useAfterPaint } from '@/hooks/use-after-paint';
-import { useConfig } from '@/hooks/use-config';
+import { useConfig } from '@/services/config';
 import { useActiveOrders } from '@/services/orders';
 import { isFirstLoad } from '@/services/query-client';
 import { useOrderAgain } from '@/services/search';
 import { itemsOf, useNearbyStores, useStoreListing } from '@/services/stores';
 import { useShoppingMode } from '@/stores/shopping-mode';
 import { CATEGORY_LOOKS } from '@/theme/categories';
-import { AddressCheck } from './address-check';
 import { CategoryTabs } from './category-tabs';
 import { Greeting } from './greeting';
-import { ModeSwitch } from './mode-switch';
 import { OrderAgainRail } from './order-again-rail';
+import { useAfterPaint } from './use-after-paint';
 import { useUrlCategory } from './use-url-category';
 
 const offers = (store: ListedStore, mode: ShoppingMode) =>
@@ -140,5 +142,16 @@ export function StoreFeed({ place }: { place: Point }) {
         )
       }
     />
+  );
+}
+
+/** Asks whether the chosen address is still the right one, with the way to another. */
+function AddressCheck() {
+  const [isChoosing, setChoosing] = useState(false);
+  return (
+    <>
+      <FarFromAddressNotice onChooseAnother={() => setChoosing(true)} />
+      <PlaceSheet visible={isChoosing} onClose={() => setChoosing(false)} />
+    </>
   );
 }

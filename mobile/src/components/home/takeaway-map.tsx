@@ -5,8 +5,9 @@ import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import { useEffect, useRef, useState } from 'react';
 import { ScrollView, View } from 'react-native';
 import { type CameraChange, type MapHandle, MapView } from '@/components/map/map-view';
-import { OwnDot } from '@/components/map/pins';
+import { LocationDot } from '@/components/map/shared/pins';
 import { TravelModeChooser } from '@/components/pickup/travel-mode-chooser';
+import { ModeSwitch } from '@/components/stores/mode-switch';
 import { openStore } from '@/components/stores/open-store';
 import { TakeawaySummary, TravelFact } from '@/components/stores/store-card';
 import { Button } from '@/components/ui/button';
@@ -18,7 +19,6 @@ import type { Place } from '@/hooks/use-place';
 import { errorMessage } from '@/services/api';
 import { itemsOf, useStoreListing } from '@/services/stores';
 import { CategoryChips } from './category-chips';
-import { ModeSwitch } from './mode-switch';
 import { useStorePins } from './use-store-pins';
 import { useUrlCategory } from './use-url-category';
 
@@ -89,7 +89,7 @@ export function TakeawayMap({ place }: { place: Place }) {
         style={{ minHeight: UNDER_BUTTONS + LEAST_CLEAR_MAP + underCard }}
         fit={nearest}
         insets={{ top: UNDER_BUTTONS, bottom: underCard }}
-        markers={[{ ...start, id: 'start', label: place.label, view: <OwnDot /> }, ...pins]}
+        markers={[{ ...start, id: 'start', label: place.label, view: <LocationDot /> }, ...pins]}
         lines={chosen ? [{ id: 'way', points: [start, chosen], color: 'ink' }] : []}
         onCameraChange={setCamera}
       >

@@ -1,9 +1,9 @@
 import { type ListedStore, type Point, pointOf } from '@home-delivery/core';
 import { useMemo } from 'react';
 import Supercluster from 'supercluster';
-import { MAP_LETTERING } from '@/components/map/lettering';
 import type { CameraChange, MapMarker } from '@/components/map/map-view';
-import { DropPin, RoundPin } from '@/components/map/pins';
+import { MAP_LETTERING } from '@/components/map/shared/lettering';
+import { DropPin, RoundPin } from '@/components/map/shared/pins';
 import { Icon } from '@/components/ui/icon';
 import { Picture } from '@/components/ui/picture';
 import { Text } from '@/components/ui/text';

@@ -1,8 +1,8 @@
 import { NativeModules } from 'react-native';
-import { useConfig } from '@/hooks/use-config';
+import { useConfig } from '@/services/config';
 import { DrawnMap } from './drawn/drawn-map';
 import type * as Mapbox from './mapbox-map';
-import type { EngineProps } from './types';
+import type { EngineProps } from './shared/types';
 
 // eslint-disable-next-line @typescript-eslint/no-require-imports -- it throws as it loads in a build without its native part, such as Expo Go
 const loadMapbox = () => require('./mapbox-map') as typeof Mapbox;

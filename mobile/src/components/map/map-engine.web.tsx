@@ -1,5 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
-import type { EngineProps } from './types';
+import type { EngineProps } from './shared/types';
 
 /** Always our own drawing, whose code is fetched when a map is first shown. */
 export function MapEngine(props: EngineProps) {

@@ -1,5 +1,7 @@
-import type { Fix, Point } from '@home-delivery/core';
+import type { GpsPosition, Point } from '@home-delivery/core';
 import { clsx } from 'clsx';
+import Minus from 'lucide-react-native/icons/minus';
+import Plus from 'lucide-react-native/icons/plus';
 import {
   type PropsWithChildren,
   type Ref,
@@ -10,13 +12,21 @@ import {
   useState,
 } from 'react';
 import { type StyleProp, View, type ViewStyle } from 'react-native';
-import { boundsOf, cameraFitting, cameraOn, MIN_ZOOM } from './camera';
-import { clearPins } from './clear-pins';
-import { useMapColors } from './map-colors';
+import { IconButton } from '@/components/ui/icon-button';
 import { MapEngine } from './map-engine';
-import { OwnDot } from './pins';
-import type { Camera, CameraChange, EngineHandle, Insets, MapLine, MapMarker, Size } from './types';
-import { ZoomButtons } from './zoom-buttons';
+import { boundsOf, cameraFitting, cameraOn, MIN_ZOOM } from './shared/camera';
+import { useMapColors } from './shared/map-colors';
+import { LocationDot } from './shared/pins';
+import type {
+  Camera,
+  CameraChange,
+  EngineHandle,
+  Insets,
+  MapLine,
+  MapMarker,
+  Size,
+} from './shared/types';
+import { visiblePins } from './visible-pins';
 
 export type { CameraChange, MapMarker };
 
@@ -40,7 +50,7 @@ interface MapViewProps extends PropsWithChildren {
   markers?: MapMarker[];
   lines?: MapLine[];
   /** The customer's own position: a blue dot in its accuracy circle. */
-  own?: Fix | null;
+  own?: GpsPosition | null;
   insets?: Insets;
   /** A picture that can't be moved. */
   still?: boolean;
@@ -99,7 +109,7 @@ export function MapView({
   });
   useEffect(() => follow(), [asked.center.lat, asked.center.lng, asked.zoom]);
 
-  const ownMarker = own && { ...own, id: 'own', label: 'Your position', view: <OwnDot /> };
+  const ownMarker = own && { ...own, id: 'own', label: 'Your position', view: <LocationDot /> };
 
   return (
     <View
@@ -117,7 +127,7 @@ export function MapView({
         <MapEngine
           ref={engine}
           start={sentTo ?? asked}
-          markers={clearPins(
+          markers={visiblePins(
             ownMarker ? [ownMarker, ...markers] : markers,
             resting ?? asked,
             size,
@@ -134,6 +144,25 @@ export function MapView({
       )}
       {!still && <ZoomButtons insets={insets} onZoom={(steps) => engine.current?.zoomBy(steps)} />}
       {children}
+    </View>
+  );
+}
+
+interface ZoomButtonsProps {
+  insets: Insets;
+  onZoom: (steps: number) => void;
+}
+
+/** Halfway up the right edge, which leaves the corners to each screen's own controls. */
+function ZoomButtons({ insets: { top = 0, bottom = 0 }, onZoom }: ZoomButtonsProps) {
+  return (
+    <View
+      pointerEvents="box-none"
+      className="absolute right-2 justify-center"
+      style={{ top, bottom }}
+    >
+      <IconButton icon={Plus} label="Zoom in" variant="floating" onPress={() => onZoom(1)} />
+      <IconButton icon={Minus} label="Zoom out" variant="floating" onPress={() => onZoom(-1)} />
     </View>
   );
 }

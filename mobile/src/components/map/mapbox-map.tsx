@@ -15,9 +15,9 @@ import { useImperativeHandle, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { motion } from '@/theme/motion';
 import { useColors, useScheme } from '@/theme/use-colors';
-import { kmPerPoint, MAX_ZOOM, MIN_ZOOM } from './camera';
-import { MarkerBody } from './marker-body';
-import type { EngineProps, Camera as MapCamera } from './types';
+import { kmPerPoint, MAX_ZOOM, MIN_ZOOM } from './shared/camera';
+import { MarkerBody } from './shared/marker-body';
+import type { EngineProps, Camera as MapCamera } from './shared/types';
 
 const positionOf = ({ lat, lng }: Point) => [lng, lat];
 const stopAt = ({ center, zoom }: MapCamera) => ({

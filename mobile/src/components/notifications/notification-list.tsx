@@ -11,7 +11,7 @@ import { PagedList } from '@/components/ui/paged-list';
 import { Text } from '@/components/ui/text';
 import { useFormat } from '@/hooks/use-format';
 import { dayNumber } from '@/lib/format';
-import { pageAbout } from '@/services/notifications';
+import { notificationUrl } from '@/services/notifications';
 import { useColors } from '@/theme/use-colors';
 
 function NotificationRow({ notification }: { notification: OrderNotification }) {
@@ -25,7 +25,7 @@ function NotificationRow({ notification }: { notification: OrderNotification }) 
       className="flex-row items-center gap-3"
       style={!read && { backgroundColor: brandTint }}
       aria-label={[!read && 'Unread', title, body, time].filter(Boolean).join(', ')}
-      onPress={() => router.push(pageAbout(notification))}
+      onPress={() => router.push(notificationUrl(notification))}
     >
       <IconTile
         icon={kind === 'message' ? MessageCircle : Package}

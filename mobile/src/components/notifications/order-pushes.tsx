@@ -3,7 +3,7 @@ import { focusManager } from '@tanstack/react-query';
 import { router, usePathname } from 'expo-router';
 import { useEffect, useRef } from 'react';
 import { useFormat } from '@/hooks/use-format';
-import { pageAbout, refreshNotifications } from '@/services/notifications';
+import { notificationUrl, refreshNotifications } from '@/services/notifications';
 import { useActiveOrders } from '@/services/orders';
 import { pushService } from '@/services/push';
 import { useSocketEvent } from '@/services/socket';
@@ -32,7 +32,7 @@ export function OrderPushes() {
 
   useSocketEvent('notification', (notification) => {
     const { kind, title, body } = notification;
-    const url = pageAbout(notification);
+    const url = notificationUrl(notification);
     const isBeingRead = kind === 'message' && pathname === url && focusManager.isFocused();
     refreshNotifications(notification);
     if (!isBeingRead) void pushService.show({ id: pushId(notification), title, body, url });
@@ -53,7 +53,7 @@ export function OrderPushes() {
       id: pushId(progress),
       title: `Your ${order.store.name} order is on the way`,
       body,
-      url: pageAbout(progress),
+      url: notificationUrl(progress),
       quiet: before !== undefined,
     });
   });

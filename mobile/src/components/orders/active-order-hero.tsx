@@ -9,10 +9,10 @@ import { ProgressSegments } from '@/components/ui/progress-segments';
 import { Text } from '@/components/ui/text';
 import { useNow } from '@/hooks/use-now';
 import { joinFacts } from '@/lib/join-facts';
+import { countdownText, progressOf } from '@/lib/orders/order-words';
 import { dueTime } from '@/lib/orders/times';
 import { useActiveOrders } from '@/services/orders';
 import { shadows } from '@/theme/shadows';
-import { countdownText, progressOf } from './order-words';
 
 /** The open order that is due first, or nothing. */
 export function ActiveOrderHero() {

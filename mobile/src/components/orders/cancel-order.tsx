@@ -3,9 +3,9 @@ import { useState } from 'react';
 import { Button } from '@/components/ui/button';
 import { ConfirmSheet } from '@/components/ui/confirm-sheet';
 import { useFormat } from '@/hooks/use-format';
-import { useOnline } from '@/hooks/use-online';
 import { haptics } from '@/lib/haptics';
 import { errorMessage } from '@/services/api';
+import { useOnline } from '@/services/connectivity';
 import { useActiveOrders, useCancelOrder } from '@/services/orders';
 
 /** The sheet outlives the button, so that it can say so if the store accepts first. */

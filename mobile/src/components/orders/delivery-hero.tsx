@@ -9,10 +9,10 @@ import { durationText, minutesUntil } from '@/lib/duration';
 import type { Format } from '@/lib/format';
 import { joinFacts } from '@/lib/join-facts';
 import { isActive } from '@/lib/orders/changes';
+import { clockText, statusLook } from '@/lib/orders/order-words';
 import { arrivalTime, isLate, lastStepTime } from '@/lib/orders/times';
 import { useSocketConnected } from '@/services/socket';
 import { LateNotice } from './late-notice';
-import { clockText, statusLook } from './order-words';
 
 const LIVE_FOR_MS = MINUTE;
 

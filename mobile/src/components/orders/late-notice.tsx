@@ -4,10 +4,10 @@ import LifeBuoy from 'lucide-react-native/icons/life-buoy';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import { View } from 'react-native';
 import { Button } from '@/components/ui/button';
+import { CallButton } from '@/components/ui/call-button';
 import { Notice } from '@/components/ui/notice';
-import { useConfig } from '@/hooks/use-config';
 import { openLink } from '@/lib/open-link';
-import { CallButton } from './call-button';
+import { useConfig } from '@/services/config';
 
 function whereItIs(order: Order) {
   const { store, status, agentName } = order;

@@ -2,10 +2,10 @@ import { useEffect, useState } from 'react';
 import { usePickupReminders } from '@/components/pickup/use-pickup-reminders';
 import { Text } from '@/components/ui/text';
 import { useAnnouncement } from '@/components/ui/use-announcement';
+import { statusLook } from '@/lib/orders/order-words';
 import { receiveMessage, resendUnsent } from '@/services/chat';
 import { applyPosition, applyStatus, refreshOrders } from '@/services/orders';
 import { useSocketConnected, useSocketEvent } from '@/services/socket';
-import { statusLook } from './order-words';
 
 /** Mounted once while signed in: keeps every screen's orders and chats up to date. */
 export function OrderEvents() {

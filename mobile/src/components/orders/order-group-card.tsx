@@ -5,8 +5,8 @@ import { Divided } from '@/components/ui/divider';
 import { Text } from '@/components/ui/text';
 import { useFormat } from '@/hooks/use-format';
 import { netTotalMinor } from '@/lib/orders/amounts';
-import type { OrderGroup } from '@/lib/orders/groups';
 import { plural } from '@/lib/plural';
+import type { OrderGroup } from './groups';
 import { OrderRow } from './order-row';
 import { ReorderButton } from './reorder-button';
 

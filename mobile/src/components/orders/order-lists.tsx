@@ -2,14 +2,14 @@ import { FlashList } from '@shopify/flash-list';
 import { router } from 'expo-router';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import { View } from 'react-native';
-import { PickupRunLink } from '@/components/pickup/pickup-run-link';
+import { PickupRunLink } from '@/components/pickup/run/pickup-run-link';
 import { PAGE_PADDING } from '@/components/shell/page-body';
 import { EmptyState } from '@/components/ui/empty-state';
 import { ListCell } from '@/components/ui/list-cell';
 import { PagedList } from '@/components/ui/paged-list';
 import { QueryState } from '@/components/ui/query-state';
-import { groupByCheckout, type OrderGroup } from '@/lib/orders/groups';
 import { useActiveOrders, usePastOrders } from '@/services/orders';
+import { groupByCheckout, type OrderGroup } from './groups';
 import { OrderGroupCard } from './order-group-card';
 
 const Gap = () => <View className="h-3" />;

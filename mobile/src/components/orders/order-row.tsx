@@ -14,7 +14,7 @@ import { useFormat } from '@/hooks/use-format';
 import { now } from '@/lib/clock';
 import { joinFacts } from '@/lib/join-facts';
 import { isActive } from '@/lib/orders/changes';
-import { amountText, itemsText, progressOf, statusLook, whenText } from './order-words';
+import { amountText, itemsText, progressOf, statusLook, whenText } from '@/lib/orders/order-words';
 import { ReorderButton } from './reorder-button';
 
 export function OrderRow({ order, offersReorder }: { order: Order; offersReorder: boolean }) {

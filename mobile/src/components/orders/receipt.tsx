@@ -1,5 +1,6 @@
 import { HANDOVER, type Order, isDelivery } from '@home-delivery/core';
 import { View } from 'react-native';
+import { AmountRow } from '@/components/ui/amount-row';
 import { Card } from '@/components/ui/card';
 import { Divider } from '@/components/ui/divider';
 import { ListRow } from '@/components/ui/list-row';
@@ -8,8 +9,7 @@ import { Text } from '@/components/ui/text';
 import { useFormat } from '@/hooks/use-format';
 import { joinFacts } from '@/lib/join-facts';
 import { isUncharged, netTotalMinor } from '@/lib/orders/amounts';
-import { AmountRow } from './amount-row';
-import { itemsText } from './order-words';
+import { itemsText } from '@/lib/orders/order-words';
 
 const FEE_LABELS = { standard: 'Standard delivery', express: 'Express delivery' };
 

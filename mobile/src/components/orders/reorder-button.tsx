@@ -1,7 +1,7 @@
 import type { Order } from '@home-delivery/core';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import { Button, type ButtonProps } from '@/components/ui/button';
-import { useReorder } from '@/hooks/use-reorder';
+import { useReorder } from './use-reorder';
 
 export function ReorderButton({
   orders,

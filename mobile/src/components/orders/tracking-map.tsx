@@ -4,7 +4,7 @@ import House from 'lucide-react-native/icons/house';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import { useRef } from 'react';
 import { type MapHandle, type MapMarker, MapView } from '@/components/map/map-view';
-import { DropPin, RoundPin } from '@/components/map/pins';
+import { DropPin, RoundPin } from '@/components/map/shared/pins';
 import { Icon } from '@/components/ui/icon';
 import { IconButton } from '@/components/ui/icon-button';
 import { useOwnPosition } from '@/hooks/use-own-position';

@@ -1,10 +1,10 @@
 import type { StoreCopy } from '@home-delivery/core';
 import Navigation from 'lucide-react-native/icons/navigation';
 import { Linking } from 'react-native';
-import { showToast } from '@/components/shell/toast';
 import { Button, type ButtonProps } from '@/components/ui/button';
-import { mapsLink } from '@/lib/maps-app';
+import { showToast } from '@/stores/toasts';
 import { useTravelMode } from '@/stores/travel-mode';
+import { mapsLink } from './maps-app';
 
 export function OpenInMaps({ store, ...look }: { store: StoreCopy } & Partial<ButtonProps>) {
   const { mode } = useTravelMode();

@@ -1,6 +1,6 @@
 import { HANDOVER, type Order } from '@home-delivery/core';
-import { clockText } from '@/components/orders/order-words';
 import type { Format } from '@/lib/format';
+import { clockText } from '@/lib/orders/order-words';
 import { closingTime } from '@/lib/orders/times';
 
 export function paymentText({ paymentMethodId, status, totalMinor }: Order, format: Format) {

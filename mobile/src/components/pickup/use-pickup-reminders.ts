@@ -1,11 +1,41 @@
+import { MINUTE } from '@home-delivery/core';
 import { useEffect } from 'react';
+import { z } from 'zod';
 import { useFormat } from '@/hooks/use-format';
-import { useTripStart } from '@/hooks/use-trip-start';
 import { now } from '@/lib/clock';
-import { pickupReminders } from '@/lib/orders/reminders';
 import { useWaitingPickups } from '@/services/orders';
-import { setReminders } from '@/services/reminders';
+import { pushService } from '@/services/push';
+import { persistedStore } from '@/stores/persisted';
 import { useTravelMode } from '@/stores/travel-mode';
+import { pickupReminders, type Reminder } from './reminders';
+import { useTripStart } from './use-trip-start';
+
+/** A reminder that has gone off comes again only if its time moves this far ahead. */
+const WORTH_REPEATING_MS = 5 * MINUTE;
+
+/** When each reminder goes, or went, off. Saved so that a relaunch repeats none. */
+const useSchedule = persistedStore({
+  name: 'reminders',
+  keptFor: 'session',
+  schema: z.object({ times: z.record(z.string(), z.number()) }),
+  initial: { times: {} },
+});
+
+/** Makes these the only reminders. A phone holds them itself, so they fire with the app closed. */
+function setReminders(reminders: Reminder[]) {
+  const earlier = useSchedule.getState().times;
+  const times: Record<string, number> = {};
+
+  for (const { at, ...push } of reminders) {
+    const wait = Math.max(0, at - now());
+    const lastTime = earlier[push.id] ?? Infinity;
+    const isDone = lastTime <= now() && wait < WORTH_REPEATING_MS;
+    times[push.id] = isDone ? lastTime : now() + wait;
+    if (!isDone) void pushService.show(push, wait);
+  }
+  for (const id of Object.keys(earlier)) if (!(id in times)) void pushService.cancel(id);
+  useSchedule.setState({ times });
+}
 
 export function usePickupReminders() {
   const orders = useWaitingPickups().data;

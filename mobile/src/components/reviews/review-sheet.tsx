@@ -6,17 +6,17 @@ import {
   reviewInputSchema,
 } from '@home-delivery/core';
 import { useState } from 'react';
-import { showToast, showUndo } from '@/components/shell/toast';
 import { Button } from '@/components/ui/button';
 import { Field } from '@/components/ui/field';
 import { Notice } from '@/components/ui/notice';
 import { Sheet } from '@/components/ui/sheet';
 import { StarsInput } from '@/components/ui/stars';
-import { useOnline } from '@/hooks/use-online';
 import { haptics } from '@/lib/haptics';
 import { errorMessage } from '@/services/api';
+import { useOnline } from '@/services/connectivity';
 import { isSameReview, useSaveReview } from '@/services/reviews';
 import { setReviewDraft, useOutbox } from '@/stores/outbox';
+import { showToast, showUndo } from '@/stores/toasts';
 import { ReviewCard } from './review-card';
 
 interface ReviewSheetProps {

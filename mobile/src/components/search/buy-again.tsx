@@ -1,6 +1,6 @@
 import type { ListedStore, Point, Product } from '@home-delivery/core';
 import { View } from 'react-native';
-import { AddToCart } from '@/components/cart/add-to-cart';
+import { AddToCart } from '@/components/products/add-to-cart';
 import { Card } from '@/components/ui/card';
 import { Picture } from '@/components/ui/picture';
 import { Rail } from '@/components/ui/rail';

@@ -1,6 +1,7 @@
 import { itemCount, type OrderAgainStore, type Point } from '@home-delivery/core';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import { View } from 'react-native';
+import { useReorder } from '@/components/orders/use-reorder';
 import { openStore } from '@/components/stores/open-store';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
@@ -11,7 +12,6 @@ import { SectionHeader } from '@/components/ui/section-header';
 import { useFarAway } from '@/hooks/use-far-away';
 import { useFormat } from '@/hooks/use-format';
 import { joinFacts } from '@/lib/join-facts';
-import { useReorder } from '@/hooks/use-reorder';
 import { plural } from '@/lib/plural';
 import { useOrderAgain } from '@/services/search';
 

@@ -8,9 +8,9 @@ import { Picture } from '@/components/ui/picture';
 import { Tag } from '@/components/ui/tag';
 import { Text } from '@/components/ui/text';
 import { useFormat } from '@/hooks/use-format';
-import { coverText, type PlanLine, priceOf, type Swaps } from '@/lib/search/plans';
 import { useColors } from '@/theme/use-colors';
 import { PlanStopRows } from './plan-stop';
+import { planCoverageText, type PlanLine, priceOf, type Swaps } from './plans';
 
 interface PlanProps {
   plan: ListPlan;
@@ -36,7 +36,7 @@ export function PlanCard({ plan, isBest, swaps, mode, isStale, onSwap, onAdd }: 
     <Card style={{ borderColor: brand }}>
       <View className="flex-row flex-wrap items-center justify-between gap-x-2">
         <Text variant="heading" heading={2} className="max-w-full">
-          {coverText(plan)}
+          {planCoverageText(plan)}
         </Text>
         <Tag tone={isBest ? 'brand' : 'success'} label={isBest ? 'Best match' : 'Cheaper plan'} />
       </View>
@@ -103,7 +103,7 @@ export function OtherPlanCard({
           <Text variant="secondary" numberOfLines={2}>
             {plan.stops.map(({ store }) => store.name).join(' + ')}
           </Text>
-          <Text variant="secondary">{coverText(plan)}</Text>
+          <Text variant="secondary">{planCoverageText(plan)}</Text>
         </View>
       </View>
     </Card>

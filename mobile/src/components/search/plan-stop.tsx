@@ -1,15 +1,15 @@
-import Check from 'lucide-react-native/icons/check';
 import Swap from 'lucide-react-native/icons/arrow-left-right';
+import Check from 'lucide-react-native/icons/check';
 import { View } from 'react-native';
-import { ProductTags } from '@/components/stores/product-tags';
+import { ProductTags } from '@/components/products/product-tags';
 import { Icon } from '@/components/ui/icon';
 import { Picture } from '@/components/ui/picture';
 import { Pressable } from '@/components/ui/pressable';
 import { Text } from '@/components/ui/text';
 import { useFormat } from '@/hooks/use-format';
 import { joinFacts } from '@/lib/join-facts';
-import { pickOf, type PlanLine, type PlanStop, type Swaps } from '@/lib/search/plans';
 import { arrivalText } from '@/lib/store-texts';
+import { pickOf, type PlanLine, type PlanStop, type Swaps } from './plans';
 
 interface PlanStopProps {
   stop: PlanStop;

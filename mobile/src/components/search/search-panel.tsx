@@ -6,7 +6,6 @@ import { Chip } from '@/components/ui/chip';
 import { IconButton } from '@/components/ui/icon-button';
 import { Rail } from '@/components/ui/rail';
 import { SearchField } from '@/components/ui/search-field';
-import { useSearchCriteria } from '@/hooks/use-search-criteria';
 import type { Criteria } from '@/lib/search/criteria';
 import { joinList, type readSearchText } from '@/lib/search/search-text';
 import { recordSearch, useRecentSearches } from '@/services/recent-searches';
@@ -17,6 +16,7 @@ import { SearchResults } from './search-results';
 import { SearchStart } from './search-start';
 import { ShoppingList } from './shopping-list';
 import { useListPaste } from './use-list-paste';
+import { useSearchCriteria } from './use-search-criteria';
 
 const isAsking = ({ q, filters, sort }: Required<Criteria>) =>
   q !== '' || sort !== 'best' || activeFilters(filters).length > 0;

@@ -3,6 +3,7 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import { View } from 'react-native';
 import { PAGE_PADDING } from '@/components/shell/page-body';
 import { openStore } from '@/components/stores/open-store';
+import { SpellingNote } from '@/components/stores/spelling-note';
 import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
 import { Notice } from '@/components/ui/notice';
@@ -18,7 +19,6 @@ import { recordSearch } from '@/services/recent-searches';
 import { itemsOf, useStoreListing } from '@/services/stores';
 import { useShoppingMode } from '@/stores/shopping-mode';
 import { ResultCard } from './result-card';
-import { SpellingNote } from './spelling-note';
 
 interface SearchResultsProps {
   place: Point;

@@ -2,18 +2,18 @@ import type { Point } from '@home-delivery/core';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import { ScrollView, View } from 'react-native';
 import { PAGE_PADDING } from '@/components/shell/page-body';
-import { showUndo } from '@/components/shell/toast';
 import { Card } from '@/components/ui/card';
 import { Chip } from '@/components/ui/chip';
+import { DISMISS_KEYBOARD_ON_DRAG } from '@/components/ui/dismiss-keyboard';
 import { ListRow } from '@/components/ui/list-row';
 import { SectionHeader } from '@/components/ui/section-header';
 import { SkeletonCards } from '@/components/ui/skeleton';
-import { UNDER_FIELD } from '@/components/ui/under-field';
 import type { Criteria } from '@/lib/search/criteria';
 import { readSearchText } from '@/lib/search/search-text';
 import { isFirstLoad } from '@/services/query-client';
 import { forgetSearch, recordSearch } from '@/services/recent-searches';
 import { useBuyAgain, useOrderAgain } from '@/services/search';
+import { showUndo } from '@/stores/toasts';
 import { BuyAgain } from './buy-again';
 import { CategoryShortcuts } from './category-shortcuts';
 import { OrderAgain } from './order-again';
@@ -72,7 +72,10 @@ export function SearchStart({ place, recent, onSearch, onRefine, onWriteList }: 
   }
 
   return (
-    <ScrollView {...UNDER_FIELD} contentContainerStyle={{ ...PAGE_PADDING, paddingTop: 0, gap: 6 }}>
+    <ScrollView
+      {...DISMISS_KEYBOARD_ON_DRAG}
+      contentContainerStyle={{ ...PAGE_PADDING, paddingTop: 0, gap: 6 }}
+    >
       <RecentSearches recent={recent} onSearch={onSearch} />
       <OrderAgain
         place={place}

@@ -2,24 +2,24 @@ import type { ListPlan, Point, ShoppingMode } from '@home-delivery/core';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { ScrollView, View } from 'react-native';
-import { ModeSwitch } from '@/components/home/mode-switch';
+import { useAddLines } from '@/components/products/cart-actions';
 import { PAGE_PADDING } from '@/components/shell/page-body';
-import { showToast } from '@/components/shell/toast';
+import { ModeSwitch } from '@/components/stores/mode-switch';
 import { Button } from '@/components/ui/button';
 import { Chip } from '@/components/ui/chip';
+import { DISMISS_KEYBOARD_ON_DRAG } from '@/components/ui/dismiss-keyboard';
 import { Notice } from '@/components/ui/notice';
 import { QueryState } from '@/components/ui/query-state';
-import { UNDER_FIELD } from '@/components/ui/under-field';
-import { useAddLines } from '@/hooks/use-add-lines';
-import { useOnline } from '@/hooks/use-online';
 import { haptics } from '@/lib/haptics';
 import { plural } from '@/lib/plural';
-import { pickOf, picksOf, type PlanLine, priceOf, swapKey, type Swaps } from '@/lib/search/plans';
 import { joinList } from '@/lib/search/search-text';
+import { useOnline } from '@/services/connectivity';
 import { recordSearch } from '@/services/recent-searches';
 import { useListPlans } from '@/services/search';
 import { useShoppingMode } from '@/stores/shopping-mode';
+import { showToast } from '@/stores/toasts';
 import { OtherPlanCard, PlanCard } from './plan-card';
+import { pickOf, picksOf, type PlanLine, priceOf, swapKey, type Swaps } from './plans';
 import { SwapSheet } from './swap-sheet';
 
 interface PlansProps {
@@ -108,7 +108,7 @@ export function ShoppingList({ place, items, onChangeText }: ShoppingListProps) 
 
   return (
     <ScrollView
-      {...UNDER_FIELD}
+      {...DISMISS_KEYBOARD_ON_DRAG}
       contentContainerStyle={{ ...PAGE_PADDING, paddingTop: 4, gap: 12 }}
     >
       <ModeSwitch />

@@ -5,7 +5,7 @@ import { Sheet } from '@/components/ui/sheet';
 import { Radio } from '@/components/ui/toggles';
 import { useFormat } from '@/hooks/use-format';
 import { joinFacts } from '@/lib/join-facts';
-import { optionsOf, type PlanLine } from '@/lib/search/plans';
+import { optionsOf, type PlanLine } from './plans';
 
 interface SwapSheetProps {
   visible: boolean;

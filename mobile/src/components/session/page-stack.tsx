@@ -2,7 +2,7 @@ import { DarkTheme, DefaultTheme, Stack, ThemeProvider } from 'expo-router';
 import type { ComponentProps } from 'react';
 import { Platform } from 'react-native';
 import { useColors, useScheme } from '@/theme/use-colors';
-import { PageDeck } from './page-deck';
+import { NavigatorView } from './navigator-view';
 
 /** A stack whose pages draw their own bars, on the page colour while one is loading. */
 export function PageStack(props: ComponentProps<typeof Stack>) {
@@ -12,7 +12,7 @@ export function PageStack(props: ComponentProps<typeof Stack>) {
     <ThemeProvider value={{ ...base, colors }}>
       <Stack
         screenOptions={{ headerShown: false }}
-        layout={(deck) => <PageDeck {...deck} />}
+        layout={(pages) => <NavigatorView {...pages} />}
         {...props}
       />
     </ThemeProvider>
@@ -23,4 +23,4 @@ export function PageStack(props: ComponentProps<typeof Stack>) {
  * For entering the signed-in pages from outside them: puts the tabs under the page, for the back
  * key. A browser has its own history, and would show the option in the address.
  */
-export const OVER_THE_TABS = { withAnchor: Platform.OS !== 'web' || undefined };
+export const ANCHOR_TO_TABS = { withAnchor: Platform.OS !== 'web' || undefined };

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { useAnnouncement } from '@/components/ui/use-announcement';
-import { useOnline } from '@/hooks/use-online';
+import { useOnline } from '@/services/connectivity';
 
 const MESSAGE = "You're offline";
 

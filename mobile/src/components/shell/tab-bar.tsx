@@ -17,7 +17,7 @@ import { Text } from '@/components/ui/text';
 import { haptics } from '@/lib/haptics';
 import { plural } from '@/lib/plural';
 import { useCartSummary } from '@/stores/cart';
-import { TabSwell } from './tab-swell';
+import { TabIconScale } from './tab-icon-scale';
 
 type TabBarProps = Pick<
   Parameters<NonNullable<ComponentProps<typeof Tabs>['layout']>>[0],
@@ -60,9 +60,9 @@ function Tab({ label, icon, isActive, route, navigation }: TabProps) {
       className="h-[60px] flex-1 items-center justify-end gap-1 rounded-tile pb-2"
       onPress={open}
     >
-      <TabSwell isActive={isActive}>
+      <TabIconScale isActive={isActive}>
         <Icon icon={icon} size={22} color={isActive ? 'brand' : 'muted'} strokeWidth={1.8} />
-      </TabSwell>
+      </TabIconScale>
       <TabLabel label={label} isActive={isActive} />
     </Pressable>
   );

@@ -1,5 +1,4 @@
 import { useFocusEffect } from 'expo-router';
-import type { LucideIcon } from 'lucide-react-native';
 import { useCallback, useEffect, useState } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -9,7 +8,7 @@ import { Icon } from '@/components/ui/icon';
 import { Pressable } from '@/components/ui/pressable';
 import { Text } from '@/components/ui/text';
 import { useAnnouncement } from '@/components/ui/use-announcement';
-import { onSignOut } from '@/stores/session';
+import { dismissToast, type Toast, useToasts } from '@/stores/toasts';
 import { shadows } from '@/theme/shadows';
 import { useCramped } from '@/theme/use-cramped';
 
@@ -19,43 +18,6 @@ const SHOWN_WITH_ACTION_MS = 7000;
 const MOST_IN_VIEW = 3;
 const ABOVE_TAB_BAR = 96;
 const ABOVE_FOOTER = 12;
-
-interface ToastOptions {
-  icon?: LucideIcon;
-  /** A smaller line under the message. */
-  detail?: string;
-  action?: { label: string; onPress: () => void };
-}
-
-interface Toast extends ToastOptions {
-  id: number;
-  message: string;
-  /** Its action is the only way back, so no other toast replaces it. */
-  isUndo?: boolean;
-}
-
-/** Oldest first. */
-const useToasts = create<{ toasts: Toast[] }>(() => ({ toasts: [] }));
-
-const dismiss = (toast: Toast) =>
-  useToasts.setState(({ toasts }) => ({ toasts: toasts.filter((each) => each !== toast) }));
-
-let lastId = 0;
-
-function show(toast: Omit<Toast, 'id'>) {
-  useToasts.setState(({ toasts }) => ({
-    toasts: [...toasts.filter(({ isUndo }) => isUndo), { ...toast, id: ++lastId }],
-  }));
-}
-
-export const showToast = (message: string, options?: ToastOptions) => show({ message, ...options });
-
-/** Says what was removed, and offers the way back. Several can stand at once. */
-export const showUndo = (message: string, undo: () => void) =>
-  show({ message, isUndo: true, action: { label: 'Undo', onPress: undo } });
-
-// A toast can name what the customer did, and its action can bring that back.
-onSignOut(() => useToasts.setState({ toasts: [] }));
 
 const useFooterHeight = create(() => 0);
 
@@ -102,7 +64,10 @@ function ToastBar({ toast, isInView }: { toast: Toast; isInView: boolean }) {
 
   useEffect(() => {
     if (isHeld) return;
-    const timer = setTimeout(() => dismiss(toast), toast.action ? SHOWN_WITH_ACTION_MS : SHOWN_MS);
+    const timer = setTimeout(
+      () => dismissToast(toast),
+      toast.action ? SHOWN_WITH_ACTION_MS : SHOWN_MS,
+    );
     return () => clearTimeout(timer);
   }, [toast, isHeld]);
 
@@ -132,7 +97,7 @@ function ToastBar({ toast, isInView }: { toast: Toast; isInView: boolean }) {
             onFocus={() => setFocus(true)}
             onBlur={() => setFocus(false)}
             onPress={() => {
-              dismiss(toast);
+              dismissToast(toast);
               toast.action?.onPress();
             }}
           >

@@ -4,10 +4,10 @@ import { Button } from '@/components/ui/button';
 import { Notice } from '@/components/ui/notice';
 import { Pressable } from '@/components/ui/pressable';
 import type { QueryLike } from '@/components/ui/query-state';
-import { Bone, Skeleton } from '@/components/ui/skeleton';
+import { SkeletonBlock, Skeleton } from '@/components/ui/skeleton';
 import { Text } from '@/components/ui/text';
-import { useOnline } from '@/hooks/use-online';
 import { errorMessage } from '@/services/api';
+import { useOnline } from '@/services/connectivity';
 import { signInWith, useSignInProgress } from '@/services/sign-in';
 import { useColors } from '@/theme/use-colors';
 import { PROVIDER_NAMES, ProviderLogo } from './providers';
@@ -59,7 +59,7 @@ export function ProviderButtons({ config }: { config: QueryLike<Config> }) {
   return (
     <Skeleton>
       {Object.keys(PROVIDER_NAMES).map((name) => (
-        <Bone key={name} className="h-[54px]" />
+        <SkeletonBlock key={name} className="h-[54px]" />
       ))}
     </Skeleton>
   );

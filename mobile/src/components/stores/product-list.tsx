@@ -3,18 +3,21 @@ import type { FlashListProps, FlashListRef } from '@shopify/flash-list';
 import { clsx } from 'clsx';
 import type { Ref } from 'react';
 import { View } from 'react-native';
+import { ProductRow } from '@/components/products/product-row';
 import { Divider } from '@/components/ui/divider';
 import { PagedList } from '@/components/ui/paged-list';
 import { Text } from '@/components/ui/text';
 import type { ProductListing } from '@/services/stores';
-import { ProductRow } from './product-row';
 
-export type ShelfRow =
+export type ProductListRow =
   | { type: 'heading'; section: string }
   | { type: 'product'; product: Product; isFirst: boolean; isLast: boolean };
 
 /** One flat row for each heading and product, so that a section of any length is virtualised. */
-export function shelve(products: Product[], { bySection }: { bySection: boolean }): ShelfRow[] {
+export function toListRows(
+  products: Product[],
+  { bySection }: { bySection: boolean },
+): ProductListRow[] {
   return products.flatMap((product, index) => {
     const isApart = (other?: Product) => !other || (bySection && other.section !== product.section);
     const [isFirst, isLast] = [isApart(products[index - 1]), isApart(products[index + 1])];
@@ -23,7 +26,7 @@ export function shelve(products: Product[], { bySection }: { bySection: boolean 
   });
 }
 
-function Row({ row, store }: { row: ShelfRow; store: Store }) {
+function Row({ row, store }: { row: ProductListRow; store: Store }) {
   if (row.type === 'heading') {
     return (
       <Text variant="row" heading={2} className="px-5 pb-2 pt-3">
@@ -45,11 +48,11 @@ function Row({ row, store }: { row: ShelfRow; store: Store }) {
   );
 }
 
-interface ProductListProps extends Omit<FlashListProps<ShelfRow>, 'renderItem'> {
+interface ProductListProps extends Omit<FlashListProps<ProductListRow>, 'renderItem'> {
   store: Store;
   paging: ProductListing;
   topKey?: string;
-  ref?: Ref<FlashListRef<ShelfRow>>;
+  ref?: Ref<FlashListRef<ProductListRow>>;
 }
 
 export function ProductList({ store, ...list }: ProductListProps) {

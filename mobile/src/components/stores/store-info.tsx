@@ -17,14 +17,14 @@ import { Pressable } from '@/components/ui/pressable';
 import { Rating } from '@/components/ui/stars';
 import { Tag } from '@/components/ui/tag';
 import { Text } from '@/components/ui/text';
-import { useConfig } from '@/hooks/use-config';
 import { useFormat } from '@/hooks/use-format';
+import { usePlace } from '@/hooks/use-place';
 import { now } from '@/lib/clock';
 import { FULFILMENT_LABELS } from '@/lib/fulfilment-labels';
 import { joinFacts } from '@/lib/join-facts';
-import { usePlace } from '@/hooks/use-place';
 import { plural } from '@/lib/plural';
 import { hoursText, openingText } from '@/lib/store-texts';
+import { useConfig } from '@/services/config';
 import { Fact } from './fact';
 
 /** Each way to get an order from this store, with its time and price. A closed one promises no time. */

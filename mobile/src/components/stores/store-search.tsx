@@ -3,18 +3,18 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useState } from 'react';
 import { View } from 'react-native';
-import { SpellingNote } from '@/components/search/spelling-note';
 import { BarTitle } from '@/components/shell/bar-title';
 import { TopBar } from '@/components/shell/top-bar';
 import { EmptyState } from '@/components/ui/empty-state';
 import { IconButton } from '@/components/ui/icon-button';
 import { QueryState } from '@/components/ui/query-state';
 import { SearchField } from '@/components/ui/search-field';
-import { useBackKey } from '@/hooks/use-back-key';
 import { useDebounced } from '@/hooks/use-debounced';
 import { lengthRefusal } from '@/lib/search/search-text';
 import { itemsOf, useProducts } from '@/services/stores';
-import { ProductList, shelve } from './product-list';
+import { ProductList, toListRows } from './product-list';
+import { SpellingNote } from './spelling-note';
+import { useBackKey } from './use-back-key';
 
 export function StoreSearch({ store, onClose }: { store: Store; onClose: () => void }) {
   const [text, setText] = useState('');
@@ -46,7 +46,7 @@ export function StoreSearch({ store, onClose }: { store: Store; onClose: () => v
       {!refusal && (
         <ProductList
           store={store}
-          data={shelve(itemsOf(products.data), { bySection: false })}
+          data={toListRows(itemsOf(products.data), { bySection: false })}
           paging={products}
           topKey={products.isPlaceholderData ? undefined : words}
           ListEmptyComponent={

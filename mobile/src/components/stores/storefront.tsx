@@ -4,8 +4,8 @@ import { KeyboardAvoidingView } from 'react-native';
 import { useDocumentTitle } from '@/components/shell/use-document-title';
 import { usePageFocus } from '@/components/shell/use-page-focus';
 import { useColors } from '@/theme/use-colors';
+import { StoreProducts } from './store-products';
 import { StoreSearch } from './store-search';
-import { StoreShelves } from './store-shelves';
 import { ViewCartFooter } from './view-cart-footer';
 
 export function Storefront({ store }: { store: Store }) {
@@ -19,7 +19,7 @@ export function Storefront({ store }: { store: Store }) {
       {isSearching ? (
         <StoreSearch store={store} onClose={() => setSearching(false)} />
       ) : (
-        <StoreShelves store={store} onSearch={() => setSearching(true)} />
+        <StoreProducts store={store} onSearch={() => setSearching(true)} />
       )}
       <ViewCartFooter />
     </KeyboardAvoidingView>

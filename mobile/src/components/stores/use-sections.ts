@@ -3,7 +3,7 @@ import { type RefObject, useEffect, useRef, useState } from 'react';
 import type { NativeScrollEvent } from 'react-native';
 import { trimProducts } from '@/services/saved-catalog';
 import { itemsOf, useProducts } from '@/services/stores';
-import { type ShelfRow, shelve } from './product-list';
+import { type ProductListRow, toListRows } from './product-list';
 
 /**
  * A store's products by section, and which section is being read. A section that is loaded is
@@ -11,7 +11,7 @@ import { type ShelfRow, shelve } from './product-list';
  */
 export function useSections(
   storeId: string,
-  list: RefObject<FlashListRef<ShelfRow> | null>,
+  list: RefObject<FlashListRef<ProductListRow> | null>,
   coveredHeight: number,
 ) {
   const [fromSection, setFromSection] = useState<string>();
@@ -24,7 +24,7 @@ export function useSections(
   if (sections && sections !== knownSections) setKnownSections(sections);
   useEffect(() => () => trimProducts(storeId), [storeId]);
 
-  const rows = shelve(itemsOf(products.data), { bySection: true });
+  const rows = toListRows(itemsOf(products.data), { bySection: true });
   const headings = rows.flatMap((row, index) =>
     row.type === 'heading' ? [{ ...row, index }] : [],
   );

@@ -1,11 +1,11 @@
 import { View } from 'react-native';
-import { Ornament } from './ornament';
+import { Decoration } from './decoration';
 import { Text } from './text';
 
 export function Avatar({ name, size = 44 }: { name: string; size?: number }) {
   const [initial = '?'] = name.trim().toUpperCase();
   return (
-    <Ornament>
+    <Decoration>
       <View
         aria-hidden
         className="items-center justify-center rounded-full bg-brand-wash"
@@ -15,6 +15,6 @@ export function Avatar({ name, size = 44 }: { name: string; size?: number }) {
           {initial}
         </Text>
       </View>
-    </Ornament>
+    </Decoration>
   );
 }

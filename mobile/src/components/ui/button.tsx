@@ -6,8 +6,8 @@ import type { ColorRole } from '@/theme/palette';
 import { shadows } from '@/theme/shadows';
 import { useColors } from '@/theme/use-colors';
 import { BrandGradient } from './brand-gradient';
+import { Decoration } from './decoration';
 import { Icon } from './icon';
-import { Ornament } from './ornament';
 import { Pressable } from './pressable';
 import type { PressableProps } from './pressable-props';
 import { Text } from './text';
@@ -98,9 +98,9 @@ export function Button({
           {isLit && <BrandGradient radius={27} />}
           {busy && <ActivityIndicator aria-hidden color={colors[ink]} size="small" />}
           {!busy && icon && (
-            <Ornament>
+            <Decoration>
               <Icon icon={icon} size={measure.icon} color={ink} />
-            </Ornament>
+            </Decoration>
           )}
           {amount ? (
             <View className="flex-1 flex-row flex-wrap justify-between gap-x-2">

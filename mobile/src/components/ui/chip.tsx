@@ -6,7 +6,7 @@ import { View } from 'react-native';
 import { haptics } from '@/lib/haptics';
 import { Icon } from './icon';
 import { Pressable } from './pressable';
-import { useQuietFill } from './surface';
+import { useControlBackground } from './surface';
 import { Text } from './text';
 
 interface ChipProps {
@@ -41,7 +41,7 @@ export function Chip({
   'aria-label': spokenLabel,
 }: ChipProps) {
   const role = givenRole ?? (selected === undefined || onRemove ? 'button' : 'checkbox');
-  const quietFill = useQuietFill();
+  const quietFill = useControlBackground();
   const ink = selected ? 'brandInk' : disabled ? 'muted' : 'ink';
   const softInk = selected ? 'brandInk' : 'muted';
   const cross = <Icon icon={X} size={14} color={softInk} />;

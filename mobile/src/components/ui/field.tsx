@@ -7,7 +7,7 @@ import { useColors } from '@/theme/use-colors';
 import { useCramped } from '@/theme/use-cramped';
 import { ReportFocus } from './form-scroll';
 import { Icon } from './icon';
-import { useQuietFill } from './surface';
+import { useControlBackground } from './surface';
 import { Text } from './text';
 import { useAnnouncement } from './use-announcement';
 
@@ -38,7 +38,7 @@ export function Field({
   ...input
 }: FieldProps) {
   const colors = useColors();
-  const quietFill = useQuietFill();
+  const quietFill = useControlBackground();
   const isCramped = useCramped();
   const noteId = useId();
   const whole = useRef<View>(null);

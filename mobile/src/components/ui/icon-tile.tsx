@@ -2,8 +2,8 @@ import type { LucideIcon } from 'lucide-react-native';
 import { View } from 'react-native';
 import { type Tone, TONES } from '@/theme/tones';
 import { useColors } from '@/theme/use-colors';
+import { LARGEST_THUMBNAIL, Decoration } from './decoration';
 import { Icon } from './icon';
-import { LARGEST_THUMBNAIL, Ornament } from './ornament';
 
 interface IconTileProps {
   icon: LucideIcon;
@@ -23,5 +23,5 @@ export function IconTile({ icon, tone = 'brand', size = 40, essential }: IconTil
       <Icon icon={icon} size={Math.round(size * 0.47)} color={TONES[tone].icon} />
     </View>
   );
-  return essential || size > LARGEST_THUMBNAIL ? tile : <Ornament>{tile}</Ornament>;
+  return essential || size > LARGEST_THUMBNAIL ? tile : <Decoration>{tile}</Decoration>;
 }

@@ -9,8 +9,8 @@ import { View } from 'react-native';
 import { mix } from '@/theme/palette';
 import { type Tone, TONES } from '@/theme/tones';
 import { useColors } from '@/theme/use-colors';
+import { Decoration } from './decoration';
 import { Icon } from './icon';
-import { Ornament } from './ornament';
 import { Text } from './text';
 import { useAnnouncement } from './use-announcement';
 
@@ -52,9 +52,9 @@ export function Notice({
       style={{ backgroundColor: colors[wash], borderColor: mix(colors[ink], colors.card, 0.4) }}
     >
       <View className="flex-row items-center gap-2.5">
-        <Ornament>
+        <Decoration>
           <Icon icon={icon ?? ICONS[tone] ?? Info} size={17} color={ink} />
-        </Ornament>
+        </Decoration>
         <View className="flex-1 flex-row flex-wrap items-center gap-x-2.5 gap-y-2">
           {/* Under enlarged text the action drops to a line of its own. */}
           <View className="shrink grow basis-[6rem]">

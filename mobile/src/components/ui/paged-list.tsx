@@ -3,8 +3,8 @@ import { type Ref, useEffect, useImperativeHandle, useRef } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 import { useColors } from '@/theme/use-colors';
 import { Button } from './button';
+import { DISMISS_KEYBOARD_ON_DRAG } from './dismiss-keyboard';
 import { ListCell } from './list-cell';
-import { UNDER_FIELD } from './under-field';
 
 /** FlashList would fill the first screen two rows at a time, with a layout after each pair. */
 const FIRST_ROWS = { initialDrawBatchSize: 8 };
@@ -56,7 +56,7 @@ export function PagedList<Item>({ paging, topKey, ref, ...list }: PagedListProps
   return (
     <FlashList
       ref={rows}
-      {...UNDER_FIELD}
+      {...DISMISS_KEYBOARD_ON_DRAG}
       overrideProps={FIRST_ROWS}
       CellRendererComponent={ListCell}
       maintainVisibleContentPosition={{ disabled: true }}

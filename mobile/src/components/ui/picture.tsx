@@ -5,8 +5,8 @@ import { serverUrl } from '@/services/api';
 import { CATEGORY_LOOKS } from '@/theme/categories';
 import { mix } from '@/theme/palette';
 import { useColors } from '@/theme/use-colors';
+import { LARGEST_THUMBNAIL, Decoration } from './decoration';
 import { Gradient } from './gradient';
-import { LARGEST_THUMBNAIL, Ornament } from './ornament';
 import { PlainImage } from './plain-image';
 
 /** The server's own pictures are cut-out artwork; one from elsewhere is a photograph. */
@@ -65,5 +65,5 @@ export function Picture({
       />
     </Gradient>
   );
-  return essential || size > LARGEST_THUMBNAIL ? picture : <Ornament>{picture}</Ornament>;
+  return essential || size > LARGEST_THUMBNAIL ? picture : <Decoration>{picture}</Decoration>;
 }

@@ -1,8 +1,8 @@
 import CloudAlert from 'lucide-react-native/icons/cloud-alert';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactNode } from 'react';
-import { useOnline } from '@/hooks/use-online';
 import { errorMessage } from '@/services/api';
+import { useOnline } from '@/services/connectivity';
 import { EmptyState } from './empty-state';
 import { SkeletonCards } from './skeleton';
 

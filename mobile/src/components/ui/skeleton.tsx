@@ -5,7 +5,7 @@ import { Card } from './card';
 import { Pulse } from './pulse';
 
 /** One grey shape; its size comes from the class. */
-export function Bone({ className }: { className: string }) {
+export function SkeletonBlock({ className }: { className: string }) {
   return <View className={clsx('rounded-tile bg-track', className)} />;
 }
 
@@ -23,11 +23,11 @@ export function SkeletonCards({ count = 3 }: { count?: number }) {
     <Skeleton>
       {Array.from({ length: count }, (_, index) => (
         <Card key={index} padding="tight" className="flex-row items-center gap-3">
-          <Bone className="h-16 w-16" />
+          <SkeletonBlock className="h-16 w-16" />
           <View className="flex-1 gap-2">
-            <Bone className="h-4 w-3/5" />
-            <Bone className="h-3 w-2/5" />
-            <Bone className="h-3 w-4/5" />
+            <SkeletonBlock className="h-4 w-3/5" />
+            <SkeletonBlock className="h-3 w-2/5" />
+            <SkeletonBlock className="h-3 w-4/5" />
           </View>
         </Card>
       ))}

@@ -5,4 +5,4 @@ export const SurfaceContext = createContext<'page' | 'card'>('page');
 
 export const useIsOnCard = () => use(SurfaceContext) === 'card';
 
-export const useQuietFill = () => (useIsOnCard() ? 'bg-quiet' : 'bg-card');
+export const useControlBackground = () => (useIsOnCard() ? 'bg-quiet' : 'bg-card');

@@ -2,7 +2,7 @@ import type { CheckoutProblem, Fulfilment } from '@home-delivery/core';
 import { setFulfilment } from '../cart/edits';
 import { type Cart, type CartGroup, type CartLine, linesOf } from '../cart/model';
 
-export type Fix =
+export type Remedy =
   | { to: 'edit_profile' | 'add_birth_date' | 'choose_address' | 'choose_method' }
   | { to: 'confirm_age' | 'drop_tip' | 'retry' }
   | { to: 'remove'; productIds: string[] }
@@ -13,7 +13,7 @@ export type Fix =
 /** One reason why Pay is disabled, and the way past it. */
 export interface Obstacle {
   reason: string;
-  fix?: Fix & { label: string };
+  remedy?: Remedy & { label: string };
 }
 
 interface Facts {
@@ -25,7 +25,7 @@ interface Facts {
   maxTip: string;
 }
 
-const removal = (lines: readonly CartLine[]): Obstacle['fix'] => ({
+const removal = (lines: readonly CartLine[]): Obstacle['remedy'] => ({
   to: 'remove',
   productIds: lines.map((line) => line.product.id),
   label: lines.length === 1 ? 'Remove it' : 'Remove items',
@@ -41,35 +41,35 @@ export function storeObstacle(
   const line = lines.find(({ product }) => product.id === productId);
   switch (code) {
     case 'store_closed':
-      return { reason: `${store.name} is closed.`, fix: removal(lines) };
+      return { reason: `${store.name} is closed.`, remedy: removal(lines) };
     case 'out_of_stock':
       return line
-        ? { reason: `${line.product.name} is out of stock.`, fix: removal([line]) }
+        ? { reason: `${line.product.name} is out of stock.`, remedy: removal([line]) }
         : null;
     case 'out_of_range':
       return {
         reason: `${store.name} doesn't deliver to ${placeLabel}.`,
-        fix: store.offersTakeaway
+        remedy: store.offersTakeaway
           ? { to: 'switch', storeId, fulfilment: 'takeaway', label: 'Switch to takeaway' }
           : removal(lines),
       };
     case 'takeaway_not_offered':
       return {
         reason: `${store.name} doesn't offer takeaway.`,
-        fix: { to: 'switch', storeId, fulfilment: 'standard', label: 'Switch to delivery' },
+        remedy: { to: 'switch', storeId, fulfilment: 'standard', label: 'Switch to delivery' },
       };
     case 'slot_unavailable':
       return {
         reason: pickupAt
           ? `Your pickup time at ${store.name} is no longer available.`
           : `${store.name} can't have your order ready right away.`,
-        fix: { to: 'choose_time', storeId, label: 'Choose a time' },
+        remedy: { to: 'choose_time', storeId, label: 'Choose a time' },
       };
     case 'prescription_required':
       return line
         ? {
             reason: `${line.product.name} needs a prescription photo.`,
-            fix: { to: 'add_photo', productId: line.product.id, label: 'Add photo' },
+            remedy: { to: 'add_photo', productId: line.product.id, label: 'Add photo' },
           }
         : null;
     default:
@@ -83,8 +83,8 @@ function ageObstacle({ groups, hasBirthDate, minimumAge }: Facts): Obstacle {
   const subject = only && !another ? `${only.product.name} is` : 'Some items are';
   const reason = `${subject} for ages ${minimumAge} and over.`;
   return hasBirthDate
-    ? { reason, fix: removal(restricted) }
-    : { reason, fix: { to: 'add_birth_date', label: 'Add birth date' } };
+    ? { reason, remedy: removal(restricted) }
+    : { reason, remedy: { to: 'add_birth_date', label: 'Add birth date' } };
 }
 
 export function obstacleOf(problem: CheckoutProblem, facts: Facts): Obstacle | null {
@@ -92,29 +92,29 @@ export function obstacleOf(problem: CheckoutProblem, facts: Facts): Obstacle | n
     case 'profile_incomplete':
       return {
         reason: 'Stores need your name and phone number.',
-        fix: { to: 'edit_profile', label: 'Add details' },
+        remedy: { to: 'edit_profile', label: 'Add details' },
       };
     case 'address_required':
       return {
         reason: 'Delivery needs a saved address.',
-        fix: { to: 'choose_address', label: 'Choose address' },
+        remedy: { to: 'choose_address', label: 'Choose address' },
       };
     case 'under_age':
       return ageObstacle(facts);
     case 'age_not_confirmed':
       return {
         reason: `Confirm that you are ${facts.minimumAge} or older.`,
-        fix: { to: 'confirm_age', label: 'Confirm' },
+        remedy: { to: 'confirm_age', label: 'Confirm' },
       };
     case 'tip_too_high':
       return {
         reason: `The tip can be at most ${facts.maxTip}.`,
-        fix: { to: 'drop_tip', label: 'Remove tip' },
+        remedy: { to: 'drop_tip', label: 'Remove tip' },
       };
     case 'method_unavailable':
       return {
         reason: "That way of paying isn't available for this order.",
-        fix: { to: 'choose_method', label: 'Choose another' },
+        remedy: { to: 'choose_method', label: 'Choose another' },
       };
     default: {
       const group = facts.groups.find(({ store }) => store.id === problem.storeId);
@@ -123,11 +123,11 @@ export function obstacleOf(problem: CheckoutProblem, facts: Facts): Obstacle | n
   }
 }
 
-/** The fixes that are no more than a change to the cart. The others lead to a page or a sheet. */
-export function applyFix(cart: Cart, fix: Fix): Cart {
-  switch (fix.to) {
+/** The remedies that are no more than a change to the cart. The others lead to a page or a sheet. */
+export function applyRemedy(cart: Cart, remedy: Remedy): Cart {
+  switch (remedy.to) {
     case 'switch':
-      return setFulfilment(cart, fix.storeId, fix.fulfilment);
+      return setFulfilment(cart, remedy.storeId, remedy.fulfilment);
     case 'confirm_age':
       return { ...cart, ageConfirmed: true };
     case 'drop_tip':

@@ -1,4 +1,4 @@
-import type { Fix } from '@home-delivery/core';
+import type { GpsPosition } from '@home-delivery/core';
 import { queryOptions } from '@tanstack/react-query';
 import {
   getCurrentPositionAsync,
@@ -19,7 +19,7 @@ const FRESH = { maximumAge: 0 };
 /** The codes of a browser's `GeolocationPositionError`. */
 const BROWSER_FAILURES: Partial<Record<string, LocateFailure>> = { 1: 'denied', 2: 'off' };
 
-async function readPosition(options: LocationOptions): Promise<Fix | LocateFailure> {
+async function readPosition(options: LocationOptions): Promise<GpsPosition | LocateFailure> {
   try {
     if (!(await hasServicesEnabledAsync())) return 'off';
     const { coords } = await getCurrentPositionAsync({ ...options, ...FRESH });
@@ -30,7 +30,7 @@ async function readPosition(options: LocationOptions): Promise<Fix | LocateFailu
 }
 
 function readPositionInTime(options: LocationOptions) {
-  return new Promise<Fix | LocateFailure>((resolve) => {
+  return new Promise<GpsPosition | LocateFailure>((resolve) => {
     const timer = setTimeout(() => resolve('silent'), PATIENCE_MS);
     void readPosition(options)
       .then(resolve)
@@ -52,8 +52,8 @@ export const ownPositionQuery = queryOptions({
   },
 });
 
-/** For when the customer asks to be located: gets permission if need be, then a precise fix. */
-export async function locate(): Promise<Fix | LocateFailure> {
+/** For when the customer asks to be located: gets permission if need be, then a precise position. */
+export async function locate(): Promise<GpsPosition | LocateFailure> {
   const answer = await locationPermission.ask().catch(() => 'denied' as const);
   if (answer !== 'allowed') return answer;
   const outcome = await readPositionInTime({ accuracy: LocationAccuracy.High });

@@ -1,5 +1,5 @@
 import { getForegroundPermissionsAsync, PermissionStatus } from 'expo-location';
-import type { LocationPermission } from './permission-types';
+import type { LocationPermission } from './permission';
 
 export const locationPermission: LocationPermission = {
   // A browser asks as part of reading the position, and that has a time limit of ours.

@@ -1,5 +1,5 @@
 import Bell from 'lucide-react-native/icons/bell';
-import { showToast } from '@/components/shell/toast';
+import { showToast } from '@/stores/toasts';
 import { createLocalPushService } from './local-push';
 
 export const pushService = createLocalPushService();

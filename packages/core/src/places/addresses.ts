@@ -3,31 +3,33 @@ import { distanceKm, type Point } from '../rules/geo';
 import { postalCodeKey, postalCodeKeys } from './postal-code';
 
 /** Where a phone is, give or take `accuracyM` metres. */
-export interface Fix extends Point {
+export interface GpsPosition extends Point {
   accuracyM: number;
 }
 
-/** Past this, a fix can't tell a door from its neighbours. */
-const COARSE_FIX_M = 50;
+/** Past this, a position can't tell a door from its neighbours. */
+const COARSE_ACCURACY_M = 50;
 const AWAY_KM = 1;
 /** Generous, since a postal code's position is only the middle of its area. */
 const FAR_FROM_CODE_KM = 5;
 const SAME_DOOR_KM = 0.1;
 
-export const isCoarse = (fix: Fix) => fix.accuracyM > COARSE_FIX_M;
+export const isCoarse = (position: GpsPosition) => position.accuracyM > COARSE_ACCURACY_M;
 
-/** Only when that is so even at the edge of the fix's accuracy. */
-export const isAwayFrom = (fix: Fix, point: Point) =>
-  distanceKm(fix, point) - fix.accuracyM / 1000 > AWAY_KM;
+/** Only when that is so even at the edge of the position's accuracy. */
+export const isAwayFrom = (position: GpsPosition, point: Point) =>
+  distanceKm(position, point) - position.accuracyM / 1000 > AWAY_KM;
 
 export function nearestOf<Item extends Point>(items: Item[], point: Point): Item | undefined {
   return [...items].sort((a, b) => distanceKm(point, a) - distanceKm(point, b))[0];
 }
 
 /** The saved address to offer in place of one that the phone is away from, if any is much nearer. */
-export function nearerAddress(fix: Fix, chosen: Address, addresses: Address[]) {
-  const nearest = nearestOf(addresses, fix);
-  return nearest && distanceKm(fix, nearest) < distanceKm(fix, chosen) / 2 ? nearest : undefined;
+export function nearerAddress(position: GpsPosition, chosen: Address, addresses: Address[]) {
+  const nearest = nearestOf(addresses, position);
+  return nearest && distanceKm(position, nearest) < distanceKm(position, chosen) / 2
+    ? nearest
+    : undefined;
 }
 
 /** How far a pin is from the nearest place of its postal code, when that looks like a mistake. */

@@ -2,7 +2,7 @@ import { Tabs } from 'expo-router/js-tabs';
 import { Platform, View } from 'react-native';
 import { AddressSwitcher } from '@/components/addresses/address-switcher';
 import { NotificationBell } from '@/components/notifications/notification-bell';
-import { PageDeck } from '@/components/session/page-deck';
+import { NavigatorView } from '@/components/session/navigator-view';
 import { TabBar } from '@/components/shell/tab-bar';
 import { TopBar } from '@/components/shell/top-bar';
 
@@ -22,7 +22,7 @@ export default function TabsLayout() {
         tabBar={() => null}
         layout={(tabs) => (
           <>
-            <PageDeck {...tabs} />
+            <NavigatorView {...tabs} />
             <TabBar state={tabs.state} navigation={tabs.navigation} />
           </>
         )}

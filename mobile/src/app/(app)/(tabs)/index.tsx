@@ -1,13 +1,13 @@
-import { OperatorNotice } from '@/components/account/operator-notice';
 import { Greeting } from '@/components/home/greeting';
 import { PlacePrompt } from '@/components/home/place-prompt';
 import { StoreFeed } from '@/components/home/store-feed';
 import { useLinkToMap } from '@/components/home/use-link-to-map';
 import { ActiveOrderHero } from '@/components/orders/active-order-hero';
+import { OperatorNotice } from '@/components/shell/operator-notice';
 import { TabPage } from '@/components/shell/tab-page';
-import { useConfig } from '@/hooks/use-config';
-import { useFreshStores } from '@/hooks/use-fresh-stores';
+import { useFreshStores } from '@/components/stores/use-fresh-stores';
 import { usePlace } from '@/hooks/use-place';
+import { useConfig } from '@/services/config';
 
 export default function HomeScreen() {
   const { place } = usePlace();

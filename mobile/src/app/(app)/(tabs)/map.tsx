@@ -1,7 +1,7 @@
 import { Redirect, useFocusEffect } from 'expo-router';
 import { TakeawayMap } from '@/components/home/takeaway-map';
 import { TabPage } from '@/components/shell/tab-page';
-import { useFreshStores } from '@/hooks/use-fresh-stores';
+import { useFreshStores } from '@/components/stores/use-fresh-stores';
 import { usePlace } from '@/hooks/use-place';
 import { setShoppingMode } from '@/stores/shopping-mode';
 

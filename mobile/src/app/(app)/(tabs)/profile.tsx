@@ -1,13 +1,13 @@
 import { AboutRows } from '@/components/account/about-rows';
 import { AccountRows } from '@/components/account/account-rows';
 import { DeleteAccount } from '@/components/account/delete-account';
-import { OperatorNotice } from '@/components/account/operator-notice';
 import { PrivacyRows } from '@/components/account/privacy-rows';
 import { SignOutButton } from '@/components/account/sign-out-button';
 import { UserCard } from '@/components/account/user-card';
+import { OperatorNotice } from '@/components/shell/operator-notice';
 import { TabPage } from '@/components/shell/tab-page';
 import { FadeUp } from '@/components/ui/fade-up';
-import { useConfig } from '@/hooks/use-config';
+import { useConfig } from '@/services/config';
 
 const BLOCKS = [UserCard, AccountRows, PrivacyRows, AboutRows];
 

@@ -1,7 +1,7 @@
 import { PlacePrompt } from '@/components/home/place-prompt';
 import { SearchPanel } from '@/components/search/search-panel';
 import { TabPage } from '@/components/shell/tab-page';
-import { useFreshStores } from '@/hooks/use-fresh-stores';
+import { useFreshStores } from '@/components/stores/use-fresh-stores';
 import { usePlace } from '@/hooks/use-place';
 
 export default function SearchScreen() {

@@ -3,10 +3,10 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { AddressForm } from '@/components/addresses/form/address-form';
 import { goBack } from '@/components/shell/go-back';
 import { Page } from '@/components/shell/page';
-import { showToast } from '@/components/shell/toast';
 import { QueryState } from '@/components/ui/query-state';
 import { useAddresses } from '@/services/addresses';
 import { chooseAddress } from '@/stores/place';
+import { showToast } from '@/stores/toasts';
 
 const TITLE = 'Add address';
 

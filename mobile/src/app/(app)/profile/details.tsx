@@ -1,7 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 import { ProfileForm } from '@/components/account/profile-form';
 import { goBack } from '@/components/shell/go-back';
-import { showToast } from '@/components/shell/toast';
+import { showToast } from '@/stores/toasts';
 
 export default function ProfileDetailsScreen() {
   const needsAge = useLocalSearchParams().for === 'age';

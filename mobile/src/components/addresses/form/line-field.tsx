@@ -2,7 +2,7 @@ import { type Address, findSameAddress, type Point } from '@home-delivery/core';
 import { useWatch } from 'react-hook-form';
 import { FormField } from '@/components/ui/form-field';
 import { Notice } from '@/components/ui/notice';
-import { useConfig } from '@/hooks/use-config';
+import { useConfig } from '@/services/config';
 import type { AddressFormApi } from './values';
 
 interface LineFieldProps {

@@ -1,26 +1,44 @@
-import { distanceKm, type Fix, type Point } from '@home-delivery/core';
+import { distanceKm, type GpsPosition, type Point } from '@home-delivery/core';
+import { useQuery } from '@tanstack/react-query';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import { type Ref, useRef, useState } from 'react';
 import { View } from 'react-native';
-import { MAP_LETTERING } from '@/components/map/lettering';
 import { type CameraChange, type MapHandle, MapView } from '@/components/map/map-view';
-import { DropPin } from '@/components/map/pins';
+import { MAP_LETTERING } from '@/components/map/shared/lettering';
+import { DropPin } from '@/components/map/shared/pins';
 import { Button } from '@/components/ui/button';
 import { Icon } from '@/components/ui/icon';
 import { Tag } from '@/components/ui/tag';
 import { Text } from '@/components/ui/text';
 import { useFormat } from '@/hooks/use-format';
+import { useOwnPosition } from '@/hooks/use-own-position';
+import { usePlace } from '@/hooks/use-place';
+import { useConfig } from '@/services/config';
+import { mapStartQuery, postalCodeQuery } from '@/services/places';
 import { iconOfLabel } from '../labels';
-import { useMapStart } from './use-map-start';
 import { AREA_ZOOM, DOOR_ZOOM, type PinApi } from './use-pin';
+
+/** The best guess at where a new address is, to open the map there. */
+function useMapStart(): Point | undefined {
+  const { examplePostalCode } = useConfig();
+  const { place } = usePlace();
+  const own = useOwnPosition();
+  const known = own ?? place;
+  const example = useQuery({
+    ...postalCodeQuery(examplePostalCode ?? ''),
+    enabled: !known && examplePostalCode !== null,
+  });
+  const served = useQuery({ ...mapStartQuery, enabled: !known && examplePostalCode === null });
+  return known ?? example.data?.[0] ?? served.data?.center ?? undefined;
+}
 
 /** Less than this is a zoom, which moves the middle only by rounding. */
 const LEAST_MOVE_KM = 0.0002;
 const FEET_PER_METRE = 3.281;
 
-function Accuracy({ fix }: { fix: Fix }) {
+function Accuracy({ position }: { position: GpsPosition }) {
   const format = useFormat();
-  const { accuracyM } = fix;
+  const { accuracyM } = position;
   const short =
     format.unit.label === 'mi'
       ? `${Math.ceil(accuracyM * FEET_PER_METRE)} ft`
@@ -44,7 +62,7 @@ const isSamePoint = (a?: Point | null, b?: Point | null) => a?.lat === b?.lat &&
 
 /** The pin stays in the middle, and the map moves under it. */
 export function PinMap({ pinning, label, ref }: PinMapProps) {
-  const { pin, fix, locating } = pinning;
+  const { pin, position, locating } = pinning;
   const guess = useMapStart();
   // A better guess may come late, and must not pull the map from under a pin.
   const [start, setStart] = useState(pin ?? guess);
@@ -65,7 +83,7 @@ export function PinMap({ pinning, label, ref }: PinMapProps) {
       className="h-[236px]"
       center={start}
       zoom={zoom}
-      own={fix}
+      own={position}
       keepsCenter
       onCameraChange={noteRest}
     >
@@ -81,9 +99,9 @@ export function PinMap({ pinning, label, ref }: PinMapProps) {
           </Text>
         </View>
       </View>
-      {fix && pin?.placedBy === 'fix' && (
+      {position && pin?.placedBy === 'gps' && (
         <View pointerEvents="none" className="absolute bottom-1/2 left-1/2 pl-9">
-          <Accuracy fix={fix} />
+          <Accuracy position={position} />
         </View>
       )}
       <Button

@@ -11,11 +11,11 @@ interface PinNoticesProps {
   isMissed: boolean;
 }
 
-export function PinNotices({ pinning: { pin, fix, locating }, isMissed }: PinNoticesProps) {
+export function PinNotices({ pinning: { pin, position, locating }, isMissed }: PinNoticesProps) {
   return (
     <>
       {locating.failure && <LocateFailureNotice failure={locating.failure} />}
-      {fix && isCoarse(fix) && pin?.placedBy === 'fix' && (
+      {position && isCoarse(position) && pin?.placedBy === 'gps' && (
         <Notice
           tone="warning"
           title="Check the pin"

@@ -1,6 +1,6 @@
 import {
   type Address,
-  type Fix,
+  type GpsPosition,
   isSamePostalCode,
   nearestOf,
   type Point,
@@ -9,10 +9,10 @@ import {
 } from '@home-delivery/core';
 import { type RefObject, useRef, useState } from 'react';
 import type { MapHandle } from '@/components/map/map-view';
-import { useConfig } from '@/hooks/use-config';
-import { useLocate } from '@/hooks/use-locate';
 import { ignore } from '@/lib/ignore';
+import { useConfig } from '@/services/config';
 import { findPostalCode, findPostalPlaceNear } from '@/services/places';
+import { useLocate } from '../use-locate';
 import { type AddressFormApi, fill } from './values';
 
 export const DOOR_ZOOM = 16;
@@ -20,7 +20,7 @@ export const AREA_ZOOM = 14.7;
 
 /** A pin put down by `code` is only the middle of an area, so anything else may replace it. */
 interface Pin extends Point {
-  placedBy: 'code' | 'fix' | 'hand';
+  placedBy: 'code' | 'gps' | 'hand';
 }
 
 /** What the server said of the code in the field. `places` is `null` when it couldn't be asked. */
@@ -30,14 +30,15 @@ interface Lookup {
 }
 
 /** Wide enough to show the accuracy circle. */
-const zoomFor = ({ accuracyM }: Fix) => Math.min(DOOR_ZOOM, DOOR_ZOOM - Math.log2(accuracyM / 60));
+const zoomFor = ({ accuracyM }: GpsPosition) =>
+  Math.min(DOOR_ZOOM, DOOR_ZOOM - Math.log2(accuracyM / 60));
 
 /** Keeps the pin, the postal code and the city in step, and never overwrites what was typed. */
 export function usePin(form: AddressFormApi, map: RefObject<MapHandle | null>, saved?: Address) {
   const { country } = useConfig();
   const [pin, setPin] = useState<Pin | null>(saved ? { ...saved, placedBy: 'hand' } : null);
   const [lookup, setLookup] = useState<Lookup | null>(null);
-  const [fix, setFix] = useState<Fix | null>(null);
+  const [position, setPosition] = useState<GpsPosition | null>(null);
   // Answers arrive late, and must be judged against how things stand by then.
   const now = useRef({ pin, typed: { postalCode: Boolean(saved), city: Boolean(saved) } });
 
@@ -70,9 +71,9 @@ export function usePin(form: AddressFormApi, map: RefObject<MapHandle | null>, s
   }
 
   const locating = useLocate((found) => {
-    setFix(found);
+    setPosition(found);
     map.current?.moveTo(found, zoomFor(found));
-    void followPin(put(found, 'fix'));
+    void followPin(put(found, 'gps'));
   });
 
   function goTo(place: PostalPlace) {
@@ -106,7 +107,7 @@ export function usePin(form: AddressFormApi, map: RefObject<MapHandle | null>, s
 
   return {
     pin,
-    fix,
+    position,
     lookup,
     locating,
     lookUp,
@@ -124,7 +125,7 @@ export function usePin(form: AddressFormApi, map: RefObject<MapHandle | null>, s
     choosePlace: (place: PostalPlace) => {
       now.current.typed.city = false;
       fill(form, 'city', place.city);
-      if (now.current.pin?.placedBy !== 'hand' && now.current.pin?.placedBy !== 'fix') goTo(place);
+      if (now.current.pin?.placedBy !== 'hand' && now.current.pin?.placedBy !== 'gps') goTo(place);
     },
     /** Gives up the typed code and city for those of the pin. */
     trustPin: () => {

@@ -1,8 +1,8 @@
 import Animated, { type SharedValue, useAnimatedStyle } from 'react-native-reanimated';
 import Svg, { Circle, Path } from 'react-native-svg';
 import { useColors } from '@/theme/use-colors';
-import { kmPerPoint, offsetIn, toWorld, type Viewpoint } from '../camera';
-import type { EngineProps, Size } from '../types';
+import { kmPerPoint, offsetIn, toWorld, type WorldCamera } from '../shared/camera';
+import type { EngineProps, Size } from '../shared/types';
 import { pathOf } from './shapes';
 import { Streets } from './streets';
 import type { Tile } from './tiles';
@@ -11,9 +11,9 @@ import { OVERDRAW } from './use-camera';
 interface DrawingProps extends Pick<EngineProps, 'lines' | 'own'> {
   tiles: Tile[];
   /** The view that it is drawn for. */
-  view: Viewpoint;
+  view: WorldCamera;
   /** The view at this instant. */
-  live: SharedValue<Viewpoint>;
+  live: SharedValue<WorldCamera>;
   size: Size;
 }
 

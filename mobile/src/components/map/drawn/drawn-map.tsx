@@ -1,8 +1,8 @@
 import { useImperativeHandle } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
-import { offsetIn, panned, toCamera, toViewpoint, toWorld, zoomed } from '../camera';
-import type { EngineProps, MapMarker } from '../types';
+import { offsetIn, panned, toCamera, toWorldCamera, toWorld, zoomed } from '../shared/camera';
+import type { EngineProps, MapMarker } from '../shared/types';
 import { Drawing } from './drawing';
 import { DrawnMarker } from './drawn-marker';
 import { Legend } from './legend';
@@ -31,7 +31,7 @@ export function DrawnMap({ ref, ...props }: EngineProps) {
     steer((view) => zoomed(view, steps, right, down), { atOnce: Boolean(around) });
   };
   useImperativeHandle(ref, () => ({
-    moveTo: (camera) => steer(() => toViewpoint(camera)),
+    moveTo: (camera) => steer(() => toWorldCamera(camera)),
     zoomBy: zoom,
   }));
 

@@ -7,15 +7,15 @@ import Animated, {
   useSharedValue,
   withTiming,
 } from 'react-native-reanimated';
-import { offsetIn, toWorld, type Viewpoint } from '../camera';
-import { MarkerBody } from '../marker-body';
-import type { MapMarker } from '../types';
+import { offsetIn, toWorld, type WorldCamera } from '../shared/camera';
+import { MarkerBody } from '../shared/marker-body';
+import type { MapMarker } from '../shared/types';
 
 const GLIDE = { duration: 900, easing: Easing.linear };
 /** Larger than any marker. Android gives no touches to what sticks out of its parent. */
 const ROOM = 160;
 
-export function DrawnMarker({ live, ...marker }: MapMarker & { live: SharedValue<Viewpoint> }) {
+export function DrawnMarker({ live, ...marker }: MapMarker & { live: SharedValue<WorldCamera> }) {
   const { x, y } = toWorld(marker);
   const { glide, anchor } = marker;
   const place = useSharedValue({ x, y });

@@ -1,6 +1,6 @@
 import type { MapFeatureKind } from '@home-delivery/core';
-import type { Size } from '../types';
-import type { Shape, Spot } from './shapes';
+import type { Size } from '../shared/types';
+import type { Shape, Offset } from './shapes';
 
 export const LABEL_SIZE = 11;
 const LETTER_WIDTH = 6;
@@ -19,7 +19,7 @@ const FIRST_ZOOM: [MapFeatureKind, number][] = [
   ['path', 16.5],
 ];
 
-export interface Label extends Spot {
+export interface Label extends Offset {
   kind: MapFeatureKind;
   text: string;
   /** In radians, and never upside down. */
@@ -27,12 +27,12 @@ export interface Label extends Spot {
 }
 
 const widthOf = (text: string) => text.length * LETTER_WIDTH;
-const distance = (a: Spot, b: Spot) => Math.hypot(b.x - a.x, b.y - a.y);
-const bearing = (a: Spot, b: Spot) => Math.atan2(b.y - a.y, b.x - a.x);
+const distance = (a: Offset, b: Offset) => Math.hypot(b.x - a.x, b.y - a.y);
+const bearing = (a: Offset, b: Offset) => Math.atan2(b.y - a.y, b.x - a.x);
 
 /** The nearly straight stretches of a line, as their two ends. */
-function stretchesOf(line: Spot[]) {
-  const stretches: { from: Spot; to: Spot }[] = [];
+function stretchesOf(line: Offset[]) {
+  const stretches: { from: Offset; to: Offset }[] = [];
   line.forEach((to, index) => {
     const from = line[index - 1];
     if (!from) return;
@@ -61,7 +61,7 @@ function alongLine({ kind, lines }: Shape, text: string): Label[] {
   });
 }
 
-function isInside({ x, y }: Spot, ring: Spot[]) {
+function isInside({ x, y }: Offset, ring: Offset[]) {
   const crossings = ring.filter((a, index) => {
     const b = ring[index + 1] ?? a;
     return a.y > y !== b.y > y && x < a.x + ((b.x - a.x) * (y - a.y)) / (b.y - a.y);
@@ -76,7 +76,7 @@ function inArea({ kind, lines, bounds }: Shape, text: string): Label[] {
 }
 
 /** Spots along a label, close enough together to test it against another by distance alone. */
-function footprintOf({ x, y, angle, text }: Label): Spot[] {
+function footprintOf({ x, y, angle, text }: Label): Offset[] {
   const count = Math.ceil(widthOf(text) / MIN_GAP);
   return Array.from({ length: count + 1 }, (_, index) => {
     const along = (index / count - 0.5) * widthOf(text);
@@ -98,7 +98,7 @@ export function placeLabels(shapes: Shape[], zoom: number, { width, height }: Si
     .filter(({ x, y }) => Math.abs(x) < width / 2 && Math.abs(y) < height / 2);
 
   const placed: Label[] = [];
-  const taken: Spot[] = [];
+  const taken: Offset[] = [];
   for (const label of candidates) {
     const repeats = (other: Label) =>
       other.text === label.text && distance(other, label) < REPEAT_EVERY;

@@ -1,9 +1,9 @@
 import { View } from 'react-native';
 import { Text } from '@/components/ui/text';
 import { useFormat } from '@/hooks/use-format';
-import { kmPerPoint } from '../camera';
-import { MAP_LETTERING } from '../lettering';
-import type { Camera } from '../types';
+import { kmPerPoint } from '../shared/camera';
+import { MAP_LETTERING } from '../shared/lettering';
+import type { Camera } from '../shared/types';
 
 const LONGEST_BAR = 72;
 const SHORT_UNITS = { km: { label: 'm', km: 0.001 }, mi: { label: 'ft', km: 0.0003048 } };

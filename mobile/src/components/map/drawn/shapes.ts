@@ -1,10 +1,10 @@
 import type { MapFeatureKind } from '@home-delivery/core';
-import { offsetIn, type Viewpoint, worldSize } from '../camera';
-import type { Size } from '../types';
+import { offsetIn, type WorldCamera, worldSize } from '../shared/camera';
+import type { Size } from '../shared/types';
 import { STEPS, type Tile } from './tiles';
 
 /** Points right of and below the middle of the drawing. */
-export interface Spot {
+export interface Offset {
   x: number;
   y: number;
 }
@@ -13,11 +13,11 @@ export interface Shape {
   id: string;
   kind: MapFeatureKind;
   name: string | null;
-  lines: Spot[][];
+  lines: Offset[][];
   bounds: { left: number; top: number; right: number; bottom: number };
 }
 
-function boundsOf(line: Spot[]) {
+function boundsOf(line: Offset[]) {
   const bounds = { left: Infinity, top: Infinity, right: -Infinity, bottom: -Infinity };
   for (const { x, y } of line) {
     bounds.left = Math.min(bounds.left, x);
@@ -29,7 +29,7 @@ function boundsOf(line: Spot[]) {
 }
 
 /** What reaches into the drawing, each shape once however many tiles hold it. */
-export function shapesIn(tiles: Tile[], view: Viewpoint, { width, height }: Size): Shape[] {
+export function shapesIn(tiles: Tile[], view: WorldCamera, { width, height }: Size): Shape[] {
   const shapes = new Map<string, Shape>();
   for (const { level, column, row, shapes: held } of tiles) {
     const corner = offsetIn(view, { x: column / 2 ** level, y: row / 2 ** level });
@@ -55,7 +55,7 @@ export function shapesIn(tiles: Tile[], view: Viewpoint, { width, height }: Size
 
 const tenths = (value: number) => Math.round(value * 10) / 10;
 
-export const pathOf = (line: Spot[]) =>
+export const pathOf = (line: Offset[]) =>
   `M${line.map(({ x, y }) => `${tenths(x)} ${tenths(y)}`).join('L')}`;
 
 /** One path per kind, since a phone draws a few long paths far quicker than many short ones. */

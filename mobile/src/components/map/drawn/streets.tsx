@@ -1,8 +1,8 @@
 import { Platform } from 'react-native';
 import { G, Path, Text } from 'react-native-svg';
-import { clamp, type Viewpoint } from '../camera';
-import { useMapColors } from '../map-colors';
-import type { Size } from '../types';
+import { clamp, type WorldCamera } from '../shared/camera';
+import { useMapColors } from '../shared/map-colors';
+import type { Size } from '../shared/types';
 import { type Label, LABEL_SIZE, placeLabels } from './labels';
 import { pathsByKind, shapesIn } from './shapes';
 import type { Tile } from './tiles';
@@ -43,7 +43,7 @@ function Name({ kind, text, x, y, angle }: Label) {
 }
 
 /** The ground itself: areas, then lines from narrow to wide, then names. */
-export function Streets({ tiles, view, size }: { tiles: Tile[]; view: Viewpoint; size: Size }) {
+export function Streets({ tiles, view, size }: { tiles: Tile[]; view: WorldCamera; size: Size }) {
   const colors = useMapColors();
   const shapes = shapesIn(tiles, view, size);
   const paths = pathsByKind(shapes);

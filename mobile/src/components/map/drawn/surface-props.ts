@@ -10,4 +10,4 @@ export interface SurfaceProps extends PropsWithChildren {
 }
 
 /** How far one key press or screen reader action moves the map, in points. */
-export const NUDGE = 48;
+export const PAN_STEP = 48;

@@ -1,11 +1,11 @@
 import { StyleSheet, View } from 'react-native';
-import { NUDGE, type SurfaceProps } from './surface-props';
+import { PAN_STEP, type SurfaceProps } from './surface-props';
 
 const MOVES = [
-  { name: 'north', label: 'Move north', right: 0, down: -NUDGE },
-  { name: 'south', label: 'Move south', right: 0, down: NUDGE },
-  { name: 'west', label: 'Move west', right: -NUDGE, down: 0 },
-  { name: 'east', label: 'Move east', right: NUDGE, down: 0 },
+  { name: 'north', label: 'Move north', right: 0, down: -PAN_STEP },
+  { name: 'south', label: 'Move south', right: 0, down: PAN_STEP },
+  { name: 'west', label: 'Move west', right: -PAN_STEP, down: 0 },
+  { name: 'east', label: 'Move east', right: PAN_STEP, down: 0 },
 ];
 
 /** A screen reader moves the map by named actions. */

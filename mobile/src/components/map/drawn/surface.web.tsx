@@ -1,11 +1,11 @@
 import { type KeyboardEvent, useEffect, useEffectEvent, useRef } from 'react';
-import { NUDGE, type SurfaceProps } from './surface-props';
+import { PAN_STEP, type SurfaceProps } from './surface-props';
 
 const PANS: Partial<Record<string, [right: number, down: number]>> = {
-  ArrowUp: [0, -NUDGE],
-  ArrowDown: [0, NUDGE],
-  ArrowLeft: [-NUDGE, 0],
-  ArrowRight: [NUDGE, 0],
+  ArrowUp: [0, -PAN_STEP],
+  ArrowDown: [0, PAN_STEP],
+  ArrowLeft: [-PAN_STEP, 0],
+  ArrowRight: [PAN_STEP, 0],
 };
 const ZOOMS: Partial<Record<string, number>> = { '+': 1, '=': 1, '-': -1 };
 const WHEEL_PER_STEP = 240;

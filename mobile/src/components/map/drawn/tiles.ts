@@ -1,7 +1,7 @@
 import { type Box, MAP_FEATURE_KINDS, type MapData } from '@home-delivery/core';
 import { z } from 'zod';
-import { clamp, panned, toPoint, toWorld, type Viewpoint } from '../camera';
-import type { Size } from '../types';
+import { clamp, panned, toPoint, toWorld, type WorldCamera } from '../shared/camera';
+import type { Size } from '../shared/types';
 
 /** The server has no more detail past this level. */
 const FINEST_LEVEL = 15;
@@ -26,7 +26,7 @@ export const tileSchema = addressSchema.extend({
 });
 export type Tile = z.output<typeof tileSchema>;
 
-export function tilesFor(view: Viewpoint, { width, height }: Size): TileAddress[] {
+export function tilesFor(view: WorldCamera, { width, height }: Size): TileAddress[] {
   const level = clamp(Math.round(view.zoom), 0, FINEST_LEVEL);
   const stepOf = (share: number) => Math.min(Math.floor(share * 2 ** level), 2 ** level - 1);
   const from = panned(view, -width / 2, -height / 2);

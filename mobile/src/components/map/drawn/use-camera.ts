@@ -2,8 +2,8 @@ import { useEffect, useRef, useState } from 'react';
 import { useAnimatedReaction, useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { motion } from '@/theme/motion';
-import { offsetIn, toCamera, toViewpoint, type Viewpoint } from '../camera';
-import type { EngineProps } from '../types';
+import { offsetIn, toCamera, toWorldCamera, type WorldCamera } from '../shared/camera';
+import type { EngineProps } from '../shared/types';
 
 /** How far the drawing reaches past each edge, so that a drag has something to reveal. */
 export const OVERDRAW = 140;
@@ -11,18 +11,18 @@ const REST_MS = 90;
 /** A move of more points than this would show only a blur, so it is a jump. */
 const LONGEST_SLIDE = 900;
 
-function pointsApart(a: Viewpoint, b: Viewpoint) {
+function pointsApart(a: WorldCamera, b: WorldCamera) {
   const { x, y } = offsetIn(a, b);
   return Math.max(Math.abs(x), Math.abs(y));
 }
 
 /** The live view, which moves every frame, and the drawn one, which catches up only when it must. */
 export function useCamera({ start, onRest }: Pick<EngineProps, 'start' | 'onRest'>) {
-  const [drawn, setDrawn] = useState(() => toViewpoint(start));
+  const [drawn, setDrawn] = useState(() => toWorldCamera(start));
   const [resting, setResting] = useState(drawn);
   const live = useSharedValue(drawn);
   /** Where a slide under way will end, so that quick presses add up. */
-  const heading = useRef<Viewpoint | null>(null);
+  const heading = useRef<WorldCamera | null>(null);
   const restTimer = useRef<ReturnType<typeof setTimeout>>(undefined);
   const report = useRef(onRest);
 
@@ -32,7 +32,7 @@ export function useCamera({ start, onRest }: Pick<EngineProps, 'start' | 'onRest
   useEffect(() => report.current(toCamera(resting)), [resting]);
   useEffect(() => () => clearTimeout(restTimer.current), []);
 
-  function noteMove(view: Viewpoint) {
+  function noteMove(view: WorldCamera) {
     setDrawn((last) =>
       pointsApart(last, view) > OVERDRAW || Math.abs(last.zoom - view.zoom) > 0.8 ? view : last,
     );
@@ -52,7 +52,7 @@ export function useCamera({ start, onRest }: Pick<EngineProps, 'start' | 'onRest
   );
 
   /** Changes the view from where it is heading. */
-  function steer(change: (view: Viewpoint) => Viewpoint, { atOnce = false } = {}) {
+  function steer(change: (view: WorldCamera) => WorldCamera, { atOnce = false } = {}) {
     const from = heading.current ?? live.get();
     const to = change(from);
     const jumps =

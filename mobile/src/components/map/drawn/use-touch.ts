@@ -8,8 +8,8 @@ import {
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { motion } from '@/theme/motion';
-import { panned, type Viewpoint, zoomed } from '../camera';
-import type { EngineProps } from '../types';
+import { panned, type WorldCamera, zoomed } from '../shared/camera';
+import type { EngineProps } from '../shared/types';
 
 const COAST = { duration: 450, easing: Easing.out(Easing.cubic) };
 /** A flick carries the map as far as it would go in this many seconds. */
@@ -20,7 +20,7 @@ const TAP_SLOP = 6;
 const DRAG_ECHO = { duration: 200, reduceMotion: ReduceMotion.Never };
 
 /** Drag, flick, pinch and double tap. They run on the UI thread. */
-export function useTouch(live: SharedValue<Viewpoint>, props: Omit<EngineProps, 'ref'>) {
+export function useTouch(live: SharedValue<WorldCamera>, props: Omit<EngineProps, 'ref'>) {
   const { size, still, keepsCenter, onCustomerMove } = props;
   /** 1 during a drag, and fading to 0 just after it. */
   const dragging = useSharedValue(0);

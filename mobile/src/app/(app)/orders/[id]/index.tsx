@@ -3,7 +3,7 @@ import { useLocalSearchParams } from 'expo-router';
 import { useEffect } from 'react';
 import { DeliveryPage } from '@/components/orders/delivery-page';
 import { OrderPending } from '@/components/orders/order-pending';
-import { PassPage } from '@/components/pickup/pass-page';
+import { PickupPage } from '@/components/orders/pickup-page';
 import { markNotificationsRead } from '@/services/notifications';
 import { useOrder } from '@/services/orders';
 
@@ -16,5 +16,9 @@ export default function OrderScreen() {
   }, [id, status]);
 
   if (!order) return <OrderPending title="Order" query={query} />;
-  return isDelivery(order.fulfilment) ? <DeliveryPage order={order} /> : <PassPage order={order} />;
+  return isDelivery(order.fulfilment) ? (
+    <DeliveryPage order={order} />
+  ) : (
+    <PickupPage order={order} />
+  );
 }

@@ -1,0 +1,59 @@
+import type { ShoppingMode } from '@home-delivery/core';
+import { router } from 'expo-router';
+import { usePlace } from '@/hooks/use-place';
+import { addLine, limitReached, type NewLine, removeLines, restoreLines } from '@/lib/cart/edits';
+import { type Cart, type CartGroup, linesOf } from '@/lib/cart/model';
+import { haptics } from '@/lib/haptics';
+import { editCart, useCart } from '@/stores/cart';
+import { shoppingMode } from '@/stores/shopping-mode';
+import { showToast, showUndo } from '@/stores/toasts';
+
+/** Changes the cart, or tells the customer why it can't be changed just now. */
+export function editCartOrExplain(edit: (cart: Cart) => Cart) {
+  const edited = editCart(edit);
+  if (!edited) {
+    showToast('Your cart is on hold until its payment is confirmed', {
+      action: { label: 'View', onPress: () => router.navigate('/checkout') },
+    });
+  }
+  return edited;
+}
+
+/** Adds every line that fits, and says which limit stopped the rest. Answers whether all did. */
+export function useAddLines() {
+  const { place } = usePlace();
+
+  return (lines: readonly NewLine[], mode: ShoppingMode = shoppingMode()) => {
+    let cart = useCart.getState();
+    let firstLimit: string | null = null;
+    for (const line of lines) {
+      const limit = limitReached(cart, line);
+      if (limit) firstLimit = firstLimit ?? limit;
+      else cart = addLine(cart, line, { mode, place });
+    }
+    if (firstLimit) showToast(firstLimit);
+    return editCartOrExplain(() => ({ ...cart, outcome: null })) && !firstLimit;
+  };
+}
+
+/** The way for a customer to take lines out of the cart, since it offers the way back. */
+export function removeFromCart(productIds: readonly string[], message?: string) {
+  const before = useCart.getState();
+  const [first, ...others] = linesOf(before).filter(({ product }) =>
+    productIds.includes(product.id),
+  );
+  if (!first || !editCartOrExplain((cart) => removeLines(cart, productIds))) return false;
+
+  haptics.warning();
+  const removed = others.length === 0 ? first.product.name : `${others.length + 1} items`;
+  showUndo(message ?? `${removed} removed`, () =>
+    editCartOrExplain((cart) => restoreLines(cart, before, productIds)),
+  );
+  return true;
+}
+
+export const removeGroups = (groups: readonly CartGroup[], message: string) =>
+  removeFromCart(
+    linesOf({ groups }).map((line) => line.product.id),
+    message,
+  );
