@@ -1,6 +1,7 @@
 import js from '@eslint/js';
 import expo from 'eslint-config-expo/flat.js';
 import { defineConfig } from 'eslint/config';
+import importPlugin from 'eslint-plugin-import';
 import globals from 'globals';
 import typescript from 'typescript-eslint';
 
@@ -38,6 +39,49 @@ const importRule = ([folder, allowed]) => ({
     ],
   },
 });
+
+/**
+ * Each side's folders, and any loose files, from the top down. Each imports only from those after
+ * it, and nothing can import one that is missing here. docs/architecture.md draws the same order.
+ */
+const LAYERS = {
+  'backend/src': [],
+  'mobile/src': [
+    'app',
+    'components/home',
+    'components/search',
+    'components/checkout',
+    'components/cart',
+    'components/account',
+    'components/notifications',
+    'components/orders',
+    'components/stores',
+    'components/chat',
+    'components/reviews',
+    'components/products',
+    'components/pickup',
+    'components/addresses',
+    'components/sign-in',
+    'components/session',
+    'components/shell',
+    'components/map',
+    'components/ui',
+    'hooks',
+    'services',
+    'stores',
+    'lib',
+    'theme',
+  ],
+};
+
+const layerZones = Object.entries(LAYERS).flatMap(([root, layers]) =>
+  layers.map((layer, index) => ({
+    target: `${root}/${layer}`,
+    from: root,
+    except: layers.slice(index),
+    message: `${layer} imports only from what follows it in LAYERS, in eslint.config.js.`,
+  })),
+);
 
 export default defineConfig(
   { ignores: ['**/dist/', '.cache/', 'backend/src/generated/', 'mobile/.expo/', 'test-results/'] },
@@ -88,4 +132,14 @@ export default defineConfig(
     },
   },
   Object.entries(MAY_IMPORT).map(importRule),
+  {
+    files: Object.keys(LAYERS).map((root) => `${root}/**/*.{ts,tsx}`),
+    plugins: importPlugin.flatConfigs.recommended.plugins,
+    settings: {
+      'import/resolver': { typescript: { project: `${import.meta.dirname}/mobile/tsconfig.json` } },
+    },
+    rules: {
+      'import/no-restricted-paths': ['error', { basePath: import.meta.dirname, zones: layerZones }],
+    },
+  },
 );
