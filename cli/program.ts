@@ -1,11 +1,11 @@
 import { Argument, Command } from 'commander';
-import type { DataOption } from './basics';
 import type { BackupOptions } from './commands/backup';
 import type { DemoOptions } from './commands/demo';
 import type { ImportCommandOptions, ImportKind } from './commands/import';
 import type { CancelOptions } from './commands/orders';
 import type { ServeOptions } from './commands/serve';
 import type { SettleOptions } from './commands/settle';
+import type { DataOption } from './dependencies';
 import { addColumnChoice, dataOption, parseRadius, parseReason, portOption } from './options';
 
 export const program = new Command('home-delivery')

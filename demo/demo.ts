@@ -15,7 +15,7 @@ import { isReturningCustomer, startStandInSignIn } from './sign-in';
 import { buildGateway } from './stand-ins/gateway/gateway';
 import { ARTWORK_PREFIX } from './town/artwork';
 import { findExamplePlace } from './town/example-place';
-import { hookTown } from './town/town';
+import { seedOnDemand } from './town/town';
 
 const NOTICE = {
   text: 'This is a demo. Nothing is charged or delivered.',
@@ -65,11 +65,11 @@ async function assemble(options: DemoOptions, keep: Keep) {
   await mkdir(dataDir, { recursive: true, mode: 0o700 });
   const signIn = keep(await startStandInSignIn());
 
-  const basics = { db, settings, clock: () => new Date(), log: createLog(settings) };
-  const example = await findExamplePlace(basics);
+  const deps = { db, settings, clock: () => new Date(), log: createLog(settings) };
+  const example = await findExamplePlace(deps);
   const isInRegion = example.country === settings.region.country;
   const { app, context } = await buildServer({
-    ...basics,
+    ...deps,
     providers: signIn.providers,
     originOf: ({ host }): string => origins.originFor(host),
     hints: { notice: NOTICE, examplePostalCode: isInRegion ? example.postalCode : null },
@@ -79,9 +79,9 @@ async function assemble(options: DemoOptions, keep: Keep) {
     if (caller && 'userId' in caller) hostOfCustomer.set(caller.userId, host);
     next();
   });
-  hookTown({ app, context }, { empty, example, isReturningCustomer });
+  seedOnDemand({ app, context }, { empty, example, isReturningCustomer });
 
-  const partners = standInPartners(basics, { origins, keys, manual });
+  const partners = standInPartners(deps, { origins, keys, manual });
   await app.register(partners.pages);
   await app.register(signIn.pages);
   await app.register(gateway.page);

@@ -1,4 +1,4 @@
-import type { Basics } from '@home-delivery/backend/context';
+import type { Dependencies } from '@home-delivery/backend/lib/dependencies';
 import { createApi } from '@home-delivery/core';
 import type { DemoOrigins } from './origins';
 import { counterPages } from './stand-ins/counter/counter';
@@ -6,7 +6,7 @@ import { startAgent } from './stand-ins/partners/agent';
 import { agentMoves } from './stand-ins/partners/agent-moves';
 import { startStore } from './stand-ins/partners/store';
 import { storeRecords } from './store-records';
-import { wayBetween } from './town/map/way';
+import { routeBetween } from './town/map/route';
 
 interface Options {
   origins: DemoOrigins;
@@ -15,10 +15,10 @@ interface Options {
 }
 
 /** The stand-in store and agent: the pages on which a person plays them, and their own routines. */
-export function standInPartners(basics: Basics, { origins, keys, manual }: Options) {
+export function standInPartners(deps: Dependencies, { origins, keys, manual }: Options) {
   const storeApi = createApi({ origin: origins.loopback, token: () => keys.store });
   const deliveryApi = createApi({ origin: origins.loopback, token: () => keys.delivery });
-  const agent = agentMoves(deliveryApi, wayBetween);
+  const agent = agentMoves(deliveryApi, routeBetween);
 
   return {
     pages: counterPages({
@@ -26,8 +26,8 @@ export function standInPartners(basics: Basics, { origins, keys, manual }: Optio
       deliveryApi,
       agent,
       manual,
-      records: storeRecords(basics),
-      currency: basics.settings.region,
+      records: storeRecords(deps),
+      currency: deps.settings.region,
       isOwnHost: (host) => origins.recognise(host) !== undefined,
     }),
     /** Call this once the server listens. */

@@ -1,4 +1,4 @@
-import type { Basics } from '@home-delivery/backend/context';
+import type { Dependencies } from '@home-delivery/backend/lib/dependencies';
 import { getStore } from '@home-delivery/backend/services/catalog/lookup';
 import { toProduct, toStore } from '@home-delivery/backend/services/catalog/replies';
 import type { StoreRecords } from './stand-ins/counter/parts';
@@ -11,19 +11,19 @@ function named<Row extends { name: string }>(rows: Row[], name: string) {
 }
 
 /** The stand-in store system has no records of its own, so it borrows the server's. */
-export const storeRecords = (basics: Basics): StoreRecords => ({
-  getStore: (id) => getStore(basics, id),
+export const storeRecords = (deps: Dependencies): StoreRecords => ({
+  getStore: (id) => getStore(deps, id),
 
   async findStores(name) {
-    const rows = await basics.db.read.store.findMany({ orderBy: { name: 'asc' } });
+    const rows = await deps.db.read.store.findMany({ orderBy: { name: 'asc' } });
     const { shown, total } = named(rows, name);
-    return { stores: shown.map((row) => toStore(basics, row)), total };
+    return { stores: shown.map((row) => toStore(deps, row)), total };
   },
 
   async findProducts(storeId, name) {
-    const store = await getStore(basics, storeId);
+    const store = await getStore(deps, storeId);
     const query = { where: { storeId }, orderBy: { position: 'asc' } } as const;
-    const { shown, total } = named(await basics.db.read.product.findMany(query), name);
-    return { products: shown.map((row) => toProduct(basics, row, store)), total };
+    const { shown, total } = named(await deps.db.read.product.findMany(query), name);
+    return { products: shown.map((row) => toProduct(deps, row, store)), total };
   },
 });

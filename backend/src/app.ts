@@ -1,12 +1,17 @@
 import { maxHeaderSize } from 'node:http';
+import { isOpenStatus } from '@home-delivery/core';
 import fastify, { type FastifyInstance, type FastifyRequest, LogController } from 'fastify';
 import { validatorCompiler } from 'fastify-type-provider-zod';
+import { LRUCache } from 'lru-cache';
 import { compile, type ZodType } from 'zod';
+import { createGateway } from './clients/gateway';
 import type { SignInProviders } from './clients/sign-in/provider';
-import type { Basics, Context } from './context';
+import type { Context } from './context';
 import { startSweeping } from './jobs/sweep';
+import type { Dependencies } from './lib/dependencies';
 import { logRequest } from './lib/log';
 import { paths } from './lib/paths';
+import { MINUTE } from './lib/time';
 import { answerBrokenRequest, answerWithProblem } from './middleware/problems';
 import { securityHeaders } from './middleware/security-headers';
 import { ARRIVAL_LIMITS, hangUpOnEndlessBody } from './middleware/slow-senders';
@@ -18,10 +23,13 @@ import type { Hints } from './routes/system';
 import { answerBrokenLink, serveWebBuild } from './routes/web';
 import { createSessionCache } from './services/accounts/sessions';
 import { claimCurrency } from './services/database/currency';
-import { openOrdering } from './services/orders/ordering';
+import { closeDeadSockets, openSockets } from './services/events/sockets';
+import { openEventTail } from './services/events/tail';
+import { emitToCustomers } from './services/notifications/socket-events';
+import { createPositions } from './services/orders/positions';
 import { openRestoreWatch } from './services/restores/restored';
-import { openSearchIndex } from './services/search-index/live-index';
 import { createHistoryCache } from './services/search/history';
+import { openSearchIndex } from './services/search-index/live-index';
 
 declare module 'fastify' {
   interface FastifyInstance {
@@ -30,7 +38,7 @@ declare module 'fastify' {
   }
 }
 
-export interface ServerParts extends Basics {
+export interface ServerParts extends Dependencies {
   providers: SignInProviders;
   originOf: FastifyInstance['originOf'];
   hints?: Hints;
@@ -43,21 +51,56 @@ export interface Server {
   context: Context;
 }
 
+async function openContext({ db, settings, clock, log, providers }: ServerParts): Promise<Context> {
+  const deps = { db, settings, clock, log };
+  await claimCurrency(deps);
+  const sessions = createSessionCache();
+  const histories = createHistoryCache();
+  // Opened first, so that a restore during the rest of the start is noticed.
+  const restoreWatch = await openRestoreWatch(deps, async () => {
+    sessions.byTokenHash.clear();
+    histories.clear();
+    positions.clear();
+    await closeDeadSockets(deps, sockets);
+    await eventTail.restart();
+    await searchIndex.rebuild();
+  });
+  const searchIndex = await openSearchIndex(deps);
+  const sockets = await openSockets(deps);
+  const positions = createPositions(deps, sockets);
+  const eventTail = await openEventTail(deps, (events) => {
+    for (const { orderId, status } of events) {
+      if (status && !isOpenStatus(status)) positions.forget(orderId);
+    }
+    return emitToCustomers(deps, sockets, events);
+  });
+  return {
+    ...deps,
+    providers,
+    sessions,
+    histories,
+    restoreWatch,
+    searchIndex,
+    sockets,
+    positions,
+    eventTail,
+    gateway: createGateway(deps),
+    paymentMethods: new LRUCache({ max: 10_000, ttl: 10 * MINUTE }),
+  };
+}
+
+async function closeContext({ eventTail, sockets, positions, searchIndex, log }: Context) {
+  await Promise.all([eventTail.stop(), searchIndex.close()]);
+  await sockets.sockets.adapter.close();
+  await positions.save().catch((err: unknown) => {
+    log.warn({ err }, 'could not store the last positions');
+  });
+}
+
 /** Builds the server from what it is given. The caller listens, and closes the database last. */
 export async function buildServer(parts: ServerParts): Promise<Server> {
-  const { db, settings, clock, log, providers } = parts;
-  const basics = { db, settings, clock, log };
-  await claimCurrency(basics);
-  const context: Context = {
-    ...basics,
-    providers,
-    restoreWatch: await openRestoreWatch(db),
-    sessions: createSessionCache(),
-    searchIndex: await openSearchIndex(basics),
-    histories: createHistoryCache(),
-    ordering: await openOrdering(basics),
-  };
-
+  const { settings, log } = parts;
+  const context = await openContext(parts);
   const secure = securityHeaders(settings);
   const app: FastifyInstance = fastify({
     loggerInstance: log,
@@ -91,7 +134,7 @@ export async function buildServer(parts: ServerParts): Promise<Server> {
   const sweeping = parts.sweeps === false ? null : startSweeping(context);
   app.addHook('onClose', async () => {
     await sweeping?.stop();
-    await Promise.all([context.ordering.close(), context.searchIndex.close()]);
+    await closeContext(context);
   });
   return { app, context };
 }

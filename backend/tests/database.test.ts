@@ -3,7 +3,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { expect, onTestFinished, test, vi } from 'vitest';
 import { takeNumbers } from '../src/lib/database/counter';
 import type { Transaction } from '../src/lib/database/database';
-import { isOutage } from '../src/lib/database/faults';
+import { isOutage } from '../src/lib/database/error-codes';
 import { openDatabase } from '../src/lib/database/open';
 import { postgresUrl } from './support/databases';
 import { addressAt } from './support/orders';

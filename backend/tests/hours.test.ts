@@ -1,11 +1,11 @@
 import { readFileSync } from 'node:fs';
 import fc from 'fast-check';
 import { beforeAll, describe, expect, test, vi } from 'vitest';
-import { doubtAboutHours } from '../src/services/hours/doubts';
 import { hasOwnHolidays } from '../src/services/hours/holidays';
 import { parsedIntervals } from '../src/services/hours/parser';
 import { openingOf, openIntervals } from '../src/services/hours/timetable';
 import { isReadableHours } from '../src/services/hours/wall-clock';
+import { hoursWarning } from '../src/services/hours/warnings';
 import { readWeekly, weeklyIntervals } from '../src/services/hours/weekly';
 import { isTimeZone, localDate, startOfLocalDay } from '../src/services/hours/zones';
 import { hasRealData, realData } from './support/real-data';
@@ -85,7 +85,7 @@ describe('opening hours', () => {
 });
 
 describe('hours as shopkeepers type them', () => {
-  const doubt = (hours) => doubtAboutHours(hours, { country: 'US' });
+  const warning = (hours) => hoursWarning(hours, { country: 'US' });
 
   test.each([
     ['9am-5:30pm', '09:00', '17:30'],
@@ -98,7 +98,7 @@ describe('hours as shopkeepers type them', () => {
     ['Mo-Fr 9-17; Sa 9-12; Feb 1-5 off; bank holidays closed', '09:00', '17:00'],
     ['Mo-Su 09:00-17:00; Jan-Mar Mo-Su 10:00-16:00', '10:00', '16:00'],
   ])('%j opens from %s to %s on a Monday', (hours, from, to) => {
-    expect(doubt(hours)).toBeNull();
+    expect(warning(hours)).toBeNull();
     expect(intervals(hours, 'UTC', '2027-01-04', '2027-01-05')).toEqual([
       `01-04T${from} 01-04T${to}`,
     ]);
@@ -117,7 +117,7 @@ describe('hours as shopkeepers type them', () => {
     '24/7; PH off',
     'off',
   ])('%j is not doubted', (hours) => {
-    expect(doubt(hours)).toBeNull();
+    expect(warning(hours)).toBeNull();
   });
 
   test.each([
@@ -138,7 +138,7 @@ describe('hours as shopkeepers type them', () => {
     ['9-17 closed Sunday', 'semicolon'],
     ['Mo-Fr', 'Give each rule its times'],
   ])('%j is doubted: %s', (hours, advice) => {
-    expect(doubt(hours)).toContain(advice);
+    expect(warning(hours)).toContain(advice);
   });
 
   test('doubted hours that are already stored are read as they were', () => {
@@ -147,9 +147,9 @@ describe('hours as shopkeepers type them', () => {
 
   test.skipIf(!hasRealData)("few of Helsinki's are doubted, and none for a late night", () => {
     const lines = readFileSync(realData('helsinki/opening_hours.txt'), 'utf8').trim().split('\n');
-    const doubts = lines.flatMap((hours) => doubtAboutHours(hours, { country: 'FI' }) ?? []);
-    expect(doubts.length / lines.length).toBeLessThan(0.04);
-    const ranges = doubts.flatMap((text) => /^"(.+)" could mean/.exec(text)?.[1] ?? []);
+    const warnings = lines.flatMap((hours) => hoursWarning(hours, { country: 'FI' }) ?? []);
+    expect(warnings.length / lines.length).toBeLessThan(0.04);
+    const ranges = warnings.flatMap((text) => /^"(.+)" could mean/.exec(text)?.[1] ?? []);
     expect(ranges).toEqual(['12:00-10:00', '7:00-8:00']);
   });
 });
@@ -213,7 +213,7 @@ describe('public holidays', () => {
     ['DE', 'Bayern', WITH_SCHOOL, '2027-01-04T09:00Z', false],
   ])('in %s, %s: %s at %s is open: %s', (country, state, hours, at, isOpen) => {
     expect(opening(hours, at, 'UTC', country, state).isOpen).toBe(isOpen);
-    expect(doubtAboutHours(hours, { country, state })).toBeNull();
+    expect(hoursWarning(hours, { country, state })).toBeNull();
   });
 
   test('a misspelt state has none', () => {

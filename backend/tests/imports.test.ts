@@ -61,11 +61,11 @@ describe('products', () => {
     const { id } = await addStore(server);
     expect(await importProducts(clean(id), { dryRun: true })).toMatchObject({
       count: 2,
-      tally: null,
+      counts: null,
     });
     expect(await productsOf(id)).toEqual([]);
     await importProducts(clean(id));
-    expect((await importProducts(clean(id))).tally).toEqual({
+    expect((await importProducts(clean(id))).counts).toEqual({
       created: 0,
       updated: 0,
       unchanged: 2,
@@ -232,7 +232,7 @@ describe('stores', () => {
     const file = collection(place('n5', { name: 'Kahvila', amenity: 'cafe' }));
     await importStores(file);
     await server.storeSystem.putStore({ params: { id: 'n5' }, body: { hours: '24/7' } });
-    expect((await importStores(file)).tally.unchanged).toBe(1);
+    expect((await importStores(file)).counts.unchanged).toBe(1);
   });
 
   test('GeoJSON that is cut short, or has no ids, is refused', async () => {

@@ -3,6 +3,7 @@ import { join } from 'node:path';
 import Sqlite from 'better-sqlite3';
 import { expect, onTestFinished, test, vi } from 'vitest';
 import { sqliteFile } from '../src/lib/database/sqlite';
+import { addCustomerWithHistory } from './support/customer-with-history';
 import { postgresUrl } from './support/databases';
 import {
   addressAt,
@@ -14,7 +15,6 @@ import {
   shopForFile,
   uploadPhoto,
 } from './support/orders';
-import { addSeasonedCustomer } from './support/seasoned-customer';
 import { refusalOf } from './support/server';
 import { readAllTables } from './support/tables';
 
@@ -22,7 +22,7 @@ const { server, gateway } = shopForFile();
 const everything = async () => JSON.stringify(await readAllTables(server.context.db));
 
 test('the export holds all that is personal, and after deletion no table holds any of it', async () => {
-  const customer = await addSeasonedCustomer(server);
+  const customer = await addCustomerWithHistory(server);
   const exported = await customer.api.exportMe();
   const stored = await everything();
   for (const secret of customer.secrets) {
@@ -101,7 +101,7 @@ const isInFiles = (text: string) =>
   );
 
 test.skipIf(postgresUrl)("a deleted account is gone from SQLite's files at once", async () => {
-  const customer = await addSeasonedCustomer(server);
+  const customer = await addCustomerWithHistory(server);
   const street = 'Wrenfield Hollow';
   await customer.api.addAddress({ body: { ...addressAt(2), line: street } });
   const traces = ['Quillfeather', street, 'gate code is 7731', 'eczema cream'];
@@ -123,7 +123,7 @@ test.skipIf(postgresUrl)('or, if a backup was reading them, after the next sweep
 });
 
 test('the gateway is told of a deletion until it has heard, less and less often', async () => {
-  const told = vi.spyOn(server.context.ordering.gateway!, 'deleteCustomer');
+  const told = vi.spyOn(server.context.gateway!, 'deleteCustomer');
   onTestFinished(() => told.mockRestore());
   const { id, api } = await server.customer();
   const timesTold = () => told.mock.calls.filter(([customer]) => customer === id).length;

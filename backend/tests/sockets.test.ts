@@ -163,7 +163,7 @@ describe("the agent's position", () => {
     const { order } = await setUp();
     await advance(server, order);
     const position = { orderId: order.id, ...kmNorth(0.9), at: new Date().toISOString() };
-    const { sockets } = server.context.ordering;
+    const { sockets } = server.context;
     for (const hear of sockets.listeners('sightings')) hear([{ userId: order.userId, position }]);
 
     expect(await outcomeOf(postPosition(order, 1))).toBe('order_closed');

@@ -1,13 +1,13 @@
 import { Refusal } from '@home-delivery/backend/lib/errors';
-import { eraseAccount } from '@home-delivery/backend/services/accounts/personal-data';
-import { type DataOption, withExistingData } from '../basics';
+import { eraseAccount } from '@home-delivery/backend/services/personal-data/account';
+import { type DataOption, withExistingData } from '../dependencies';
 
 /** Goes on past an account that is gone or busy, so that one list can be given again and again. */
 export const deleteAccounts = (ids: string[], options: DataOption) =>
-  withExistingData(options, async (basics) => {
+  withExistingData(options, async (deps) => {
     for (const id of ids) {
       try {
-        await eraseAccount(basics, id);
+        await eraseAccount(deps, id);
         console.log(`Deleted ${id}.`);
       } catch (error) {
         if (!(error instanceof Refusal)) throw error;

@@ -1,7 +1,7 @@
 import { OperatorError } from '@home-delivery/backend/lib/errors';
-import { backUp, type Overwriting, restore } from '@home-delivery/backend/services/database/backup';
+import { backUp, type Overwriting, restore } from '@home-delivery/backend/services/restores/backup';
 import { markRestored } from '@home-delivery/backend/services/restores/restored';
-import { type DataOption, operatorSettings, withExistingData } from '../basics';
+import { type DataOption, operatorSettings, withExistingData } from '../dependencies';
 
 export type BackupOptions = DataOption & Overwriting;
 

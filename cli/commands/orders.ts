@@ -1,14 +1,14 @@
 import { OperatorError, Refusal } from '@home-delivery/backend/lib/errors';
 import { cancelAsOperator } from '@home-delivery/backend/services/orders/moves';
-import { type DataOption, withExistingData } from '../basics';
+import { type DataOption, withExistingData } from '../dependencies';
 
 export interface CancelOptions extends DataOption {
   reason: string;
 }
 
 export const cancelOrder = (id: string, options: CancelOptions) =>
-  withExistingData(options, async (basics) => {
-    await cancelAsOperator(basics, id, options.reason).catch((error: unknown) => {
+  withExistingData(options, async (deps) => {
+    await cancelAsOperator(deps, id, options.reason).catch((error: unknown) => {
       throw error instanceof Refusal ? new OperatorError(`${id}: ${error.message}`) : error;
     });
     console.log(

@@ -1,9 +1,9 @@
 import { reviewCatalog } from '@home-delivery/backend/services/catalog/review';
-import { type DataOption, withBasics } from '../basics';
+import { type DataOption, withDependencies } from '../dependencies';
 
 export const review = (options: DataOption) =>
-  withBasics(options, async (basics) => {
-    const findings = await reviewCatalog(basics);
+  withDependencies(options, async (deps) => {
+    const findings = await reviewCatalog(deps);
     if (findings.length === 0) console.log('Nothing in the catalogue is in doubt.');
     for (const { heading, items } of findings)
       console.log([`${heading} (${items.length}):`, ...items].join('\n  '));

@@ -4,7 +4,7 @@ import { isLoopback } from '@home-delivery/backend/lib/settings';
 import { logFirstReview } from '@home-delivery/backend/services/catalog/review';
 import { claimDatabase } from '@home-delivery/backend/services/database/owner';
 import { hasMap } from '@home-delivery/backend/services/places/map-features';
-import { type DataOption, openBasics, operatorSettings } from '../basics';
+import { type DataOption, openDependencies, operatorSettings } from '../dependencies';
 import { closeOnStop } from '../stop-signals';
 
 export interface ServeOptions extends DataOption {
@@ -15,25 +15,25 @@ export interface ServeOptions extends DataOption {
 export async function serve(options: ServeOptions) {
   const settings = operatorSettings(['PUBLIC_URL', 'STORE_SYSTEM_KEY', 'DELIVERY_SYSTEM_KEY']);
   const publicUrl = settings.PUBLIC_URL ?? '';
-  const basics = await openBasics(settings, options);
-  const { db, log } = basics;
+  const deps = await openDependencies(settings, options);
+  const { db, log } = deps;
   await claimDatabase(db, 'serve');
 
   const providers = configuredProviders(settings);
-  const { app } = await buildServer({ ...basics, providers, originOf: () => publicUrl });
+  const { app } = await buildServer({ ...deps, providers, originOf: () => publicUrl });
   if (Object.keys(providers).length === 0) {
     log.warn(
       'No sign-in provider is set, so nobody can sign in. Set up Google, Facebook or Apple.',
     );
   }
 
-  if (!(await hasMap(basics))) {
+  if (!(await hasMap(deps))) {
     // Mapbox serves the phone app only.
     const who = settings.MAPBOX_TOKEN ? 'Customers in a browser' : 'Customers';
     log.warn(`${who} will have no map to place their pin on. Run \`import map\`.`);
   }
 
-  await logFirstReview(basics);
+  await logFirstReview(deps);
 
   const host = options.host ?? (isLoopback(publicUrl) ? '127.0.0.1' : '0.0.0.0');
   closeOnStop(() => app.close().then(() => db.close()));

@@ -1,4 +1,4 @@
-import type { Basics } from '@home-delivery/backend/context';
+import type { Dependencies } from '@home-delivery/backend/lib/dependencies';
 import { OperatorError, Refusal } from '@home-delivery/backend/lib/errors';
 import {
   type Held,
@@ -8,7 +8,7 @@ import {
   SETTLEMENTS,
 } from '@home-delivery/backend/services/restores/settle';
 import { HANDOVER, moneyFormatter } from '@home-delivery/core';
-import { type DataOption, withExistingData } from '../basics';
+import { type DataOption, withExistingData } from '../dependencies';
 
 export type SettleOptions = DataOption & Partial<Record<Settlement | 'all', boolean>>;
 
@@ -23,7 +23,7 @@ const HOW_TO_SETTLE = `Ask the stores and the gateway what became of each, and r
   --refunded   if it was cancelled and the money is back. Nothing more is sent.
   --release    to carry on. A time-out, void or refund that is due happens at once.`;
 
-function printHeld({ settings }: Basics, held: Held[]) {
+function printHeld({ settings }: Dependencies, held: Held[]) {
   if (held.length === 0) {
     console.log('Nothing is held.');
     return;
@@ -44,10 +44,10 @@ function printHeld({ settings }: Basics, held: Held[]) {
 }
 
 /** Goes on past one that is refused, and then fails. */
-async function settleEach(basics: Basics, ids: string[], as: Settlement) {
+async function settleEach(deps: Dependencies, ids: string[], as: Settlement) {
   for (const id of ids) {
     try {
-      await settleHeld(basics, id, as);
+      await settleHeld(deps, id, as);
       console.log(`${id}: ${DONE[as]}.`);
     } catch (error) {
       if (!(error instanceof Refusal)) throw error;
@@ -65,9 +65,9 @@ export function settleOrders(ids: string[], { all = false, ...options }: SettleO
   }
   if (as && named === all) throw new OperatorError('Give either ids or --all.');
 
-  return withExistingData(options, async (basics) => {
-    const held = await listHeld(basics);
-    if (as) await settleEach(basics, all ? held.map(({ id }) => id) : ids, as);
-    else printHeld(basics, held);
+  return withExistingData(options, async (deps) => {
+    const held = await listHeld(deps);
+    if (as) await settleEach(deps, all ? held.map(({ id }) => id) : ids, as);
+    else printHeld(deps, held);
   });
 }

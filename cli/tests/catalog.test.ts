@@ -39,10 +39,10 @@ test('what older rules let in is listed at the first start, and by `review` unti
     await server.stop();
     return server.output.stdout;
   }
-  const doubts = /basket.*Mo-Fr 9-5[^]*willow plasters[^]*basket lager/;
-  expect(await startLog()).toMatch(doubts);
+  const warnings = /basket.*Mo-Fr 9-5[^]*willow plasters[^]*basket lager/;
+  expect(await startLog()).toMatch(warnings);
   expect(await startLog()).not.toContain('basket');
-  expect((await runCommand(['review'], options)).stdout).toMatch(doubts);
+  expect((await runCommand(['review'], options)).stdout).toMatch(warnings);
 
   await importStores();
   await importCsv('products', products, ...choices);

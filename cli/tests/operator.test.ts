@@ -3,6 +3,7 @@ import { join } from 'node:path';
 import { openSqlite } from '@home-delivery/backend/lib/database/sqlite';
 import { startSession } from '@home-delivery/backend/services/accounts/sessions';
 import { claimDatabase } from '@home-delivery/backend/services/database/owner';
+import { addCustomerWithHistory } from '@home-delivery/backend/tests/support/customer-with-history';
 import { scratchFolder } from '@home-delivery/backend/tests/support/files';
 import {
   addShop,
@@ -13,7 +14,6 @@ import {
   connectSocket,
   shopForFile,
 } from '@home-delivery/backend/tests/support/orders';
-import { addSeasonedCustomer } from '@home-delivery/backend/tests/support/seasoned-customer';
 import { refusalOf } from '@home-delivery/backend/tests/support/server';
 import Sqlite from 'better-sqlite3';
 import { expect, test } from 'vitest';
@@ -30,7 +30,7 @@ function inScratchFolder() {
 
 test("a running server's backup brings everything back, but no session and no partner's cursor", async () => {
   const { cwd, run, backUp } = inScratchFolder();
-  const customer = await addSeasonedCustomer(server);
+  const customer = await addCustomerWithHistory(server);
   const { nextCursor } = await server.storeSystem.listEvents();
   expect((await backUp()).code).toBe(0);
   expect((await run('restore', 'copy.db')).code).toBe(0);

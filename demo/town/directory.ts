@@ -1,10 +1,10 @@
-import { bottleShop, taproom, wineMerchant } from './trades/alcohol';
-import { curry, ramen, sushi, wok } from './trades/asian';
-import { bakery, brunch, desserts, salads } from './trades/cafes';
-import { burgers, mezze, pizza, tacos } from './trades/grills';
-import { cornerShop, deli, greengrocer, supermarket } from './trades/groceries';
-import { drugstore, pharmacy } from './trades/medicine';
-import type { Trade } from './trades/trade';
+import { bottleShop, taproom, wineMerchant } from './store-types/alcohol';
+import { curry, ramen, sushi, wok } from './store-types/asian';
+import { bakery, brunch, desserts, salads } from './store-types/cafes';
+import { burgers, mezze, pizza, tacos } from './store-types/grills';
+import { cornerShop, deli, greengrocer, supermarket } from './store-types/groceries';
+import { drugstore, pharmacy } from './store-types/medicine';
+import type { StoreType } from './store-types/store-type';
 
 interface Quirks {
   hours: string;
@@ -12,14 +12,14 @@ interface Quirks {
   offersTakeaway: boolean;
   paused: boolean;
   slotCapacity: number;
-  /** Per cent above or below the trade's prices. */
+  /** Per cent above or below the type's prices. */
   markup: number;
   art: string;
 }
 
 export interface Listing extends Partial<Quirks> {
   name: string;
-  trade: Trade;
+  type: StoreType;
   /** From the town's centre. */
   km: number;
   /** Null for a store that nobody has rated yet. */
@@ -28,14 +28,14 @@ export interface Listing extends Partial<Quirks> {
 
 const list = (
   name: string,
-  trade: Trade,
+  type: StoreType,
   km: number,
   stars: number | null,
   ...quirks: Partial<Quirks>[]
 ) =>
   quirks.reduce<Listing>((listing, quirk) => ({ ...listing, ...quirk }), {
     name,
-    trade,
+    type,
     km,
     stars,
   });
@@ -122,8 +122,8 @@ export const DIRECTORY: Listing[] = [
 ];
 
 export const ART_IN_USE = new Set(
-  DIRECTORY.flatMap(({ trade, art = trade.art }) => [
+  DIRECTORY.flatMap(({ type, art = type.art }) => [
     art,
-    ...Object.values(trade.menu).flatMap((items) => items.map(([, , , itemArt]) => itemArt)),
+    ...Object.values(type.menu).flatMap((items) => items.map(([, , , itemArt]) => itemArt)),
   ]),
 );

@@ -1,4 +1,4 @@
-import type { Basics } from '@home-delivery/backend/context';
+import type { Dependencies } from '@home-delivery/backend/lib/dependencies';
 import { BUILT_IN_COUNTRY } from '@home-delivery/backend/services/places/built-in-codes';
 import { findMapStart } from '@home-delivery/backend/services/places/map-start';
 import { importedAround } from '@home-delivery/backend/services/places/postal-codes';
@@ -17,14 +17,14 @@ const NEAR_KM = 25;
  * Where the demo starts a newcomer off. Outside the United States only imported postal codes
  * work, so it is one of those, near the imported stores if there are any.
  */
-export async function findExamplePlace(basics: Basics): Promise<PostalPlace> {
-  const { country } = basics.settings.region;
+export async function findExamplePlace(deps: Dependencies): Promise<PostalPlace> {
+  const { country } = deps.settings.region;
   if (country === BUILT_IN_COUNTRY) return PORTLAND;
-  const start = await findMapStart(basics);
-  const near = start ? await importedAround(basics.db, start, NEAR_KM, 1) : [];
+  const start = await findMapStart(deps);
+  const near = start ? await importedAround(deps.db, start, NEAR_KM, 1) : [];
   return (
     near.find((place) => place.country === country) ??
-    (await basics.db.read.postalPlace.findFirst({ where: { country } })) ??
+    (await deps.db.read.postalPlace.findFirst({ where: { country } })) ??
     PORTLAND
   );
 }

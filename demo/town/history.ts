@@ -18,15 +18,15 @@ import {
   type OrderStatus,
   statusPath,
 } from '@home-delivery/core';
-import { chance } from './chance';
+import { PAST_ORDERS, type PastOrder } from './past-orders';
+import { randomFor } from './random';
 import { productIdOf, storeIdOf, type Town } from './stores';
-import { type Visit, VISITS } from './visits';
 
 const MINUTES_PER_STEP = 7;
 
-async function placeOrder(context: Context, town: Town, home: Address, visit: Visit) {
-  const storeId = storeIdOf(town, visit.store);
-  const ids = visit.items.map((name) => productIdOf(storeId, name));
+async function placeOrder(context: Context, town: Town, home: Address, past: PastOrder) {
+  const storeId = storeIdOf(town, past.store);
+  const ids = past.items.map((name) => productIdOf(storeId, name));
   const { products } = await lookUpProducts(context, ids);
   const lines = products
     .filter((product) => product.inStock)
@@ -42,16 +42,16 @@ async function placeOrder(context: Context, town: Town, home: Address, visit: Vi
     paymentMethodId: HANDOVER,
     ageConfirmed: true,
     tip: { percent: 10 },
-    stores: [{ storeId, fulfilment: visit.fulfilment ?? 'standard', lines }],
+    stores: [{ storeId, fulfilment: past.fulfilment ?? 'standard', lines }],
   });
   const { orders } = await checkOut(context, home.userId, body, { key: newId(), returnUrl: '' });
   return orders[0];
 }
 
-async function relive(present: Context, town: Town, home: Address, visit: Visit) {
-  let time = later(present.clock(), -visit.daysAgo * DAY - chance(visit.daysAgo) * 3 * HOUR);
+async function replayOrder(present: Context, town: Town, home: Address, past: PastOrder) {
+  let time = later(present.clock(), -past.daysAgo * DAY - randomFor(past.daysAgo) * 3 * HOUR);
   const context = { ...present, clock: () => time };
-  const order = await placeOrder(context, town, home, visit);
+  const order = await placeOrder(context, town, home, past);
   if (!order) return;
 
   const { id } = order;
@@ -61,13 +61,13 @@ async function relive(present: Context, town: Town, home: Address, visit: Visit)
       moveOrder(context, tx, await lockOrder(tx, { id }), { to, by }),
     );
   }
-  if (visit.cancelled) return move('cancelled', 'customer');
+  if (past.cancelled) return move('cancelled', 'customer');
 
   if (order.address) await assignAgent(context, id, { agentId: 'sam', name: 'Sam' });
   for (const to of statusPath(order.fulfilment).slice(1)) {
     await move(to, mayEverSet('store', to) ? 'store' : 'delivery');
   }
-  if (visit.review) await addReview(context, home.userId, id, visit.review);
+  if (past.review) await addReview(context, home.userId, id, past.review);
 }
 
 /** Takes each past order through the real services, with the clock turned back. */
@@ -75,8 +75,8 @@ export async function writeHistory(context: Context, town: Town, home: Address) 
   // These orders were paid on handover, whatever the region allows today.
   const then: Context = { ...context, settings: { ...context.settings, PAY_ON_HANDOVER: 'all' } };
 
-  for (const visit of VISITS) {
-    await relive(then, town, home, visit).catch((error: unknown) => {
+  for (const past of PAST_ORDERS) {
+    await replayOrder(then, town, home, past).catch((error: unknown) => {
       // Someone may have closed that store since, which only makes the history shorter.
       if (!(error instanceof Refusal)) throw error;
     });

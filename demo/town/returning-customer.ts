@@ -5,14 +5,14 @@ import { addAddress } from '@home-delivery/backend/services/addresses/addresses'
 import { recordSearch } from '@home-delivery/backend/services/search/recent';
 import type { PostalPlace } from '@home-delivery/core';
 import { writeHistory } from './history';
+import { SEARCHES } from './past-orders';
 import { plotIn, type Town } from './stores';
-import { SEARCHES } from './visits';
 
 const PROFILE = { name: 'Maya Lindqvist', phone: '+12025550142', dateOfBirth: '1991-04-12' };
 const HOME = { label: 'Home', km: 0, door: 'Apt 3B', notes: 'Gate code at side door' };
 const WORK = { label: 'Work', km: 2.2, door: 'Floor 4', notes: 'Leave at reception' };
 
-async function furnish(context: Context, userId: string, place: PostalPlace, town: Town | null) {
+async function seed(context: Context, userId: string, place: PostalPlace, town: Town | null) {
   function saveAddress({ label, km, door, notes }: typeof HOME) {
     const { address, lat, lng } = plotIn(place, km, Math.PI / 3);
     const { postalCode, city } = place;
@@ -36,7 +36,7 @@ async function furnish(context: Context, userId: string, place: PostalPlace, tow
  * Gives a new account a past. It is all one transaction, because the sweep would cancel an order
  * that it found still unanswered after months.
  */
-export const furnishAccount = (...[context, ...rest]: Parameters<typeof furnish>) =>
+export const seedAccount = (...[context, ...rest]: Parameters<typeof seed>) =>
   context.db.write((tx) =>
-    furnish({ ...context, db: { ...context.db, read: tx, write: (work) => work(tx) } }, ...rest),
+    seed({ ...context, db: { ...context.db, read: tx, write: (work) => work(tx) } }, ...rest),
   );

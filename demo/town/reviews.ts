@@ -1,7 +1,7 @@
 import type { Transaction } from '@home-delivery/backend/lib/database/database';
 import { DAY, later } from '@home-delivery/backend/lib/time';
 import { type Category, HANDOVER } from '@home-delivery/core';
-import { between, chance, nth } from './chance';
+import { between, nth, randomFor } from './random';
 import { type StockedStore, TOWN_ID_PREFIX } from './stores';
 
 const NEIGHBOURS = 'Priya Jonas Amara Luis Hana Theo Farah Owen Ines Kofi Yuki Nora'.split(' ');
@@ -40,7 +40,7 @@ function reviewsOf({ store, products }: StockedStore, now: Date) {
   if (!priorRating) return [];
   const first = between(0, 99, name);
   return products.slice(0, between(3, 4, name, 'reviews')).map((product, index) => {
-    const stars = Math.min(5, Math.floor(priorRating.avg + 1.4 * chance(name, index) - 0.2));
+    const stars = Math.min(5, Math.floor(priorRating.avg + 1.4 * randomFor(name, index) - 0.2));
     const texts = stars > 3 ? PRAISE[category] : stars === 3 ? MIXED : POOR;
     return {
       id: `${storeId}.review-${index}`,
@@ -48,7 +48,7 @@ function reviewsOf({ store, products }: StockedStore, now: Date) {
       storeId,
       stars,
       text: nth(texts, first + index).replace('{item}', product.name.toLowerCase()),
-      createdAt: later(now, -(1 + 12 * (index + chance(name, index, 'day'))) * DAY),
+      createdAt: later(now, -(1 + 12 * (index + randomFor(name, index, 'day'))) * DAY),
       store,
       product,
     };

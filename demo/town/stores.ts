@@ -2,10 +2,10 @@ import type { ProductChange } from '@home-delivery/backend/services/catalog/prod
 import type { StoreChange } from '@home-delivery/backend/services/catalog/store-writes';
 import type { Point } from '@home-delivery/core';
 import { artworkUrl } from './artwork';
-import { between, chance } from './chance';
 import { DIRECTORY, type Listing } from './directory';
 import { plotNear } from './map/plan';
-import { BLOCK_KM, sheetAt } from './map/sheet';
+import { BLOCK_KM, streetGridAt } from './map/street-grid';
+import { between, randomFor } from './random';
 
 export interface Town extends Point {
   number: number;
@@ -37,19 +37,19 @@ export const productIdOf = (storeId: string, name: string) => `${storeId}.${slug
 
 /** A place beside a street, about `km` from the town's centre. */
 export function plotIn(town: Point, km: number, angle: number) {
-  const sheet = sheetAt(town);
-  const { x, y } = sheet.spotOf(town);
+  const grid = streetGridAt(town);
+  const { x, y } = grid.gridPointOf(town);
   const blocks = km / BLOCK_KM;
   const plot = plotNear({ x: x + blocks * Math.sin(angle), y: y + blocks * Math.cos(angle) });
-  return { ...sheet.pointOf(plot), address: plot.address };
+  return { ...grid.pointOf(plot), address: plot.address };
 }
 
 function toStore(town: Town, listing: Listing, index: number) {
-  const { name, trade, km, stars, art = trade.art } = listing;
+  const { name, type, km, stars, art = type.art } = listing;
   return {
     id: storeIdOf(town, name),
     name: town.branch ? `${name} ${town.branch}` : name,
-    category: trade.category,
+    category: type.category,
     ...plotIn(town, km, index * GOLDEN_ANGLE),
     // These numbers are set aside for fiction.
     phone: `+1202555${String(100 + index).padStart(4, '0')}`,
@@ -57,9 +57,9 @@ function toStore(town: Town, listing: Listing, index: number) {
     paused: listing.paused,
     offersTakeaway: listing.offersTakeaway ?? true,
     deliveryRadiusKm: listing.deliveryRadiusKm ?? DELIVERY_RADIUS_KM,
-    prepMinutes: trade.prepMinutes,
+    prepMinutes: type.prepMinutes,
     slotCapacity: listing.slotCapacity,
-    tags: trade.tags,
+    tags: type.tags,
     imageUrl: artworkUrl(art),
     priorRating: stars === null ? null : { avg: stars, count: between(60, 480, name) },
   } satisfies StoreChange;
@@ -71,7 +71,7 @@ const markedUp = (priceMinor: number, percent?: number) =>
 
 /** The same number of minor units in any currency, as with the default fees. */
 function productsOf(storeId: string, listing: Listing, index: number, currency: string) {
-  return Object.entries(listing.trade.menu).flatMap(([section, items]) =>
+  return Object.entries(listing.type.menu).flatMap(([section, items]) =>
     items.map(
       ([name, description, priceMinor, art, rule]) =>
         ({
@@ -84,7 +84,7 @@ function productsOf(storeId: string, listing: Listing, index: number, currency: 
           currency,
           prescriptionRequired: rule === 'prescription',
           ageRestricted: rule && rule === 'adults',
-          inStock: index < FULLY_STOCKED || chance(listing.name, name) > 0.05,
+          inStock: index < FULLY_STOCKED || randomFor(listing.name, name) > 0.05,
           imageUrl: artworkUrl(art),
         }) satisfies ProductChange,
     ),

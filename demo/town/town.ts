@@ -7,13 +7,13 @@ import {
   type PostalPlace,
   type Route,
   type RouteReply,
-  type Routes,
   routes,
+  type Routes,
 } from '@home-delivery/core';
 import type { FastifyRequest } from 'fastify';
-import { townFinder } from './founding';
 import { mapDrawer } from './map/draw';
-import { furnishAccount } from './returning-customer';
+import { seedAccount } from './returning-customer';
+import { townSeeder } from './seed-town';
 
 interface Options {
   /** No stores and no streets. The returning customer still has a profile and addresses. */
@@ -28,11 +28,11 @@ const isFor = ({ method, routeOptions }: FastifyRequest, ...candidates: Route[])
   );
 
 /** Makes a town appear wherever a customer looks, just before the server answers them. */
-export function hookTown(
+export function seedOnDemand(
   { app, context }: Server,
   { empty, example, isReturningCustomer }: Options,
 ) {
-  const townAt = townFinder(context);
+  const townAt = townSeeder(context);
   const drawMap = mapDrawer(context);
   const { listStores, countStores, getCoverage, planList, getMap, getMapStart } = routes;
 
@@ -55,7 +55,7 @@ export function hookTown(
     });
     if (!isReturningCustomer(user.providerUserId)) return answer;
 
-    await furnishAccount(context, user.id, example, empty ? null : await townAt(example));
+    await seedAccount(context, user.id, example, empty ? null : await townAt(example));
     return { token, isNew: false };
   });
 }

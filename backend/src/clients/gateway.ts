@@ -1,7 +1,7 @@
 import { type PaymentMethod, paymentMethodSchema } from '@home-delivery/core';
 import ky from 'ky';
 import { z } from 'zod';
-import type { Basics } from '../context';
+import type { Dependencies } from '../lib/dependencies';
 import { SECOND } from '../lib/time';
 
 /** Checkout may wait for both, and together they stay under the app's own 10 seconds. */
@@ -65,7 +65,7 @@ const deletion: Read<true> = (response) => {
  * The operator's payment gateway, or null without one. No call throws: null means that the outcome
  * is unknown. Every call is safe to repeat, so the cure for that is to ask again.
  */
-export function createGateway({ settings, log }: Basics) {
+export function createGateway({ settings, log }: Dependencies) {
   if (!settings.PAYMENT_GATEWAY_URL) return null;
   const http = ky.create({
     prefixUrl: settings.PAYMENT_GATEWAY_URL,

@@ -1,12 +1,12 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import type { Context } from '../context';
 import { MINUTE, SECOND } from '../lib/time';
-import { findDueErasures, sendErasure } from '../services/accounts/owed-erasures';
 import { forgetExpiredSessions } from '../services/accounts/sessions';
 import { closeDeadSockets } from '../services/events/sockets';
 import { cancelUnansweredOrder, findUnansweredOrders } from '../services/orders/moves';
 import { findDueCharges, finishCharge } from '../services/payments/charges';
 import { findOwedRefunds, sendRefund } from '../services/payments/refunds';
+import { findDueErasures, sendErasure } from '../services/personal-data/owed-erasures';
 import { deleteUnusedPhotos } from '../services/prescriptions/photos';
 
 type Work = (context: Context, stopping?: AbortSignal) => Promise<void>;
@@ -23,7 +23,7 @@ const forEachDue =
     while (!stopping?.aborted) {
       const rows = await find(context, BATCH_SIZE);
       // What a restore brought back may look overdue before it has been held.
-      if (rows.length > 0) await context.restoreWatch.check(context);
+      if (rows.length > 0) await context.restoreWatch.check();
       const outcomes = await Promise.allSettled(rows.map((row) => handle(context, row)));
       for (const outcome of outcomes) if (outcome.status === 'rejected') throw outcome.reason;
       if (rows.length < BATCH_SIZE) return;
@@ -31,30 +31,30 @@ const forEachDue =
   };
 
 /** Everything that is pending, owed or overdue. Any number of servers may run these at once. */
-const CHORES: Record<string, [everyMs: number, work: Work]> = {
-  restores: [SECOND / 2, (context) => context.restoreWatch.check(context)],
-  positions: [SECOND / 2, ({ ordering }) => ordering.positions.save()],
+const TASKS: Record<string, [everyMs: number, work: Work]> = {
+  restores: [SECOND / 2, ({ restoreWatch }) => restoreWatch.check()],
+  positions: [SECOND / 2, ({ positions }) => positions.save()],
   'unanswered orders': [SECOND, forEachDue(findUnansweredOrders, cancelUnansweredOrder)],
   charges: [SECOND, forEachDue(findDueCharges, finishCharge)],
   refunds: [SECOND, forEachDue(findOwedRefunds, sendRefund)],
   erasures: [10 * SECOND, forEachDue(findDueErasures, sendErasure)],
   'write-ahead log': [10 * SECOND, async ({ db }) => db.emptyLog?.()],
-  sockets: [30 * SECOND, closeDeadSockets],
+  sockets: [30 * SECOND, (context) => closeDeadSockets(context, context.sockets)],
   sessions: [10 * MINUTE, forgetExpiredSessions],
   photos: [10 * MINUTE, deleteUnusedPhotos],
 };
 
-/** Does every chore once. */
+/** Does every task once. */
 export async function sweep(context: Context) {
-  for (const [, work] of Object.values(CHORES)) await work(context);
+  for (const [, work] of Object.values(TASKS)) await work(context);
 }
 
-/** Repeats each chore at its own pace, so that a slow gateway holds up nothing else. */
+/** Repeats each task at its own pace, so that a slow gateway holds up nothing else. */
 export function startSweeping(context: Context) {
   const stopper = new AbortController();
   const { signal } = stopper;
 
-  const running = Object.entries(CHORES).map(async ([chore, [everyMs, work]]) => {
+  const running = Object.entries(TASKS).map(async ([task, [everyMs, work]]) => {
     let wasFailing = false;
     while (!signal.aborted) {
       try {
@@ -62,7 +62,7 @@ export function startSweeping(context: Context) {
         wasFailing = false;
       } catch (err) {
         // Once for each outage, not once a second.
-        if (!wasFailing) context.log.error({ err, chore }, 'a background chore failed');
+        if (!wasFailing) context.log.error({ err, task }, 'a background task failed');
         wasFailing = true;
       }
       await sleep(everyMs, null, { signal, ref: false }).catch(() => null);

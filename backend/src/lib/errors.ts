@@ -30,7 +30,7 @@ export const notFound = (what: string) =>
 export const conflict = (code: string, detail: string, members?: Members) =>
   new Refusal(409, code, detail, members);
 
-export const againstRule = (code: string, detail: string, members?: Members) =>
+export const unprocessable = (code: string, detail: string, members?: Members) =>
   new Refusal(422, code, detail, members);
 
 export const unavailable = () =>

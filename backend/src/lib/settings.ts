@@ -3,8 +3,20 @@ import { cleanText, HANDOVER_RULES, type Region } from '@home-delivery/core';
 import { code as currencyByCode } from 'currency-codes';
 import { isSupportedCountry } from 'libphonenumber-js/min';
 import { z } from 'zod';
-import { legalDrinkingAge } from './drinking-age';
 import { OperatorError } from './errors';
+
+/** Where the age for buying alcohol in a shop is above 18. If it varies by state, the usual one. */
+const COUNTRIES_BY_AGE = {
+  19: 'CA KR',
+  20: 'IS JP LT PY SE TH',
+  21: 'AE AS CM EG ET FM GU ID IN KI KZ LK MH MN MP MY NR OM PW QA SB TM US UZ WS',
+};
+
+function legalDrinkingAge(country: string) {
+  const [age = 18] =
+    Object.entries(COUNTRIES_BY_AGE).find(([, codes]) => codes.split(' ').includes(country)) ?? [];
+  return Number(age);
+}
 
 export const isLoopback = (url: string) =>
   /^(localhost|127(\.\d+){3}|\[::1\])$/.test(new URL(url).hostname);

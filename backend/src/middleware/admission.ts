@@ -1,12 +1,35 @@
+import type { ServerResponse } from 'node:http';
+import { finished } from 'node:stream/promises';
 import { type Route, routes } from '@home-delivery/core';
 import type { FastifyReply, FastifyRequest } from 'fastify';
+import pLimit, { type LimitFunction } from 'p-limit';
 import type { Context } from '../context';
 import { Refusal } from '../lib/errors';
 import { type Caller, callerCheck } from './caller';
 import { rateLimit } from './rate-limits';
-import { uploadTurns } from './upload-turns';
 
 const UNLIMITED: readonly Route[] = [routes.getHealth, routes.getLiveness];
+
+const UPLOADS_AT_ONCE = 4;
+
+/**
+ * Returns a wait for a customer's turn to upload, which lasts until the reply ends. A body that
+ * waits stays unread, so one customer can't fill the server's memory with photos.
+ */
+function uploadQueue() {
+  const queues = new Map<string, LimitFunction>();
+
+  return (userId: string, reply: ServerResponse) =>
+    new Promise<void>((begin) => {
+      const queue = queues.get(userId) ?? pLimit(UPLOADS_AT_ONCE);
+      queues.set(userId, queue);
+      void queue(async () => {
+        begin();
+        await finished(reply).catch(() => null);
+        if (queue.activeCount + queue.pendingCount === 1) queues.delete(userId);
+      });
+    });
+}
 
 /** Returns the check that a request passes before its body is read: who sent it, and how often. */
 export function admission(context: Context) {
@@ -16,7 +39,7 @@ export function admission(context: Context) {
   const limitAddress = rateLimit(context.settings, 'address');
   // Counted apart, so that one device with a dead token can't stop its neighbours signing in.
   const limitBadTokens = rateLimit(context.settings, 'address');
-  const turnToUpload = uploadTurns();
+  const turnToUpload = uploadQueue();
 
   /** A signed-in customer uses their own allowance here too, not that of their address. */
   async function admitAnyone({ headers, ip }: FastifyRequest) {

@@ -2,8 +2,8 @@ import { STATUS_CODES } from 'node:http';
 import type { Socket } from 'node:net';
 import type { Problem } from '@home-delivery/core';
 import type { ConnectionError, FastifyError, FastifyReply, FastifyRequest } from 'fastify';
-import type { Basics } from '../context';
-import { isOutage, isRowGone } from '../lib/database/faults';
+import { isOutage, isRowGone } from '../lib/database/error-codes';
+import type { Dependencies } from '../lib/dependencies';
 import { invalid, notFound, Refusal, unavailable } from '../lib/errors';
 import { requireUser } from '../services/accounts/profile';
 import type { Caller } from './caller';
@@ -34,7 +34,7 @@ function toRefusal(error: FastifyError): Refusal {
 }
 
 /** A write that lost a race to a deletion is a 404, unless it is the caller's account that went. */
-export async function refuseLostRace({ db }: Basics, caller: Caller | null, error: unknown) {
+export async function refuseLostRace({ db }: Dependencies, caller: Caller | null, error: unknown) {
   if (!isRowGone(error)) return;
   if (caller && 'userId' in caller) await requireUser(db.read, caller.userId);
   throw notFound('item');

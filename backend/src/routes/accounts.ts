@@ -1,10 +1,10 @@
 import type { Provider } from '@home-delivery/core';
 import type { Context } from '../context';
 import { rateLimit } from '../middleware/rate-limits';
-import { deleteAccount, exportAccount } from '../services/accounts/personal-data';
 import { getProfile, updateProfile } from '../services/accounts/profile';
 import { listDevices, signOutDevice } from '../services/accounts/sessions';
 import { finishSignIn, receiveProviderAnswer, startSignIn } from '../services/accounts/sign-in';
+import { deleteAccount, exportAccount } from '../services/personal-data/account';
 import type { Handlers } from './router';
 
 export function accountHandlers(context: Context) {

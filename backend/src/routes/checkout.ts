@@ -9,9 +9,9 @@ import {
   withdrawCheckout,
 } from '../services/checkout/groups';
 import { quoteCheckout } from '../services/checkout/quote';
+import { erasePhoto } from '../services/orders/order-photos';
 import { listPaymentMethods } from '../services/payments/methods';
 import { listPickupSlots } from '../services/pickup/slots';
-import { erasePhoto } from '../services/prescriptions/erase-photo';
 import { readOwnPhoto, uploadPhoto } from '../services/prescriptions/photos';
 import type { Handlers } from './router';
 

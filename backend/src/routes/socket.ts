@@ -22,12 +22,12 @@ function codeOf({ log }: Context, err: unknown) {
 }
 
 async function admit(context: Context, socket: CustomerSocket) {
-  const { sockets, tail } = context.ordering;
+  const { sockets, eventTail } = context;
   const token: unknown = socket.handshake.auth.token;
   if (typeof token !== 'string') throw unauthorized();
   const session = await requireSessionAfresh(context, token);
   // A new socket hears only what happens from now on. The app fetches the rest.
-  await tail.catchUp();
+  await eventTail.catchUp();
   if (socketCount(sockets, session.userId) >= MAX_SOCKETS_PER_CUSTOMER) {
     throw new Refusal(429, 'too_many_sockets', 'Too many connections are open.');
   }
@@ -45,14 +45,14 @@ function serveChat(context: Context) {
       if (!data) return { error: 'invalid' };
       const message = await sendToAgent(context, userId, data);
       // So that the message's own `chat:message` never arrives after its acknowledgement.
-      await context.ordering.tail.catchUp();
+      await context.eventTail.catchUp();
       return { message };
     } catch (error) {
       return { error: codeOf(context, error) as ChatError };
     }
   }
 
-  context.ordering.sockets.on('connection', (socket) => {
+  context.sockets.on('connection', (socket) => {
     // A client can send any arguments at all, with or without a callback.
     socket.on('chat:send', (...sent: unknown[]) => {
       const acknowledge = sent.at(-1);
@@ -64,13 +64,13 @@ function serveChat(context: Context) {
 }
 
 /** Lets go of all that would keep the port open, while requests under way finish. */
-function stopCleanly(app: FastifyInstance, { ordering }: Context) {
+function stopCleanly(app: FastifyInstance, { sockets, eventTail }: Context) {
   let stopping = false;
   app.addHook('preClose', async () => {
     stopping = true;
     // Closing the transport makes clients reconnect, where disconnecting them would not.
-    ordering.sockets.engine.close();
-    await ordering.tail.stop();
+    sockets.engine.close();
+    await eventTail.stop();
   });
   app.addHook('onSend', (_request, reply, payload, done) => {
     if (stopping) reply.header('connection', 'close');
@@ -79,7 +79,7 @@ function stopCleanly(app: FastifyInstance, { ordering }: Context) {
 }
 
 export function serveSockets(app: FastifyInstance, context: Context) {
-  const { sockets } = context.ordering;
+  const { sockets } = context;
   sockets.attach(app.server);
   sockets.use((socket, next) => {
     admit(context, socket).then(

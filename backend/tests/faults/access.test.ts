@@ -12,7 +12,7 @@ import {
 import { addCustomer, DELIVERY_KEY, startTestServer, STORE_KEY } from '../support/server';
 import { readAllTables } from '../support/tables';
 import { perform, readOperations } from './support/operations';
-import { PATIENTLY } from './support/run';
+import { LONG_WAIT } from './support/run';
 import { SECRET, setScene } from './support/scene';
 
 const standIn = await startStandInSignIn();
@@ -122,7 +122,7 @@ test('every socket event concerns its own customer alone', async () => {
     await connectSocket(server, maya.token),
     await connectSocket(server, other.token),
   ];
-  const { sockets } = server.context.ordering.sockets.sockets;
+  const { sockets } = server.context.sockets.sockets;
   const ownEvents = sockets
     .get(hers.socket.id)
     .eventNames()
@@ -145,7 +145,7 @@ test('every socket event concerns its own customer alone', async () => {
     'chat:message',
     'notification',
   ]) {
-    await expect.poll(() => hers.heard(name).length, PATIENTLY).toBe(1);
+    await expect.poll(() => hers.heard(name).length, LONG_WAIT).toBe(1);
   }
   // Events keep their order, so any that were sent to this socket arrive before this answer.
   await theirs.say(order, 'Hello');

@@ -1,7 +1,7 @@
 import { startStandInSignIn } from '@home-delivery/demo/sign-in';
 import { startTestGateway } from '@home-delivery/demo/tests/support/gateway';
 import { afterAll, expect, onTestFinished, test } from 'vitest';
-import { newDatabasePlace, postgresUrl } from '../support/databases';
+import { newDatabaseLocation, postgresUrl } from '../support/databases';
 import { connectSocket } from '../support/orders';
 import { DELIVERY_KEY, startTestServer, STORE_KEY } from '../support/server';
 import { BAD_VALUES, valuesFor } from './support/bad-values';
@@ -14,7 +14,7 @@ const gateway = await startTestGateway();
 afterAll(() => Promise.all([standIn.close(), gateway.close()]));
 
 async function startScene(databaseServer: string | null) {
-  const place = await newDatabasePlace(databaseServer);
+  const place = await newDatabaseLocation(databaseServer);
   const server = await startTestServer({
     place,
     providers: standIn.providers,

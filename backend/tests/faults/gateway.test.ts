@@ -10,7 +10,7 @@ import { readSettings } from '../../src/lib/settings';
 import { addShop, addShopper, basket } from '../support/orders';
 import { startTestServer } from '../support/server';
 import { checkLedger, untilSettled } from './support/ledger';
-import { PATIENTLY, showFigures, sized } from './support/run';
+import { LONG_WAIT, showFigures, sized } from './support/run';
 import { openTraffic } from './support/traffic';
 
 async function startShop(options: Parameters<typeof startTestServer>[0] = {}) {
@@ -35,7 +35,7 @@ test('every kind of gateway fault under traffic settles by itself, and the ledge
           delayMs: sized(100, GATEWAY_TIMEOUT_MS + 500),
           methodsToo: true,
         });
-        await expect.poll(() => gateway.calls.length, PATIENTLY).toBeGreaterThan(goal);
+        await expect.poll(() => gateway.calls.length, LONG_WAIT).toBeGreaterThan(goal);
         gateway.recover();
         await traffic.untilWritten(sized(20, 200));
       }

@@ -13,10 +13,10 @@ import {
 } from '../support/orders';
 import { readAllTables } from '../support/tables';
 import { checkLedger } from './support/ledger';
-import { PATIENTLY, seededChance, sized, times } from './support/run';
+import { LONG_WAIT, seededRandom, sized, times } from './support/run';
 
 const { server, gateway } = shopForFile();
-const { below } = seededChance();
+const { below } = seededRandom();
 
 afterEach(async () => {
   gateway.recover();
@@ -68,13 +68,13 @@ raceTest('a relaunch in the middle of paying finds the same payment', async (may
   const [app, callsBefore] = [new AbortController(), gateway.calls.length];
   gateway.misbehave('slow', { times: 1, delayMs: 60 });
   const lost = maya.api.checkout({ headers, body }, { signal: app.signal }).catch(() => null);
-  await expect.poll(() => gateway.calls.length, PATIENTLY).toBe(callsBefore + 2);
+  await expect.poll(() => gateway.calls.length, LONG_WAIT).toBe(callsBefore + 2);
   app.abort();
   await lost;
 
   const found = await maya.api.findCheckout({ params: { key: headers['idempotency-key'] } });
   await expect
-    .poll(() => maya.api.checkout({ headers, body }), PATIENTLY)
+    .poll(() => maya.api.checkout({ headers, body }), LONG_WAIT)
     .toMatchObject({ id: found.id, paymentState: 'paid' });
   expect(chargesTo(maya)).toHaveLength(1);
 });

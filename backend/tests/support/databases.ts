@@ -15,7 +15,7 @@ export async function administer(url, sql) {
 }
 
 /** A place for a new, empty database. */
-export async function newDatabasePlace(serverUrl = postgresUrl) {
+export async function newDatabaseLocation(serverUrl = postgresUrl) {
   const dataDir = mkdtempSync(join(tmpdir(), 'home-delivery-'));
   const name = `test_${randomUUID().replaceAll('-', '')}`;
   if (serverUrl) await administer(serverUrl, `CREATE DATABASE ${name}`);

@@ -1,6 +1,6 @@
 import { isDelivery, type OrderStatus, subtotalOf } from '@home-delivery/core';
-import type { Basics } from '../../src/context';
 import { takeNumbers } from '../../src/lib/database/counter';
+import type { Dependencies } from '../../src/lib/dependencies';
 import { newId } from '../../src/lib/ids';
 import { EVENT_COUNTER } from '../../src/services/events/append';
 
@@ -45,7 +45,7 @@ function rowOf(userId: string, { store, products = [], status, at }: PastOrder) 
 }
 
 /** Writes finished orders straight to the database, for histories too long to order one by one. */
-export async function addPastOrders(basics: Basics, userId: string, given: PastOrder[]) {
+export async function addPastOrders(deps: Dependencies, userId: string, given: PastOrder[]) {
   const orders = given.map((order) => rowOf(order.userId ?? userId, order));
   const groups = orders.map(({ groupId: id, userId, totalMinor, paymentMethodId, createdAt }) => ({
     ...{ id, userId, totalMinor, paymentMethodId, createdAt },
@@ -55,7 +55,7 @@ export async function addPastOrders(basics: Basics, userId: string, given: PastO
     const stars = given[at]?.stars;
     return stars ? { id, orderId: id, userId, storeId, stars, text: '', createdAt } : [];
   });
-  await basics.db.write(async (tx) => {
+  await deps.db.write(async (tx) => {
     await tx.checkoutGroup.createMany({ data: groups });
     await tx.order.createMany({ data: orders });
     await tx.review.createMany({ data: reviews });

@@ -9,7 +9,7 @@ import { newId } from '../../src/lib/ids';
 import { createLog } from '../../src/lib/log';
 import { type RawSettings, readSettings } from '../../src/lib/settings';
 import { startSession } from '../../src/services/accounts/sessions';
-import { newDatabasePlace } from './databases';
+import { newDatabaseLocation } from './databases';
 
 export const STORE_KEY = 'store-system-key-for-tests-0123456789';
 export const DELIVERY_KEY = 'delivery-system-key-for-tests-0123456789';
@@ -27,7 +27,7 @@ interface Options extends Partial<Omit<ServerParts, 'settings'>> {
   /** Registered on the server before it listens. */
   plugin?: FastifyPluginCallback;
   /** Share this database, and leave it in place. */
-  place?: Awaited<ReturnType<typeof newDatabasePlace>>;
+  place?: Awaited<ReturnType<typeof newDatabaseLocation>>;
 }
 
 type Profile = { name?: string; phone?: string; dateOfBirth?: string | null };
@@ -51,7 +51,7 @@ export async function startTestServer({
   plugin,
   ...parts
 }: Options = {}) {
-  const place = shared ?? (await newDatabasePlace());
+  const place = shared ?? (await newDatabaseLocation());
   const settings = readSettings({ ...testSettings, ...given });
   const db = await openDatabase(place);
 

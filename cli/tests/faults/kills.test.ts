@@ -1,7 +1,7 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { openDatabase } from '@home-delivery/backend/lib/database/open';
 import { untilSettled } from '@home-delivery/backend/tests/faults/support/ledger';
-import { seededChance, showFigures, sized } from '@home-delivery/backend/tests/faults/support/run';
+import { seededRandom, showFigures, sized } from '@home-delivery/backend/tests/faults/support/run';
 import { openTraffic } from '@home-delivery/backend/tests/faults/support/traffic';
 import { expect, test } from 'vitest';
 import { newDeployment } from './support/deployment';
@@ -10,7 +10,7 @@ const KILLS = Number(process.env.KILLS ?? sized(2, 200));
 
 test(`${KILLS} kill -9s at random moments lose no money and no acknowledged write`, async () => {
   const { start, connect, gateway, place } = await newDeployment();
-  const { below } = seededChance();
+  const { below } = seededRandom();
   let server = await start();
   const setUp = await openDatabase(place);
   const traffic = await openTraffic(setUp, gateway.ledger, server);

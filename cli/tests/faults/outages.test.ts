@@ -5,7 +5,7 @@ import { sqliteFile } from '@home-delivery/backend/lib/database/sqlite';
 import { untilSettled } from '@home-delivery/backend/tests/faults/support/ledger';
 import {
   isLongRun,
-  PATIENTLY,
+  LONG_WAIT,
   showFigures,
   sized,
   timed,
@@ -44,7 +44,7 @@ async function rideOut(deployment, outage: Outage, { rounds = sized(1, 5), setti
       expect([refusal.result, liveness]).toEqual(['unavailable', 'ok']);
 
       const recovery = await timed(() =>
-        expect.poll(() => write(`After ${round}`), PATIENTLY).toBe('ok'),
+        expect.poll(() => write(`After ${round}`), LONG_WAIT).toBe('ok'),
       );
       slowest.refusalMs = Math.max(slowest.refusalMs, refusal.ms);
       slowest.recoveryMs = Math.max(slowest.recoveryMs, recovery.ms);
@@ -66,7 +66,7 @@ describe.skipIf(postgresUrl)('SQLite: a 503, and recovery without a restart, whe
       const other = new Sqlite(sqliteFile(deployment.place.dataDir), { timeout: 0 });
       // Waiting in the driver would stop this process, and the gateway that the server waits for.
       await expect
-        .poll(() => other.exec('BEGIN EXCLUSIVE').inTransaction, { ...PATIENTLY, interval: 1 })
+        .poll(() => other.exec('BEGIN EXCLUSIVE').inTransaction, { ...LONG_WAIT, interval: 1 })
         .toBe(true);
       return () => other.close();
     });

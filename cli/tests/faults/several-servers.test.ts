@@ -1,7 +1,7 @@
 import { untilSettled } from '@home-delivery/backend/tests/faults/support/ledger';
 import {
   isLongRun,
-  PATIENTLY,
+  LONG_WAIT,
   showFigures,
   sized,
   timed,
@@ -32,7 +32,7 @@ async function startTwo(settings = {}, command?: string[]) {
 }
 
 const msUntil = async (look: () => unknown, expected: unknown) =>
-  (await timed(() => expect.poll(look, PATIENTLY).toEqual(expected))).ms;
+  (await timed(() => expect.poll(look, LONG_WAIT).toEqual(expected))).ms;
 
 describe.runIf(postgresUrl)('two servers on one PostgreSQL', () => {
   test("share a sign-in, an order's events, the catalogue and a sign-out", async () => {
@@ -113,7 +113,7 @@ describe.runIf(postgresUrl)('two servers on one PostgreSQL', () => {
       return page.items.length;
     }
     const untilAllAnswered = () =>
-      expect.poll(() => db.read.order.count({ where: { status: 'placed' } }), PATIENTLY).toBe(0);
+      expect.poll(() => db.read.order.count({ where: { status: 'placed' } }), LONG_WAIT).toBe(0);
 
     await traffic.during([one, other], async () => {
       const goal = sized(150, 2000);
@@ -137,7 +137,7 @@ describe.runIf(postgresUrl)('two servers on one PostgreSQL', () => {
     await untilSettled(db);
     await traffic.checkLedger();
 
-    await expect.poll(() => readOn(other), PATIENTLY).toBe(0);
+    await expect.poll(() => readOn(other), LONG_WAIT).toBe(0);
     const events = await db.read.orderEvent.findMany({
       where: { kind: 'status' },
       orderBy: { number: 'asc' },

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
+import { appendFileSync, existsSync, readFileSync } from 'node:fs';
 import { sum } from '@home-delivery/core';
 import { type Card, CARDS, NEW_CARD, SAVED_CARD } from './cards';
-import { openJournal } from './journal';
 
 interface ChargeRequest {
   customer: string;
@@ -32,6 +32,26 @@ type Entry =
   | { refund: Refund }
   | { voided: string }
   | { customer: string; hasSavedCard: boolean };
+
+/**
+ * Replays a file of JSON lines, and returns the function that adds one. Without a file, nothing
+ * outlives the process.
+ */
+function openJournal<Entry>(file: string | undefined, apply: (entry: Entry) => void) {
+  const lines = file && existsSync(file) ? readFileSync(file, 'utf8').split('\n') : [];
+  for (const line of lines) {
+    try {
+      apply(JSON.parse(line) as Entry);
+    } catch {
+      // A line that a crash cut short was never acknowledged, so its caller will ask again.
+    }
+  }
+  return <Written extends Entry>(entry: Written) => {
+    if (file) appendFileSync(file, `\n${JSON.stringify(entry)}`);
+    apply(entry);
+    return entry;
+  };
+}
 
 /** The gateway's books. The caller chooses each `ref`, so a repeated call moves no money. */
 export function openLedger(file?: string) {

@@ -1,6 +1,6 @@
 import { crc32 } from 'node:zlib';
 import { type Api, type PartnerOrder, readAllPages } from '@home-delivery/core';
-import { type Navigator, pointAlong } from './way';
+import { type Navigator, pointAlong } from './route';
 
 const AGENTS = ['Sam', 'Noor', 'Diego', 'Mei', 'Tomas', 'Amara'];
 

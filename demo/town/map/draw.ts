@@ -1,4 +1,4 @@
-import type { Basics } from '@home-delivery/backend/context';
+import type { Dependencies } from '@home-delivery/backend/lib/dependencies';
 import { spanOf } from '@home-delivery/backend/services/places/grid';
 import {
   type MapFeatureInput,
@@ -8,7 +8,7 @@ import {
 import type { Box } from '@home-delivery/core';
 import { DISTRICT, districtOf } from './plan';
 import { buildingsOf, groundOf, type Shape } from './shapes';
-import { type Sheet, sheetAt, type Spot } from './sheet';
+import { type GridPoint, type StreetGrid, streetGridAt } from './street-grid';
 
 const CREDIT = 'Made-up streets';
 
@@ -21,9 +21,9 @@ const LAYERS = [
 /** About as far as a district can reach out of a box. */
 const OVERHANG_DEGREES = 0.03;
 
-function* districtsIn(sheet: Sheet, [west, south, east, north]: Box): Generator<Spot> {
+function* districtsIn(grid: StreetGrid, [west, south, east, north]: Box): Generator<GridPoint> {
   const corners = [south, north].flatMap((lat) =>
-    [west, east].map((lng) => districtOf(sheet.spotOf({ lat, lng }))),
+    [west, east].map((lng) => districtOf(grid.gridPointOf({ lat, lng }))),
   );
   const [xs, ys] = [corners.map(({ x }) => x), corners.map(({ y }) => y)];
   for (let x = Math.min(...xs); x <= Math.max(...xs); x += DISTRICT) {
@@ -31,9 +31,9 @@ function* districtsIn(sheet: Sheet, [west, south, east, north]: Box): Generator<
   }
 }
 
-function toFeatures(sheet: Sheet, { kind, name, outline }: Shape): MapFeatureInput[] {
-  const points = outline.map(sheet.pointOf);
-  if (!points.every(sheet.holds)) return [];
+function toFeatures(grid: StreetGrid, { kind, name, outline }: Shape): MapFeatureInput[] {
+  const points = outline.map(grid.pointOf);
+  if (!points.every(grid.holds)) return [];
   const line = points.map(({ lat, lng }): [number, number] => [lng, lat]);
   const geometry: MapFeatureInput['geometry'] =
     outline[0] === outline.at(-1)
@@ -42,35 +42,35 @@ function toFeatures(sheet: Sheet, { kind, name, outline }: Shape): MapFeatureInp
   return [{ geometry, properties: { kind, name: name ?? null } }];
 }
 
-async function hasRealMap(basics: Basics, [west, south, east, north]: Box) {
+async function hasRealMap(deps: Dependencies, [west, south, east, north]: Box) {
   const margin = OVERHANG_DEGREES;
   const around: Box = [west - margin, south - margin, east + margin, north + margin];
-  return (await readMap(basics, around)).credits.some((credit) => credit !== CREDIT);
+  return (await readMap(deps, around)).credits.some((credit) => credit !== CREDIT);
 }
 
 /** Returns the function that fills a box with made-up streets, unless real ones were imported. */
-export function mapDrawer(basics: Basics) {
+export function mapDrawer(deps: Dependencies) {
   // Saving a shape twice is harmless, so this needn't outlive the process.
   const saves = new Map<string, Promise<void>>();
 
   return async (box: Box) => {
     const [west, south, east, north] = box;
     const layers = LAYERS.filter((layer) => west <= east && spanOf(box) <= layer.widestDegrees);
-    const sheet = sheetAt({ lat: (south + north) / 2, lng: (west + east) / 2 });
+    const grid = streetGridAt({ lat: (south + north) / 2, lng: (west + east) / 2 });
     const pieces = layers.flatMap(({ shapesOf }, layer) =>
-      [...districtsIn(sheet, box)].map((district) => ({
-        key: [sheet.name, layer, district.x, district.y].join(),
+      [...districtsIn(grid, box)].map((district) => ({
+        key: [grid.name, layer, district.x, district.y].join(),
         shapes: () => shapesOf(district),
       })),
     );
     const missing = pieces.filter(({ key }) => !saves.has(key));
 
     async function save() {
-      if (await hasRealMap(basics, box)) return;
+      if (await hasRealMap(deps, box)) return;
       const shapes = missing.flatMap((piece) => piece.shapes());
       await saveMapFeatures(
-        basics,
-        shapes.flatMap((shape) => toFeatures(sheet, shape)),
+        deps,
+        shapes.flatMap((shape) => toFeatures(grid, shape)),
         CREDIT,
       );
     }

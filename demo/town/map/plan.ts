@@ -1,5 +1,5 @@
-import { between, nth } from '../chance';
-import type { Spot } from './sheet';
+import { between, nth } from '../random';
+import type { GridPoint } from './street-grid';
 
 /** The map is drawn a district at a time: a square of this many blocks, with one park. */
 export const DISTRICT = 9;
@@ -36,10 +36,10 @@ export const nearestMainRoad = (line: number) =>
 const cornerOf = (blocks: number) => Math.floor(blocks / DISTRICT) * DISTRICT;
 
 /** A district goes by its south-west corner. */
-export const districtOf = ({ x, y }: Spot): Spot => ({ x: cornerOf(x), y: cornerOf(y) });
+export const districtOf = ({ x, y }: GridPoint): GridPoint => ({ x: cornerOf(x), y: cornerOf(y) });
 
 /** A park lies between main roads, so that only side streets give way to it. */
-export function parkOf({ x, y }: Spot) {
+export function parkOf({ x, y }: GridPoint) {
   const inset = (axis: string) =>
     between(0, 2, 'green', x, y, axis) * MAIN_ROAD_EVERY +
     between(0, 1, 'green', x, y, axis, 'side');
@@ -50,20 +50,20 @@ export function parkOf({ x, y }: Spot) {
 export type Park = ReturnType<typeof parkOf>;
 
 /** Where the nearest river crosses this spot's row. */
-export function riverNear({ x, y }: Spot) {
+export function riverNear({ x, y }: GridPoint) {
   const course = Math.round((x - RIVER_OFFSET) / RIVER_EVERY) * RIVER_EVERY + RIVER_OFFSET;
   return course + 1.5 * Math.sin(y / 4.5) + 0.5 * Math.sin(y / 1.9);
 }
 
-export const isByRiver = (spot: Spot) => Math.abs(spot.x - riverNear(spot)) < BANK_HALF_WIDTH;
+export const isByRiver = (spot: GridPoint) => Math.abs(spot.x - riverNear(spot)) < BANK_HALF_WIDTH;
 
-export const isInPark = ({ x, y }: Spot, park: Park) =>
+export const isInPark = ({ x, y }: GridPoint, park: Park) =>
   x > park.west && x < park.east && y > park.south && y < park.north;
 
 const SETBACK = 0.2;
 
 /** The nearest place to build: beside a street, and not in a park or the river. */
-export function plotNear({ x, y }: Spot): Spot & { address: string } {
+export function plotNear({ x, y }: GridPoint): GridPoint & { address: string } {
   const street = Math.round(y);
   const plot = { x, y: street + SETBACK };
   if (isByRiver(plot) || isInPark(plot, parkOf(districtOf(plot)))) return plotNear({ x: x + 1, y });

@@ -1,5 +1,5 @@
 import type { MapFeatureKind } from '@home-delivery/core';
-import { chance } from '../chance';
+import { randomFor } from '../random';
 import {
   avenueName,
   BANK_HALF_WIDTH,
@@ -14,13 +14,13 @@ import {
   riverNear,
   streetName,
 } from './plan';
-import type { Spot } from './sheet';
+import type { GridPoint } from './street-grid';
 
 export interface Shape {
   kind: MapFeatureKind;
   name?: string;
   /** An area ends where it began. */
-  outline: Spot[];
+  outline: GridPoint[];
 }
 
 /** The room that a street takes from the block on each side. */
@@ -29,7 +29,7 @@ const KERB = 0.09;
 const steps = (count: number) => Array.from({ length: count }, (_, step) => step);
 /** Distances along a district's side, from end to end. */
 const marks = (perBlock: number) => steps(DISTRICT * perBlock + 1).map((step) => step / perBlock);
-const closed = (spots: Spot[]) => [...spots, ...spots.slice(0, 1)];
+const closed = (spots: GridPoint[]) => [...spots, ...spots.slice(0, 1)];
 
 const rectangle = (west: number, south: number, east: number, north: number) =>
   closed([
@@ -40,8 +40,8 @@ const rectangle = (west: number, south: number, east: number, north: number) =>
   ]);
 
 /** The two ends of each stretch of a straight line that nothing interrupts. */
-function stretches(line: Spot[], isInTheWay: (spot: Spot) => boolean): Spot[][] {
-  const runs: Spot[][] = [[]];
+function stretches(line: GridPoint[], isInTheWay: (spot: GridPoint) => boolean): GridPoint[][] {
+  const runs: GridPoint[][] = [[]];
   for (const spot of line) {
     if (isInTheWay(spot)) runs.push([]);
     else runs.at(-1)?.push(spot);
@@ -49,9 +49,9 @@ function stretches(line: Spot[], isInTheWay: (spot: Spot) => boolean): Spot[][] 
   return runs.filter((run) => run.length > 1).map((run) => [...run.slice(0, 1), ...run.slice(-1)]);
 }
 
-function streets(district: Spot, park: Park): Shape[] {
-  const isInTheWay = (spot: Spot) => isByRiver(spot) || isInPark(spot, park);
-  const road = (line: number, name: string) => (outline: Spot[]) =>
+function streets(district: GridPoint, park: Park): Shape[] {
+  const isInTheWay = (spot: GridPoint) => isByRiver(spot) || isInPark(spot, park);
+  const road = (line: number, name: string) => (outline: GridPoint[]) =>
     ({ kind: isMainRoad(line) ? 'major' : 'street', name, outline }) as const;
 
   return steps(DISTRICT).flatMap((step) => {
@@ -66,7 +66,7 @@ function streets(district: Spot, park: Park): Shape[] {
   });
 }
 
-function river(district: Spot): Shape[] {
+function river(district: GridPoint): Shape[] {
   const x = district.x + DISTRICT / 2;
   // Each piece runs on a little, so that no hairline shows between two of them.
   const course = [...marks(4), DISTRICT + 0.02]
@@ -99,24 +99,24 @@ function garden({ name, west, south, east, north }: Park): Shape[] {
 }
 
 /** Two to four to a block: it is cut in two, and each half may be cut again. */
-function blockOfBuildings({ x, y }: Spot): Spot[][] {
+function blockOfBuildings({ x, y }: GridPoint): GridPoint[][] {
   const [near, far, gap] = [KERB + 0.03, 1 - KERB - 0.03, 0.025];
-  const cut = (key: string) => 0.36 + 0.28 * chance(x, y, key);
+  const cut = (key: string) => 0.36 + 0.28 * randomFor(x, y, key);
   const lot = (west: number, south: number, east: number, north: number) =>
     rectangle(x + west, y + south, x + east, y + north);
   const half = (side: string, west: number, east: number) =>
-    chance(x, y, side, 'whole') < 0.35
+    randomFor(x, y, side, 'whole') < 0.35
       ? [lot(west, near, east, far)]
       : [lot(west, near, east, cut(side) - gap), lot(west, cut(side) + gap, east, far)];
   return [...half('west', near, cut('x') - gap), ...half('east', cut('x') + gap, far)];
 }
 
-export function groundOf(district: Spot): Shape[] {
+export function groundOf(district: GridPoint): Shape[] {
   const park = parkOf(district);
   return [...garden(park), ...river(district), ...streets(district, park)];
 }
 
-export function buildingsOf(district: Spot): Shape[] {
+export function buildingsOf(district: GridPoint): Shape[] {
   const park = parkOf(district);
   return steps(DISTRICT)
     .flatMap((row) =>

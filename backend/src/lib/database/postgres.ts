@@ -11,7 +11,7 @@ import {
   type Selector,
   transact,
 } from './database';
-import { isDeadlock } from './faults';
+import { isDeadlock } from './error-codes';
 import { migrate } from './migrate';
 
 /** For a connection or a lock: long enough for a burst, and under the app's own 10 seconds. */

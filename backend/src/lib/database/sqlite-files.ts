@@ -1,5 +1,5 @@
 import Sqlite from 'better-sqlite3';
-import { isLockedOut } from './faults';
+import { isSqliteBusy } from './error-codes';
 
 function using<Result>(
   file: string,
@@ -44,6 +44,6 @@ export function isInUse(file: string) {
     );
     return false;
   } catch (error) {
-    return isLockedOut(error);
+    return isSqliteBusy(error);
   }
 }

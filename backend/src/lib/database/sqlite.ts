@@ -7,7 +7,7 @@ import { LRUCache } from 'lru-cache';
 import pLimit from 'p-limit';
 import { PrismaClient } from '../../generated/sqlite/client';
 import { CLIENT_OPTIONS, type Database, runEffects, transact, type Transaction } from './database';
-import { isLockedOut } from './faults';
+import { isSqliteBusy } from './error-codes';
 import { migrate } from './migrate';
 import { readOnThread } from './sqlite-thread';
 
@@ -74,7 +74,7 @@ export async function openSqlite(dataDir: string): Promise<Database> {
           return work(tx);
         });
       } catch (error) {
-        if (!isLockedOut(error) || performance.now() > giveUpAt) throw error;
+        if (!isSqliteBusy(error) || performance.now() > giveUpAt) throw error;
         await sleep(LOCK_RETRY_MS);
       }
     }

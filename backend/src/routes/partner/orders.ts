@@ -1,6 +1,7 @@
 import type { Context } from '../../context';
 import { listAgentMessages, sendToCustomer } from '../../services/chat/messages';
 import { readFeed } from '../../services/events/feed';
+import { readOrderPhoto } from '../../services/orders/order-photos';
 import {
   assignAgent,
   getPartnerOrder,
@@ -8,7 +9,6 @@ import {
   reportStatus,
 } from '../../services/orders/partner-orders';
 import { reportPosition } from '../../services/orders/positions';
-import { readOrderPhoto } from '../../services/prescriptions/photos';
 import type { Handlers } from '../router';
 
 export const partnerOrderHandlers = (context: Context) =>

@@ -1,12 +1,13 @@
 import { birthDateFault, type ProfileChanges, type User } from '@home-delivery/core';
 import { INVALID_PHONE, toE164 } from '@home-delivery/core/phone';
-import type { Basics, Context } from '../../context';
 import type { User as UserRow } from '../../generated/sqlite/client';
 import type { Reader, Transaction } from '../../lib/database/database';
+import type { Dependencies } from '../../lib/dependencies';
 import { invalid, notFound, unauthorized } from '../../lib/errors';
 import { HOUR, later } from '../../lib/time';
-import { announceAccountChange } from '../events/sockets';
+import { customerRoom } from '../events/sockets';
 import { lockCustomer } from './lock';
+import type { AccountContext } from './sessions';
 
 /** How far the calendar's earliest time zone is ahead of UTC. */
 const FURTHEST_AHEAD = 14 * HOUR;
@@ -28,12 +29,12 @@ export async function requireUser(reader: Reader, id: string) {
   return user;
 }
 
-export const getProfile = async ({ db }: Basics, userId: string) =>
+export const getProfile = async ({ db }: Dependencies, userId: string) =>
   toUser(await requireUser(db.read, userId));
 
 /** A write to the profile or the addresses, of which the customer's devices then hear. */
 export async function changeAccount<Result>(
-  context: Context,
+  context: AccountContext,
   userId: string,
   change: (tx: Transaction) => Promise<Result>,
 ) {
@@ -41,7 +42,7 @@ export async function changeAccount<Result>(
     await lockCustomer(tx, userId);
     return change(tx);
   });
-  announceAccountChange(context, userId);
+  context.sockets.to(customerRoom(userId)).emit('account:changed');
   return result;
 }
 
@@ -51,7 +52,7 @@ const changesBirthDate = (before: UserRow, { dateOfBirth }: ProfileChanges) =>
   dateOfBirth !== before.dateOfBirth &&
   (before.dateOfBirth !== null || before.birthDateChangedAt !== null);
 
-export function updateProfile(context: Context, userId: string, changes: ProfileChanges) {
+export function updateProfile(context: AccountContext, userId: string, changes: ProfileChanges) {
   const { settings, clock } = context;
   const phone = changes.phone && toE164(changes.phone, settings.region.country);
   if (phone === null) throw invalid('phone', INVALID_PHONE);

@@ -1,12 +1,14 @@
 import { EventEmitter } from 'node:events';
 import type { Device, PageQuery } from '@home-delivery/core';
 import { LRUCache } from 'lru-cache';
-import type { Basics, Context } from '../../context';
+import type { SignInProviders } from '../../clients/sign-in/provider';
 import { byCreation } from '../../lib/cursor';
 import type { Transaction } from '../../lib/database/database';
+import type { Dependencies } from '../../lib/dependencies';
 import { notFound, Refusal, unauthorized } from '../../lib/errors';
 import { newId, newSecret, sha256 } from '../../lib/ids';
 import { DAY, HOUR, later } from '../../lib/time';
+import type { Sockets } from '../events/sockets';
 
 export interface Session {
   id: string;
@@ -28,7 +30,12 @@ export function createSessionCache() {
     events: new EventEmitter<{ ended: [sessionIds: string[]] }>(),
   };
 }
-export type SessionCache = ReturnType<typeof createSessionCache>;
+
+export interface AccountContext extends Dependencies {
+  providers: SignInProviders;
+  sessions: ReturnType<typeof createSessionCache>;
+  sockets: Sockets;
+}
 
 /** Returns the token, of which only a hash is stored. */
 export async function startSession(tx: Transaction, userId: string, deviceName: string, now: Date) {
@@ -47,7 +54,7 @@ export async function startSession(tx: Transaction, userId: string, deviceName: 
   return token;
 }
 
-async function loadSession({ db, clock, log }: Basics, tokenHash: string) {
+async function loadSession({ db, clock, log }: Dependencies, tokenHash: string) {
   const session = await db.read.session.findUnique({
     where: { tokenHash },
     select: { id: true, userId: true, expiresAt: true, lastSeenAt: true },
@@ -65,7 +72,7 @@ async function loadSession({ db, clock, log }: Basics, tokenHash: string) {
   return session;
 }
 
-export async function requireSession(context: Context, token: string): Promise<Session> {
+export async function requireSession(context: AccountContext, token: string): Promise<Session> {
   const { byTokenHash } = context.sessions;
   const tokenHash = sha256(token);
   let loading = byTokenHash.get(tokenHash);
@@ -79,17 +86,17 @@ export async function requireSession(context: Context, token: string): Promise<S
 }
 
 /** Past the cache, for a socket: it is not asked for its token again, as a request's sender is. */
-export function requireSessionAfresh(context: Context, token: string) {
+export function requireSessionAfresh(context: AccountContext, token: string) {
   context.sessions.byTokenHash.delete(sha256(token));
   return requireSession(context, token);
 }
 
 /** A server, or a command in another process, whose work the servers notice by themselves. */
-export type SessionEnder = Basics & Partial<Pick<Context, 'sessions'>>;
+export type SessionWriter = Dependencies & Partial<Pick<AccountContext, 'sessions'>>;
 
 /** Ends one of the customer's sessions, or all of them. Returns how many there were. */
 export async function endSessions(
-  { sessions }: SessionEnder,
+  { sessions }: SessionWriter,
   tx: Transaction,
   where: { userId: string; id?: string },
 ) {
@@ -106,12 +113,12 @@ export async function endSessions(
   return ending.length;
 }
 
-export async function signOutDevice(context: Context, userId: string, id: string) {
+export async function signOutDevice(context: AccountContext, userId: string, id: string) {
   const ended = await context.db.write((tx) => endSessions(context, tx, { userId, id }));
   if (ended === 0) throw notFound('device');
 }
 
-export async function listDevices({ db, clock }: Basics, current: Session, query: PageQuery) {
+export async function listDevices({ db, clock }: Dependencies, current: Session, query: PageQuery) {
   const paging = byCreation(query, 'desc');
   const rows = await db.read.session.findMany({
     where: { userId: current.userId, expiresAt: { gt: clock() }, ...paging.where },
@@ -126,7 +133,7 @@ export async function listDevices({ db, clock }: Basics, current: Session, query
   }));
 }
 
-export async function forgetExpiredSessions({ db, clock }: Basics) {
+export async function forgetExpiredSessions({ db, clock }: Dependencies) {
   const now = clock();
   await db.write(async (tx) => {
     await tx.session.deleteMany({ where: { expiresAt: { lte: later(now, -KEPT_AFTER_EXPIRY) } } });

@@ -4,26 +4,25 @@ import {
   MAX_NAME_LENGTH,
   type ParsedRequest,
   type Provider,
-  type Routes,
   routes,
+  type Routes,
   routeUrl,
   SIGN_IN_RETURN_PATH,
 } from '@home-delivery/core';
 import type { Identity } from '../../clients/sign-in/provider';
-import type { Context } from '../../context';
 import type { Transaction } from '../../lib/database/database';
 import { invalid, notFound, unauthorized } from '../../lib/errors';
 import { newId, newSecret, sha256 } from '../../lib/ids';
 import { later, MINUTE } from '../../lib/time';
 import { lockCustomer } from './lock';
 import { requireUser } from './profile';
-import { startSession } from './sessions';
+import { type AccountContext, startSession } from './sessions';
 
 const TIME_AT_PROVIDER = 15 * MINUTE;
 const TIME_TO_REDEEM = MINUTE;
 const FAILED = 'Sign-in failed, try again';
 
-function providerNamed({ providers }: Context, name: Provider) {
+function providerNamed({ providers }: AccountContext, name: Provider) {
   const provider = providers[name];
   if (!provider) throw notFound('sign-in provider');
   return provider;
@@ -31,7 +30,7 @@ function providerNamed({ providers }: Context, name: Provider) {
 
 /** Step one: remembers the app's request, and returns the provider's page. */
 export async function startSignIn(
-  context: Context,
+  context: AccountContext,
   name: Provider,
   origin: string,
   request: ParsedRequest<Routes['startSignIn']>['query'],
@@ -63,7 +62,7 @@ export async function startSignIn(
 }
 
 /** Removes and returns the sign-in that a secret stands for, so that a secret works once. */
-async function spend(context: Context, provider: Provider, secret: string) {
+async function spend(context: AccountContext, provider: Provider, secret: string) {
   const where = { secretHash: sha256(secret), provider, expiresAt: { gt: context.clock() } };
   const signIn = await context.db.read.signIn.findFirst({ where });
   if (!signIn) return null;
@@ -88,7 +87,7 @@ function saveUser(tx: Transaction, authProvider: Provider, identity: Identity, c
 
 /** Step two: checks the provider's answer, and returns the app's link with a code or an error. */
 export async function receiveProviderAnswer(
-  context: Context,
+  context: AccountContext,
   name: Provider,
   answer: URLSearchParams,
 ) {
@@ -122,7 +121,7 @@ export async function receiveProviderAnswer(
 
 /** Step three: gives a session to the app that holds the verifier of step one. */
 export async function finishSignIn(
-  context: Context,
+  context: AccountContext,
   name: Provider,
   { code, verifier, deviceName }: ParsedRequest<Routes['finishSignIn']>['body'],
 ) {

@@ -6,15 +6,16 @@ import {
   type Page,
   type PageQuery,
 } from '@home-delivery/core';
-import type { Basics, Context } from '../../context';
 import { byCreation } from '../../lib/cursor';
-import { againstRule, notFound } from '../../lib/errors';
+import type { Dependencies } from '../../lib/dependencies';
+import { notFound, unprocessable } from '../../lib/errors';
 import { newId } from '../../lib/ids';
 import { changeAccount } from '../accounts/profile';
+import type { AccountContext } from '../accounts/sessions';
 
 /** Oldest first. */
 export async function listAddresses(
-  { db }: Basics,
+  { db }: Dependencies,
   userId: string,
   query: PageQuery,
 ): Promise<Page<Address>> {
@@ -25,7 +26,7 @@ export async function listAddresses(
 
 /** A caller who chooses the id can repeat the call: the address then takes the latest input. */
 export const addAddress = (
-  context: Context,
+  context: AccountContext,
   userId: string,
   input: AddressInput,
   id = newId(),
@@ -33,9 +34,9 @@ export const addAddress = (
   changeAccount(context, userId, async (tx) => {
     const earlier = await tx.address.findUnique({ where: { id } });
     if (earlier?.userId === userId) return tx.address.update({ where: { id }, data: input });
-    if (earlier) throw againstRule('idempotency_key_reused', 'That key is taken.');
+    if (earlier) throw unprocessable('idempotency_key_reused', 'That key is taken.');
     if ((await tx.address.count({ where: { userId } })) >= MAX_ADDRESSES) {
-      throw againstRule(
+      throw unprocessable(
         'too_many_addresses',
         `You can save up to ${MAX_ADDRESSES} addresses. Delete one to add another.`,
       );
@@ -50,7 +51,7 @@ export const addAddress = (
   });
 
 export const updateAddress = (
-  context: Context,
+  context: AccountContext,
   userId: string,
   id: string,
   changes: AddressChanges,
@@ -61,7 +62,7 @@ export const updateAddress = (
   });
 
 /** Deleting the default promotes the oldest of the others. */
-export const deleteAddress = (context: Context, userId: string, id: string) =>
+export const deleteAddress = (context: AccountContext, userId: string, id: string) =>
   changeAccount(context, userId, async (tx) => {
     const { count } = await tx.address.deleteMany({ where: { id, userId } });
     if (count === 0) throw notFound('address');

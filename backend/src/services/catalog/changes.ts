@@ -1,11 +1,11 @@
 import { setTimeout as sleep } from 'node:timers/promises';
-import type { Basics } from '../../context';
 import { takeNumbers } from '../../lib/database/counter';
 import type { Transaction } from '../../lib/database/database';
-import { addTallies, NO_CHANGES, type Tally } from './tally';
+import type { Dependencies } from '../../lib/dependencies';
+import { addCounts, type ChangeCounts, NO_CHANGES } from './change-counts';
 
 /** A running server, whose index follows the write at once, or a command, which has none. */
-export type CatalogWriter = Basics & { searchIndex?: { catchUp(): Promise<void> } };
+export type CatalogWriter = Dependencies & { searchIndex?: { catchUp(): Promise<void> } };
 
 export const VERSION_COUNTER = 'catalog';
 
@@ -43,14 +43,14 @@ const PAUSE_MS = 5;
 
 /** Writes in short transactions. SQLite has one writer, so a pause after each gives orders a turn. */
 export async function writeInBatches<Item>(
-  { db }: Basics,
+  { db }: Dependencies,
   items: readonly Item[],
-  write: (tx: Transaction, batch: Item[]) => Promise<Tally>,
-): Promise<Tally> {
+  write: (tx: Transaction, batch: Item[]) => Promise<ChangeCounts>,
+): Promise<ChangeCounts> {
   let total = NO_CHANGES;
   for (let start = 0; start < items.length; start += BATCH_SIZE) {
-    const tally = await db.write((tx) => write(tx, items.slice(start, start + BATCH_SIZE)));
-    total = addTallies(total, tally);
+    const counts = await db.write((tx) => write(tx, items.slice(start, start + BATCH_SIZE)));
+    total = addCounts(total, counts);
     if (db.dialect === 'sqlite') await sleep(PAUSE_MS);
   }
   return total;

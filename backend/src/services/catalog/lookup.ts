@@ -1,16 +1,16 @@
-import type { Basics } from '../../context';
+import type { Dependencies } from '../../lib/dependencies';
 import { notFound } from '../../lib/errors';
 import { toProduct, toStore } from './replies';
 
-export async function getStore(basics: Basics, id: string) {
-  const row = await basics.db.read.store.findUnique({ where: { id } });
+export async function getStore(deps: Dependencies, id: string) {
+  const row = await deps.db.read.store.findUnique({ where: { id } });
   if (!row) throw notFound('store');
-  return toStore(basics, row);
+  return toStore(deps, row);
 }
 
 /** A cart is about to be bought, so this reads the database and not the index. */
-export async function lookUpProducts(basics: Basics, ids: string[]) {
-  const { read } = basics.db;
+export async function lookUpProducts(deps: Dependencies, ids: string[]) {
+  const { read } = deps.db;
   const products = await read.product.findMany({ where: { id: { in: ids } } });
   const storeIds = [...new Set(products.map((product) => product.storeId))];
   const stores = await read.store.findMany({ where: { id: { in: storeIds } } });
@@ -21,8 +21,8 @@ export async function lookUpProducts(basics: Basics, ids: string[]) {
     products: [...new Set(ids)].flatMap((id) => {
       const product = productById.get(id);
       const store = product && storeById.get(product.storeId);
-      return store ? [toProduct(basics, product, store)] : [];
+      return store ? [toProduct(deps, product, store)] : [];
     }),
-    stores: stores.map((store) => toStore(basics, store)),
+    stores: stores.map((store) => toStore(deps, store)),
   };
 }

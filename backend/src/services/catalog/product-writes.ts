@@ -3,6 +3,8 @@ import { insertRows, selectTuples, type SqlBoolean, upsertRows } from '../../lib
 import { takeNumbers } from '../../lib/database/counter';
 import type { Transaction } from '../../lib/database/database';
 import { conflict, invalid, notFound } from '../../lib/errors';
+import { groupBy } from '../../lib/group-by';
+import type { ChangeCounts } from './change-counts';
 import {
   type CatalogWriter,
   isUnchanged,
@@ -12,9 +14,7 @@ import {
   writeInBatches,
 } from './changes';
 import { isDrinkSection } from './drink-sections';
-import { groupBy } from './group-by';
 import type { ProductRow } from './replies';
-import type { Tally } from './tally';
 
 type ProductItem = Partial<ProductInput> & { id: string };
 export type ProductChange = ProductItem & { storeId: string };
@@ -142,7 +142,7 @@ export async function writeProducts(
   tx: Transaction,
   changes: ProductChange[],
   productCount?: number,
-): Promise<Tally> {
+): Promise<ChangeCounts> {
   const { currency } = writer.settings.region;
   await lockCatalog(tx);
   const stored = await readRows(writer, tx, changes);

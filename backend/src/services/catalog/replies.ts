@@ -1,8 +1,8 @@
 import type { Allergen, Category, Diet, Product, Store } from '@home-delivery/core';
 import { LRUCache } from 'lru-cache';
-import type { Basics } from '../../context';
 import type { Product as ProductRow, Store as StoreRow } from '../../generated/sqlite/client';
 import type { SqlBoolean } from '../../lib/database/bulk';
+import type { Dependencies } from '../../lib/dependencies';
 import { type Opening, openingOf } from '../hours/timetable';
 
 export type { ProductRow, StoreRow };
@@ -55,7 +55,7 @@ export function factsOf(row: AnyStoreRow): StoreFacts {
   };
 }
 
-export const toStore = ({ settings, clock }: Basics, row: StoreRow): Store => ({
+export const toStore = ({ settings, clock }: Dependencies, row: StoreRow): Store => ({
   ...factsOf(row),
   ...openingOf(row, settings.region, clock()),
 });
@@ -76,7 +76,7 @@ export const detailsOf = (row: DetailsRow) => ({
 });
 
 export const toProduct = (
-  { settings }: Pick<Basics, 'settings'>,
+  { settings }: Pick<Dependencies, 'settings'>,
   row: Omit<ProductRow, 'position' | 'version'>,
   store: { category: Category },
 ): Product => ({

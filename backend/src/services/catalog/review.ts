@@ -1,6 +1,6 @@
-import type { Basics } from '../../context';
 import type { Prisma } from '../../generated/sqlite/client';
-import { doubtAboutHours } from '../hours/doubts';
+import type { Dependencies } from '../../lib/dependencies';
+import { hoursWarning } from '../hours/warnings';
 import { isDrinkSection } from './drink-sections';
 import { isSwapped } from './swapped-position';
 
@@ -22,7 +22,7 @@ const PRODUCT_LISTING = {
 const productLine = ({ storeId, id, name }: { storeId: string; id: string; name: string }) =>
   `${storeId} ${id} ${JSON.stringify(name)}`;
 
-async function reviewStores({ db, settings: { region } }: Basics): Promise<Finding[]> {
+async function reviewStores({ db, settings: { region } }: Dependencies): Promise<Finding[]> {
   const stores = await db.read.store.findMany({
     select: { id: true, name: true, hours: true, lat: true, lng: true },
     orderBy: { id: 'asc' },
@@ -32,8 +32,8 @@ async function reviewStores({ db, settings: { region } }: Basics): Promise<Findi
     {
       heading: 'Stores whose hours may be misread. Send their hours again',
       items: stores.flatMap((store) => {
-        const doubt = store.hours && doubtAboutHours(store.hours, region);
-        return doubt ? `${label(store)} ${JSON.stringify(store.hours)}: ${doubt}` : [];
+        const warning = store.hours && hoursWarning(store.hours, region);
+        return warning ? `${label(store)} ${JSON.stringify(store.hours)}: ${warning}` : [];
       }),
     },
     {
@@ -43,7 +43,7 @@ async function reviewStores({ db, settings: { region } }: Basics): Promise<Findi
   ];
 }
 
-async function reviewProducts({ db }: Basics): Promise<Finding[]> {
+async function reviewProducts({ db }: Dependencies): Promise<Finding[]> {
   const medicines = await db.read.product.findMany({
     where: {
       store: { category: 'medicine' },
@@ -75,16 +75,16 @@ async function reviewProducts({ db }: Basics): Promise<Finding[]> {
   ];
 }
 
-export const reviewCatalog = async (basics: Basics) =>
-  [...(await reviewStores(basics)), ...(await reviewProducts(basics))].filter(
+export const reviewCatalog = async (deps: Dependencies) =>
+  [...(await reviewStores(deps)), ...(await reviewProducts(deps))].filter(
     ({ items }) => items.length > 0,
   );
 
 /** Logs the review at a database's first start under these rules, and never again. */
-export async function logFirstReview(basics: Basics) {
-  const { db, log } = basics;
+export async function logFirstReview(deps: Dependencies) {
+  const { db, log } = deps;
   if (await db.read.fact.findUnique({ where: REVIEWED })) return;
-  for (const { heading, items } of await reviewCatalog(basics)) {
+  for (const { heading, items } of await reviewCatalog(deps)) {
     log.warn(
       { count: items.length, items: items.slice(0, MOST_LOGGED) },
       `${heading}. \`review\` lists them all.`,

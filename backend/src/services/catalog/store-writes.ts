@@ -3,8 +3,9 @@ import zoneAt from '@photostructure/tz-lookup';
 import { upsertRows } from '../../lib/database/bulk';
 import type { Transaction } from '../../lib/database/database';
 import { invalid, notFound } from '../../lib/errors';
-import { doubtAboutHours } from '../hours/doubts';
+import { hoursWarning } from '../hours/warnings';
 import { isTimeZone } from '../hours/zones';
+import type { ChangeCounts } from './change-counts';
 import {
   type CatalogWriter,
   isUnchanged,
@@ -15,7 +16,6 @@ import {
 } from './changes';
 import { type StoreRow, toStore } from './replies';
 import { isSwapped, SWAPPED } from './swapped-position';
-import type { Tally } from './tally';
 
 export type StoreChange = Partial<StoreInput> & {
   id: string;
@@ -109,12 +109,13 @@ export async function writeStores(writer: CatalogWriter, tx: Transaction, change
 export const upsertStores = (
   writer: CatalogWriter,
   changes: readonly StoreChange[],
-): Promise<Tally> => writeInBatches(writer, changes, (tx, batch) => writeStores(writer, tx, batch));
+): Promise<ChangeCounts> =>
+  writeInBatches(writer, changes, (tx, batch) => writeStores(writer, tx, batch));
 
 export async function putStore(writer: CatalogWriter, change: StoreChange) {
   const { hours, id } = change;
-  const doubt = hours !== undefined && doubtAboutHours(hours, writer.settings.region);
-  if (doubt) throw invalid('hours', doubt);
+  const warning = hours !== undefined && hoursWarning(hours, writer.settings.region);
+  if (warning) throw invalid('hours', warning);
   if (isSwapped(change, writer.settings.region.country)) throw invalid('lat', SWAPPED);
   const row = await writer.db.write(async (tx) => {
     await writeStores(writer, tx, [change]);

@@ -1,11 +1,12 @@
 import { type ChatSend, isDelivery, type Message, type PageQuery } from '@home-delivery/core';
-import type { Basics, Context } from '../../context';
 import type { Message as MessageRow } from '../../generated/sqlite/client';
 import { byCreation } from '../../lib/cursor';
+import type { Dependencies } from '../../lib/dependencies';
 import { conflict } from '../../lib/errors';
 import { newId } from '../../lib/ids';
 import { appendEvents } from '../events/append';
 import { findOrder, isPrivateNow, lockOrder, type OrderKey, seenBy } from '../orders/order-row';
+import type { OrderContext } from '../orders/positions';
 
 export const toMessage = ({ createdAt, ...message }: MessageRow): Message => ({
   ...message,
@@ -14,7 +15,7 @@ export const toMessage = ({ createdAt, ...message }: MessageRow): Message => ({
 
 type Said = Pick<MessageRow, 'senderRole' | 'text' | 'clientId'>;
 
-function addMessage(context: Context, key: OrderKey, said: Said) {
+function addMessage(context: OrderContext, key: OrderKey, said: Said) {
   return context.db.write(async (tx) => {
     const order = await lockOrder(tx, key);
     const { clientId, senderRole } = said;
@@ -39,13 +40,16 @@ function addMessage(context: Context, key: OrderKey, said: Said) {
   });
 }
 
-export const sendToAgent = (context: Context, userId: string, { orderId, ...said }: ChatSend) =>
-  addMessage(context, { id: orderId, userId }, { ...said, senderRole: 'customer' });
+export const sendToAgent = (
+  context: OrderContext,
+  userId: string,
+  { orderId, ...said }: ChatSend,
+) => addMessage(context, { id: orderId, userId }, { ...said, senderRole: 'customer' });
 
-export const sendToCustomer = (context: Context, id: string, text: string) =>
+export const sendToCustomer = (context: OrderContext, id: string, text: string) =>
   addMessage(context, { id, ...seenBy('delivery') }, { text, senderRole: 'agent', clientId: null });
 
-async function pageOfMessages({ db }: Basics, orderId: string, query: PageQuery) {
+async function pageOfMessages({ db }: Dependencies, orderId: string, query: PageQuery) {
   const paging = byCreation(query, 'asc');
   const rows = await db.read.message.findMany({
     where: { orderId, ...paging.where },
@@ -54,13 +58,18 @@ async function pageOfMessages({ db }: Basics, orderId: string, query: PageQuery)
   return paging.toPage(rows, toMessage);
 }
 
-export async function listMessages(basics: Basics, userId: string, id: string, query: PageQuery) {
-  await findOrder(basics.db.read, { id, userId });
-  return pageOfMessages(basics, id, query);
+export async function listMessages(
+  deps: Dependencies,
+  userId: string,
+  id: string,
+  query: PageQuery,
+) {
+  await findOrder(deps.db.read, { id, userId });
+  return pageOfMessages(deps, id, query);
 }
 
-export async function listAgentMessages(basics: Basics, id: string, query: PageQuery) {
-  const order = await findOrder(basics.db.read, { id, ...seenBy('delivery') });
-  if (isPrivateNow(order, basics.clock())) return { items: [], nextCursor: null };
-  return pageOfMessages(basics, id, query);
+export async function listAgentMessages(deps: Dependencies, id: string, query: PageQuery) {
+  const order = await findOrder(deps.db.read, { id, ...seenBy('delivery') });
+  if (isPrivateNow(order, deps.clock())) return { items: [], nextCursor: null };
+  return pageOfMessages(deps, id, query);
 }

@@ -6,7 +6,7 @@ import {
   type OrderLine,
   type StoreBasket,
 } from '@home-delivery/core';
-import type { Basics } from '../../context';
+import type { Dependencies } from '../../lib/dependencies';
 import { invalid, notFound, unauthorized } from '../../lib/errors';
 import { isDrinkSection } from '../catalog/drink-sections';
 import { isAgeRestricted, type ProductRow, type StoreRow } from '../catalog/replies';
@@ -73,7 +73,7 @@ function toLine(asked: AskedStore['lines'][number], store: StoreRow, found?: Pro
   };
 }
 
-async function assertOwnPhotos({ db, clock }: Basics, userId: string, ids: string[]) {
+async function assertOwnPhotos({ db, clock }: Dependencies, userId: string, ids: string[]) {
   if (ids.length === 0) return;
   const own = await db.read.photo.findMany({
     where: { userId, ...keptAt(clock()) },
@@ -83,9 +83,13 @@ async function assertOwnPhotos({ db, clock }: Basics, userId: string, ids: strin
   if (!ids.every((id) => ownIds.has(id))) throw notFound('photo');
 }
 
-export async function readCart(basics: Basics, userId: string, body: CheckoutBody): Promise<Cart> {
+export async function readCart(
+  deps: Dependencies,
+  userId: string,
+  body: CheckoutBody,
+): Promise<Cart> {
   refuseRepeats(body.stores);
-  const { read } = basics.db;
+  const { read } = deps.db;
   const { addressId } = body;
   const lines = body.stores.flatMap((store) => store.lines);
   const [customer, address, stores, products] = await Promise.all([
@@ -97,7 +101,7 @@ export async function readCart(basics: Basics, userId: string, body: CheckoutBod
     read.store.findMany({ where: { id: { in: body.stores.map(({ storeId }) => storeId) } } }),
     read.product.findMany({ where: { id: { in: lines.map(({ productId }) => productId) } } }),
     assertOwnPhotos(
-      basics,
+      deps,
       userId,
       lines.flatMap((line) => line.prescriptionIds),
     ),

@@ -1,24 +1,23 @@
 import { type CheckoutBody, HANDOVER, isSameDestination, type Quote } from '@home-delivery/core';
-import type { Context } from '../../context';
 import type { CheckoutGroup } from '../../generated/sqlite/client';
 import type { Reader, Transaction } from '../../lib/database/database';
-import { isOutage } from '../../lib/database/faults';
-import { againstRule, conflict } from '../../lib/errors';
+import { isOutage } from '../../lib/database/error-codes';
+import { conflict, unprocessable } from '../../lib/errors';
 import { newId, sha256 } from '../../lib/ids';
 import { later } from '../../lib/time';
 import { lockCustomer } from '../accounts/lock';
 import { photoIdsIn, placeOrders } from '../orders/place';
-import { pursueCharge, UNRESOLVED } from '../payments/charges';
+import { attemptCharge, UNRESOLVED } from '../payments/charges';
 import { leaseFrom } from '../payments/lease';
-import { hasRoomForHandover } from '../payments/methods';
-import { redrawingTakenCodes } from '../pickup/codes';
+import { hasRoomForHandover, type PaymentContext } from '../payments/methods';
+import { retryOnDuplicateCode } from '../pickup/codes';
 import { hasRoom } from '../pickup/slots';
 import { assertPhotosExist, keepPhotosUntil, UNUSED_PHOTO_MS } from '../prescriptions/photos';
 import type { Cart } from './cart';
 import { draftOrders } from './drafts';
 import { readCheckout, toGroup } from './groups';
 import { assertNoProblems } from './problems';
-import { appraise, linesIn } from './quote';
+import { evaluateCart, linesIn } from './quote';
 
 type Attempt = Pick<CheckoutGroup, 'requestHash'> & { userId: string; idempotencyKey: string };
 
@@ -29,7 +28,7 @@ async function findEarlier(read: Reader, { requestHash, ...key }: Attempt) {
     select: { id: true, requestHash: true },
   });
   if (earlier && earlier.requestHash !== requestHash) {
-    throw againstRule('idempotency_key_reused', 'That key was used for a different checkout.');
+    throw unprocessable('idempotency_key_reused', 'That key was used for a different checkout.');
   }
   return earlier;
 }
@@ -70,9 +69,9 @@ async function holdSlots(tx: Transaction, groupId: string, { baskets }: Cart) {
 }
 
 /** The card may be charged by the time that the database fails, so that is no plain refusal. */
-async function charge(context: Context, userId: string, group: CheckoutGroup) {
+async function charge(context: PaymentContext, userId: string, group: CheckoutGroup) {
   try {
-    const placed = await pursueCharge(context, group, { isNew: true });
+    const placed = await attemptCharge(context, group, { isNew: true });
     return await (placed
       ? toGroup(context, placed)
       : readCheckout(context, { userId, id: group.id }));
@@ -88,7 +87,7 @@ async function charge(context: Context, userId: string, group: CheckoutGroup) {
  * writes the result. Whatever interrupts that, the sweep finishes from the pending group.
  */
 export async function checkOut(
-  context: Context,
+  context: PaymentContext,
   userId: string,
   body: CheckoutBody,
   { key, returnUrl }: { key: string; returnUrl: string },
@@ -98,7 +97,7 @@ export async function checkOut(
   const known = await findEarlier(context.db.read, attempt);
   if (known) return readCheckout(context, { userId, id: known.id });
 
-  const { cart, quote } = await appraise(context, userId, body);
+  const { cart, quote } = await evaluateCart(context, userId, body);
   const drafts = draftOrders(cart, quote);
   const isCharged = body.paymentMethodId !== HANDOVER;
   const [id, now] = [newId(), context.clock()];
@@ -119,7 +118,7 @@ export async function checkOut(
     createdAt: now,
   };
 
-  const { earlier, orders } = await redrawingTakenCodes(() =>
+  const { earlier, orders } = await retryOnDuplicateCode(() =>
     context.db.write(async (tx) => {
       await lockCustomer(tx, userId);
       const earlier = await findEarlier(tx, attempt);

@@ -1,18 +1,18 @@
 import type { CheckoutGroup } from '@home-delivery/core';
-import type { Context } from '../../context';
 import type { CheckoutGroup as GroupRow } from '../../generated/sqlite/client';
 import { conflict, notFound } from '../../lib/errors';
 import { newId } from '../../lib/ids';
 import { lockCustomer } from '../accounts/lock';
-import { ORDER_PARTS, type OrderWithParts, viewFor } from '../orders/customer-view';
-import { giveUpCharge, pursueCharge, UNRESOLVED } from '../payments/charges';
+import { customerViewFor, ORDER_PARTS, type OrderWithParts } from '../orders/customer-view';
+import { attemptCharge, giveUpCharge, UNRESOLVED } from '../payments/charges';
+import type { PaymentContext } from '../payments/methods';
 
 const MAX_OPEN_LISTED = 20;
 
 type GroupKey = { userId: string } & ({ id: string } | { idempotencyKey: string });
 
 export async function toGroup(
-  context: Context,
+  context: PaymentContext,
   group: GroupRow & { orders: OrderWithParts[] },
 ): Promise<CheckoutGroup> {
   const { id, userId, paymentRef, totalMinor, paymentState, paymentMethodId, actionUrl } = group;
@@ -30,17 +30,17 @@ export async function toGroup(
     failure: group.failure,
     reversal: group.reversal,
     untold: group.untold,
-    orders: rows.map(await viewFor(context, rows)),
+    orders: rows.map(await customerViewFor(context, rows)),
   };
 }
 
-async function findGroup({ db }: Context, where: GroupKey) {
+async function findGroup({ db }: PaymentContext, where: GroupKey) {
   const group = await db.read.checkoutGroup.findFirst({ where });
   if (!group) throw notFound('checkout');
   return group;
 }
 
-async function withOrders(context: Context, group: GroupRow) {
+async function withOrders(context: PaymentContext, group: GroupRow) {
   // An unresolved group shows no orders, even if it has been paid since it was read.
   const orders = group.drafts
     ? []
@@ -48,19 +48,19 @@ async function withOrders(context: Context, group: GroupRow) {
   return toGroup(context, { ...group, orders });
 }
 
-export const readCheckout = async (context: Context, key: GroupKey) =>
+export const readCheckout = async (context: PaymentContext, key: GroupKey) =>
   withOrders(context, await findGroup(context, key));
 
 /** A customer who is back from the gateway's page should not have to wait for the sweep. */
-export async function getCheckout(context: Context, key: GroupKey) {
+export async function getCheckout(context: PaymentContext, key: GroupKey) {
   const group = await findGroup(context, key);
   if (!group.actionUrl) return withOrders(context, group);
-  await pursueCharge(context, group);
+  await attemptCharge(context, group);
   return readCheckout(context, key);
 }
 
 /** What a device must follow or tell, whichever device paid. The newest, oldest first. */
-export async function listOpenCheckouts(context: Context, userId: string) {
+export async function listOpenCheckouts(context: PaymentContext, userId: string) {
   const groups = await context.db.read.checkoutGroup.findMany({
     where: { userId, OR: [UNRESOLVED, { reversal: 'pending' }, { untold: true }] },
     orderBy: { createdAt: 'desc' },
@@ -72,7 +72,7 @@ export async function listOpenCheckouts(context: Context, userId: string) {
 
 /** A group that has moved on since the customer saw it stays untold. */
 export async function acknowledgeCheckout(
-  context: Context,
+  context: PaymentContext,
   key: GroupKey,
   reversal: GroupRow['reversal'],
 ) {
@@ -85,7 +85,7 @@ export async function acknowledgeCheckout(
   return readCheckout(context, key);
 }
 
-export async function cancelCheckout(context: Context, userId: string, id: string) {
+export async function cancelCheckout(context: PaymentContext, userId: string, id: string) {
   await findGroup(context, { userId, id });
   if (!(await giveUpCharge(context, id, 'cancelled'))) {
     throw conflict('not_cancellable', 'This payment is no longer waiting to be confirmed.');
@@ -94,7 +94,11 @@ export async function cancelCheckout(context: Context, userId: string, id: strin
 }
 
 /** A failed group takes an unused key, so that a request still on its way can place nothing. */
-export async function withdrawCheckout(context: Context, userId: string, idempotencyKey: string) {
+export async function withdrawCheckout(
+  context: PaymentContext,
+  userId: string,
+  idempotencyKey: string,
+) {
   const key = { userId, idempotencyKey };
   const unused = { paymentMethodId: '', paymentRef: '', totalMinor: 0, returnUrl: '' };
   await context.db.write(async (tx) => {

@@ -6,8 +6,8 @@ import {
   isOfAge,
   underAgeText,
 } from '@home-delivery/core';
-import type { Basics } from '../../context';
-import { againstRule } from '../../lib/errors';
+import type { Dependencies } from '../../lib/dependencies';
+import { unprocessable } from '../../lib/errors';
 import { openingOf } from '../hours/timetable';
 import { localDate } from '../hours/zones';
 import { hasRoom, slotTimes, soonestPickup } from '../pickup/slots';
@@ -36,7 +36,7 @@ export function assertNoProblems(problems: CheckoutProblem[]) {
     first.code === 'under_age'
       ? underAgeText(problems.filter(({ code }) => code === 'under_age'))
       : DETAILS[first.code];
-  throw againstRule(first.code, detail, { problems });
+  throw unprocessable(first.code, detail, { problems });
 }
 
 /** The problems whose condition holds. */
@@ -49,7 +49,7 @@ export const problemsWhere = (
 export const inReportingOrder = (problems: CheckoutProblem[]) =>
   CHECKOUT_PROBLEM_CODES.flatMap((code) => problems.filter((problem) => problem.code === code));
 
-async function canPickUp({ db, clock, settings }: Basics, { store, pickupAt }: Basket) {
+async function canPickUp({ db, clock, settings }: Dependencies, { store, pickupAt }: Basket) {
   const { region } = settings;
   if (!pickupAt) return soonestPickup(store, region, clock()) !== null;
   const isOffered = slotTimes(store, region, clock()).includes(pickupAt.getTime());
@@ -57,14 +57,14 @@ async function canPickUp({ db, clock, settings }: Basics, { store, pickupAt }: B
 }
 
 export async function basketProblems(
-  basics: Basics,
+  deps: Dependencies,
   { customer }: Cart,
   basket: Basket,
   ageConfirmed: boolean,
 ) {
   const { store, storeId, lines } = basket;
-  const { region } = basics.settings;
-  const now = basics.clock();
+  const { region } = deps.settings;
+  const now = deps.clock();
   const { isOpen } = openingOf(store, region, now);
   const isTakeaway = !isDelivery(basket.fulfilment);
   const underAge =
@@ -73,7 +73,7 @@ export async function basketProblems(
 
   const ofStore = {
     slot_unavailable:
-      isTakeaway && isOpen && store.offersTakeaway && !(await canPickUp(basics, basket)),
+      isTakeaway && isOpen && store.offersTakeaway && !(await canPickUp(deps, basket)),
   };
   const ofLines = lines.flatMap((line) => {
     const about = { storeId, productId: line.productId };

@@ -5,14 +5,13 @@ import {
   priceCart,
   type Quote,
 } from '@home-delivery/core';
-import type { Context } from '../../context';
 import { invalid } from '../../lib/errors';
-import { isMethodAvailable } from '../payments/methods';
+import { isMethodAvailable, type PaymentContext } from '../payments/methods';
 import { type Cart, readCart } from './cart';
 import { basketProblems, inReportingOrder, problemsWhere } from './problems';
 
 /** A cart at today's prices, with everything that stands in the way of paying for it. */
-export async function appraise(context: Context, userId: string, body: CheckoutBody) {
+export async function evaluateCart(context: PaymentContext, userId: string, body: CheckoutBody) {
   const cart = await readCart(context, userId, body);
   const { customer, address, baskets } = cart;
   const { orders, totalMinor, tipTooHigh } = priceCart(baskets, body.tip, context.settings.region);
@@ -40,5 +39,5 @@ export async function appraise(context: Context, userId: string, body: CheckoutB
 
 export const linesIn = ({ baskets }: Cart) => baskets.flatMap((basket) => basket.lines);
 
-export const quoteCheckout = async (context: Context, userId: string, body: CheckoutBody) =>
-  (await appraise(context, userId, body)).quote;
+export const quoteCheckout = async (context: PaymentContext, userId: string, body: CheckoutBody) =>
+  (await evaluateCart(context, userId, body)).quote;

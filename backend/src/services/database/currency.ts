@@ -1,10 +1,10 @@
-import type { Basics } from '../../context';
+import type { Dependencies } from '../../lib/dependencies';
 import { OperatorError } from '../../lib/errors';
 
 const where = { name: 'currency' };
 
 /** Amounts are stored as bare numbers, so once there are some the currency must not change. */
-export async function checkCurrency({ db, settings }: Basics) {
+export async function checkCurrency({ db, settings }: Dependencies) {
   const stored = await db.read.fact.findUnique({ where });
   if (!stored || stored.value === settings.region.currency) return;
   const select = { id: true };
@@ -18,10 +18,10 @@ export async function checkCurrency({ db, settings }: Basics) {
   }
 }
 
-export async function claimCurrency(basics: Basics) {
-  await checkCurrency(basics);
-  const value = basics.settings.region.currency;
-  await basics.db.write(async (tx) => {
+export async function claimCurrency(deps: Dependencies) {
+  await checkCurrency(deps);
+  const value = deps.settings.region.currency;
+  await deps.db.write(async (tx) => {
     await tx.lock(where.name);
     await tx.fact.upsert({ where, create: { ...where, value }, update: { value } });
   });

@@ -1,6 +1,6 @@
-import type { Basics } from '../../context';
+import type { Dependencies } from '../../lib/dependencies';
 
 /** Throws if the database does not answer. */
-export async function checkDatabase({ db }: Basics) {
+export async function checkDatabase({ db }: Dependencies) {
   await db.read.fact.findFirst();
 }

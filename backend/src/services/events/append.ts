@@ -1,13 +1,14 @@
 import { isDelivery } from '@home-delivery/core';
-import type { Basics, Context } from '../../context';
 import type { Order, OrderEvent } from '../../generated/sqlite/client';
 import { takeNumbers } from '../../lib/database/counter';
 import type { Transaction } from '../../lib/database/database';
+import type { Dependencies } from '../../lib/dependencies';
+import type { EventTail } from './tail';
 
 export const EVENT_COUNTER = 'order-events';
 
 /** A server, or a command in another process, whose events the servers find a moment later. */
-export type EventWriter = Basics & Partial<Pick<Context, 'ordering'>>;
+export type EventWriter = Dependencies & { eventTail?: EventTail };
 
 type NewEvent = Pick<OrderEvent, 'kind'> &
   Partial<Pick<OrderEvent, 'status' | 'messageId' | 'notice'>>;
@@ -17,7 +18,7 @@ type NewEvent = Pick<OrderEvent, 'kind'> &
  * waits from here until the commit, which is what puts the numbers in commit order.
  */
 export async function appendEvents(
-  { clock, ordering }: EventWriter,
+  { clock, eventTail }: EventWriter,
   tx: Transaction,
   orders: Pick<Order, 'id' | 'userId' | 'fulfilment'>[],
   event: NewEvent,
@@ -37,6 +38,6 @@ export async function appendEvents(
   }));
   // Prisma compiles each `createMany` afresh, which costs more than a few cached `create`s.
   for (const row of data) await tx.orderEvent.create({ data: row, select: { kind: true } });
-  tx.afterCommit(() => void ordering?.tail.catchUp());
+  tx.afterCommit(() => void eventTail?.catchUp());
   return data;
 }

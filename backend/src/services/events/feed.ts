@@ -1,12 +1,13 @@
 import type { Partner, PartnerEvent } from '@home-delivery/core';
 import { z } from 'zod';
-import type { Context } from '../../context';
 import type { EventKind, Prisma } from '../../generated/sqlite/client';
 import { readCursor, writeCursor } from '../../lib/cursor';
 import type { Reader, Transaction } from '../../lib/database/database';
+import type { Dependencies } from '../../lib/dependencies';
 import { conflict } from '../../lib/errors';
 import { SECOND } from '../../lib/time';
 import { EVENT_COUNTER } from './append';
+import type { EventTail } from './tail';
 
 /** Changed by a restore, after which the same event numbers come to mean other events. */
 const EPOCH_COUNTER = 'feed-epoch';
@@ -40,7 +41,7 @@ async function startingPoint(read: Reader, cursor: string | undefined) {
 }
 
 export async function readFeed(
-  { db, ordering: { tail } }: Context,
+  { db, eventTail }: Dependencies & { eventTail: EventTail },
   partner: Partner,
   query: { after?: string; limit: number; wait: number },
 ) {
@@ -48,14 +49,15 @@ export async function readFeed(
   const { epoch, after } = await startingPoint(db.read, query.after);
 
   for (;;) {
-    const from = tail.position();
+    const from = eventTail.position();
     const events = await db.read.orderEvent.findMany({
       where: { number: { gt: after }, ...SEEN_BY[partner] },
       select: { number: true, kind: true, orderId: true, at: true },
       orderBy: { number: 'asc' },
       take: query.limit,
     });
-    if (events.length === 0 && (await tail.movesPast(from, giveUpAt - performance.now()))) continue;
+    if (events.length === 0 && (await eventTail.movesPast(from, giveUpAt - performance.now())))
+      continue;
     return {
       items: events.map(({ kind, orderId, at }) => ({
         type: typeOf(kind),

@@ -1,5 +1,5 @@
-import type { Basics } from '../../context';
 import type { OrderEvent } from '../../generated/sqlite/client';
+import type { Dependencies } from '../../lib/dependencies';
 
 const BATCH_SIZE = 500;
 /** How long an event that another process wrote can go unnoticed. */
@@ -8,8 +8,8 @@ const POLL_MS = 200;
 export type EventHead = Pick<OrderEvent, 'number' | 'userId' | 'orderId' | 'status'>;
 
 /** Follows the event table, whoever writes to it, and hands each event to `onEvents` once. */
-export async function openTail(
-  { db, log }: Basics,
+export async function openEventTail(
+  { db, log }: Dependencies,
   onEvents: (events: EventHead[]) => Promise<void>,
 ) {
   const readNewest = async () =>
@@ -77,4 +77,4 @@ export async function openTail(
     },
   };
 }
-export type Tail = Awaited<ReturnType<typeof openTail>>;
+export type EventTail = Awaited<ReturnType<typeof openEventTail>>;

@@ -1,4 +1,4 @@
-import type { Tally } from '../catalog/tally';
+import type { ChangeCounts } from '../catalog/change-counts';
 import type { Source } from './source';
 
 export interface Entry<Item> {
@@ -16,7 +16,7 @@ export interface Importer<Item> {
   idOf?(item: Item): string;
   /** Adds the mistakes and notes that only show beside what is in the database. */
   check?(entries: Entry<Item>[], source: Source): Promise<void>;
-  save(items: Item[], source: Source): Promise<Tally | undefined>;
+  save(items: Item[], source: Source): Promise<ChangeCounts | undefined>;
   /** Runs once every item is saved. */
   finish?(source: Source): Promise<void>;
 }

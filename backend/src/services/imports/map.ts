@@ -1,5 +1,5 @@
 import { type MapFeatureKind, text } from '@home-delivery/core';
-import type { Basics } from '../../context';
+import type { Dependencies } from '../../lib/dependencies';
 import { type MapFeatureInput, saveMapFeatures } from '../places/map-features';
 import { MapReplacement } from '../places/map-replacement';
 import { type OsmFeature, readFeatures } from './geojson';
@@ -52,7 +52,7 @@ function toMapFeatures({ id, geometry, tags }: OsmFeature): MapFeatureInput[] | 
   return shapes.map((shape) => ({ geometry: shape, properties, sourceId: id }));
 }
 
-export function mapImporter(basics: Basics): Importer<MapFeatureInput> {
+export function mapImporter(deps: Dependencies): Importer<MapFeatureInput> {
   const replacement = new MapReplacement(CREDIT);
   return {
     noun: 'map features',
@@ -66,11 +66,11 @@ export function mapImporter(basics: Basics): Importer<MapFeatureInput> {
     },
 
     async save(features) {
-      replacement.add(await saveMapFeatures(basics, features, CREDIT));
+      replacement.add(await saveMapFeatures(deps, features, CREDIT));
       return undefined;
     },
 
     finish: (source) =>
-      replacement.removeOlder(basics, () => source.note('removed: replaced by this map')),
+      replacement.removeOlder(deps, () => source.note('removed: replaced by this map')),
   };
 }

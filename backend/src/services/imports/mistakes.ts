@@ -13,7 +13,7 @@ export class CellError extends Error {
 const MOST_SHOWN = 20;
 
 /** Collects a file's mistakes, so that one run names many of them. */
-export class Mistakes {
+export class ImportErrors {
   readonly #found: string[] = [];
 
   constructor(readonly file: string) {}

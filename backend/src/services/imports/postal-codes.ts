@@ -1,6 +1,6 @@
 import { createInterface } from 'node:readline';
 import { Readable } from 'node:stream';
-import type { Basics } from '../../context';
+import type { Dependencies } from '../../lib/dependencies';
 import { OperatorError } from '../../lib/errors';
 import { parseGeoNamesLine, type PostalRow } from '../places/geonames';
 import { savePostalCodes } from '../places/postal-codes';
@@ -9,7 +9,7 @@ import { isGarbled, NOT_UTF8 } from './mistakes';
 
 const ZIP_SIGNATURE = 'PK\u0003\u0004';
 
-export const postalCodeImporter = (basics: Basics): Importer<PostalRow> => ({
+export const postalCodeImporter = (deps: Dependencies): Importer<PostalRow> => ({
   noun: 'postal places',
 
   async *read(source) {
@@ -34,5 +34,5 @@ export const postalCodeImporter = (basics: Basics): Importer<PostalRow> => ({
     }
   },
 
-  save: (rows) => savePostalCodes(basics, rows).then(() => undefined),
+  save: (rows) => savePostalCodes(deps, rows).then(() => undefined),
 });

@@ -1,7 +1,7 @@
 import { currencyTest, id, moneyReader, productInputSchema } from '@home-delivery/core';
 import { compile } from 'zod';
-import type { Basics } from '../../context';
 import { selectTuples, type SqlBoolean } from '../../lib/database/bulk';
+import type { Dependencies } from '../../lib/dependencies';
 import {
   isRestrictedBySection,
   MUST_SAY_PRESCRIPTION,
@@ -20,12 +20,12 @@ import { PRODUCT_COLUMNS, type ProductColumn, readRules, readTerms } from './pro
 const rowSchema = compile(productInputSchema.extend({ storeId: id }));
 
 export async function productImporter(
-  basics: Basics,
+  deps: Dependencies,
   choices?: ColumnChoice[],
 ): Promise<Importer<ProductChange>> {
-  await checkCurrency(basics);
-  const { db } = basics;
-  const { region } = basics.settings;
+  await checkCurrency(deps);
+  const { db } = deps;
+  const { region } = deps.settings;
   const locale = new Intl.Locale(`und-${region.country}`).maximize().baseName;
   const readPrice = moneyReader(region, locale);
   const isOurCurrency = currencyTest(region, locale);
@@ -92,8 +92,8 @@ export async function productImporter(
     },
 
     async save(products) {
-      await (claimed ??= claimCurrency(basics));
-      return upsertProducts(basics, products);
+      await (claimed ??= claimCurrency(deps));
+      return upsertProducts(deps, products);
     },
   };
 }

@@ -1,4 +1,4 @@
-import { addTallies, NO_CHANGES, type Tally } from '../catalog/tally';
+import { addCounts, type ChangeCounts, NO_CHANGES } from '../catalog/change-counts';
 import type { Importer } from './importer';
 import { Source } from './source';
 import { openSpool, type Spool } from './spool';
@@ -16,7 +16,7 @@ export interface ImportSummary {
   noun: string;
   count: number;
   /** Where the kind of item can tell new from changed. */
-  tally: Tally | null;
+  counts: ChangeCounts | null;
   notes: ReadonlyMap<string, number>;
   examples: ReadonlyMap<string, string[]>;
 }
@@ -66,11 +66,11 @@ async function saveAll<Item>(
   spool: Spool<Item>,
   onSaved: (count: number) => void,
 ) {
-  let total: Tally | null = null;
+  let total: ChangeCounts | null = null;
   let count = 0;
   for await (const items of spool.batches()) {
-    const tally = await importer.save(items, source);
-    if (tally) total = addTallies(total ?? NO_CHANGES, tally);
+    const counts = await importer.save(items, source);
+    if (counts) total = addCounts(total ?? NO_CHANGES, counts);
     onSaved((count += items.length));
   }
   await importer.finish?.(source);
@@ -88,8 +88,8 @@ export async function runImport<Item>(
   try {
     const count = await checkFile(importer, source, spool);
     const onSaved = (saved: number) => onProgress?.('Saving', saved / count);
-    const tally = dryRun ? null : await saveAll(importer, source, spool, onSaved);
-    return { noun: importer.noun, count, tally, notes: source.notes, examples: source.examples };
+    const counts = dryRun ? null : await saveAll(importer, source, spool, onSaved);
+    return { noun: importer.noun, count, counts, notes: source.notes, examples: source.examples };
   } finally {
     await spool.close();
   }

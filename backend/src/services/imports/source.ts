@@ -1,13 +1,13 @@
 import { createReadStream } from 'node:fs';
 import { stat } from 'node:fs/promises';
 import { OperatorError } from '../../lib/errors';
-import { Mistakes } from './mistakes';
+import { ImportErrors } from './mistakes';
 
 const MOST_EXAMPLES = 20;
 
 /** One reading of an import file. */
 export class Source {
-  readonly mistakes: Mistakes;
+  readonly mistakes: ImportErrors;
   /** Counts of what was left out or assumed, by reason. */
   readonly notes = new Map<string, number>();
   /** The first few items of each reason, where the operator should look them over. */
@@ -18,7 +18,7 @@ export class Source {
     private readonly size: number,
     private readonly onProgress: (fraction: number) => void,
   ) {
-    this.mistakes = new Mistakes(file);
+    this.mistakes = new ImportErrors(file);
   }
 
   static async open(file: string, onProgress: (fraction: number) => void) {

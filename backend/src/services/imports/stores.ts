@@ -1,10 +1,10 @@
 import { id, storeInputSchema } from '@home-delivery/core';
-import type { Basics } from '../../context';
+import type { Dependencies } from '../../lib/dependencies';
 import { upsertMapStores } from '../catalog/map-stores';
 import { type StoreChange, upsertStores } from '../catalog/store-writes';
 import { isSwapped, SWAPPED } from '../catalog/swapped-position';
-import { doubtAboutHours } from '../hours/doubts';
 import type { HolidayRegion } from '../hours/wall-clock';
+import { hoursWarning } from '../hours/warnings';
 import { isTimeZone } from '../hours/zones';
 import type { Cells } from './cells';
 import { type ColumnChoice, ColumnMap, type Columns } from './columns';
@@ -61,17 +61,17 @@ function toStore(cells: Cells<Column>, source: Source, region: HolidayRegion) {
     cells.refuse('timeZone', 'is not an IANA time zone, such as Europe/Helsinki');
   }
   if (!store.hours) source.note('closed: no opening hours');
-  const doubt = store.hours && doubtAboutHours(store.hours, region);
-  if (doubt) cells.refuse('hours', `can't be used. ${doubt}`);
+  const warning = store.hours && hoursWarning(store.hours, region);
+  if (warning) cells.refuse('hours', `can't be used. ${warning}`);
   return store;
 }
 
 export function storeImporter(
-  basics: Basics,
+  deps: Dependencies,
   osmRadiusKm: number,
   choices?: ColumnChoice[],
 ): Importer<StoreChange> {
-  const { region } = basics.settings;
+  const { region } = deps.settings;
   let isFromMap = false;
   return {
     noun: 'stores',
@@ -88,17 +88,16 @@ export function storeImporter(
     idOf: (store) => store.id,
 
     async save(stores, source) {
-      if (isFromMap)
-        return upsertMapStores(basics, stores, (reason, id) => source.note(reason, id));
+      if (isFromMap) return upsertMapStores(deps, stores, (reason, id) => source.note(reason, id));
       // A file that has no hours for a store must not undo those that its partner has set.
       const withoutHours = stores.filter((store) => !store.hours).map((store) => store.id);
-      const rows = await basics.db.read.store.findMany({
+      const rows = await deps.db.read.store.findMany({
         where: { id: { in: withoutHours } },
         select: { id: true },
       });
       const keepHours = new Set(rows.map((row) => row.id));
       return upsertStores(
-        basics,
+        deps,
         stores.map((store) => (keepHours.has(store.id) ? { ...store, hours: undefined } : store)),
       );
     },

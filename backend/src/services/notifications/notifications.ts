@@ -5,9 +5,9 @@ import type {
   PageQuery,
 } from '@home-delivery/core';
 import { z } from 'zod';
-import type { Basics } from '../../context';
 import type { Prisma } from '../../generated/sqlite/client';
 import { readCursor, toPage } from '../../lib/cursor';
+import type { Dependencies } from '../../lib/dependencies';
 import { storeOf } from '../orders/order-row';
 
 export const NOTIFICATION_PARTS = {
@@ -49,7 +49,7 @@ export function toNotification(event: NotifyingEvent): OrderNotification {
   };
 }
 
-export async function listNotifications({ db }: Basics, userId: string, query: PageQuery) {
+export async function listNotifications({ db }: Dependencies, userId: string, query: PageQuery) {
   const before = readCursor(z.int().min(1), query.cursor);
   const [events, unread] = await Promise.all([
     db.read.orderEvent.findMany({
@@ -64,7 +64,7 @@ export async function listNotifications({ db }: Basics, userId: string, query: P
 }
 
 export async function markNotificationsRead(
-  { db }: Basics,
+  { db }: Dependencies,
   userId: string,
   { orderId, kind }: NotificationFilter = {},
 ) {

@@ -1,15 +1,15 @@
 import { type Arrival, canMove, isDelivery, type PageQuery } from '@home-delivery/core';
-import type { Context } from '../../context';
 import { byCreation } from '../../lib/cursor';
 import { conflict } from '../../lib/errors';
-import { ORDER_PARTS, viewFor } from './customer-view';
+import { customerViewFor, ORDER_PARTS } from './customer-view';
 import { changeOrder, moveOrder } from './moves';
 import { activeAt, assertOpen, lockOrder, orderOrNotFound, pastAt } from './order-row';
+import type { OrderContext } from './positions';
 
 const TABS = { active: activeAt, past: pastAt };
 
 export async function listOrders(
-  context: Context,
+  context: OrderContext,
   userId: string,
   { tab, ...query }: PageQuery & { tab?: keyof typeof TABS },
 ) {
@@ -19,19 +19,19 @@ export async function listOrders(
     include: ORDER_PARTS,
     ...paging.window,
   });
-  return paging.toPage(rows, await viewFor(context, rows));
+  return paging.toPage(rows, await customerViewFor(context, rows));
 }
 
-export async function getOrder(context: Context, userId: string, id: string) {
+export async function getOrder(context: OrderContext, userId: string, id: string) {
   const where = { id, userId };
   const row = orderOrNotFound(
     await context.db.read.order.findUnique({ where, include: ORDER_PARTS }),
   );
-  const toOrder = await viewFor(context, [row]);
+  const toOrder = await customerViewFor(context, [row]);
   return toOrder(row);
 }
 
-export async function cancelOrder(context: Context, userId: string, id: string) {
+export async function cancelOrder(context: OrderContext, userId: string, id: string) {
   await context.db.write(async (tx) => {
     const order = await lockOrder(tx, { id, userId });
     if (!canMove(order, 'cancelled', 'customer')) {
@@ -44,7 +44,7 @@ export async function cancelOrder(context: Context, userId: string, id: string) 
 }
 
 export async function announceArrival(
-  context: Context,
+  context: OrderContext,
   userId: string,
   id: string,
   { state, note }: Arrival,

@@ -5,13 +5,12 @@ import {
   estimatedMinutes,
   isDelivery,
   type Order,
+  type Review,
 } from '@home-delivery/core';
-import type { Context } from '../../context';
-import type { Prisma } from '../../generated/sqlite/client';
+import type { Prisma, Review as ReviewRow } from '../../generated/sqlite/client';
 import { later, MINUTE } from '../../lib/time';
 import { pickupWindowsFor } from '../pickup/windows';
 import { photoUrl } from '../prescriptions/photos';
-import { toReview } from '../reviews/reviews';
 import {
   addressOf,
   arrivalOf,
@@ -22,6 +21,7 @@ import {
   STEPS,
   storeOf,
 } from './order-row';
+import type { OrderContext } from './positions';
 
 export const ORDER_PARTS = {
   events: STEPS,
@@ -30,6 +30,12 @@ export const ORDER_PARTS = {
 } satisfies Prisma.OrderInclude;
 
 export type OrderWithParts = Prisma.OrderGetPayload<{ include: typeof ORDER_PARTS }>;
+
+export const toReview = (row: ReviewRow): Review => ({
+  ...row,
+  userId: row.userId ?? '',
+  createdAt: row.createdAt.toISOString(),
+});
 
 /** From the ready time until the agent sets off, and then from where the agent last was. */
 function etaOf(order: OrderWithParts, position: AgentPosition | null): Date {
@@ -43,7 +49,7 @@ function etaOf(order: OrderWithParts, position: AgentPosition | null): Date {
   return later(order.readyAt, minutes * MINUTE);
 }
 
-async function countUnreadMessages({ db }: Context, orders: OrderWithParts[]) {
+async function countUnreadMessages({ db }: OrderContext, orders: OrderWithParts[]) {
   const counts = await db.read.orderEvent.groupBy({
     by: ['orderId'],
     where: { orderId: { in: orders.map(({ id }) => id) }, kind: 'message', notice: 'unread' },
@@ -53,13 +59,13 @@ async function countUnreadMessages({ db }: Context, orders: OrderWithParts[]) {
 }
 
 /** Returns the function that shows any of these orders to its customer. */
-export async function viewFor(context: Context, orders: OrderWithParts[]) {
+export async function customerViewFor(context: OrderContext, orders: OrderWithParts[]) {
   const pickupWindowOf = await pickupWindowsFor(context, orders);
   const unreadMessages = await countUnreadMessages(context, orders);
   const now = context.clock();
 
   return (order: OrderWithParts): Order => {
-    const agentPosition = context.ordering.positions.of(order);
+    const agentPosition = context.positions.of(order);
     return {
       ...commonPartsOf(order),
       groupId: order.groupId,

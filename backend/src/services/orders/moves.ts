@@ -6,15 +6,19 @@ import {
   isOpenStatus,
   type OrderStatus,
 } from '@home-delivery/core';
-import type { Basics } from '../../context';
 import type { Order } from '../../generated/sqlite/client';
 import type { Transaction } from '../../lib/database/database';
+import type { Dependencies } from '../../lib/dependencies';
 import { conflict } from '../../lib/errors';
 import { DAY, later, MINUTE } from '../../lib/time';
-import { appendEvents, type EventWriter } from '../events/append';
-import { settleGroup } from '../payments/settle-group';
-import { assertNotHeld, liftHold, NOT_HELD } from '../restores/holds';
+import { appendEvents } from '../events/append';
+import { assertNotHeld, liftHold, NOT_HELD } from './holds';
 import { lockOrder } from './order-row';
+import type { OrderContext } from './positions';
+import { settleGroup } from './settle-group';
+
+/** A server, or a command in another process, which has no more than the database. */
+type OrderWriter = Dependencies & Partial<OrderContext>;
 
 const CANCEL_REASONS: Partial<Record<Actor, string>> = {
   customer: 'You cancelled this order.',
@@ -50,14 +54,14 @@ function changesOf(order: Order, { to, by, reason, readyAt }: Move, now: Date): 
 }
 
 /** Changes a locked order's status, if this actor may. */
-export async function moveOrder(writer: EventWriter, tx: Transaction, order: Order, move: Move) {
+export async function moveOrder(writer: OrderWriter, tx: Transaction, order: Order, move: Move) {
   if (!canMove(order, move.to, move.by)) throw invalidTransition(order, move.to);
   if (move.to === 'cancelled' && move.by !== 'operator') await assertNotHeld(tx, order.id);
   await recordMove(writer, tx, order, move);
 }
 
 /** The one way in which a status is written: one update and one event. */
-export async function recordMove(writer: EventWriter, tx: Transaction, order: Order, move: Move) {
+export async function recordMove(writer: OrderWriter, tx: Transaction, order: Order, move: Move) {
   const { id, status, groupId, storeId } = order;
   const changes = changesOf(order, move, writer.clock());
   await tx.order.update({
@@ -68,7 +72,7 @@ export async function recordMove(writer: EventWriter, tx: Transaction, order: Or
 
   if (changes.closedAt) {
     const cancelled = move.to === 'cancelled';
-    tx.afterCommit(() => writer.ordering?.positions.forget(id));
+    tx.afterCommit(() => writer.positions?.forget(id));
     await liftHold(tx, id);
     if (isDelivery(order.fulfilment)) await tx.agentPosition.deleteMany({ where: { orderId: id } });
     if (cancelled && order.pickupAt) await tx.slotHold.deleteMany({ where: { groupId, storeId } });
@@ -79,7 +83,7 @@ export async function recordMove(writer: EventWriter, tx: Transaction, order: Or
 
 /** Changes something other than a locked order's status, and has the customer's app look again. */
 export async function changeOrder(
-  writer: EventWriter,
+  writer: OrderWriter,
   tx: Transaction,
   order: Order,
   data: Partial<Order>,
@@ -90,14 +94,14 @@ export async function changeOrder(
 }
 
 /** The operator's way out for an order that can't be completed. A server sends the refund. */
-export function cancelAsOperator(writer: EventWriter, id: string, reason: string) {
+export function cancelAsOperator(writer: OrderWriter, id: string, reason: string) {
   return writer.db.write(async (tx) => {
     const order = await lockOrder(tx, { id });
     await moveOrder(writer, tx, order, { to: 'cancelled', by: 'operator', reason });
   });
 }
 
-export function findUnansweredOrders({ db, clock, settings }: Basics, take: number) {
+export function findUnansweredOrders({ db, clock, settings }: Dependencies, take: number) {
   const placedBy = later(clock(), -settings.STORE_ANSWER_MINUTES * MINUTE);
   return db.read.order.findMany({
     where: { status: 'placed', createdAt: { lte: placedBy }, ...NOT_HELD },
@@ -107,7 +111,7 @@ export function findUnansweredOrders({ db, clock, settings }: Basics, take: numb
   });
 }
 
-export function cancelUnansweredOrder(writer: EventWriter, { id }: { id: string }) {
+export function cancelUnansweredOrder(writer: OrderWriter, { id }: { id: string }) {
   return writer.db.write(async (tx) => {
     const order = await lockOrder(tx, { id });
     // The store, or another server's sweep, may have come first.

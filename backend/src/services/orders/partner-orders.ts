@@ -6,7 +6,6 @@ import {
   type Partner,
   type StatusReport,
 } from '@home-delivery/core';
-import type { Context } from '../../context';
 import { byCreation } from '../../lib/cursor';
 import { conflict, forbidden } from '../../lib/errors';
 import { later, MINUTE } from '../../lib/time';
@@ -14,9 +13,10 @@ import { checkPickupCode } from '../pickup/codes';
 import { changeOrder, invalidTransition, moveOrder } from './moves';
 import { assertOpen, lockOrder, orderOrNotFound, seenBy } from './order-row';
 import { PARTNER_ORDER_PARTS, toPartnerOrder } from './partner-view';
+import type { OrderContext } from './positions';
 
 export async function listPartnerOrders(
-  context: Context,
+  context: OrderContext,
   partner: Partner,
   { status, ...query }: PageQuery & { status?: OrderStatus },
 ) {
@@ -29,7 +29,7 @@ export async function listPartnerOrders(
   return paging.toPage(rows, (row) => toPartnerOrder(context, partner, row));
 }
 
-export async function getPartnerOrder(context: Context, partner: Partner, id: string) {
+export async function getPartnerOrder(context: OrderContext, partner: Partner, id: string) {
   const row = await context.db.read.order.findUnique({
     where: { id, ...seenBy(partner) },
     include: PARTNER_ORDER_PARTS,
@@ -44,7 +44,7 @@ function estimateIn({ status, readyInMinutes }: StatusReport, now: Date) {
 }
 
 export async function reportStatus(
-  context: Context,
+  context: OrderContext,
   by: Partner,
   id: string,
   report: StatusReport,
@@ -73,7 +73,7 @@ export async function reportStatus(
 }
 
 export async function assignAgent(
-  context: Context,
+  context: OrderContext,
   id: string,
   { agentId, name }: { agentId: string; name: string },
 ) {

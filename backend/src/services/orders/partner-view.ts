@@ -1,5 +1,4 @@
 import { HANDOVER, type Partner, type PartnerOrder, routes, routeUrl } from '@home-delivery/core';
-import type { Context } from '../../context';
 import type { Prisma } from '../../generated/sqlite/client';
 import { DAY, later } from '../../lib/time';
 import {
@@ -13,6 +12,7 @@ import {
   photosOf,
   STEPS,
 } from './order-row';
+import type { OrderContext } from './positions';
 
 /** How long after changing their date of birth a customer's orders say so. */
 const BIRTH_DATE_DOUBT_MS = 30 * DAY;
@@ -25,7 +25,7 @@ export const PARTNER_ORDER_PARTS = {
 
 /** An order with only what this partner's job needs, for only as long as it needs it. */
 export function toPartnerOrder(
-  { clock, ordering }: Context,
+  { clock, positions }: OrderContext,
   partner: Partner,
   order: Prisma.OrderGetPayload<{ include: typeof PARTNER_ORDER_PARTS }>,
 ): PartnerOrder {
@@ -50,7 +50,7 @@ export function toPartnerOrder(
       address: personal && addressOf(personal),
       customerPhone: personal?.user?.phone ?? null,
       tipMinor: order.tipMinor,
-      agentPosition: ordering.positions.of(order),
+      agentPosition: positions.of(order),
     };
   }
 

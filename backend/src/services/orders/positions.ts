@@ -1,15 +1,16 @@
 import type { AgentPosition, Point } from '@home-delivery/core';
 import { LRUCache } from 'lru-cache';
-import type { Basics, Context } from '../../context';
 import type { AgentPosition as PositionRow } from '../../generated/sqlite/client';
 import { storePositions } from '../../lib/database/store-positions';
+import type { Dependencies } from '../../lib/dependencies';
 import { MINUTE } from '../../lib/time';
-import { customerRoom, type Sighting, type Sockets } from '../events/sockets';
+import { customerRoom, type PositionUpdate, type Sockets } from '../events/sockets';
+import type { EventTail } from '../events/tail';
 import { createOrderReader } from './tracked-orders';
 
 const ROWS_PER_STATEMENT = 200;
 /** As many as surely fit the 8,000 bytes of one PostgreSQL notification. */
-const SIGHTINGS_PER_MESSAGE = 25;
+const UPDATES_PER_MESSAGE = 25;
 const RELAY_DELAY_MS = 20;
 
 const toPosition = ({ atMs, ...position }: PositionRow): AgentPosition => ({
@@ -17,24 +18,24 @@ const toPosition = ({ atMs, ...position }: PositionRow): AgentPosition => ({
   at: new Date(Number(atMs)).toISOString(),
 });
 
-/** Returns the function that passes a sighting to the other servers, several to a message. */
+/** Returns the function that passes an update to the other servers, several to a message. */
 function createRelay(sockets: Sockets) {
-  const waiting: Sighting[] = [];
+  const waiting: PositionUpdate[] = [];
   function send() {
     while (waiting.length > 0) {
-      sockets.serverSideEmit('sightings', waiting.splice(0, SIGHTINGS_PER_MESSAGE));
+      sockets.serverSideEmit('positions', waiting.splice(0, UPDATES_PER_MESSAGE));
     }
   }
-  return (sighting: Sighting) => {
-    if (waiting.push(sighting) === 1) setTimeout(send, RELAY_DELAY_MS);
+  return (update: PositionUpdate) => {
+    if (waiting.push(update) === 1) setTimeout(send, RELAY_DELAY_MS);
   };
 }
 
 /** Positions go to the customer at once, and to the database in batches. */
-export function createPositions({ db }: Basics, sockets: Sockets) {
+export function createPositions({ db }: Dependencies, sockets: Sockets) {
   /** The last of each order under way. It spares the next report from reading the database. */
-  const recent = new LRUCache<string, Sighting>({ max: 50_000, ttl: MINUTE });
-  /** A sighting may still be on its way when its order closes, and must not bring it back. */
+  const recent = new LRUCache<string, PositionUpdate>({ max: 50_000, ttl: MINUTE });
+  /** An update may still be on its way when its order closes, and must not bring it back. */
   const justClosed = new LRUCache<string, true>({ max: 50_000, ttl: MINUTE });
   const unsaved = new Map<string, AgentPosition>();
   const readOrder = createOrderReader(db.read);
@@ -46,15 +47,15 @@ export function createPositions({ db }: Basics, sockets: Sockets) {
     return heard && !(saved && saved.at > heard.at) ? heard : saved;
   }
 
-  function show({ userId, position }: Sighting, stored: PositionRow | null = null) {
+  function show({ userId, position }: PositionUpdate, stored: PositionRow | null = null) {
     if (justClosed.has(position.orderId)) return false;
     if (position.at < (latest(position.orderId, stored)?.at ?? '')) return false;
     recent.set(position.orderId, { userId, position });
     sockets.local.to(customerRoom(userId)).emit('agent:position', position);
     return true;
   }
-  sockets.on('sightings', (sightings) => {
-    for (const sighting of sightings) show(sighting);
+  sockets.on('positions', (updates) => {
+    for (const update of updates) show(update);
   });
 
   return {
@@ -98,13 +99,17 @@ export function createPositions({ db }: Basics, sockets: Sockets) {
     },
   };
 }
-export type Positions = ReturnType<typeof createPositions>;
+
+export interface OrderContext extends Dependencies {
+  eventTail: EventTail;
+  positions: ReturnType<typeof createPositions>;
+}
 
 export function reportPosition(
-  { clock, ordering }: Context,
+  { clock, positions }: OrderContext,
   orderId: string,
   { lat, lng, at }: Point & { at?: string },
 ) {
   const moment = Math.min(at ? Date.parse(at) : Infinity, clock().getTime());
-  return ordering.positions.report({ orderId, lat, lng, at: new Date(moment).toISOString() });
+  return positions.report({ orderId, lat, lng, at: new Date(moment).toISOString() });
 }

@@ -1,15 +1,16 @@
 import { HANDOVER, isDelivery, type PaymentFailure } from '@home-delivery/core';
-import type { Basics, Context } from '../../context';
 import type { CheckoutGroup, Prisma } from '../../generated/sqlite/client';
 import type { Transaction } from '../../lib/database/database';
+import type { Dependencies } from '../../lib/dependencies';
 import { later, MINUTE } from '../../lib/time';
 import type { EventWriter } from '../events/append';
 import { openingOf } from '../hours/timetable';
+import { assertNotHeld, NOT_HELD } from '../orders/holds';
 import { linesOf } from '../orders/order-row';
 import { type OrderDraft, placeOrders } from '../orders/place';
-import { redrawingTakenCodes } from '../pickup/codes';
-import { assertNotHeld, NOT_HELD } from '../restores/holds';
+import { retryOnDuplicateCode } from '../pickup/codes';
 import { ASK_AGAIN_MS, backOff, leaseFrom } from './lease';
+import type { PaymentContext } from './methods';
 
 const GIVE_UP_AFTER_MS = 10 * MINUTE;
 
@@ -34,15 +35,15 @@ export async function markPaid(
   return { ...group, ...data, orders: await placeOrders(writer, tx, group, drafts) };
 }
 
-const recordPaid = (context: Context, group: CheckoutGroup, drafts: OrderDraft[]) =>
-  redrawingTakenCodes(() => context.db.write((tx) => markPaid(context, tx, group, drafts)));
+const recordPaid = (context: PaymentContext, group: CheckoutGroup, drafts: OrderDraft[]) =>
+  retryOnDuplicateCode(() => context.db.write((tx) => markPaid(context, tx, group, drafts)));
 
 /**
  * Returns false if the charge had an outcome already. Every failed charge is voided, even a declined
  * one, since some banks approve a payment after they have refused it.
  */
 export async function markFailed(
-  { clock }: Basics,
+  { clock }: Dependencies,
   tx: Transaction,
   id: string,
   outcome: Pick<CheckoutGroup, 'failure' | 'reversal'>,
@@ -66,11 +67,11 @@ export async function markVoided(tx: Transaction, id: string) {
 }
 
 /** Fails an unresolved charge, for which the gateway may have taken the money, or may yet. */
-export const giveUpCharge = (basics: Basics, id: string, failure: PaymentFailure) =>
-  basics.db.write((tx) => markFailed(basics, tx, id, { failure, reversal: 'pending' }));
+export const giveUpCharge = (deps: Dependencies, id: string, failure: PaymentFailure) =>
+  deps.db.write((tx) => markFailed(deps, tx, id, { failure, reversal: 'pending' }));
 
 /** What has come to stand in the way of these orders since checkout accepted them. */
-async function findObstacle({ db, clock, settings }: Basics, drafts: OrderDraft[]) {
+async function findObstacle({ db, clock, settings }: Dependencies, drafts: OrderDraft[]) {
   const wanted = drafts.flatMap((draft) =>
     linesOf(draft).map(({ productId }) => ({ productId, storeId: draft.storeId })),
   );
@@ -99,8 +100,12 @@ async function findObstacle({ db, clock, settings }: Basics, drafts: OrderDraft[
  * its orders if this call placed them, which spares the usual checkout from reading them back.
  * `isNew` says that checkout has only just checked the stores and their stock.
  */
-export async function pursueCharge(context: Context, group: CheckoutGroup, { isNew = false } = {}) {
-  const { db, clock, settings, ordering } = context;
+export async function attemptCharge(
+  context: PaymentContext,
+  group: CheckoutGroup,
+  { isNew = false } = {},
+) {
+  const { db, clock, settings, gateway } = context;
   const { id, userId, totalMinor } = group;
   if (!group.drafts || !userId) return null;
   const drafts = JSON.parse(group.drafts) as OrderDraft[];
@@ -110,7 +115,7 @@ export async function pursueCharge(context: Context, group: CheckoutGroup, { isN
     return null;
   }
 
-  const answer = await ordering.gateway?.charge(group.paymentRef, {
+  const answer = await gateway?.charge(group.paymentRef, {
     customer: userId,
     methodId: group.paymentMethodId,
     amountMinor: totalMinor,
@@ -143,7 +148,7 @@ export async function pursueCharge(context: Context, group: CheckoutGroup, { isN
   return null;
 }
 
-export const findDueCharges = ({ db, clock }: Basics, take: number) =>
+export const findDueCharges = ({ db, clock }: Dependencies, take: number) =>
   db.read.checkoutGroup.findMany({
     where: { gatewayDueAt: { lte: clock() }, ...NOT_HELD },
     orderBy: { gatewayDueAt: 'asc' },
@@ -151,8 +156,8 @@ export const findDueCharges = ({ db, clock }: Basics, take: number) =>
   });
 
 /** Finishes what a checkout left open at the gateway: the charge itself, or its void. */
-export async function finishCharge(context: Context, group: CheckoutGroup) {
-  const { db, clock, ordering } = context;
+export async function finishCharge(context: PaymentContext, group: CheckoutGroup) {
+  const { db, clock, gateway } = context;
   const { id, paymentState } = group;
   const claimed = await db.write((tx) =>
     tx.checkoutGroup.updateMany({
@@ -162,8 +167,8 @@ export async function finishCharge(context: Context, group: CheckoutGroup) {
   );
   if (claimed.count === 0) return;
 
-  if (paymentState === 'pending') await pursueCharge(context, group);
-  else if (await ordering.gateway?.void(group.paymentRef)) {
+  if (paymentState === 'pending') await attemptCharge(context, group);
+  else if (await gateway?.void(group.paymentRef)) {
     await db.write((tx) => markVoided(tx, id));
   }
 }

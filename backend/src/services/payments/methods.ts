@@ -5,27 +5,36 @@ import {
   MAX_OPEN_HANDOVERS,
   type PaymentMethod,
 } from '@home-delivery/core';
-import type { Context } from '../../context';
+import type { LRUCache } from 'lru-cache';
+import type { Gateway } from '../../clients/gateway';
 import type { Reader } from '../../lib/database/database';
 import { unavailable } from '../../lib/errors';
+import type { Settings } from '../../lib/settings';
 import { activeAt } from '../orders/order-row';
+import type { OrderContext } from '../orders/positions';
 
-const HANDOVER_METHODS: Record<Context['settings']['PAY_ON_HANDOVER'], PaymentMethod[]> = {
+export interface PaymentContext extends OrderContext {
+  gateway: Gateway | null;
+  /** What the gateway last offered each customer. */
+  paymentMethods: LRUCache<string, PaymentMethod[]>;
+}
+
+const HANDOVER_METHODS: Record<Settings['PAY_ON_HANDOVER'], PaymentMethod[]> = {
   all: [{ id: HANDOVER, label: 'Pay on handover' }],
   takeaway: [{ id: HANDOVER, label: 'Pay at the counter' }],
   off: [],
 };
 
 /** The gateway's methods for this customer, or null if it does not answer. */
-async function askForMethods({ ordering: { gateway, methods } }: Context, userId: string) {
+async function askForMethods({ gateway, paymentMethods }: PaymentContext, userId: string) {
   if (!gateway) return [];
   const offered = (await gateway.methods(userId))?.filter(({ id }) => id !== HANDOVER);
-  if (offered) methods.set(userId, offered);
+  if (offered) paymentMethods.set(userId, offered);
   return offered ?? null;
 }
 
-export async function listPaymentMethods(context: Context, userId: string) {
-  const cards = (await askForMethods(context, userId)) ?? context.ordering.methods.get(userId);
+export async function listPaymentMethods(context: PaymentContext, userId: string) {
+  const cards = (await askForMethods(context, userId)) ?? context.paymentMethods.get(userId);
   const handover = HANDOVER_METHODS[context.settings.PAY_ON_HANDOVER];
   if (!cards && handover.length === 0) throw unavailable();
   return { items: [...(cards ?? []), ...handover], nextCursor: null, cardsUnavailable: !cards };
@@ -40,13 +49,17 @@ export async function hasRoomForHandover(read: Reader, userId: string, now: Date
   return new Set(open.map(({ groupId }) => groupId)).size < MAX_OPEN_HANDOVERS;
 }
 
-export async function isMethodAvailable(context: Context, userId: string, body: CheckoutBody) {
+export async function isMethodAvailable(
+  context: PaymentContext,
+  userId: string,
+  body: CheckoutBody,
+) {
   if (body.paymentMethodId === HANDOVER) {
     const isAllowed = allowsHandover(context.settings.PAY_ON_HANDOVER, body.stores);
     return isAllowed && hasRoomForHandover(context.db.read, userId, context.clock());
   }
   const isChosen = ({ id }: PaymentMethod) => id === body.paymentMethodId;
-  if (context.ordering.methods.get(userId)?.some(isChosen)) return true;
+  if (context.paymentMethods.get(userId)?.some(isChosen)) return true;
   // If the gateway is silent now, its answer to the charge decides.
   return (await askForMethods(context, userId))?.some(isChosen) ?? true;
 }

@@ -1,13 +1,14 @@
-import type { Basics, Context } from '../../context';
 import type { Transaction } from '../../lib/database/database';
+import type { Dependencies } from '../../lib/dependencies';
 import { HOUR } from '../../lib/time';
 import { appendEvents, type EventWriter } from '../events/append';
+import { NOT_HELD } from '../orders/holds';
 import { lockOrder } from '../orders/order-row';
-import { NOT_HELD } from '../restores/holds';
+import { settleGroup } from '../orders/settle-group';
 import { backOff, leaseFrom } from './lease';
-import { settleGroup } from './settle-group';
+import type { PaymentContext } from './methods';
 
-export const findOwedRefunds = ({ db, clock }: Basics, take: number) =>
+export const findOwedRefunds = ({ db, clock }: Dependencies, take: number) =>
   db.read.order.findMany({
     where: { refundDueAt: { lte: clock() }, ...NOT_HELD },
     select: { id: true, totalMinor: true, group: { select: { paymentRef: true } } },
@@ -38,8 +39,8 @@ export async function recordRefund(
   await appendEvents(writer, tx, [order], { kind: 'change' });
 }
 
-export async function sendRefund(context: Context, { id, totalMinor, group }: OwedRefund) {
-  const { db, clock, log, ordering } = context;
+export async function sendRefund(context: PaymentContext, { id, totalMinor, group }: OwedRefund) {
+  const { db, clock, log, gateway } = context;
   const claimed = await db.write((tx) =>
     tx.order.updateMany({
       where: { id, refundDueAt: { lte: clock() }, ...NOT_HELD },
@@ -50,7 +51,7 @@ export async function sendRefund(context: Context, { id, totalMinor, group }: Ow
 
   // The reference comes from the order, so the gateway sees one refund however often it is sent.
   const refund = { chargeRef: group.paymentRef, amountMinor: totalMinor };
-  const answer = await ordering.gateway?.refund(`refund-${id}`, refund);
+  const answer = await gateway?.refund(`refund-${id}`, refund);
   if (!answer) return;
   if (answer.state === 'failed') {
     log.error({ orderId: id, ...refund }, 'a refund failed and must be repaid by hand');

@@ -2,8 +2,8 @@ import { randomInt } from 'node:crypto';
 import { PICKUP_CODE_ALPHABET, PICKUP_CODE_LENGTH, readPickupCode } from '@home-delivery/core';
 import type { Order } from '../../generated/sqlite/client';
 import type { Transaction } from '../../lib/database/database';
-import { isDuplicate } from '../../lib/database/faults';
-import { againstRule, Refusal } from '../../lib/errors';
+import { isDuplicate } from '../../lib/database/error-codes';
+import { Refusal, unprocessable } from '../../lib/errors';
 import { later, MINUTE, SECOND } from '../../lib/time';
 
 const MAX_WRONG_CODES = 5;
@@ -15,7 +15,7 @@ export const newPickupCode = () =>
   ).join('');
 
 /** The database refuses a code that the store has had before. That is rare, so just draw again. */
-export const redrawingTakenCodes = <Result>(placeOrders: () => Promise<Result>) =>
+export const retryOnDuplicateCode = <Result>(placeOrders: () => Promise<Result>) =>
   placeOrders().catch((error: unknown) => {
     if (!isDuplicate(error)) throw error;
     return placeOrders();
@@ -39,5 +39,5 @@ export async function checkPickupCode(tx: Transaction, order: Order, entered: st
         ? { wrongCodes }
         : { wrongCodes: 0, codeLockedUntil: later(now, LOCK_MS) },
   });
-  return againstRule('wrong_pickup_code', "That is not this order's pickup code.");
+  return unprocessable('wrong_pickup_code', "That is not this order's pickup code.");
 }

@@ -1,6 +1,6 @@
 import type { PickupSlot } from '@home-delivery/core';
-import type { Basics } from '../../context';
 import type { Reader } from '../../lib/database/database';
+import type { Dependencies } from '../../lib/dependencies';
 import { notFound } from '../../lib/errors';
 import { later, MINUTE } from '../../lib/time';
 import type { StoreRow } from '../catalog/replies';
@@ -46,7 +46,7 @@ async function holdsBySlot(read: Reader, store: StoreRow, now: Date) {
   return new Map(counts.map(({ at, _count }) => [at.getTime(), _count]));
 }
 
-export async function listPickupSlots({ db, clock, settings }: Basics, id: string) {
+export async function listPickupSlots({ db, clock, settings }: Dependencies, id: string) {
   const store = await db.read.store.findUnique({ where: { id } });
   if (!store) throw notFound('store');
   if (!store.offersTakeaway) return { items: [], nextCursor: null, soonestAt: null };

@@ -1,6 +1,6 @@
 import { isDelivery } from '@home-delivery/core';
-import type { Basics } from '../../context';
 import type { Order } from '../../generated/sqlite/client';
+import type { Dependencies } from '../../lib/dependencies';
 import { DAY } from '../../lib/time';
 import { openIntervals } from '../hours/timetable';
 
@@ -12,7 +12,7 @@ const isWaiting = (order: Order) => !isDelivery(order.fulfilment) && !order.clos
  * Returns the function that gives the opening in which a waiting takeaway can next be collected,
  * by the hours that its store has today.
  */
-export async function pickupWindowsFor({ db, clock, settings }: Basics, orders: Order[]) {
+export async function pickupWindowsFor({ db, clock, settings }: Dependencies, orders: Order[]) {
   const ids = [...new Set(orders.filter(isWaiting).map((order) => order.storeId))];
   const select = { id: true, hours: true, timeZone: true };
   const stores =

@@ -8,14 +8,14 @@ import {
   type PostalPlace,
 } from '@home-delivery/core';
 import { z } from 'zod';
-import type { Basics } from '../../context';
 import { readCursor, toPage } from '../../lib/cursor';
+import type { Dependencies } from '../../lib/dependencies';
 import { invalid } from '../../lib/errors';
 import { BUILT_IN_COUNTRY, builtInCodes } from './built-in-codes';
 import type { PostalRow } from './geonames';
 import { importedAround, importedWithKeys } from './postal-codes';
 
-type Sources = Pick<Basics, 'db' | 'settings'>;
+type Sources = Pick<Dependencies, 'db' | 'settings'>;
 
 /** The search widens until it finds a place, so a dense city reads as few rows as a desert. */
 const SEARCH_RADII_KM = [0.25, 1, 3, 8, 20, 50];

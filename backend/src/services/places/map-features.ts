@@ -1,7 +1,7 @@
 import type { Box, MapData, MapFeature, MapFeatureKind } from '@home-delivery/core';
-import type { Basics } from '../../context';
 import { Prisma } from '../../generated/sqlite/client';
 import type { Reader } from '../../lib/database/database';
+import type { Dependencies } from '../../lib/dependencies';
 import { sha256 } from '../../lib/ids';
 import { insertInBatches } from './batches';
 import { boundsOf, type Geometry, isDrawable, mapLines, rounded, thinned } from './geometry';
@@ -27,7 +27,7 @@ interface ShapeRow {
 
 /** Adds features, with the credit that any map showing them carries. Repeating it is harmless. */
 export async function saveMapFeatures(
-  { db }: Pick<Basics, 'db'>,
+  { db }: Pick<Dependencies, 'db'>,
   features: MapFeatureInput[],
   credit: string,
 ) {
@@ -72,7 +72,7 @@ async function shapesIn(read: Reader, box: Box, view: Box) {
 }
 
 /** What is in a box, thinned to suit its size. Its west may lie across the date line. */
-export async function readMap({ db }: Pick<Basics, 'db'>, box: Box): Promise<MapData> {
+export async function readMap({ db }: Pick<Dependencies, 'db'>, box: Box): Promise<MapData> {
   const [west, south, east, north] = box;
   const wraps = west > east;
   const view: Box = wraps ? [west, south, east + 360, north] : box;
@@ -98,5 +98,5 @@ export async function readMap({ db }: Pick<Basics, 'db'>, box: Box): Promise<Map
 }
 
 /** Whether the built-in map has anything to show. */
-export const hasMap = async ({ db }: Pick<Basics, 'db'>) =>
+export const hasMap = async ({ db }: Pick<Dependencies, 'db'>) =>
   (await db.read.mapShape.findFirst({ select: { id: true } })) !== null;

@@ -1,6 +1,6 @@
 import type { Box } from '@home-delivery/core';
-import type { Basics } from '../../context';
 import type { MapShape } from '../../generated/sqlite/client';
+import type { Dependencies } from '../../lib/dependencies';
 import { type Geometry, pointsOf } from './geometry';
 import type { SavedShape } from './map-features';
 
@@ -68,7 +68,7 @@ export class MapReplacement {
   }
 
   /** A file of streets alone leaves the buildings, since only kinds that it has are replaced. */
-  async removeOlder({ db }: Pick<Basics, 'db'>, onRemoved: () => void) {
+  async removeOlder({ db }: Pick<Dependencies, 'db'>, onRemoved: () => void) {
     const [west, south, east, north] = this.#around;
     const nearby = {
       credit: this.credit,

@@ -1,7 +1,7 @@
 import { boxesAround, type Point, postalCodeKey, RADIANS } from '@home-delivery/core';
-import type { Basics } from '../../context';
 import { upsertRows } from '../../lib/database/bulk';
 import type { Selector } from '../../lib/database/database';
+import type { Dependencies } from '../../lib/dependencies';
 import type { PostalRow } from './geonames';
 
 /** Strips of latitude are about 1.1 km high. */
@@ -10,7 +10,7 @@ const stripOf = (lat: number) => Math.floor(lat * 100);
 const COLUMNS = '"country", "postalCode", "city", "lat", "lng", "accuracy"';
 
 /** Adds a batch of places, and moves those that are there. Saving them again is harmless. */
-export async function savePostalCodes({ db }: Pick<Basics, 'db'>, rows: PostalRow[]) {
+export async function savePostalCodes({ db }: Pick<Dependencies, 'db'>, rows: PostalRow[]) {
   // PostgreSQL refuses a statement that would update one row twice.
   const distinct = new Map(
     rows.map(({ country, postalCode, city, lat, lng, accuracy }) => {

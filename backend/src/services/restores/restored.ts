@@ -1,9 +1,8 @@
 import pLimit from 'p-limit';
-import type { Context } from '../../context';
 import type { Database } from '../../lib/database/database';
+import type { Dependencies } from '../../lib/dependencies';
 import { readFeedHead, resetFeedCursors } from '../events/feed';
-import { closeDeadSockets } from '../events/sockets';
-import { holdWhatIsOpen } from './holds';
+import { holdWhatIsOpen } from '../orders/holds';
 
 /**
  * Makes a restored database safe to serve. It knows nothing of what happened after its backup: who
@@ -20,33 +19,18 @@ export function markRestored(db: Database) {
   });
 }
 
-/** Drops all that a running server remembers of the database as it was. */
-async function reload(context: Context) {
-  const { sessions, histories, ordering, searchIndex } = context;
-  sessions.byTokenHash.clear();
-  histories.clear();
-  ordering.positions.clear();
-  await closeDeadSockets(context);
-  await ordering.tail.restart();
-  await searchIndex.rebuild();
-}
-
-export interface RestoreWatch {
-  /** Throws between a restore and `markRestored`, while what is open has not been held yet. */
-  check(context: Context): Promise<void>;
-}
-
 /** Lets a running server notice that PostgreSQL was restored under it. */
-export async function openRestoreWatch({ read }: Database): Promise<RestoreWatch> {
-  let seen = await readFeedHead(read);
+export async function openRestoreWatch({ db, log }: Dependencies, onRestored: () => Promise<void>) {
+  let seen = await readFeedHead(db.read);
   let hasGoneBack = false;
   const oneAtATime = pLimit(1);
 
-  async function check(context: Context) {
-    const head = await readFeedHead(read);
+  /** Throws between a restore and `markRestored`, while what is open has not been held yet. */
+  async function check() {
+    const head = await readFeedHead(db.read);
     if (head.epoch > seen.epoch) {
-      await reload(context);
-      context.log.warn('the database was restored');
+      await onRestored();
+      log.warn('the database was restored');
       hasGoneBack = false;
     } else if (head.epoch < seen.epoch || head.newest < seen.newest) hasGoneBack = true;
 
@@ -56,5 +40,6 @@ export async function openRestoreWatch({ read }: Database): Promise<RestoreWatch
     seen = head;
   }
 
-  return { check: (context) => oneAtATime(check, context) };
+  return { check: () => oneAtATime(check) };
 }
+export type RestoreWatch = Awaited<ReturnType<typeof openRestoreWatch>>;

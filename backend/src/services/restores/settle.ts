@@ -1,15 +1,15 @@
 import { isDelivery } from '@home-delivery/core';
-import type { Basics } from '../../context';
 import type { CheckoutGroup, Order } from '../../generated/sqlite/client';
 import type { Transaction } from '../../lib/database/database';
+import type { Dependencies } from '../../lib/dependencies';
 import { conflict } from '../../lib/errors';
+import { liftHold } from '../orders/holds';
 import { moveOrder, recordMove } from '../orders/moves';
 import { commonPartsOf, lockOrder, STEPS, storeOf } from '../orders/order-row';
 import type { OrderDraft } from '../orders/place';
 import { markFailed, markPaid, markVoided } from '../payments/charges';
 import { recordRefund } from '../payments/refunds';
-import { redrawingTakenCodes } from '../pickup/codes';
-import { liftHold } from './holds';
+import { retryOnDuplicateCode } from '../pickup/codes';
 
 /**
  * What the operator has found out. `release` lets the server carry on from where the backup was.
@@ -34,7 +34,7 @@ const draftsOf = ({ drafts }: CheckoutGroup) => JSON.parse(drafts ?? '[]') as Or
 
 const PAGE_SIZE = 200;
 
-async function readHeld({ db }: Basics, after: string): Promise<Held[]> {
+async function readHeld({ db }: Dependencies, after: string): Promise<Held[]> {
   const holds = await db.read.restoreHold.findMany({
     where: { id: { gt: after } },
     include: { group: true, order: { include: { events: STEPS, group: true } } },
@@ -55,10 +55,10 @@ async function readHeld({ db }: Basics, after: string): Promise<Held[]> {
 }
 
 /** Oldest first. In pages, since SQLite can't join more than a thousand rows to their parts. */
-export async function listHeld(basics: Basics) {
+export async function listHeld(deps: Dependencies) {
   const held: Held[] = [];
   for (;;) {
-    const page = await readHeld(basics, held.at(-1)?.id ?? '');
+    const page = await readHeld(deps, held.at(-1)?.id ?? '');
     held.push(...page);
     if (page.length < PAGE_SIZE) return held;
   }
@@ -68,39 +68,44 @@ const endedAlready = () =>
   conflict('invalid_transition', 'It had been cancelled before the backup was made.');
 
 /** Past the table of moves: the steps between were taken, and lost in the restore. */
-function recordHandover(basics: Basics, tx: Transaction, order: Order) {
+function recordHandover(deps: Dependencies, tx: Transaction, order: Order) {
   if (order.closedAt) throw endedAlready();
   const to = isDelivery(order.fulfilment) ? 'delivered' : 'collected';
-  return recordMove(basics, tx, order, { to, by: 'operator' });
+  return recordMove(deps, tx, order, { to, by: 'operator' });
 }
 
-async function closeOrder(basics: Basics, tx: Transaction, id: string, as: Settlement) {
+async function closeOrder(deps: Dependencies, tx: Transaction, id: string, as: Settlement) {
   const order = await lockOrder(tx, { id });
-  if (as === 'delivered') return recordHandover(basics, tx, order);
+  if (as === 'delivered') return recordHandover(deps, tx, order);
   const reason = 'This order was cancelled.';
   if (!order.closedAt)
-    await moveOrder(basics, tx, order, { to: 'cancelled', by: 'operator', reason });
-  await recordRefund(basics, tx, id, 'refunded');
+    await moveOrder(deps, tx, order, { to: 'cancelled', by: 'operator', reason });
+  await recordRefund(deps, tx, id, 'refunded');
 }
 
-async function closeCharge(basics: Basics, tx: Transaction, group: CheckoutGroup, as: Settlement) {
+async function closeCharge(
+  deps: Dependencies,
+  tx: Transaction,
+  group: CheckoutGroup,
+  as: Settlement,
+) {
   if (as === 'delivered') {
-    const paid = await markPaid(basics, tx, group, draftsOf(group));
+    const paid = await markPaid(deps, tx, group, draftsOf(group));
     if (!paid) throw endedAlready();
-    for (const order of paid.orders) await recordHandover(basics, tx, order);
+    for (const order of paid.orders) await recordHandover(deps, tx, order);
   } else {
-    await markFailed(basics, tx, group.id, { failure: 'cancelled', reversal: 'pending' });
+    await markFailed(deps, tx, group.id, { failure: 'cancelled', reversal: 'pending' });
     await markVoided(tx, group.id);
   }
 }
 
-export function settleHeld(basics: Basics, id: string, as: Settlement) {
-  return redrawingTakenCodes(() =>
-    basics.db.write(async (tx) => {
+export function settleHeld(deps: Dependencies, id: string, as: Settlement) {
+  return retryOnDuplicateCode(() =>
+    deps.db.write(async (tx) => {
       if (!(await liftHold(tx, id))) throw conflict('not_held', 'Nothing with that id is held.');
       if (as === 'release') return;
       const group = await tx.checkoutGroup.findUnique({ where: { id } });
-      await (group ? closeCharge(basics, tx, group, as) : closeOrder(basics, tx, id, as));
+      await (group ? closeCharge(deps, tx, group, as) : closeOrder(deps, tx, id, as));
     }),
   );
 }

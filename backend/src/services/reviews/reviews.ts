@@ -3,26 +3,21 @@ import {
   isReviewEditable,
   type PageQuery,
   type PublicReview,
-  type Review,
   REVIEW_EDIT_DAYS,
   type ReviewInput,
 } from '@home-delivery/core';
-import type { Basics, Context } from '../../context';
-import type { Review as ReviewRow } from '../../generated/sqlite/client';
 import { byCreation } from '../../lib/cursor';
 import type { Transaction } from '../../lib/database/database';
+import type { Dependencies } from '../../lib/dependencies';
 import { conflict, notFound } from '../../lib/errors';
 import { newId } from '../../lib/ids';
 import { lockCustomer } from '../accounts/lock';
-import { addToRating } from '../catalog/changes';
-import { appendEvents } from '../events/append';
+import { addToRating, type CatalogWriter } from '../catalog/changes';
+import { appendEvents, type EventWriter } from '../events/append';
+import { toReview } from '../orders/customer-view';
 import { lockOrder } from '../orders/order-row';
 
-export const toReview = (row: ReviewRow): Review => ({
-  ...row,
-  userId: row.userId ?? '',
-  createdAt: row.createdAt.toISOString(),
-});
+type ReviewWriter = CatalogWriter & EventWriter;
 
 async function lockReview(tx: Transaction, userId: string, orderId: string) {
   await lockCustomer(tx, userId);
@@ -33,7 +28,12 @@ async function lockReview(tx: Transaction, userId: string, orderId: string) {
   return { order, review: await tx.review.findUnique({ where: { orderId } }) };
 }
 
-export function addReview(context: Context, userId: string, orderId: string, input: ReviewInput) {
+export function addReview(
+  context: ReviewWriter,
+  userId: string,
+  orderId: string,
+  input: ReviewInput,
+) {
   return context.db.write(async (tx) => {
     const { order, review } = await lockReview(tx, userId, orderId);
     if (review) throw conflict('already_reviewed', 'You have reviewed this order already.');
@@ -48,7 +48,7 @@ export function addReview(context: Context, userId: string, orderId: string, inp
 }
 
 export function updateReview(
-  context: Context,
+  context: ReviewWriter,
   userId: string,
   orderId: string,
   input: ReviewInput,
@@ -66,7 +66,7 @@ export function updateReview(
   });
 }
 
-export async function listReviews({ db }: Basics, storeId: string, query: PageQuery) {
+export async function listReviews({ db }: Dependencies, storeId: string, query: PageQuery) {
   const paging = byCreation(query, 'desc');
   const [storeCount, rows] = await Promise.all([
     db.read.store.count({ where: { id: storeId } }),

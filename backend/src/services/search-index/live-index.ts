@@ -1,8 +1,8 @@
 import { setImmediate as yieldToRequests } from 'node:timers/promises';
 import pLimit from 'p-limit';
-import type { Basics } from '../../context';
 import { selectRows } from '../../lib/database/bulk';
 import type { Selector } from '../../lib/database/database';
+import type { Dependencies } from '../../lib/dependencies';
 import { HOUR } from '../../lib/time';
 import { VERSION_COUNTER } from '../catalog/changes';
 import type { AnyStoreRow } from '../catalog/replies';
@@ -45,12 +45,12 @@ const changedAfter = <Row>(db: Selector, table: string, columns: string, version
     version,
   );
 
-async function loadStores(basics: Basics, db: Selector, index: StoreIndex, ids: string[]) {
+async function loadStores(deps: Dependencies, db: Selector, index: StoreIndex, ids: string[]) {
   for (let start = 0; start < ids.length; start += STORES_PER_READ) {
     const values = ids.slice(start, start + STORES_PER_READ);
     const rows = await selectRows<AnyStoreRow>(db, { table: 'Store', key: 'id', values });
-    const timetables = rows.map((row) => timetableOf(row, basics.settings.region));
-    await prepareTimetables(timetables, basics.clock().getTime());
+    const timetables = rows.map((row) => timetableOf(row, deps.settings.region));
+    await prepareTimetables(timetables, deps.clock().getTime());
     for (const row of rows) index.putStore(row);
     if (ids.length > STORES_PER_READ) await yieldToRequests();
   }
@@ -79,7 +79,7 @@ async function applyRemovals(db: Selector, index: StoreIndex) {
   await forEachInSlices(products, ({ storeId, id }) => index.removeProduct(storeId, id));
 }
 
-async function emptyIndex({ db, settings }: Basics) {
+async function emptyIndex({ db, settings }: Dependencies) {
   const words = await changedAfter<LocalWord>(db, 'SearchWord', '"word", "means"', -1);
   return new StoreIndex(settings.region, new Vocabulary(settings.region.country, words));
 }
@@ -88,8 +88,8 @@ async function emptyIndex({ db, settings }: Basics) {
  * Versions follow commit order, and the newest is read first. Whatever is committed while this
  * runs has a later one, so the next call reads it again.
  */
-async function bringUpToDate(basics: Basics, current: StoreIndex | undefined) {
-  const { db } = basics;
+async function bringUpToDate(deps: Dependencies, current: StoreIndex | undefined) {
+  const { db } = deps;
   const counter = await db.read.counter.findUnique({ where: { name: VERSION_COUNTER } });
   const newest = Number(counter?.value ?? 0);
   if (newest === current?.version) return current;
@@ -100,13 +100,13 @@ async function bringUpToDate(basics: Basics, current: StoreIndex | undefined) {
     current.version < newest &&
     !current.needsRebuild &&
     (await changedAfter(db, 'SearchWord', '"id"', current.version)).length === 0;
-  const index = isUsable ? current : await emptyIndex(basics);
+  const index = isUsable ? current : await emptyIndex(deps);
   if (isUsable) await applyRemovals(db, index);
 
   const changed = await changedAfter<{ id: string }>(db, 'Store', '"id"', index.version);
   const ids = changed.map(({ id }) => id);
   const loadFrom = async (selector: Selector) => {
-    await loadStores(basics, selector, index, ids);
+    await loadStores(deps, selector, index, ids);
     await loadProducts(selector, index);
   };
   await (ids.length < STORES_WORTH_A_SCAN ? loadFrom(db) : db.scan(loadFrom));
@@ -115,8 +115,8 @@ async function bringUpToDate(basics: Basics, current: StoreIndex | undefined) {
 }
 
 /** Builds the index from the database, and keeps it following every process's writes. */
-export async function openSearchIndex(basics: Basics): Promise<LiveIndex> {
-  let index = await bringUpToDate(basics, undefined);
+export async function openSearchIndex(deps: Dependencies): Promise<LiveIndex> {
+  let index = await bringUpToDate(deps, undefined);
   const closing = new AbortController();
   let isFailing = false;
   const oneAtATime = pLimit(1);
@@ -124,10 +124,10 @@ export async function openSearchIndex(basics: Basics): Promise<LiveIndex> {
   const catchUp = () =>
     oneAtATime(async () => {
       try {
-        index = await bringUpToDate(basics, index);
+        index = await bringUpToDate(deps, index);
         isFailing = false;
       } catch (err) {
-        if (!isFailing) basics.log.warn({ err }, 'the search index is falling behind');
+        if (!isFailing) deps.log.warn({ err }, 'the search index is falling behind');
         isFailing = true;
       }
     });
@@ -137,7 +137,7 @@ export async function openSearchIndex(basics: Basics): Promise<LiveIndex> {
   }, POLL_EVERY_MS).unref();
   const preparing = setInterval(() => {
     const timetables = index.stores.flatMap((indexed) => indexed?.timetable ?? []);
-    void prepareTimetables(timetables, basics.clock().getTime(), closing.signal);
+    void prepareTimetables(timetables, deps.clock().getTime(), closing.signal);
   }, HOUR).unref();
 
   return {
@@ -147,7 +147,7 @@ export async function openSearchIndex(basics: Basics): Promise<LiveIndex> {
     catchUp,
     rebuild: () =>
       oneAtATime(async () => {
-        index = await bringUpToDate(basics, undefined);
+        index = await bringUpToDate(deps, undefined);
       }),
     close() {
       closing.abort();

@@ -1,4 +1,4 @@
-import { groupBy } from '../catalog/group-by';
+import { groupBy } from '../../lib/group-by';
 import { FLAG } from './flags';
 import { IdList } from './id-list';
 

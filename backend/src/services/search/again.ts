@@ -1,15 +1,18 @@
 import { type OrderLine, type PageQuery, type Point, precedes } from '@home-delivery/core';
-import type { Context } from '../../context';
 import { readCursor, toPage } from '../../lib/cursor';
 import { FLAG } from '../search-index/flags';
-import { ReplyBuilder } from './reply-builder';
-import { habitOf, purchasesOf } from './history';
+import { habitOf, purchasesOf, type SearchContext } from './history';
 import { firstRanked, positionOf, rankSchema } from './ranked-page';
+import { ReplyBuilder } from './reply-builder';
 import { searchScopeOf } from './search-scope';
 
 const ORDERED_BEFORE = { previouslyOrdered: true };
 
-export async function listOrderAgain(context: Context, userId: string, query: Point & PageQuery) {
+export async function listOrderAgain(
+  context: SearchContext,
+  userId: string,
+  query: Point & PageQuery,
+) {
   const after = readCursor(rankSchema, query.cursor);
   const scope = await searchScopeOf(context, userId, query);
   const known = scope.listed(ORDERED_BEFORE).flatMap((candidate) => {
@@ -37,7 +40,11 @@ export async function listOrderAgain(context: Context, userId: string, query: Po
 }
 
 /** Leaves out what can't be bought from here today: removed, out of stock or out of range. */
-export async function listBuyAgain(context: Context, userId: string, query: Point & PageQuery) {
+export async function listBuyAgain(
+  context: SearchContext,
+  userId: string,
+  query: Point & PageQuery,
+) {
   const after = readCursor(rankSchema, query.cursor);
   const purchases = await purchasesOf(context, userId);
   const scope = await searchScopeOf(context, userId, query);

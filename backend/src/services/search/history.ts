@@ -1,8 +1,9 @@
 import { byRank, type OrderLine, type Rank, type StoreHistory } from '@home-delivery/core';
 import { LRUCache } from 'lru-cache';
-import type { Context } from '../../context';
 import type { Reader } from '../../lib/database/database';
+import type { Dependencies } from '../../lib/dependencies';
 import { DAY, MINUTE } from '../../lib/time';
+import type { LiveIndex } from '../search-index/live-index';
 
 export interface KnownStore extends StoreHistory {
   lastOrderId: string;
@@ -26,7 +27,11 @@ interface History {
 
 export const createHistoryCache = () =>
   new LRUCache<string, History>({ max: 10_000, ttl: 10 * MINUTE });
-export type HistoryCache = ReturnType<typeof createHistoryCache>;
+
+export interface SearchContext extends Dependencies {
+  searchIndex: LiveIndex;
+  histories: ReturnType<typeof createHistoryCache>;
+}
 
 const HALF_LIFE = 30 * DAY;
 
@@ -93,7 +98,11 @@ async function readPurchases(read: Reader, userId: string) {
 }
 
 /** A failed read is not kept. */
-function forgetOnFailure<Value>({ histories }: Context, userId: string, reading: Promise<Value>) {
+function forgetOnFailure<Value>(
+  { histories }: SearchContext,
+  userId: string,
+  reading: Promise<Value>,
+) {
   reading.catch(() => histories.delete(userId));
   return reading;
 }
@@ -102,7 +111,7 @@ function forgetOnFailure<Value>({ histories }: Context, userId: string, reading:
  * Each order, move and review writes an event, so one probe of an index tells whether the kept
  * history is current, whichever server made the change.
  */
-async function currentHistory(context: Context, userId: string) {
+async function currentHistory(context: SearchContext, userId: string) {
   const { read } = context.db;
   const [events] = await context.db.select<{ latest: string | number | null }>(
     'SELECT max("number") AS "latest" FROM "OrderEvent" WHERE "userId" = ?',
@@ -118,11 +127,11 @@ async function currentHistory(context: Context, userId: string) {
 }
 
 /** The stores that the customer has ordered from, by id. */
-export const knownStoresOf = async (context: Context, userId: string) =>
+export const knownStoresOf = async (context: SearchContext, userId: string) =>
   (await currentHistory(context, userId)).stores;
 
 /** In the order of their ranks. */
-export async function purchasesOf(context: Context, userId: string) {
+export async function purchasesOf(context: SearchContext, userId: string) {
   const history = await currentHistory(context, userId);
   history.purchases ??= forgetOnFailure(context, userId, readPurchases(context.db.read, userId));
   return history.purchases;

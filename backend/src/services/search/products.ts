@@ -1,10 +1,10 @@
 import { type Diet, id, type PageQuery } from '@home-delivery/core';
 import { z } from 'zod';
-import type { Context } from '../../context';
 import { readCursor, toPage } from '../../lib/cursor';
 import { notFound } from '../../lib/errors';
 import { dietFlags } from '../search-index/flags';
 import { COLUMN, type ProductTable } from '../search-index/product-table';
+import type { SearchContext } from './history';
 import { interpret, type SearchArea } from './interpret';
 import { ReplyBuilder } from './reply-builder';
 
@@ -19,7 +19,7 @@ function startAfter(table: ProductTable, slots: Int32Array, [lastId, place]: [st
 }
 
 /** A store's page: its products in its own order, or those that match `q`, best first. */
-export function listProducts(context: Context, storeId: string, query: ProductQuery) {
+export function listProducts(context: SearchContext, storeId: string, query: ProductQuery) {
   const { q = '', diet, section, fromSection, limit } = query;
   const { index } = context.searchIndex;
   const indexed = index.get(storeId);

@@ -1,8 +1,8 @@
 import { fold, MAX_RECENT_SEARCHES, type PageQuery } from '@home-delivery/core';
 import { z } from 'zod';
-import type { Basics } from '../../context';
 import { readCursor, toPage } from '../../lib/cursor';
 import type { Reader } from '../../lib/database/database';
+import type { Dependencies } from '../../lib/dependencies';
 import { unauthorized } from '../../lib/errors';
 import { sha256 } from '../../lib/ids';
 
@@ -20,7 +20,7 @@ const pageOf = (rows: { query: string; at: Date }[], limit: number) =>
     ({ query, at }) => ({ query, at: at.toISOString() }),
   );
 
-export async function listRecentSearches({ db }: Basics, userId: string, query: PageQuery) {
+export async function listRecentSearches({ db }: Dependencies, userId: string, query: PageQuery) {
   const before = readCursor(z.number(), query.cursor) ?? Infinity;
   const rows = await newestFirst(db.read, userId);
   return pageOf(
@@ -29,7 +29,7 @@ export async function listRecentSearches({ db }: Basics, userId: string, query: 
   );
 }
 
-export function recordSearch({ db, clock }: Basics, userId: string, query: string) {
+export function recordSearch({ db, clock }: Dependencies, userId: string, query: string) {
   return db.write(async (tx) => {
     await tx.lock(`searches:${userId}`);
     if ((await tx.user.count({ where: { id: userId } })) === 0) throw unauthorized();
@@ -49,7 +49,11 @@ export function recordSearch({ db, clock }: Basics, userId: string, query: strin
   });
 }
 
-export async function forgetSearches({ db }: Basics, userId: string, query: string | undefined) {
+export async function forgetSearches(
+  { db }: Dependencies,
+  userId: string,
+  query: string | undefined,
+) {
   const where = { userId, ...(query !== undefined && { folded: keyOf(query) }) };
   await db.write((tx) => tx.recentSearch.deleteMany({ where }));
 }

@@ -2,16 +2,16 @@ import {
   deliversAt,
   deliveryFeeMinor,
   type FoundProduct,
-  type ListedStore,
   listedMinutes,
+  type ListedStore,
   type Product,
 } from '@home-delivery/core';
-import type { Context } from '../../context';
 import { selectTuples } from '../../lib/database/bulk';
 import { detailsOf, isAgeRestricted } from '../catalog/replies';
 import { FLAG } from '../search-index/flags';
 import { COLUMN } from '../search-index/product-table';
 import type { IndexedStore } from '../search-index/store-index';
+import type { SearchContext } from './history';
 import type { Matcher } from './matcher';
 import type { Candidate } from './search-scope';
 
@@ -31,7 +31,7 @@ export class ReplyBuilder {
   private readonly undetailed: Product[] = [];
 
   /** Make it in the same turn as the search, so that both see the same index. */
-  constructor(private readonly context: Context) {
+  constructor(private readonly context: SearchContext) {
     this.lexicon = context.searchIndex.index.lexicon;
     this.now = context.clock().getTime();
   }

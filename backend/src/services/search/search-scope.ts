@@ -6,9 +6,8 @@ import {
   type StoreFilters,
   type StoreInView,
 } from '@home-delivery/core';
-import type { Context } from '../../context';
 import type { IndexedStore, StoreIndex } from '../search-index/store-index';
-import { type KnownStore, knownStoresOf } from './history';
+import { type KnownStore, knownStoresOf, type SearchContext } from './history';
 import type { SearchArea } from './interpret';
 
 export interface Candidate
@@ -44,7 +43,7 @@ export class SearchScope {
   private readonly known: ReadonlyMap<number, KnownStore>;
 
   constructor(
-    { searchIndex, settings }: Context,
+    { searchIndex, settings }: SearchContext,
     private readonly point: Point,
     private readonly now: number,
     known: ReadonlyMap<string, KnownStore> = new Map(),
@@ -124,7 +123,7 @@ export class SearchScope {
 }
 
 export async function searchScopeOf(
-  context: Context,
+  context: SearchContext,
   userId: string,
   { lat, lng }: Point,
   now = context.clock().getTime(),

@@ -6,11 +6,11 @@ import {
   type ShoppingMode,
   sum,
 } from '@home-delivery/core';
-import type { Context } from '../../context';
-import { ReplyBuilder } from './reply-builder';
 import { coverList, type Offer } from './cover';
+import type { SearchContext } from './history';
+import { type ListItem, toListItem } from './list-items';
+import { ReplyBuilder } from './reply-builder';
 import { type Candidate, searchScopeOf } from './search-scope';
-import { toListItem, type ListItem } from './list-items';
 
 const MAX_ALTERNATIVES = 5;
 
@@ -47,7 +47,7 @@ function toStops(reply: ReplyBuilder, chosen: StoreOffer[], items: ListItem[], f
 
 /** The fewest open stores that cover the list, and then a cheaper plan if there is one. */
 export async function planList(
-  context: Context,
+  context: SearchContext,
   userId: string,
   list: Point & { wanted: string[]; mode: ShoppingMode },
 ) {

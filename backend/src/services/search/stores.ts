@@ -17,10 +17,10 @@ import {
   type StoreFilters,
 } from '@home-delivery/core';
 import { z } from 'zod';
-import type { Context } from '../../context';
 import { readCursor, toPage } from '../../lib/cursor';
 import { HOUR } from '../../lib/time';
 import { dietFlags, FLAG } from '../search-index/flags';
+import type { SearchContext } from './history';
 import { interpret } from './interpret';
 import { firstRanked, positionOf, rankSchema } from './ranked-page';
 import { ReplyBuilder } from './reply-builder';
@@ -72,7 +72,11 @@ function filterToLoosen(scope: SearchScope, understood: Understood) {
 /** Later pages rank as of the first page's moment, so a store that closes doesn't come twice. */
 const cursorSchema = z.tuple([rankSchema, z.number()]);
 
-export async function listStores(context: Context, userId: string, asked: Search & PageQuery) {
+export async function listStores(
+  context: SearchContext,
+  userId: string,
+  asked: Search & PageQuery,
+) {
   const now = context.clock().getTime();
   const [after, began = now] = readCursor(cursorSchema, asked.cursor) ?? [];
   const rankedAt = Math.abs(now - began) < HOUR ? began : now;
@@ -116,7 +120,7 @@ export async function listStores(context: Context, userId: string, asked: Search
   });
 }
 
-export async function countStores(context: Context, userId: string, asked: Search) {
+export async function countStores(context: SearchContext, userId: string, asked: Search) {
   const scope = await searchScopeOf(context, userId, asked);
   const countWith = counterFor(scope, understand(scope, asked));
   const choices = FILTER_NAMES.flatMap((name) =>
@@ -127,7 +131,7 @@ export async function countStores(context: Context, userId: string, asked: Searc
   return { total: countWith({}), choices: Object.fromEntries(choices) };
 }
 
-export function getCoverage(context: Context, point: Point): Coverage {
+export function getCoverage(context: SearchContext, point: Point): Coverage {
   const scope = new SearchScope(context, point, context.clock().getTime());
   const nearby = scope.listed({});
   const countBy = (filters: StoreFilters) => {

@@ -5,10 +5,10 @@ import {
   type Point,
   readQuery,
 } from '@home-delivery/core';
-import type { Context } from '../../context';
 import { FLAG } from '../search-index/flags';
 import type { StoreIndex } from '../search-index/store-index';
 import type { Kind } from '../vocabulary/kinds';
+import type { SearchContext } from './history';
 import { finding, type SearchArea } from './interpret';
 import { listRecentSearches } from './recent';
 import { type SearchScope, searchScopeOf } from './search-scope';
@@ -66,7 +66,7 @@ function completionsOf({ lexicon }: StoreIndex, start: string) {
 }
 
 export async function listSuggestions(
-  context: Context,
+  context: SearchContext,
   userId: string,
   query: Point & PageQuery & { q?: string },
 ) {

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { writeCursor } from '../../../src/lib/cursor';
-import { isLongRun, seededChance, sized, times } from './run';
+import { isLongRun, seededRandom, sized, times } from './run';
 
 const NUMBERS = [0, -1, 0.5, 90, -180, 2 ** 31, 2 ** 53, -(2 ** 63), 1e308, 5e-324];
 const TEXTS = [
@@ -66,7 +66,7 @@ export const BAD_VALUES = [
   'a'.repeat(3000),
 ];
 
-const { pick } = seededChance();
+const { pick } = seededRandom();
 const generated = fc.sample(
   fc.oneof(
     fc.jsonValue({ maxDepth: 2 }),

@@ -3,9 +3,9 @@ import type { Ledger } from '@home-delivery/demo/stand-ins/gateway/ledger';
 import { expect } from 'vitest';
 import type { Prisma } from '../../../src/generated/sqlite/client';
 import type { Database } from '../../../src/lib/database/database';
-import { groupBy } from '../../../src/services/catalog/group-by';
+import { groupBy } from '../../../src/lib/group-by';
 import { readAllTables } from '../../support/tables';
-import { isLongRun, PATIENTLY, timed } from './run';
+import { isLongRun, LONG_WAIT, timed } from './run';
 
 /** A write that the server said it had made: some of the fields of a row that must now exist. */
 export type Acknowledged = [table: Prisma.ModelName, row: Record<string, unknown>];
@@ -29,7 +29,7 @@ export async function untilSettled(db: Database, { hurry = !isLongRun } = {}) {
       tx.order.updateMany({ where: { refundDueAt: isDue }, data: { refundDueAt: now } }),
     );
   }
-  return (await timed(() => expect.poll(() => countUnsettled(db), PATIENTLY).toBe(0))).ms;
+  return (await timed(() => expect.poll(() => countUnsettled(db), LONG_WAIT).toBe(0))).ms;
 }
 
 const totalOf = (rows, field = 'totalMinor') => sum(rows.map((row) => row[field]));

@@ -6,7 +6,7 @@ export const isLongRun = Boolean(process.env.LONG_FAULT_RUN);
 export const sized = (quick: number, long: number) => (isLongRun ? long : quick);
 
 /** For `expect.poll`. A busy machine may be slow, and that is no fault. */
-export const PATIENTLY = { timeout: 45_000, interval: 20 };
+export const LONG_WAIT = { timeout: 45_000, interval: 20 };
 
 /** Prints what the long run measured. */
 export function showFigures(figures: Record<string, unknown>) {
@@ -14,7 +14,7 @@ export function showFigures(figures: Record<string, unknown>) {
 }
 
 /** Choices that repeat with `TEST_SEED`. */
-export function seededChance() {
+export function seededRandom() {
   const numbers = fc.sample(fc.noBias(fc.nat()), 20_000);
   let drawn = 0;
   const below = (limit: number) => numbers[drawn++ % numbers.length] % limit;

@@ -3,9 +3,9 @@ import { newId } from '../../../src/lib/ids';
 import { startSession } from '../../../src/services/accounts/sessions';
 import { CENTRE, storeInput } from '../../support/catalog';
 import {
+  addressAt,
   addShop,
   addShopper,
-  addressAt,
   advance,
   AGENT,
   at,
@@ -29,7 +29,7 @@ export interface Example {
 /** In every private text of the scene's customer. */
 export const SECRET = 'Quillfeather';
 
-async function furnish(server: TestServer) {
+async function seed(server: TestServer) {
   const maya = await addShopper(server, { name: `Maya ${SECRET}` });
   const { api } = maya;
   const pharmacy = await addShop(server, { products: [{ prescriptionRequired: true }] });
@@ -54,7 +54,7 @@ async function furnish(server: TestServer) {
 
 /** A customer with one of everything, and an example of every route, in an order that works. */
 export async function setScene(server: TestServer) {
-  const scene = await furnish(server);
+  const scene = await seed(server);
   const { maya, shop, closingDown, photo, address, order, pickup, collected, pending } = scene;
   const provider = { params: { provider: 'google' } };
   const nearby = { for: 'customers', query: { ...CENTRE, q: 'milk' } } as const;

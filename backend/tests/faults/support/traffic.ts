@@ -8,7 +8,7 @@ import { storeInput } from '../../support/catalog';
 import { addressAt, AGENT, at, basket, report } from '../../support/orders';
 import { addCustomer, type TestServer } from '../../support/server';
 import { type Acknowledged, checkLedger } from './ledger';
-import { PATIENTLY, seededChance, times } from './run';
+import { LONG_WAIT, seededRandom, times } from './run';
 
 /** A server in this process or in another. */
 type Reachable = Pick<TestServer, 'apiWith' | 'storeSystem' | 'deliverySystem'>;
@@ -26,7 +26,7 @@ async function openShop({ storeSystem }: Reachable, priceMinor: number) {
 
 /** Customers, stores and agents who act at random, and remember all that they were promised. */
 export async function openTraffic(db: Database, ledger: Ledger, first: Reachable) {
-  const { below, pick } = seededChance();
+  const { below, pick } = seededRandom();
   const acknowledged: Acknowledged[] = [];
   const outcomes: Record<string, number> = {};
   const pickupCodes = new Map<string, string>();
@@ -139,7 +139,7 @@ export async function openTraffic(db: Database, ledger: Ledger, first: Reachable
     /** Resolves once the servers have acknowledged this many more writes. */
     async untilWritten(count: number) {
       const goal = acknowledged.length + count;
-      await expect.poll(() => acknowledged.length, PATIENTLY).toBeGreaterThanOrEqual(goal);
+      await expect.poll(() => acknowledged.length, LONG_WAIT).toBeGreaterThanOrEqual(goal);
     },
 
     async checkLedger(books = db) {

@@ -1,5 +1,5 @@
 import { openDatabase } from '@home-delivery/backend/lib/database/open';
-import { newDatabasePlace } from '@home-delivery/backend/tests/support/databases';
+import { newDatabaseLocation } from '@home-delivery/backend/tests/support/databases';
 import { testSettings } from '@home-delivery/backend/tests/support/server';
 import { startTestGateway } from '@home-delivery/demo/tests/support/gateway';
 import { onTestFinished } from 'vitest';
@@ -7,7 +7,7 @@ import { PRODUCTION, startCommand } from '../../support/command';
 
 /** A new database and a gateway for the length of a test, and real server processes on them. */
 export async function newDeployment(postgresServerUrl?: string) {
-  const place = await newDatabasePlace(postgresServerUrl);
+  const place = await newDatabaseLocation(postgresServerUrl);
   const gateway = await startTestGateway();
   onTestFinished(() => gateway.close().then(place.remove));
   const env = { ...PRODUCTION, ...testSettings, ...gateway.settings, LOG_LEVEL: 'info' };

@@ -70,21 +70,21 @@ function findDoubt(hours: string, parsed: OpeningHours, region: HolidayRegion) {
     : '';
 }
 
-const doubts = new LRUCache<string, string>({ max: 20_000 });
+const cache = new LRUCache<string, string>({ max: 20_000 });
 
 /** Why these hours can't be taken at their word, and how to write them. Null if they can. */
-export function doubtAboutHours(hours: string, wholeRegion: HolidayRegion): string | null {
+export function hoursWarning(hours: string, wholeRegion: HolidayRegion): string | null {
   const weekly = readWeekly(hours);
   if (weekly && hasOneRuleADay(weekly) && !ambiguousRange(hours)) return null;
 
   const [region = wholeRegion] = partsOf(wholeRegion);
   const key = `${region.country} ${region.state ?? ''} ${hours}`;
-  const doubt =
-    doubts.get(key) ??
+  const warning =
+    cache.get(key) ??
     withKnownHolidays(inParserSpelling(hours), (text) =>
       askParser(text, region, (parsed) => findDoubt(hours, parsed, region)),
     ) ??
     UNREADABLE;
-  doubts.set(key, doubt);
-  return doubt || null;
+  cache.set(key, warning);
+  return warning || null;
 }

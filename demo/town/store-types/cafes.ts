@@ -1,4 +1,4 @@
-import type { Item, Trade } from './trade';
+import type { Item, StoreType } from './store-type';
 
 const COFFEE: Item[] = [
   ['Flat white', 'A double shot, 180 ml', 390, 'hot-beverage'],
@@ -7,7 +7,7 @@ const COFFEE: Item[] = [
   ['Orange juice', 'Squeezed to order, 300 ml', 450, 'tangerine'],
 ];
 
-export const bakery: Trade = {
+export const bakery: StoreType = {
   category: 'food',
   tags: ['Bakery', 'Coffee'],
   art: 'croissant',
@@ -28,7 +28,7 @@ export const bakery: Trade = {
   },
 };
 
-export const brunch: Trade = {
+export const brunch: StoreType = {
   category: 'food',
   tags: ['Breakfast', 'Sandwiches'],
   art: 'pancakes',
@@ -48,7 +48,7 @@ export const brunch: Trade = {
   },
 };
 
-export const salads: Trade = {
+export const salads: StoreType = {
   category: 'food',
   tags: ['Salads', 'Vegetarian'],
   art: 'green-salad',
@@ -68,7 +68,7 @@ export const salads: Trade = {
   },
 };
 
-export const desserts: Trade = {
+export const desserts: StoreType = {
   category: 'food',
   tags: ['Ice cream', 'Cakes'],
   art: 'ice-cream',

@@ -1,14 +1,14 @@
 import { setImmediate as yieldToRequests } from 'node:timers/promises';
 import { HANDOVER, readAllPages } from '@home-delivery/core';
-import type { Context } from '../../context';
 import type { Reader, Transaction } from '../../lib/database/database';
 import { toMessage } from '../chat/messages';
 import { listNotifications } from '../notifications/notifications';
+import { listOrders } from '../orders/customer-orders';
+import { toReview } from '../orders/customer-view';
+import { activeAt } from '../orders/order-row';
+import type { OrderContext } from '../orders/positions';
 import { UNRESOLVED } from '../payments/charges';
 import { photoUrl } from '../prescriptions/photos';
-import { toReview } from '../reviews/reviews';
-import { listOrders } from './customer-orders';
-import { activeAt } from './order-row';
 
 /** Whether an order or a payment is open. Ask after `lockCustomer`. */
 export async function isCustomerBusy(read: Reader, userId: string, now: Date) {
@@ -69,7 +69,7 @@ async function exportPhotos(read: Reader, userId: string) {
 }
 
 /** All that buying has stored about a customer. */
-export async function exportOrders(context: Context, userId: string) {
+export async function exportOrders(context: OrderContext, userId: string) {
   const { read } = context.db;
   const where = { userId };
   const orderBy = { createdAt: 'asc' } as const;

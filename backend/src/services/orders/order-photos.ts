@@ -1,10 +1,19 @@
-import type { Basics } from '../../context';
+import type { Dependencies } from '../../lib/dependencies';
 import { conflict, notFound } from '../../lib/errors';
 import { lockCustomer } from '../accounts/lock';
-import { activeAt, photosOf } from '../orders/order-row';
+import { readPhoto } from '../prescriptions/photos';
+import { activeAt, findOrder, isPrivateNow, photoIdsOf, photosOf } from './order-row';
+
+/** For the store system, which reaches a photo only through an order that uses it. */
+export async function readOrderPhoto(deps: Dependencies, orderId: string, id: string) {
+  const order = await findOrder(deps.db.read, { id: orderId });
+  const isShown = !isPrivateNow(order, deps.clock()) && photoIdsOf(photosOf(order)).includes(id);
+  if (!isShown) throw notFound('photo');
+  return readPhoto(deps, { id });
+}
 
 /** Deletes a photo, and takes it out of the past orders that used it. */
-export function erasePhoto({ db, clock }: Basics, userId: string, id: string) {
+export function erasePhoto({ db, clock }: Dependencies, userId: string, id: string) {
   return db.write(async (tx) => {
     await lockCustomer(tx, userId);
     const { count } = await tx.photo.deleteMany({ where: { id, userId } });

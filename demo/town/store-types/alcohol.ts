@@ -1,4 +1,4 @@
-import type { Item, Trade } from './trade';
+import type { Item, StoreType } from './store-type';
 
 const BEER: Item[] = [
   ['Lager, 6 cans', '330 ml each, 4.6%', 980, 'beer-mug'],
@@ -29,7 +29,7 @@ const EXTRAS: Item[] = [
   ['Roasted peanuts', 'Salted, 200 g', 240, 'peanuts', 'any age'],
 ];
 
-export const bottleShop: Trade = {
+export const bottleShop: StoreType = {
   category: 'alcohol',
   tags: ['Beer', 'Wine', 'Spirits'],
   art: 'wine-glass',
@@ -37,7 +37,7 @@ export const bottleShop: Trade = {
   menu: { 'Beer and cider': BEER, Wine: WINE, Spirits: SPIRITS, 'Mixers and snacks': EXTRAS },
 };
 
-export const wineMerchant: Trade = {
+export const wineMerchant: StoreType = {
   category: 'alcohol',
   tags: ['Wine', 'Champagne'],
   art: 'bottle-with-popping-cork',
@@ -45,7 +45,7 @@ export const wineMerchant: Trade = {
   menu: { Wine: WINE, Spirits: SPIRITS },
 };
 
-export const taproom: Trade = {
+export const taproom: StoreType = {
   category: 'alcohol',
   tags: ['Craft beer', 'Cider'],
   art: 'beer-mug',

@@ -1,6 +1,6 @@
-import type { Item, Trade } from './trade';
+import type { Item, StoreType } from './store-type';
 
-const OVER_THE_COUNTER: Trade['menu'] = {
+const OVER_THE_COUNTER: StoreType['menu'] = {
   'Cold and allergy': [
     ['Cetirizine 10 mg', '30 tablets, for hay fever', 590, 'blossom'],
     ['Cough syrup', 'Honey and lemon, 200 ml', 680, 'honey-pot'],
@@ -38,7 +38,7 @@ const PRESCRIPTION: Item[] = [
   ['Insulin pens', 'Five of 3 ml, sent chilled', 3500, 'syringe', 'prescription'],
 ];
 
-export const pharmacy: Trade = {
+export const pharmacy: StoreType = {
   category: 'medicine',
   tags: ['Pharmacy', 'Prescriptions'],
   art: 'pill',
@@ -46,7 +46,7 @@ export const pharmacy: Trade = {
   menu: { 'Pain relief': PAIN_RELIEF, Prescription: PRESCRIPTION, ...OVER_THE_COUNTER },
 };
 
-export const drugstore: Trade = {
+export const drugstore: StoreType = {
   category: 'medicine',
   tags: ['Health', 'Personal care'],
   art: 'lotion-bottle',

@@ -1,11 +1,11 @@
 import type { Point } from '@home-delivery/core';
 import { nearestMainRoad } from './plan';
-import { sheetAt } from './sheet';
+import { streetGridAt } from './street-grid';
 
 /** A way along the made-up streets. It crosses town by a main road, since those have bridges. */
-export function wayBetween(from: Point, to: Point): Point[] {
-  const sheet = sheetAt(from);
-  const [start, end] = [sheet.spotOf(from), sheet.spotOf(to)];
+export function routeBetween(from: Point, to: Point): Point[] {
+  const grid = streetGridAt(from);
+  const [start, end] = [grid.gridPointOf(from), grid.gridPointOf(to)];
   const road = nearestMainRoad((start.y + end.y) / 2);
   const corners = [
     { x: start.x, y: Math.round(start.y) },
@@ -14,5 +14,5 @@ export function wayBetween(from: Point, to: Point): Point[] {
     { x: Math.round(end.x), y: road },
     { x: Math.round(end.x), y: end.y },
   ];
-  return [from, ...corners.map(sheet.pointOf), to].map(({ lat, lng }) => ({ lat, lng }));
+  return [from, ...corners.map(grid.pointOf), to].map(({ lat, lng }) => ({ lat, lng }));
 }

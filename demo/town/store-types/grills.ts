@@ -1,4 +1,4 @@
-import type { Item, Trade } from './trade';
+import type { Item, StoreType } from './store-type';
 
 const SOFT_DRINKS: Item[] = [
   ['Cola', '330 ml', 250, 'cup-with-straw'],
@@ -6,7 +6,7 @@ const SOFT_DRINKS: Item[] = [
   ['Sparkling water', '500 ml', 220, 'droplet'],
 ];
 
-export const pizza: Trade = {
+export const pizza: StoreType = {
   category: 'food',
   tags: ['Wood-fired pizza', 'Pasta'],
   art: 'pizza',
@@ -31,7 +31,7 @@ export const pizza: Trade = {
   },
 };
 
-export const burgers: Trade = {
+export const burgers: StoreType = {
   category: 'food',
   tags: ['Burgers', 'Fries'],
   art: 'hamburger',
@@ -53,7 +53,7 @@ export const burgers: Trade = {
   },
 };
 
-export const tacos: Trade = {
+export const tacos: StoreType = {
   category: 'food',
   tags: ['Tacos', 'Burritos'],
   art: 'taco',
@@ -74,7 +74,7 @@ export const tacos: Trade = {
   },
 };
 
-export const mezze: Trade = {
+export const mezze: StoreType = {
   category: 'food',
   tags: ['Falafel', 'Mezze'],
   art: 'stuffed-flatbread',

@@ -1,8 +1,12 @@
-import type { Basics, Context } from '../../context';
 import type { OwedErasure, User } from '../../generated/sqlite/client';
 import type { Transaction } from '../../lib/database/database';
+import type { Dependencies } from '../../lib/dependencies';
 import { newId } from '../../lib/ids';
 import { DAY, HOUR, later, MINUTE } from '../../lib/time';
+import type { AccountContext } from '../accounts/sessions';
+import type { PaymentContext } from '../payments/methods';
+
+export type PersonalDataContext = AccountContext & PaymentContext;
 
 const SHORTEST_WAIT_MS = MINUTE;
 const LONGEST_WAIT_MS = 6 * HOUR;
@@ -19,7 +23,7 @@ export async function oweErasures(tx: Transaction, user: User, now: Date) {
   return owed;
 }
 
-export const findDueErasures = ({ db, clock }: Basics, take: number) =>
+export const findDueErasures = ({ db, clock }: Dependencies, take: number) =>
   db.read.owedErasure.findMany({
     where: { dueAt: { lte: clock() } },
     orderBy: { dueAt: 'asc' },
@@ -27,9 +31,9 @@ export const findDueErasures = ({ db, clock }: Basics, take: number) =>
   });
 
 /** False if it has to be tried again. */
-async function tell(context: Context, { provider, subject, grant }: OwedErasure) {
-  const { db, log, providers, ordering } = context;
-  if (!provider) return (await ordering.gateway?.deleteCustomer(subject)) !== null;
+async function tell(context: PersonalDataContext, { provider, subject, grant }: OwedErasure) {
+  const { db, log, providers, gateway } = context;
+  if (!provider) return (await gateway?.deleteCustomer(subject)) !== null;
 
   // Someone who has signed up again has consented again.
   const identity = { authProvider: provider, providerUserId: subject };
@@ -43,7 +47,7 @@ async function tell(context: Context, { provider, subject, grant }: OwedErasure)
   }
 }
 
-export async function sendErasure(context: Context, erasure: OwedErasure) {
+export async function sendErasure(context: PersonalDataContext, erasure: OwedErasure) {
   const { db, clock, log } = context;
   const { id, provider, createdAt } = erasure;
   const now = clock();

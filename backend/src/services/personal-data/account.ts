@@ -1,13 +1,12 @@
-import type { Context } from '../../context';
 import { conflict } from '../../lib/errors';
-import { anonymiseOrders, exportOrders, isCustomerBusy } from '../orders/personal-data';
-import { lockCustomer } from './lock';
-import { oweErasures, sendErasure } from './owed-erasures';
-import { requireUser, toUser } from './profile';
-import { endSessions, type SessionEnder } from './sessions';
+import { lockCustomer } from '../accounts/lock';
+import { requireUser, toUser } from '../accounts/profile';
+import { endSessions, type SessionWriter } from '../accounts/sessions';
+import { anonymiseOrders, exportOrders, isCustomerBusy } from './orders';
+import { oweErasures, type PersonalDataContext, sendErasure } from './owed-erasures';
 
 /** Everything held about a customer, apart from secrets such as tokens. */
-export async function exportAccount(context: Context, userId: string) {
+export async function exportAccount(context: PersonalDataContext, userId: string) {
   const { read } = context.db;
   const user = await requireUser(read, userId);
   const where = { userId };
@@ -27,7 +26,7 @@ export async function exportAccount(context: Context, userId: string) {
 }
 
 /** Removes all that we hold, and returns what is owed to those outside who hold something too. */
-export async function eraseAccount(context: SessionEnder, userId: string) {
+export async function eraseAccount(context: SessionWriter, userId: string) {
   const { db, clock, log } = context;
   const owed = await db.write(async (tx) => {
     await lockCustomer(tx, userId);
@@ -50,7 +49,7 @@ export async function eraseAccount(context: SessionEnder, userId: string) {
 }
 
 /** The account goes whether or not anyone outside can be told. The sweep does what is left. */
-export async function deleteAccount(context: Context, userId: string) {
+export async function deleteAccount(context: PersonalDataContext, userId: string) {
   const owed = await eraseAccount(context, userId);
   await Promise.allSettled(owed.map((erasure) => sendErasure(context, erasure)));
 }

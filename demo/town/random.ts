@@ -1,11 +1,11 @@
 import { hash } from 'node:crypto';
 
 /** A number from 0 up to 1 that looks random, and is always the same for the same keys. */
-export const chance = (...keys: (string | number)[]) =>
+export const randomFor = (...keys: (string | number)[]) =>
   hash('sha1', keys.join(), 'buffer').readUInt32BE() / 2 ** 32;
 
 export const between = (min: number, max: number, ...keys: (string | number)[]) =>
-  min + Math.floor(chance(...keys) * (max - min + 1));
+  min + Math.floor(randomFor(...keys) * (max - min + 1));
 
 /** The list goes round and round, in both directions. */
 export const nth = <Item>(list: readonly Item[], index: number) =>

@@ -3,7 +3,7 @@ import type { Reader, Transaction } from '@home-delivery/backend/lib/database/da
 import { writeProducts } from '@home-delivery/backend/services/catalog/product-writes';
 import { writeStores } from '@home-delivery/backend/services/catalog/store-writes';
 import { boxesAround, distanceKm, type Point } from '@home-delivery/core';
-import { nth } from './chance';
+import { nth } from './random';
 import { writeReviews } from './reviews';
 import { storesOf, type Town, TOWN_ID_PREFIX, TOWN_REACH_KM } from './stores';
 
@@ -37,7 +37,7 @@ async function hasRealStores(reader: Reader, place: Point) {
   return (await reader.store.findFirst({ where, select: { id: true } })) !== null;
 }
 
-async function found(context: Context, tx: Transaction, { lat, lng }: Point, towns: Town[]) {
+async function seedTown(context: Context, tx: Transaction, { lat, lng }: Point, towns: Town[]) {
   const neighbours = towns.filter(within(NEIGHBOUR_KM, { lat, lng })).length;
   const branch = neighbours > 0 ? nth(BRANCHES, neighbours - 1) : null;
   const town = { lat, lng, number: towns.length + 1, branch };
@@ -61,24 +61,24 @@ async function found(context: Context, tx: Transaction, { lat, lng }: Point, tow
 }
 
 /**
- * Returns the function that gives the town serving a place, founding one there if need be.
+ * Returns the function that gives the town serving a place, seeding one there if need be.
  * Where real stores were imported, there is none.
  */
-export function townFinder(context: Context) {
+export function townSeeder(context: Context) {
   const known: Town[] = [];
 
   return async (place: Point): Promise<Town | null> => {
     const serves = within(TOWN_REACH_KM, place);
-    const familiar = known.find(serves);
-    if (familiar) return familiar;
+    const cached = known.find(serves);
+    if (cached) return cached;
     if (await hasRealStores(context.db.read, place)) return null;
 
     const town = await context.db.write(async (tx) => {
       await tx.lock(FACT);
       const towns = await readTowns(tx);
-      return towns.find(serves) ?? found(context, tx, place, towns);
+      return towns.find(serves) ?? seedTown(context, tx, place, towns);
     });
-    // Another request may have founded it a moment ago, and not yet have told the index.
+    // Another request may have seeded it a moment ago, and not yet have told the index.
     await context.searchIndex.catchUp();
     known.push(town);
     return town;

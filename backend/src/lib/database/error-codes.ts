@@ -21,7 +21,7 @@ const hasCode =
   (error: unknown) =>
     codesOf(error).some((code) => beginnings.some((beginning) => code.startsWith(beginning)));
 
-export const isLockedOut = hasCode('SQLITE_BUSY');
+export const isSqliteBusy = hasCode('SQLITE_BUSY');
 export const isDeadlock = hasCode('TransactionWriteConflict');
 export const isDuplicate = hasCode('P2002');
 

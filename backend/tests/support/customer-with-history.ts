@@ -3,7 +3,7 @@ import { addShop, addShopper, advance, AGENT, at, basket, connectSocket, takeawa
 import type { TestServer } from './server';
 
 /** A customer who has used every feature that stores something, and has no order open. */
-export async function addSeasonedCustomer(server: TestServer) {
+export async function addCustomerWithHistory(server: TestServer) {
   const profile = {
     name: 'Zenobia Quillfeather',
     phone: '+12025550199',

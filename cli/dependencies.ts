@@ -1,6 +1,6 @@
 import { existsSync } from 'node:fs';
-import type { Basics } from '@home-delivery/backend/context';
 import { openDatabase } from '@home-delivery/backend/lib/database/open';
+import type { Dependencies } from '@home-delivery/backend/lib/dependencies';
 import { OperatorError } from '@home-delivery/backend/lib/errors';
 import { createLog } from '@home-delivery/backend/lib/log';
 import { readSettings, type SettingName, type Settings } from '@home-delivery/backend/lib/settings';
@@ -23,21 +23,27 @@ export function operatorSettings(required: SettingName[] = []) {
   return settings;
 }
 
-export async function openBasics(settings: Settings, { data }: DataOption): Promise<Basics> {
+export async function openDependencies(
+  settings: Settings,
+  { data }: DataOption,
+): Promise<Dependencies> {
   const db = await openDatabase({ databaseUrl: settings.DATABASE_URL, dataDir: data });
   return { db, settings, clock: () => new Date(), log: createLog(settings) };
 }
 
 /** Runs a command that needs the database for a while. */
-export async function withBasics(options: DataOption, work: (basics: Basics) => Promise<void>) {
-  const basics = await openBasics(operatorSettings(), options);
-  await work(basics).finally(() => basics.db.close());
+export async function withDependencies(
+  options: DataOption,
+  work: (deps: Dependencies) => Promise<void>,
+) {
+  const deps = await openDependencies(operatorSettings(), options);
+  await work(deps).finally(() => deps.db.close());
 }
 
 /** The same, for a command whose answer from a new, empty database would mislead. */
 export async function withExistingData(
   options: DataOption,
-  work: (basics: Basics) => Promise<void>,
+  work: (deps: Dependencies) => Promise<void>,
 ) {
   // Loaded here, so that a server on PostgreSQL never loads SQLite.
   const { sqliteFile } = await import('@home-delivery/backend/lib/database/sqlite');
@@ -46,5 +52,5 @@ export async function withExistingData(
       `There is no database in ${options.data}, and DATABASE_URL is not set.`,
     );
   }
-  return withBasics(options, work);
+  return withDependencies(options, work);
 }

@@ -10,7 +10,7 @@ export type Item = readonly [
 ];
 
 /** What stores of one kind have in common. */
-export interface Trade {
+export interface StoreType {
   category: Category;
   tags: string[];
   art: string;

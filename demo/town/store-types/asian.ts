@@ -1,4 +1,4 @@
-import type { Item, Trade } from './trade';
+import type { Item, StoreType } from './store-type';
 
 const TEAS: Item[] = [
   ['Jasmine tea', 'A pot for one', 290, 'teacup-without-handle'],
@@ -6,7 +6,7 @@ const TEAS: Item[] = [
   ['Yuzu lemonade', 'Made here, 400 ml', 390, 'cup-with-straw'],
 ];
 
-export const ramen: Trade = {
+export const ramen: StoreType = {
   category: 'food',
   tags: ['Ramen', 'Dumplings'],
   art: 'steaming-bowl',
@@ -29,7 +29,7 @@ export const ramen: Trade = {
   },
 };
 
-export const sushi: Trade = {
+export const sushi: StoreType = {
   category: 'food',
   tags: ['Sushi', 'Bento'],
   art: 'sushi',
@@ -51,7 +51,7 @@ export const sushi: Trade = {
   },
 };
 
-export const wok: Trade = {
+export const wok: StoreType = {
   category: 'food',
   tags: ['Thai', 'Noodles'],
   art: 'takeout-box',
@@ -75,7 +75,7 @@ export const wok: Trade = {
   },
 };
 
-export const curry: Trade = {
+export const curry: StoreType = {
   category: 'food',
   tags: ['Indian', 'Curry'],
   art: 'curry-rice',

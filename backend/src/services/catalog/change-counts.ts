@@ -1,13 +1,13 @@
 /** What a write did to the items that it was given. */
-export interface Tally {
+export interface ChangeCounts {
   created: number;
   updated: number;
   unchanged: number;
 }
 
-export const NO_CHANGES: Tally = { created: 0, updated: 0, unchanged: 0 };
+export const NO_CHANGES: ChangeCounts = { created: 0, updated: 0, unchanged: 0 };
 
-export const addTallies = (a: Tally, b: Tally): Tally => ({
+export const addCounts = (a: ChangeCounts, b: ChangeCounts): ChangeCounts => ({
   created: a.created + b.created,
   updated: a.updated + b.updated,
   unchanged: a.unchanged + b.unchanged,

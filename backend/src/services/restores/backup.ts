@@ -1,10 +1,10 @@
-import { chmod, copyFile, mkdir, mkdtemp, open, rename, rm } from 'node:fs/promises';
 import { existsSync } from 'node:fs';
+import { chmod, copyFile, mkdir, mkdtemp, open, rename, rm } from 'node:fs/promises';
 import { dirname, join, resolve } from 'node:path';
-import { OperatorError } from '../../lib/errors';
 import { openSqlite, sqliteFile } from '../../lib/database/sqlite';
 import { inspectFile, isInUse, writeSnapshot } from '../../lib/database/sqlite-files';
-import { markRestored } from '../restores/restored';
+import { OperatorError } from '../../lib/errors';
+import { markRestored } from './restored';
 
 export interface Overwriting {
   force?: boolean;

@@ -1,4 +1,4 @@
-import type { Item, Trade } from './trade';
+import type { Item, StoreType } from './store-type';
 
 const DAIRY: Item[] = [
   ['Whole milk, 1 L', 'Fresh, 3.5% fat', 189, 'glass-of-milk'],
@@ -70,7 +70,7 @@ const BEER_AND_WINE: Item[] = [
   ['Merlot red wine', '750 ml, 13.5%', 1050, 'wine-glass', 'adults'],
 ];
 
-export const supermarket: Trade = {
+export const supermarket: StoreType = {
   category: 'grocery',
   tags: ['Supermarket', 'Fresh produce'],
   art: 'shopping-cart',
@@ -88,7 +88,7 @@ export const supermarket: Trade = {
   },
 };
 
-export const cornerShop: Trade = {
+export const cornerShop: StoreType = {
   category: 'grocery',
   tags: ['Corner shop', 'Snacks'],
   art: 'convenience-store',
@@ -101,7 +101,7 @@ export const cornerShop: Trade = {
   },
 };
 
-export const greengrocer: Trade = {
+export const greengrocer: StoreType = {
   category: 'grocery',
   tags: ['Fruit and vegetables', 'Organic'],
   art: 'carrot',
@@ -109,7 +109,7 @@ export const greengrocer: Trade = {
   menu: { Fruit: FRUIT, Vegetables: VEGETABLES, 'Dairy and eggs': DAIRY },
 };
 
-export const deli: Trade = {
+export const deli: StoreType = {
   category: 'grocery',
   tags: ['Butcher', 'Deli'],
   art: 'cut-of-meat',

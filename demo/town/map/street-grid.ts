@@ -1,7 +1,7 @@
 import { distanceKm, EARTH_RADIUS_KM, type Point, RADIANS } from '@home-delivery/core';
 
 /** A place on the street plan, counted in blocks. Streets run along the whole numbers. */
-export interface Spot {
+export interface GridPoint {
   x: number;
   y: number;
 }
@@ -10,7 +10,7 @@ export const BLOCK_KM = 0.2;
 
 /** A plan that isn't square to the screen looks less made up. */
 const TILT = 14 * RADIANS;
-const SHEET_DEGREES = 360 / 64;
+const GRID_DEGREES = 360 / 64;
 
 function bearing(from: Point, to: Point) {
   const [fromLat, toLat] = [from.lat * RADIANS, to.lat * RADIANS];
@@ -36,25 +36,25 @@ function travel(from: Point, km: number, heading: number): Point {
 }
 
 const middleOf = (degrees: number, limit: number) =>
-  (Math.floor(Math.min(degrees, limit - 1e-9) / SHEET_DEGREES) + 0.5) * SHEET_DEGREES;
+  (Math.floor(Math.min(degrees, limit - 1e-9) / GRID_DEGREES) + 0.5) * GRID_DEGREES;
 
 /**
- * One flat street plan can't cover a globe, so the world is cut into large sheets. The plan
+ * One flat street plan can't cover a globe, so the world is cut into large grids. The plan
  * depends on nothing but position, which is why neighbouring towns' streets always join up.
  */
-export function sheetAt(point: Point) {
+export function streetGridAt(point: Point) {
   const origin = { lat: middleOf(point.lat, 90), lng: middleOf(point.lng, 180) };
   return {
     name: `${origin.lat},${origin.lng}`,
     holds: ({ lat, lng }: Point) =>
       middleOf(lat, 90) === origin.lat && middleOf(lng, 180) === origin.lng,
-    pointOf: ({ x, y }: Spot) =>
+    pointOf: ({ x, y }: GridPoint) =>
       travel(origin, Math.hypot(x, y) * BLOCK_KM, Math.atan2(x, y) - TILT),
-    spotOf(place: Point): Spot {
+    gridPointOf(place: Point): GridPoint {
       const blocks = distanceKm(origin, place) / BLOCK_KM;
       const heading = bearing(origin, place) + TILT;
       return { x: blocks * Math.sin(heading), y: blocks * Math.cos(heading) };
     },
   };
 }
-export type Sheet = ReturnType<typeof sheetAt>;
+export type StreetGrid = ReturnType<typeof streetGridAt>;
