@@ -132,6 +132,12 @@ describe('typos', () => {
     });
   });
 
+  test("are not hidden by a catalogue's own typo", async () => {
+    const town = await newTown(server, api, { products: ['Omlettes', 'Cheese omelet'] });
+    expect(await town.products({ q: 'omlet' })).toEqual(['Cheese omelet']);
+    expect(await town.products({ q: 'omlettes' })).toEqual(['Omlettes']);
+  });
+
   test('give only the results of the correction that is named', async () => {
     const stores = ['Butter', 'Butter', 'Batter'].map((name) => ({ products: [name] }));
     const town = await newTown(server, api, ...stores);

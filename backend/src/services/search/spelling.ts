@@ -97,7 +97,8 @@ function areOpposites(vocabulary: Vocabulary, typed: string, word: string) {
 }
 
 function doubtOf(vocabulary: Vocabulary, typed: string, { text, textIds }: KnownWord) {
-  const isAlike = soundsAlike(typed, text) || letterBits(typed) === letterBits(text);
+  const isShuffled = typed.length === text.length && letterBits(typed) === letterBits(text);
+  const isAlike = isShuffled || soundsAlike(typed, text);
   return (
     (isAlike ? 0 : 2) +
     (text[0] === typed[0] ? 0 : 2) +
@@ -113,6 +114,21 @@ const DOUBT_PER_TYPO = 2.5;
 
 export const byLikelihood = (a: Omit<Correction, 'text'>, b: Omit<Correction, 'text'>) =>
   (a.typos - b.typos) * DOUBT_PER_TYPO + a.doubt - b.doubt;
+
+/**
+ * Catalogues have typos too. "omlet" begins a product's "omlettes", but it is one typo from a
+ * thing's name and the start of no real word, so that product shouldn't hide the omelettes.
+ */
+export function beginsOnlyTypos({ lexicon, vocabulary }: StoreIndex, term: Term) {
+  const { text } = term;
+  if (text.length < SHORTEST_UNFINISHED || vocabulary.knows(text)) return false;
+  if (lexicon.formsOf(term).length > 0) return false;
+  const isTypo = (word: KnownWord) => word.textIds.length <= 2 && !vocabulary.knows(word.text);
+  return (
+    [...lexicon.wordsBegunBy(text)].every(isTypo) &&
+    wordsNear(lexicon, text).some(([word, typos]) => typos === 1 && vocabulary.named(word.text))
+  );
+}
 
 /** The words of the catalogue and the vocabulary that the term may have been meant as, nearest first. */
 export function correctionsOf(index: StoreIndex, term: Term, isUnfinished: boolean): Correction[] {
