@@ -1,7 +1,7 @@
 import { defineConfig } from 'vitest/config';
 
 /** These come out the same on either database, so once is enough. */
-const NO_POSTGRES = '**/{hours,import-prices,misspellings,pickup-slots,released-formats}.test.ts';
+const NO_POSTGRES = '**/{hours,import-prices,misspellings,pickup-slots}.test.ts';
 
 const onDatabase = (dialect: string, include: string[], exclude: string[] = []) => ({
   extends: true as const,

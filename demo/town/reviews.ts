@@ -63,9 +63,13 @@ function groupOf({ id, userId, product, createdAt }: Written) {
   return { id, userId, ...paid, totalMinor: product.priceMinor, returnUrl: '', createdAt };
 }
 
-function orderOf({ id, userId, storeId, store, product, createdAt }: Written) {
+function lineOf({ id, store, product }: Written) {
   const { id: productId, name, priceMinor, imageUrl, prescriptionRequired } = product;
   const rules = { prescriptionRequired, ageRestricted: store.category === 'alcohol' };
+  return { id, orderId: id, position: 1, productId, name, qty: 1, priceMinor, imageUrl, ...rules };
+}
+
+function orderOf({ id, userId, storeId, store, product: { priceMinor }, createdAt }: Written) {
   return {
     id,
     userId,
@@ -77,7 +81,6 @@ function orderOf({ id, userId, storeId, store, product, createdAt }: Written) {
     fulfilment: 'takeaway',
     status: 'collected',
     store: JSON.stringify({ ...store, timeZone: 'UTC' }),
-    lines: JSON.stringify([{ productId, name, qty: 1, priceMinor, imageUrl, ...rules }]),
     photos: '[]',
     subtotalMinor: priceMinor,
     deliveryFeeMinor: 0,
@@ -109,6 +112,7 @@ export async function writeReviews(tx: Transaction, stores: StockedStore[], now:
   const reviews = stores.flatMap((store) => reviewsOf(store, now));
   await tx.checkoutGroup.createMany({ data: reviews.map(groupOf) });
   await tx.order.createMany({ data: reviews.map(orderOf) });
+  await tx.orderLine.createMany({ data: reviews.map(lineOf) });
   await tx.review.createMany({
     data: reviews.map(({ store, product, ...review }) => ({ ...review, orderId: review.id })),
   });

@@ -71,6 +71,8 @@ model Product {
   diets                String  @default("[]")
   /// A JSON list, or null when the partner has not declared them.
   allergens            String?
+  /// A JSON list. The search index never reads it.
+  options              String  @default("[]")
   /// Stamped at every change, so that the search index reads only what has changed.
   version              BigInt  @default(0)
 

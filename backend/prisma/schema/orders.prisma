@@ -91,12 +91,13 @@ model Order {
   addressId        String?
   fulfilment       Fulfilment
   status           OrderStatus
-  /// The order's own copies of its store, lines and address, as JSON.
+  /// The order's own copies of its store and address, as JSON.
   store            String
-  lines            String
   address          String?
   /// Which prescription photo belongs to which line, as JSON.
   photos           String
+  /// The customer's note to the store.
+  note             String        @default("")
   subtotalMinor    Int
   deliveryFeeMinor Int
   tipMinor         Int
@@ -124,6 +125,7 @@ model Order {
   closedAt         DateTime?
   createdAt        DateTime
 
+  lines       OrderLine[]
   events      OrderEvent[]
   messages    Message[]
   position    AgentPosition?
@@ -137,6 +139,28 @@ model Order {
   @@index([createdAt, id])
   @@index([groupId])
   @@index([refundDueAt])
+}
+
+/// A product as it was ordered. Later changes to the catalogue don't reach it.
+model OrderLine {
+  id                   String  @id
+  orderId              String
+  order                Order   @relation(fields: [orderId], references: [id])
+  /// From 1, in the cart's order.
+  position             Int
+  productId            String
+  name                 String
+  qty                  Int
+  /// One unit with its choices.
+  priceMinor           Int
+  imageUrl             String?
+  prescriptionRequired Boolean
+  ageRestricted        Boolean
+  /// A JSON list.
+  choices              String  @default("[]")
+  note                 String  @default("")
+
+  @@unique([orderId, position])
 }
 
 /// An order or a charge that was open in a backup. It moves no money until the operator settles it.

@@ -23,6 +23,8 @@ export async function addCustomerWithHistory(server: TestServer) {
   });
   const medicine = basket(pharmacy);
   medicine.lines[0].prescriptionIds = [photo.id];
+  medicine.lines[0].note = 'Syrup, as Tobias cannot swallow tablets';
+  medicine.note = 'Ask for Mrs Winterbottom';
   const [delivery, pickup] = (await customer.pay([medicine, takeaway(grocer)])).orders;
 
   await advance(server, delivery, 'picked_up_by_agent');
@@ -53,6 +55,8 @@ export async function addCustomerWithHistory(server: TestServer) {
     String(lat),
     'gate code is 7731',
     'blue door',
+    'Tobias',
+    'Winterbottom',
     'XKT-402',
     'in the snow',
     'eczema cream',

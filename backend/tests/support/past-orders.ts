@@ -3,6 +3,7 @@ import { takeNumbers } from '../../src/lib/database/counter';
 import type { Dependencies } from '../../src/lib/dependencies';
 import { newId } from '../../src/lib/ids';
 import { EVENT_COUNTER } from '../../src/services/events/append';
+import { lineRowsOf } from '../../src/services/orders/lines';
 
 interface PastOrder {
   store: { id: string; name: string; category: string; lat: number; lng: number };
@@ -18,18 +19,19 @@ function rowOf(userId: string, { store, products = [], status, at }: PastOrder) 
   const { id: storeId, name, category, lat, lng } = store;
   const blanks = { address: null, phone: null, imageUrl: null, timeZone: 'UTC' };
   const lines = products.map(({ id: productId, name, priceMinor }) => ({
-    ...{ productId, name, priceMinor, qty: 1 },
+    ...{ productId, name, priceMinor, qty: 1, choices: '[]', note: '' },
     ...{ imageUrl: null, prescriptionRequired: false, ageRestricted: false },
   }));
+  const id = newId();
   return {
-    id: newId(),
+    id,
     groupId: newId(),
     userId,
     storeId,
     fulfilment: status === 'collected' ? ('takeaway' as const) : ('standard' as const),
     status,
     store: JSON.stringify({ id: storeId, name, category, lat, lng, ...blanks }),
-    lines: JSON.stringify(lines),
+    lines: lineRowsOf(id, lines),
     photos: '[]',
     subtotalMinor: subtotalOf(lines),
     deliveryFeeMinor: 0,
@@ -57,7 +59,8 @@ export async function addPastOrders(deps: Dependencies, userId: string, given: P
   });
   await deps.db.write(async (tx) => {
     await tx.checkoutGroup.createMany({ data: groups });
-    await tx.order.createMany({ data: orders });
+    await tx.order.createMany({ data: orders.map(({ lines, ...order }) => order) });
+    await tx.orderLine.createMany({ data: orders.flatMap(({ lines }) => lines) });
     await tx.review.createMany({ data: reviews });
     const last = await takeNumbers(tx, EVENT_COUNTER, orders.length);
     await tx.orderEvent.createMany({

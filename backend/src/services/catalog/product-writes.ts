@@ -23,7 +23,7 @@ type Row = Omit<ProductRow, 'position' | 'version'> & { position: number };
 
 const COLUMNS = `"id", "storeId", "name", "section", "description", "priceMinor",
   "prescriptionRequired", "ageRestricted", "inStock", "imageUrl", "position", "prescriptionSaid",
-  "keywords", "diets", "allergens"`;
+  "keywords", "diets", "allergens", "options"`;
 
 type Tuple = [
   id: string,
@@ -41,6 +41,7 @@ type Tuple = [
   keywords: string,
   diets: string,
   allergens: string | null,
+  options: string,
 ];
 
 const toRow = (tuple: Tuple): Row => ({
@@ -59,6 +60,7 @@ const toRow = (tuple: Tuple): Row => ({
   keywords: tuple[12],
   diets: tuple[13],
   allergens: tuple[14],
+  options: tuple[15],
 });
 
 async function readRows({ db }: CatalogWriter, tx: Transaction, changes: ProductChange[]) {
@@ -116,6 +118,7 @@ function merge(sent: ProductChange, stored: Row | undefined, index: number, curr
     keywords: listText(sent.keywords) ?? stored?.keywords ?? '[]',
     diets: listText(sent.diets) ?? stored?.diets ?? '[]',
     allergens: sentOrStored(listText(sent.allergens), stored?.allergens ?? null),
+    options: sent.options ? JSON.stringify(sent.options) : (stored?.options ?? '[]'),
     position: stored?.position ?? 0,
   };
 }

@@ -1,4 +1,4 @@
-import type { Allergen, Category, Diet, Product, Store } from '@home-delivery/core';
+import type { Allergen, Category, Diet, Product, ProductOption, Store } from '@home-delivery/core';
 import { LRUCache } from 'lru-cache';
 import type { Product as ProductRow, Store as StoreRow } from '../../generated/sqlite/client';
 import type { SqlBoolean } from '../../lib/database/bulk';
@@ -64,7 +64,13 @@ export const toStore = ({ settings, clock }: Dependencies, row: StoreRow): Store
 export const isAgeRestricted = (said: boolean | null, category: Category) =>
   said ?? category === 'alcohol';
 
-type DetailsRow = Pick<ProductRow, 'description' | 'imageUrl' | 'keywords' | 'diets' | 'allergens'>;
+export const optionsOf = (row: Pick<ProductRow, 'options'>) =>
+  JSON.parse(row.options) as ProductOption[];
+
+type DetailsRow = Pick<
+  ProductRow,
+  'description' | 'imageUrl' | 'keywords' | 'diets' | 'allergens' | 'options'
+>;
 
 /** The fields of a product's reply that the search index leaves in the database. */
 export const detailsOf = (row: DetailsRow) => ({
@@ -73,6 +79,7 @@ export const detailsOf = (row: DetailsRow) => ({
   keywords: JSON.parse(row.keywords) as string[],
   diets: JSON.parse(row.diets) as Diet[],
   allergens: JSON.parse(row.allergens ?? 'null') as Allergen[] | null,
+  options: optionsOf(row),
 });
 
 export const toProduct = (

@@ -1,18 +1,24 @@
 import {
   type Address,
   type CheckoutBody,
+  type ChoicesProblem,
   distanceKm,
   isDelivery,
+  lineKey,
   type OrderLine,
+  priceChoices,
   type StoreBasket,
 } from '@home-delivery/core';
 import type { Dependencies } from '../../lib/dependencies';
 import { invalid, notFound, unauthorized } from '../../lib/errors';
 import { isDrinkSection } from '../catalog/drink-sections';
-import { isAgeRestricted, type ProductRow, type StoreRow } from '../catalog/replies';
+import { isAgeRestricted, optionsOf, type ProductRow, type StoreRow } from '../catalog/replies';
 import { keptAt } from '../prescriptions/photos';
 
-export interface CartLine extends OrderLine {
+export interface CartLine extends Omit<OrderLine, 'id'> {
+  /** As they were asked for. */
+  choiceIds: string[];
+  choicesProblem: ChoicesProblem | null;
   seenPriceMinor: number;
   inStock: boolean;
   isAlcohol: boolean;
@@ -23,6 +29,7 @@ export interface Basket extends StoreBasket {
   store: StoreRow;
   pickupAt: Date | null;
   lines: CartLine[];
+  note: string;
 }
 
 /** What the customer asks for, joined to what the database says of it now. */
@@ -39,9 +46,14 @@ function refuseRepeats(stores: AskedStore[]) {
   const store = firstRepeat(stores.map(({ storeId }) => storeId));
   if (store >= 0) throw invalid(`stores/${store}/storeId`, 'List each store once');
   for (const [index, { lines }] of stores.entries()) {
-    const line = firstRepeat(lines.map(({ productId }) => productId));
+    const line = firstRepeat(
+      lines.map(({ productId, choices, note }) => lineKey(productId, choices, note)),
+    );
     if (line >= 0)
-      throw invalid(`stores/${index}/lines/${line}/productId`, 'List each product once');
+      throw invalid(
+        `stores/${index}/lines/${line}/productId`,
+        'List a product once with the same choices and note',
+      );
   }
 }
 
@@ -55,16 +67,24 @@ function isAlcohol({ name, section }: ProductRow, { category }: StoreRow) {
 }
 
 function toLine(asked: AskedStore['lines'][number], store: StoreRow, found?: ProductRow): CartLine {
-  // A product that is gone keeps the price that was seen, so it reads as missing, not as repriced.
   const product = found?.storeId === store.id ? found : undefined;
+  const choiceIds = asked.choices ?? [];
+  const unit =
+    product &&
+    priceChoices({ priceMinor: product.priceMinor, options: optionsOf(product) }, choiceIds);
   return {
     productId: asked.productId,
     name: product?.name ?? '',
     qty: asked.qty,
-    priceMinor: product?.priceMinor ?? asked.priceMinor,
+    // What can't be priced keeps the price that was seen, so it doesn't read as repriced.
+    priceMinor: unit && unit.problem !== 'invalid_choices' ? unit.priceMinor : asked.priceMinor,
+    choices: unit?.choices ?? [],
+    note: asked.note ?? '',
     imageUrl: product?.imageUrl ?? null,
     prescriptionRequired: product?.prescriptionRequired ?? false,
     ageRestricted: product ? isAgeRestricted(product.ageRestricted, store.category) : false,
+    choiceIds,
+    choicesProblem: unit?.problem ?? null,
     seenPriceMinor: asked.priceMinor,
     inStock: product?.inStock ?? false,
     isAlcohol: product ? isAlcohol(product, store) : false,
@@ -110,7 +130,7 @@ export async function readCart(
   if (addressId && address?.userId !== userId) throw notFound('address');
 
   const productsById = new Map(products.map((product) => [product.id, product]));
-  const baskets = body.stores.map(({ storeId, fulfilment, pickupAt, lines }): Basket => {
+  const baskets = body.stores.map(({ storeId, fulfilment, pickupAt, lines, note = '' }): Basket => {
     const store = stores.find(({ id }) => id === storeId);
     if (!store) throw notFound('store');
     return {
@@ -120,6 +140,7 @@ export async function readCart(
       distanceKm: address ? distanceKm(store, address) : 0,
       pickupAt: pickupAt && !isDelivery(fulfilment) ? new Date(pickupAt) : null,
       lines: lines.map((line) => toLine(line, store, productsById.get(line.productId))),
+      note,
     };
   });
   return { customer, address, baskets };

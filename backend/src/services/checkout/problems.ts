@@ -20,6 +20,7 @@ const DETAILS: Record<Exclude<Code, 'under_age'>, string> = {
   address_required: 'Choose an address for the delivery.',
   store_closed: 'A store in your cart is closed.',
   out_of_stock: 'An item in your cart is out of stock.',
+  invalid_choices: 'The choices for an item in your cart do not fit its options.',
   out_of_range: 'A store in your cart does not deliver to this address.',
   takeaway_not_offered: 'A store in your cart does not offer takeaway.',
   slot_unavailable: 'That pickup time is not available. Choose another.',

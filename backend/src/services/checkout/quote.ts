@@ -31,7 +31,11 @@ export async function evaluateCart(context: PaymentContext, userId: string, body
   const quote: Quote = {
     orders,
     totalMinor,
-    prices: linesIn(cart).map(({ productId, priceMinor }) => ({ productId, priceMinor })),
+    prices: linesIn(cart).map(({ productId, choiceIds, priceMinor }) => ({
+      productId,
+      ...(choiceIds.length > 0 && { choices: choiceIds }),
+      priceMinor,
+    })),
     problems: inReportingOrder([...ofCart, ...ofBaskets.flat()]),
   };
   return { cart, quote };

@@ -11,11 +11,11 @@ import type { Prisma, Review as ReviewRow } from '../../generated/sqlite/client'
 import { later, MINUTE } from '../../lib/time';
 import { pickupWindowsFor } from '../pickup/windows';
 import { photoUrl } from '../prescriptions/photos';
+import { LINES, toOrderLine } from './lines';
 import {
   addressOf,
   arrivalOf,
   commonPartsOf,
-  linesOf,
   photoIdsOf,
   photosOf,
   STEPS,
@@ -24,6 +24,7 @@ import {
 import type { OrderContext } from './positions';
 
 export const ORDER_PARTS = {
+  lines: LINES,
   events: STEPS,
   position: true,
   review: true,
@@ -72,7 +73,8 @@ export async function customerViewFor(context: OrderContext, orders: OrderWithPa
       groupSize: order.groupSize,
       groupTotalMinor: order.groupTotalMinor,
       userId: order.userId ?? '',
-      lines: linesOf(order),
+      lines: order.lines.map(toOrderLine),
+      note: order.note,
       addressId: order.addressId,
       address: addressOf(order),
       subtotalMinor: order.subtotalMinor,

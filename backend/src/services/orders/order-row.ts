@@ -1,4 +1,4 @@
-import type { AddressCopy, Arrival, OrderLine, Partner, StoreCopy } from '@home-delivery/core';
+import type { AddressCopy, Arrival, Partner, StoreCopy } from '@home-delivery/core';
 import type { Order, OrderEvent, Prisma } from '../../generated/sqlite/client';
 import type { Reader, Transaction } from '../../lib/database/database';
 import { conflict, notFound } from '../../lib/errors';
@@ -10,7 +10,6 @@ export interface LinePhoto {
 }
 
 export const storeOf = (order: Pick<Order, 'store'>) => JSON.parse(order.store) as StoreCopy;
-export const linesOf = (order: Pick<Order, 'lines'>) => JSON.parse(order.lines) as OrderLine[];
 export const photosOf = (order: Pick<Order, 'photos'>) => JSON.parse(order.photos) as LinePhoto[];
 export const addressOf = ({ address }: Pick<Order, 'address'>) =>
   address === null ? null : (JSON.parse(address) as AddressCopy);

@@ -1,13 +1,13 @@
 import { HANDOVER, type Partner, type PartnerOrder, routes, routeUrl } from '@home-delivery/core';
 import type { Prisma } from '../../generated/sqlite/client';
 import { DAY, later } from '../../lib/time';
+import { LINES, toOrderLine } from './lines';
 import {
   addressOf,
   arrivalOf,
   commonPartsOf,
   isPrivateNow,
   type LinePhoto,
-  linesOf,
   photoIdsOf,
   photosOf,
   STEPS,
@@ -18,6 +18,7 @@ import type { OrderContext } from './positions';
 const BIRTH_DATE_DOUBT_MS = 30 * DAY;
 
 export const PARTNER_ORDER_PARTS = {
+  lines: LINES,
   events: STEPS,
   position: true,
   user: { select: { name: true, phone: true, birthDateChangedAt: true } },
@@ -30,7 +31,7 @@ export function toPartnerOrder(
   order: Prisma.OrderGetPayload<{ include: typeof PARTNER_ORDER_PARTS }>,
 ): PartnerOrder {
   const personal = isPrivateNow(order, clock()) ? null : order;
-  const lines = linesOf(order);
+  const { lines } = order;
   const changedAt = personal?.user?.birthDateChangedAt;
   const isBirthDateNew = changedAt
     ? order.createdAt < later(changedAt, BIRTH_DATE_DOUBT_MS)
@@ -62,9 +63,11 @@ export function toPartnerOrder(
   return {
     ...common,
     lines: lines.map((line) => ({
-      ...line,
+      ...toOrderLine(line),
+      note: personal ? line.note : '',
       prescriptionPhotoUrls: urlsOf(photos.filter((photo) => photo.productId === line.productId)),
     })),
+    note: personal?.note ?? '',
     prescriptionPhotoUrls: urlsOf(photos),
     arrival: personal && arrivalOf(personal),
   };

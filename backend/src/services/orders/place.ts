@@ -1,5 +1,6 @@
 import { isDelivery } from '@home-delivery/core';
 import type { CheckoutGroup, Order } from '../../generated/sqlite/client';
+import { insertRows } from '../../lib/database/bulk';
 import type { Transaction } from '../../lib/database/database';
 import { newId } from '../../lib/ids';
 import { later, MINUTE } from '../../lib/time';
@@ -7,6 +8,7 @@ import { appendEvents, type EventWriter } from '../events/append';
 import { newPickupCode } from '../pickup/codes';
 import { keepPhotosUntil } from '../prescriptions/photos';
 import type { OrderWithParts } from './customer-view';
+import { type LineDraft, lineRowsOf } from './lines';
 import { photoIdsOf, photosOf } from './order-row';
 
 /** All that checkout decides about an order, in a form that survives being stored as JSON. */
@@ -16,14 +18,14 @@ export type OrderDraft = Pick<
   | 'addressId'
   | 'fulfilment'
   | 'store'
-  | 'lines'
+  | 'note'
   | 'address'
   | 'photos'
   | 'subtotalMinor'
   | 'deliveryFeeMinor'
   | 'tipMinor'
   | 'totalMinor'
-> & { pickupAt: string | null; prepMinutes: number };
+> & { lines: LineDraft[]; pickupAt: string | null; prepMinutes: number };
 
 export const photoIdsIn = (drafts: OrderDraft[]) => photoIdsOf(drafts.flatMap(photosOf));
 
@@ -35,12 +37,14 @@ export async function placeOrders(
   drafts: OrderDraft[],
 ): Promise<OrderWithParts[]> {
   const now = writer.clock();
-  const orders = drafts.map(({ prepMinutes, ...draft }) => {
+  const orders = drafts.map(({ prepMinutes, lines, ...draft }) => {
+    const id = newId();
     const pickupAt = draft.pickupAt === null ? null : new Date(draft.pickupAt);
     const preparedAt = later(now, prepMinutes * MINUTE);
     return {
       ...draft,
-      id: newId(),
+      id,
+      lines: lineRowsOf(id, lines),
       groupId: group.id,
       groupSize: drafts.length,
       groupTotalMinor: group.totalMinor,
@@ -55,7 +59,14 @@ export async function placeOrders(
   });
 
   const rows = [];
-  for (const data of orders) rows.push(await tx.order.create({ data }));
+  for (const { lines, ...data } of orders)
+    rows.push({ ...(await tx.order.create({ data })), lines });
+  await insertRows(
+    writer.db.dialect,
+    tx,
+    'OrderLine',
+    orders.flatMap(({ lines }) => lines),
+  );
   await keepPhotosUntil(tx, photoIdsIn(drafts), null);
   const placed = { kind: 'status', status: 'placed', notice: 'unread' } as const;
   const events = await appendEvents(writer, tx, orders, placed);

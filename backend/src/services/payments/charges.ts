@@ -1,12 +1,19 @@
-import { HANDOVER, isDelivery, type PaymentFailure } from '@home-delivery/core';
+import {
+  HANDOVER,
+  idsOf,
+  isDelivery,
+  type PaymentFailure,
+  priceChoices,
+} from '@home-delivery/core';
 import type { CheckoutGroup, Prisma } from '../../generated/sqlite/client';
 import type { Transaction } from '../../lib/database/database';
 import type { Dependencies } from '../../lib/dependencies';
 import { later, MINUTE } from '../../lib/time';
+import { optionsOf } from '../catalog/replies';
 import type { EventWriter } from '../events/append';
 import { openingOf } from '../hours/timetable';
 import { assertNotHeld, NOT_HELD } from '../orders/holds';
-import { linesOf } from '../orders/order-row';
+import { choicesOf } from '../orders/lines';
 import { type OrderDraft, placeOrders } from '../orders/place';
 import { retryOnDuplicateCode } from '../pickup/codes';
 import { ASK_AGAIN_MS, backOff, leaseFrom } from './lease';
@@ -72,14 +79,14 @@ export const giveUpCharge = (deps: Dependencies, id: string, failure: PaymentFai
 
 /** What has come to stand in the way of these orders since checkout accepted them. */
 async function findObstacle({ db, clock, settings }: Dependencies, drafts: OrderDraft[]) {
-  const wanted = drafts.flatMap((draft) =>
-    linesOf(draft).map(({ productId }) => ({ productId, storeId: draft.storeId })),
+  const wanted = drafts.flatMap(({ storeId, lines }) =>
+    lines.map((line) => ({ ...line, storeId })),
   );
   const [stores, products] = await Promise.all([
     db.read.store.findMany({ where: { id: { in: drafts.map(({ storeId }) => storeId) } } }),
     db.read.product.findMany({
       where: { id: { in: wanted.map(({ productId }) => productId) }, inStock: true },
-      select: { id: true, storeId: true },
+      select: { id: true, storeId: true, priceMinor: true, options: true },
     }),
   ]);
   const takesOrder = ({ storeId, fulfilment }: OrderDraft) =>
@@ -90,8 +97,11 @@ async function findObstacle({ db, clock, settings }: Dependencies, drafts: Order
         (isDelivery(fulfilment) || store.offersTakeaway),
     );
   if (!drafts.every(takesOrder)) return 'store_unavailable';
-  const sellerOf = new Map(products.map(({ id, storeId }) => [id, storeId]));
-  const isInStock = wanted.every(({ productId, storeId }) => sellerOf.get(productId) === storeId);
+  const offers = new Map(products.map((row) => [row.id, { ...row, options: optionsOf(row) }]));
+  const isInStock = wanted.every((line) => {
+    const offer = offers.get(line.productId);
+    return offer?.storeId === line.storeId && !priceChoices(offer, idsOf(choicesOf(line))).problem;
+  });
   return isInStock ? null : 'out_of_stock';
 }
 

@@ -23,6 +23,7 @@ export async function anonymiseOrders(tx: Transaction, userId: string) {
   await tx.message.deleteMany({ where: { order: where } });
   await tx.agentPosition.deleteMany({ where: { order: where } });
   await tx.photo.deleteMany({ where });
+  await tx.orderLine.updateMany({ where: { order: where, note: { not: '' } }, data: { note: '' } });
   await tx.review.updateMany({ where, data: { userId: null, text: '' } });
 
   // A gateway's id for a method can stand for one person's card.
@@ -38,6 +39,7 @@ export async function anonymiseOrders(tx: Transaction, userId: string) {
       addressId: null,
       address: null,
       photos: '[]',
+      note: '',
       arrivalNote: null,
       cancelReason: null,
     },
@@ -72,7 +74,7 @@ async function exportPhotos(read: Reader, userId: string) {
 export async function exportOrders(context: OrderContext, userId: string) {
   const { read } = context.db;
   const where = { userId };
-  const orderBy = { createdAt: 'asc' } as const;
+  const orderBy = [{ createdAt: 'asc' as const }, { id: 'asc' as const }];
   const [checkouts, orders, messages, reviews, prescriptions, notifications] = await Promise.all([
     read.checkoutGroup.findMany({
       where,

@@ -24,7 +24,8 @@ const COLUMNS = `"version", "position", "id", "storeId", "name", "section", "des
     + CASE "ageRestricted"
         WHEN true THEN ${FLAG.saidRestricted} WHEN false THEN ${FLAG.saidUnrestricted} ELSE 0 END
     + CASE WHEN coalesce("description", "imageUrl", "allergens") IS NULL
-        AND "keywords" = '[]' AND "diets" = '[]' THEN 0 ELSE ${FLAG.hasDetails} END,
+        AND "keywords" = '[]' AND "diets" = '[]' AND "options" = '[]'
+        THEN 0 ELSE ${FLAG.hasDetails} END,
   nullif("keywords", '[]'), nullif("diets", '[]'), "allergens"`;
 
 /** Few enough that reading them never keeps a request waiting. */

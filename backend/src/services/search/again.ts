@@ -1,5 +1,6 @@
-import { type OrderLine, type PageQuery, type Point, precedes } from '@home-delivery/core';
+import { type PageQuery, type Point, precedes } from '@home-delivery/core';
 import { readCursor, toPage } from '../../lib/cursor';
+import { LINES, toOrderLine } from '../orders/lines';
 import { FLAG } from '../search-index/flags';
 import { habitOf, purchasesOf, type SearchContext } from './history';
 import { firstRanked, positionOf, rankSchema } from './ranked-page';
@@ -25,13 +26,13 @@ export async function listOrderAgain(
   const { items, nextCursor } = toPage(ranked, query.limit, positionOf, (each) => each);
   const orders = await context.db.read.order.findMany({
     where: { id: { in: items.map(({ history }) => history.lastOrderId) } },
-    select: { id: true, createdAt: true, subtotalMinor: true, lines: true },
+    select: { id: true, createdAt: true, subtotalMinor: true, lines: LINES },
   });
   return {
     items: items.flatMap(({ candidate, history }) => {
       const order = orders.find(({ id }) => id === history.lastOrderId);
       if (!order) return [];
-      const lines = JSON.parse(order.lines) as OrderLine[];
+      const lines = order.lines.map(toOrderLine);
       const lastOrder = { ...order, createdAt: order.createdAt.toISOString(), lines };
       return { ...reply.store(candidate), lastOrder };
     }),

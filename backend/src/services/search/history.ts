@@ -1,6 +1,6 @@
-import { byRank, type OrderLine, type Rank, type StoreHistory } from '@home-delivery/core';
+import { byRank, type Rank, type StoreHistory } from '@home-delivery/core';
 import { LRUCache } from 'lru-cache';
-import type { Reader } from '../../lib/database/database';
+import type { Reader, Selector } from '../../lib/database/database';
 import type { Dependencies } from '../../lib/dependencies';
 import { DAY, MINUTE } from '../../lib/time';
 import type { LiveIndex } from '../search-index/live-index';
@@ -39,14 +39,10 @@ const HALF_LIFE = 30 * DAY;
 export const habitOf = ({ weight, lastOrderedAt }: KnownStore) =>
   Math.log2(weight) + lastOrderedAt / HALF_LIFE;
 
-const standingOrders = (userId: string) => ({
-  where: { userId, status: { not: 'cancelled' as const } },
-  orderBy: [{ createdAt: 'desc' as const }, { id: 'desc' as const }],
-});
-
 async function readStores(read: Reader, userId: string) {
   const orders = await read.order.findMany({
-    ...standingOrders(userId),
+    where: { userId, status: { not: 'cancelled' } },
+    orderBy: [{ createdAt: 'desc' }, { id: 'desc' }],
     select: { id: true, storeId: true, status: true, createdAt: true },
   });
   const reviews = await read.review.findMany({
@@ -74,27 +70,21 @@ async function readStores(read: Reader, userId: string) {
   return stores;
 }
 
-async function readPurchases(read: Reader, userId: string) {
-  const orders = await read.order.findMany({
-    ...standingOrders(userId),
-    select: { storeId: true, lines: true, createdAt: true },
-  });
-  const purchases = new Map<string, Purchase>();
-  for (const { storeId, lines, createdAt } of orders) {
-    for (const { productId: id } of JSON.parse(lines) as OrderLine[]) {
-      const purchase = purchases.get(id) ?? {
-        id,
-        storeId,
-        times: 0,
-        first: 0,
-        second: -createdAt.getTime(),
-      };
-      purchase.times += 1;
-      purchase.first = -purchase.times;
-      purchases.set(id, purchase);
-    }
-  }
-  return [...purchases.values()].sort(byRank);
+async function readPurchases(db: Selector, userId: string) {
+  const rows = await db.select<{ id: string; storeId: string; times: number; at: Date | string }>(
+    `SELECT "productId" AS "id", "storeId", CAST(count(DISTINCT "orderId") AS INTEGER) AS "times",
+       max("createdAt") AS "at"
+     FROM "Order" JOIN "OrderLine" ON "orderId" = "Order"."id"
+     WHERE "userId" = ? AND "status" <> 'cancelled' GROUP BY "productId", "storeId"`,
+    userId,
+  );
+  return rows
+    .map(({ at, ...row }): Purchase => ({
+      ...row,
+      first: -row.times,
+      second: -new Date(at).getTime(),
+    }))
+    .sort(byRank);
 }
 
 /** A failed read is not kept. */
@@ -133,6 +123,6 @@ export const knownStoresOf = async (context: SearchContext, userId: string) =>
 /** In the order of their ranks. */
 export async function purchasesOf(context: SearchContext, userId: string) {
   const history = await currentHistory(context, userId);
-  history.purchases ??= forgetOnFailure(context, userId, readPurchases(context.db.read, userId));
+  history.purchases ??= forgetOnFailure(context, userId, readPurchases(context.db, userId));
   return history.purchases;
 }

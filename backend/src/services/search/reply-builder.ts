@@ -22,6 +22,7 @@ type Details = [
   keywords: string,
   diets: string,
   allergens: string | null,
+  options: string,
 ];
 
 /** Makes the stores and products of one reply from the index. */
@@ -80,6 +81,7 @@ export class ReplyBuilder {
       keywords: [],
       diets: [],
       allergens: null,
+      options: [],
       reason: foundBy?.reason(table, slot),
     };
     if (table.has(slot, FLAG.hasDetails)) this.undetailed.push(product);
@@ -91,14 +93,14 @@ export class ReplyBuilder {
     if (this.undetailed.length === 0) return reply;
     const rows = await selectTuples<Details>(this.context.db, {
       table: 'Product',
-      columns: '"id", "description", "imageUrl", "keywords", "diets", "allergens"',
+      columns: '"id", "description", "imageUrl", "keywords", "diets", "allergens", "options"',
       key: 'id',
       values: this.undetailed.map(({ id }) => id),
     });
     const byId = new Map(
-      rows.map(([id, description, imageUrl, keywords, diets, allergens]) => [
+      rows.map(([id, description, imageUrl, keywords, diets, allergens, options]) => [
         id,
-        detailsOf({ description, imageUrl, keywords, diets, allergens }),
+        detailsOf({ description, imageUrl, keywords, diets, allergens, options }),
       ]),
     );
     for (const product of this.undetailed) Object.assign(product, byId.get(product.id));

@@ -12,6 +12,7 @@ import {
   requiredText,
   text,
 } from './fields';
+import { optionSchema, optionsInputSchema } from './options';
 import { route } from './route';
 
 export const CATEGORIES = ['food', 'medicine', 'grocery', 'alcohol'] as const;
@@ -95,6 +96,7 @@ export const productSchema = z.object({
   diets: z.array(dietSchema),
   /** Null when the store has not declared them, which never means that there are none. */
   allergens: z.array(allergenSchema).nullable(),
+  options: z.array(optionSchema),
 });
 export type Product = z.output<typeof productSchema>;
 
@@ -143,6 +145,7 @@ export const productInputSchema = z.object({
   keywords: z.array(requiredText(60)).max(30).optional(),
   diets: z.array(dietSchema).max(30).optional(),
   allergens: z.array(allergenSchema).max(30).nullish(),
+  options: optionsInputSchema.optional(),
   imageUrl: imageUrl.nullish(),
 });
 export type ProductInput = z.output<typeof productInputSchema>;

@@ -8,7 +8,9 @@ import {
   priceMinor,
   requiredText,
   sentInstant,
+  text,
 } from './fields';
+import { MAX_CHOICES } from './options';
 import { fulfilmentSchema, orderSchema } from './orders';
 import { destinationSchema } from './places';
 import { route } from './route';
@@ -16,6 +18,7 @@ import { route } from './route';
 export const MAX_QTY = 20;
 export const MAX_CART_STORES = 20;
 export const MAX_STORE_LINES = 100;
+export const MAX_ORDER_NOTE_LENGTH = 200;
 export const MAX_PHOTOS_PER_LINE = 10;
 export const MAX_PHOTO_BYTES = 10 * 1024 * 1024;
 
@@ -23,12 +26,17 @@ export const MAX_PHOTO_BYTES = 10 * 1024 * 1024;
 export const HANDOVER = 'handover';
 export const MAX_OPEN_HANDOVERS = 3;
 
+// A key is tied to a hash of the parsed body, so a new field of it must have no default.
+const note = text(MAX_ORDER_NOTE_LENGTH).optional();
+
 const checkoutLineSchema = z.object({
   productId: id,
   qty: z.int().min(1).max(MAX_QTY),
-  /** The price that the customer saw. */
+  /** The price that the customer saw, of one unit with its choices. */
   priceMinor,
   prescriptionIds: z.array(id).max(MAX_PHOTOS_PER_LINE).default([]),
+  choices: z.array(id).max(MAX_CHOICES).optional(),
+  note,
 });
 
 export const checkoutBodySchema = z.object({
@@ -52,6 +60,7 @@ export const checkoutBodySchema = z.object({
         fulfilment: fulfilmentSchema,
         pickupAt: sentInstant.nullish(),
         lines: z.array(checkoutLineSchema).min(1).max(MAX_STORE_LINES),
+        note,
       }),
     )
     .min(1)
@@ -66,6 +75,7 @@ export const CHECKOUT_PROBLEM_CODES = [
   'address_required',
   'store_closed',
   'out_of_stock',
+  'invalid_choices',
   'out_of_range',
   'takeaway_not_offered',
   'slot_unavailable',
@@ -80,12 +90,17 @@ export const checkoutProblemSchema = z.object({
   code: z.enum(CHECKOUT_PROBLEM_CODES),
   storeId: z.string().optional(),
   productId: z.string().optional(),
+  /** The line's choices, when the problem lies with them and not with the product. */
+  choices: z.array(z.string()).optional(),
   /** With `under_age`: the product has its age limit for another reason, as tobacco does. */
   notAlcohol: z.boolean().optional(),
 });
 export type CheckoutProblem = z.output<typeof checkoutProblemSchema>;
 
-const pricesSchema = z.array(z.object({ productId: z.string(), priceMinor: z.int() }));
+/** For each line: one unit with its choices, which are named if it has any. */
+const pricesSchema = z.array(
+  z.object({ productId: z.string(), choices: z.array(z.string()).optional(), priceMinor: z.int() }),
+);
 
 export const quoteSchema = z.object({
   orders: z.array(

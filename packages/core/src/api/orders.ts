@@ -3,6 +3,7 @@ import { FULFILMENTS } from '../rules/fulfilment';
 import { ORDER_STATUSES } from '../rules/order-status';
 import { storeSchema } from './catalog';
 import { idParams, instant, pageOf, pageQuery, text } from './fields';
+import { chosenSchema } from './options';
 import { addressCopySchema } from './places';
 import { reviewSchema } from './reviews';
 import { route } from './route';
@@ -13,15 +14,26 @@ export const fulfilmentSchema = z.enum(FULFILMENTS);
 export const orderStatusSchema = z.enum(ORDER_STATUSES);
 
 export const orderLineSchema = z.object({
+  id: z.string(),
   productId: z.string(),
   name: z.string(),
   qty: z.int(),
+  /** One unit with its choices. */
   priceMinor: z.int(),
+  choices: z.array(chosenSchema),
+  note: z.string(),
   imageUrl: z.string().nullable(),
   prescriptionRequired: z.boolean(),
   ageRestricted: z.boolean(),
 });
 export type OrderLine = z.output<typeof orderLineSchema>;
+
+/** With fallbacks for an order that a phone saved before lines had these. */
+const savedLineSchema = orderLineSchema.extend({
+  id: z.string().default(''),
+  choices: z.array(chosenSchema).default([]),
+  note: z.string().default(''),
+});
 
 export const agentPositionSchema = z.object({
   orderId: z.string(),
@@ -59,7 +71,9 @@ export const orderSchema = z.object({
   userId: z.string(),
   storeId: z.string(),
   store: storeCopySchema,
-  lines: z.array(orderLineSchema),
+  lines: z.array(savedLineSchema),
+  /** The customer's note to the store. */
+  note: z.string().default(''),
   fulfilment: fulfilmentSchema,
   addressId: z.string().nullable(),
   address: addressCopySchema.nullable(),

@@ -54,6 +54,7 @@ export const partnerOrderSchema = orderSchema
     birthDateChanged: z.boolean(),
     customerName: z.string().nullable(),
     // For the store system only.
+    note: z.string().optional(),
     prescriptionPhotoUrls: z.array(z.string()).optional(),
     arrival: arrivalSchema.nullish(),
     // For the delivery system only.

@@ -18,6 +18,7 @@ import {
   requiredText,
   text,
 } from './fields';
+import { orderLineSchema } from './orders';
 import { route } from './route';
 
 export const MAX_LIST_ITEMS = 30;
@@ -79,7 +80,14 @@ export const orderAgainStoreSchema = listedStoreSchema.extend({
     createdAt: instant,
     subtotalMinor: z.int(),
     lines: z.array(
-      z.object({ productId: z.string(), name: z.string(), qty: z.int(), priceMinor: z.int() }),
+      orderLineSchema.pick({
+        productId: true,
+        name: true,
+        qty: true,
+        priceMinor: true,
+        choices: true,
+        note: true,
+      }),
     ),
   }),
 });

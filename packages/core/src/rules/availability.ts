@@ -1,3 +1,4 @@
+import type { ChoicesProblem } from './choices';
 import { deliversAt, type Fulfilment, isDelivery } from './fulfilment';
 
 interface StoreOffer {
@@ -5,17 +6,25 @@ interface StoreOffer {
   deliveryRadiusKm: number;
 }
 
+interface Line {
+  productId: string;
+  inStock: boolean;
+  choiceIds?: string[];
+  choicesProblem?: ChoicesProblem | null;
+}
+
 interface Basket {
   storeId: string;
   fulfilment: Fulfilment;
   distanceKm: number;
-  lines: readonly { productId: string; inStock: boolean }[];
+  lines: readonly Line[];
 }
 
 interface AvailabilityProblem {
-  code: 'store_closed' | 'out_of_stock' | 'out_of_range' | 'takeaway_not_offered';
+  code: 'store_closed' | ChoicesProblem | 'out_of_range' | 'takeaway_not_offered';
   storeId: string;
   productId?: string;
+  choices?: string[];
 }
 
 /** Why a store can't hand an order over in this way. Null when it can. */
@@ -30,8 +39,10 @@ export function availabilityProblems(
   { storeId, fulfilment, distanceKm, lines }: Basket,
 ) {
   const problems: AvailabilityProblem[] = store.isOpen ? [] : [{ code: 'store_closed', storeId }];
-  for (const { productId, inStock } of lines) {
+  for (const { productId, inStock, choiceIds, choicesProblem } of lines) {
     if (!inStock) problems.push({ code: 'out_of_stock', storeId, productId });
+    else if (choicesProblem)
+      problems.push({ code: choicesProblem, storeId, productId, choices: choiceIds });
   }
   const code = fulfilmentProblem(store, fulfilment, distanceKm);
   if (code) problems.push({ code, storeId });
