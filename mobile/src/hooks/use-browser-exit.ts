@@ -1,3 +1,3 @@
-/** Only a browser can leave a page behind the router's back. */
+/** Only a browser can leave a page without going through the router. */
 export const useBrowserExit = (_isGuarded: boolean, _ask: (leave: () => void) => void): void =>
   undefined;

@@ -4,7 +4,7 @@ import { holdHistory } from '@/lib/browser/history-moves';
 
 const askBeforeClosing = (event: Event) => event.preventDefault();
 
-/** Holds back what the router can't: closing the tab, and the browser's Back and Forward. */
+/** Blocks the exits that the router can't: closing the tab, and the browser's Back and Forward. */
 export function useBrowserExit(isGuarded: boolean, ask: (leave: () => void) => void) {
   const pathname = usePathname();
   const isActive = useIsFocused() && isGuarded;

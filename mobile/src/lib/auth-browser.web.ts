@@ -2,7 +2,7 @@ import { SIGN_IN_RETURN_PATH } from '@home-delivery/core';
 import { maybeCompleteAuthSession, openAuthSessionAsync } from 'expo-web-browser';
 import type { authBrowser as phoneBrowser } from './auth-browser';
 
-// Most browsers also claim to be the ones after them, and most systems too.
+// The order matters: a user agent also names browsers and systems that come later in these lists.
 const BROWSERS = {
   Edge: /Edg/,
   Firefox: /Firefox|FxiOS/,
@@ -29,7 +29,7 @@ export const authBrowser: typeof phoneBrowser = {
       const result = await openAuthSessionAsync(url, authBrowser.returnUrl());
       return result.type === 'success' ? result.url : null;
     } catch {
-      // Popups are blocked, so this page makes the trip, and the page it returns to finishes.
+      // Popups are blocked, so this tab goes to the provider, and the return page signs in.
       window.location.assign(url);
       return null;
     }

@@ -8,7 +8,7 @@ export interface DeviceStorage {
   /** Rejects when the device has no room. */
   write(key: string, value: string): Promise<void>;
   remove(key: string): Promise<void>;
-  /** Hears when another browser tab changes the key. */
+  /** Calls back when another browser tab changes the key. */
   watch(key: string, onChange: () => void): void;
 }
 

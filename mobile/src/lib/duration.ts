@@ -4,7 +4,7 @@ import { MINUTE } from '@home-delivery/core';
 export const minutesUntil = (moment: number, now: number) =>
   Math.max(0, Math.ceil((moment - now) / MINUTE));
 
-/** From here on, minutes are noise. */
+/** From this length on, minutes are left out. */
 const ROUGH_FROM_MINUTES = 6 * 60;
 
 /** "5 min", "2 h", "1 h 20 min", "34 h" */

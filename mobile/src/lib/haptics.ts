@@ -2,7 +2,7 @@ import * as Haptics from 'expo-haptics';
 import { Platform } from 'react-native';
 import { ignore } from './ignore';
 
-// Feedback is a nicety: a browser or a phone without a motor goes without.
+// Failures are ignored, since a browser and some phones can't vibrate.
 const feel = (play: () => Promise<void>) => () => {
   if (Platform.OS !== 'web') play().catch(ignore);
 };

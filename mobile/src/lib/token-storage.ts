@@ -15,9 +15,9 @@ export const tokenStorage = {
   },
   write: (token: string) => SecureStore.setItemAsync(TOKEN_KEY, token),
   clear: () => SecureStore.deleteItemAsync(TOKEN_KEY),
-  /** The tokens that their servers have yet to be told to end, as JSON. */
+  /** The tokens whose sign-out has not reached their server yet, as JSON. */
   readSignedOut: () => SecureStore.getItemAsync(SIGNED_OUT_KEY),
   writeSignedOut: (json: string) => SecureStore.setItemAsync(SIGNED_OUT_KEY, json),
-  /** Hears when another browser tab signs in or out. */
+  /** Calls back when another browser tab signs in or out. */
   watch: (_onChange: (token: string | null) => void): void => undefined,
 };

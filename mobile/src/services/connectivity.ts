@@ -33,7 +33,7 @@ export async function checkServer() {
   }).catch(() => null);
   // A captive portal answers anything with a page of its own.
   const online = reply?.headers.get('content-type')?.includes('json') ?? false;
-  // An answer that waited, say in a suspended app, tells an old time.
+  // A delayed answer, say in a suspended app, carries an old time.
   if (reply && online && Date.now() - askedAt < REQUEST_TIMEOUT_MS)
     setClockBy(reply.headers.get('date'));
   if (check === newestCheck && online !== isOnline()) useConnectivity.setState({ online });

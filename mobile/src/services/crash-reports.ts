@@ -8,7 +8,7 @@ export function startCrashReports(dsn: string | null | undefined) {
   reporter ??= import('./sentry').then(({ startSentry }) => startSentry(dsn)).catch(ignore);
 }
 
-/** For an error that the error screen caught. Sentry hears of uncaught ones by itself. */
+/** For an error that the error screen caught. Sentry catches the others by itself. */
 export function reportCrash(error: unknown) {
   void reporter?.then((report) => report?.(error));
 }

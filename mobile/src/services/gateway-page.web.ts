@@ -9,7 +9,7 @@ export const RETURN_TO: CheckoutBody['returnTo'] = 'web';
 export function visitGatewayPage(url: string): Promise<void> {
   window.location.assign(url);
   return new Promise((resolve) => {
-    // Heard only where the browser kept this page alive for its Back button.
+    // Fires only where the browser kept this page alive for its Back button.
     window.addEventListener('pageshow', () => resolve(), { once: true });
   });
 }

@@ -88,7 +88,7 @@ function save() {
     useOfflineCache.setState({ version: APP_VERSION, queries: thoseThatFit(latest) });
 }
 
-// Leaving the foreground may be the last thing that the app hears.
+// The app may be killed without notice once it leaves the foreground.
 AppState.addEventListener('change', save);
 
 const answersOf = (queries: Queries) =>

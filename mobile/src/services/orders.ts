@@ -18,7 +18,7 @@ import { useSavedActiveOrders } from '@/stores/active-orders';
 import { api, isMissing } from './api';
 import { PAGED, queryClient, SAVED_OFFLINE } from './query-client';
 
-// An order has one home in the cache: the active list while it is open, its own query after that.
+// An order is cached in one place: the active list while it is open, its own query after that.
 const orderKeys = {
   all: ['orders'],
   active: ['orders', 'active'],
@@ -138,7 +138,7 @@ export function rememberOrders(orders: Order[]) {
   void refreshOrders();
 }
 
-/** Returns the order if this was news about one that the app knows. */
+/** Returns the order if the app knows it and the status is new. */
 export function applyStatus(change: StatusChange) {
   const known = find(activeOrders(), change.id);
   const changed = known && withStatus(known, change);

@@ -1,6 +1,6 @@
 /**
  * Every payment's outcome waits here until a screen has shown it, and is then acknowledged. The
- * server lists it until then, so it is told even after a sign-out or on another device.
+ * server lists it until then, so it is shown even after a sign-out or on another device.
  */
 import type { CheckoutGroup } from '@home-delivery/core';
 import { useMutation, useQuery } from '@tanstack/react-query';
@@ -19,12 +19,12 @@ const MAX_TOLD = 40;
 export const useOutcomes = persistedStore({
   name: 'payment-outcomes',
   keptFor: 'customer',
-  // `told` keeps an outcome from being told twice when its acknowledgement is lost.
+  // `told` keeps an outcome from being shown twice when its acknowledgement is lost.
   schema: z.object({ untold: z.array(outcomeSchema), told: z.array(z.string()) }),
   initial: { untold: [], told: [] },
 });
 
-/** A failed payment can have two things to tell: that it failed, and that its money is back. */
+/** A failed payment can have two messages: that it failed, and that its money is back. */
 const stageOf = ({ id, reversal }: Outcome) => (reversal === 'done' ? `${id}:reversed` : id);
 
 function acknowledge({ id, ending, reversal }: Outcome) {

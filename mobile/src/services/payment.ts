@@ -18,7 +18,7 @@ import { visitGatewayPage } from './gateway-page';
 import { rememberOrders } from './orders';
 import { queueOutcome } from './payment-outcomes';
 
-/** After this, a payment that never arrived is dropped: nobody wants last night's dinner sent. */
+/** After this, a payment that never arrived is dropped, since the order is no longer wanted. */
 const RESEND_WITHIN_MS = 5 * MINUTE;
 
 interface Progress {

@@ -40,7 +40,7 @@ queryClient.getMutationCache().subscribe((event) => {
   if (event.type === 'observerRemoved') mountedWrites.delete(event.observer);
 });
 
-/** "We can't reach the server" is no longer true, on whichever screen it stands. */
+/** "We can't reach the server" is no longer true, so it is cleared from every screen. */
 function clearUnreachableErrors() {
   for (const write of mountedWrites) {
     const { error } = write.getCurrentResult();

@@ -57,7 +57,7 @@ async function sendUnsent() {
   isSending = false;
   if (!isDone) return;
 
-  // The queue is another one if the customer signed out meanwhile.
+  // The queue has been replaced if the customer signed out meanwhile.
   const [first, ...rest] = useUnsent.getState().changes;
   if (first === change) {
     queryClient.setQueryData(recentQuery.queryKey, (searches) =>

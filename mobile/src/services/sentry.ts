@@ -7,7 +7,7 @@ const SAFE_BREADCRUMBS = ['navigation', 'fetch', 'xhr', 'http'];
 const isSafe = (breadcrumb: Sentry.Breadcrumb) =>
   SAFE_BREADCRUMBS.includes(breadcrumb.category ?? '');
 
-/** For the iOS SDK, whose own record of requests would pass our hooks by. */
+/** For the iOS SDK, whose own record of requests would bypass our hooks. */
 const NATIVE_OPTIONS = { enableNetworkBreadcrumbs: false };
 
 export function startSentry(dsn: string) {

@@ -34,7 +34,7 @@ export async function testServerAddress(typed: string) {
   return origin;
 }
 
-/** A session, a cart and a cache belong to one server, so none of them moves along. */
+/** A session, a cart and a cache belong to one server, so all of them are cleared. */
 export function moveToServer(origin: string) {
   if (origin === serverOrigin()) return;
   signOut();

@@ -58,7 +58,7 @@ export function openSocket(token: string) {
   });
   socket.on('disconnect', () => useSocketLink.setState({ socket: null }));
   const stopComingBack = comeBackAfterRefusals(socket);
-  // A dead link can look alive for 45 s, and a new one shouldn't wait out a back-off.
+  // A lost connection can go unnoticed for 45 s, and a new one shouldn't wait for the back-off.
   const stopFollowing = useConnectivity.subscribe(({ online }) => {
     if (online) socket.connect();
     else socket.disconnect();

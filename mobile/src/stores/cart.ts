@@ -19,7 +19,7 @@ export const newPaymentKey = () => getRandomBytes(16).join('-');
 export function editCart(edit: (cart: Cart) => Cart) {
   const cart = useCart.getState();
   if (cart.payment) return false;
-  // What is unchanged keeps its identity, so a refresh that brings no news renders and saves nothing.
+  // What is unchanged keeps its identity, so a refresh with no change renders and saves nothing.
   const edited = replaceEqualDeep(cart, edit(cart));
   if (edited !== cart)
     useCart.setState({ ...edited, paymentKey: cart.paymentKey ?? newPaymentKey() });

@@ -4,7 +4,7 @@ import { persistedStore } from './persisted';
 
 const ratingSchema = z.object({ stars: z.int(), text: z.string() });
 const reviewDraftSchema = ratingSchema.extend({
-  /** The review that stood when this was begun, so that a later one isn't replaced unseen. */
+  /** The saved review when this draft was begun, so that a later one isn't replaced unseen. */
   replaces: ratingSchema.nullable(),
 });
 type ReviewDraft = z.output<typeof reviewDraftSchema>;

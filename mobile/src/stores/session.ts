@@ -62,7 +62,7 @@ export async function restoreSession() {
 }
 
 export async function startSession(token: string) {
-  // If the vault refuses, the session still lasts until the app closes.
+  // If the token can't be saved, the session still lasts until the app closes.
   await tokenStorage.write(token).catch(ignore);
   useSession.setState({ token, lastEnding: null });
 }
@@ -81,7 +81,7 @@ export function endRefusedSession(code: string) {
   else endSession(useDeletion.getState().isAsked ? 'deleted' : 'revoked');
 }
 
-/** Called before any screen shows this customer, so that nobody meets another's cart. */
+/** Called before any screen shows this customer, so that nobody sees another's cart. */
 export function claimDeviceFor(userId: string) {
   const owner = useOwner.getState().userId;
   if (owner === userId) return;

@@ -12,7 +12,7 @@ interface ToastOptions {
 export interface Toast extends ToastOptions {
   id: number;
   message: string;
-  /** Its action is the only way back, so no other toast replaces it. */
+  /** Its action is the only way to undo, so no other toast replaces it. */
   isUndo?: boolean;
 }
 
@@ -32,7 +32,7 @@ function show(toast: Omit<Toast, 'id'>) {
 
 export const showToast = (message: string, options?: ToastOptions) => show({ message, ...options });
 
-/** Says what was removed, and offers the way back. Several can stand at once. */
+/** Says what was removed, with an Undo button. Several can show at once. */
 export const showUndo = (message: string, undo: () => void) =>
   show({ message, isUndo: true, action: { label: 'Undo', onPress: undo } });
 

@@ -1,6 +1,6 @@
 import type { ColorRole } from './palette';
 
-/** A meaning, as the colours of its text, its icon and the wash behind them. */
+/** A tone such as success or warning: the colours of its text, its icon and their background. */
 export const TONES = {
   neutral: { ink: 'muted', icon: 'muted', wash: 'quiet' },
   brand: { ink: 'brandInk', icon: 'brand', wash: 'brandWash' },

@@ -3,7 +3,7 @@ import { useEffect, useState } from 'react';
 
 /**
  * Where the gateway's page returns to. The link proves nothing: Checkout asks the server. Android
- * hands it to an app that is still open on Checkout, where this only needs to step aside.
+ * hands it to an app that is still open on Checkout, where this page only needs to close.
  */
 export default function PaymentDone() {
   const [isOnTop] = useState(() => router.canDismiss());

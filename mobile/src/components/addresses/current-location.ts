@@ -28,7 +28,7 @@ export function useTrackCurrentLocation() {
   const own = useOwnPosition();
   const spot = usePlaceChoice((choice) => choice.spot);
   const hasLeft = own !== null && spot?.source === 'position' && isAwayFrom(own, spot);
-  // Only a new position moves it, or two tabs with different positions would take turns for ever.
+  // Only a new position moves it, or two tabs would overwrite each other's for ever.
   const follow = useEffectEvent((position: Point) => hasLeft && void browseFrom(position));
   useEffect(() => {
     if (own) follow(own);

@@ -15,7 +15,7 @@ interface FarFromAddressProps {
   onChooseAnother?: () => void;
 }
 
-/** Speaks up when the phone is far from the chosen address, until the customer has answered. */
+/** Warns when the phone is far from the chosen address, until the customer has answered. */
 export function FarFromAddressNotice({ onSwitch, onChooseAnother }: FarFromAddressProps) {
   const format = useFormat();
   const own = useOwnPosition();

@@ -15,7 +15,7 @@ import { SavedAddressRows } from './saved-address-rows';
 interface PlaceSheetProps {
   visible: boolean;
   onClose: () => void;
-  /** For a delivery, which needs a door. */
+  /** For a delivery, which needs a saved address. */
   savedOnly?: boolean;
 }
 

@@ -2,7 +2,7 @@ import type { GpsPosition } from '@home-delivery/core';
 import { useMutation } from '@tanstack/react-query';
 import { locate } from '@/services/location/locate';
 
-/** "Use my location". A position that comes after `cancel`, or after the screen has gone, is dropped. */
+/** "Use my location". An answer after `cancel`, or after the screen has gone, is dropped. */
 export function useLocate(onLocated: (position: GpsPosition) => void) {
   const { mutate, data, isPending, reset } = useMutation({ mutationFn: locate });
   return {

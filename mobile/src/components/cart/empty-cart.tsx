@@ -7,7 +7,7 @@ import { useActiveOrders } from '@/services/orders';
 import { useCart } from '@/stores/cart';
 
 export function EmptyCart({ title }: { title: string }) {
-  // A payment that is confirmed late empties the cart under the customer's eyes.
+  // A payment that is confirmed late empties the cart while it is on screen.
   const wasPlaced = useCart((cart) => cart.outcome === 'placed');
   const isOnItsWay = Boolean(useActiveOrders().data?.length) && wasPlaced;
 

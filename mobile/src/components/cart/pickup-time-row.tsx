@@ -10,7 +10,7 @@ import type { CartGroup } from '@/lib/cart/model';
 
 interface PickupTimeRowProps {
   group: CartGroup;
-  /** The server has said that the chosen time can't be had. */
+  /** The server has said that the chosen time is unavailable. */
   refused?: boolean;
   onPress: () => void;
 }

@@ -2,7 +2,7 @@ import type { CartGroup, CartLine } from '@/lib/cart/model';
 
 const LINES_IN_SLICE = 10;
 
-/** A stretch of one store's card. Most cards are a single one. */
+/** Some consecutive lines of one store's card. Most cards are a single slice. */
 export interface CardSlice {
   key: string;
   group: CartGroup;

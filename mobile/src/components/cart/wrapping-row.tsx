@@ -11,7 +11,7 @@ interface WrappingRowProps extends PropsWithChildren {
   onPress: () => void;
 }
 
-/** A row that ends in words. With large text they drop to a line of their own, sparing the title. */
+/** A row that ends in text. When enlarged, that text wraps so that the title stays whole. */
 export function WrappingRow({ leading, title, subtitle, children, ...control }: WrappingRowProps) {
   return (
     <Pressable className="flex-row flex-wrap items-center justify-end gap-x-3 py-3" {...control}>

@@ -8,7 +8,7 @@ const LOADING = (
   </Skeleton>
 );
 
-/** A query, not `lazy()`, so that a failed download offers Retry and leaves Checkout standing. */
+/** A query, not `lazy()`, so that a failed download offers Retry and doesn't crash Checkout. */
 export function CameraOnDemand({ onTaken }: { onTaken: (uri: string) => void }) {
   const camera = useQuery({
     queryKey: ['code', 'viewfinder'],

@@ -17,7 +17,7 @@ export function CheckoutScreen() {
 }
 
 /**
- * Takes Cart and Checkout off the stack, so that Back leads to the tab where the errand began.
+ * Takes Cart and Checkout off the stack, so that Back leads to the tab where the shopping began.
  * Orders opens once they are gone: in one step, a browser would drop that tab from its history.
  */
 function goToOrders() {

@@ -10,7 +10,7 @@ import { ChoiceCard } from './choice-card';
 
 export function DeliveryCard({ onRemedy }: { onRemedy: (remedy: Remedy) => void }) {
   const address = usePlace().place?.address;
-  // Choosing an address is no news to the customer, so each choice starts the notice afresh.
+  // The customer's own choice needs no notice, so each choice resets it.
   const chosenId = usePlaceChoice((choice) => choice.addressId);
   return (
     <>
@@ -26,7 +26,7 @@ export function DeliveryCard({ onRemedy }: { onRemedy: (remedy: Remedy) => void 
   );
 }
 
-/** Speaks up when the address changes under an open Checkout, as another device can make it. */
+/** Warns when the address changes while Checkout is open, as it can from another device. */
 function AddressChangedNotice({ address }: { address: Address }) {
   const [seen, setSeen] = useState(address);
   if (isSameDestination(seen, address)) return null;

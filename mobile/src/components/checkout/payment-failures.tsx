@@ -23,7 +23,7 @@ function show(outcome: Outcome) {
   markOutcomeShown(outcome);
 }
 
-/** Tells the outcomes that placed no order, beside Pay, while Checkout is in front. */
+/** Shows the outcomes that placed no order, beside Pay, while Checkout is in front. */
 export function PaymentFailures({ onChooseMethod }: { onChooseMethod?: () => void }) {
   const { money } = useFormat();
   const { shown } = useFailures();

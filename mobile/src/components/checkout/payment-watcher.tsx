@@ -31,7 +31,7 @@ export function PaymentWatcher() {
 
   const { untold, told } = useOutcomes();
   const hasCart = useCart((cart) => cart.groups.length > 0);
-  // Checkout tells the failures itself, beside Pay.
+  // Checkout shows the failures itself, beside Pay.
   const isOnCheckout = CHECKOUT_PATHS.includes(usePathname()) && hasCart;
   const next = untold.find((outcome) => isSuccess(outcome) || !isOnCheckout);
   if (!next) return null;

@@ -41,7 +41,7 @@ import { useUrlCategory } from './use-url-category';
 const offers = (store: ListedStore, mode: ShoppingMode) =>
   store.isOpen && (mode === 'takeaway' ? store.offersTakeaway : store.delivers);
 
-/** The sample of nearby stores stands in while a category loads for the first time. */
+/** The sample of nearby stores is shown while a category loads for the first time. */
 function useOpenStores(
   place: Point,
   mode: ShoppingMode,

@@ -26,7 +26,7 @@ const MOST_PINS = 1000;
 const NEAREST_IN_VIEW = 12;
 const UNDER_BUTTONS = 56;
 const USUAL_CARD_HEIGHT = 184;
-/** With less map than this in the clear, as under enlarged text, the page scrolls instead. */
+/** With less of the map uncovered than this, as under enlarged text, the page scrolls instead. */
 const LEAST_CLEAR_MAP = 160;
 
 /** The open takeaway stores, nearest first, a page after another until the map has enough. */

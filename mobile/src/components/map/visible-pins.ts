@@ -5,7 +5,7 @@ import type { Camera, Insets, MapMarker, Size } from './shared/types';
 const HALF = { target: 22, core: 12 };
 const LEGEND_HEIGHT = 20;
 const ZOOM_BUTTONS = { width: 52, halfHeight: 44 };
-/** How far the middle of a drop is above its tip, and how much more than a disc it takes up. */
+/** How far a teardrop pin's middle is above its tip, and how much larger it is than a round pin. */
 const DROP = { rise: 26, extra: 5 };
 
 /**
@@ -32,13 +32,13 @@ export function visiblePins(markers: MapMarker[], camera: Camera, size: Size, in
     const isUnderPin = taken.some(
       (other) => Math.max(Math.abs(other.x - x), Math.abs(other.y - y)) < other.reach,
     );
-    // A drop is the pin that was just chosen, which must not vanish for having grown.
+    // The teardrop is the pin that was just chosen, and must not be hidden because it is larger.
     if (!isDrop && (!isInside || isUnderZoom || isUnderPin)) return false;
     taken.push({ x, y, reach: HALF.target + HALF.core + 1 + (isDrop ? DROP.extra : 0) });
     return true;
   }
 
-  // Later markers lie on top, so they choose first.
+  // Later markers are drawn on top, so they are placed first.
   return [...markers]
     .reverse()
     .filter((marker) => !marker.onPress || claimsRoom(marker))

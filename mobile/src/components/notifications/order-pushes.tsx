@@ -15,7 +15,7 @@ onSignOut(() => pushService.cancelAll());
 const pushId = ({ kind, orderId }: Pick<OrderNotification, 'kind' | 'orderId'>) =>
   `${kind}-${orderId}`;
 
-/** Mounted once while signed in: turns the socket's news into pushes, and taps into pages. */
+/** Mounted once while signed in: shows socket events as pushes, and opens a tapped push's page. */
 export function OrderPushes() {
   const format = useFormat();
   const pathname = usePathname();

@@ -8,7 +8,7 @@ import { errorMessage } from '@/services/api';
 import { useOnline } from '@/services/connectivity';
 import { useActiveOrders, useCancelOrder } from '@/services/orders';
 
-/** The sheet outlives the button, so that it can say so if the store accepts first. */
+/** The sheet stays mounted without the button, to explain if the store accepts first. */
 export function CancelOrder({ order }: { order: Order }) {
   const format = useFormat();
   const isOnline = useOnline();

@@ -51,7 +51,7 @@ function timelineSteps(order: Order, format: Format) {
   });
 }
 
-/** What a delivery and a takeaway both show, under their own heads. */
+/** The lower part of an order's page, the same for delivery and takeaway. */
 export function OrderDetails({ order }: { order: Order }) {
   const format = useFormat();
   return (

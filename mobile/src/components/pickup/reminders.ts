@@ -12,7 +12,7 @@ import { plural } from '@/lib/plural';
 import type { Push } from '@/services/push/push-service';
 import { planRun } from './pickups';
 
-/** What the closing reminder allows beyond the way there. */
+/** The closing reminder's margin, on top of the travel time. */
 const CLOSING_NOTICE_MS = 15 * MINUTE;
 
 export type Reminder = Push & { at: number };

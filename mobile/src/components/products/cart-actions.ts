@@ -36,7 +36,7 @@ export function useAddLines() {
   };
 }
 
-/** The way for a customer to take lines out of the cart, since it offers the way back. */
+/** Removes lines and offers Undo. Use it for every removal that the customer asks for. */
 export function removeFromCart(productIds: readonly string[], message?: string) {
   const before = useCart.getState();
   const [first, ...others] = linesOf(before).filter(({ product }) =>

@@ -38,7 +38,7 @@ interface FindingsProps extends ComponentProps<typeof SearchStart> {
   onChangeText: (text: string) => void;
 }
 
-/** Apart from the field, so that a key renders none of it. */
+/** Separate from the field, so that a keystroke doesn't render it again. */
 function Findings({ asked, criteria, onChangeText, ...start }: FindingsProps) {
   const { place, onRefine } = start;
   if (asked.kind === 'refused') return null;

@@ -12,7 +12,7 @@ import { readSearchText } from '@/lib/search/search-text';
 
 /** The search lives in the URL, so it survives a reload and the way back from a store. */
 export function useSearchCriteria() {
-  // The router makes new params on each render. As text they compare equal, and results keep still.
+  // The router makes new params on each render. As text they compare equal, which saves a render.
   const params = JSON.stringify(useLocalSearchParams());
   const {
     q: urlText,
@@ -24,7 +24,7 @@ export function useSearchCriteria() {
   const settledText = useDebounced(text);
   const asked = useMemo(() => readSearchText(settledText), [settledText]);
 
-  // The URL trails the typing. Any other change of it comes from a link, and replaces the text.
+  // The URL follows typing. Any other change of it comes from a link, and replaces the text.
   const [seenUrlText, setSeenUrlText] = useState(urlText);
   if (urlText !== seenUrlText) {
     setSeenUrlText(urlText);

@@ -40,6 +40,6 @@ export function WithAccount({ children }: PropsWithChildren) {
 /** Shows its children to a signed-in customer, and sends anyone else to Sign-in and back. */
 export function SignedIn({ children }: PropsWithChildren) {
   const token = useSession((session) => session.token);
-  // A tab that was asleep can wake to find another customer's token.
+  // A suspended tab can resume with another customer's token.
   return token ? <WithAccount key={token}>{children}</WithAccount> : <ToSignIn />;
 }

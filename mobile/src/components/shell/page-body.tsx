@@ -11,7 +11,7 @@ export interface PageBodyProps extends PropsWithChildren {
   scrollRef?: Ref<ScrollView>;
 }
 
-/** The padding of a page, for a list that scrolls by itself. The foot clears the cart button. */
+/** The padding of a page, for a list that scrolls by itself. It clears the cart button. */
 export const PAGE_PADDING = { paddingHorizontal: 20, paddingTop: 16, paddingBottom: 40 } as const;
 
 export function PageBody({ scroll = true, padded = true, scrollRef, children }: PageBodyProps) {

@@ -9,7 +9,7 @@ import { StoreInfo } from './store-info';
 
 const HEIGHT = 184;
 
-/** Two of the store's products, leaning away from its own artwork. */
+/** Two of the store's products, tilted on either side of its artwork. */
 function Wares({ store }: { store: Store }) {
   const products = useProducts(store.id, {}).data?.pages[0]?.items ?? [];
   const urls = products.flatMap(({ imageUrl }) =>

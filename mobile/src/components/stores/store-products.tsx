@@ -25,7 +25,7 @@ const BAR_HEIGHT = 56;
 const CHIPS_HEIGHT = 48;
 const BANNER_HEIGHT = 40;
 
-/** The store's picture, card and products, under a bar that takes over the chips as they leave. */
+/** The store's picture, card and products, with section chips that stick to the top bar. */
 export function StoreProducts({ store, onSearch }: { store: Store; onSearch: () => void }) {
   const { top } = useSafeAreaInsets();
   const barBottom = top + (useOnline() ? 0 : BANNER_HEIGHT) + BAR_HEIGHT;

@@ -48,7 +48,7 @@ export function useSections(
     if (!shelves || products.isPlaceholderData) return;
     const readingLine = contentOffset.y + coveredHeight + 24 - shelves.getFirstItemOffset();
     const isPassed = (index: number) => (shelves.getLayout(index)?.y ?? Infinity) <= readingLine;
-    // The last sections can't scroll up to the line, so at the end the one that was chosen stays.
+    // The last sections can't scroll to the top, so at the end the chosen one stays selected.
     const isAtEnd = contentOffset.y + layoutMeasurement.height >= contentSize.height - 2;
     const chosen = headingOf(current);
     if (isAtEnd && chosen && !isPassed(chosen.index)) return;

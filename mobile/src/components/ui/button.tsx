@@ -80,7 +80,7 @@ export function Button({
         className="min-h-11 min-w-11 justify-center rounded-full"
         disabled={isOff}
         aria-busy={busy}
-        // With other words it is another button to the customer.
+        // A button whose label has changed counts as a new one for the double-tap guard.
         tapId={id + label}
         // A busy button ignores presses but stays enabled, so that it keeps the keyboard's focus.
         onPress={busy ? undefined : onPress}

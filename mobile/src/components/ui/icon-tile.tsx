@@ -9,7 +9,7 @@ interface IconTileProps {
   icon: LucideIcon;
   tone?: Tone;
   size?: number;
-  /** Keeps a small one under enlarged text, where it would give way to words. */
+  /** Shows a small one under enlarged text too, where it is normally hidden. */
   essential?: boolean;
 }
 

@@ -9,7 +9,7 @@ interface ListCellProps extends ViewProps {
 
 /**
  * A row's frame in a FlashList. A layout is reported a moment late, and the list throws if it has
- * shrunk past that row meanwhile. So a report goes to the row as it is now, or to nobody.
+ * shrunk past that row meanwhile. So a report goes to the current row, or is dropped.
  */
 export function ListCell({ index, ref, onLayout, ...frame }: ListCellProps) {
   useReadingOrder(ref, index);

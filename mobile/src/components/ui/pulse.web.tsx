@@ -1,4 +1,4 @@
 import { View, type ViewProps } from 'react-native';
 
-/** A CSS animation leaves the page's script to whatever is loading. */
+/** A CSS animation needs no script, which is busy with whatever is loading. */
 export const Pulse = (props: ViewProps) => <View {...props} className="pulse" />;

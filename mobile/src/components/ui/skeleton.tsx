@@ -9,7 +9,7 @@ export function SkeletonBlock({ className }: { className: string }) {
   return <View className={clsx('rounded-tile bg-track', className)} />;
 }
 
-/** Pulses the bones inside it, and tells a screen reader that something is loading. */
+/** Pulses the blocks inside it, and tells a screen reader that something is loading. */
 export function Skeleton({ children }: PropsWithChildren) {
   return (
     <Pulse accessible role="progressbar" aria-label="Loading" style={{ gap: 12 }}>

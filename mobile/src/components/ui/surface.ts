@@ -1,6 +1,6 @@
 import { createContext, use } from 'react';
 
-/** Fields, chips and tracks take their fill from what they lie on. */
+/** Whether a control is on the page or on a card, which decides its background. */
 export const SurfaceContext = createContext<'page' | 'card'>('page');
 
 export const useIsOnCard = () => use(SurfaceContext) === 'card';

@@ -1,2 +1,2 @@
-/** On a phone, the modal itself hears the back key. */
+/** On a phone, the modal itself handles the back key. */
 export const useBrowserBack = (_isActive: boolean, _onBack: () => void): void => undefined;

@@ -5,7 +5,7 @@ const DOUBLE_TAP_MS = 600;
 /** A finger drifts this far between two taps. Neighbouring controls are 44 points apart. */
 const DOUBLE_TAP_DRIFT = 28;
 
-/** What a phone's touch, a browser's click and a key press have to say of themselves. */
+/** The fields that we read from a touch, a click or a key press. */
 interface PressEvent {
   timeStamp: number;
   /** The click count, which a browser leaves at 0 for a key or a screen reader. */

@@ -13,15 +13,15 @@ const holds = new Set<Hold>();
 window.addEventListener('popstate', (event) => {
   const hold = [...holds].at(-1);
   if (!hold) return;
-  // The address bar trails the router, and may only now be arriving at the held page.
+  // The address bar is updated after the router, so this may be the arrival at the held page.
   if (location.pathname === hold.pathname) return void (hold.entry = currentEntry());
-  // The address has changed already. The router mustn't hear of it, and it is put back.
+  // The address has changed already. It is put back, and the router never sees the event.
   event.stopImmediatePropagation();
   history.pushState(hold.entry.state, '', hold.entry.url);
   hold.onHeld();
 });
 
-/** Keeps the browser's Back and Forward from leaving a page, until released. The latest hold hears. */
+/** Keeps the browser's Back and Forward on this page until released, and calls the latest `onHeld`. */
 export function holdHistory(onHeld: () => void, pathname = location.pathname) {
   const hold = { pathname, entry: currentEntry(), onHeld };
   holds.add(hold);

@@ -11,7 +11,7 @@ const textOrNull = z.string().nullable().catch(null);
 
 /**
  * The cart keeps its own copy of what it shows, so that it opens with no network. A detail that is
- * missing from a saved copy gets a stand-in, until the cart next asks the server for today's.
+ * missing from a saved copy gets a default, until the cart is next refreshed from the server.
  */
 export const cartStoreSchema = storeSchema
   .pick({ id: true, name: true, category: true, lat: true, lng: true })

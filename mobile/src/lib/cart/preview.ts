@@ -24,7 +24,7 @@ const basketOf = ({ store, fulfilment, lines }: CartGroup, place: Point | null) 
   lines: payableLines(lines),
 });
 
-/** What the cart's own copies show to be wrong. Checkout hears the full list from the server. */
+/** What the cart's own copies show to be wrong. Checkout gets the full list from the server. */
 export const problemsOf = (group: CartGroup, place: Point | null) =>
   availabilityProblems(group.store, {
     ...basketOf(group, place),

@@ -30,7 +30,7 @@ export function applyPrices(cart: Cart, prices: { productId: string; priceMinor:
   );
 }
 
-/** A quote knows of prices, and of what has sold out. */
+/** Updates the cart's prices and sold-out lines from a quote. */
 export function applyQuote(cart: Cart, { prices, problems }: Quote) {
   const isSoldOut = (id: string) =>
     problems.some(({ code, productId }) => code === 'out_of_stock' && productId === id);
@@ -68,7 +68,7 @@ export interface PastLine {
   priceMinor: number;
 }
 
-/** A past order's lines at today's prices, and the names of those that can't be had. */
+/** A past order's lines at today's prices, and the names of those that are unavailable. */
 export function planReorder(past: readonly PastLine[], catalogue: Catalogue) {
   const products = byId(catalogue.products);
   const stores = byId(catalogue.stores);

@@ -10,7 +10,7 @@ import {
 } from '@home-delivery/core';
 import type { Cart } from '../cart/model';
 
-/** The gateway's first method, else handover. Not handover merely because the gateway is silent. */
+/** The gateway's first method, else handover. No answer from the gateway doesn't mean handover. */
 export const firstMethod = (offered: readonly PaymentMethod[], cardsUnavailable: boolean) =>
   offered.find(({ id }) => id !== HANDOVER) ?? (cardsUnavailable ? undefined : offered[0]);
 

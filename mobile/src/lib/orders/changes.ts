@@ -8,7 +8,7 @@ export const isActive = (order: Order) => isOpenStatus(order.status) && !order.n
 export const reachedAt = (order: Order, status: Order['status']) =>
   order.timeline.find((step) => step.status === status)?.at;
 
-/** A step that the order has already taken is old news. */
+/** A step that the order has already taken changes nothing. */
 export const withStatus = (order: Order, { status, pickupCode }: StatusChange): Order =>
   reachedAt(order, status)
     ? order

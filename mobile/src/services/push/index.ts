@@ -60,7 +60,7 @@ async function show({ id, title, body, url, quiet = false }: Push, afterMs = 0) 
   });
 }
 
-// A push is a courtesy, and the list of notifications has the same news, so failures are dropped.
+// The list of notifications has the same content, so a failed push is ignored.
 export const pushService: PushService = {
   register: () => register().catch(() => false),
   show: (push, afterMs) => show(push, afterMs).catch(ignore),

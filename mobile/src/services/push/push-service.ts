@@ -16,7 +16,7 @@ export interface PushService {
   /** Asks for permission while the system allows asking, and says whether pushes can be shown. */
   register(): Promise<boolean>;
   onNotification: Listen;
-  /** Also hears of the tap that launched the app. */
+  /** Also reports the tap that launched the app. */
   onTap: Listen;
   /** Shows the push now, or after a delay. On a phone that works with the app closed. */
   show(push: Push, afterMs?: number): Promise<void>;

@@ -8,7 +8,7 @@ import { setShoppingMode } from '@/stores/shopping-mode';
 /** What is added from the map is picked up, also when a link or Back has led here. */
 const switchToTakeaway = () => setShoppingMode('takeaway');
 
-/** Home's other face. It is a page of its own, so that Back returns to the list. */
+/** Home as a map. It is a page of its own, so that Back returns to the list. */
 export default function MapScreen() {
   const { place, loading } = usePlace();
   useFocusEffect(switchToTakeaway);

@@ -15,7 +15,7 @@ export default function AddAddressScreen() {
   const addresses = useAddresses();
   const others = addresses.data;
 
-  /** One more for the list only joins it. Any other is wanted now, and a first leads to its stores. */
+  /** Chooses the new address, unless it was added from the list and is not the first. */
   function moveOn(address: Address) {
     const isFirst = others?.every(({ id }) => id === address.id);
     showToast(`"${address.label}" saved`);

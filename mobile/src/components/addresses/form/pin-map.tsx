@@ -64,7 +64,7 @@ const isSamePoint = (a?: Point | null, b?: Point | null) => a?.lat === b?.lat &&
 export function PinMap({ pinning, label, ref }: PinMapProps) {
   const { pin, position, locating } = pinning;
   const guess = useMapStart();
-  // A better guess may come late, and must not pull the map from under a pin.
+  // A better guess may come late, and must not move the map once a pin is placed.
   const [start, setStart] = useState(pin ?? guess);
   if (!pin && !isSamePoint(guess, start)) setStart(guess);
   const [zoom] = useState(pin ? DOOR_ZOOM : AREA_ZOOM);

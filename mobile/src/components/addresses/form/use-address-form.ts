@@ -29,7 +29,7 @@ export function useAddressForm({ existing, others, map, onSaved }: Options) {
     defaultValues: existing ?? blankValues(others),
   });
   const pinning = usePin(form, map, existing);
-  /** An address whose pin and postal code disagree, held until the customer vouches for it. */
+  /** An address whose pin and postal code disagree, held until the customer confirms it. */
   const [doubt, setDoubt] = useState<{ input: AddressInput; km: number } | null>(null);
 
   const [id] = useState(() => existing?.id ?? newAddressId());

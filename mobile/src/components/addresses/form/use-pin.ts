@@ -39,7 +39,7 @@ export function usePin(form: AddressFormApi, map: RefObject<MapHandle | null>, s
   const [pin, setPin] = useState<Pin | null>(saved ? { ...saved, placedBy: 'hand' } : null);
   const [lookup, setLookup] = useState<Lookup | null>(null);
   const [position, setPosition] = useState<GpsPosition | null>(null);
-  // Answers arrive late, and must be judged against how things stand by then.
+  // Answers arrive late, and must be compared with the state at that time.
   const now = useRef({ pin, typed: { postalCode: Boolean(saved), city: Boolean(saved) } });
 
   const typedCode = () => (now.current.typed.postalCode ? form.getValues('postalCode').trim() : '');
@@ -57,7 +57,7 @@ export function usePin(form: AddressFormApi, map: RefObject<MapHandle | null>, s
     return placed;
   }
 
-  /** A typed code has the last word on the city, since the nearest code may be a neighbour's. */
+  /** A typed code decides the city, since the nearest code may be a neighbour's. */
   async function followPin(placed: Pin) {
     const code = typedCode();
     const [near, places = []] = await Promise.all([

@@ -42,7 +42,7 @@ function Name({ kind, text, x, y, angle }: Label) {
   );
 }
 
-/** The ground itself: areas, then lines from narrow to wide, then names. */
+/** The base map: areas, then lines from narrow to wide, then names. */
 export function Streets({ tiles, view, size }: { tiles: Tile[]; view: WorldCamera; size: Size }) {
   const colors = useMapColors();
   const shapes = shapesIn(tiles, view, size);

@@ -1,6 +1,6 @@
 import type { PropsWithChildren } from 'react';
 
-/** The ground of the map, with the ways to move it that are not touch. */
+/** The map's background, which also moves it by wheel, keyboard or screen reader. */
 export interface SurfaceProps extends PropsWithChildren {
   still: boolean;
   /** In points. */

@@ -16,7 +16,7 @@ function pointsApart(a: WorldCamera, b: WorldCamera) {
   return Math.max(Math.abs(x), Math.abs(y));
 }
 
-/** The live view, which moves every frame, and the drawn one, which catches up only when it must. */
+/** The live view, which moves every frame, and the drawn one, which is updated only when needed. */
 export function useCamera({ start, onRest }: Pick<EngineProps, 'start' | 'onRest'>) {
   const [drawn, setDrawn] = useState(() => toWorldCamera(start));
   const [resting, setResting] = useState(drawn);

@@ -42,7 +42,7 @@ const tileQuery = (address: TileAddress) =>
 
 const dataOf = (results: { data?: Tile }[]) => results.map(({ data }) => data);
 
-/** The tiles to draw. For one that is loading or out of reach, any saved of that ground stand in. */
+/** The tiles to draw. While one is loading or offline, saved tiles of the same area are used. */
 export function useTiles(addresses: TileAddress[]): Tile[] {
   const saved = useSavedTiles((store) => store.saved).map(({ tile }) => tile);
   const fetched = useQueries({ queries: addresses.map(tileQuery), combine: dataOf });

@@ -26,7 +26,7 @@ export function RoundPin({ color, size = 32, children }: PinProps) {
 
 const DROP = 'M20 48C13 39 2 31 2 20a18 18 0 0 1 36 0c0 11-11 19-18 28z';
 
-/** A drop whose tip is the place, so its marker is anchored at the bottom. */
+/** A teardrop pin whose tip marks the place, so its marker is anchored at the bottom. */
 export function DropPin({ color, size = 42, children }: PinProps) {
   const colors = useColors();
   return (
