@@ -13,7 +13,7 @@ import { CountBadge } from '@/components/ui/count-badge';
 import { Rail } from '@/components/ui/rail';
 import { useFormat } from '@/hooks/use-format';
 import type { Criteria } from '@/lib/search/criteria';
-import { filterLabel, SORT_LABELS } from '@/lib/search/filter-labels';
+import { filterLabel, SORT_LABELS } from './filter-labels';
 import { FilterSheet } from './filter-sheet';
 
 const QUICK: StoreFilters = {

@@ -23,8 +23,8 @@ import { Switch } from '@/components/ui/toggles';
 import { useFormat } from '@/hooks/use-format';
 import { plural } from '@/lib/plural';
 import type { Criteria } from '@/lib/search/criteria';
-import { filterLabel, limitText, SORT_LABELS } from '@/lib/search/filter-labels';
 import { useFilterCounts } from '@/services/search';
+import { filterLabel, limitText, SORT_LABELS } from './filter-labels';
 
 function Group({ title, children }: PropsWithChildren<{ title: string }>) {
   return (

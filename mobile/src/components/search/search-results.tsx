@@ -13,11 +13,11 @@ import { Text } from '@/components/ui/text';
 import { useFormat } from '@/hooks/use-format';
 import { plural } from '@/lib/plural';
 import type { Criteria } from '@/lib/search/criteria';
-import { filterLabel } from '@/lib/search/filter-labels';
 import { needsServer } from '@/lib/search/offline';
 import { recordSearch } from '@/services/recent-searches';
 import { itemsOf, useStoreListing } from '@/services/stores';
 import { useShoppingMode } from '@/stores/shopping-mode';
+import { filterLabel } from './filter-labels';
 import { ResultCard } from './result-card';
 
 interface SearchResultsProps {

@@ -21,7 +21,7 @@ window.addEventListener('popstate', (event) => {
   hold.onHeld();
 });
 
-/** Keeps the browser's Back and Forward on this page until released, and calls the latest `onHeld`. */
+/** Blocks the browser's Back and Forward until released, and calls the latest `onHeld` instead. */
 export function holdHistory(onHeld: () => void, pathname = location.pathname) {
   const hold = { pathname, entry: currentEntry(), onHeld };
   holds.add(hold);
