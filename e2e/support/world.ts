@@ -27,9 +27,9 @@ function claimSpot(data: string) {
   }
 }
 
-type StoreWish = Partial<StoreInput> & { km?: number; products?: Partial<ProductInput>[] };
+type StoreOptions = Partial<StoreInput> & { km?: number; products?: Partial<ProductInput>[] };
 type TestStore = Store & { products: Product[] };
-type OrderWish = Partial<CheckoutRequest['stores'][number]> & { until?: Order['status'] };
+type OrderOptions = Partial<CheckoutRequest['stores'][number]> & { until?: Order['status'] };
 
 /** One test's own corner of the map, filled through the public API. */
 export function createWorld({ origin, data }: { origin: string; data: string }) {
@@ -40,7 +40,7 @@ export function createWorld({ origin, data }: { origin: string; data: string }) 
   const north = (km: number) => ({ lat: here.lat + km / KM_PER_DEGREE, lng: here.lng });
 
   /** Always open, `km` to the north, with one product at 1000 unless told otherwise. */
-  async function store({ km = 1, products = [{}], ...fields }: StoreWish = {}): Promise<TestStore> {
+  async function store({ km = 1, products = [{}], ...fields }: StoreOptions = {}): Promise<TestStore> {
     const params = { id: randomUUID() };
     const defaults = {
       name: 'Corner Market',
@@ -88,7 +88,7 @@ export function createWorld({ origin, data }: { origin: string; data: string }) 
     };
 
     /** One of each of the store's products, paid by card and sent to the default address. */
-    async function order(from: TestStore, { until, ...choices }: OrderWish = {}) {
+    async function order(from: TestStore, { until, ...choices }: OrderOptions = {}) {
       const lines = from.products.map(({ id, priceMinor }) => ({
         productId: id,
         qty: 1,

@@ -11,13 +11,13 @@ export async function stageTown(world: World) {
   const { api } = maya;
   const home = (await api.listAddresses()).items.find(({ label }) => label === 'Home');
 
-  /** A store of the town, with the first product that each wish finds in it. */
-  async function basket(name: string, ...wishes: (string | undefined)[]) {
+  /** A store of the town, with the first product that each search finds in it. */
+  async function basket(name: string, ...searches: (string | undefined)[]) {
     const { items } = await api.listStores({ query: { lat: home.lat, lng: home.lng, q: name } });
     const store = items.find((found) => found.name === name);
     const find = async (q) =>
       (await api.listProducts({ params: { id: store.id }, query: { q } })).items[0];
-    return { ...store, products: await Promise.all(wishes.map(find)) };
+    return { ...store, products: await Promise.all(searches.map(find)) };
   }
   const noodles = await basket('Noodle Lantern', 'ramen', 'gyoza');
   const pizza = await basket('Forno Piccolo', 'margherita');
