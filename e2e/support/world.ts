@@ -40,7 +40,11 @@ export function createWorld({ origin, data }: { origin: string; data: string }) 
   const north = (km: number) => ({ lat: here.lat + km / KM_PER_DEGREE, lng: here.lng });
 
   /** Always open, `km` to the north, with one product at 1000 unless told otherwise. */
-  async function store({ km = 1, products = [{}], ...fields }: StoreOptions = {}): Promise<TestStore> {
+  async function store({
+    km = 1,
+    products = [{}],
+    ...fields
+  }: StoreOptions = {}): Promise<TestStore> {
     const params = { id: randomUUID() };
     const defaults = {
       name: 'Corner Market',
