@@ -9,6 +9,11 @@ model Address {
   lat        Float
   lng        Float
   notes      String
+  unit       String   @default("")
+  recipientName  String?
+  recipientPhone String?
+  /// Null where whoever saved it did not say.
+  pinSource  String?
   createdAt  DateTime
 
   @@index([userId])
@@ -36,7 +41,7 @@ model PostalPlace {
 model MapShape {
   /// A hash of the content, which makes saving it again harmless.
   id       String  @id
-  /// Where it is filed: see `services/map/grid.ts`.
+  /// Where it is filed: see `services/places/grid.ts`.
   cell     Int
   kind     String
   name     String?
@@ -51,4 +56,44 @@ model MapShape {
   north    Float
 
   @@index([cell, west, east, south, north])
+}
+
+/// The part of a street that lies in one area of about 5 km, with all its doors.
+model Street {
+  /// The area and the name, as `streetId` spells them.
+  id     String @id
+  area   Int
+  name   String
+  /// JSON: see `services/places/streets/street-rows.ts`.
+  doors  String
+  credit String
+  west   Float
+  south  Float
+  east   Float
+  north  Float
+
+  @@index([area, south, north, west, east])
+}
+
+/// A word under which a street is found. The migration makes the key's index hold the whole row,
+/// and sorts `key` by bytes, so that the words with one beginning are one range of that index.
+model StreetWord {
+  key      String
+  streetId String
+  /// The street's name that has the word, which may be in another language than its own.
+  name     String
+  lat      Float
+  lng      Float
+
+  @@id([key, streetId, name])
+}
+
+/// A place where imported addresses have this city or postal code.
+model Locality {
+  key  String
+  area Int
+  lat  Float
+  lng  Float
+
+  @@id([key, area])
 }
