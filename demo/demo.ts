@@ -61,7 +61,7 @@ async function assemble(options: DemoOptions, keep: Keep) {
 
   const db = keep(await openDatabase({ databaseUrl: settings.DATABASE_URL, dataDir }));
   await claimDatabase(db, 'demo');
-  // The gateway keeps its books here even when the database is elsewhere.
+  // The gateway keeps its ledger here even when the database is elsewhere.
   await mkdir(dataDir, { recursive: true, mode: 0o700 });
   const signIn = keep(await startStandInSignIn());
 

@@ -10,7 +10,7 @@ function named<Row extends { name: string }>(rows: Row[], name: string) {
   return { shown: found.slice(0, MOST_SHOWN), total: found.length };
 }
 
-/** The stand-in store system has no records of its own, so it borrows the server's. */
+/** The stand-in store system has no records of its own, so it reads the server's. */
 export const storeRecords = (deps: Dependencies): StoreRecords => ({
   getStore: (id) => getStore(deps, id),
 

@@ -8,7 +8,7 @@ import { promisify } from 'node:util';
 export const ROOT = join(import.meta.dirname, '..');
 export const isRoot = process.getuid?.() === 0;
 
-/** Nothing that we run needs to call home, or to download a binary of its own. */
+/** Nothing that we run needs to send telemetry, or to download a binary of its own. */
 const QUIET_TOOLS = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', SENTRYCLI_SKIP_DOWNLOAD: '1' };
 
 /** Starts a shell command in the project's folder, with the project's tools on its path. */

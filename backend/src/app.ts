@@ -42,7 +42,7 @@ export interface ServerParts extends Dependencies {
   providers: SignInProviders;
   originOf: FastifyInstance['originOf'];
   hints?: Hints;
-  /** Off, and the background sweep runs only when someone calls it. */
+  /** When false, the background sweep does not start, and tests run it themselves. */
   sweeps?: boolean;
 }
 

@@ -43,7 +43,7 @@ function printHeld({ settings }: Dependencies, held: Held[]) {
   console.log(HOW_TO_SETTLE);
 }
 
-/** Goes on past one that is refused, and then fails. */
+/** Continues after a refused id, and exits with an error at the end. */
 async function settleEach(deps: Dependencies, ids: string[], as: Settlement) {
   for (const id of ids) {
     try {

@@ -12,7 +12,7 @@ interface Quirks {
   offersTakeaway: boolean;
   paused: boolean;
   slotCapacity: number;
-  /** Per cent above or below the type's prices. */
+  /** Per cent above or below the store type's prices. */
   markup: number;
   art: string;
 }

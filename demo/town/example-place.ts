@@ -14,7 +14,7 @@ const PORTLAND = {
 const NEAR_KM = 25;
 
 /**
- * Where the demo starts a newcomer off. Outside the United States only imported postal codes
+ * The demo's example place for a new customer. Outside the United States only imported postal codes
  * work, so it is one of those, near the imported stores if there are any.
  */
 export async function findExamplePlace(deps: Dependencies): Promise<PostalPlace> {

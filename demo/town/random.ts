@@ -7,6 +7,6 @@ export const randomFor = (...keys: (string | number)[]) =>
 export const between = (min: number, max: number, ...keys: (string | number)[]) =>
   min + Math.floor(randomFor(...keys) * (max - min + 1));
 
-/** The list goes round and round, in both directions. */
+/** The index wraps around, in both directions. */
 export const nth = <Item>(list: readonly Item[], index: number) =>
   list.at(index % list.length) as Item;

@@ -33,7 +33,7 @@ async function seed(context: Context, userId: string, place: PostalPlace, town: 
 }
 
 /**
- * Gives a new account a past. It is all one transaction, because the sweep would cancel an order
+ * Seeds a new account. It is all one transaction, because the sweep would cancel an order
  * that it found still unanswered after months.
  */
 export const seedAccount = (...[context, ...rest]: Parameters<typeof seed>) =>

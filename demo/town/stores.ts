@@ -9,7 +9,7 @@ import { between, randomFor } from './random';
 
 export interface Town extends Point {
   number: number;
-  /** Tells its stores from their namesakes in a town nearby. */
+  /** A branch name, to tell its stores from those of the same name in a nearby town. */
   branch: string | null;
 }
 
@@ -17,7 +17,7 @@ export interface Town extends Point {
 export const TOWN_REACH_KM = 6;
 const DELIVERY_RADIUS_KM = 8;
 
-/** Turning by this much from each store to the next spreads them evenly, like a sunflower's seeds. */
+/** Turning by this much from each store to the next spreads them evenly (the golden angle). */
 const GOLDEN_ANGLE = Math.PI * (3 - Math.sqrt(5));
 /** Only stores this far down the directory run out of things, so that the first ones never do. */
 const FULLY_STOCKED = 8;

@@ -27,7 +27,7 @@ const isFor = ({ method, routeOptions }: FastifyRequest, ...candidates: Route[])
     (route) => method === route.method && routeOptions.url === API_PREFIX + route.path,
   );
 
-/** Makes a town appear wherever a customer looks, just before the server answers them. */
+/** Seeds a town at whatever position a customer asks about, before the server answers. */
 export function seedOnDemand(
   { app, context }: Server,
   { empty, example, isReturningCustomer }: Options,

@@ -63,7 +63,7 @@ const deletion: Read<true> = (response) => {
 
 /**
  * The operator's payment gateway, or null without one. No call throws: null means that the outcome
- * is unknown. Every call is safe to repeat, so the cure for that is to ask again.
+ * is unknown. Every call is safe to repeat, so the caller asks again.
  */
 export function createGateway({ settings, log }: Dependencies) {
   if (!settings.PAYMENT_GATEWAY_URL) return null;

@@ -1,4 +1,4 @@
-/** An answer other than success that we mean to give. `detail` is fit to show to a customer. */
+/** An intended error reply. `detail` is fit to show to a customer. */
 export class Refusal extends Error {
   override name = 'Refusal';
 

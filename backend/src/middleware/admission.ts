@@ -13,7 +13,7 @@ const UNLIMITED: readonly Route[] = [routes.getHealth, routes.getLiveness];
 const UPLOADS_AT_ONCE = 4;
 
 /**
- * Returns a wait for a customer's turn to upload, which lasts until the reply ends. A body that
+ * Queues each customer's uploads. An upload keeps its place until the reply ends. A body that
  * waits stays unread, so one customer can't fill the server's memory with photos.
  */
 function uploadQueue() {
@@ -37,11 +37,11 @@ export function admission(context: Context) {
   const limitCustomer = rateLimit(context.settings, 'customer');
   const limitUploads = rateLimit(context.settings, 'upload');
   const limitAddress = rateLimit(context.settings, 'address');
-  // Counted apart, so that one device with a dead token can't stop its neighbours signing in.
+  // Counted separately, so that a device with a bad token can't block sign-in from its IP address.
   const limitBadTokens = rateLimit(context.settings, 'address');
   const turnToUpload = uploadQueue();
 
-  /** A signed-in customer uses their own allowance here too, not that of their address. */
+  /** A signed-in customer uses their own allowance here too, not that of their IP address. */
   async function admitAnyone({ headers, ip }: FastifyRequest) {
     const known = await identify('customer', headers.authorization).catch(() => null);
     await (known && 'userId' in known ? limitCustomer(known.userId) : limitAddress(ip));

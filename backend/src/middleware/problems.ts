@@ -64,7 +64,7 @@ export function answerWithProblem(
   if (status >= 500) request.log.error({ err: error }, 'request failed');
   if (status === 401) reply.header('www-authenticate', 'Bearer');
   if (members.retryAfterSeconds) reply.header('retry-after', members.retryAfterSeconds);
-  // Hanging up on a client that is still sending would lose it this answer.
+  // If we closed the connection now, a client that is still sending would miss this answer.
   if (status === 413) reply.removeHeader('connection');
   void reply
     .status(status)

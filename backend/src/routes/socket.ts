@@ -63,7 +63,7 @@ function serveChat(context: Context) {
   });
 }
 
-/** Lets go of all that would keep the port open, while requests under way finish. */
+/** Closes sockets and long polls, which would keep the port open, while requests under way finish. */
 function stopCleanly(app: FastifyInstance, { sockets, eventTail }: Context) {
   let stopping = false;
   app.addHook('preClose', async () => {

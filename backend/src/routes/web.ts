@@ -19,7 +19,7 @@ function isForTheApp(root: string, { url, method, headers }: FastifyRequest) {
   return isRead && wantsPage && !NOT_THE_APP.test(path) && existsSync(join(root, SHELL));
 }
 
-/** A link that is too mangled to name a file or a route opens the app, which says so in words. */
+/** A malformed link opens the app, which explains the error. */
 export const answerBrokenLink =
   (root: string) => (error: FastifyError, request: FastifyRequest, reply: FastifyReply) => {
     const isMangled = error.statusCode === 400 || error.statusCode === 403;

@@ -7,7 +7,7 @@ import { type Charge, openLedger } from './ledger';
 export interface GatewayOptions {
   port?: number;
   key?: string;
-  /** Where the books are kept between runs. */
+  /** Where the ledger is kept between runs. */
   ledgerFile?: string;
   /** Where a customer reaches `page`, if another server shows it. */
   pageOrigin?: (charge: Charge) => string;

@@ -53,7 +53,7 @@ function openJournal<Entry>(file: string | undefined, apply: (entry: Entry) => v
   };
 }
 
-/** The gateway's books. The caller chooses each `ref`, so a repeated call moves no money. */
+/** The gateway's ledger. The caller chooses each `ref`, so a repeated call moves no money. */
 export function openLedger(file?: string) {
   const charges = new Map<string, Charge>();
   const refunds = new Map<string, Refund>();

@@ -14,7 +14,7 @@ export function agentMoves(api: Api, navigate: Navigator) {
     return api.assignAgent({ params: { id: order.id }, body });
   }
 
-  /** `share` is how much of the way from the store to the door lies behind. */
+  /** `share` is the fraction of the route that has been travelled. */
   async function reportPosition({ id, store, address }: PartnerOrder, share: number) {
     const position = address && pointAlong(navigate(store, address), share);
     if (position) await api.reportPosition({ params: { id }, body: position });

@@ -35,10 +35,10 @@ export const nearestMainRoad = (line: number) =>
 
 const cornerOf = (blocks: number) => Math.floor(blocks / DISTRICT) * DISTRICT;
 
-/** A district goes by its south-west corner. */
+/** A district is identified by its south-west corner. */
 export const districtOf = ({ x, y }: GridPoint): GridPoint => ({ x: cornerOf(x), y: cornerOf(y) });
 
-/** A park lies between main roads, so that only side streets give way to it. */
+/** A park lies between main roads, so that it interrupts only side streets. */
 export function parkOf({ x, y }: GridPoint) {
   const inset = (axis: string) =>
     between(0, 2, 'green', x, y, axis) * MAIN_ROAD_EVERY +

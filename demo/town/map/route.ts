@@ -2,7 +2,7 @@ import type { Point } from '@home-delivery/core';
 import { nearestMainRoad } from './plan';
 import { streetGridAt } from './street-grid';
 
-/** A way along the made-up streets. It crosses town by a main road, since those have bridges. */
+/** A route along the made-up streets. It crosses town by a main road, since those have bridges. */
 export function routeBetween(from: Point, to: Point): Point[] {
   const grid = streetGridAt(from);
   const [start, end] = [grid.gridPointOf(from), grid.gridPointOf(to)];

@@ -23,7 +23,7 @@ export interface Shape {
   outline: GridPoint[];
 }
 
-/** The room that a street takes from the block on each side. */
+/** The width that a street takes from the block on each side. */
 const KERB = 0.09;
 
 const steps = (count: number) => Array.from({ length: count }, (_, step) => step);

@@ -39,7 +39,7 @@ const middleOf = (degrees: number, limit: number) =>
   (Math.floor(Math.min(degrees, limit - 1e-9) / GRID_DEGREES) + 0.5) * GRID_DEGREES;
 
 /**
- * One flat street plan can't cover a globe, so the world is cut into large grids. The plan
+ * One flat street plan can't cover a globe, so each large region has its own grid. The plan
  * depends on nothing but position, which is why neighbouring towns' streets always join up.
  */
 export function streetGridAt(point: Point) {

@@ -28,7 +28,7 @@ export function codeFlow(
   const client = { client_id: clientId };
   const options = {
     signal: () => AbortSignal.timeout(PROVIDER_TIMEOUT_MS),
-    // eslint-disable-next-line @typescript-eslint/no-deprecated -- so marked only to stand out
+    // eslint-disable-next-line @typescript-eslint/no-deprecated -- deprecated only as a warning
     [oauth.allowInsecureRequests]: isLoopback(endpoints.token),
   };
 

@@ -21,7 +21,7 @@ export interface Selector {
 }
 
 /**
- * There are two doors because Prisma's SQLite adapter has one connection: a plain query would
+ * Reads are separate because Prisma's SQLite adapter has one connection: a plain query would
  * join whichever transaction is open, read its uncommitted rows and be undone by its rollback.
  */
 export interface Database extends Selector {
@@ -39,7 +39,7 @@ export interface Database extends Selector {
    * process is in a transaction, that is left to the next call.
    */
   emptyLog?(): Promise<void>;
-  /** PostgreSQL only: connections on which servers tell each other things. */
+  /** PostgreSQL only: connections for messages between servers. */
   pool: Pool | null;
   close(): Promise<void>;
 }

@@ -1,4 +1,4 @@
-/** What the errors of Prisma, its adapters, the drivers and Node say of themselves. */
+/** The fields in which Prisma, its adapters, the drivers and Node put an error's code. */
 interface Coded {
   code?: unknown;
   originalCode?: unknown;
@@ -15,7 +15,7 @@ function codesOf(error: unknown): string[] {
   return [...own, ...codesOf(meta?.driverAdapterError ?? cause)];
 }
 
-/** By their beginnings, since SQLite and PostgreSQL both name a class of codes that way. */
+/** Matches by prefix, which is how SQLite and PostgreSQL both name a class of codes. */
 const hasCode =
   (...beginnings: string[]) =>
   (error: unknown) =>

@@ -30,7 +30,7 @@ function openPool(connectionString: string, config: pg.PoolConfig) {
   return pool.on('error', ignore).on('connect', (client) => client.on('error', ignore));
 }
 
-/** With 0, for any length of time. */
+/** Sets how long a connection may go without data. 0 means no limit. */
 function allowSilence({ connection: { stream } }: pg.PoolClient, milliseconds: number) {
   if (stream instanceof Socket) stream.setTimeout(milliseconds);
 }
@@ -65,7 +65,7 @@ async function lock(tx: Reader, key: string) {
   await tx.$executeRaw`SELECT pg_advisory_xact_lock(hashtextextended(${key}, 0))`;
 }
 
-// The two generated clients come from one schema, but their types don't unite.
+// The two generated clients come from one schema, but TypeScript can't use them as one type.
 const clientOn = (pool: pg.Pool) =>
   new PostgresClient({ ...CLIENT_OPTIONS, adapter: new PrismaPg(pool) }) as unknown as PrismaClient;
 

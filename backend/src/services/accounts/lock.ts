@@ -1,7 +1,7 @@
 import type { Transaction } from '../../lib/database/database';
 
 /**
- * Makes a customer's writes take turns with each other and with the deletion of their account, so
- * that no limit is passed in a race and nothing is added behind the deletion's back.
+ * Runs a customer's writes, and the deletion of their account, one at a time, so
+ * that no limit is passed in a race and nothing is added during the deletion.
  */
 export const lockCustomer = (tx: Transaction, userId: string) => tx.lock(`user:${userId}`);

@@ -32,7 +32,7 @@ export async function requireUser(reader: Reader, id: string) {
 export const getProfile = async ({ db }: Dependencies, userId: string) =>
   toUser(await requireUser(db.read, userId));
 
-/** A write to the profile or the addresses, of which the customer's devices then hear. */
+/** Writes to the profile or the addresses, and then notifies the customer's devices. */
 export async function changeAccount<Result>(
   context: AccountContext,
   userId: string,
@@ -46,7 +46,7 @@ export async function changeAccount<Result>(
   return result;
 }
 
-/** The first date that a customer gives is no change, but one given after clearing it is. */
+/** Entering a first date of birth doesn't count as a change. Entering one after clearing it does. */
 const changesBirthDate = (before: UserRow, { dateOfBirth }: ProfileChanges) =>
   dateOfBirth !== undefined &&
   dateOfBirth !== before.dateOfBirth &&

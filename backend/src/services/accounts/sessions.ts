@@ -18,7 +18,7 @@ export interface Session {
 
 /** A session lasts this long after its last use. */
 const LIFETIME = 90 * DAY;
-/** Until then its device is told that it merely ran out, and keeps the customer's cart. */
+/** While an expired session is kept, its device gets `session_expired` and keeps the cart. */
 const KEPT_AFTER_EXPIRY = 730 * DAY;
 /** Short enough that a sign-out on one server reaches the others within a second. */
 const CACHE_MS = 500;
@@ -85,13 +85,13 @@ export async function requireSession(context: AccountContext, token: string): Pr
   return session;
 }
 
-/** Past the cache, for a socket: it is not asked for its token again, as a request's sender is. */
+/** Skips the cache. A socket's token is checked only once, so that check must be current. */
 export function requireSessionAfresh(context: AccountContext, token: string) {
   context.sessions.byTokenHash.delete(sha256(token));
   return requireSession(context, token);
 }
 
-/** A server, or a command in another process, whose work the servers notice by themselves. */
+/** A command has no session cache. The servers' caches expire by themselves. */
 export type SessionWriter = Dependencies & Partial<Pick<AccountContext, 'sessions'>>;
 
 /** Ends one of the customer's sessions, or all of them. Returns how many there were. */

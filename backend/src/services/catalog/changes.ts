@@ -4,12 +4,12 @@ import type { Transaction } from '../../lib/database/database';
 import type { Dependencies } from '../../lib/dependencies';
 import { addCounts, type ChangeCounts, NO_CHANGES } from './change-counts';
 
-/** A running server, whose index follows the write at once, or a command, which has none. */
+/** A server updates its index at once. A command has no index, and the servers poll for changes. */
 export type CatalogWriter = Dependencies & { searchIndex?: { catchUp(): Promise<void> } };
 
 export const VERSION_COUNTER = 'catalog';
 
-/** Catalogue writes take turns, so each can read a row, merge into it and write it back. */
+/** Catalogue writes run one at a time, so each can read a row, merge into it and write it back. */
 export const lockCatalog = (tx: Transaction) => tx.lock(VERSION_COUNTER);
 
 /** The version to stamp on what this transaction changes. */
@@ -27,7 +27,7 @@ export async function addToRating(
 ) {
   await lockCatalog(tx);
   await tx.store.updateMany({
-    // A store that was removed and made again doesn't hold the stars that an edit takes back.
+    // A store that was deleted and created again has no stars for an edit to subtract.
     where: { id: storeId, ...(count === 0 && { reviewCount: { gt: 0 } }) },
     data: {
       reviewStars: { increment: stars },
@@ -41,7 +41,7 @@ const BATCH_SIZE = 2000;
 /** Longer than another process waits between its tries for SQLite's write lock. */
 const PAUSE_MS = 5;
 
-/** Writes in short transactions. SQLite has one writer, so a pause after each gives orders a turn. */
+/** Writes in short transactions. SQLite has one writer, so a pause after each lets orders in. */
 export async function writeInBatches<Item>(
   { db }: Dependencies,
   items: readonly Item[],

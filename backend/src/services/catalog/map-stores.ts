@@ -25,7 +25,7 @@ const fieldsLeftToMap = (place: StoreChange, stored: StoreRow) =>
   mapFieldsOf(stored) ??
   MAP_FIELDS.filter((field) => agrees(place, stored, field) || stored[field] === '');
 
-/** Writes what OpenStreetMap says of stores, except where a partner or a CSV file has spoken. */
+/** Writes what OpenStreetMap says of stores, except fields that a partner or a CSV file has set. */
 export const upsertMapStores = (
   writer: CatalogWriter,
   places: StoreChange[],

@@ -4,7 +4,7 @@ import { hoursWarning } from '../hours/warnings';
 import { isDrinkSection } from './drink-sections';
 import { isSwapped } from './swapped-position';
 
-/** Stored things of one kind that would be doubted if they were sent today. They keep working. */
+/** Stored items of one kind that today's checks would refuse or warn about. They keep working. */
 export interface Finding {
   /** What they are, and what to do. */
   heading: string;

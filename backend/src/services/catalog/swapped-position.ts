@@ -23,7 +23,7 @@ const zonesInCountries = new LRUCache<string, boolean>({
   },
 });
 
-/** Time zones follow borders, which saves carrying the countries' outlines. */
+/** Time zones follow borders, so no country outlines are needed. */
 const isInside = (lat: number, lng: number, country: string) =>
   Math.abs(lat) <= 90 &&
   Math.abs(lng) <= 180 &&

@@ -32,7 +32,7 @@ export interface Basket extends StoreBasket {
   note: string;
 }
 
-/** What the customer asks for, joined to what the database says of it now. */
+/** The requested cart, with the current rows of its stores and products. */
 export interface Cart {
   customer: { name: string; phone: string; dateOfBirth: string | null };
   address: Address | null;
@@ -57,7 +57,7 @@ function refuseRepeats(stores: AskedStore[]) {
   }
 }
 
-/** What alcohol stores sell beside drinks that has an age limit too. */
+/** Age-restricted goods other than alcohol, such as tobacco. */
 const SMOKING_OR_GAMBLING = /nicotine|tobacco|cigar|\bvap|\bsnus|lottery/i;
 
 function isAlcohol({ name, section }: ProductRow, { category }: StoreRow) {

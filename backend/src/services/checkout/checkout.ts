@@ -58,7 +58,7 @@ function assertPricesAsSeen(cart: Cart, { totalMinor, prices }: Quote, expected 
 
 /** Counts each limited slot again, this time against the checkouts that are racing for it. */
 async function holdSlots(tx: Transaction, groupId: string, { baskets }: Cart) {
-  // In one order for everyone, so that two carts can't each wait for the other's store.
+  // Locks are taken in a fixed order, so that two checkouts can't deadlock.
   const byStore = baskets.toSorted((a, b) => (a.storeId < b.storeId ? -1 : 1));
   for (const { store, storeId, pickupAt: at } of byStore) {
     if (!at) continue;
@@ -68,7 +68,7 @@ async function holdSlots(tx: Transaction, groupId: string, { baskets }: Cart) {
   }
 }
 
-/** The card may be charged by the time that the database fails, so that is no plain refusal. */
+/** If the database fails here the card may already be charged, so the answer is `pending`. */
 async function charge(context: PaymentContext, userId: string, group: CheckoutGroup) {
   try {
     const placed = await attemptCharge(context, group, { isNew: true });

@@ -59,7 +59,7 @@ export async function getCheckout(context: PaymentContext, key: GroupKey) {
   return readCheckout(context, key);
 }
 
-/** What a device must follow or tell, whichever device paid. The newest, oldest first. */
+/** Pending payments and unacknowledged outcomes, from any device: the latest ones, oldest first. */
 export async function listOpenCheckouts(context: PaymentContext, userId: string) {
   const groups = await context.db.read.checkoutGroup.findMany({
     where: { userId, OR: [UNRESOLVED, { reversal: 'pending' }, { untold: true }] },
@@ -70,7 +70,7 @@ export async function listOpenCheckouts(context: PaymentContext, userId: string)
   return { items, nextCursor: null };
 }
 
-/** A group that has moved on since the customer saw it stays untold. */
+/** If the state has changed since the customer saw it, the outcome stays unacknowledged. */
 export async function acknowledgeCheckout(
   context: PaymentContext,
   key: GroupKey,
@@ -93,7 +93,7 @@ export async function cancelCheckout(context: PaymentContext, userId: string, id
   return readCheckout(context, { userId, id });
 }
 
-/** A failed group takes an unused key, so that a request still on its way can place nothing. */
+/** Stores a failed group under an unused key, so that a request in flight can place nothing. */
 export async function withdrawCheckout(
   context: PaymentContext,
   userId: string,

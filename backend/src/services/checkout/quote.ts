@@ -10,7 +10,7 @@ import { isMethodAvailable, type PaymentContext } from '../payments/methods';
 import { type Cart, readCart } from './cart';
 import { basketProblems, inReportingOrder, problemsWhere } from './problems';
 
-/** A cart at today's prices, with everything that stands in the way of paying for it. */
+/** A cart at today's prices, with every problem that blocks paying for it. */
 export async function evaluateCart(context: PaymentContext, userId: string, body: CheckoutBody) {
   const cart = await readCart(context, userId, body);
   const { customer, address, baskets } = cart;

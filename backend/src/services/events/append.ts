@@ -7,7 +7,7 @@ import type { EventTail } from './tail';
 
 export const EVENT_COUNTER = 'order-events';
 
-/** A server, or a command in another process, whose events the servers find a moment later. */
+/** A server reads its new events at once. A command has no tail, and the servers poll for them. */
 export type EventWriter = Dependencies & { eventTail?: EventTail };
 
 type NewEvent = Pick<OrderEvent, 'kind'> &

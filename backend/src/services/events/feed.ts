@@ -71,7 +71,7 @@ export async function readFeed(
 
 /** Makes every cursor given out so far answer `cursor_reset`. */
 export async function resetFeedCursors(tx: Transaction) {
-  // The time, since restoring one backup twice must give a later epoch the second time.
+  // Uses the time, so that restoring one backup twice gives a later epoch the second time.
   const epoch = { name: EPOCH_COUNTER, value: Date.now() };
   await tx.counter.upsert({ where: { name: epoch.name }, create: epoch, update: epoch });
 }

@@ -50,7 +50,7 @@ export async function openEventTail(
   return {
     catchUp,
     position: () => position,
-    /** Goes on from the newest event, after a restore has taken the numbers back. */
+    /** Continues from the newest event, after a restore has lowered the event numbers. */
     async restart() {
       await catchUp();
       position = await readNewest();

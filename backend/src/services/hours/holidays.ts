@@ -59,7 +59,7 @@ export function onSharedHolidays(hours: string, states: HolidayRegion[], span: I
   return intervals;
 }
 
-/** False for a misspelt state, which the parser would take for the whole country in silence. */
+/** False for a misspelt state, which the parser would silently take for the whole country. */
 export function hasOwnHolidays(region: HolidayRegion, now: Date) {
   const span = { from: now.getTime(), to: now.getTime() + 366 * DAY };
   const listed = (kind: string, where: HolidayRegion) =>

@@ -53,7 +53,7 @@ export function openIntervals(schedule: Schedule, region: HolidayRegion, from: n
 
 const CLOSED: Opening = { isOpen: false, opensAt: null, closesAt: null };
 
-/** Remembers its last answer until that changes, so a search can ask for thousands of stores. */
+/** Caches its last answer until that changes, so a search can ask for thousands of stores. */
 export class Timetable {
   private opening = CLOSED;
   private validFrom = 0;
@@ -91,7 +91,7 @@ export class Timetable {
   }
 }
 
-/** Does the slow work for many stores in short turns, so that no request does it or waits for it. */
+/** Parses many stores' hours in short slices, so that no request does it or waits for it. */
 export async function prepareTimetables(all: Iterable<Timetable>, now: number, stop?: AbortSignal) {
   let turnEnds = performance.now() + TURN_MS;
   for (const timetable of all) {

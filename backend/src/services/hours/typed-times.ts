@@ -53,7 +53,7 @@ function otherReading(opens: Time, closes: Time, uses24Hours: boolean) {
   if (closes.half)
     return opens.afternoon < closes.text ? `${opens.afternoon}-${closes.text}` : null;
   if (!closes.isOpenToDoubt || opens.isStandard) return null;
-  // Few stores open before six, so "2-5" is doubted even beside times on the 24-hour clock.
+  // Few stores open before six, so "2-5" is ambiguous even beside times on the 24-hour clock.
   if (opens.hour < 6) return `${opens.afternoon}-${closes.afternoon}`;
   return uses24Hours ? null : `${opens.text}-${closes.afternoon}`;
 }

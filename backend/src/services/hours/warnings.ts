@@ -40,7 +40,7 @@ function* momentsWhenOpen(parsed: OpeningHours) {
 function cancelledRule(parsed: OpeningHours, text: string, region: HolidayRegion) {
   const rules = text.replace(/"[^"]*"/g, '"…"').split(/; |, | \|\| /);
   return rules.slice(0, -1).find((rule, index) => {
-    // Saying the same thing twice loses nothing.
+    // A rule that is only repeated is no mistake.
     if (rules.includes(rule, index + 1)) return false;
     return askParser(rule.replace(CLOSED, 'open'), region, (alone) => {
       let wouldApply = false;
@@ -72,7 +72,7 @@ function findDoubt(hours: string, parsed: OpeningHours, region: HolidayRegion) {
 
 const cache = new LRUCache<string, string>({ max: 20_000 });
 
-/** Why these hours can't be taken at their word, and how to write them. Null if they can. */
+/** Why these hours may be misread, and how to write them. Null if they are clear. */
 export function hoursWarning(hours: string, wholeRegion: HolidayRegion): string | null {
   const weekly = readWeekly(hours);
   if (weekly && hasOneRuleADay(weekly) && !ambiguousRange(hours)) return null;

@@ -11,7 +11,7 @@ export interface Column {
   synonyms?: string;
   /** Headings under which yes means no, separated by commas. */
   opposites?: string;
-  /** An unknown heading that matches may be this column, so it can't be ignored unasked. */
+  /** An unknown heading that matches may be this column, so only the operator may ignore it. */
   hint?: RegExp;
 }
 export type Columns<Name extends string> = Record<Name, Column>;
@@ -103,7 +103,7 @@ export class ColumnMap<Name extends string> {
   /** How to read each cell of a header, and what is wrong with it. */
   match(header: string[]) {
     const read = header.map((text, index) => this.#read(cleanText(text) || `column ${index + 1}`));
-    // A synonym gives way to the column that has our name, or that the operator chose.
+    // A column with our own name, or one that the operator chose, wins over a synonym.
     const isCertain = ({ text, name, isChosen }: Heading<Name>) =>
       isChosen || headingKey(text) === headingKey(name ?? '');
     const taken = new Set(read.filter(isCertain).map(({ name }) => name));

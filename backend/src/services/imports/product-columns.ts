@@ -52,7 +52,7 @@ const readStock = yesOrNoBy(
   /^(out.?of.?stock|sold.?out|unavailable|not available)$/i,
 );
 
-/** An age from 15 up. A toy's "3+" is no rule of sale. */
+/** An age from 15 up. A toy's "3+" doesn't restrict its sale. */
 const AGE_LIMIT = /^(?:K-?)?(1[5-9]|2\d)(?:[.,]0+)? ?\+?$/i;
 const readAgeLimit = yesOrNoBy(AGE_LIMIT, /^none$/i);
 

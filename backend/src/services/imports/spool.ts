@@ -7,7 +7,7 @@ import { join } from 'node:path';
 export async function openSpool<Item>() {
   const path = join(tmpdir(), `home-delivery-import-${randomUUID()}`);
   const file = await open(path, 'wx+', 0o600);
-  // Without a name, the file goes with the process, however that ends.
+  // The file is unlinked at once, so it is removed however the process ends.
   await rm(path);
   const lengths: number[] = [];
 

@@ -86,7 +86,7 @@ export class Table<Name extends string> {
     return new Cells(texts, this.decimalMark, this.#opposites);
   }
 
-  /** Call it after the last row. An unread column of yes and no could be a rule of sale. */
+  /** Call it after the last row. An unread column of yes and no could be a restriction on sale. */
   reportColumns() {
     for (const heading of this.headings) {
       const { text, name, isOpposite, isChosen } = heading;

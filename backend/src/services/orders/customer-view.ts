@@ -59,7 +59,7 @@ async function countUnreadMessages({ db }: OrderContext, orders: OrderWithParts[
   return new Map(counts.map(({ orderId, _count }) => [orderId, _count]));
 }
 
-/** Returns the function that shows any of these orders to its customer. */
+/** Returns the function that turns any of these orders into the customer's reply. */
 export async function customerViewFor(context: OrderContext, orders: OrderWithParts[]) {
   const pickupWindowOf = await pickupWindowsFor(context, orders);
   const unreadMessages = await countUnreadMessages(context, orders);

@@ -2,7 +2,7 @@ import { OPEN_STATUSES } from '@home-delivery/core';
 import type { Reader, Transaction } from '../../lib/database/database';
 import { conflict } from '../../lib/errors';
 
-/** For every search for orders or charges that the server acts on by itself. */
+/** Part of every query for orders or charges that the server acts on by itself. */
 export const NOT_HELD = { restoreHold: null };
 
 export async function assertNotHeld(read: Reader, id: string) {
@@ -23,7 +23,7 @@ export async function holdWhatIsOpen(tx: Transaction) {
   });
   const atGateway = { ...NOT_HELD, gatewayDueAt: { not: null } };
   const groups = await tx.checkoutGroup.findMany({ where: atGateway, select });
-  // Without the gateway's page, the customer can neither pay on it nor have the charge asked about.
+  // Without the gateway's URL, the customer can't pay a held charge or trigger a check of it.
   await tx.checkoutGroup.updateMany({ where: atGateway, data: { actionUrl: null } });
   await tx.restoreHold.createMany({
     data: [

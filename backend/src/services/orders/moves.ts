@@ -17,7 +17,7 @@ import { lockOrder } from './order-row';
 import type { OrderContext } from './positions';
 import { settleGroup } from './settle-group';
 
-/** A server, or a command in another process, which has no more than the database. */
+/** A server, or a command, which has only the dependencies. */
 type OrderWriter = Dependencies & Partial<OrderContext>;
 
 const CANCEL_REASONS: Partial<Record<Actor, string>> = {
@@ -81,7 +81,7 @@ export async function recordMove(writer: OrderWriter, tx: Transaction, order: Or
   await appendEvents(writer, tx, [order], { kind: 'status', status: move.to, notice: 'unread' });
 }
 
-/** Changes something other than a locked order's status, and has the customer's app look again. */
+/** Changes something other than a locked order's status, and tells the customer's app to refetch. */
 export async function changeOrder(
   writer: OrderWriter,
   tx: Transaction,

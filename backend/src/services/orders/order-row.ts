@@ -17,7 +17,7 @@ export const photoIdsOf = (photos: LinePhoto[]) => [...new Set(photos.map((each)
 export const arrivalOf = ({ arrivalState: state, arrivalNote }: Order): Arrival | null =>
   state && { state, note: arrivalNote ?? '' };
 
-/** An order's id, with what limits it to those who may see it. */
+/** An order's id, with the conditions that limit it to those who may see it. */
 export type OrderKey = { id: string; userId?: string } & ReturnType<typeof seenBy>;
 
 export const seenBy = (partner: Partner) =>
@@ -31,7 +31,7 @@ export function orderOrNotFound<Row>(order: Row | null): Row {
 export const findOrder = async (read: Reader, where: OrderKey) =>
   orderOrNotFound(await read.order.findUnique({ where }));
 
-/** The order as it will stay until the transaction ends. */
+/** Reads the order, and locks it until the transaction ends. */
 export async function lockOrder(tx: Transaction, where: OrderKey) {
   // An update that changes nothing locks and reads the row in one query, on both databases.
   const data = { wrongCodes: { increment: 0 } };

@@ -12,7 +12,7 @@ function finalState(paymentMethodId: string, orders: Outcome[]): PaymentState | 
   return anyHandedOver ? null : 'refunded';
 }
 
-/** Gives a checkout its last payment state, if this order was the last that it waited for. */
+/** Sets a checkout's final payment state, once all of its orders are closed and refunded. */
 export async function settleGroup(tx: Transaction, { groupId, paymentMethodId }: Order) {
   // Without the lock, two orders that end at once would each see the other as still open.
   await tx.lock(`group:${groupId}`);

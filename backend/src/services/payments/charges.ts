@@ -21,7 +21,7 @@ import type { PaymentContext } from './methods';
 
 const GIVE_UP_AFTER_MS = 10 * MINUTE;
 
-/** Groups whose charge has no outcome yet. Each outcome is written only over this, so one wins. */
+/** Groups whose charge has no outcome yet. Every outcome's update requires this, so only one wins. */
 export const UNRESOLVED = {
   paymentState: 'pending',
   paymentMethodId: { not: HANDOVER },
@@ -77,7 +77,7 @@ export async function markVoided(tx: Transaction, id: string) {
 export const giveUpCharge = (deps: Dependencies, id: string, failure: PaymentFailure) =>
   deps.db.write((tx) => markFailed(deps, tx, id, { failure, reversal: 'pending' }));
 
-/** What has come to stand in the way of these orders since checkout accepted them. */
+/** Why these orders can no longer be placed, if something has changed since checkout. */
 async function findObstacle({ db, clock, settings }: Dependencies, drafts: OrderDraft[]) {
   const wanted = drafts.flatMap(({ storeId, lines }) =>
     lines.map((line) => ({ ...line, storeId })),
@@ -145,7 +145,7 @@ export async function attemptCharge(
   }
 
   const data = {
-    // The outcome will come when whoever asked for it may be gone.
+    // The outcome comes later, so it is listed until a device acknowledges it.
     untold: true,
     gatewayDueAt: later(clock(), ASK_AGAIN_MS),
     ...(answer?.state === 'action_required' && { actionUrl: answer.url }),

@@ -60,6 +60,6 @@ export async function isMethodAvailable(
   }
   const isChosen = ({ id }: PaymentMethod) => id === body.paymentMethodId;
   if (context.paymentMethods.get(userId)?.some(isChosen)) return true;
-  // If the gateway is silent now, its answer to the charge decides.
+  // If the gateway doesn't answer now, its answer to the charge decides.
   return (await askForMethods(context, userId))?.some(isChosen) ?? true;
 }

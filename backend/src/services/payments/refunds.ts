@@ -18,7 +18,7 @@ export const findOwedRefunds = ({ db, clock }: Dependencies, take: number) =>
 
 type OwedRefund = Awaited<ReturnType<typeof findOwedRefunds>>[number];
 
-/** Writes what became of an order's refund, if that is still owed. */
+/** Records the outcome of an order's refund, if that is still owed. */
 export async function recordRefund(
   writer: EventWriter,
   tx: Transaction,

@@ -25,7 +25,7 @@ export async function exportAccount(context: PersonalDataContext, userId: string
   };
 }
 
-/** Removes all that we hold, and returns what is owed to those outside who hold something too. */
+/** Erases our data, and returns the deletion notices owed to the provider and the gateway. */
 export async function eraseAccount(context: SessionWriter, userId: string) {
   const { db, clock, log } = context;
   const owed = await db.write(async (tx) => {
@@ -48,7 +48,7 @@ export async function eraseAccount(context: SessionWriter, userId: string) {
   return owed;
 }
 
-/** The account goes whether or not anyone outside can be told. The sweep does what is left. */
+/** The account is deleted even if the notices can't be sent now. The sweep retries them. */
 export async function deleteAccount(context: PersonalDataContext, userId: string) {
   const owed = await eraseAccount(context, userId);
   await Promise.allSettled(owed.map((erasure) => sendErasure(context, erasure)));

@@ -17,7 +17,7 @@ export async function isCustomerBusy(read: Reader, userId: string, now: Date) {
   return charges > 0 || (await read.order.count({ where: { userId, ...activeAt(now) } })) > 0;
 }
 
-/** Leaves a customer's orders, owed refunds and stars, and nothing that says whose they were. */
+/** Keeps a customer's orders, owed refunds and stars, but removes all that identifies them. */
 export async function anonymiseOrders(tx: Transaction, userId: string) {
   const where = { userId };
   await tx.message.deleteMany({ where: { order: where } });
@@ -70,7 +70,7 @@ async function exportPhotos(read: Reader, userId: string) {
   return exported;
 }
 
-/** All that buying has stored about a customer. */
+/** A customer's orders, payments and all that belongs to them. */
 export async function exportOrders(context: OrderContext, userId: string) {
   const { read } = context.db;
   const where = { userId };

@@ -17,7 +17,7 @@ import { importedAround, importedWithKeys } from './postal-codes';
 
 type Sources = Pick<Dependencies, 'db' | 'settings'>;
 
-/** The search widens until it finds a place, so a dense city reads as few rows as a desert. */
+/** The search widens until it finds a place, so it reads few rows even in a dense city. */
 const SEARCH_RADII_KM = [0.25, 1, 3, 8, 20, 50];
 const MAX_NEARBY_PLACES = 5;
 

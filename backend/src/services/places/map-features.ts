@@ -66,7 +66,7 @@ async function shapesIn(read: Reader, box: Box, view: Box) {
     ORDER BY "cell" LIMIT ${MAX_FEATURES + 1}`;
   const firstLeftOut = rows[MAX_FEATURES];
   if (!firstLeftOut) return rows;
-  // A whole level of detail less looks better than a level with a hole in it.
+  // Dropping a whole level of detail looks better than drawing only part of it.
   const coarser = rows.filter(({ cell }) => levelOfCell(cell) < levelOfCell(firstLeftOut.cell));
   return coarser.length > 0 ? coarser : rows;
 }

@@ -18,7 +18,7 @@ import { retryOnDuplicateCode } from '../pickup/codes';
 export const SETTLEMENTS = ['release', 'delivered', 'refunded'] as const;
 export type Settlement = (typeof SETTLEMENTS)[number];
 
-/** An order or a charge, with what finds it at its store and at the gateway. */
+/** An order or a charge, with its references at the store and at the gateway. */
 export interface Held {
   id: string;
   number: string;
@@ -67,7 +67,7 @@ export async function listHeld(deps: Dependencies) {
 const endedAlready = () =>
   conflict('invalid_transition', 'It had been cancelled before the backup was made.');
 
-/** Past the table of moves: the steps between were taken, and lost in the restore. */
+/** Skips the status table's check: the steps between did happen, and the restore lost them. */
 function recordHandover(deps: Dependencies, tx: Transaction, order: Order) {
   if (order.closedAt) throw endedAlready();
   const to = isDelivery(order.fulfilment) ? 'delivered' : 'collected';

@@ -14,9 +14,9 @@ import { StoreIndex } from './store-index';
 /** The search index of a running server, which follows the catalogue in the database. */
 export interface LiveIndex {
   readonly index: StoreIndex;
-  /** Takes in every change committed so far. If the database is away, the next poll does. */
+  /** Applies every change committed so far. If the database is down, the next poll does. */
   catchUp(): Promise<void>;
-  /** Reads everything again, since after a restore the versions say nothing. */
+  /** Reads everything again, since versions can't be compared across a restore. */
   rebuild(): Promise<void>;
   close(): Promise<void>;
 }
@@ -26,7 +26,7 @@ const POLL_EVERY_MS = 250;
 const STORES_PER_READ = 200;
 /** With fewer stores, starting a scan would take longer than it saves. */
 const STORES_WORTH_A_SCAN = 1000;
-/** How long indexing may go on before requests get a turn. */
+/** How long indexing may run before it yields to requests. */
 const SLICE_MS = 15;
 
 async function forEachInSlices<Item>(items: Item[], visit: (item: Item) => void) {

@@ -19,7 +19,7 @@ export interface IndexedStore {
   timetable: Timetable;
   /** Its name, and then its tags. */
   labels: Text[];
-  /** What it is and is known for, the most telling first. */
+  /** What it is and is known for, the most specific first. */
   kinds: Kind[];
   table: ProductTable;
 }
@@ -41,7 +41,7 @@ function buildTree(stores: (IndexedStore | undefined)[]) {
   return { tree: tree.finish(), degrees, widestKm };
 }
 
-/** Where the tree keeps the number of a removed store: off the map. */
+/** The position of a removed store in the tree, which no search reaches. */
 const NOWHERE = { lat: 1000, lng: 1000, deliveryRadiusKm: 0 };
 
 const hasSameReach = (a: StoreFacts, b: StoreFacts) =>

@@ -9,7 +9,7 @@ export interface Offer {
 const EXACT_ITEMS = 12;
 const EXACT_OFFERS = 14;
 
-/** Both goals are one problem, with a different cost per stop: above any total, or below a cent. */
+/** A cost per stop above any total gives the fewest stops, and one below a cent the cheapest. */
 const STOP_COSTS = { fewest: 2 ** 37, cheapest: 2 ** -6 };
 const MISSING_COST = 2 ** 43;
 

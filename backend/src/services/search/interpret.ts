@@ -136,7 +136,7 @@ function suggest(area: SearchArea, text: string) {
   return options.find((option) => finding(sureArea, option)) ?? null;
 }
 
-/** Decides what to search for. A query that finds something stands, and only typos are corrected. */
+/** Decides what to search for. A query with results is kept, and only typos are corrected. */
 export function interpret(area: SearchArea, q: string): Interpretation {
   const { vocabulary } = area.index;
   const asTyped = { correctedQuery: null, suggestedQuery: null };

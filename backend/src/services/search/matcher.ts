@@ -26,7 +26,7 @@ const categoryOf = (kind: Kind | undefined): Kind['category'] =>
 
 /**
  * Grades stores and products for one query, each when it is first needed. Make it, use it and drop
- * it without awaiting anything, since the index changes between turns.
+ * it without awaiting anything, since the index can change during an await.
  */
 export class Matcher {
   private readonly masks: TermMasks;

@@ -110,7 +110,7 @@ export const listPlanSchema = z.object({
           wanted: z.string(),
           productId: z.string(),
           product: productSchema,
-          /** Other products of this store for the same wish, best first. */
+          /** Other products of this store for the same list item, best first. */
           alternatives: z.array(productSchema),
         }),
       ),

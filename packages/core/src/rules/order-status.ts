@@ -42,7 +42,7 @@ const MOVES: readonly Move[] = [
   { from: OPEN_STATUSES, to: 'cancelled', by: ['operator'] },
 ];
 
-/** Whether this status is ever the actor's to set, whatever the order. */
+/** Whether this actor may ever set this status, on any order. */
 export const mayEverSet = (actor: Actor, to: OrderStatus) =>
   MOVES.some((move) => move.to === to && move.by.includes(actor));
 

@@ -9,7 +9,7 @@ const SCRIPT_WITH_MARKS = /[\u0590-\u109F\u1780-\u18AF]/;
 /** The joiners, word breaks and direction marks that those scripts are written with. */
 const SCRIPT_MARKS = /[\u200B-\u200F\u061C\u180E]/g;
 
-/** What is needed of a run of invisible characters, given the text on each side of it. */
+/** The invisible characters to keep from a run of them, given the text on each side of it. */
 function neededPart(run: string, before: string, after: string) {
   if (SCRIPT_WITH_MARKS.test(before.slice(-1) + after.slice(0, 1))) {
     return run.match(SCRIPT_MARKS)?.join('') ?? '';
