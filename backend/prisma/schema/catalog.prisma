@@ -73,11 +73,26 @@ model Product {
   allergens            String?
   /// A JSON list. The search index never reads it.
   options              String  @default("[]")
+  /// The store's own codes.
+  sku                  String?
+  barcode              String?
+  /// Included in the price.
+  taxRatePercent       Float?
   /// Stamped at every change, so that the search index reads only what has changed.
   version              BigInt  @default(0)
 
-  @@index([storeId])
+  photo ProductPhoto?
+
+  @@unique([storeId, sku])
   @@index([version, position])
+}
+
+model ProductPhoto {
+  /// A hash of the product's id and the file, so that a new photo has a new address.
+  id        String  @id
+  productId String  @unique
+  product   Product @relation(fields: [productId], references: [id], onDelete: Cascade)
+  bytes     Bytes
 }
 
 /// What a deleted product leaves behind, so that the search index drops it too.

@@ -55,7 +55,10 @@ function readBodiesAs(kind: BodyKind, scope: FastifyInstance) {
 }
 
 function send(route: Route, reply: FastifyReply, result: unknown) {
-  reply.header('cache-control', 'no-store');
+  reply.header(
+    'cache-control',
+    route.immutable ? 'public, max-age=31536000, immutable' : 'no-store',
+  );
   if (!route.reply) return reply.status(204).send();
   if (route.reply === 'redirect') return reply.redirect((result as { location: string }).location);
   if (route.reply !== 'file') return reply.send(result);

@@ -1,4 +1,5 @@
 import type { Context } from '../../context';
+import { putProductPhoto } from '../../services/catalog/product-photos';
 import { deleteProduct, putProducts } from '../../services/catalog/product-writes';
 import { deleteStore, putStore } from '../../services/catalog/store-writes';
 import type { Handlers } from '../router';
@@ -35,5 +36,6 @@ export const partnerCatalogHandlers = (context: Context) =>
       ...(await putProducts(context, params.id, body.items)),
       ignoredFields: ignoredFields(request.sentBody, body),
     }),
+    putProductPhoto: ({ params, body }) => putProductPhoto(context, params.id, body),
     deleteProduct: ({ params }) => deleteProduct(context, params.id),
   }) satisfies Partial<Handlers>;

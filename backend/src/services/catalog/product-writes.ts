@@ -1,4 +1,4 @@
-import type { Category, ProductInput } from '@home-delivery/core';
+import { type Category, isProductPhotoUrl, type ProductInput } from '@home-delivery/core';
 import { insertRows, selectTuples, type SqlBoolean, upsertRows } from '../../lib/database/bulk';
 import { takeNumbers } from '../../lib/database/counter';
 import type { Transaction } from '../../lib/database/database';
@@ -15,6 +15,7 @@ import {
 } from './changes';
 import { isDrinkSection } from './drink-sections';
 import type { ProductRow } from './replies';
+import { assertSkusAreFree, withIds } from './skus';
 
 type ProductItem = Partial<ProductInput> & { id: string };
 export type ProductChange = ProductItem & { storeId: string };
@@ -23,7 +24,7 @@ type Row = Omit<ProductRow, 'position' | 'version'> & { position: number };
 
 const COLUMNS = `"id", "storeId", "name", "section", "description", "priceMinor",
   "prescriptionRequired", "ageRestricted", "inStock", "imageUrl", "position", "prescriptionSaid",
-  "keywords", "diets", "allergens", "options"`;
+  "keywords", "diets", "allergens", "options", "sku", "barcode", "taxRatePercent"`;
 
 type Tuple = [
   id: string,
@@ -42,6 +43,9 @@ type Tuple = [
   diets: string,
   allergens: string | null,
   options: string,
+  sku: string | null,
+  barcode: string | null,
+  taxRatePercent: number | null,
 ];
 
 const toRow = (tuple: Tuple): Row => ({
@@ -61,9 +65,12 @@ const toRow = (tuple: Tuple): Row => ({
   diets: tuple[13],
   allergens: tuple[14],
   options: tuple[15],
+  sku: tuple[16],
+  barcode: tuple[17],
+  taxRatePercent: tuple[18],
 });
 
-async function readRows({ db }: CatalogWriter, tx: Transaction, changes: ProductChange[]) {
+async function readRows({ db }: CatalogWriter, changes: ProductChange[], tx?: Transaction) {
   const values = changes.map(({ id }) => id);
   const selection = { table: 'Product', columns: COLUMNS, key: 'id', values };
   const tuples = await selectTuples<Tuple>(db, selection, tx);
@@ -119,8 +126,28 @@ function merge(sent: ProductChange, stored: Row | undefined, index: number, curr
     diets: listText(sent.diets) ?? stored?.diets ?? '[]',
     allergens: sentOrStored(listText(sent.allergens), stored?.allergens ?? null),
     options: sent.options ? JSON.stringify(sent.options) : (stored?.options ?? '[]'),
+    sku: sentOrStored(sent.sku, stored?.sku ?? null),
+    barcode: sentOrStored(sent.barcode, stored?.barcode ?? null),
+    taxRatePercent: sentOrStored(sent.taxRatePercent, stored?.taxRatePercent ?? null),
     position: stored?.position ?? 0,
   };
+}
+
+/** What `writeProducts` would do to each product: add it, or change these fields. */
+export async function previewProducts(writer: CatalogWriter, changes: ProductChange[]) {
+  const stored = await readRows(writer, changes);
+  return changes.map((sent, index) => {
+    const before = stored.get(sent.id);
+    return { before, after: merge(sent, before, index, writer.settings.region.currency) };
+  });
+}
+
+async function deleteReplacedPhotos(tx: Transaction, rows: Row[], stored: Map<string, Row>) {
+  for (const { id, imageUrl } of rows) {
+    const before = stored.get(id)?.imageUrl;
+    if (before && before !== imageUrl && isProductPhotoUrl(before))
+      await tx.productPhoto.deleteMany({ where: { productId: id } });
+  }
 }
 
 async function placeLast(tx: Transaction, rows: Row[]) {
@@ -148,7 +175,7 @@ export async function writeProducts(
 ): Promise<ChangeCounts> {
   const { currency } = writer.settings.region;
   await lockCatalog(tx);
-  const stored = await readRows(writer, tx, changes);
+  const stored = await readRows(writer, changes, tx);
   const categories = await categoriesOf(writer, tx, changes);
   const merged = new Map<string, Row>();
   changes.forEach((sent, index) => {
@@ -174,6 +201,11 @@ export async function writeProducts(
   });
   const changed = [...created, ...updated];
   if (changed.length > 0) {
+    await assertSkusAreFree(
+      tx,
+      changed.filter(({ id, sku }) => sku !== null && sku !== stored.get(id)?.sku),
+    );
+    await deleteReplacedPhotos(tx, updated, stored);
     const version = await stampProducts(writer, tx, [
       ...new Set(changed.map((row) => row.storeId)),
     ]);
@@ -193,14 +225,19 @@ export const upsertProducts = (writer: CatalogWriter, changes: readonly ProductC
   writeInBatches(writer, changes, (tx, batch) => writeProducts(writer, tx, batch));
 
 /** All or nothing. New products go last, but a call that lists the whole menu sets its order. */
-export function putProducts(writer: CatalogWriter, storeId: string, items: ProductItem[]) {
+export function putProducts(
+  writer: CatalogWriter,
+  storeId: string,
+  items: Partial<ProductInput>[],
+) {
   return writer.db.write(async (tx) => {
     await lockCatalog(tx);
     if ((await tx.store.count({ where: { id: storeId } })) === 0) throw notFound('store');
-    const changes = items.map((item) => ({ ...item, storeId }));
+    const changes = await withIds(tx, storeId, items);
     const productCount = await tx.product.count({ where: { storeId }, take: items.length + 1 });
     await writeProducts(writer, tx, changes, productCount);
-    return { count: items.length };
+    const ids = items.every(({ id }) => id) ? undefined : changes.map(({ id }) => id);
+    return { count: items.length, ids };
   });
 }
 

@@ -69,11 +69,12 @@ export const optionsOf = (row: Pick<ProductRow, 'options'>) =>
 
 type DetailsRow = Pick<
   ProductRow,
-  'description' | 'imageUrl' | 'keywords' | 'diets' | 'allergens' | 'options'
+  'sku' | 'description' | 'imageUrl' | 'keywords' | 'diets' | 'allergens' | 'options'
 >;
 
 /** The fields of a product's reply that the search index leaves in the database. */
 export const detailsOf = (row: DetailsRow) => ({
+  sku: row.sku,
   description: row.description,
   imageUrl: row.imageUrl,
   keywords: JSON.parse(row.keywords) as string[],

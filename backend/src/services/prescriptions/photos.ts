@@ -1,15 +1,17 @@
 import { type FileBytes, routes, routeUrl } from '@home-delivery/core';
 import type { Prisma } from '../../generated/sqlite/client';
+import { toCleanJpeg } from '../../lib/clean-jpeg';
 import type { Transaction } from '../../lib/database/database';
 import type { Dependencies } from '../../lib/dependencies';
 import { notFound, unprocessable } from '../../lib/errors';
 import { newId } from '../../lib/ids';
 import { DAY, later } from '../../lib/time';
 import { lockCustomer } from '../accounts/lock';
-import { toCleanJpeg } from './clean-jpeg';
 
 export const UNUSED_PHOTO_MS = DAY;
 const MAX_UNUSED_PHOTOS = 100;
+/** Enough to read handwriting on an A4 page. */
+const LONGEST_SIDE = 2000;
 
 export const photoUrl = (id: string) => routeUrl('', routes.getPrescription, { params: { id } });
 
@@ -18,7 +20,7 @@ export const keptAt = (now: Date) =>
   ({ OR: [{ expiresAt: null }, { expiresAt: { gt: now } }] }) satisfies Prisma.PhotoWhereInput;
 
 export async function uploadPhoto({ db, clock }: Dependencies, userId: string, upload: Buffer) {
-  const bytes = await toCleanJpeg(upload);
+  const bytes = await toCleanJpeg(upload, LONGEST_SIDE);
   const id = newId();
   await db.write(async (tx) => {
     const now = clock();

@@ -17,6 +17,7 @@ import type { Candidate } from './search-scope';
 
 type Details = [
   id: string,
+  sku: string | null,
   description: string | null,
   imageUrl: string | null,
   keywords: string,
@@ -71,6 +72,7 @@ export class ReplyBuilder {
       storeId: store.id,
       name: this.lexicon.text(table.cell(slot, COLUMN.name)).text,
       section: this.lexicon.text(table.cell(slot, COLUMN.section)).text,
+      sku: null,
       description: null,
       priceMinor: table.priceMinor(slot),
       currency: this.context.settings.region.currency,
@@ -93,14 +95,15 @@ export class ReplyBuilder {
     if (this.undetailed.length === 0) return reply;
     const rows = await selectTuples<Details>(this.context.db, {
       table: 'Product',
-      columns: '"id", "description", "imageUrl", "keywords", "diets", "allergens", "options"',
+      columns:
+        '"id", "sku", "description", "imageUrl", "keywords", "diets", "allergens", "options"',
       key: 'id',
       values: this.undetailed.map(({ id }) => id),
     });
     const byId = new Map(
-      rows.map(([id, description, imageUrl, keywords, diets, allergens, options]) => [
+      rows.map(([id, sku, description, imageUrl, keywords, diets, allergens, options]) => [
         id,
-        detailsOf({ description, imageUrl, keywords, diets, allergens, options }),
+        detailsOf({ sku, description, imageUrl, keywords, diets, allergens, options }),
       ]),
     );
     for (const product of this.undetailed) Object.assign(product, byId.get(product.id));

@@ -48,8 +48,14 @@ async function seed(server: TestServer) {
   const pending = await maya.pay([basket(shop)], { paymentMethodId: 'test-confirm' }, SECRET);
   await server.context.db.write((tx) => startSession(tx, maya.id, SECRET, new Date()));
   const device = (await api.listDevices()).items.find(({ current }) => !current);
+  const picture = await blankImage(8, 8).png().toBuffer();
+  const { imageUrl } = await server.storeSystem.putProductPhoto({
+    ...at(pharmacy.products[0]),
+    file: { bytes: picture, contentType: 'image/png' },
+  });
+  const productPhoto = { id: imageUrl.split('/').at(-1), bytes: picture };
   const things = { photo, spare, address, prescribed, order, pickup, collected, pending, device };
-  return { maya, shop, closingDown, ...things };
+  return { maya, shop, closingDown, productPhoto, ...things };
 }
 
 /** A customer with one of everything, and an example of every route, in an order that works. */
@@ -67,6 +73,9 @@ export async function setScene(server: TestServer) {
   };
   const product = {
     ...shop.products[0],
+    sku: '007',
+    barcode: '0012345678905',
+    taxRatePercent: 14,
     description: 'Fresh',
     imageUrl: '/milk.png',
     inStock: true,
@@ -113,6 +122,7 @@ export async function setScene(server: TestServer) {
     forgetSearches: { for: 'customers' },
     getStore: { for: 'customers', ...at(shop) },
     listProducts: { for: 'customers', ...at(shop) },
+    getProductPhoto: { for: 'anyone', ...at(scene.productPhoto) },
     lookUpProducts: { for: 'customers', body: { ids: [item.id] } },
     listPickupSlots: { for: 'customers', ...at(shop) },
 
@@ -156,6 +166,7 @@ export async function setScene(server: TestServer) {
       ...at(shop),
       body: storeInput({ tags: ['dairy'], priorRating: { avg: 4, count: 9 } }),
     },
+    putProductPhoto: { for: 'store', ...at(item), body: scene.productPhoto.bytes },
     deleteProduct: { for: 'store', ...at(closingDown.products[0]) },
     deleteStore: { for: 'store', ...at(closingDown) },
     deleteMe: { for: 'customers' },

@@ -1,4 +1,4 @@
-import type { Category } from '@home-delivery/core';
+import { type Category, isProductPhotoUrl } from '@home-delivery/core';
 import { type ReactNode, useState } from 'react';
 import type { DimensionValue } from 'react-native';
 import { serverUrl } from '@/services/api';
@@ -9,8 +9,8 @@ import { LARGEST_THUMBNAIL, Decoration } from './decoration';
 import { Gradient } from './gradient';
 import { PlainImage } from './plain-image';
 
-/** The server's own pictures are cut-out artwork; one from elsewhere is a photograph. */
-export const isArtwork = (url: string) => url.startsWith('/');
+/** The server's own pictures are cut-out artwork; a store's are photographs. */
+export const isArtwork = (url: string) => url.startsWith('/') && !isProductPhotoUrl(url);
 
 interface PictureProps {
   category: Category;
@@ -58,7 +58,7 @@ export function Picture({
     >
       {!isPhoto && children}
       <PlainImage
-        source={url ? (isPhoto ? url : serverUrl(url)) : CATEGORY_LOOKS[category].art}
+        source={url ? serverUrl(url) : CATEGORY_LOOKS[category].art}
         side={isPhoto ? '100%' : (artSize ?? size * 0.68)}
         fit={isPhoto ? 'cover' : 'contain'}
         onError={() => setBrokenUrl(url)}

@@ -1,7 +1,7 @@
 import ky, { type KyResponse } from 'ky';
 import { ApiError, problemSchema, sessionEndedError, unreachableError } from './problem';
-import type { FileBytes, Route, RouteInput, RouteReply } from './route';
-import { API_PREFIX, type RouteName, type Routes, routes } from './routes';
+import { API_PREFIX, type FileBytes, type Route, type RouteInput, type RouteReply } from './route';
+import { type RouteName, type Routes, routes } from './routes';
 
 export const REQUEST_TIMEOUT_MS = 10_000;
 

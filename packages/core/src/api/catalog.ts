@@ -6,14 +6,16 @@ import {
   instant,
   latitude,
   longitude,
+  MAX_PHOTO_BYTES,
   pageOf,
   pageQuery,
   priceMinor,
   requiredText,
+  taxRatePercent,
   text,
 } from './fields';
 import { optionSchema, optionsInputSchema } from './options';
-import { route } from './route';
+import { API_PREFIX, route } from './route';
 
 export const CATEGORIES = ['food', 'medicine', 'grocery', 'alcohol'] as const;
 export const categorySchema = z.enum(CATEGORIES);
@@ -82,6 +84,7 @@ export type Store = z.output<typeof storeSchema>;
 export const productSchema = z.object({
   id: z.string(),
   storeId: z.string(),
+  sku: z.string().nullish(),
   name: z.string(),
   section: z.string(),
   description: z.string().nullable(),
@@ -132,12 +135,18 @@ export const storeInputSchema = z.object({
 });
 export type StoreInput = z.output<typeof storeInputSchema>;
 
+/** A store's own code for a product, as it writes it. */
+const storeCode = requiredText(200);
+
 export const productInputSchema = z.object({
   id,
+  sku: storeCode.nullish().describe('Unique within the store. It may stand in place of `id`'),
+  barcode: storeCode.nullish(),
   name: requiredText(300),
   section: requiredText(100),
   priceMinor,
   currency: text(3),
+  taxRatePercent: taxRatePercent.nullish().describe('The tax that the price includes'),
   description: text(2000).nullish(),
   prescriptionRequired: z.boolean().optional(),
   ageRestricted: z.boolean().optional(),
@@ -149,6 +158,10 @@ export const productInputSchema = z.object({
   imageUrl: imageUrl.nullish(),
 });
 export type ProductInput = z.output<typeof productInputSchema>;
+
+const PRODUCT_PHOTOS = '/product-photos';
+export const productPhotoUrl = (photoId: string) => `${API_PREFIX}${PRODUCT_PHOTOS}/${photoId}`;
+export const isProductPhotoUrl = (url: string) => url.startsWith(productPhotoUrl(''));
 
 const ignoredFields = z
   .array(z.string())
@@ -212,10 +225,33 @@ export const catalogRoutes = {
     summary: 'Create products, or change the fields that are sent',
     params: idParams,
     body: z.object({
-      items: z.array(productInputSchema.partial().extend({ id })).max(MAX_PRODUCTS_PER_CALL),
+      items: z.array(productInputSchema.partial()).max(MAX_PRODUCTS_PER_CALL),
     }),
     bodyLimit: 16 * 1024 * 1024,
-    reply: z.object({ count: z.int(), ignoredFields }),
+    reply: z.object({
+      count: z.int(),
+      ids: z.array(z.string()).optional().describe("Each item's id, if any was sent without one"),
+      ignoredFields,
+    }),
+  }),
+  putProductPhoto: route({
+    method: 'PUT',
+    path: '/partner/products/:id/photo',
+    access: 'store',
+    summary: "Set a product's photo, sent as the image's bytes",
+    params: idParams,
+    upload: true,
+    bodyLimit: MAX_PHOTO_BYTES,
+    reply: z.object({ imageUrl: z.string() }),
+  }),
+  getProductPhoto: route({
+    method: 'GET',
+    path: `${PRODUCT_PHOTOS}/:id`,
+    access: 'anyone',
+    summary: "The photo that a product's `imageUrl` names",
+    params: idParams,
+    reply: 'file',
+    immutable: true,
   }),
   deleteProduct: route({
     method: 'DELETE',

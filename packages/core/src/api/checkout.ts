@@ -9,6 +9,7 @@ import {
   requiredText,
   sentInstant,
   text,
+  MAX_PHOTO_BYTES,
 } from './fields';
 import { MAX_CHOICES } from './options';
 import { fulfilmentSchema, orderSchema } from './orders';
@@ -20,7 +21,6 @@ export const MAX_CART_STORES = 20;
 export const MAX_STORE_LINES = 100;
 export const MAX_ORDER_NOTE_LENGTH = 200;
 export const MAX_PHOTOS_PER_LINE = 10;
-export const MAX_PHOTO_BYTES = 10 * 1024 * 1024;
 
 /** Paying the agent or the counter: the one method that needs no gateway. */
 export const HANDOVER = 'handover';

@@ -35,6 +35,10 @@ export const MAX_PRICE_MINOR = 100_000_000;
 export const amountMinor = z.int().min(0).max(MAX_AMOUNT_MINOR);
 export const priceMinor = z.int().min(0).max(MAX_PRICE_MINOR);
 
+export const taxRatePercent = z.number().min(0).max(100);
+
+export const MAX_PHOTO_BYTES = 10 * 1024 * 1024;
+
 export const latitude = z.number().min(-90).max(90);
 export const longitude = z.number().min(-180).max(180);
 export const point = z.object({ lat: latitude, lng: longitude });

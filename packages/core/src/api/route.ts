@@ -1,5 +1,7 @@
 import type { z } from 'zod';
 
+export const API_PREFIX = '/api';
+
 /** The two outside systems: the stores' and the agents'. */
 export type Partner = 'store' | 'delivery';
 
@@ -22,6 +24,8 @@ export interface Route {
   bodyLimit?: number;
   /** A route without one answers 204. */
   reply?: z.ZodType | 'file' | 'redirect';
+  /** The reply at an address never changes and is the same for everyone, so any cache may keep it. */
+  immutable?: true;
 }
 
 export const route = <const R extends Route>(definition: R) => definition;

@@ -9,8 +9,6 @@ import { reviewRoutes } from './reviews';
 import { searchRoutes } from './search';
 import { systemRoutes } from './system';
 
-export const API_PREFIX = '/api';
-
 /** The whole HTTP API. The server's validation, the typed caller and the docs all come from it. */
 export const routes = {
   ...systemRoutes,

@@ -1,9 +1,7 @@
 import pLimit from 'p-limit';
-import { invalid, Refusal } from '../../lib/errors';
+import { invalid, Refusal } from './errors';
 
 const MAX_MEGAPIXELS = 50;
-/** Enough to read handwriting on an A4 page. */
-const LONGEST_SIDE = 2000;
 
 /** JPEG, PNG and WebP, by their first bytes. No other decoder ever sees an upload. */
 const SIGNATURES = /^(ffd8ff|89504e470d0a1a0a|52494646.{8}57454250)/;
@@ -14,7 +12,7 @@ const twoAtATime = pLimit(2);
 const notAPhoto = () => invalid('', 'Send a JPEG, PNG or WebP photo.');
 
 /** The picture alone, upright and shrunk: without the place, time and camera that a file carries. */
-export async function toCleanJpeg(upload: Buffer) {
+export async function toCleanJpeg(upload: Buffer, longestSide: number) {
   if (!SIGNATURES.test(upload.toString('hex', 0, 12))) throw notAPhoto();
   // Loaded on first use, to keep it out of the server's start.
   const { default: sharp } = await import('sharp');
@@ -30,7 +28,7 @@ export async function toCleanJpeg(upload: Buffer) {
   const jpeg = await twoAtATime(() =>
     image
       .autoOrient()
-      .resize(LONGEST_SIDE, LONGEST_SIDE, { fit: 'inside', withoutEnlargement: true })
+      .resize(longestSide, longestSide, { fit: 'inside', withoutEnlargement: true })
       .flatten({ background: 'white' })
       .jpeg({ quality: 82 })
       .toBuffer()
