@@ -15,6 +15,8 @@ model Store {
   timeZone         String
   paused           Boolean  @default(false)
   offersTakeaway   Boolean
+  /// Whether it takes a pickup for a later slot while it is closed.
+  preorders        Boolean  @default(true)
   deliveryRadiusKm Float
   prepMinutes      Int      @default(15)
   slotCapacity     Int?

@@ -111,6 +111,12 @@ model Order {
   cancelReason     String?
   readyAt          DateTime
   pickupAt         DateTime?
+  /// Set once a takeaway's ready time has been put off: the earliest that was promised, and the
+  /// last that the customer was notified of.
+  promisedAt       DateTime?
+  notifiedReadyAt  DateTime?
+  /// For an order that came while its store was closed: when the time to answer begins.
+  answerFrom       DateTime?
   pickupCode       String?
   wrongCodes       Int           @default(0)
   codeLockedUntil  DateTime?
@@ -204,6 +210,9 @@ model OrderEvent {
   message    Message?     @relation(fields: [messageId], references: [id], onDelete: Cascade)
   /// Set on the events that are notifications.
   notice     Notice?
+  /// Set on the notification of a delay.
+  delayFrom  DateTime?
+  delayTo    DateTime?
   at         DateTime
 
   @@index([orderId, number])

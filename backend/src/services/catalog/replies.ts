@@ -27,9 +27,9 @@ const sharedCopy = <Text extends string>(text: Text) => commonTexts.memo(text) a
 /** A row from Prisma, or straight from a driver. */
 export type AnyStoreRow = Omit<
   StoreRow,
-  'paused' | 'offersTakeaway' | 'version' | 'productsVersion'
+  'paused' | 'offersTakeaway' | 'preorders' | 'version' | 'productsVersion'
 > &
-  Record<'paused' | 'offersTakeaway', SqlBoolean> &
+  Record<'paused' | 'offersTakeaway' | 'preorders', SqlBoolean> &
   Record<'version' | 'productsVersion', bigint | number | string>;
 
 export function factsOf(row: AnyStoreRow): StoreFacts {
@@ -44,6 +44,7 @@ export function factsOf(row: AnyStoreRow): StoreFacts {
     timeZone: sharedCopy(row.timeZone),
     paused: Boolean(row.paused),
     offersTakeaway: Boolean(row.offersTakeaway),
+    preorders: Boolean(row.preorders),
     deliveryRadiusKm: row.deliveryRadiusKm,
     prepMinutes: row.prepMinutes,
     ratingAvg,

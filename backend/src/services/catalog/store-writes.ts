@@ -63,6 +63,7 @@ function merge(sent: StoreChange, stored: PartnerFields | undefined): PartnerFie
     ),
     timeZone: sent.timeZone ?? zoneFor({ lat, lng }, stored),
     paused: sent.paused ?? stored?.paused ?? false,
+    preorders: sent.preorders ?? stored?.preorders ?? true,
     prepMinutes: sent.prepMinutes ?? stored?.prepMinutes ?? 15,
     slotCapacity: sentOrStored(sent.slotCapacity, stored?.slotCapacity ?? null),
     address: sentOrStored(sent.address, stored?.address ?? null),

@@ -11,7 +11,7 @@ export const EVENT_COUNTER = 'order-events';
 export type EventWriter = Dependencies & { eventTail?: EventTail };
 
 type NewEvent = Pick<OrderEvent, 'kind'> &
-  Partial<Pick<OrderEvent, 'status' | 'messageId' | 'notice'>>;
+  Partial<Pick<OrderEvent, 'status' | 'messageId' | 'notice' | 'delayFrom' | 'delayTo'>>;
 
 /**
  * Records one event for each order. Call it last in the transaction: every other writer of events
@@ -33,6 +33,8 @@ export async function appendEvents(
     status: null,
     messageId: null,
     notice: null,
+    delayFrom: null,
+    delayTo: null,
     at,
     ...event,
   }));

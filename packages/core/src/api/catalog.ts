@@ -69,6 +69,8 @@ export const storeSchema = z.object({
   /** Null when it is open or paused, or does not open in the coming week. */
   opensAt: instant.nullable(),
   offersTakeaway: z.boolean(),
+  /** Whether it takes a pickup for a later slot while it is closed by its hours. */
+  preorders: z.boolean(),
   deliveryRadiusKm: z.number(),
   prepMinutes: z.int(),
   /** 0 while `ratingCount` is 0. */
@@ -123,6 +125,7 @@ export const storeInputSchema = z.object({
   deliveryRadiusKm: z.number().min(0).max(200),
   timeZone: requiredText(64).optional(),
   paused: z.boolean().optional(),
+  preorders: z.boolean().optional(),
   address: text(300).nullish(),
   phone: codeText(40).nullish(),
   tags: z.array(requiredText(60)).max(30).optional(),
