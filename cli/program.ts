@@ -38,7 +38,9 @@ program
 program
   .command('import')
   .description('check a whole file, and then add or update what is in it')
-  .addArgument(new Argument('<kind>').choices(['stores', 'products', 'postal-codes', 'map']))
+  .addArgument(
+    new Argument('<kind>').choices(['stores', 'products', 'postal-codes', 'map', 'words']),
+  )
   .argument('<file>')
   .addOption(dataOption())
   .option('--dry-run', 'check the file and change nothing', false)

@@ -10,6 +10,7 @@ import {
   type Stage,
 } from '@home-delivery/backend/services/imports/run-import';
 import { storeImporter } from '@home-delivery/backend/services/imports/stores';
+import { wordImporter } from '@home-delivery/backend/services/imports/words';
 import { type DataOption, withDependencies } from '../dependencies';
 
 export interface ImportCommandOptions extends DataOption {
@@ -24,6 +25,8 @@ const IMPORTERS = {
   products: (deps: Dependencies, { column }: ImportCommandOptions) => productImporter(deps, column),
   'postal-codes': postalCodeImporter,
   map: mapImporter,
+  words: (dependencies: Dependencies, { column }: ImportCommandOptions) =>
+    wordImporter(dependencies, column),
 };
 export type ImportKind = keyof typeof IMPORTERS;
 

@@ -10,9 +10,11 @@ export const FLAG = {
   /** Its reply has fields that only the database holds, such as a description. */
   hasDetails: 16,
   removed: 32,
+  /** Its section names other things than what it was recognised as. */
+  outOfPlace: 64,
 } as const;
 
-const FIRST_DIET_BIT = 6;
+const FIRST_DIET_BIT = 7;
 const FIRST_ALLERGEN_BIT = FIRST_DIET_BIT + DIETS.length;
 
 const bitsOf = <Item>(items: Item[], all: readonly Item[], first: number) =>

@@ -4,9 +4,9 @@ import { type AnyStoreRow, factsOf, type StoreFacts } from '../catalog/replies';
 import { type Timetable, timetableOf } from '../hours/timetable';
 import type { HolidayRegion } from '../hours/wall-clock';
 import type { Kind } from '../vocabulary/kinds';
-import { kindsOfStore, recognise } from '../vocabulary/recognise';
+import { isOutOfPlace, kindsOfStore, recognise } from '../vocabulary/recognise';
 import type { Vocabulary } from '../vocabulary/vocabulary';
-import { allergenFlags, dietFlags } from './flags';
+import { allergenFlags, dietFlags, FLAG } from './flags';
 import { Lexicon, type Text } from './lexicon';
 import { withPosting } from './postings';
 import type { ProductTuple } from './product-feed';
@@ -179,6 +179,7 @@ export class StoreIndex {
     const [name, section] = [lexicon.intern(nameText), lexicon.intern(sectionText)];
     const keywords = keywordList ? lexicon.intern(listOf(keywordList).join(', ')) : undefined;
     const reading = lexicon.asSection(section);
+    const kind = recognise(name, reading, keywords);
     // A section called "Vegan & vegetarian" doesn't say which of the two a product is.
     const named = name.diets | (reading.isList ? 0 : section.diets) | (keywords?.diets ?? 0);
     const declared =
@@ -189,8 +190,8 @@ export class StoreIndex {
       section.id,
       keywords?.id ?? 0,
       description ? lexicon.internDescription(description) : 0,
-      recognise(name, reading, keywords)?.id ?? 0,
-      flags | named | declared,
+      kind?.id ?? 0,
+      flags | named | declared | (kind && isOutOfPlace(kind, reading) ? FLAG.outOfPlace : 0),
       price,
       position,
     ];

@@ -56,7 +56,7 @@ export class Matcher {
 
   /** Whether a product of this grade is surely what was asked for, and not a guess. */
   isSure(grade: number) {
-    return grade >= (this.query.head ? GRADE.thingByKeyword : GRADE.kind);
+    return grade >= (this.query.head ? GRADE.likelyThing : GRADE.kind);
   }
 
   /** Whether any store that passes the test has a grade that is enough. Stops at the first. */

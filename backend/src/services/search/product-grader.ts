@@ -44,8 +44,9 @@ export class ProductGrader {
     if (((name | kind | section | keywords | description) & TERM_BITS) === 0) return GRADE.none;
     if (kind & KIND.falseFriend) return GRADE.none;
 
+    const flags = rows[row + COLUMN.flags] ?? 0;
     // A prescription medicine is found only by its own name, and never for a need.
-    if ((rows[row + COLUMN.flags] ?? 0) & FLAG.prescription) {
+    if (flags & FLAG.prescription) {
       if (this.namesNeed) return GRADE.none;
       if (kindId !== this.query.head?.id || this.query.head.hasChildren) kind &= ~TERM_BITS;
       name &= ~(this.namingBits & ~wholeIn(name));
@@ -60,13 +61,17 @@ export class ProductGrader {
       if (own === 0 || (own | storeBits) !== all) return GRADE.none;
       return isThing ? GRADE.sharedThing : storeBits === all ? GRADE.none : GRADE.shared;
     }
+    if (isThing && flags & FLAG.outOfPlace) return GRADE.likelyThing;
+    // For "bakery", any loaf is a better answer than a name that has the word.
+    if (isThing && this.query.head?.isBroad)
+      return kindId === this.query.head.id ? GRADE.likelyThing : GRADE.thing;
     if ((name & TERM_BITS) === all) {
       const grade = this.gradeByName(nameId, name, kind, kindId);
       if (grade >= GRADE.mentioned || !isThing) return grade;
     }
     if (isThing) {
       const isByKeyword = keywords !== 0 && !this.isNamedOrShelved(rows, row);
-      return isByKeyword ? GRADE.thingByKeyword : GRADE.thing;
+      return isByKeyword ? GRADE.likelyThing : GRADE.thing;
     }
     return this.gradeByFields(name | (kind & TERM_BITS), section, keywords);
   }

@@ -25,6 +25,7 @@ const FORMS = setOf(
   'medium small mini jumbo extra baby red green white yellow sweet ripe boneless skinless each ea',
   'pack pk bag box tub jar tin can bottle carton punnet tray family value size half gallon gal pint',
   'quart dozen count ct kg g lb lbs oz fl l ml x per free range and luomu eko ekologisk bio biologisch',
+  'tuore pakaste kuivattu kuorittu farsk fryst torkad skalad vers verse naturel ongezouten gezouten',
 );
 
 export interface NameReading {
@@ -80,7 +81,12 @@ function readClause(words: string[], mentions: Mention[]) {
     .filter(({ kind, end }) => kind.type === 'thing' && end <= subject.length)
     .filter(({ end }) => !DESCRIBERS.has(words[end] ?? ''))
     .sort((a, b) => weightOf(b.kind) - weightOf(a.kind) || b.start - a.start);
-  return { things, head: things.find((each) => isSure(each, subject, mentions)) };
+  // "Oatmeal cup strawberry" may not be oatmeal, but it is certainly no strawberry.
+  const strongest = things.find(({ kind }) => !kind.isBroad)?.kind.strength ?? 0;
+  const head = things.find(
+    (each) => weightOf(each.kind) >= strongest && isSure(each, subject, mentions),
+  );
+  return { things, head };
 }
 
 /** "Cheddar cheese" is cheddar. */
@@ -163,6 +169,10 @@ export function recognise(name: NameReading, section: SectionReading, keywords?:
   if (shelved?.isBroad && !shelved.isAisle && !head?.isBroad) return shelved;
   return head ?? keywords?.head ?? shelved;
 }
+
+/** Whether a section names only other things, as Ready meals does for a product called Spaghetti. */
+export const isOutOfPlace = (kind: Kind, { things }: SectionReading) =>
+  things.length > 0 && !things.some((shelved) => isA(kind, shelved) || isA(shelved, kind));
 
 /** For one product outside the index, which keeps each text's reading instead. */
 export function kindOfProduct(

@@ -18,8 +18,11 @@ export interface Mention {
   modifier?: string;
 }
 
-const LONGEST_NAME = 5;
+/** In words. */
+export const LONGEST_NAME = 5;
 const SHORTEST_MODIFIER = 3;
+/** Dutch and German for "un…ed": "ongezouten" is no salt. */
+const NEGATED = /^[ou]nge/;
 const BRITISH_ONLY = ' [uk]';
 const EMOJI = /\p{Extended_Pictographic}/gu;
 /** Ends of compounds that say only how the thing is cut or packed: "lohifilee" is salmon. */
@@ -160,7 +163,7 @@ export class Vocabulary {
     for (let cut = SHORTEST_MODIFIER; cut < word.length - 2; cut += 1) {
       for (const base of bases) {
         const kind = this.byEnding.get(base.slice(cut));
-        if (kind) return { kind, modifier: word.slice(0, cut) };
+        if (kind && !NEGATED.test(word)) return { kind, modifier: word.slice(0, cut) };
       }
     }
     const thing = this.language.joinsWords ? word.replace(FORM_ENDING, '') : word;

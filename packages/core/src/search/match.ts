@@ -22,8 +22,8 @@ export const GRADE = {
   kind: 10,
   /** It is the thing, and the other words are in the store's name or tags. */
   sharedThing: 11,
-  /** It is the thing, as only a keyword says. */
-  thingByKeyword: 12,
+  /** It seems to be the thing, but only a keyword says so, or its section says otherwise. */
+  likelyThing: 12,
   /** It is the thing, though its name doesn't end in the word: Semi-skimmed. */
   thing: 13,
   /** Whole milk. */
