@@ -4,11 +4,11 @@ import { iconOfLabel } from '@/components/addresses/labels';
 import { DismissButton } from '@/components/cart/notices';
 import { Notice } from '@/components/ui/notice';
 import { usePlace } from '@/hooks/use-place';
-import type { Remedy } from '@/lib/checkout/obstacles';
+import type { OnRemedy } from '@/lib/checkout/obstacles';
 import { usePlaceChoice } from '@/stores/place';
 import { ChoiceCard } from './choice-card';
 
-export function DeliveryCard({ onRemedy }: { onRemedy: (remedy: Remedy) => void }) {
+export function DeliveryCard({ onRemedy }: { onRemedy: OnRemedy }) {
   const address = usePlace().place?.address;
   // The customer's own choice needs no notice, so each choice resets it.
   const chosenId = usePlaceChoice((choice) => choice.addressId);

@@ -5,18 +5,12 @@ import { Button } from '@/components/ui/button';
 import { Text } from '@/components/ui/text';
 import { useAnnouncement } from '@/components/ui/use-announcement';
 import { useFormat } from '@/hooks/use-format';
-import type { Remedy, Obstacle } from '@/lib/checkout/obstacles';
+import type { Obstacle, OnRemedy } from '@/lib/checkout/obstacles';
 import { usePaymentProgress } from '@/services/payment';
 import { clearPaymentFailures, EarlierCharge, PaymentFailures } from './payment-failures';
 import type { Checkout } from './use-checkout';
 
-export function PayFooter({
-  checkout,
-  onRemedy,
-}: {
-  checkout: Checkout;
-  onRemedy: (remedy: Remedy) => void;
-}) {
+export function PayFooter({ checkout, onRemedy }: { checkout: Checkout; onRemedy: OnRemedy }) {
   const { groups, price, method, methods, earlierCharge } = checkout;
   const { money } = useFormat();
   const isSending = usePaymentProgress(({ doing }) => doing === 'sending');
@@ -47,7 +41,7 @@ export function PayFooter({
   );
 }
 
-function Reason({ reason, remedy, onRemedy }: Obstacle & { onRemedy: (remedy: Remedy) => void }) {
+function Reason({ reason, remedy, onRemedy }: Obstacle & { onRemedy: OnRemedy }) {
   useAnnouncement(reason);
   return (
     <View className="flex-row flex-wrap items-center justify-end gap-x-3">

@@ -9,7 +9,7 @@ import { Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
 import { Radio } from '@/components/ui/toggles';
 import type { CartGroup } from '@/lib/cart/model';
-import type { Remedy } from '@/lib/checkout/obstacles';
+import type { OnRemedy } from '@/lib/checkout/obstacles';
 import { recheckCart } from '@/services/checkout';
 import { editCart } from '@/stores/cart';
 import { ChoiceCard } from './choice-card';
@@ -28,13 +28,7 @@ function describe({ id, label }: PaymentMethod, groups: CartGroup[]) {
 
 const NO_METHOD = { icon: CreditCard, title: 'Payment method' };
 
-export function MethodCard({
-  checkout,
-  onRemedy,
-}: {
-  checkout: Checkout;
-  onRemedy: (remedy: Remedy) => void;
-}) {
+export function MethodCard({ checkout, onRemedy }: { checkout: Checkout; onRemedy: OnRemedy }) {
   const { method, groups } = checkout;
   return (
     <ChoiceCard

@@ -8,12 +8,12 @@ import { Card } from '@/components/ui/card';
 import { Divider } from '@/components/ui/divider';
 import { Notice } from '@/components/ui/notice';
 import type { CartGroup } from '@/lib/cart/model';
-import type { Remedy } from '@/lib/checkout/obstacles';
+import type { OnRemedy } from '@/lib/checkout/obstacles';
 
 interface PickupCardProps {
   group: CartGroup;
   problems: CheckoutProblem[];
-  onRemedy: (remedy: Remedy) => void;
+  onRemedy: OnRemedy;
 }
 
 export function PickupCard({ group, problems, onRemedy }: PickupCardProps) {

@@ -2,14 +2,14 @@ import type { CheckoutProblem } from '@home-delivery/core';
 import { Card } from '@/components/ui/card';
 import { Divided } from '@/components/ui/divider';
 import { type CartGroup, linesOf } from '@/lib/cart/model';
-import type { Remedy } from '@/lib/checkout/obstacles';
+import type { OnRemedy } from '@/lib/checkout/obstacles';
 import { AgeCheck } from './age-check';
 import { PrescriptionRow } from './prescription-row';
 
 interface RequirementsCardProps {
   groups: CartGroup[];
   problems: CheckoutProblem[];
-  onRemedy: (remedy: Remedy) => void;
+  onRemedy: OnRemedy;
 }
 
 /** Prescription photos and the age check, for a cart that needs them. */

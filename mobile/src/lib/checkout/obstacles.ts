@@ -10,6 +10,8 @@ export type Remedy =
   | { to: 'choose_time'; storeId: string }
   | { to: 'add_photo'; productId: string };
 
+export type OnRemedy = (remedy: Remedy) => void;
+
 /** One reason why Pay is disabled, and the way past it. */
 export interface Obstacle {
   reason: string;

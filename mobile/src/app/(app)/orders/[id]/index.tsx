@@ -16,9 +16,6 @@ export default function OrderScreen() {
   }, [id, status]);
 
   if (!order) return <OrderPending title="Order" query={query} />;
-  return isDelivery(order.fulfilment) ? (
-    <DeliveryPage order={order} />
-  ) : (
-    <PickupPage order={order} />
-  );
+  if (isDelivery(order.fulfilment)) return <DeliveryPage order={order} />;
+  return <PickupPage order={order} />;
 }
