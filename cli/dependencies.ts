@@ -1,14 +1,14 @@
 import { existsSync } from 'node:fs';
-import { openDatabase } from '@home-delivery/backend/lib/database/open';
-import type { Dependencies } from '@home-delivery/backend/lib/dependencies';
+import { type Dependencies, openDependencies } from '@home-delivery/backend/lib/dependencies';
 import { OperatorError } from '@home-delivery/backend/lib/errors';
-import { createLog } from '@home-delivery/backend/lib/log';
-import { readSettings, type SettingName, type Settings } from '@home-delivery/backend/lib/settings';
+import { readSettings, type SettingName } from '@home-delivery/backend/lib/settings';
 import { hasOwnHolidays } from '@home-delivery/backend/services/hours/holidays';
 
 export interface DataOption {
   data: string;
 }
+
+type Work = (deps: Dependencies) => Promise<void>;
 
 /** Settings from the environment, and then from `.env` in the current folder. */
 export function operatorSettings(required: SettingName[] = []) {
@@ -23,28 +23,14 @@ export function operatorSettings(required: SettingName[] = []) {
   return settings;
 }
 
-export async function openDependencies(
-  settings: Settings,
-  { data }: DataOption,
-): Promise<Dependencies> {
-  const db = await openDatabase({ databaseUrl: settings.DATABASE_URL, dataDir: data });
-  return { db, settings, clock: () => new Date(), log: createLog(settings) };
-}
-
 /** Runs a command that needs the database for a while. */
-export async function withDependencies(
-  options: DataOption,
-  work: (deps: Dependencies) => Promise<void>,
-) {
-  const deps = await openDependencies(operatorSettings(), options);
+export async function withDependencies(options: DataOption, work: Work) {
+  const deps = await openDependencies(operatorSettings(), options.data);
   await work(deps).finally(() => deps.db.close());
 }
 
 /** The same, for a command whose answer from a new, empty database would mislead. */
-export async function withExistingData(
-  options: DataOption,
-  work: (deps: Dependencies) => Promise<void>,
-) {
+export async function withExistingData(options: DataOption, work: Work) {
   // Loaded here, so that a server on PostgreSQL never loads SQLite.
   const { sqliteFile } = await import('@home-delivery/backend/lib/database/sqlite');
   if (!operatorSettings().DATABASE_URL && !existsSync(sqliteFile(options.data))) {

@@ -3,8 +3,7 @@ import type { AddressInfo } from 'node:net';
 import { join } from 'node:path';
 import fastifyStatic from '@fastify/static';
 import { buildServer } from '@home-delivery/backend/app';
-import { openDatabase } from '@home-delivery/backend/lib/database/open';
-import { createLog } from '@home-delivery/backend/lib/log';
+import { openDependencies } from '@home-delivery/backend/lib/dependencies';
 import { paths } from '@home-delivery/backend/lib/paths';
 import type { RawSettings } from '@home-delivery/backend/lib/settings';
 import { claimDatabase } from '@home-delivery/backend/services/database/owner';
@@ -59,13 +58,12 @@ async function assemble(options: DemoOptions, keep: Keep) {
     port: () => (app.server.address() as AddressInfo).port,
   });
 
-  const db = keep(await openDatabase({ databaseUrl: settings.DATABASE_URL, dataDir }));
-  await claimDatabase(db, 'demo');
+  const deps = await openDependencies(settings, dataDir);
+  await claimDatabase(keep(deps.db), 'demo');
   // The gateway keeps its ledger here even when the database is elsewhere.
   await mkdir(dataDir, { recursive: true, mode: 0o700 });
   const signIn = keep(await startStandInSignIn());
 
-  const deps = { db, settings, clock: () => new Date(), log: createLog(settings) };
   const example = await findExamplePlace(deps);
   const isInRegion = example.country === settings.region.country;
   const { app, context } = await buildServer({

@@ -99,13 +99,12 @@ async function closeContext({ eventTail, sockets, positions, searchIndex, log }:
 
 /** Builds the server from what it is given. The caller listens, and closes the database last. */
 export async function buildServer(parts: ServerParts): Promise<Server> {
-  const { settings, log } = parts;
   const context = await openContext(parts);
-  const secure = securityHeaders(settings);
+  const secure = securityHeaders(context.settings);
   const app: FastifyInstance = fastify({
-    loggerInstance: log,
+    loggerInstance: context.log,
     logController: new LogController({ disableRequestLogging: true }),
-    trustProxy: settings.TRUST_PROXY,
+    trustProxy: context.settings.TRUST_PROXY,
     // These come before any hook has run.
     frameworkErrors: (error, request, reply) =>
       secure(request, reply, () => answerBrokenLink(paths.webBuild)(error, request, reply)),

@@ -1,10 +1,11 @@
 import { buildServer } from '@home-delivery/backend/app';
 import { configuredProviders } from '@home-delivery/backend/clients/sign-in/configured';
+import { openDependencies } from '@home-delivery/backend/lib/dependencies';
 import { isLoopback } from '@home-delivery/backend/lib/settings';
 import { logFirstReview } from '@home-delivery/backend/services/catalog/review';
 import { claimDatabase } from '@home-delivery/backend/services/database/owner';
 import { hasMap } from '@home-delivery/backend/services/places/map-features';
-import { type DataOption, openDependencies, operatorSettings } from '../dependencies';
+import { type DataOption, operatorSettings } from '../dependencies';
 import { closeOnStop } from '../stop-signals';
 
 export interface ServeOptions extends DataOption {
@@ -15,7 +16,7 @@ export interface ServeOptions extends DataOption {
 export async function serve(options: ServeOptions) {
   const settings = operatorSettings(['PUBLIC_URL', 'STORE_SYSTEM_KEY', 'DELIVERY_SYSTEM_KEY']);
   const publicUrl = settings.PUBLIC_URL ?? '';
-  const deps = await openDependencies(settings, options);
+  const deps = await openDependencies(settings, options.data);
   const { db, log } = deps;
   await claimDatabase(db, 'serve');
 

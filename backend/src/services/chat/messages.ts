@@ -4,9 +4,8 @@ import { byCreation } from '../../lib/cursor';
 import type { Dependencies } from '../../lib/dependencies';
 import { conflict } from '../../lib/errors';
 import { newId } from '../../lib/ids';
-import { appendEvents } from '../events/append';
+import { appendEvents, type EventWriter } from '../events/append';
 import { findOrder, isPrivateNow, lockOrder, type OrderKey, seenBy } from '../orders/order-row';
-import type { OrderContext } from '../orders/positions';
 
 export const toMessage = ({ createdAt, ...message }: MessageRow): Message => ({
   ...message,
@@ -15,8 +14,8 @@ export const toMessage = ({ createdAt, ...message }: MessageRow): Message => ({
 
 type Said = Pick<MessageRow, 'senderRole' | 'text' | 'clientId'>;
 
-function addMessage(context: OrderContext, key: OrderKey, said: Said) {
-  return context.db.write(async (tx) => {
+function addMessage(writer: EventWriter, key: OrderKey, said: Said) {
+  return writer.db.write(async (tx) => {
     const order = await lockOrder(tx, key);
     const { clientId, senderRole } = said;
     // A retry gets its answer even if the order has closed since the first try.
@@ -29,9 +28,9 @@ function addMessage(context: OrderContext, key: OrderKey, said: Said) {
 
     const senderName = senderRole === 'agent' ? order.agentName : null;
     const message = await tx.message.create({
-      data: { id: newId(), orderId: order.id, senderName, createdAt: context.clock(), ...said },
+      data: { id: newId(), orderId: order.id, senderName, createdAt: writer.clock(), ...said },
     });
-    await appendEvents(context, tx, [order], {
+    await appendEvents(writer, tx, [order], {
       kind: 'message',
       messageId: message.id,
       notice: senderRole === 'agent' ? 'unread' : null,
@@ -40,14 +39,11 @@ function addMessage(context: OrderContext, key: OrderKey, said: Said) {
   });
 }
 
-export const sendToAgent = (
-  context: OrderContext,
-  userId: string,
-  { orderId, ...said }: ChatSend,
-) => addMessage(context, { id: orderId, userId }, { ...said, senderRole: 'customer' });
+export const sendToAgent = (writer: EventWriter, userId: string, { orderId, ...said }: ChatSend) =>
+  addMessage(writer, { id: orderId, userId }, { ...said, senderRole: 'customer' });
 
-export const sendToCustomer = (context: OrderContext, id: string, text: string) =>
-  addMessage(context, { id, ...seenBy('delivery') }, { text, senderRole: 'agent', clientId: null });
+export const sendToCustomer = (writer: EventWriter, id: string, text: string) =>
+  addMessage(writer, { id, ...seenBy('delivery') }, { text, senderRole: 'agent', clientId: null });
 
 async function pageOfMessages({ db }: Dependencies, orderId: string, query: PageQuery) {
   const paging = byCreation(query, 'asc');

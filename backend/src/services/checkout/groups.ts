@@ -94,12 +94,8 @@ export async function cancelCheckout(context: PaymentContext, userId: string, id
 }
 
 /** Stores a failed group under an unused key, so that a request in flight can place nothing. */
-export async function withdrawCheckout(
-  context: PaymentContext,
-  userId: string,
-  idempotencyKey: string,
-) {
-  const key = { userId, idempotencyKey };
+export async function withdrawCheckout(context: PaymentContext, userId: string, sentKey: string) {
+  const key = { userId, idempotencyKey: sentKey };
   const unused = { paymentMethodId: '', paymentRef: '', totalMinor: 0, returnUrl: '' };
   await context.db.write(async (tx) => {
     await lockCustomer(tx, userId);

@@ -1,7 +1,7 @@
 import type { AgentPosition, Point } from '@home-delivery/core';
 import { LRUCache } from 'lru-cache';
-import type { AgentPosition as PositionRow } from '../../generated/sqlite/client';
-import { storePositions } from '../../lib/database/store-positions';
+import { type AgentPosition as PositionRow, Prisma } from '../../generated/sqlite/client';
+import type { Transaction } from '../../lib/database/database';
 import type { Dependencies } from '../../lib/dependencies';
 import { MINUTE } from '../../lib/time';
 import { customerRoom, type PositionUpdate, type Sockets } from '../events/sockets';
@@ -17,6 +17,25 @@ const toPosition = ({ atMs, ...position }: PositionRow): AgentPosition => ({
   ...position,
   at: new Date(Number(atMs)).toISOString(),
 });
+
+/** Stores many positions in one statement, but none of a closed order and none over a newer one. */
+async function storePositions(tx: Transaction, positions: AgentPosition[]) {
+  const rows = positions.map(
+    ({ orderId, lat, lng, at }) => Prisma.sql`(
+      ${orderId},
+      CAST(${lat} AS DOUBLE PRECISION),
+      CAST(${lng} AS DOUBLE PRECISION),
+      CAST(${Date.parse(at)} AS BIGINT))`,
+  );
+  await tx.$executeRaw`
+    INSERT INTO "AgentPosition" ("orderId", "lat", "lng", "atMs")
+    SELECT sent.* FROM (VALUES ${Prisma.join(rows)}) AS sent
+    JOIN "Order" ON "Order"."id" = sent.column1
+    WHERE "Order"."closedAt" IS NULL
+    ON CONFLICT ("orderId") DO UPDATE
+    SET "lat" = excluded."lat", "lng" = excluded."lng", "atMs" = excluded."atMs"
+    WHERE excluded."atMs" >= "AgentPosition"."atMs"`;
+}
 
 /** Returns the function that passes an update to the other servers, several to a message. */
 function createRelay(sockets: Sockets) {

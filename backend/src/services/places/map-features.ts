@@ -1,9 +1,10 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import type { Box, MapData, MapFeature, MapFeatureKind } from '@home-delivery/core';
 import { Prisma } from '../../generated/sqlite/client';
+import { insertRows } from '../../lib/database/bulk';
 import type { Reader } from '../../lib/database/database';
 import type { Dependencies } from '../../lib/dependencies';
 import { sha256 } from '../../lib/ids';
-import { insertInBatches } from './batches';
 import { boundsOf, type Geometry, isDrawable, mapLines, rounded, thinned } from './geometry';
 import { cellOf, cellsFor, levelOfCell, spanOf } from './grid';
 
@@ -12,6 +13,7 @@ export type MapFeatureInput = Pick<MapFeature, 'geometry' | 'properties'> & {
   sourceId?: string | null;
 };
 
+const BATCH_ROWS = 1000;
 const MAX_FEATURES = 8000;
 /** Detail finer than this share of the box would be under a pixel. */
 const TOLERANCE = 1 / 1024;
@@ -35,24 +37,21 @@ export async function saveMapFeatures(
     .filter(({ geometry }) => isDrawable(geometry))
     .map(({ geometry, properties: { kind, name }, sourceId = null }) => {
       const shape = mapLines(geometry, rounded);
-      const content = [kind, name, JSON.stringify(shape), credit];
-      const id = sha256(content.join('\t')).slice(0, 16);
-      return { id, sourceId, kind, shape, content, bounds: boundsOf(shape) };
+      const content = { kind, name, geometry: JSON.stringify(shape), credit };
+      const id = sha256(Object.values(content).join('\t')).slice(0, 16);
+      const bounds = boundsOf(shape);
+      const [west, south, east, north] = bounds;
+      const cell = cellOf(kind, bounds);
+      const row = { id, sourceId, cell, ...content, west, south, east, north };
+      return { id, sourceId, kind, shape, bounds, row };
     });
-  await insertInBatches(
-    db,
-    shapes.map(({ id, sourceId, kind, content, bounds }) => [
-      id,
-      sourceId,
-      cellOf(kind, bounds),
-      ...content,
-      ...bounds,
-    ]),
-    (values) => Prisma.sql`
-      INSERT INTO "MapShape" ("id", "sourceId", "cell", "kind", "name", "geometry", "credit",
-        "west", "south", "east", "north")
-      VALUES ${values} ON CONFLICT ("id") DO NOTHING`,
-  );
+  const rows = shapes.map(({ row }) => row);
+  // A short transaction at a time, so that other writers never wait long.
+  for (let start = 0; start < rows.length; start += BATCH_ROWS) {
+    const batch = rows.slice(start, start + BATCH_ROWS);
+    await db.write((tx) => insertRows(db.dialect, tx, 'MapShape', batch, 'ON CONFLICT DO NOTHING'));
+    await nextTurn();
+  }
   return shapes;
 }
 export type SavedShape = Awaited<ReturnType<typeof saveMapFeatures>>[number];

@@ -7,13 +7,11 @@ import { firstRanked, positionOf, rankSchema } from './ranked-page';
 import { ReplyBuilder } from './reply-builder';
 import { searchScopeOf } from './search-scope';
 
+type Query = Point & PageQuery;
+
 const ORDERED_BEFORE = { previouslyOrdered: true };
 
-export async function listOrderAgain(
-  context: SearchContext,
-  userId: string,
-  query: Point & PageQuery,
-) {
+export async function listOrderAgain(context: SearchContext, userId: string, query: Query) {
   const after = readCursor(rankSchema, query.cursor);
   const scope = await searchScopeOf(context, userId, query);
   const known = scope.listed(ORDERED_BEFORE).flatMap((candidate) => {
@@ -41,11 +39,7 @@ export async function listOrderAgain(
 }
 
 /** Leaves out what can't be bought from here today: removed, out of stock or out of range. */
-export async function listBuyAgain(
-  context: SearchContext,
-  userId: string,
-  query: Point & PageQuery,
-) {
+export async function listBuyAgain(context: SearchContext, userId: string, query: Query) {
   const after = readCursor(rankSchema, query.cursor);
   const purchases = await purchasesOf(context, userId);
   const scope = await searchScopeOf(context, userId, query);

@@ -88,11 +88,7 @@ async function readPurchases(db: Selector, userId: string) {
 }
 
 /** A failed read is not kept. */
-function forgetOnFailure<Value>(
-  { histories }: SearchContext,
-  userId: string,
-  reading: Promise<Value>,
-) {
+function forgetOnFailure<T>({ histories }: SearchContext, userId: string, reading: Promise<T>) {
   reading.catch(() => histories.delete(userId));
   return reading;
 }

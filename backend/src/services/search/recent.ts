@@ -49,11 +49,7 @@ export function recordSearch({ db, clock }: Dependencies, userId: string, query:
   });
 }
 
-export async function forgetSearches(
-  { db }: Dependencies,
-  userId: string,
-  query: string | undefined,
-) {
+export async function forgetSearches({ db }: Dependencies, userId: string, query?: string) {
   const where = { userId, ...(query !== undefined && { folded: keyOf(query) }) };
   await db.write((tx) => tx.recentSearch.deleteMany({ where }));
 }
