@@ -71,30 +71,31 @@ test('the pass takes a takeaway from its countdown to the counter', async ({
     await expect(page.getByRole('img', { name: spelled })).toHaveText(order.pickupCode);
     await expect(page.getByText(`Order ${order.number} · Works offline`)).toBeVisible();
     await expect(page.getByText('12 Market Street')).toBeVisible();
-    await expect(page.getByText(/^19 min walk · Closes /)).toBeVisible();
+    await expect(page.getByText(/^23 min walk from Home · Closes /)).toBeVisible();
     await expect(button(page, 'Call +1 202 555 0199')).toBeVisible();
     await expect(page.getByText('1 × $10.00')).toBeVisible();
   });
 
   await test.step('a cancellation that comes after the store accepts is turned down', async () => {
     await button(page, 'Cancel').click();
-    await estimate(20);
+    await estimate(40);
     await expect(page.getByText('Forno Piccolo has already accepted it.')).toBeVisible();
     await expect(button(page, 'Cancel order')).toBeDisabled();
     await button(page, 'Keep order').click();
   });
 
   await test.step("the store's estimate and the way of travelling set when to leave", async () => {
-    await estimate(40);
     await expect(heading(page, /^Ready in 4[01] min$/)).toBeVisible();
-    await expect(heading(page, /^Leave by /)).toBeVisible();
-    await expect(page.getByText(/^In 2[12] min · 0.9 mi · 19 min on foot$/)).toBeVisible();
+    await expect(heading(page, /^Leave by /)).toBeInViewport();
+    await expect(
+      page.getByText(/^In 1[78] min · 0.9 mi · 23 min on foot from Home$/),
+    ).toBeVisible();
     await estimate(15);
     await expect(heading(page, 'Leave now')).toBeVisible();
     await expect(page.getByText('Time to leave for Forno Piccolo').first()).toBeVisible();
     await button(page, 'How you get there: On foot').click();
     await page.getByRole('radio', { name: 'By car' }).click();
-    await expect(page.getByText(/^In 1[12] min · 0.9 mi · 4 min by car$/)).toBeVisible();
+    await expect(page.getByText(/^In [89] min · 0.9 mi · 7 min by car from Home$/)).toBeVisible();
   });
 
   await test.step('it is shared as text, and opens in Maps', async () => {
@@ -160,7 +161,7 @@ test('a restricted order asks for ID, is not shared, and warns before closing ti
     await world.storeSystem.putStore({ params: { id: cork.id }, body });
     await page.reload();
     await expect(page.getByText(/ · Opens /)).toBeVisible();
-    await expect(page.getByText(/^In 4 h 3\d min/)).toBeVisible();
+    await expect(page.getByText(/^In 4 h (2\d|30) min/)).toBeVisible();
   });
 });
 
@@ -187,10 +188,10 @@ test('a pickup run orders its stops, warns of a closed store, and replans', asyn
   const ready = async (store) =>
     customer.order(await world.store(store), { ...takeaway, until: 'ready' });
   const near = await ready({ name: 'Near', km: 0.4 });
-  await ready({ name: 'Shut', km: 4, prepMinutes: 5, hours: hoursFromNow(-60, 20) });
-  const slowStore = await world.store({ name: 'Slow', km: 1, prepMinutes: 150 });
+  await ready({ name: 'Shut', km: 4, prepMinutes: 5, hours: hoursFromNow(-60, 30) });
+  const slowStore = await world.store({ name: 'Slow', km: 1, prepMinutes: 140 });
   const slow = await customer.order(slowStore, { ...takeaway, until: 'preparing' });
-  await customer.order(await world.store({ name: 'Tonight', prepMinutes: 240 }), takeaway);
+  await customer.order(await world.store({ name: 'Tonight', prepMinutes: 400 }), takeaway);
   await page.goto('/orders');
   await page.getByRole('link', { name: 'Pickup run' }).click();
 
@@ -199,7 +200,7 @@ test('a pickup run orders its stops, warns of a closed store, and replans', asyn
   await expect(heading(page, /^Leave by /)).toBeVisible();
   await expect(stops.nth(0)).toContainText(near.pickupCode);
   await expect(stops.nth(1)).toContainText('Closed when you arrive');
-  await expect(heading(page, 'For a later trip')).toBeVisible();
+  await expect(page.getByRole('list', { name: 'Trip 2' })).toBeVisible();
   await expect(page.getByRole('img', { name: 'Stop 3: Slow' })).toBeVisible();
   expect(await linkOpenedBy(page, 'Open first stop in Maps')).toContain(String(near.store.lat));
   await expectAccessible(page);
@@ -210,7 +211,7 @@ test('a pickup run orders its stops, warns of a closed store, and replans', asyn
 
   await world.advance(near, 'collected');
   await expect(stops).toHaveText([/^1Slow/, /^2Shut/]);
-  await expect(stops.nth(0), 'the run goes on from Near, 0.6 km away').toContainText('8 min walk');
+  await expect(stops.nth(0), 'the run goes on from Near, 0.6 km away').toContainText('10 min walk');
 
   await button(page, 'How you get there: On foot').click();
   await page.getByRole('radio', { name: 'By car' }).click();

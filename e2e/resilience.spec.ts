@@ -154,5 +154,6 @@ test('a device whose clock is a year behind pays, and counts down by the right t
   await page.goto('/checkout');
   await payButton(page).click();
   await button(page, 'Show pass for Corner Market').click();
+  await world.advance((await customer.api.listOrders()).items[0], 'accepted');
   await expect(page.getByRole('heading', { name: /^Ready in (19|20|21) min$/ })).toBeVisible();
 });

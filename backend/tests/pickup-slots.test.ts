@@ -28,7 +28,10 @@ function expectedSlots(hours: OpeningHours, now: number, prepMinutes: number) {
   const first = Math.ceil((now + prepMinutes * MINUTE) / QUARTER) * QUARTER;
   for (let at = first; Date.parse(onTheWall(at).slice(0, 10)) <= lastDay; at += QUARTER) {
     // The parser reads times in the process's zone, and so does this constructor.
-    if (hours.getState(new Date(onTheWall(at).replace(' ', 'T')))) slots.push(at);
+    const isOpen = (moment) => hours.getState(new Date(onTheWall(moment).replace(' ', 'T')));
+    // Real hours change on multiples of five minutes.
+    const cooking = Array.from({ length: prepMinutes / 5 + 1 }, (_, i) => at - i * 5 * MINUTE);
+    if (cooking.every(isOpen)) slots.push(at);
   }
   return slots;
 }
@@ -42,11 +45,11 @@ function checkOverClockChanges(hours: string) {
     const minutesBefore = fc.integer({ min: 0, max: 26 * 60 });
     const property = fc.property(
       minutesBefore,
-      fc.integer({ min: 0, max: 90 }),
+      fc.constantFrom(0, 5, 20, 45),
       (before, prepMinutes) => {
         const now = change - before * MINUTE;
         const offered = slotTimes(
-          { hours, timeZone, prepMinutes, paused: false },
+          { hours, timeZone, prepMinutes, paused: false, preorders: true },
           { country: 'FI' },
           new Date(now),
         );
@@ -57,7 +60,7 @@ function checkOverClockChanges(hours: string) {
   }
 }
 
-describe('over a clock change, the slots are just the open quarter hours', () => {
+describe('over a clock change, the slots are just the quarter hours with time to prepare', () => {
   test.each(['24/7', 'Sa 20:00-05:00', 'Su 03:30-09:10', 'Mo-Su 11:00-14:00,17:00-24:00'])(
     'of %s',
     checkOverClockChanges,

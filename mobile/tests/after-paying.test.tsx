@@ -77,12 +77,12 @@ test("a pass uses the phone's share sheet, maps app and scheduled notifications"
       : `geo:${where}?q=${where}(Forno)`,
   );
 
-  // The walk takes 19 minutes, and the closing reminder allows 15 more.
+  // The walk takes 23 minutes, and the closing reminder allows 15 more.
   await act(() => estimate(60));
-  await expectReminderIn(`leave:${order.id}`, 60 - 19);
-  await expectReminderIn(`closing:${order.id}`, 180 - 19 - 15);
+  await expectReminderIn(`leave:${order.id}`, 60 - 23);
+  await expectReminderIn(`closing:${order.id}`, 180 - 23 - 15);
   await act(() => estimate(30));
-  await expectReminderIn(`leave:${order.id}`, 30 - 19);
+  await expectReminderIn(`leave:${order.id}`, 30 - 23);
 
   const cancelled = Notifications.cancelScheduledNotificationAsync;
   await press("I'm on my way");
@@ -104,8 +104,9 @@ test('two takeaways get one reminder, for the run', async () => {
   await launchApp('/pickup-run', customer);
 
   expect(await screen.findByText('2 stops')).toBeOnTheScreen();
-  await expectReminderIn('leave:run', 60 - 4);
-  expect(orders.map((order) => lastScheduled(`leave:${order.id}`))).toEqual([undefined, undefined]);
+  await expectReminderIn(`leave:${orders[0].id}`, 60 - 5);
+  expect(lastScheduled(`leave:${orders[0].id}`).content.data.url).toBe('/pickup-run');
+  expect(lastScheduled(`leave:${orders[1].id}`)).toBeUndefined();
 });
 
 test('browsing from another town does not bring the time to leave forward', async () => {
@@ -118,5 +119,5 @@ test('browsing from another town does not bring the time to leave forward', asyn
   await launchApp('/', customer);
 
   expect(await screen.findByText('Deliver to Parents')).toBeOnTheScreen();
-  await expectReminderIn(`leave:${order.id}`, 60 - 4);
+  await expectReminderIn(`leave:${order.id}`, 60 - 5);
 });

@@ -1,4 +1,4 @@
-import { DAY, type ListedStore, type Store } from '@home-delivery/core';
+import { DAY, type ListedStore, type Store, takesPreorders } from '@home-delivery/core';
 import { CATEGORY_LOOKS } from '@/theme/categories';
 import { now } from './clock';
 import { dayNumber, type Format } from './format';
@@ -57,6 +57,13 @@ export function openingText(
   if (daysAhead > 1) return `Opens ${format.dayAndTime(opensAt, timeZone)}`;
   return `Opens ${daysAhead === 1 ? 'tomorrow ' : ''}${format.time(opensAt, timeZone)}`;
 }
+
+/** Whether a closed store takes a pickup for later. Slots reach to the end of tomorrow. */
+export const canOrderAhead = (
+  store: Parameters<typeof takesPreorders>[0] & Pick<Store, 'timeZone'>,
+) =>
+  takesPreorders(store) &&
+  dayNumber(store.opensAt ?? 0, store.timeZone) - dayNumber(now(), store.timeZone) <= 1;
 
 export const feeText = (feeMinor: number, format: Format) =>
   feeMinor === 0 ? 'No fee' : `${format.money(feeMinor)} fee`;

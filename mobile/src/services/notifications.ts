@@ -1,6 +1,8 @@
 import type { NotificationFilter, OrderNotification } from '@home-delivery/core';
 import { infiniteQueryOptions, useInfiniteQuery } from '@tanstack/react-query';
+import type { Format } from '@/lib/format';
 import { ignore } from '@/lib/ignore';
+import { clockText } from '@/lib/orders/order-words';
 import { api } from './api';
 import { refreshOrders } from './orders';
 import { PAGED, queryClient, SAVED_OFFLINE } from './query-client';
@@ -29,3 +31,11 @@ export function markNotificationsRead(body: NotificationFilter = {}) {
 
 export const notificationUrl = ({ kind, orderId }: Pick<OrderNotification, 'kind' | 'orderId'>) =>
   kind === 'message' ? `/orders/${orderId}/chat` : `/orders/${orderId}`;
+
+/** The server leaves a delay's times to the app, which knows how the customer writes them. */
+export function bodyOf({ body, delay, at, timeZone }: OrderNotification, format: Format) {
+  if (!delay || !timeZone) return body;
+  const clock = (moment: string) =>
+    clockText(Date.parse(moment), { store: { timeZone } }, format, Date.parse(at));
+  return `${body} Now ${clock(delay.to)}, instead of ${clock(delay.from)}.`;
+}

@@ -1,9 +1,10 @@
 import {
   type AgentPosition,
-  type Arrival,
+  type ArrivalReport,
   isDelivery,
   type Order,
   readAllPages,
+  SECOND,
 } from '@home-delivery/core';
 import {
   hashKey,
@@ -68,6 +69,14 @@ export const useActiveOrders = () => useQuery(activeQuery);
 const takeawaysOf = (orders: Order[]) => orders.filter((order) => !isDelivery(order.fulfilment));
 
 export const useWaitingPickups = () => useQuery({ ...activeQuery, select: takeawaysOf });
+
+/** No event tells of a store that pauses or changes its hours, so a waiting pickup asks again. */
+export const useFreshPickups = () =>
+  useQuery({
+    ...activeQuery,
+    notifyOnChangeProps: [],
+    refetchInterval: ({ state }) => takeawaysOf(state.data ?? []).length > 0 && 30 * SECOND,
+  });
 
 export const usePastOrders = ({ enabled = true } = {}) =>
   useInfiniteQuery({
@@ -162,6 +171,6 @@ export const useCancelOrder = (id: string) =>
 
 export const useAnnounceArrival = (id: string) =>
   useMutation({
-    mutationFn: (body: Arrival) => api.announceArrival({ params: { id }, body }),
+    mutationFn: (body: ArrivalReport) => api.announceArrival({ params: { id }, body }),
     ...CHANGES_AN_ORDER,
   });

@@ -15,12 +15,14 @@ export const postalCodeQuery = (postalCode: string) =>
 
 export const findPostalCode = (code: string) => queryClient.query(postalCodeQuery(code));
 
-export const findPostalPlaceNear = ({ lat, lng }: Point) =>
-  queryClient.query({
+export const postalPlaceQuery = ({ lat, lng }: Point) =>
+  queryOptions({
     queryKey: ['geocode', lat, lng],
     queryFn: async () => (await api.geocode({ query: { lat, lng, limit: 1 } })).items[0] ?? null,
     ...RARELY_CHANGES,
   });
+
+export const findPostalPlaceNear = (point: Point) => queryClient.query(postalPlaceQuery(point));
 
 export const coverageQuery = ({ lat, lng }: Point) =>
   queryOptions({

@@ -23,6 +23,8 @@ async function orOffline<Reply>(ask: () => Promise<Reply>, offline: () => Reply 
 
 interface ListingOptions {
   limit?: number;
+  /** Leaves out the closed stores that take no pickup for later. */
+  takingPickups?: boolean;
   /** Keeps the answer across a relaunch. Otherwise the last answer stays until the next is there. */
   saved?: boolean;
 }
@@ -31,12 +33,12 @@ interface ListingOptions {
 export function useStoreListing(
   place: Point | null,
   criteria: Criteria,
-  { limit = 20, saved }: ListingOptions = {},
+  { limit = 20, saved, takingPickups }: ListingOptions = {},
 ) {
   const config = useConfig();
   const point = place && pointOf(place);
   const { q, sort, filters } = criteria;
-  const query = point && { ...point, ...filters, ...(q && { q }), sort, limit };
+  const query = point && { ...point, ...filters, ...(q && { q }), sort, limit, takingPickups };
 
   return useInfiniteQuery({
     ...PAGED,

@@ -1,142 +1,205 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import {
-  type PickupStop,
+  distanceKm,
+  type Pickup,
+  planTrips,
   type RunStart,
   TRAVEL_MODES,
-  distanceKm,
-  leaveBy,
-  planPickupRun,
   travelMinutes,
+  type Trip,
 } from '../src';
 
-const now = Date.UTC(2027, 0, 6, 18);
-const inMinutes = (minutes: number) => now + minutes * 60_000;
+const MINUTE = 60_000;
+const now = Date.UTC(2027, 0, 6, 8);
+const inMinutes = (minutes: number) => now + minutes * MINUTE;
 const home = { lat: 0, lng: 0 };
 const onFoot: RunStart = { from: home, now, mode: 'walk' };
 
-/** A store on the equator, a given walk east of home (or west, if negative). */
-const store = (name: string, walk: number, { ready = 0, closes = Infinity } = {}) => ({
-  name,
+/** An order at a store on the equator, a given walk east of home (or west, if negative). */
+const order = (
+  storeId: string,
+  walk: number,
+  { due = 0, closes = Infinity, urgency = 'keeps' as Pickup['urgency'] } = {},
+): Pickup => ({
+  storeId,
   lat: 0,
-  lng: walk / 12.5 / 111.2,
-  readyAt: inMinutes(ready),
+  lng: walk / 15.125 / 111.2,
+  dueAt: inMinutes(due),
   closesAt: closes === Infinity ? null : inMinutes(closes),
+  urgency,
 });
 
-const namesOf = (run: { visits: { stop: { name: string } }[] }) =>
-  run.visits.map((visit) => visit.stop.name);
+const storesOf = (trips: Trip<Pickup>[]) =>
+  trips.map(({ stops }) => stops.map(({ pickups }) => pickups[0].storeId));
 
-describe('travel time', () => {
-  test('follows the way of travelling and rounds up', () => {
-    expect(TRAVEL_MODES.map((mode) => travelMinutes(1.5, mode))).toEqual([19, 6, 4]);
-  });
-
-  test('leaving by the given time arrives as the order is ready', () => {
-    expect(leaveBy(inMinutes(30), 1.5, 'walk')).toBe(inMinutes(11));
-  });
+test('travel time allows for streets, by way of travelling, and rounds up', () => {
+  expect(TRAVEL_MODES.map((mode) => travelMinutes(1.5, mode))).toEqual([23, 9, 7]);
 });
 
 describe('a pickup run', () => {
+  test('for one order arrives as it is due', () => {
+    const [trip] = planTrips([order('only', 19, { due: 30 })], onFoot);
+    expect(trip).toMatchObject({ leaveAt: inMinutes(11), minutes: 19 });
+  });
+
   test('starts with the nearer store when both are ready', () => {
-    const run = planPickupRun([store('far', 20), store('near', 5)], onFoot);
-    expect(namesOf(run)).toEqual(['near', 'far']);
-    expect(run).toMatchObject({ leaveAt: now, finishAt: inMinutes(24), minutes: 20 });
+    const trips = planTrips([order('far', 20), order('near', 5)], onFoot);
+    expect(storesOf(trips)).toEqual([['near', 'far']]);
+    expect(trips[0]).toMatchObject({ leaveAt: now, minutes: 20 });
   });
 
   test('goes past a store whose order is not ready, and comes back for it', () => {
-    const run = planPickupRun([store('near', 5, { ready: 40 }), store('far', 15)], onFoot);
-    expect(namesOf(run)).toEqual(['far', 'near']);
+    const trips = planTrips([order('near', 5, { due: 40 }), order('far', 15)], onFoot);
+    expect(storesOf(trips)).toEqual([['far', 'near']]);
+  });
+
+  test('walks further so that hot food does not wait', () => {
+    const trips = planTrips([order('soap', -5), order('soup', 10, { urgency: 'hot' })], onFoot);
+    expect(storesOf(trips)).toEqual([['soup', 'soap']]);
   });
 
   test('takes a longer way to reach a store before it closes', () => {
-    const run = planPickupRun([store('west', -5), store('east', 20, { closes: 25 })], onFoot);
-    expect(namesOf(run)).toEqual(['east', 'west']);
-    expect(run.visits.some((visit) => visit.closed)).toBe(false);
+    const trips = planTrips([order('west', -5), order('east', 20, { closes: 25 })], onFoot);
+    expect(storesOf(trips)).toEqual([['east', 'west']]);
+    expect(trips[0].stops.some((stop) => stop.closed)).toBe(false);
   });
 
   test('warns of a store that no order of stops can reach in time', () => {
-    const run = planPickupRun([store('near', 5), store('far', 20, { closes: 20 })], onFoot);
-    expect(run.visits.map((visit) => visit.closed)).toEqual([false, true]);
+    const [trip] = planTrips([order('near', 5), order('far', 20, { closes: 20 })], onFoot);
+    expect(trip.stops.map((stop) => stop.closed)).toEqual([false, true]);
   });
 
-  test('waits at home rather than at a counter', () => {
-    const run = planPickupRun([store('near', 5), store('far', 15, { ready: 60 })], onFoot);
-    expect(run.leaveAt).toBe(inMinutes(43));
-    expect(run.visits.map((visit) => visit.arriveAt)).toEqual([inMinutes(48), inMinutes(60)]);
+  test('waits at home for goods that keep, and at a counter rather than let food cool', () => {
+    const second = order('far', 15, { due: 50 });
+    const leaveAt = (urgency) =>
+      planTrips([order('near', 5, { due: 20, urgency }), second], onFoot)[0].leaveAt;
+    expect([leaveAt('keeps'), leaveAt('hot')]).toEqual([inMinutes(33), inMinutes(15)]);
   });
 
   test('leaves early enough to have ten minutes in hand before a closing time', () => {
-    const stops = [store('near', 5, { closes: 30 }), store('far', 15, { ready: 60 })];
-    expect(planPickupRun(stops, onFoot).leaveAt).toBe(inMinutes(15));
+    const orders = [order('near', 5, { closes: 30 }), order('far', 15, { due: 50 })];
+    expect(planTrips(orders, onFoot)[0].leaveAt).toBe(inMinutes(15));
   });
 
-  test("leaves tomorrow's order for another trip", () => {
-    const run = planPickupRun([store('tomorrow', 5, { ready: 900 }), store('today', 9)], onFoot);
-    expect(namesOf(run)).toEqual(['today']);
-    expect(run.later.map((stop) => stop.name)).toEqual(['tomorrow']);
+  test('keeps a 9:00 slot after hot food at 8:36, and makes 11:15 a trip of its own', () => {
+    const trips = planTrips(
+      [
+        order('nine', 12, { due: 60, urgency: 'booked' }),
+        order('hot', 6, { due: 36, urgency: 'hot' }),
+        order('eleven', -20, { due: 195, urgency: 'booked' }),
+      ],
+      onFoot,
+    );
+    expect(storesOf(trips)).toEqual([['hot', 'nine'], ['eleven']]);
+    expect(trips.map((trip) => trip.leaveAt)).toEqual([inMinutes(30), inMinutes(175)]);
+  });
+
+  test("makes one stop for a store's two orders", () => {
+    const orders = [order('a', 5), order('b', 8, { due: 5 }), order('a', 5, { due: 20 })];
+    const [{ stops }] = planTrips(orders, onFoot);
+    expect(stops.map(({ pickups }) => pickups.map((it) => it.storeId))).toEqual([
+      ['b'],
+      ['a', 'a'],
+    ]);
   });
 
   test('walks twenty stores on one street in street order, and leaves a 21st for later', () => {
-    const street = Array.from({ length: 21 }, (_, i) => store(`${i}`, ((i * 8) % 21) + 1));
-    const run = planPickupRun(street, onFoot);
-    const walked = run.visits.map((visit) => visit.stop.lng);
-    expect(walked).toHaveLength(20);
+    const street = Array.from({ length: 21 }, (_, i) => order(`${i}`, ((i * 8) % 21) + 1));
+    const trips = planTrips(street, onFoot);
+    const walked = trips[0].stops.map(({ pickups }) => pickups[0].lng);
     expect(walked).toEqual([...walked].sort((a, b) => a - b));
-    expect(run.later).toHaveLength(1);
+    expect(trips.map(({ stops }) => stops.length)).toEqual([20, 1]);
   });
 
-  test('is empty without stops', () => {
-    expect(planPickupRun([], onFoot)).toMatchObject({ visits: [], leaveAt: now, km: 0 });
+  test('is no trip without orders', () => {
+    expect(planTrips([], onFoot)).toEqual([]);
   });
 });
 
-describe('against an exhaustive search', () => {
-  const degrees = fc.integer({ min: -150, max: 150 }).map((value) => value / 10_000);
-  const anyStop = fc.record({
+describe('with any orders', () => {
+  const degrees = fc.integer({ min: -100, max: 100 }).map((value) => value / 10_000);
+  const anyStore = fc.record({
     lat: degrees,
     lng: degrees,
-    readyAt: fc.integer({ min: -30, max: 120 }).map(inMinutes),
-    closesAt: fc.option(fc.integer({ min: 0, max: 150 }).map(inMinutes)),
+    closesAt: fc.option(fc.integer({ min: 0, max: 300 }).map(inMinutes)),
+  });
+  const anyOrder = fc.record({
+    store: fc.nat(7),
+    dueAt: fc.oneof(fc.integer({ min: -30, max: 90 }), fc.nat(400)).map(inMinutes),
+    urgency: fc.constantFrom('booked', 'hot', 'keeps'),
+  });
+  const anyOrders = (maxLength: number) =>
+    fc
+      .tuple(
+        fc.array(anyStore, { minLength: 8, maxLength: 8 }),
+        fc.array(anyOrder, { minLength: 1, maxLength, size: 'max' }),
+      )
+      .map(([stores, orders]) =>
+        orders.map(({ store, ...it }): Pickup => ({
+          ...it,
+          ...stores[store],
+          storeId: `${store}`,
+        })),
+      );
+  const anyMode = fc.constantFrom(...TRAVEL_MODES);
+  const wayMs = (from, to, mode) => travelMinutes(distanceKm(from, to), mode) * MINUTE;
+
+  /** When a person reaches each order who takes them as they fall due, one after another. */
+  function oneAtATime(orders: Pickup[], mode, goesHomeBetween: boolean) {
+    const reached = new Map<Pickup, number>();
+    let [at, time] = [home, now];
+    for (const next of orders.toSorted((a, b) => a.dueAt - b.dueAt)) {
+      const via = goesHomeBetween ? home : at;
+      time = Math.max(time + wayMs(at, via, mode) + wayMs(via, next, mode), next.dueAt);
+      reached.set(next, time);
+      [at, time] = [next, time + 2 * MINUTE];
+    }
+    return reached;
+  }
+
+  /** When a person reaches each order who does as the plan says, by this test's own arithmetic. */
+  function following(trips: Trip<Pickup>[], mode) {
+    const reached = new Map<Pickup, number>();
+    let time = now;
+    for (const { leaveAt, stops } of trips) {
+      expect(leaveAt).toBeGreaterThanOrEqual(time);
+      let at = home;
+      time = leaveAt;
+      for (const { pickups, arriveAt } of stops) {
+        time += wayMs(at, pickups[0], mode);
+        expect(arriveAt).toBe(time);
+        for (const pickup of pickups) reached.set(pickup, (time = Math.max(time, pickup.dueAt)));
+        [at, time] = [pickups[0], time + 2 * MINUTE];
+      }
+      time += wayMs(at, home, mode);
+    }
+    return reached;
+  }
+
+  test('the run is never later for a slot than a person doing the orders one at a time', () => {
+    fc.assert(
+      fc.property(anyOrders(12), anyMode, fc.boolean(), (orders, mode, goesHomeBetween) => {
+        const byPlan = following(planTrips(orders, { from: home, now, mode }), mode);
+        const alone = oneAtATime(orders, mode, goesHomeBetween);
+
+        expect(new Set(byPlan.keys())).toEqual(new Set(orders));
+        for (const slot of orders.filter(({ urgency }) => urgency === 'booked')) {
+          expect(byPlan.get(slot)).toBeLessThanOrEqual(alone.get(slot));
+        }
+      }),
+      { numRuns: 300 },
+    );
   });
 
-  function* permutations<Item>(items: Item[]): Generator<Item[]> {
-    if (items.length === 0) yield [];
-    for (const [i, first] of items.entries()) {
-      for (const rest of permutations(items.toSpliced(i, 1))) yield [first, ...rest];
-    }
-  }
-
-  function walkThrough(stops: PickupStop[], { from, mode }: RunStart) {
-    const result = { closed: 0, finishAt: now, minutes: 0 };
-    for (const [i, stop] of stops.entries()) {
-      const minutes = travelMinutes(distanceKm(stops[i - 1] ?? from, stop), mode);
-      const servedAt = Math.max(result.finishAt + minutes * 60_000, stop.readyAt);
-      if (stop.closesAt !== null && servedAt >= stop.closesAt) result.closed++;
-      result.finishAt = servedAt + 2 * 60_000;
-      result.minutes += minutes;
-    }
-    return result;
-  }
-
-  test('no order of stops finds more stores open, finishes sooner or travels less', () => {
-    const anyStops = fc.array(anyStop, { minLength: 1, maxLength: 7 });
+  test('a trip calls at each store once, unless a slot or a closing time needs a second call', () => {
     fc.assert(
-      fc.property(anyStops, fc.constantFrom(...TRAVEL_MODES), (stops, mode) => {
-        const start = { from: home, now, mode };
-        const [best] = [...permutations(stops)]
-          .map((order) => walkThrough(order, start))
-          .sort((a, b) => a.closed - b.closed || a.finishAt - b.finishAt || a.minutes - b.minutes);
-
-        const { visits, minutes } = planPickupRun(stops, start);
-        expect(new Set(visits.map((visit) => visit.stop))).toEqual(new Set(stops));
-        expect({
-          closed: visits.filter((visit) => visit.closed).length,
-          finishAt: visits.at(-1)?.doneAt,
-          minutes,
-        }).toEqual(best);
+      fc.property(anyOrders(8), anyMode, (orders, mode) => {
+        const free = orders.map((it): Pickup => ({ ...it, urgency: 'hot', closesAt: null }));
+        for (const stores of storesOf(planTrips(free, { from: home, now, mode }))) {
+          expect(stores).toEqual([...new Set(stores)]);
+        }
       }),
-      { numRuns: 150 },
     );
   });
 });

@@ -4,6 +4,7 @@ import {
   type CheckoutProblem,
   isDelivery,
   isOfAge,
+  takesOrderNow,
   underAgeText,
 } from '@home-delivery/core';
 import type { Dependencies } from '../../lib/dependencies';
@@ -66,7 +67,7 @@ export async function basketProblems(
   const { store, storeId, lines } = basket;
   const { region } = deps.settings;
   const now = deps.clock();
-  const { isOpen } = openingOf(store, region, now);
+  const storeNow = { ...store, ...openingOf(store, region, now) };
   const isTakeaway = !isDelivery(basket.fulfilment);
   const underAge =
     lines.some((line) => line.ageRestricted) &&
@@ -74,7 +75,10 @@ export async function basketProblems(
 
   const ofStore = {
     slot_unavailable:
-      isTakeaway && isOpen && store.offersTakeaway && !(await canPickUp(deps, basket)),
+      isTakeaway &&
+      takesOrderNow(storeNow, basket) &&
+      store.offersTakeaway &&
+      !(await canPickUp(deps, basket)),
   };
   const ofLines = lines.flatMap((line) => {
     const about = { storeId, productId: line.productId };
@@ -93,7 +97,7 @@ export async function basketProblems(
     ];
   });
   return [
-    ...availabilityProblems({ ...store, isOpen }, basket),
+    ...availabilityProblems(storeNow, basket),
     ...problemsWhere(ofStore, { storeId }),
     ...ofLines,
   ];

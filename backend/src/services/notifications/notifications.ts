@@ -18,9 +18,11 @@ export const NOTIFICATION_PARTS = {
 type NotifyingEvent = Prisma.OrderEventGetPayload<{ include: typeof NOTIFICATION_PARTS }>;
 
 // A notification can show on a locked screen, so none names a product or the pickup code.
-function wordingOf({ status, order, message }: NotifyingEvent): [title: string, body: string] {
+function wordingOf(event: NotifyingEvent): [title: string, body: string] {
+  const { status, order, message, delayTo } = event;
   const store = storeOf(order).name;
   const agent = (message ? message.senderName : order.pickedUpBy) ?? 'Your agent';
+  if (delayTo) return ['Order delayed', `${store} needs more time.`];
   if (!status) return [`${agent} sent a message`, message?.text ?? ''];
   const wordings: Record<OrderStatus, [string, string]> = {
     placed: ['Order placed', `We sent your order to ${store}.`],
@@ -37,14 +39,17 @@ function wordingOf({ status, order, message }: NotifyingEvent): [title: string, 
 
 export function toNotification(event: NotifyingEvent): OrderNotification {
   const [title, body] = wordingOf(event);
+  const { delayFrom, delayTo } = event;
   return {
     id: String(event.number),
     orderId: event.orderId,
-    kind: event.status ? 'status' : 'message',
+    kind: event.kind === 'message' ? 'message' : 'status',
     title,
     body,
     at: event.at.toISOString(),
     timeZone: storeOf(event.order).timeZone,
+    ...(delayFrom &&
+      delayTo && { delay: { from: delayFrom.toISOString(), to: delayTo.toISOString() } }),
     read: event.notice === 'read',
   };
 }
@@ -70,7 +75,12 @@ export async function markNotificationsRead(
 ) {
   await db.write((tx) =>
     tx.orderEvent.updateMany({
-      where: { userId, orderId, kind, notice: 'unread' },
+      where: {
+        userId,
+        orderId,
+        kind: kind === 'status' ? { not: 'message' } : kind,
+        notice: 'unread',
+      },
       data: { notice: 'read' },
     }),
   );

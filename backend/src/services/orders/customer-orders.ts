@@ -1,4 +1,4 @@
-import { type Arrival, canMove, isDelivery, type PageQuery } from '@home-delivery/core';
+import { type ArrivalReport, canMove, isDelivery, type PageQuery } from '@home-delivery/core';
 import { byCreation } from '../../lib/cursor';
 import { conflict } from '../../lib/errors';
 import { customerViewFor, ORDER_PARTS } from './customer-view';
@@ -47,15 +47,16 @@ export async function announceArrival(
   context: OrderContext,
   userId: string,
   id: string,
-  { state, note }: Arrival,
+  { state, note }: ArrivalReport,
 ) {
   await context.db.write(async (tx) => {
     const order = await lockOrder(tx, { id, userId });
     if (isDelivery(order.fulfilment))
       throw conflict('not_takeaway', 'This order is delivered to you.');
     assertOpen(order);
-    if (order.arrivalState === state && order.arrivalNote === note) return;
-    await changeOrder(context, tx, order, { arrivalState: state, arrivalNote: note }, 'arrival');
+    const arrivalNote = state && note;
+    if (order.arrivalState === state && order.arrivalNote === arrivalNote) return;
+    await changeOrder(context, tx, order, { arrivalState: state, arrivalNote }, 'arrival');
   });
   return getOrder(context, userId, id);
 }

@@ -86,6 +86,7 @@ export async function customerViewFor(context: OrderContext, orders: OrderWithPa
       paymentMethodId: order.paymentMethodId,
       cancelReason: order.cancelReason,
       pickupCode: order.pickupCode,
+      promisedAt: order.promisedAt?.toISOString() ?? null,
       ...pickupWindowOf(order),
       arrival: arrivalOf(order),
       notCollected: !order.closedAt && order.lapsesAt !== null && order.lapsesAt <= now,

@@ -30,13 +30,12 @@ interface Move {
   to: OrderStatus;
   by: Actor;
   reason?: string;
-  readyAt?: Date;
 }
 
 export const invalidTransition = (order: Order, to: OrderStatus) =>
   conflict('invalid_transition', `This order is ${order.status}, so it can't become ${to}.`);
 
-function changesOf(order: Order, { to, by, reason, readyAt }: Move, now: Date): Partial<Order> {
+function changesOf(order: Order, { to, by, reason }: Move, now: Date): Partial<Order> {
   if (to === 'cancelled') {
     const wasCharged = order.paymentMethodId !== HANDOVER && order.totalMinor > 0;
     return {
@@ -50,7 +49,7 @@ function changesOf(order: Order, { to, by, reason, readyAt }: Move, now: Date): 
     return { readyAt: now, lapsesAt: later(dueAt, DAY) };
   }
   if (to === 'picked_up_by_agent') return { pickedUpBy: order.agentName };
-  return isOpenStatus(to) ? { readyAt } : { closedAt: now };
+  return isOpenStatus(to) ? {} : { closedAt: now };
 }
 
 /** Changes a locked order's status, if this actor may. */
@@ -104,7 +103,12 @@ export function cancelAsOperator(writer: OrderWriter, id: string, reason: string
 export function findUnansweredOrders({ db, clock, settings }: Dependencies, take: number) {
   const placedBy = later(clock(), -settings.STORE_ANSWER_MINUTES * MINUTE);
   return db.read.order.findMany({
-    where: { status: 'placed', createdAt: { lte: placedBy }, ...NOT_HELD },
+    where: {
+      status: 'placed',
+      createdAt: { lte: placedBy },
+      OR: [{ answerFrom: null }, { answerFrom: { lte: placedBy } }],
+      ...NOT_HELD,
+    },
     select: { id: true },
     orderBy: { createdAt: 'asc' },
     take,

@@ -10,6 +10,7 @@ import { byCreation } from '../../lib/cursor';
 import { conflict, forbidden } from '../../lib/errors';
 import { later, MINUTE } from '../../lib/time';
 import { checkPickupCode } from '../pickup/codes';
+import { recordEstimate } from './estimates';
 import { changeOrder, invalidTransition, moveOrder } from './moves';
 import { assertOpen, lockOrder, orderOrNotFound, seenBy } from './order-row';
 import { PARTNER_ORDER_PARTS, toPartnerOrder } from './partner-view';
@@ -64,9 +65,9 @@ export async function reportStatus(
     const wrongCode = to === 'collected' && (await checkPickupCode(tx, order, pickupCode, now));
     if (wrongCode) return wrongCode;
 
-    const readyAt = estimateIn(report, now);
-    if (!isRepeat) await moveOrder(context, tx, order, { to, by, reason, readyAt });
-    else if (readyAt) await changeOrder(context, tx, order, { readyAt });
+    if (!isRepeat) await moveOrder(context, tx, order, { to, by, reason });
+    const estimate = estimateIn(report, now);
+    if (estimate) await recordEstimate(context, tx, order, estimate);
   });
   if (refusal) throw refusal;
   return getPartnerOrder(context, by, id);

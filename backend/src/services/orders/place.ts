@@ -6,6 +6,7 @@ import { newId } from '../../lib/ids';
 import { later, MINUTE } from '../../lib/time';
 import { appendEvents, type EventWriter } from '../events/append';
 import { newPickupCode } from '../pickup/codes';
+import { nextOpeningsFor } from '../pickup/windows';
 import { keepPhotosUntil } from '../prescriptions/photos';
 import type { OrderWithParts } from './customer-view';
 import { type LineDraft, lineRowsOf } from './lines';
@@ -37,6 +38,8 @@ export async function placeOrders(
   drafts: OrderDraft[],
 ): Promise<OrderWithParts[]> {
   const now = writer.clock();
+  const booked = drafts.filter(({ pickupAt }) => pickupAt).map(({ storeId }) => storeId);
+  const nextOpening = await nextOpeningsFor(writer, tx, booked);
   const orders = drafts.map(({ prepMinutes, lines, ...draft }) => {
     const id = newId();
     const pickupAt = draft.pickupAt === null ? null : new Date(draft.pickupAt);
@@ -54,6 +57,7 @@ export async function placeOrders(
       pickupAt,
       pickupCode: isDelivery(draft.fulfilment) ? null : newPickupCode(),
       readyAt: pickupAt && pickupAt > preparedAt ? pickupAt : preparedAt,
+      answerFrom: nextOpening(draft.storeId, now)?.opensAt ?? null,
       createdAt: now,
     };
   });

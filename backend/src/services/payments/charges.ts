@@ -4,6 +4,7 @@ import {
   isDelivery,
   type PaymentFailure,
   priceChoices,
+  takesOrderNow,
 } from '@home-delivery/core';
 import type { CheckoutGroup, Prisma } from '../../generated/sqlite/client';
 import type { Transaction } from '../../lib/database/database';
@@ -89,12 +90,12 @@ async function findObstacle({ db, clock, settings }: Dependencies, drafts: Order
       select: { id: true, storeId: true, priceMinor: true, options: true },
     }),
   ]);
-  const takesOrder = ({ storeId, fulfilment }: OrderDraft) =>
+  const takesOrder = (draft: OrderDraft) =>
     stores.some(
       (store) =>
-        store.id === storeId &&
-        openingOf(store, settings.region, clock()).isOpen &&
-        (isDelivery(fulfilment) || store.offersTakeaway),
+        store.id === draft.storeId &&
+        takesOrderNow({ ...store, ...openingOf(store, settings.region, clock()) }, draft) &&
+        (isDelivery(draft.fulfilment) || store.offersTakeaway),
     );
   if (!drafts.every(takesOrder)) return 'store_unavailable';
   const offers = new Map(products.map((row) => [row.id, { ...row, options: optionsOf(row) }]));

@@ -1,8 +1,8 @@
-import type { PickupSlot } from '@home-delivery/core';
+import { type PickupSlot, type Store, takesPreorders } from '@home-delivery/core';
 import type { Reader } from '../../lib/database/database';
 import type { Dependencies } from '../../lib/dependencies';
 import { notFound } from '../../lib/errors';
-import { later, MINUTE } from '../../lib/time';
+import { HOUR, later, MINUTE } from '../../lib/time';
 import type { StoreRow } from '../catalog/replies';
 import { openingOf, openIntervals } from '../hours/timetable';
 import type { HolidayRegion } from '../hours/wall-clock';
@@ -11,21 +11,35 @@ import { startOfLocalDay } from '../hours/zones';
 /** Every zone is a whole number of quarter hours from UTC, so these are the store's own too. */
 const SLOT_MS = 15 * MINUTE;
 
-type Schedule = Pick<StoreRow, 'hours' | 'timeZone' | 'prepMinutes' | 'paused'>;
+/** Preparation that takes longer than this is notice, which runs on while the store is closed. */
+const LONGEST_COOKING_MS = 4 * HOUR;
+
+type Schedule = Pick<StoreRow, 'hours' | 'timeZone' | 'prepMinutes' | 'paused' | 'preorders'>;
 
 const preparedAt = (store: Schedule, now: Date) => later(now, store.prepMinutes * MINUTE);
 
+const endOfSlots = ({ timeZone }: Pick<Store, 'timeZone'>, now: Date) =>
+  startOfLocalDay(timeZone, now, 2).getTime();
+
 /** The quarter hours of today and tomorrow at which the store is open and could have an order ready. */
 export function slotTimes(store: Schedule, region: HolidayRegion, now: Date): number[] {
-  if (store.paused) return [];
-  const earliest = preparedAt(store, now).getTime();
-  const end = startOfLocalDay(store.timeZone, now, 2).getTime();
+  if (store.paused || !(store.preorders || openingOf(store, region, now).isOpen)) return [];
+  const prepMs = store.prepMinutes * MINUTE;
+  const openings = openIntervals(store, region, now.getTime(), endOfSlots(store, now));
   const times = [];
-  for (const { from, to } of openIntervals(store, region, earliest, end)) {
-    for (let at = Math.ceil(from / SLOT_MS) * SLOT_MS; at < to; at += SLOT_MS) times.push(at);
+  for (const { from, to } of openings) {
+    const workBegins = prepMs > LONGEST_COOKING_MS ? (openings[0]?.from ?? from) : from;
+    const earliest = Math.max(from, workBegins + prepMs);
+    for (let at = Math.ceil(earliest / SLOT_MS) * SLOT_MS; at < to; at += SLOT_MS) times.push(at);
   }
   return times;
 }
+
+/** Whether a closed store is worth listing for a pickup: it takes them, and opens by tomorrow. */
+export const takesLaterPickups = (
+  store: Parameters<typeof takesPreorders>[0] & Pick<Store, 'timeZone'>,
+  now: Date,
+) => takesPreorders(store) && Date.parse(store.opensAt ?? '') < endOfSlots(store, now);
 
 /** When an as-soon-as-possible order would be ready. Null if the store would be closed by then. */
 export function soonestPickup(store: Schedule, region: HolidayRegion, now: Date) {

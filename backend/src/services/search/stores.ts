@@ -19,6 +19,7 @@ import {
 import { z } from 'zod';
 import { readCursor, toPage } from '../../lib/cursor';
 import { HOUR } from '../../lib/time';
+import { takesLaterPickups } from '../pickup/slots';
 import { dietFlags, FLAG } from '../search-index/flags';
 import type { SearchContext } from './history';
 import { interpret } from './interpret';
@@ -26,7 +27,8 @@ import { firstRanked, positionOf, rankSchema } from './ranked-page';
 import { ReplyBuilder } from './reply-builder';
 import { type Candidate, SearchScope, searchScopeOf } from './search-scope';
 
-type Search = Point & StoreFilters & { q?: string; sort?: Sort; mode?: ShoppingMode };
+type Search = Point &
+  StoreFilters & { q?: string; sort?: Sort; mode?: ShoppingMode; takingPickups?: boolean };
 
 const MAX_MATCHES = 3;
 
@@ -69,6 +71,11 @@ function filterToLoosen(scope: SearchScope, understood: Understood) {
   return best?.total ? best : null;
 }
 
+const takesPickups = ({ store, isOpen, timetable }: Candidate, now: number) =>
+  isOpen
+    ? store.offersTakeaway
+    : takesLaterPickups({ ...store, ...timetable.at(now) }, new Date(now));
+
 /** Later pages rank as of the first page's moment, so a store that closes doesn't come twice. */
 const cursorSchema = z.tuple([rankSchema, z.number()]);
 
@@ -97,6 +104,7 @@ export async function listStores(
   }
   const hits = [];
   for (const candidate of scope.listed(search, (number) => matcher.mayMatch(number))) {
+    if (asked.takingPickups && !takesPickups(candidate, rankedAt)) continue;
     const match = matchOf(candidate);
     if (match.grade === GRADE.none) continue;
     const { first, second, id } = rankStore(candidate, match, sort, mode);

@@ -16,6 +16,7 @@ import { type CartGroup, payableLines } from '@/lib/cart/model';
 import { distanceTo, problemsOf, refusalOf } from '@/lib/cart/preview';
 import { applyRemedy, storeObstacle } from '@/lib/checkout/obstacles';
 import { openingText } from '@/lib/store-texts';
+import { ClosingFirstNotice } from './closing-first-notice';
 import { FarPickupNotice } from './far-pickup-notice';
 import { FulfilmentChooser } from './fulfilment-chooser';
 import { LineRow } from './line-row';
@@ -60,7 +61,8 @@ function Handover({ group }: { group: CartGroup }) {
       <View className="gap-2">
         <FulfilmentChooser group={group} />
         {isPickup && <FarPickupNotice group={group} />}
-        <StoreProblem group={group} />
+        {isPickup && <ClosingFirstNotice group={group} />}
+        <StoreProblem group={group} onChooseTime={() => setChoosingTime(true)} />
       </View>
       {isPickup && <PickupTimeRow group={group} onPress={() => setChoosingTime(true)} />}
       <PickupTimeSheet
@@ -104,7 +106,7 @@ function GroupHeader({ group }: { group: CartGroup }) {
 }
 
 /** A line that is out of stock says so itself. */
-function StoreProblem({ group }: { group: CartGroup }) {
+function StoreProblem({ group, onChooseTime }: { group: CartGroup; onChooseTime: () => void }) {
   const { place } = usePlace();
   const problem = problemsOf(group, place).find(({ productId }) => productId === undefined);
   const obstacle = problem && storeObstacle(problem, group, place?.label ?? 'you');
@@ -117,7 +119,11 @@ function StoreProblem({ group }: { group: CartGroup }) {
         variant="outlined"
         size="small"
         label={remedy.label}
-        onPress={() => editCartOrExplain((cart) => applyRemedy(cart, remedy))}
+        onPress={
+          remedy.to === 'choose_time'
+            ? onChooseTime
+            : () => editCartOrExplain((cart) => applyRemedy(cart, remedy))
+        }
       />
     </Notice>
   );

@@ -1,26 +1,26 @@
 import Clock from 'lucide-react-native/icons/clock';
 import { View } from 'react-native';
-import { travelText } from '@/components/pickup/travel';
+import { wayText } from '@/components/pickup/travel';
+import { useTripStart } from '@/components/pickup/use-trip-start';
 import { Picture } from '@/components/ui/picture';
 import { Tag } from '@/components/ui/tag';
 import { Text } from '@/components/ui/text';
 import { useFarAway } from '@/hooks/use-far-away';
 import { useFormat } from '@/hooks/use-format';
-import { usePlace } from '@/hooks/use-place';
 import type { CartStore } from '@/lib/cart/model';
-import { distanceTo } from '@/lib/cart/preview';
 import { joinFacts } from '@/lib/join-facts';
-import { closingText } from '@/lib/store-texts';
+import { closingText, openingText } from '@/lib/store-texts';
 import { useTravelMode } from '@/stores/travel-mode';
 
-/** Where a takeaway is collected, how far that is, and when the store closes. */
+/** Where a takeaway is collected, how far that is, and when the store opens or closes. */
 export function PickupPlace({ store }: { store: CartStore }) {
-  const { place } = usePlace();
+  const { from } = useTripStart([store]);
   const { mode } = useTravelMode();
-  const closes = closingText(store, useFormat());
-  const km = distanceTo(store, place);
+  const format = useFormat();
+  const closes = closingText(store, format);
+  const hours = store.isOpen ? closes && `Closes ${closes}` : openingText(store, format);
   const isFar = useFarAway(store) !== null;
-  const where = joinFacts(store.address, km !== null && !isFar && travelText(km, mode));
+  const where = joinFacts(store.address, from && !isFar && wayText(from, store, mode));
 
   return (
     <View className="flex-row items-center gap-3">
@@ -30,7 +30,7 @@ export function PickupPlace({ store }: { store: CartStore }) {
           <Text variant="item" className="shrink">
             {store.name}
           </Text>
-          {closes ? <Tag tone="warning" icon={Clock} label={`Closes ${closes}`} /> : null}
+          {hours ? <Tag tone="warning" icon={Clock} label={hours} /> : null}
         </View>
         {where ? <Text variant="secondary">{where}</Text> : null}
       </View>

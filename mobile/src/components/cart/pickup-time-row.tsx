@@ -23,7 +23,8 @@ export function PickupTimeRow({
   const { dayAndTime } = useFormat();
   const now = useNow();
   const isLost = refused === true || (pickupAt !== null && Date.parse(pickupAt) < now);
-  const chosen = pickupAt ? dayAndTime(pickupAt, store.timeZone) : 'As soon as possible';
+  const unchosen = store.isOpen ? 'As soon as possible' : 'Not chosen';
+  const chosen = pickupAt ? dayAndTime(pickupAt, store.timeZone) : unchosen;
 
   return (
     <Pressable className="min-h-[52px] flex-row items-center gap-2.5 py-2" onPress={onPress}>

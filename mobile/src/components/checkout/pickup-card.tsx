@@ -1,5 +1,6 @@
 import type { CheckoutProblem } from '@home-delivery/core';
 import IdCard from 'lucide-react-native/icons/id-card';
+import { ClosingFirstNotice } from '@/components/cart/closing-first-notice';
 import { FarPickupNotice } from '@/components/cart/far-pickup-notice';
 import { PickupPlace } from '@/components/cart/pickup-place';
 import { PickupTimeRow } from '@/components/cart/pickup-time-row';
@@ -27,6 +28,7 @@ export function PickupCard({ group, problems, onRemedy }: PickupCardProps) {
     <Card padding="rows" role="group" aria-label={`Pickup at ${store.name}`} className="pt-3">
       <PickupPlace store={store} />
       <FarPickupNotice group={group} className="mt-3" />
+      <ClosingFirstNotice group={group} className="mt-3" />
       {needsId && <Notice icon={IdCard} title="Bring your ID to the counter" className="mt-3" />}
       <Divider className="mt-3" />
       <PickupTimeRow

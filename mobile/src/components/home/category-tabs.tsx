@@ -9,7 +9,7 @@ import { mix } from '@/theme/palette';
 import { useColors } from '@/theme/use-colors';
 
 interface CategoryTabsProps {
-  value: Category;
+  value: Category | undefined;
   onChange: (category: Category) => void;
 }
 

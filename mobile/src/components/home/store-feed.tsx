@@ -25,6 +25,7 @@ import { PagedList } from '@/components/ui/paged-list';
 import { QueryState } from '@/components/ui/query-state';
 import { SectionHeader } from '@/components/ui/section-header';
 import { SkeletonCards } from '@/components/ui/skeleton';
+import { canOrderAhead } from '@/lib/store-texts';
 import { useConfig } from '@/services/config';
 import { useActiveOrders } from '@/services/orders';
 import { isFirstLoad } from '@/services/query-client';
@@ -35,8 +36,9 @@ import { CATEGORY_LOOKS } from '@/theme/categories';
 import { CategoryTabs } from './category-tabs';
 import { Greeting } from './greeting';
 import { OrderAgainRail } from './order-again-rail';
+import { OrderAheadChip } from './order-ahead-chip';
 import { useAfterPaint } from './use-after-paint';
-import { useUrlCategory } from './use-url-category';
+import { useUrlListing } from './use-url-listing';
 
 const offers = (store: ListedStore, mode: ShoppingMode) =>
   store.isOpen && (mode === 'takeaway' ? store.offersTakeaway : store.delivers);
@@ -45,17 +47,20 @@ const offers = (store: ListedStore, mode: ShoppingMode) =>
 function useOpenStores(
   place: Point,
   mode: ShoppingMode,
-  category: Category,
+  { category, withClosed }: { category: Category | undefined; withClosed: boolean },
   nearby: ListedStore[],
 ) {
   const way = mode === 'takeaway' ? { takeaway: true } : { delivers: true };
+  const takingPickups = (mode === 'takeaway' && withClosed) || undefined;
   const listing = useStoreListing(
     place,
-    { filters: { category, openNow: true, ...way } },
-    { saved: true },
+    { filters: { category, openNow: takingPickups ? undefined : true, ...way } },
+    { saved: true, takingPickups },
   );
   const sample = nearby.filter((store) => store.category === category && offers(store, mode));
-  return { listing, stores: listing.isPending ? sample : itemsOf(listing.data) };
+  // An answer worked out offline has every closed store.
+  const found = itemsOf(listing.data).filter((store) => store.isOpen || canOrderAhead(store));
+  return { listing, stores: listing.isPending ? sample : found };
 }
 
 /** Home as a list: the open stores of one category that deliver here, or that offer takeaway. */
@@ -66,17 +71,26 @@ export function StoreFeed({ place }: { place: Point }) {
   const nearby = itemsOf(useNearbyStores(place).data);
 
   // Until a tab is chosen, open on one that has something: at 2 a.m. that may be Medicine.
-  const [chosen, setChosen] = useUrlCategory();
+  const {
+    category: chosen,
+    setCategory,
+    isAll,
+    withClosed,
+    setWithClosed,
+    closedParam,
+  } = useUrlListing();
   const hasStores = (kind: Category) =>
     nearby.some((store) => store.category === kind && offers(store, mode));
-  const category = chosen ?? CATEGORIES.find(hasStores) ?? 'food';
-  const { label } = CATEGORY_LOOKS[category];
+  const category = isAll && isPickup ? undefined : (chosen ?? CATEGORIES.find(hasStores) ?? 'food');
+  const label = category ? CATEGORY_LOOKS[category].label : 'Everything';
 
   // The switch and the tabs answer at once, and the cards follow in a render of their own.
   const shownMode = useAfterPaint(mode);
-  const { listing, stores } = useOpenStores(place, shownMode, useAfterPaint(category), nearby);
-  const seeAll = () => router.navigate(`/search?category=${category}`);
-  const showMap = () => router.navigate({ pathname: '/map', params: { category: chosen } });
+  const shown = { category: useAfterPaint(category), withClosed };
+  const { listing, stores } = useOpenStores(place, shownMode, shown, nearby);
+  const seeAll = () => router.navigate({ pathname: '/search', params: { category } });
+  const showMap = () =>
+    router.navigate({ pathname: '/map', params: { category: chosen, ...closedParam } });
 
   // Orders and favourites lie above the stores, and would push them down by coming later.
   const isSettling = [useActiveOrders(), useOrderAgain(place)].some(isFirstLoad);
@@ -92,6 +106,9 @@ export function StoreFeed({ place }: { place: Point }) {
           </View>
           <TravelModeChooser />
           <Button variant="wash" size="small" icon={MapIcon} label="Map" onPress={showMap} />
+          <View className="w-full flex-row">
+            <OrderAheadChip />
+          </View>
         </View>
       ) : (
         <SectionHeader
@@ -109,7 +126,7 @@ export function StoreFeed({ place }: { place: Point }) {
         <OperatorNotice notice={notice} />
         <AddressCheck />
         <ModeSwitch />
-        <CategoryTabs value={category} onChange={setChosen} />
+        <CategoryTabs value={category} onChange={setCategory} />
         {!isSettling && aboveStores}
       </View>
     </FadeUp>
@@ -120,7 +137,12 @@ export function StoreFeed({ place }: { place: Point }) {
       icon={StoreIcon}
       title={isPickup ? 'Nothing is open for takeaway' : 'Nothing open delivers here'}
       hint="Try another category, or see when these stores open."
-      action={{ label: 'Include closed stores', variant: 'outlined', onPress: seeAll }}
+      action={{
+        variant: 'outlined',
+        ...(isPickup && !withClosed
+          ? { label: 'Order for later', onPress: () => setWithClosed(true) }
+          : { label: 'Include closed stores', onPress: seeAll }),
+      }}
     />
   );
 

@@ -19,8 +19,9 @@ import type { Place } from '@/hooks/use-place';
 import { errorMessage } from '@/services/api';
 import { itemsOf, useStoreListing } from '@/services/stores';
 import { CategoryChips } from './category-chips';
+import { OrderAheadChip } from './order-ahead-chip';
 import { useStorePins } from './use-store-pins';
-import { useUrlCategory } from './use-url-category';
+import { ALL_CATEGORIES, useUrlListing } from './use-url-listing';
 
 const MOST_PINS = 1000;
 const NEAREST_IN_VIEW = 12;
@@ -29,10 +30,14 @@ const USUAL_CARD_HEIGHT = 184;
 /** With less of the map uncovered than this, as under enlarged text, the page scrolls instead. */
 const LEAST_CLEAR_MAP = 160;
 
-/** The open takeaway stores, nearest first, a page after another until the map has enough. */
-function useTakeawayStores(place: Point, category: Category | undefined) {
-  const filters = { category, takeaway: true, openNow: true };
-  const listing = useStoreListing(place, { filters, sort: 'distance' }, { limit: 100 });
+/** The takeaway stores, nearest first, a page after another until the map has enough. */
+function useTakeawayStores(place: Point, category: Category | undefined, withClosed: boolean) {
+  const filters = { category, takeaway: true, openNow: withClosed ? undefined : true };
+  const listing = useStoreListing(
+    place,
+    { filters, sort: 'distance' },
+    { limit: 100, takingPickups: withClosed || undefined },
+  );
   const stores = itemsOf(listing.data);
   const { hasNextPage, isFetching, isError, fetchNextPage } = listing;
   const wantsMore = hasNextPage && !isFetching && !isError && stores.length < MOST_PINS;
@@ -57,16 +62,20 @@ function ChosenStore({ store }: { store: ListedStore }) {
 
 export function TakeawayMap({ place }: { place: Place }) {
   const map = useRef<MapHandle>(null);
-  const [category, setCategory] = useUrlCategory();
+  const { category, setCategory, withClosed, closedParam } = useUrlListing();
   const [camera, setCamera] = useState<CameraChange>();
   const [chosenId, setChosenId] = useState<string>();
   const [underCard, setUnderCard] = useState(USUAL_CARD_HEIGHT);
-  const { listing, stores } = useTakeawayStores(place, category);
+  const { listing, stores } = useTakeawayStores(place, category, withClosed);
   const chosen = stores.find((store) => store.id === chosenId) ?? stores[0];
   const total = listing.data?.pages[0]?.total;
   const start = pointOf(place);
   const nearest = [start, ...stores.slice(0, NEAREST_IN_VIEW)];
-  const showList = () => router.navigate({ pathname: '/', params: { category } });
+  const showList = () =>
+    router.navigate({
+      pathname: '/',
+      params: { category: category ?? ALL_CATEGORIES, ...closedParam },
+    });
 
   const pins = useStorePins(stores, camera, {
     chosen,
@@ -80,7 +89,9 @@ export function TakeawayMap({ place }: { place: Place }) {
         <SurfaceContext value="card">
           <ModeSwitch onDelivery={showList} />
         </SurfaceContext>
-        <CategoryChips value={category} onChange={setCategory} />
+        <CategoryChips value={category} onChange={setCategory}>
+          <OrderAheadChip />
+        </CategoryChips>
       </View>
       <MapView
         ref={map}
@@ -119,7 +130,10 @@ export function TakeawayMap({ place }: { place: Place }) {
         >
           {chosen && <ChosenStore store={chosen} />}
           {total === 0 && (
-            <Notice title="Nothing is open for takeaway" message="Try another category." />
+            <Notice
+              title="Nothing is open for takeaway"
+              message="Try another category, or stores that open later."
+            />
           )}
           {listing.isError && !chosen && (
             <Notice

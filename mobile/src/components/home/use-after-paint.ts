@@ -5,7 +5,7 @@ import { useEffect, useState } from 'react';
  * not safe for that, because FlashList changes its layouts in the middle of a render, and throws
  * when a row reports in before that render has ended.
  */
-export function useAfterPaint<Value extends string>(value: Value) {
+export function useAfterPaint<Value extends string | undefined>(value: Value) {
   const [shown, setShown] = useState(value);
   useEffect(() => {
     let timer: ReturnType<typeof setTimeout>;

@@ -57,8 +57,8 @@ function clusterPin(clusters: Clusters, id: number, count: number, at: Point, ch
     }
     // Stores in one building never come apart, so each press steps to the next of them.
     const stores = clusters.getLeaves(id, Infinity).map((leaf) => leaf.properties.store);
-    const next =
-      stores[(stores.findIndex((store) => store.id === choosing.chosen?.id) + 1) % count];
+    stores.sort((a, b) => (a.id < b.id ? -1 : 1));
+    const next = stores.find((store) => store.id > (choosing.chosen?.id ?? '')) ?? stores[0];
     if (next) choosing.onChoose(next);
   }
   const view = (
@@ -71,14 +71,25 @@ function clusterPin(clusters: Clusters, id: number, count: number, at: Point, ch
   return { ...at, id: `cluster-${id}`, label: `${count} stores`, onPress: open, view };
 }
 
-/** A pin for each store in view, or one with a count where several are too close together. */
+/**
+ * A pin for each store in view, or one with a count where several are too close together. The
+ * chosen store always has its own, on top.
+ */
 export function useStorePins(
   stores: ListedStore[],
   camera: CameraChange | undefined,
   choosing: Choosing,
 ): MapMarker[] {
+  const { chosen } = choosing;
   const partZoom = (camera?.zoom ?? 0) % 1;
-  const clusters = useMemo(() => clusterStores(stores, partZoom), [stores, partZoom]);
+  const clusters = useMemo(
+    () =>
+      clusterStores(
+        stores.filter(({ id }) => id !== chosen?.id),
+        partZoom,
+      ),
+    [stores, chosen?.id, partZoom],
+  );
   if (!camera) return [];
   const zoom = Math.min(Math.floor(camera.zoom), DEEPEST_ZOOM);
   const pins = clusters.getClusters([...camera.bounds], zoom).map(({ geometry, properties }) => {
@@ -92,6 +103,5 @@ export function useStorePins(
       choosing,
     );
   });
-  const isChosen = (pin: MapMarker) => Number(pin.id === choosing.chosen?.id);
-  return pins.sort((a, b) => isChosen(a) - isChosen(b));
+  return chosen ? [...pins, storePin(chosen, choosing)] : pins;
 }

@@ -11,13 +11,15 @@ import { PagedList } from '@/components/ui/paged-list';
 import { Text } from '@/components/ui/text';
 import { useFormat } from '@/hooks/use-format';
 import { dayNumber } from '@/lib/format';
-import { notificationUrl } from '@/services/notifications';
+import { bodyOf, notificationUrl } from '@/services/notifications';
 import { useColors } from '@/theme/use-colors';
 
 function NotificationRow({ notification }: { notification: OrderNotification }) {
-  const { kind, title, body, at, read, timeZone } = notification;
+  const { kind, title, at, read, timeZone } = notification;
   const { brandTint } = useColors();
-  const time = useFormat().time(at, timeZone);
+  const format = useFormat();
+  const time = format.time(at, timeZone);
+  const body = bodyOf(notification, format);
 
   return (
     <Card

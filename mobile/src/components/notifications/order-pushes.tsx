@@ -3,7 +3,7 @@ import { focusManager } from '@tanstack/react-query';
 import { router, usePathname } from 'expo-router';
 import { useEffect, useRef } from 'react';
 import { useFormat } from '@/hooks/use-format';
-import { notificationUrl, refreshNotifications } from '@/services/notifications';
+import { bodyOf, notificationUrl, refreshNotifications } from '@/services/notifications';
 import { useActiveOrders } from '@/services/orders';
 import { pushService } from '@/services/push';
 import { useSocketEvent } from '@/services/socket';
@@ -31,7 +31,8 @@ export function OrderPushes() {
   useEffect(() => pushService.onTap(({ url }) => router.navigate(url)), []);
 
   useSocketEvent('notification', (notification) => {
-    const { kind, title, body } = notification;
+    const { kind, title } = notification;
+    const body = bodyOf(notification, format);
     const url = notificationUrl(notification);
     const isBeingRead = kind === 'message' && pathname === url && focusManager.isFocused();
     refreshNotifications(notification);

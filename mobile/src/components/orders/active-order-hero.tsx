@@ -1,13 +1,16 @@
+import { isDelivery } from '@home-delivery/core';
 import { router } from 'expo-router';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { View } from 'react-native';
+import { adviceText, stateWords } from '@/components/pickup/pass-words';
+import { usePickupPlan } from '@/components/pickup/use-pickup-plan';
 import { BrandGradient } from '@/components/ui/brand-gradient';
 import { Icon } from '@/components/ui/icon';
 import { Picture } from '@/components/ui/picture';
 import { Pressable } from '@/components/ui/pressable';
 import { ProgressSegments } from '@/components/ui/progress-segments';
 import { Text } from '@/components/ui/text';
-import { useNow } from '@/hooks/use-now';
+import { useFormat } from '@/hooks/use-format';
 import { joinFacts } from '@/lib/join-facts';
 import { countdownText, progressOf } from '@/lib/orders/order-words';
 import { dueTime } from '@/lib/orders/times';
@@ -16,10 +19,13 @@ import { shadows } from '@/theme/shadows';
 
 /** The open order that is due first, or nothing. */
 export function ActiveOrderHero() {
-  const now = useNow();
+  const format = useFormat();
+  const { stateOf, now } = usePickupPlan();
   const orders = useActiveOrders().data ?? [];
   const [order, ...others] = [...orders].sort((a, b) => dueTime(a) - dueTime(b));
   if (!order) return null;
+  const state = isDelivery(order.fulfilment) ? null : stateOf(order);
+  const words = state && stateWords(order, state, format, now);
 
   return (
     <Pressable
@@ -33,10 +39,15 @@ export function ActiveOrderHero() {
         <Picture category={order.store.category} imageUrl={order.store.imageUrl} />
         <View className="flex-1">
           <Text variant="heading" color="onBrand" numeric>
-            {countdownText(order, now)}
+            {words?.title ?? countdownText(order, now)}
           </Text>
           <Text variant="label" weight="medium" color="onBrand">
-            {joinFacts(order.store.name, others.length > 0 && `${others.length} more active`)}
+            {joinFacts(
+              order.store.name,
+              state?.kind === 'delayed' && words?.detail,
+              state && adviceText(order, state, format, now),
+              others.length > 0 && `${others.length} more active`,
+            )}
           </Text>
         </View>
         <Icon icon={ChevronRight} color="onBrand" />

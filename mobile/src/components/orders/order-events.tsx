@@ -4,13 +4,14 @@ import { Text } from '@/components/ui/text';
 import { useAnnouncement } from '@/components/ui/use-announcement';
 import { statusLook } from '@/lib/orders/order-words';
 import { receiveMessage, resendUnsent } from '@/services/chat';
-import { applyPosition, applyStatus, refreshOrders } from '@/services/orders';
+import { applyPosition, applyStatus, refreshOrders, useFreshPickups } from '@/services/orders';
 import { useSocketConnected, useSocketEvent } from '@/services/socket';
 
 /** Mounted once while signed in: keeps every screen's orders and chats up to date. */
 export function OrderEvents() {
   const [news, setNews] = useState('');
   useAnnouncement(news);
+  useFreshPickups();
   usePickupReminders();
 
   const isConnected = useSocketConnected();

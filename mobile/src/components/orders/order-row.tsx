@@ -1,9 +1,11 @@
-import type { Order } from '@home-delivery/core';
+import { isDelivery, type Order } from '@home-delivery/core';
 import { router } from 'expo-router';
 import QrCode from 'lucide-react-native/icons/qr-code';
 import { View } from 'react-native';
 import { UnsentTag } from '@/components/chat/unsent-tag';
+import { adviceText, stateWords } from '@/components/pickup/pass-words';
 import { PickupCode } from '@/components/pickup/pickup-code';
+import { usePickupPlan } from '@/components/pickup/use-pickup-plan';
 import { Button } from '@/components/ui/button';
 import { Picture } from '@/components/ui/picture';
 import { Pressable } from '@/components/ui/pressable';
@@ -17,10 +19,20 @@ import { isActive } from '@/lib/orders/changes';
 import { amountText, itemsText, progressOf, statusLook, whenText } from '@/lib/orders/order-words';
 import { ReorderButton } from './reorder-button';
 
+/** Apart from the row, so that only a waiting takeaway follows the plan. */
+function PickupFacts({ order, rest }: { order: Order; rest: string }) {
+  const format = useFormat();
+  const { stateOf, now } = usePickupPlan();
+  const state = stateOf(order);
+  const { line } = stateWords(order, state, format, now);
+  return joinFacts(line, adviceText(order, state, format, now), rest);
+}
+
 export function OrderRow({ order, offersReorder }: { order: Order; offersReorder: boolean }) {
   const format = useFormat();
   const { store, pickupCode } = order;
   const open = () => router.push(`/orders/${order.id}`);
+  const contents = joinFacts(itemsText(order), amountText(order, format));
   const showsCode = isActive(order) && pickupCode;
 
   return (
@@ -36,10 +48,10 @@ export function OrderRow({ order, offersReorder }: { order: Order; offersReorder
               <Tag {...statusLook(order)} />
             </View>
             <Text variant="secondary" numeric>
-              {joinFacts(
-                whenText(order, format, now()),
-                itemsText(order),
-                amountText(order, format),
+              {isActive(order) && !isDelivery(order.fulfilment) ? (
+                <PickupFacts order={order} rest={contents} />
+              ) : (
+                joinFacts(whenText(order, format, now()), contents)
               )}
             </Text>
             {isActive(order) && <UnsentTag orderId={order.id} />}

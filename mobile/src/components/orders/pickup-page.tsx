@@ -1,11 +1,12 @@
 import type { Order } from '@home-delivery/core';
-import IdCard from 'lucide-react-native/icons/id-card';
+import { AddToCalendar } from '@/components/pickup/pass/add-to-calendar';
 import { ArrivalBar } from '@/components/pickup/pass/arrival-bar';
 import { PassCard } from '@/components/pickup/pass/pass-card';
-import { PassTiming } from '@/components/pickup/pass/pass-timing';
+import { ExactAlarmsNotice, PassWarnings } from '@/components/pickup/pass/pass-notices';
 import { SharePass } from '@/components/pickup/pass/share-pass';
 import { needsId } from '@/components/pickup/pickups';
 import { PickupRunLink } from '@/components/pickup/run/pickup-run-link';
+import { usePickupPlan } from '@/components/pickup/use-pickup-plan';
 import { Page } from '@/components/shell/page';
 import { FadeUp } from '@/components/ui/fade-up';
 import { Notice } from '@/components/ui/notice';
@@ -15,6 +16,9 @@ import { OrderDetails } from './order-details';
 
 export function PickupPage({ order }: { order: Order }) {
   const isWaiting = isActive(order);
+  const plan = usePickupPlan({ watch: isWaiting });
+  const state = plan.stateOf(order);
+  const isAhead = isWaiting && state.dueAt > plan.now;
   const shareableCode = isWaiting && !needsId(order) && order.pickupCode;
 
   return (
@@ -23,16 +27,11 @@ export function PickupPage({ order }: { order: Order }) {
       back="/orders"
       offlineHint={isWaiting ? 'Your pass still works.' : undefined}
       accessory={shareableCode && <SharePass order={order} code={shareableCode} />}
-      footer={isWaiting ? <ArrivalBar order={order} /> : <ClosedOrderActions order={order} />}
+      footer={
+        isWaiting ? <ArrivalBar order={order} plan={plan} /> : <ClosedOrderActions order={order} />
+      }
     >
-      {isWaiting && needsId(order) && (
-        <Notice
-          tone="age"
-          icon={IdCard}
-          title="Bring your ID"
-          message="The store checks it, so this pass can't be shared."
-        />
-      )}
+      {isWaiting && <PassWarnings order={order} state={state} />}
       {order.notCollected && (
         <Notice
           tone="warning"
@@ -41,9 +40,10 @@ export function PickupPage({ order }: { order: Order }) {
         />
       )}
       <FadeUp>
-        <PassCard order={order} />
+        <PassCard order={order} plan={plan} />
       </FadeUp>
-      {isWaiting && <PassTiming order={order} />}
+      {isAhead && <ExactAlarmsNotice />}
+      {isAhead && order.pickupAt && <AddToCalendar order={order} plan={plan} />}
       {isWaiting && <PickupRunLink />}
       <OrderDetails order={order} />
     </Page>

@@ -1,4 +1,4 @@
-import type { StoreCopy, TravelMode } from '@home-delivery/core';
+import type { Point, StoreCopy, TravelMode } from '@home-delivery/core';
 import Navigation from 'lucide-react-native/icons/navigation';
 import { Linking, Platform } from 'react-native';
 import { Button, type ButtonProps } from '@/components/ui/button';
@@ -6,6 +6,10 @@ import { showToast } from '@/stores/toasts';
 import { useTravelMode } from '@/stores/travel-mode';
 
 const APPLE_MODES: Record<TravelMode, string> = { walk: '&dirflg=w', bike: '', car: '&dirflg=d' };
+
+/** Opens on any device, so it is also the link to send to someone else. */
+export const openStreetMapLink = ({ lat, lng }: Point) =>
+  `https://www.openstreetmap.org/?mlat=${lat}&mlon=${lng}#map=17/${lat}/${lng}`;
 
 /** A phone's browser opens its maps app too. Most computers have none. */
 function mapsLink({ lat, lng, name }: StoreCopy, mode: TravelMode) {
@@ -15,7 +19,7 @@ function mapsLink({ lat, lng, name }: StoreCopy, mode: TravelMode) {
     return `geo:${lat},${lng}?q=${lat},${lng}(${encodeURIComponent(name.replace(/[()]/g, ''))})`;
   if (/^ios$|iPhone|iPad|Macintosh/.test(device))
     return `https://maps.apple.com/?daddr=${lat},${lng}${APPLE_MODES[mode]}`;
-  return `https://www.openstreetmap.org/?mlat=${lat}&mlon=${lng}#map=17/${lat}/${lng}`;
+  return openStreetMapLink({ lat, lng });
 }
 
 export function OpenInMaps({ store, ...look }: { store: StoreCopy } & Partial<ButtonProps>) {

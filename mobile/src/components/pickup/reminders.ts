@@ -1,78 +1,96 @@
 import {
-  distanceKm,
-  leaveBy,
   MINUTE,
   type Order,
+  ordersOn,
+  type OrderTrip,
+  pickupState,
+  type PickupState,
+  planPickups,
+  promiseOf,
   type RunStart,
-  travelMinutes,
+  travelMs,
+  tripStage,
 } from '@home-delivery/core';
 import type { Format } from '@/lib/format';
-import { closingTime, collectableTime } from '@/lib/orders/times';
 import { plural } from '@/lib/plural';
 import type { Push } from '@/services/push/push-service';
-import { planRun } from './pickups';
 
-/** The closing reminder's margin, on top of the travel time. */
+/** What the closing reminder allows beyond the way there. */
 const CLOSING_NOTICE_MS = 15 * MINUTE;
 
 export type Reminder = Push & { at: number };
 
 type Start = Omit<RunStart, 'from'> & { from: RunStart['from'] | null };
 
-/** An order that is ready has had a push of its own. */
-const isBeingMade = ({ status }: Order) => status === 'accepted' || status === 'preparing';
+function leaveReminder(trip: OrderTrip<Order>, now: number, format: Format): Reminder | null {
+  const orders = ordersOn(trip).sort((a, b) => promiseOf(a).dueAt - promiseOf(b).dueAt);
+  const [first] = orders;
+  const stage = tripStage(trip);
+  // An order that can be collected already has had a push of its own.
+  const isNews = orders.some((order) => order.status !== 'ready' || promiseOf(order).dueAt > now);
+  if (!first || stage === 'under_way' || !isNews) return null;
 
-function leaveReminders(orders: Order[], start: RunStart, format: Format): Reminder[] {
-  const notSetOff = orders.filter((order) => order.status !== 'placed' && !order.arrival);
-  const run = planRun(notSetOff, start);
-  const onRun = run.visits.length > 1 ? run.visits.map((visit) => visit.stop.order) : [];
-
-  const reminders = notSetOff
-    .filter((order) => isBeingMade(order) && !onRun.includes(order))
-    .map((order) => {
-      const { name, timeZone } = order.store;
-      const readyAt = collectableTime(order);
-      return {
-        id: `leave:${order.id}`,
-        at: leaveBy(readyAt, distanceKm(start.from, order.store), start.mode),
-        title: `Time to leave for ${name}`,
-        body: `Your order should be ready at ${format.time(readyAt, timeZone)}.`,
-        url: `/orders/${order.id}`,
-      };
-    });
-  if (!onRun.some(isBeingMade)) return reminders;
-  const forRun = {
-    id: 'leave:run',
-    at: run.leaveAt,
-    title: 'Time to leave for your pickup run',
-    body: `${plural(onRun.length, 'stop')}: ${onRun.map((order) => order.store.name).join(', ')}.`,
-    url: '/pickup-run',
+  const { name, timeZone } = first.store;
+  const names = trip.stops.map(({ pickups }) => pickups[0].order.store.name);
+  const isRun = names.length > 1;
+  const due = format.time(promiseOf(first).dueAt, timeZone);
+  const reminder = {
+    id: `leave:${first.id}`,
+    at: trip.leaveAt,
+    url: isRun ? '/pickup-run' : `/orders/${first.id}`,
   };
-  return [forRun, ...reminders];
+  if (stage === 'waiting') {
+    // A closed app never hears that the store accepted, so this one asks the customer to look.
+    const body = `Your pickup at ${name} is at ${due}. See that the store has accepted it.`;
+    return trip.leaveAt > now ? { ...reminder, title: 'Check your order, then leave', body } : null;
+  }
+  return {
+    ...reminder,
+    title: `Time to leave for ${isRun ? 'your pickup run' : name}`,
+    body: isRun
+      ? `${plural(names.length, 'stop')}: ${names.join(', ')}.`
+      : `Your order should be ready at ${due}.`,
+  };
 }
 
-function closingReminders(order: Order, { from, now, mode }: Start, format: Format): Reminder[] {
-  const { store, status, arrival } = order;
-  const closesAt = closingTime(order);
-  if (closesAt === null || closesAt <= now) return [];
-  if (status === 'placed' || arrival?.state === 'here') return [];
+/** Stands in for the store's own word, which reaches only a running app. */
+function readyReminder(order: Order, { kind, dueAt }: PickupState, now: number): Reminder | null {
+  const isKnown = order.status === 'ready' || kind === 'store_closed';
+  if (isKnown || dueAt <= now || order.arrival?.state === 'here') return null;
+  return {
+    id: `ready:${order.id}`,
+    at: dueAt,
+    title: `Your ${order.store.name} order should be ready now`,
+    body: 'Open your pass for the latest.',
+    url: `/orders/${order.id}`,
+  };
+}
 
-  const wayMs = from ? travelMinutes(distanceKm(from, store), mode) * MINUTE : 0;
-  const at = Math.max(closesAt - wayMs - CLOSING_NOTICE_MS, collectableTime(order));
-  if (at >= closesAt) return [];
-  return [
-    {
-      id: `closing:${order.id}`,
-      at,
-      title: `${store.name} closes at ${format.time(closesAt, store.timeZone)}`,
-      body: 'Your order is still waiting there.',
-      url: `/orders/${order.id}`,
-    },
-  ];
+function closingReminder(order: Order, start: Start, format: Format): Reminder | null {
+  const { store, status, arrival } = order;
+  const { dueAt, closesAt } = promiseOf(order);
+  if (closesAt === null || closesAt <= start.now || order.storeUnavailable) return null;
+  if (status === 'placed' || arrival?.state === 'here') return null;
+
+  const wayMs = start.from ? travelMs(start.from, store, start.mode) : 0;
+  const at = Math.max(closesAt - wayMs - CLOSING_NOTICE_MS, dueAt);
+  if (at >= closesAt) return null;
+  return {
+    id: `closing:${order.id}`,
+    at,
+    title: `${store.name} closes at ${format.time(closesAt, store.timeZone)}`,
+    body: 'Your order is still waiting there.',
+    url: `/orders/${order.id}`,
+  };
 }
 
 /** Every reminder that these waiting orders call for, those already due included. */
-export const pickupReminders = (orders: Order[], start: Start, format: Format) => [
-  ...(start.from ? leaveReminders(orders, { ...start, from: start.from }, format) : []),
-  ...orders.flatMap((order) => closingReminders(order, start, format)),
-];
+export function pickupReminders(orders: Order[], start: Start, format: Format) {
+  const { from, now } = start;
+  const trips = from ? planPickups(orders, { ...start, from }) : [];
+  return [
+    ...trips.map((trip) => leaveReminder(trip, now, format)),
+    ...orders.map((order) => readyReminder(order, pickupState(order, trips, now), now)),
+    ...orders.map((order) => closingReminder(order, start, format)),
+  ].filter((reminder) => reminder !== null);
+}

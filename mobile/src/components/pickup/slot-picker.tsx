@@ -20,10 +20,10 @@ function partsOfDay(slots: PickupSlot[], timeZone: string) {
   })).filter((part) => part.slots.length > 0);
 }
 
-/** The part with the chosen time, or else the soonest. Tomorrow begins with its morning. */
-const partToOpen = (parts: ReturnType<typeof partsOfDay>, chosen: string | null) =>
-  parts.find(({ slots }) => slots.some(({ at }) => at === chosen)) ??
-  parts.find(({ name, slots }) => name !== 'Night' || slots[0]?.day === 'today') ??
+/** The part with the first of these times that the day has. Otherwise a day begins with its morning. */
+const partToOpen = (parts: ReturnType<typeof partsOfDay>, times: (string | null | undefined)[]) =>
+  times.flatMap((time) => parts.filter(({ slots }) => slots.some(({ at }) => at === time)))[0] ??
+  parts.find(({ name }) => name !== 'Night') ??
   parts[0];
 
 const DAYS = [
@@ -35,8 +35,9 @@ const DAYS = [
 const MOST_AT_ONCE = 24;
 
 export function SlotPicker({ slots, ...choice }: SlotChoice) {
+  const next = slots.find(({ available }) => available);
   const [day, setDay] = useState(
-    (slots.find(({ at }) => at === choice.value) ?? slots[0])?.day ?? 'today',
+    (slots.find(({ at }) => at === choice.value) ?? next)?.day ?? 'today',
   );
   const slotsOn = (wanted: string) => slots.filter((slot) => slot.day === wanted);
   const ofDay = slotsOn(day);
@@ -52,7 +53,7 @@ export function SlotPicker({ slots, ...choice }: SlotChoice) {
           {`No pickup times ${day}.`}
         </Text>
       ) : mostInADay > MOST_AT_ONCE ? (
-        <LongDay key={day} slots={ofDay} {...choice} />
+        <LongDay key={day} slots={ofDay} next={next?.at} {...choice} />
       ) : (
         <SlotGrid label={`Times ${day}`} room={mostInADay} slots={ofDay} {...choice} />
       )}
@@ -61,10 +62,10 @@ export function SlotPicker({ slots, ...choice }: SlotChoice) {
 }
 
 /** A store that never closes has 96 slots a day, so they are shown a part of the day at a time. */
-function LongDay({ slots, ...choice }: SlotChoice) {
+function LongDay({ slots, next, ...choice }: SlotChoice & { next: string | undefined }) {
   const parts = partsOfDay(slots, choice.timeZone);
   const [name, setName] = useState<string>();
-  const shown = parts.find((part) => part.name === name) ?? partToOpen(parts, choice.value);
+  const shown = parts.find((part) => part.name === name) ?? partToOpen(parts, [choice.value, next]);
 
   return (
     <>

@@ -1,4 +1,4 @@
-import { type TravelMode, travelMinutes } from '@home-delivery/core';
+import { distanceKm, type Point, type TravelMode, travelMinutes } from '@home-delivery/core';
 import type { LucideIcon } from 'lucide-react-native';
 import Bike from 'lucide-react-native/icons/bike';
 import Car from 'lucide-react-native/icons/car';
@@ -20,3 +20,7 @@ export const TRAVEL_WORDS: Record<TravelMode, { label: string; trip: string }> =
 /** "19 min walk" */
 export const travelText = (km: number, mode: TravelMode) =>
   `${durationText(Math.max(1, travelMinutes(km, mode)))} ${TRAVEL_WORDS[mode].trip}`;
+
+/** "19 min walk from Home" */
+export const wayText = (from: Point & { name: string }, to: Point, mode: TravelMode) =>
+  `${travelText(distanceKm(from, to), mode)} from ${from.name}`;

@@ -3,12 +3,11 @@ import { useEffect } from 'react';
 import { z } from 'zod';
 import { useFormat } from '@/hooks/use-format';
 import { now } from '@/lib/clock';
-import { useWaitingPickups } from '@/services/orders';
 import { pushService } from '@/services/push';
+import { useShouldAskForExactAlarms } from '@/services/push/exact-alarms';
 import { persistedStore } from '@/stores/persisted';
-import { useTravelMode } from '@/stores/travel-mode';
 import { pickupReminders, type Reminder } from './reminders';
-import { useTripStart } from './use-trip-start';
+import { usePickupsToFetch } from './use-pickup-plan';
 
 /** A reminder that has gone off comes again only if its time moves this far ahead. */
 const WORTH_REPEATING_MS = 5 * MINUTE;
@@ -38,10 +37,10 @@ function setReminders(reminders: Reminder[]) {
 }
 
 export function usePickupReminders() {
-  const orders = useWaitingPickups().data;
+  const { orders, from: start, mode, isLoading } = usePickupsToFetch();
   const format = useFormat();
-  const { mode } = useTravelMode();
-  const { from: start, isLoading } = useTripStart();
+  // Android keeps a reminder as inexact as it was when it was set, so they are set again.
+  const mayBeInexact = useShouldAskForExactAlarms();
   const { lat, lng } = start ?? {};
 
   useEffect(() => {
@@ -49,5 +48,5 @@ export function usePickupReminders() {
     if (!orders || isLoading) return;
     const from = lat === undefined || lng === undefined ? null : { lat, lng };
     setReminders(pickupReminders(orders, { from, now: now(), mode }, format));
-  }, [orders, isLoading, lat, lng, mode, format]);
+  }, [orders, isLoading, lat, lng, mode, format, mayBeInexact]);
 }

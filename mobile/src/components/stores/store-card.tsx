@@ -8,7 +8,7 @@ import { Card } from '@/components/ui/card';
 import { Tag } from '@/components/ui/tag';
 import { useFormat } from '@/hooks/use-format';
 import { joinFacts } from '@/lib/join-facts';
-import { closingText, feeText, kindText } from '@/lib/store-texts';
+import { closingText, feeText, kindText, openingText } from '@/lib/store-texts';
 import { useTravelMode } from '@/stores/travel-mode';
 import { Fact } from './fact';
 import { openStore } from './open-store';
@@ -27,10 +27,15 @@ function DeliverySummary({ store }: { store: ListedStore }) {
 }
 
 export function TakeawaySummary({ store, children }: PropsWithChildren<{ store: ListedStore }>) {
-  const closes = closingText(store, useFormat());
+  const format = useFormat();
+  const closes = closingText(store, format);
   return (
     <StoreSummary store={store} subtitle={joinFacts(kindText(store), closes && `Closes ${closes}`)}>
-      <Tag tone="success" icon={Clock} label={`Ready in ${store.prepMinutes} min`} />
+      {store.isOpen ? (
+        <Tag tone="success" icon={Clock} label={`Ready in ${store.prepMinutes} min`} />
+      ) : (
+        <Tag tone="warning" icon={Clock} label={openingText(store, format)} />
+      )}
       {!store.delivers && <Tag tone="info" label="Takeaway only" />}
       {children}
     </StoreSummary>

@@ -23,7 +23,7 @@ import { now } from '@/lib/clock';
 import { FULFILMENT_LABELS } from '@/lib/fulfilment-labels';
 import { joinFacts } from '@/lib/join-facts';
 import { plural } from '@/lib/plural';
-import { hoursText, openingText } from '@/lib/store-texts';
+import { canOrderAhead, hoursText, openingText } from '@/lib/store-texts';
 import { useConfig } from '@/services/config';
 import { Fact } from './fact';
 
@@ -97,7 +97,11 @@ export function StoreInfo({ store }: { store: Store }) {
           <Notice
             tone="warning"
             title="Closed now"
-            message="Fill your cart, and pay once it opens."
+            message={
+              canOrderAhead(store)
+                ? 'Order a takeaway now, and pick it up once it opens.'
+                : 'Fill your cart, and pay once it opens.'
+            }
           />
         )}
       </View>

@@ -21,6 +21,7 @@ export const cartStoreSchema = storeSchema
     closesAt: storeSchema.shape.closesAt.catch(null),
     timeZone: z.string().catch('UTC'),
     offersTakeaway: z.boolean().catch(true),
+    preorders: z.boolean().catch(true),
     deliveryRadiusKm: z.number().catch(0),
     prepMinutes: z.int().catch(0),
     address: textOrNull,

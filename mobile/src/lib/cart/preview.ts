@@ -17,9 +17,10 @@ export const distanceTo = (store: Point, place: Point | null) => place && distan
 export const refusalOf = (store: CartStore, fulfilment: Fulfilment, place: Point | null) =>
   fulfilmentProblem(store, fulfilment, distanceTo(store, place) ?? 0);
 
-const basketOf = ({ store, fulfilment, lines }: CartGroup, place: Point | null) => ({
+const basketOf = ({ store, fulfilment, pickupAt, lines }: CartGroup, place: Point | null) => ({
   storeId: store.id,
   fulfilment,
+  pickupAt,
   distanceKm: distanceTo(store, place) ?? 0,
   lines: payableLines(lines),
 });

@@ -1,6 +1,7 @@
 import type { CheckoutProblem, Fulfilment } from '@home-delivery/core';
 import { setFulfilment } from '../cart/edits';
 import { type Cart, type CartGroup, type CartLine, linesOf } from '../cart/model';
+import { canOrderAhead } from '../store-texts';
 
 export type Remedy =
   | { to: 'edit_profile' | 'add_birth_date' | 'choose_address' | 'choose_method' }
@@ -36,14 +37,19 @@ const removal = (lines: readonly CartLine[]): Obstacle['remedy'] => ({
 /** A problem with one store of the cart. Null when what it names has left the cart since. */
 export function storeObstacle(
   { code, productId }: CheckoutProblem,
-  { store, lines, pickupAt }: CartGroup,
+  { store, lines, fulfilment, pickupAt }: CartGroup,
   placeLabel: string,
 ): Obstacle | null {
   const storeId = store.id;
   const line = lines.find(({ product }) => product.id === productId);
   switch (code) {
     case 'store_closed':
-      return { reason: `${store.name} is closed.`, remedy: removal(lines) };
+      return fulfilment === 'takeaway' && canOrderAhead(store)
+        ? {
+            reason: `${store.name} is closed now, but takes orders for later.`,
+            remedy: { to: 'choose_time', storeId, label: 'Choose a time' },
+          }
+        : { reason: `${store.name} is closed.`, remedy: removal(lines) };
     case 'out_of_stock':
       return line
         ? { reason: `${line.product.name} is out of stock.`, remedy: removal([line]) }

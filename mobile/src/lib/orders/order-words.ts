@@ -1,18 +1,11 @@
-import {
-  HOUR,
-  isDelivery,
-  itemCount,
-  type Order,
-  type OrderStatus,
-  statusPath,
-} from '@home-delivery/core';
+import { HOUR, itemCount, type Order, type OrderStatus, statusPath } from '@home-delivery/core';
 import type { Tone } from '@/theme/tones';
 import { durationText, minutesUntil } from '../duration';
 import { dayNumber, type Format } from '../format';
 import { plural } from '../plural';
 import { isUncharged } from './amounts';
 import { isActive } from './changes';
-import { dueTime, isLate, lastStepTime } from './times';
+import { arrivalTime, isLate, lastStepTime } from './times';
 
 export const STATUS_LOOKS: Record<OrderStatus, { label: string; tone: Tone }> = {
   placed: { label: 'Placed', tone: 'neutral' },
@@ -36,7 +29,12 @@ export function progressOf({ fulfilment, status }: Order) {
 export const itemsText = ({ lines }: Order) => plural(itemCount(lines), 'item');
 
 /** A time on the store's clock, with its day unless that goes without saying: "19:45", "9:00 tomorrow". */
-export function clockText(moment: number, { store }: Order, format: Format, now: number) {
+export function clockText(
+  moment: number,
+  { store }: { store: Pick<Order['store'], 'timeZone'> },
+  format: Format,
+  now: number,
+) {
   const daysApart = Math.abs(dayNumber(moment, store.timeZone) - dayNumber(now, store.timeZone));
   const time = format.time(moment, store.timeZone);
   if (daysApart === 0 || Math.abs(moment - now) < HOUR) return time;
@@ -52,21 +50,17 @@ export function amountText(order: Order, { money }: Format) {
   return money(order.totalMinor);
 }
 
+/** For a delivery, or any order that has ended. A waiting takeaway has `stateWords`. */
 export function whenText(order: Order, format: Format, now: number) {
   if (!isActive(order)) return `At ${format.time(lastStepTime(order), order.store.timeZone)}`;
-  const due = clockText(dueTime(order), order, format, now);
+  const due = clockText(arrivalTime(order), order, format, now);
   if (isLate(order, now)) return `Running late, was due ${due}`;
-  if (order.status === 'ready') return `Ready since ${due}`;
-  if (order.status === 'picked_up_by_agent') return `Arrives ${due}`;
-  if (isDelivery(order.fulfilment)) return `Arrives about ${due}`;
-  return order.pickupAt ? `Pick up at ${due}` : `Ready about ${due}`;
+  return order.status === 'picked_up_by_agent' ? `Arrives ${due}` : `Arrives about ${due}`;
 }
 
-/** An open order in a few words: "Arriving in 5 min", "Ready for pickup". */
+/** An open delivery in a few words: "Arriving in 5 min". */
 export function countdownText(order: Order, now: number) {
-  if (order.status === 'ready') return 'Ready for pickup';
   if (isLate(order, now)) return 'Running late';
-  const minutes = minutesUntil(dueTime(order), now);
-  const verb = isDelivery(order.fulfilment) ? 'Arriving' : 'Ready';
-  return minutes > 0 ? `${verb} in ${durationText(minutes)}` : `${verb} soon`;
+  const minutes = minutesUntil(arrivalTime(order), now);
+  return minutes > 0 ? `Arriving in ${durationText(minutes)}` : 'Arriving soon';
 }

@@ -1,12 +1,5 @@
-import { arrivalAt, isDelivery, MINUTE, type Order } from '@home-delivery/core';
+import { arrivalAt, isDelivery, MINUTE, type Order, promiseOf } from '@home-delivery/core';
 import { isActive, reachedAt } from './changes';
-
-/** When a takeaway is, or is expected to be, at the counter. */
-export const readyTime = (order: Order) =>
-  Date.parse(reachedAt(order, 'ready') ?? order.readyAt ?? order.createdAt);
-
-export const closingTime = ({ storeClosesAt }: Order) =>
-  storeClosesAt ? Date.parse(storeClosesAt) : null;
 
 /** Once the agent is under way, each position gives a fresher estimate than the last fetch did. */
 export function arrivalTime(order: Order) {
@@ -18,21 +11,15 @@ export function arrivalTime(order: Order) {
 }
 
 export const dueTime = (order: Order) =>
-  isDelivery(order.fulfilment) ? arrivalTime(order) : readyTime(order);
+  isDelivery(order.fulfilment) ? arrivalTime(order) : promiseOf(order).dueAt;
 
-/** Time to park and find the door, or to finish packing. */
+/** Time to park and find the door. */
 const GRACE_MS = 5 * MINUTE;
 
-/** A delivery that hasn't even left its store when it should arrive gets no grace. */
-export function isLate(order: Order, now: number) {
-  if (!isActive(order) || order.status === 'ready') return false;
-  const isStillAtStore = isDelivery(order.fulfilment) && order.status !== 'picked_up_by_agent';
-  return now >= dueTime(order) + (isStillAtStore ? 0 : GRACE_MS);
-}
+/** For a delivery. One that hasn't even left its store when it should arrive gets no grace. */
+export const isLate = (order: Order, now: number) =>
+  isActive(order) &&
+  now >= arrivalTime(order) + (order.status === 'picked_up_by_agent' ? GRACE_MS : 0);
 
 export const lastStepTime = (order: Order) =>
   Date.parse(order.timeline.at(-1)?.at ?? order.createdAt);
-
-/** When the order is ready and its store is open. */
-export const collectableTime = (order: Order) =>
-  Math.max(readyTime(order), Date.parse(order.storeOpensAt ?? order.createdAt));

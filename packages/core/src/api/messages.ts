@@ -36,6 +36,8 @@ export const notificationSchema = z.object({
   at: instant,
   /** The store's, in which an order's times are shown. One saved by an older app has none. */
   timeZone: z.string().optional(),
+  /** For a takeaway that was put off: when it was to be collected, and when it now can be. */
+  delay: z.object({ from: instant, to: instant }).optional(),
   read: z.boolean(),
 });
 export type OrderNotification = z.output<typeof notificationSchema>;
@@ -76,7 +78,7 @@ export const messageRoutes = {
     method: 'GET',
     path: '/notifications',
     access: 'customer',
-    summary: 'Status changes and agent messages, newest first',
+    summary: 'Status changes, delays and agent messages, newest first',
     query: pageQuery,
     reply: pageOf(notificationSchema).extend({ unread: z.int() }),
   }),

@@ -47,6 +47,12 @@ const arrivalState = z.enum(['on_my_way', 'here']);
 export const arrivalSchema = z.object({ state: arrivalState, note: z.string() });
 export type Arrival = z.output<typeof arrivalSchema>;
 
+const arrivalReportSchema = z.object({
+  state: arrivalState.nullable(),
+  note: text(MAX_ARRIVAL_NOTE_LENGTH).default(''),
+});
+export type ArrivalReport = z.output<typeof arrivalReportSchema>;
+
 /** The store as it was when the order was placed. */
 export const storeCopySchema = storeSchema.pick({
   id: true,
@@ -92,13 +98,18 @@ export const orderSchema = z.object({
   timeline: z.array(z.object({ status: orderStatusSchema, at: instant })),
   cancelReason: z.string().nullable(),
   pickupCode: z.string().nullable(),
-  /** The chosen slot. Null for as soon as possible. */
+  /** The booked slot, which never changes. Null for as soon as possible. */
   pickupAt: instant.nullable(),
+  /** Never before `pickupAt`, until the order is ready. */
   readyAt: instant.nullable(),
+  /** The ready time that was promised for a takeaway, once the store has put it off. */
+  promisedAt: instant.nullable().default(null),
   /** For a waiting takeaway: the end of the opening in which it can next be collected. */
   storeClosesAt: instant.nullable(),
   /** The start of that opening. Null once it has begun. */
   storeOpensAt: instant.nullable(),
+  /** The store of a waiting takeaway is paused, gone, or does not open in the coming week. */
+  storeUnavailable: z.boolean().default(false),
   arrival: arrivalSchema.nullable(),
   /** Still `ready` a day after it was due. */
   notCollected: z.boolean(),
@@ -145,9 +156,9 @@ export const orderRoutes = {
     method: 'POST',
     path: '/orders/:id/arrival',
     access: 'customer',
-    summary: 'Tell the store that the customer is on the way, or there',
+    summary: 'Tell the store that the customer is on the way, or there; `null` takes it back',
     params: idParams,
-    body: z.object({ state: arrivalState, note: text(MAX_ARRIVAL_NOTE_LENGTH).default('') }),
+    body: arrivalReportSchema,
     reply: orderSchema,
   }),
 };

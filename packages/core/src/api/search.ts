@@ -135,6 +135,9 @@ export const searchRoutes = {
         .enum(SHOPPING_MODES)
         .optional()
         .describe('Whose times to give and sort by. It hides no store'),
+      takingPickups: queryFlag
+        .optional()
+        .describe('Only stores that are open, or that take a pickup for later today or tomorrow'),
     }),
     reply: pageOf(listedStoreSchema).extend({
       total: z.int(),

@@ -1,2 +1,4 @@
+export * from './promise';
 export * from './run';
+export * from './state';
 export * from './travel';

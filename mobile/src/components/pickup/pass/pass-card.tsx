@@ -1,54 +1,20 @@
-import { type Order, isOpenStatus, pickupQrText } from '@home-delivery/core';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
-import Clock from 'lucide-react-native/icons/clock';
+import { type Order, isOpenStatus, pickupQrText, tripOf } from '@home-delivery/core';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import { View } from 'react-native';
 import Svg, { Line } from 'react-native-svg';
-import { BrandGradient } from '@/components/ui/brand-gradient';
 import { Card } from '@/components/ui/card';
+import { Divider } from '@/components/ui/divider';
 import { Icon } from '@/components/ui/icon';
-import { Picture } from '@/components/ui/picture';
 import { Text } from '@/components/ui/text';
-import { useFormat } from '@/hooks/use-format';
-import { useNow } from '@/hooks/use-now';
 import { joinFacts } from '@/lib/join-facts';
 import { isActive } from '@/lib/orders/changes';
-import { countdownText, itemsText, statusLook, whenText } from '@/lib/orders/order-words';
 import { useColors } from '@/theme/use-colors';
-import { paymentText } from '../pass-words';
+import { LeaveBy } from '../leave-by';
 import { PickupCode } from '../pickup-code';
+import type { PickupPlan } from '../use-pickup-plan';
+import { PassHead } from './pass-head';
 import { PassStore } from './pass-store';
 import { QrCode } from './qr-code';
-
-function PassHead({ order }: { order: Order }) {
-  const format = useFormat();
-  const now = useNow(5000);
-  const isWaiting = isActive(order);
-  const ink = isWaiting ? 'onBrand' : 'ink';
-
-  return (
-    <View className="flex-row items-center gap-3 px-4 py-3.5">
-      {isWaiting && <BrandGradient />}
-      <Picture category={order.store.category} imageUrl={order.store.imageUrl} />
-      <View className="flex-1">
-        <Text variant="title" heading={2} color={ink} numeric>
-          {isWaiting ? countdownText(order, now) : statusLook(order).label}
-        </Text>
-        {isWaiting && order.status !== 'ready' && (
-          <Text variant="label" color={ink} numeric>
-            {whenText(order, format, now)}
-          </Text>
-        )}
-        <Text variant="label" color={ink} numeric>
-          {joinFacts(itemsText(order), paymentText(order, format))}
-        </Text>
-      </View>
-      {isWaiting && (
-        <Icon icon={order.status === 'ready' ? CircleCheck : Clock} size={26} color={ink} />
-      )}
-    </View>
-  );
-}
 
 function CounterCode({ order, code }: { order: Order; code: string }) {
   return (
@@ -85,15 +51,18 @@ function Perforation() {
   );
 }
 
-export function PassCard({ order }: { order: Order }) {
+export function PassCard({ order, plan }: { order: Order; plan: PickupPlan }) {
+  const trip = plan.stateOf(order).leaveAt !== null && tripOf(order, plan.trips);
   return (
     <Card padding="none" className="overflow-hidden">
-      <PassHead order={order} />
+      <PassHead order={order} plan={plan} />
+      {trip && <LeaveBy compact trip={trip} plan={plan} />}
+      {trip && <Divider />}
       {isOpenStatus(order.status) && order.pickupCode && (
         <CounterCode order={order} code={order.pickupCode} />
       )}
       <Perforation />
-      <PassStore order={order} />
+      <PassStore order={order} plan={plan} />
     </Card>
   );
 }

@@ -1,29 +1,22 @@
-import { type Order, distanceKm } from '@home-delivery/core';
+import type { Order } from '@home-delivery/core';
 import { View } from 'react-native';
 import { CallButton } from '@/components/ui/call-button';
 import { Text } from '@/components/ui/text';
 import { useFormat } from '@/hooks/use-format';
-import { useNow } from '@/hooks/use-now';
 import { joinFacts } from '@/lib/join-facts';
 import { isActive } from '@/lib/orders/changes';
 import { showPhone } from '@/lib/phone';
-import { useTravelMode } from '@/stores/travel-mode';
 import { OpenInMaps } from '../open-in-maps';
 import { opensOrClosesText } from '../pass-words';
-import { travelText } from '../travel';
-import { useTripStart } from '../use-trip-start';
+import { wayText } from '../travel';
+import type { PickupPlan } from '../use-pickup-plan';
 
-export function PassStore({ order }: { order: Order }) {
+export function PassStore({ order, plan }: { order: Order; plan: PickupPlan }) {
   const format = useFormat();
-  const now = useNow();
-  const { from } = useTripStart();
-  const { mode } = useTravelMode();
+  const { from, mode, now } = plan;
   const { store } = order;
   const phone = store.phone && showPhone(store.phone);
-  const way = joinFacts(
-    from && travelText(distanceKm(from, store), mode),
-    opensOrClosesText(order, format, now),
-  );
+  const way = joinFacts(from && wayText(from, store, mode), opensOrClosesText(order, format, now));
 
   return (
     <View className="flex-row flex-wrap items-center justify-between gap-x-2 px-4 pb-3">

@@ -4,7 +4,6 @@ import { MAP_LETTERING } from '@/components/map/shared/lettering';
 import { LocationDot, RoundPin } from '@/components/map/shared/pins';
 import { Text } from '@/components/ui/text';
 import { inkOn } from '@/theme/categories';
-import type { OrderStop } from '../pickups';
 
 export function StopPin({ order, number }: { order: Order; number: number }) {
   const { category } = order.store;
@@ -17,8 +16,8 @@ export function StopPin({ order, number }: { order: Order; number: number }) {
   );
 }
 
-export function RunMap({ from, stops }: { from: Point; stops: OrderStop[] }) {
-  const way = [from, ...stops];
+export function RunMap({ from, orders }: { from: Point; orders: Order[] }) {
+  const way = [from, ...orders.map(({ store }) => store)];
   const start = {
     id: 'start',
     lat: from.lat,
@@ -26,10 +25,10 @@ export function RunMap({ from, stops }: { from: Point; stops: OrderStop[] }) {
     label: 'Start',
     view: <LocationDot />,
   };
-  const pins = stops.map(({ order, lat, lng }, index) => ({
+  const pins = orders.map((order, index) => ({
     id: order.id,
-    lat,
-    lng,
+    lat: order.store.lat,
+    lng: order.store.lng,
     label: `Stop ${index + 1}: ${order.store.name}`,
     view: <StopPin order={order} number={index + 1} />,
   }));

@@ -1,64 +1,128 @@
-import { COUNTER_MINUTES, type PickupRun, type Point } from '@home-delivery/core';
+import {
+  COUNTER_MINUTES,
+  type Order,
+  type OrderTrip,
+  type Point,
+  tripOf,
+} from '@home-delivery/core';
+import type { PropsWithChildren } from 'react';
 import { View } from 'react-native';
+import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
-import { Divided } from '@/components/ui/divider';
+import { Divided, Divider } from '@/components/ui/divider';
 import { ListRow } from '@/components/ui/list-row';
 import { SectionHeader } from '@/components/ui/section-header';
 import { Text } from '@/components/ui/text';
 import { useFormat } from '@/hooks/use-format';
-import { clockText } from '@/lib/orders/order-words';
+import { untick, useTickedOff } from '@/stores/ticked-off';
 import { LeaveBy } from '../leave-by';
-import type { OrderStop } from '../pickups';
+import { stateWords } from '../pass-words';
+import type { PickupPlan } from '../use-pickup-plan';
 import { RunMap } from './run-map';
 import { PassButton, RunStop } from './run-stop';
 
-interface RunPlanProps {
-  run: PickupRun<OrderStop>;
-  first: OrderStop;
-  from: Point;
-  now: number;
+interface TripProps {
+  trip: OrderTrip<Order>;
+  plan: PickupPlan;
 }
 
-export function RunPlan({ run, first, from, now }: RunPlanProps) {
-  const format = useFormat();
-  const { visits, later } = run;
+function Stops({ trip: { stops }, plan, label }: TripProps & { label: string }) {
+  return (
+    <View role="list" aria-label={label} className="px-4 pb-1 pt-3">
+      {stops.map((stop, index) => (
+        <RunStop
+          key={stop.pickups[0].order.id}
+          stop={stop}
+          number={index + 1}
+          isLast={index === stops.length - 1}
+          plan={plan}
+        />
+      ))}
+    </View>
+  );
+}
 
+function NextTrip({ trip, plan, from }: TripProps & { from: Point }) {
   return (
     <>
       <Card padding="none" className="overflow-hidden">
-        <RunMap from={from} stops={visits.map((visit) => visit.stop)} />
-        <LeaveBy trip={run} time={clockText(run.leaveAt, first.order, format, now)} now={now} />
+        <RunMap from={from} orders={trip.stops.map(({ pickups }) => pickups[0].order)} />
+        <LeaveBy trip={trip} plan={plan} />
       </Card>
-      <Card padding="rows" role="list" aria-label="Stops" className="pb-1 pt-3">
-        {visits.map((visit, index) => (
-          <RunStop
-            key={visit.stop.order.id}
-            visit={visit}
-            number={index + 1}
-            isLast={index === visits.length - 1}
-            now={now}
-          />
-        ))}
+      <Card padding="none">
+        <Stops trip={trip} plan={plan} label="Stops" />
       </Card>
       <Text variant="secondary" className="text-center">
         {`Times allow ${COUNTER_MINUTES} min at each counter.`}
       </Text>
-      {later.length > 0 && (
-        <View>
-          <SectionHeader title="For a later trip" />
-          <Card padding="rows">
-            <Divided>
-              {later.map(({ order, readyAt }) => (
-                <ListRow
-                  key={order.id}
-                  title={order.store.name}
-                  subtitle={format.dayAndTime(readyAt, order.store.timeZone)}
-                  trailing={<PassButton order={order} />}
-                />
-              ))}
-            </Divided>
+    </>
+  );
+}
+
+function Rows({ title, children }: PropsWithChildren<{ title: string }>) {
+  return (
+    <View>
+      <SectionHeader title={title} />
+      <Card padding="rows">
+        <Divided>{children}</Divided>
+      </Card>
+    </View>
+  );
+}
+
+/** `waiting` also holds the orders that have been ticked off. */
+export function RunPlan({ plan, waiting }: { plan: PickupPlan; waiting: Order[] }) {
+  const format = useFormat();
+  const tickedOff = useTickedOff();
+  const { orders, trips, from, now, stateOf } = plan;
+  const [next, ...later] = trips;
+  const unplanned = orders.filter((order) => !tripOf(order, trips));
+  const ticked = waiting.filter(({ id }) => id in tickedOff);
+
+  return (
+    <>
+      {next && from && <NextTrip trip={next} plan={plan} from={from} />}
+      {later.map((trip, index) => (
+        <View key={trip.stops[0]?.pickups[0].order.id}>
+          <SectionHeader title={`Trip ${index + 2}`} />
+          <Card padding="none">
+            <LeaveBy compact trip={trip} plan={plan} />
+            <Divider />
+            <Stops trip={trip} plan={plan} label={`Trip ${index + 2}`} />
           </Card>
         </View>
+      ))}
+      {unplanned.length > 0 && (
+        <Rows title="Not on the run">
+          {unplanned.map((order) => (
+            <ListRow
+              key={order.id}
+              title={order.store.name}
+              subtitle={stateWords(order, stateOf(order), format, now).line}
+              trailing={<PassButton order={order} />}
+            />
+          ))}
+        </Rows>
+      )}
+      {ticked.length > 0 && (
+        <Rows title="Ticked off">
+          {ticked.map(({ id, store }) => (
+            <ListRow
+              key={id}
+              title={store.name}
+              subtitle="The store has yet to confirm it"
+              trailing={
+                <Button
+                  variant="text"
+                  size="small"
+                  label="Put back"
+                  aria-label={`Put back ${store.name}`}
+                  onPress={() => untick(id)}
+                />
+              }
+            />
+          ))}
+        </Rows>
       )}
     </>
   );

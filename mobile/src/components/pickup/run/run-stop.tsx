@@ -1,30 +1,21 @@
-import { MINUTE, type Order, type RunVisit } from '@home-delivery/core';
+import type { Order } from '@home-delivery/core';
 import { router } from 'expo-router';
 import Check from 'lucide-react-native/icons/check';
-import Clock from 'lucide-react-native/icons/clock';
-import IdCard from 'lucide-react-native/icons/id-card';
 import QrCode from 'lucide-react-native/icons/qr-code';
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { View } from 'react-native';
 import Svg, { Line } from 'react-native-svg';
+import { Button } from '@/components/ui/button';
 import { Icon } from '@/components/ui/icon';
 import { Pressable } from '@/components/ui/pressable';
-import { Tag } from '@/components/ui/tag';
 import { Text } from '@/components/ui/text';
 import { useFormat } from '@/hooks/use-format';
-import { durationText, minutesUntil } from '@/lib/duration';
 import { joinFacts } from '@/lib/join-facts';
-import { clockText } from '@/lib/orders/order-words';
-import { readyTime } from '@/lib/orders/times';
-import { useTravelMode } from '@/stores/travel-mode';
+import { tickOff } from '@/stores/ticked-off';
 import { useColors } from '@/theme/use-colors';
-import { opensOrClosesText } from '../pass-words';
 import { PickupCode, spellCode } from '../pickup-code';
-import { needsId, type OrderStop } from '../pickups';
 import { travelText } from '../travel';
 import { StopPin } from './run-map';
-
-const CLOSING_SOON_MS = 30 * MINUTE;
+import { type StopProps, StopTags } from './stop-tags';
 
 export function PassButton({ order }: { order: Order }) {
   const code = order.pickupCode ?? '';
@@ -42,53 +33,16 @@ export function PassButton({ order }: { order: Order }) {
   );
 }
 
-function StopTags({ visit, now }: { visit: RunVisit<OrderStop>; now: number }) {
-  const format = useFormat();
-  const { order, closesAt } = visit.stop;
-  const hours = opensOrClosesText(order, format, now);
-  const isTight = closesAt !== null && closesAt - visit.arriveAt <= CLOSING_SOON_MS;
-
-  return (
-    <View className="flex-row flex-wrap gap-1.5">
-      {order.status === 'ready' ? (
-        <Tag tone="success" icon={Check} label="Ready now" />
-      ) : (
-        <Tag icon={Clock} label={`Ready at ${clockText(readyTime(order), order, format, now)}`} />
-      )}
-      {hours && visit.stop.readyAt > Math.max(now, readyTime(order)) && (
-        <Tag icon={Clock} label={hours} />
-      )}
-      {visit.closed && (
-        <Tag
-          tone="danger"
-          icon={TriangleAlert}
-          label={joinFacts('Closed when you arrive', hours)}
-        />
-      )}
-      {!visit.closed && isTight && (
-        <Tag
-          tone="warning"
-          icon={TriangleAlert}
-          label={`Closes in ${durationText(minutesUntil(closesAt, now))}`}
-        />
-      )}
-      {needsId(order) && <Tag tone="age" icon={IdCard} label="Bring ID" />}
-    </View>
-  );
-}
-
-interface RunStopProps {
-  visit: RunVisit<OrderStop>;
+interface RunStopProps extends StopProps {
   number: number;
   isLast: boolean;
-  now: number;
 }
 
-export function RunStop({ visit, number, isLast, now }: RunStopProps) {
+export function RunStop({ stop, number, isLast, plan }: RunStopProps) {
   const format = useFormat();
   const { control } = useColors();
-  const { mode } = useTravelMode();
-  const { order } = visit.stop;
+  const { order } = stop.pickups[0];
+  const orders = stop.pickups.map((pickup) => pickup.order);
 
   return (
     <View role="listitem" className="flex-row gap-3">
@@ -115,14 +69,29 @@ export function RunStop({ visit, number, isLast, now }: RunStopProps) {
             <Text variant="item">{order.store.name}</Text>
             <Text variant="secondary" numeric>
               {joinFacts(
-                travelText(visit.km, mode),
-                `arrive ${format.time(visit.arriveAt, order.store.timeZone)}`,
+                travelText(stop.km, plan.mode),
+                `arrive ${format.time(stop.arriveAt, order.store.timeZone)}`,
               )}
             </Text>
           </View>
-          <PassButton order={order} />
+          {orders.map((each) => (
+            <PassButton key={each.id} order={each} />
+          ))}
         </View>
-        <StopTags visit={visit} now={now} />
+        <View className="flex-row flex-wrap items-center justify-between gap-x-2">
+          <View className="max-w-full">
+            <StopTags stop={stop} plan={plan} />
+          </View>
+          <Button
+            variant="text"
+            size="small"
+            icon={Check}
+            label="Tick off"
+            aria-label={`Tick off ${order.store.name}`}
+            className="-my-1"
+            onPress={() => tickOff(orders.map(({ id }) => id))}
+          />
+        </View>
       </View>
     </View>
   );
