@@ -13,7 +13,7 @@ model User {
   name             String
   phone            String       @default("")
   dateOfBirth      String?
-  /// When a date that had been given was last changed. The first one is no change.
+  /// When the date of birth was last changed. Entering it for the first time doesn't count.
   birthDateChangedAt DateTime?
   defaultAddressId String?
   /// False between the provider's first answer and the app's first session.

@@ -60,7 +60,7 @@ model Product {
   description          String?
   priceMinor           Int
   prescriptionRequired Boolean @default(false)
-  /// Whether `prescriptionRequired` is known to be the partner's word, and not a default.
+  /// Whether `prescriptionRequired` was sent by the partner, and is not a default.
   prescriptionSaid     Boolean @default(false)
   /// Null when the partner has not said, so that the store's category decides.
   ageRestricted        Boolean?

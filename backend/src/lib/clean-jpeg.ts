@@ -11,7 +11,7 @@ const twoAtATime = pLimit(2);
 
 const notAPhoto = () => invalid('', 'Send a JPEG, PNG or WebP photo.');
 
-/** The picture alone, upright and shrunk: without the place, time and camera that a file carries. */
+/** Rotates and shrinks a photo, and drops its metadata, such as place, time and camera. */
 export async function toCleanJpeg(upload: Buffer, longestSide: number) {
   if (!SIGNATURES.test(upload.toString('hex', 0, 12))) throw notAPhoto();
   // Loaded on first use, to keep it out of the server's start.

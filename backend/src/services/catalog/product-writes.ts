@@ -86,11 +86,11 @@ async function categoriesOf({ db }: CatalogWriter, tx: Transaction, changes: Pro
 export const MUST_SAY_PRESCRIPTION =
   'A new product of a medicine store must say whether it needs a prescription';
 
-/** No default is safe for a medicine: one puts it on free sale, and the other takes plasters off. */
+/** No default is safe: false sells medicine without a prescription, and true hides plasters. */
 export const mustSayPrescription = (sent: ProductItem, isNew: boolean, category?: Category) =>
   isNew && category === 'medicine' && sent.prescriptionRequired === undefined;
 
-/** Whether a product is put among alcoholic drinks with no word on age, now or before. */
+/** Whether a product is in an alcohol section and its age rule has never been set. */
 export const isRestrictedBySection = (sent: ProductItem, saidBefore: SqlBoolean | null = null) =>
   (sent.ageRestricted ?? saidBefore) === null && isDrinkSection(sent.section ?? '');
 

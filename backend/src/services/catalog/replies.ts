@@ -7,7 +7,7 @@ import { type Opening, openingOf } from '../hours/timetable';
 
 export type { ProductRow, StoreRow };
 
-/** What a store's reply says whatever the time. */
+/** The fields of a store's reply that don't depend on the time. */
 export type StoreFacts = Omit<Store, keyof Opening>;
 
 function ratingOf({ priorRatingAvg, priorRatingCount, reviewStars, reviewCount }: AnyStoreRow) {

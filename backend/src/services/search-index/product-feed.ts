@@ -47,7 +47,7 @@ export async function* productsChangedAfter(db: Selector, version: number) {
   let batch = await readAfter([version + 1, -1]);
   for (let last = batch[ROWS_PER_READ - 1]; last; last = batch[ROWS_PER_READ - 1]) {
     const next = readAfter([last[0], last[1]]);
-    // It fails in its turn, and not as an unhandled rejection before that.
+    // An error surfaces when the batch is awaited, and not as an unhandled rejection before.
     next.catch(() => undefined);
     yield batch;
     batch = await next;

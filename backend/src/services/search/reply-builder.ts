@@ -32,7 +32,7 @@ export class ReplyBuilder {
   private readonly now;
   private readonly undetailed: Product[] = [];
 
-  /** Make it in the same turn as the search, so that both see the same index. */
+  /** Create it with no await after the search, so that both see the same index. */
   constructor(private readonly context: SearchContext) {
     this.lexicon = context.searchIndex.index.lexicon;
     this.now = context.clock().getTime();

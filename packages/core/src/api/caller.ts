@@ -24,7 +24,7 @@ interface ApiOptions {
   /** The server's address, without `/api`. */
   origin: () => string;
   token?: () => string | null | undefined;
-  /** Hears how each call ended, and with which token it was made. */
+  /** Is told how each call ended, and with which token it was made. */
   onSettled?: (error: ApiError | null, token: string | null) => void;
 }
 
@@ -90,7 +90,7 @@ export function createApi({ origin, token: currentToken, onSettled }: ApiOptions
         throwHttpErrors: false,
       });
       const reply = await within(timeout, readReply(route, response));
-      // A reply that comes after its customer has left must not reach whoever is there now.
+      // A reply that arrives after a sign-out must not reach the next customer.
       if (route.access === 'customer' && token && token !== currentToken?.())
         throw sessionEndedError();
       onSettled?.(null, token);
