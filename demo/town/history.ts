@@ -18,6 +18,7 @@ import {
   type OrderStatus,
   statusPath,
 } from '@home-delivery/core';
+import { usualChoices } from './options';
 import { PAST_ORDERS, type PastOrder } from './past-orders';
 import { randomFor } from './random';
 import { productIdOf, storeIdOf, type Town } from './stores';
@@ -30,8 +31,9 @@ async function placeOrder(context: Context, town: Town, home: Address, past: Pas
   const { products } = await lookUpProducts(context, ids);
   const lines = products
     .filter((product) => product.inStock)
-    .map(({ id, priceMinor }) => ({
+    .map(({ id, priceMinor, options }) => ({
       productId: id,
+      choices: usualChoices({ options }),
       priceMinor,
       qty: ids.filter((other) => other === id).length,
     }));

@@ -3,9 +3,12 @@ import type { StoreChange } from '@home-delivery/backend/services/catalog/store-
 import type { Point } from '@home-delivery/core';
 import { artworkUrl } from './artwork';
 import { DIRECTORY, type Listing } from './directory';
+import { foodLabelsOf } from './food-labels';
 import { plotNear } from './map/plan';
 import { BLOCK_KM, streetGridAt } from './map/street-grid';
+import { optionsFor } from './options';
 import { between, randomFor } from './random';
+import { slug } from './slug';
 
 export interface Town extends Point {
   number: number;
@@ -23,13 +26,6 @@ const GOLDEN_ANGLE = Math.PI * (3 - Math.sqrt(5));
 const FULLY_STOCKED = 8;
 
 export const TOWN_ID_PREFIX = 'demo.';
-
-const slug = (name: string) =>
-  name
-    .normalize('NFKD')
-    .toLowerCase()
-    .replace(/[^a-z0-9 ]/g, '')
-    .replace(/ +/g, '-');
 
 export const storeIdOf = (town: Town, name: string) =>
   `${TOWN_ID_PREFIX}${town.number}.${slug(name)}`;
@@ -86,6 +82,8 @@ function productsOf(storeId: string, listing: Listing, index: number, currency: 
           ageRestricted: rule && rule === 'adults',
           inStock: index < FULLY_STOCKED || randomFor(listing.name, name) > 0.05,
           imageUrl: artworkUrl(art),
+          options: listing.type.category === 'food' ? optionsFor(name) : undefined,
+          ...foodLabelsOf(name),
         }) satisfies ProductChange,
     ),
   );

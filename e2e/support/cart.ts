@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import type { Fulfilment, Product } from '@home-delivery/core';
+import { type Fulfilment, priceChoices, type Product } from '@home-delivery/core';
+import { usualChoices } from '@home-delivery/demo/town/options';
 import type { Page, Route } from '@playwright/test';
 import { button } from './locators';
 import type { Customer } from './world';
@@ -27,10 +28,10 @@ export async function groupsOf({ api }: Customer, baskets: Basket[]) {
   return Promise.all(
     baskets.map(async ({ products, fulfilment = 'standard', pickupAt = null, qty = 1 }) => {
       const today = await api.lookUpProducts({ body: { ids: products.map(({ id }) => id) } });
-      const lines = products.map(({ id }) => ({
-        product: today.products.find((product) => product.id === id),
-        qty,
-      }));
+      const lines = products.map(({ id }) => {
+        const product = today.products.find((each) => each.id === id);
+        return { product, qty, choices: priceChoices(product, usualChoices(product)).choices };
+      });
       return { store: today.stores[0], fulfilment, pickupAt, lines };
     }),
   );

@@ -14,6 +14,7 @@ import {
   type Store,
   type StoreInput,
 } from '@home-delivery/core';
+import { usualChoices } from '@home-delivery/demo/town/options';
 import { DELIVERY_KEY, STORE_KEY } from './demo-server';
 import { TIME_ZONE } from './hours';
 
@@ -93,8 +94,9 @@ export function createWorld({ origin, data }: { origin: string; data: string }) 
 
     /** One of each of the store's products, paid by card and sent to the default address. */
     async function order(from: TestStore, { until, ...choices }: OrderOptions = {}) {
-      const lines = from.products.map(({ id, priceMinor }) => ({
+      const lines = from.products.map(({ id, priceMinor, options }) => ({
         productId: id,
+        choices: usualChoices({ options }),
         qty: 1,
         priceMinor,
       }));

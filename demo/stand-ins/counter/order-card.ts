@@ -1,4 +1,5 @@
 import {
+  describeChoices,
   MAX_MESSAGE_LENGTH,
   type Message,
   type OrderStatus,
@@ -97,6 +98,13 @@ function deliverySide(
     )}`;
 }
 
+function lineItem({ qty, name, choices = [], note }: PartnerOrder['lines'][number]) {
+  const wishes = [...describeChoices(choices), ...(note ? [`Note: ${note}`] : [])];
+  return html`<li>
+    ${qty} × ${name} ${wishes.map((wish) => html`<p class="secondary">${wish}</p>`)}
+  </li>`;
+}
+
 export function orderCard({ order, delivery }: OrderView, money: (minor: number) => string) {
   const { id, store, status, pickupAt, readyAt, arrival, collectMinor } = order;
   const isInKitchen = status === 'accepted' || status === 'preparing';
@@ -123,8 +131,9 @@ export function orderCard({ order, delivery }: OrderView, money: (minor: number)
       <p class="secondary">${facts.filter(Boolean).join(' · ')}</p>
     </div>
     ${arrival && html`<p class="notice">${ARRIVAL_WORDS[arrival.state]}${arrival.note && `: ${arrival.note}`}</p>`}
+    ${order.note && html`<p class="notice">Note: ${order.note}</p>`}
     <ul>
-      ${order.lines.map(({ qty, name }) => html`<li>${qty} × ${name}</li>`)} ${photos}
+      ${order.lines.map(lineItem)} ${photos}
     </ul>
     ${form(id, nextStep(order))} ${isInKitchen && readyTimeForm(order)}
     ${delivery && deliverySide(order, delivery)}

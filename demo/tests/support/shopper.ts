@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { signInByHint } from '@home-delivery/backend/tests/support/sign-in';
 import { expect } from 'vitest';
+import { usualChoices } from '../../town/options';
 import type { TestDemo } from './demo';
 
 export const HOME = { lat: 45.5207, lng: -122.6888 };
@@ -24,7 +25,8 @@ export async function newShopper(demo: TestDemo, name = 'Alex Rivera') {
   async function order(choices = {}, paymentMethodId = 'test-ok') {
     const { items } = await api.listStores({ query: { ...HOME, q: 'margherita', openNow: true } });
     const { id: storeId, matches } = items.find((store) => store.name === 'Forno Piccolo');
-    const lines = [{ productId: matches[0].id, priceMinor: matches[0].priceMinor, qty: 1 }];
+    const [{ id: productId, priceMinor }] = matches;
+    const lines = [{ productId, priceMinor, qty: 1, choices: usualChoices(matches[0]) }];
     const group = await api.checkout({
       headers: { 'idempotency-key': randomUUID() },
       body: {

@@ -13,10 +13,10 @@ export const pizza: StoreType = {
   prepMinutes: 15,
   menu: {
     Pizza: [
-      ['Margherita pizza', 'Tomato, mozzarella and basil, 30 cm', 1250, 'pizza'],
-      ['Diavola pizza', 'Spicy salami and hot honey, 30 cm', 1450, 'hot-pepper'],
-      ['Funghi pizza', 'Mushrooms, thyme and taleggio, 30 cm', 1390, 'brown-mushroom'],
-      ['Four cheese pizza', 'No tomato, plenty of pepper, 30 cm', 1490, 'cheese-wedge'],
+      ['Margherita pizza', 'Tomato, mozzarella and basil', 1250, 'pizza'],
+      ['Diavola pizza', 'Spicy salami and hot honey', 1450, 'hot-pepper'],
+      ['Funghi pizza', 'Mushrooms, thyme and taleggio', 1390, 'brown-mushroom'],
+      ['Four cheese pizza', 'No tomato, plenty of pepper', 1490, 'cheese-wedge'],
     ],
     Pasta: [
       ['Spaghetti carbonara', 'Guanciale, egg yolk and pecorino', 1380, 'spaghetti'],

@@ -1,0 +1,132 @@
+import type { Allergen, Diet } from '@home-delivery/core';
+
+/** Made up, like the items. One that is not listed has declared nothing, as in many real shops. */
+const LABELS: [names: string[], allergens: Allergen[], diets: Diet[]][] = [
+  [
+    [
+      'Margherita pizza',
+      'Funghi pizza',
+      'Garlic naan',
+      'Butter croissant',
+      'Croissants',
+      'Apple pie',
+    ],
+    ['gluten', 'milk'],
+    ['vegetarian'],
+  ],
+  [
+    ['Diavola pizza', 'Four cheese pizza', 'Chicken burrito', 'Chicken shawarma'],
+    ['gluten', 'milk'],
+    [],
+  ],
+  [['Spaghetti carbonara', 'Eggs and bacon', 'Hot wings'], ['gluten', 'eggs', 'milk'], []],
+  [
+    [
+      'Aubergine lasagne',
+      'Tiramisu',
+      'Pancake stack',
+      'Belgian waffle',
+      'Chocolate chip cookie',
+      'Strawberry shortcake',
+      'Glazed doughnuts',
+      'Red velvet cupcake',
+      'Birthday cake',
+    ],
+    ['gluten', 'eggs', 'milk'],
+    ['vegetarian'],
+  ],
+  [
+    [
+      'Rosemary focaccia',
+      'Country sourdough bread',
+      'Sourdough bread',
+      'Wholemeal bread',
+      'Baguette',
+      'Salted pretzel',
+      'Spaghetti',
+      'Sweet potato burrito',
+      'Samosas',
+    ],
+    ['gluten'],
+    ['vegan'],
+  ],
+  [
+    ['Classic cheeseburger', 'Double bacon burger', 'Crispy chicken burger'],
+    ['gluten', 'eggs', 'milk', 'mustard', 'sesame'],
+    [],
+  ],
+  [
+    ['Black bean burger', 'Falafel wrap', 'Hummus and pitta', 'Sesame bagel', 'Avocado toast'],
+    ['gluten', 'sesame'],
+    ['vegan'],
+  ],
+  [['Falafel', 'Baba ganoush'], ['sesame'], ['vegan', 'gluten_free']],
+  [['Baklava'], ['gluten', 'milk', 'nuts'], ['vegetarian']],
+  [['Lamb kofta plate', 'Lamb rogan josh'], ['milk'], ['halal', 'gluten_free']],
+  [['Butter chicken'], ['milk', 'nuts'], ['halal', 'gluten_free']],
+  [
+    ['Tonkotsu ramen', 'Spicy miso ramen', 'Shoyu ramen', 'Chicken karaage'],
+    ['gluten', 'eggs', 'soy', 'sesame'],
+    [],
+  ],
+  [['Pork dumplings', 'Teriyaki bento'], ['gluten', 'soy', 'sesame'], []],
+  [
+    ['Mushroom ramen', 'Vegetable gyoza', 'Sesame tofu bowl'],
+    ['gluten', 'soy', 'sesame'],
+    ['vegan'],
+  ],
+  [['Edamame'], ['soy'], ['vegan', 'gluten_free']],
+  [['Salmon nigiri', 'Tuna maki', 'Salmon fillets', 'Green curry'], ['fish'], []],
+  [['Fish tacos', 'Smoked salmon bagel'], ['gluten', 'fish', 'milk'], []],
+  [['Prawn tempura'], ['gluten', 'crustaceans', 'eggs', 'soy'], []],
+  [['Pad thai'], ['crustaceans', 'eggs', 'fish', 'peanuts'], []],
+  [['Tom yum'], ['crustaceans', 'fish'], []],
+  [['Chicken satay'], ['peanuts', 'soy'], []],
+  [['Pineapple fried rice'], ['eggs', 'soy', 'nuts'], ['vegetarian']],
+  [
+    [
+      'Greek salad',
+      'Palak paneer',
+      'Mango lassi',
+      'Masala chai',
+      'Flat white',
+      'Vanilla shake',
+      'Grilled corn',
+      'Whole milk, 1 L',
+      'Salted butter',
+      'Mature cheddar',
+      'Greek yoghurt',
+    ],
+    ['milk'],
+    ['vegetarian', 'gluten_free'],
+  ],
+  [['Pistachio gelato'], ['eggs', 'milk', 'nuts'], ['vegetarian']],
+  [['Free-range eggs'], ['eggs'], ['vegetarian', 'gluten_free']],
+  [['Oat milk, 1 L'], ['gluten'], ['vegan', 'lactose_free']],
+  [['House red wine', 'Merlot red wine', 'Rioja red wine'], ['sulphites'], []],
+  [
+    [
+      'Fries',
+      'Guacamole and chips',
+      'Marinated olives',
+      'Chana masala',
+      'Harvest bowl',
+      'Avocado roll',
+      'Jasmine rice',
+      'Basmati rice',
+      'Mango sticky rice',
+      'Raspberry sorbet',
+      'Green smoothie',
+      'Orange juice',
+      'Cloudy lemonade',
+    ],
+    [],
+    ['vegan', 'gluten_free'],
+  ],
+];
+
+const BY_NAME = new Map(
+  LABELS.flatMap(([names, allergens, diets]) => names.map((name) => [name, { allergens, diets }])),
+);
+
+export const foodLabelsOf = (name: string) => BY_NAME.get(name);
