@@ -126,6 +126,12 @@ describe('a search gives', () => {
     expect(await picnic.products({ q: 'picnic' })).toEqual(['Picnic rug', 'B', 'C', 'D']);
   });
 
+  test('the same first store on a page of one as on a full page', async () => {
+    for (const q of ['pizza', 'p', 'ch', 'burger', 'alcohol', 'vegan', 'willow ibuprofen', 'c']) {
+      expect(await town.names({ q, limit: 1 }), q).toEqual((await town.names({ q })).slice(0, 1));
+    }
+  });
+
   test('the same inside a store', async () => {
     const inside = async (query) =>
       (await api.listProducts({ params: town.stores[0], query })).items.map(({ name }) => name);

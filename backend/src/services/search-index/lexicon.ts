@@ -45,11 +45,9 @@ const NONE: never[] = [];
 
 /** Every distinct text of the catalogue, held and read once, and the words that they are made of. */
 export class Lexicon {
-  /** By text id: the postings of the stores that use it. The empty text has the id 0. */
-  readonly storesByText: number[][] = [];
   /** The words that a typo can be corrected to, by length, beside their `letterBits`. */
   readonly spellings: ({ words: KnownWord[]; bits: number[] } | undefined)[] = [];
-  /** By id. A description has none, since only its words are kept. */
+  /** By id, which is 0 for the empty text. A description has none, since only its words are kept. */
   private readonly texts: (Text | undefined)[] = [];
   private readonly textsByValue = new Map<string, Text>();
   private readonly descriptionIds = new Map<string, number>();
@@ -75,6 +73,10 @@ export class Lexicon {
     return text;
   }
 
+  isDescription(id: number) {
+    return this.texts[id] === undefined;
+  }
+
   intern(value: string): Text {
     return this.textsByValue.get(value) ?? this.addText(value);
   }
@@ -84,7 +86,6 @@ export class Lexicon {
     let id = this.descriptionIds.get(digest);
     if (id === undefined) {
       this.descriptionIds.set(digest, (id = this.texts.push(undefined) - 1));
-      this.storesByText.push(NONE);
       for (const { text } of phraseOf(value, (spelling) => this.word(spelling)).words) {
         const word = this.word(text);
         word.descriptionIds = withPosting(word.descriptionIds, id);
@@ -145,7 +146,6 @@ export class Lexicon {
     const diets = dietFlags(dietsNamedIn(value));
     const text = { id, text: value, words, length, subjectLength, head, things, sign, diets };
     this.texts.push(text);
-    this.storesByText.push(NONE);
     this.textsByValue.set(value, text);
     return text;
   }

@@ -11,3 +11,19 @@ export function withPosting(postings: number[], number: number) {
   if (postings[postings.length - 1] !== number) postings.push(number);
   return postings;
 }
+
+const NONE: number[] = [];
+
+/** Lists of store numbers, by the id of a text or a kind. */
+export class Postings {
+  private readonly lists: number[][] = [];
+
+  of(id: number): readonly number[] {
+    return id < this.lists.length ? (this.lists[id] ?? NONE) : NONE;
+  }
+
+  add(id: number, number: number) {
+    while (this.lists.length <= id) this.lists.push(NONE);
+    this.lists[id] = withPosting(this.lists[id] ?? NONE, number);
+  }
+}

@@ -103,9 +103,12 @@ export class ProductTable {
   }
 
   write(slot: number, row: readonly number[]) {
-    const isMoved = (column: number) => this.cell(slot, column) !== ((row[column] ?? 0) | 0);
-    if (isMoved(COLUMN.section) || isMoved(COLUMN.position)) this.page = undefined;
-    this.rows.set(row, slot * ROW_LENGTH);
+    for (let column = 0; column < ROW_LENGTH; column += 1) {
+      const value = (row[column] ?? 0) | 0;
+      const ordersPage = column === COLUMN.section || column === COLUMN.position;
+      if (ordersPage && value !== this.cell(slot, column)) this.page = undefined;
+      this.rows[slot * ROW_LENGTH + column] = value;
+    }
     this.summed = undefined;
   }
 

@@ -8,7 +8,7 @@ import { isOutOfPlace, kindsOfStore, recognise } from '../vocabulary/recognise';
 import type { Vocabulary } from '../vocabulary/vocabulary';
 import { allergenFlags, dietFlags, FLAG } from './flags';
 import { Lexicon, type Text } from './lexicon';
-import { withPosting } from './postings';
+import { Postings } from './postings';
 import type { ProductTuple } from './product-feed';
 import { COLUMN, ProductTable } from './product-table';
 
@@ -50,10 +50,6 @@ const hasSameReach = (a: StoreFacts, b: StoreFacts) =>
 const hasSameLabels = (a: StoreFacts, b: StoreFacts) =>
   a.name === b.name && a.category === b.category && a.tags.join('\n') === b.tags.join('\n');
 
-function post(lists: number[][], id: number, number: number) {
-  lists[id] = withPosting(lists[id] ?? [], number);
-}
-
 const listOf = <Item>(json: string) => JSON.parse(json) as Item[];
 
 /** Every store and product, in memory: by id, by position, by word and by kind. */
@@ -61,8 +57,9 @@ export class StoreIndex {
   readonly lexicon: Lexicon;
   /** By number. A removed store leaves a gap. */
   readonly stores: (IndexedStore | undefined)[] = [];
-  /** By kind id: the postings of the stores that have or are it. */
-  readonly storesByKind: number[][];
+  /** The stores whose products, and whose own labels, have each text and kind. */
+  readonly byProducts = { text: new Postings(), kind: new Postings() };
+  readonly byLabels = { text: new Postings(), kind: new Postings() };
   /** Every change up to this version of the catalogue is in. The first version is 0. */
   version = -1;
   private readonly byId = new Map<string, IndexedStore>();
@@ -78,7 +75,6 @@ export class StoreIndex {
     readonly vocabulary: Vocabulary,
   ) {
     this.lexicon = new Lexicon(vocabulary);
-    this.storesByKind = Array.from({ length: vocabulary.kinds.length + 1 }, () => []);
   }
 
   get(id: string) {
@@ -146,11 +142,12 @@ export class StoreIndex {
     const sizeBefore = table.size;
     const slot = table.slotFor(tuple[2]);
     for (let column: number = COLUMN.name; column <= COLUMN.kind; column += 1) {
-      const [was, id = 0] = [table.cell(slot, column), row[column]];
+      const was = table.cell(slot, column);
+      const id = row[column] ?? 0;
       if (id === was) continue;
       if (was !== 0) this.staleCount += 1;
-      if (id !== 0)
-        post(column === COLUMN.kind ? this.storesByKind : this.lexicon.storesByText, id, number);
+      const postings = column === COLUMN.kind ? this.byProducts.kind : this.byProducts.text;
+      if (id !== 0) postings.add(id, number);
     }
     table.write(slot, row);
     this.productCount += table.size - sizeBefore;
@@ -173,10 +170,11 @@ export class StoreIndex {
 
   /** In the order of `COLUMN`. */
   private rowOf(tuple: ProductTuple) {
-    const [, position, , , nameText, sectionText, description, price, flags] = tuple;
+    const { 1: position, 4: nameText, 5: sectionText, 6: description, 7: price, 8: flags } = tuple;
     const { 9: keywordList, 10: diets, 11: allergens } = tuple;
     const { lexicon } = this;
-    const [name, section] = [lexicon.intern(nameText), lexicon.intern(sectionText)];
+    const name = lexicon.intern(nameText);
+    const section = lexicon.intern(sectionText);
     const keywords = keywordList ? lexicon.intern(listOf(keywordList).join(', ')) : undefined;
     const reading = lexicon.asSection(section);
     const kind = recognise(name, reading, keywords);
@@ -200,8 +198,8 @@ export class StoreIndex {
   private readLabels(store: StoreFacts, number: number) {
     const labels = [store.name, ...store.tags].map((label) => this.lexicon.intern(label));
     const kinds = kindsOfStore(this.vocabulary, store);
-    for (const { id } of labels) post(this.lexicon.storesByText, id, number);
-    for (const { id } of kinds) post(this.storesByKind, id, number);
+    for (const { id } of labels) this.byLabels.text.add(id, number);
+    for (const { id } of kinds) this.byLabels.kind.add(id, number);
     return { labels, kinds };
   }
 

@@ -1,10 +1,11 @@
 import { costOf, GRADE, gradeStoreName, type Match } from '@home-delivery/core';
 import { FLAG } from '../search-index/flags';
-import { COLUMN, type ProductTable, ROW_LENGTH } from '../search-index/product-table';
+import { COLUMN, type ProductTable } from '../search-index/product-table';
 import type { IndexedStore, StoreIndex } from '../search-index/store-index';
 import { isA, type Kind } from '../vocabulary/kinds';
 import { ProductGrader } from './product-grader';
 import type { Query } from './query';
+import { boundsOf, type StoreBounds } from './store-bounds';
 import { TERM_BITS, TermMasks, wholeIn } from './term-masks';
 
 export interface ProductMatch extends Match {
@@ -21,6 +22,8 @@ export interface ProductOptions {
 /** A store's products, and with its labels, the words that they may share with it. */
 type Searched = Pick<IndexedStore, 'table'> & Partial<Pick<IndexedStore, 'labels' | 'kinds'>>;
 
+const isMatch = () => true;
+
 const categoryOf = (kind: Kind | undefined): Kind['category'] =>
   kind && (kind.category ?? categoryOf(kind.parent));
 
@@ -33,7 +36,7 @@ export class Matcher {
   private readonly grader: ProductGrader;
   private readonly skipped: number;
   private readonly asksForDish: boolean;
-  private storeBits: Uint16Array | undefined;
+  private knownBounds: StoreBounds | undefined;
   /** By required flags, and then by store number: its grade plus one, once it is known. */
   private readonly storeGrades = new Map<number, Uint8Array>();
 
@@ -62,20 +65,38 @@ export class Matcher {
   /** Whether any store that passes the test has a grade that is enough. Stops at the first. */
   findsAny(passes: (number: number) => boolean, isEnough: (grade: number) => boolean) {
     const { allBits } = this.query;
-    return this.possibleBits().some(
+    return this.bounds.terms.some(
       (bits, number) => bits === allBits && passes(number) && isEnough(this.grade(number)),
     );
   }
 
   hasAny(searched: Searched, isEnough: (grade: number) => boolean) {
-    let isFound = false;
-    this.scan(searched, 0, (grade) => (isFound ||= isEnough(grade)));
-    return isFound;
+    return this.scan(searched, 0, isEnough);
   }
 
   /** False rules the store out, far quicker than grading it. */
   mayMatch(number: number) {
-    return !this.hasText || this.possibleBits()[number] === this.query.allBits;
+    return !this.hasText || this.bounds.terms[number] === this.query.allBits;
+  }
+
+  /** Whether the store has any grade. Its first matching product settles that. */
+  matches(number: number, required = 0) {
+    if (!this.hasText && required === 0) return true;
+    const indexed = this.mayMatch(number) && this.index.stores[number];
+    if (!indexed) return false;
+    const isByProduct = this.query.head?.type !== 'store' && required === 0;
+    return (
+      (isByProduct && this.scan(indexed, 0, isMatch)) || this.grade(number, required) > GRADE.none
+    );
+  }
+
+  /** A grade that the store can't exceed, known without reading its products. */
+  ceiling(number: number): number {
+    if (!this.hasText) return GRADE.thing;
+    const ceiling = this.bounds.ceilings[number] ?? 0;
+    return this.asksForDish && ceiling >= GRADE.sharedThing
+      ? Math.max(ceiling, GRADE.specialist)
+      : ceiling;
   }
 
   /** The store's grade, by its own name, tags and category or by its best product. */
@@ -121,19 +142,26 @@ export class Matcher {
     return this.hasText ? this.grader.reason(table, slot) : undefined;
   }
 
-  private possibleBits() {
-    return (this.storeBits ??= this.masks.ofStores());
+  private get bounds() {
+    return (this.knownBounds ??= boundsOf(this.index, this.query, this.masks, this.grader));
   }
 
-  private scan(searched: Searched, required: number, visit: (grade: number, slot: number) => void) {
-    const { rows, slotCount } = searched.table;
-    const storeBits = this.labelMask(searched) & TERM_BITS;
-    const tested = this.skipped | required;
-    for (let slot = 0; slot < slotCount; slot += 1) {
-      if (((rows[slot * ROW_LENGTH + COLUMN.flags] ?? 0) & tested) !== required) continue;
-      const grade = this.grader.grade(rows, slot, storeBits);
-      if (grade !== GRADE.none) visit(grade, slot);
+  /** Visits each matching product until `visit` returns true, and says whether it did. */
+  private scan(
+    searched: Searched,
+    required: number,
+    visit: (grade: number, slot: number) => unknown,
+  ) {
+    const { grader, skipped } = this;
+    const { table } = searched;
+    // With one term, there is nothing to share between a store and a product.
+    const storeBits = this.query.terms.length > 1 ? this.labelMask(searched) & TERM_BITS : 0;
+    let slot = -1;
+    while ((slot = grader.next(table, slot + 1, required, skipped)) >= 0) {
+      const grade = grader.grade(table.rows, slot, storeBits);
+      if (grade !== GRADE.none && visit(grade, slot) === true) return true;
     }
+    return false;
   }
 
   private gradeStore(indexed: IndexedStore, required: number): number {
@@ -152,14 +180,9 @@ export class Matcher {
     if (this.query.head?.type === 'store') {
       if (isLabelled) return Math.max(byLabels, GRADE.specialist);
       // Any restaurant with pizzas will do as a pizzeria, but a grocer with meat is no butcher.
-      const counts =
-        store.category === 'food' || byProducts < GRADE.sharedThing || byProducts > GRADE.thing;
-      return Math.max(
-        byLabels,
-        counts
-          ? Math.min(byProducts, store.category === 'food' ? GRADE.kind : GRADE.mentioned)
-          : GRADE.none,
-      );
+      if (store.category === 'food') return Math.max(byLabels, Math.min(byProducts, GRADE.kind));
+      const isByKindAlone = byProducts >= GRADE.sharedThing && byProducts <= GRADE.thing;
+      return Math.max(byLabels, isByKindAlone ? GRADE.none : Math.min(byProducts, GRADE.mentioned));
     }
     const isKnownForIt = isLabelled || (this.asksForDish && store.category === 'food');
     const hasThing = this.query.head !== undefined && byProducts >= GRADE.sharedThing;

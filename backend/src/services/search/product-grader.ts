@@ -28,6 +28,39 @@ export class ProductGrader {
       query.head?.type === 'need' || query.named.some(({ kind }) => kind.type === 'need');
   }
 
+  /**
+   * The first slot from `start` that has any of the terms, the `required` flags and none of the
+   * `skipped`, or -1. Most of a search's time is spent in this loop.
+   */
+  next({ rows, slotCount }: ProductTable, start: number, required: number, skipped: number) {
+    const { texts, kinds } = this.masks;
+    const isAny = this.all === 0;
+    const end = slotCount * ROW_LENGTH;
+    const { name, section, keywords, description, kind, flags } = COLUMN;
+    for (let row = start * ROW_LENGTH; row < end; row += ROW_LENGTH) {
+      const mask = isAny
+        ? 1
+        : (texts[rows[row + name] ?? 0] ?? 0) |
+          (texts[rows[row + section] ?? 0] ?? 0) |
+          (texts[rows[row + keywords] ?? 0] ?? 0) |
+          (texts[rows[row + description] ?? 0] ?? 0) |
+          (kinds[rows[row + kind] ?? 0] ?? 0);
+      if (mask !== 0 && ((rows[row + flags] ?? 0) & (required | skipped)) === required)
+        return row / ROW_LENGTH;
+    }
+    return -1;
+  }
+
+  /** The best grade that a text can give a product, whichever of its fields it is. */
+  ceilingOf(textId: number): number {
+    const mask = this.masks.texts[textId] ?? 0;
+    if ((mask & TERM_BITS) !== this.all) return GRADE.mentioned;
+    if (this.index.lexicon.isDescription(textId)) return GRADE.description;
+    const grade = this.nameGrade(textId, mask);
+    if (!this.query.head || grade < GRADE.mentioned) return grade;
+    return grade === GRADE.mentioned ? GRADE.thing : Math.max(grade, GRADE.thingNamed);
+  }
+
   /** `storeBits` are the terms that the store's own name, tags and category match. */
   grade(rows: Int32Array, slot: number, storeBits: number): number {
     const { all } = this;
@@ -41,7 +74,6 @@ export class ProductGrader {
     let section = texts[rows[row + COLUMN.section] ?? 0] ?? 0;
     let keywords = texts[rows[row + COLUMN.keywords] ?? 0] ?? 0;
     let description = texts[rows[row + COLUMN.description] ?? 0] ?? 0;
-    if (((name | kind | section | keywords | description) & TERM_BITS) === 0) return GRADE.none;
     if (kind & KIND.falseFriend) return GRADE.none;
 
     const flags = rows[row + COLUMN.flags] ?? 0;
@@ -110,12 +142,13 @@ export class ProductGrader {
     return maskOf(COLUMN.description) & missing ? { by: 'description', text } : undefined;
   }
 
+  private nameGrade(id: number, mask: number) {
+    const isWhole = wholeIn(mask) === this.all;
+    return (this.nameGrades[id] ||= gradeName(this.index.lexicon.text(id), isWhole, this.isAsked));
+  }
+
   private gradeByName(nameId: number, name: number, kind: number, kindId: number) {
-    const grade = (this.nameGrades[nameId] ||= gradeName(
-      this.index.lexicon.text(nameId),
-      wholeIn(name) === this.all,
-      this.isAsked,
-    ));
+    const grade = this.nameGrade(nameId, name);
     if (!this.query.head || grade < GRADE.mentioned) return grade;
     if (kind & (KIND.asked | KIND.broader))
       return grade === GRADE.mentioned ? GRADE.thing : Math.max(grade, GRADE.thingNamed);

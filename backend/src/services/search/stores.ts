@@ -6,7 +6,6 @@ import {
   type Diet,
   FILTER_CHOICES,
   FILTER_NAMES,
-  GRADE,
   isForPickup,
   type Match,
   type PageQuery,
@@ -49,13 +48,13 @@ type Understood = ReturnType<typeof understand>;
 
 /** Returns a count of what the search would find with some of its filters changed. */
 function counterFor(scope: SearchScope, { search, matcher, requiredBy }: Understood) {
-  const found = scope.reachable(search, (number) => matcher.grade(number) > GRADE.none);
+  const found = scope.reachable(search, (number) => matcher.matches(number));
   return (change: StoreFilters) => {
     const filters = { ...search, ...change };
     const [passes, required] = [scope.testFor(filters), requiredBy(filters)];
     let count = 0;
     for (const each of found) {
-      if (passes(each) && (required === 0 || matcher.grade(each.number, required))) count += 1;
+      if (passes(each) && (required === 0 || matcher.matches(each.number, required))) count += 1;
     }
     return count;
   };
@@ -98,18 +97,24 @@ export async function listStores(
 
   function matchOf(candidate: Candidate): Match {
     const grade = matcher.grade(candidate.number, options.required);
-    if (!options.byPrice || grade === GRADE.none) return { grade };
+    if (!options.byPrice) return { grade };
     if (showsProducts) return matcher.best(candidate, options) ?? { grade };
     return { grade, priceMinor: candidate.table.summary.meanPriceMinor };
   }
-  const hits = [];
-  for (const candidate of scope.listed(search, (number) => matcher.mayMatch(number))) {
-    if (asked.takingPickups && !takesPickups(candidate, rankedAt)) continue;
-    const match = matchOf(candidate);
-    if (match.grade === GRADE.none) continue;
+  function toHit(candidate: Candidate, match = matchOf(candidate)) {
     const { first, second, id } = rankStore(candidate, match, sort, mode);
-    hits.push({ first, second, id, candidate });
+    return { first, second, id, candidate };
   }
+  // Only the stores that could make this page are graded.
+  const hits = scope
+    .listed(search, (number) => matcher.mayMatch(number))
+    .filter(({ number }) => matcher.matches(number, options.required))
+    .map((each) =>
+      options.byPrice ? toHit(each) : toHit(each, { grade: matcher.ceiling(each.number) }),
+    );
+  const ranked = firstRanked(hits, asked.limit + 1, after, (hit) =>
+    sort === 'best' ? toHit(hit.candidate) : hit,
+  );
 
   const reply = new ReplyBuilder(context);
   const toListed = ({ candidate }: { candidate: Candidate }) => {
@@ -117,7 +122,6 @@ export async function listStores(
     const matches = found.map(({ slot }) => reply.product(candidate, slot, matcher));
     return reply.store(candidate, isForPickup(candidate.store, mode), matches);
   };
-  const ranked = firstRanked(hits, asked.limit + 1, after);
   return reply.finish({
     ...toPage(ranked, asked.limit, (hit) => [positionOf(hit), rankedAt], toListed),
     total: hits.length,

@@ -4,6 +4,7 @@ import {
   type PageQuery,
   type Point,
   readQuery,
+  termsOf,
 } from '@home-delivery/core';
 import { FLAG } from '../search-index/flags';
 import type { StoreIndex } from '../search-index/store-index';
@@ -26,7 +27,7 @@ const byUse = <Item>(items: Item[], useOf: (item: Item) => number, count: number
     .map(({ item }) => item);
 
 /** One name for each kind, and first the kinds that most stores have. */
-function kindsBegunBy({ vocabulary, storesByKind }: StoreIndex, start: string) {
+function kindsBegunBy({ vocabulary, byProducts, byLabels }: StoreIndex, start: string) {
   const nameOf = new Map<Kind, string>();
   for (const { name, folded, kind } of vocabulary.names) {
     if (folded.startsWith(start) && !nameOf.has(kind)) nameOf.set(kind, name);
@@ -34,23 +35,25 @@ function kindsBegunBy({ vocabulary, storesByKind }: StoreIndex, start: string) {
   const useOf = (kind: Kind) =>
     vocabulary
       .membersOf(kind)
-      .reduce((count, { id }) => count + (storesByKind[id]?.length ?? 0), 0);
+      .reduce(
+        (count, { id }) => count + byProducts.kind.of(id).length + byLabels.kind.of(id).length,
+        0,
+      );
   return byUse([...nameOf], ([kind]) => useOf(kind), TRIED.kinds).map(([, name]) => name);
 }
 
 function storesBegunBy(scope: SearchScope, start: string) {
-  const { lexicon, stores } = scope.index;
-  const numbers = [...lexicon.wordsBegunBy(/^\p{L}*/u.exec(start)?.[0] || start)]
-    .flatMap(({ textIds }) => textIds)
-    .flatMap((id) => {
-      const number = lexicon.storesByText[id]?.[0] ?? -1;
-      const name = stores[number]?.labels[0];
-      return name?.id === id && fold(name.text).startsWith(start)
-        ? (lexicon.storesByText[id] ?? [])
-        : [];
-    });
+  const { lexicon, stores, byLabels } = scope.index;
+  const numbers = new Set<number>();
+  for (const { textIds } of lexicon.wordsBegunBy(termsOf(start)[0]?.text ?? start)) {
+    for (const id of textIds) {
+      const labelled = byLabels.text.of(id);
+      if (labelled.length === 0 || !fold(lexicon.text(id).text).startsWith(start)) continue;
+      for (const number of labelled) if (stores[number]?.labels[0]?.id === id) numbers.add(number);
+    }
+  }
   const nearest = byUse(
-    scope.listedAmong(numbers),
+    scope.listedAmong([...numbers]),
     ({ distanceKm }) => 1 / distanceKm,
     TRIED.stores,
   );

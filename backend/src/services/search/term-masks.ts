@@ -51,8 +51,9 @@ export class TermMasks {
   readonly kinds: Int32Array;
   /** The catalogue's words that match a term. */
   readonly words = new Set<Word>();
-  private readonly textIds: number[] = [];
-  private readonly kindIds: number[] = [];
+  /** The ids whose masks are not 0. */
+  readonly textIds: number[] = [];
+  readonly kindIds: number[] = [];
   private readonly lexicon: Lexicon;
 
   constructor(
@@ -66,23 +67,6 @@ export class TermMasks {
     query.terms.forEach((term, at) => this.markTerm(term, at));
     for (const { kind, bits } of query.named) this.markNamedKind(kind, bits);
     if (query.head) this.markHead(query.head);
-  }
-
-  /** By store number: the bits of the terms that it may match, somewhere among all that it has. */
-  ofStores() {
-    const bits = new Uint16Array(this.index.stores.length);
-    const spread = (ids: number[], masks: Int32Array, postingsById: number[][]) => {
-      for (const id of ids) {
-        const [mask, postings = []] = [(masks[id] ?? 0) & TERM_BITS, postingsById[id]];
-        for (let at = 0; at < postings.length; at += 1) {
-          const number = postings[at] ?? 0;
-          bits[number] = (bits[number] ?? 0) | mask;
-        }
-      }
-    };
-    spread(this.textIds, this.texts, this.lexicon.storesByText);
-    spread(this.kindIds, this.kinds, this.index.storesByKind);
-    return bits;
   }
 
   private markTerm(term: Term, at: number) {

@@ -153,6 +153,7 @@ function audienceKind({ head, sign }: NameReading, section: SectionReading) {
 
 /** What a product is. Its name counts most, and its section decides where the name leaves doubt. */
 export function recognise(name: NameReading, section: SectionReading, keywords?: NameReading) {
+  if (name.head && !name.sign && !section.kind && section.things.length === 0) return name.head;
   const forAudience = audienceKind(name, section);
   if (forAudience) return forAudience;
 
