@@ -74,19 +74,10 @@ async function openContext({ db, settings, clock, log, providers }: ServerParts)
     }
     return emitToCustomers(deps, sockets, events);
   });
-  return {
-    ...deps,
-    providers,
-    sessions,
-    histories,
-    restoreWatch,
-    searchIndex,
-    sockets,
-    positions,
-    eventTail,
-    gateway: createGateway(deps),
-    paymentMethods: new LRUCache({ max: 10_000, ttl: 10 * MINUTE }),
-  };
+  const gateway = createGateway(deps);
+  const paymentMethods: Context['paymentMethods'] = new LRUCache({ max: 10_000, ttl: 10 * MINUTE });
+  const caches = { sessions, histories, paymentMethods, positions, searchIndex };
+  return { ...deps, ...caches, providers, gateway, sockets, eventTail, restoreWatch };
 }
 
 async function closeContext({ eventTail, sockets, positions, searchIndex, log }: Context) {

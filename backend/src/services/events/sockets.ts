@@ -14,11 +14,7 @@ interface BetweenServers {
   positions: (updates: PositionUpdate[]) => void;
 }
 
-interface SocketSession {
-  id: string;
-  userId: string;
-}
-
+type SocketSession = { id: string; userId: string };
 export type Sockets = Server<ClientEvents, ServerEvents, BetweenServers, SocketSession>;
 export type CustomerSocket = Socket<ClientEvents, ServerEvents, BetweenServers, SocketSession>;
 

@@ -17,7 +17,7 @@ import { appendEvents, type EventWriter } from '../events/append';
 import { toReview } from '../orders/customer-view';
 import { lockOrder } from '../orders/order-row';
 
-type ReviewWriter = CatalogWriter & EventWriter;
+type Writer = CatalogWriter & EventWriter;
 
 async function lockReview(tx: Transaction, userId: string, orderId: string) {
   await lockCustomer(tx, userId);
@@ -28,40 +28,30 @@ async function lockReview(tx: Transaction, userId: string, orderId: string) {
   return { order, review: await tx.review.findUnique({ where: { orderId } }) };
 }
 
-export function addReview(
-  context: ReviewWriter,
-  userId: string,
-  orderId: string,
-  input: ReviewInput,
-) {
-  return context.db.write(async (tx) => {
+export function addReview(writer: Writer, userId: string, orderId: string, input: ReviewInput) {
+  return writer.db.write(async (tx) => {
     const { order, review } = await lockReview(tx, userId, orderId);
     if (review) throw conflict('already_reviewed', 'You have reviewed this order already.');
     const { storeId } = order;
     const added = await tx.review.create({
-      data: { id: newId(), orderId, userId, storeId, createdAt: context.clock(), ...input },
+      data: { id: newId(), orderId, userId, storeId, createdAt: writer.clock(), ...input },
     });
-    await addToRating(context, tx, storeId, { stars: input.stars, count: 1 });
-    await appendEvents(context, tx, [order], { kind: 'change' });
+    await addToRating(writer, tx, storeId, { stars: input.stars, count: 1 });
+    await appendEvents(writer, tx, [order], { kind: 'change' });
     return toReview(added);
   });
 }
 
-export function updateReview(
-  context: ReviewWriter,
-  userId: string,
-  orderId: string,
-  input: ReviewInput,
-) {
-  return context.db.write(async (tx) => {
+export function updateReview(writer: Writer, userId: string, orderId: string, input: ReviewInput) {
+  return writer.db.write(async (tx) => {
     const { order, review } = await lockReview(tx, userId, orderId);
     if (!review) throw notFound('review');
-    if (!isReviewEditable(review, context.clock())) {
+    if (!isReviewEditable(review, writer.clock())) {
       throw conflict('review_closed', `A review can be changed for ${REVIEW_EDIT_DAYS} days.`);
     }
     const changed = await tx.review.update({ where: { orderId }, data: input });
-    await addToRating(context, tx, order.storeId, { stars: input.stars - review.stars, count: 0 });
-    await appendEvents(context, tx, [order], { kind: 'change' });
+    await addToRating(writer, tx, order.storeId, { stars: input.stars - review.stars, count: 0 });
+    await appendEvents(writer, tx, [order], { kind: 'change' });
     return toReview(changed);
   });
 }
