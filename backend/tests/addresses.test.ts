@@ -21,12 +21,15 @@ const saved = async (customer) =>
 const defaultOf = async ({ id }) =>
   (await server.context.db.read.user.findUniqueOrThrow({ where: { id } })).defaultAddressId;
 
+/** The position of `home` is that of its postal code. */
+const unsaid = { unit: '', recipient: null, pinSource: 'postal_code' };
+
 test('the first address becomes the default, and a second leaves it so', async () => {
   const maya = await server.customer();
   const first = await save(maya);
   const second = await save(maya, { label: 'Work' });
 
-  expect(first).toEqual({ ...home, notes: '', id: expect.any(String), userId: maya.id });
+  expect(first).toEqual({ ...home, ...unsaid, notes: '', id: expect.any(String), userId: maya.id });
   expect(await saved(maya)).toEqual([first, second]);
   expect(await defaultOf(maya)).toBe(first.id);
 });
@@ -62,7 +65,7 @@ test('a save that is repeated under its key leaves one address, with the latest 
   const last = await saveOnce(maya, { notes: 'Ring twice' });
   expect(await outcomeOf(saveOnce(noor, { line: '1 Other Road' }))).toBe('idempotency_key_reused');
 
-  expect(last).toEqual({ ...home, notes: 'Ring twice', id, userId: maya.id });
+  expect(last).toEqual({ ...home, ...unsaid, notes: 'Ring twice', id, userId: maya.id });
   expect(await saved(maya)).toEqual([last]);
   expect(await saved(noor)).toEqual([]);
 });

@@ -9,15 +9,15 @@ import { SEARCHES } from './past-orders';
 import { plotIn, type Town } from './stores';
 
 const PROFILE = { name: 'Maya Lindqvist', phone: '+12025550142', dateOfBirth: '1991-04-12' };
-const HOME = { label: 'Home', km: 0, door: 'Apt 3B', notes: 'Gate code at side door' };
-const WORK = { label: 'Work', km: 2.2, door: 'Floor 4', notes: 'Leave at reception' };
+const HOME = { label: 'Home', km: 0, unit: 'Apt 3B', notes: 'Gate code at side door' };
+const WORK = { label: 'Work', km: 2.2, unit: 'Floor 4', notes: 'Leave at reception' };
 
 async function seed(context: Context, userId: string, place: PostalPlace, town: Town | null) {
-  function saveAddress({ label, km, door, notes }: typeof HOME) {
-    const { address, lat, lng } = plotIn(place, km, Math.PI / 3);
+  function saveAddress({ label, km, unit, notes }: typeof HOME) {
+    const { address: line, lat, lng } = plotIn(place, km, Math.PI / 3);
     const { postalCode, city } = place;
-    const line = `${address}, ${door}`;
-    return addAddress(context, userId, { label, line, postalCode, city, lat, lng, notes });
+    const door = { line, unit, postalCode, city, lat, lng, pinSource: 'door' } as const;
+    return addAddress(context, userId, { ...door, label, notes, recipient: null });
   }
 
   await updateProfile(context, userId, PROFILE);

@@ -32,6 +32,17 @@ export function toPage<Row, Item>(
   };
 }
 
+/** A page of a short list that is worked out whole. */
+export function pageOfList<Item>(list: Item[], { limit, cursor }: PageQuery) {
+  const skipped = readCursor(z.int().min(0), cursor) ?? 0;
+  return toPage(
+    list.slice(skipped),
+    limit,
+    () => skipped + limit,
+    (item) => item,
+  );
+}
+
 const LAST_MOMENT = Date.UTC(3000, 0);
 const creationPosition = z.tuple([z.int().min(0).max(LAST_MOMENT), id]);
 

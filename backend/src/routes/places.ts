@@ -6,8 +6,8 @@ import {
   updateAddress,
 } from '../services/addresses/addresses';
 import { geocode } from '../services/places/geocode';
-import { readMap } from '../services/places/map-features';
 import { findMapStart } from '../services/places/map-start';
+import { findAddresses, readMapWithNumbers } from '../services/places/streets/find-addresses';
 import type { Handlers } from './router';
 
 export const placeHandlers = (context: Context) =>
@@ -19,6 +19,7 @@ export const placeHandlers = (context: Context) =>
     changeAddress: ({ userId, params, body }) => updateAddress(context, userId, params.id, body),
     deleteAddress: ({ userId, params }) => deleteAddress(context, userId, params.id),
     geocode: ({ query }) => geocode(context, query),
-    getMap: ({ query }) => readMap(context, query.bbox),
+    findAddresses: ({ query }) => findAddresses(context, query),
+    getMap: ({ query }) => readMapWithNumbers(context, query.bbox),
     getMapStart: async () => ({ center: await findMapStart(context) }),
   }) satisfies Partial<Handlers>;

@@ -3,6 +3,7 @@ import { getExampleNumber, type CountryCode } from 'libphonenumber-js/min';
 import examples from 'libphonenumber-js/mobile/examples';
 import type { Context } from '../context';
 import { checkDatabase } from '../services/database/health';
+import { addressLayoutOf } from '../services/places/address-format';
 import type { Handlers } from './router';
 
 export type Hints = Partial<Pick<Config, 'notice' | 'examplePostalCode'>>;
@@ -21,6 +22,7 @@ export function systemHandlers(context: Context, hints: Hints) {
       supportUrl: settings.SUPPORT_URL ?? null,
       privacyUrl: settings.PRIVACY_URL ?? null,
       examplePhone: examplePhone?.formatNational() ?? null,
+      addressFormat: addressLayoutOf(settings.region.country),
       notice: hints.notice ?? null,
       examplePostalCode: hints.examplePostalCode ?? null,
     }),

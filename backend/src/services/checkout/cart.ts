@@ -11,6 +11,7 @@ import {
 } from '@home-delivery/core';
 import type { Dependencies } from '../../lib/dependencies';
 import { invalid, notFound, unauthorized } from '../../lib/errors';
+import { toAddress } from '../addresses/addresses';
 import { isDrinkSection } from '../catalog/drink-sections';
 import { isAgeRestricted, optionsOf, type ProductRow, type StoreRow } from '../catalog/replies';
 import { keptAt } from '../prescriptions/photos';
@@ -143,5 +144,5 @@ export async function readCart(
       note,
     };
   });
-  return { customer, address, baskets };
+  return { customer, address: address && toAddress(address), baskets };
 }

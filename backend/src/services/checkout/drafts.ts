@@ -1,6 +1,7 @@
 import {
   addressCopySchema,
   isDelivery,
+  isOnlyForCustomer,
   orderLineSchema,
   type Quote,
   storeCopySchema,
@@ -22,7 +23,8 @@ export function draftOrders({ address, baskets }: Cart, quote: Quote): OrderDraf
   return baskets.flatMap(({ store, fulfilment, pickupAt, lines, note }) => {
     const price = quote.orders.find(({ storeId }) => storeId === store.id);
     if (!price) return [];
-    const destination = isDelivery(fulfilment) ? address : null;
+    const handover = lines.some(isOnlyForCustomer) ? { recipient: null } : {};
+    const destination = isDelivery(fulfilment) && address ? { ...address, ...handover } : null;
     const photos = lines.flatMap(({ productId, photoIds }) =>
       photoIds.map((photoId): LinePhoto => ({ productId, photoId })),
     );

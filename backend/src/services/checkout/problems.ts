@@ -1,9 +1,11 @@
 import {
   availabilityProblems,
   CHECKOUT_PROBLEM_CODES,
+  type CheckoutBody,
   type CheckoutProblem,
   isDelivery,
   isOfAge,
+  isOnlyForCustomer,
   takesOrderNow,
   underAgeText,
 } from '@home-delivery/core';
@@ -27,6 +29,7 @@ const DETAILS: Record<Exclude<Code, 'under_age'>, string> = {
   slot_unavailable: 'That pickup time is not available. Choose another.',
   age_not_confirmed: 'Confirm that you are of legal age.',
   prescription_required: 'Add a photo of your prescription.',
+  recipient_not_allowed: 'Age-restricted and prescription items can only be handed to you.',
   tip_too_high: 'A tip can be at most half of the subtotal.',
   method_unavailable: "That payment method can't be used for this order.",
 };
@@ -60,9 +63,9 @@ async function canPickUp({ db, clock, settings }: Dependencies, { store, pickupA
 
 export async function basketProblems(
   deps: Dependencies,
-  { customer }: Cart,
+  { customer, address }: Cart,
   basket: Basket,
-  ageConfirmed: boolean,
+  { ageConfirmed, handToCustomer }: CheckoutBody,
 ) {
   const { store, storeId, lines } = basket;
   const { region } = deps.settings;
@@ -72,6 +75,8 @@ export async function basketProblems(
   const underAge =
     lines.some((line) => line.ageRestricted) &&
     !isOfAge(localDate(store.timeZone, now), customer.dateOfBirth, region.minimumAge);
+
+  const goesToRecipient = !isTakeaway && Boolean(address?.recipient) && !handToCustomer;
 
   const ofStore = {
     slot_unavailable:
@@ -91,6 +96,7 @@ export async function basketProblems(
         {
           age_not_confirmed: line.ageRestricted && !ageConfirmed,
           prescription_required: line.prescriptionRequired && line.photoIds.length === 0,
+          recipient_not_allowed: goesToRecipient && isOnlyForCustomer(line),
         },
         about,
       ),

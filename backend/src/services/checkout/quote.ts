@@ -19,7 +19,7 @@ export async function evaluateCart(context: PaymentContext, userId: string, body
 
   const [canUseMethod, ...ofBaskets] = await Promise.all([
     isMethodAvailable(context, userId, body),
-    ...baskets.map((basket) => basketProblems(context, cart, basket, body.ageConfirmed)),
+    ...baskets.map((basket) => basketProblems(context, cart, basket, body)),
   ]);
   const ofCart = problemsWhere({
     profile_incomplete: !customer.name || !customer.phone,

@@ -45,11 +45,14 @@ export function toPartnerOrder(
   };
 
   if (partner === 'delivery') {
+    const address = personal && addressOf(personal);
+    const contact = address?.recipient ?? personal?.user;
     return {
       ...common,
       lines: lines.map(({ qty }) => ({ qty })),
-      address: personal && addressOf(personal),
-      customerPhone: personal?.user?.phone ?? null,
+      address,
+      customerName: contact?.name ?? null,
+      customerPhone: contact?.phone ?? null,
       tipMinor: order.tipMinor,
       agentPosition: positions.of(order),
     };

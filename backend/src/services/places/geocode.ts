@@ -7,8 +7,7 @@ import {
   postalCodeKeys,
   type PostalPlace,
 } from '@home-delivery/core';
-import { z } from 'zod';
-import { readCursor, toPage } from '../../lib/cursor';
+import { pageOfList } from '../../lib/cursor';
 import type { Dependencies } from '../../lib/dependencies';
 import { invalid } from '../../lib/errors';
 import { BUILT_IN_COUNTRY, builtInCodes } from './built-in-codes';
@@ -27,7 +26,7 @@ const nearestTo = (point: Point) => (a: PostalRow, b: PostalRow) =>
 const surestFirst = (a: PostalRow, b: PostalRow) =>
   b.accuracy - a.accuracy || a.city.localeCompare(b.city);
 
-async function placesOfCode({ db }: Sources, code: string, country: string) {
+export async function placesOfCode({ db }: Sources, code: string, country: string) {
   const keys = postalCodeKeys(code, country);
   if (keys.length === 0) return [];
   let rows = await importedWithKeys(db, country, keys);
@@ -38,7 +37,7 @@ async function placesOfCode({ db }: Sources, code: string, country: string) {
   return byKey.find((places) => places.length > 0) ?? [];
 }
 
-async function placesNear({ db }: Sources, point: Point) {
+export async function placesNear({ db }: Sources, point: Point) {
   const builtIn = await builtInCodes();
   for (const radiusKm of SEARCH_RADII_KM) {
     const imported = await importedAround(db, point, radiusKm, MAX_NEARBY_PLACES);
@@ -52,11 +51,15 @@ async function placesNear({ db }: Sources, point: Point) {
   return [];
 }
 
-async function findPlaces(sources: Sources, { postalCode, country, lat, lng }: GeocodeQuery) {
-  if ((lat === undefined) !== (lng === undefined)) {
-    throw invalid(lat === undefined ? 'lat' : 'lng', 'Give both lat and lng');
-  }
-  const point = lat === undefined || lng === undefined ? null : { lat, lng };
+/** The position in a query, which has both of its parts or neither. */
+export function pointIn({ lat, lng }: Partial<Point>) {
+  if (lat !== undefined && lng !== undefined) return { lat, lng };
+  if (lat === lng) return null;
+  throw invalid(lat === undefined ? 'lat' : 'lng', 'Give both lat and lng');
+}
+
+async function findPlaces(sources: Sources, { postalCode, country, ...query }: GeocodeQuery) {
+  const point = pointIn(query);
   if (postalCode) {
     const places = await placesOfCode(
       sources,
@@ -71,12 +74,9 @@ async function findPlaces(sources: Sources, { postalCode, country, lat, lng }: G
 
 /** The places of a postal code, or those nearest to a position. Given both, the code's nearest. */
 export async function geocode(sources: Sources, query: GeocodeQuery): Promise<Page<PostalPlace>> {
-  const skipped = readCursor(z.int().min(0), query.cursor) ?? 0;
   const places = await findPlaces(sources, query);
-  return toPage(
-    places.slice(skipped),
-    query.limit,
-    () => skipped + query.limit,
-    ({ accuracy, ...place }) => place,
+  return pageOfList(
+    places.map(({ accuracy, ...place }) => place),
+    query,
   );
 }

@@ -16,9 +16,9 @@ export const isDrawable = (geometry: Geometry) => (linesOf(geometry)[0]?.length 
 
 export const pointsOf = (geometry: Geometry) => linesOf(geometry).flat();
 
-export function boundsOf(geometry: Geometry): Box {
+export function boundsOfPoints(points: Position[]): Box {
   let [west, south, east, north] = [180, 90, -180, -90];
-  for (const [lng, lat] of pointsOf(geometry)) {
+  for (const [lng, lat] of points) {
     west = Math.min(west, lng);
     south = Math.min(south, lat);
     east = Math.max(east, lng);
@@ -26,6 +26,8 @@ export function boundsOf(geometry: Geometry): Box {
   }
   return [west, south, east, north];
 }
+
+export const boundsOf = (geometry: Geometry) => boundsOfPoints(pointsOf(geometry));
 
 export const rounded = (line: Position[]) =>
   line.map(([lng, lat]): Position => [roundDegrees(lng), roundDegrees(lat)]);

@@ -106,6 +106,7 @@ export async function setScene(server: TestServer) {
     updateAddress: { for: 'owner', ...at(address), body: addressAt(2) },
     changeAddress: { for: 'owner', ...at(address), body: addressAt(2) },
     deleteAddress: { for: 'owner', ...at(address) },
+    findAddresses: { for: 'customers', query: { q: '12 Main St', postalCode: '10001', ...CENTRE } },
     geocode: { for: 'customers', query: { postalCode: '10001', ...CENTRE } },
     getMap: { for: 'customers', query: { bbox: '-74,40,-73,41' } },
     getMapStart: { for: 'customers' },

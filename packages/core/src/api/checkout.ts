@@ -43,6 +43,8 @@ export const checkoutBodySchema = z.object({
   addressId: id.nullish(),
   /** The address as the customer saw it. If it has been edited since, nothing is ordered. */
   expectedAddress: destinationSchema.optional(),
+  /** Orders with age-restricted or prescription lines go to the customer, not to the recipient. */
+  handToCustomer: z.boolean().optional(),
   paymentMethodId: requiredText(200),
   ageConfirmed: z.boolean().default(false),
   tip: z
@@ -82,6 +84,7 @@ export const CHECKOUT_PROBLEM_CODES = [
   'under_age',
   'age_not_confirmed',
   'prescription_required',
+  'recipient_not_allowed',
   'tip_too_high',
   'method_unavailable',
 ] as const;

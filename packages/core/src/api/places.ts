@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { MAX_NAME_LENGTH } from './accounts';
 import {
   codeText,
   id,
@@ -17,42 +18,93 @@ import { route } from './route';
 export const MAX_ADDRESSES = 50;
 export const MAX_LABEL_LENGTH = 30;
 export const MAX_NOTES_LENGTH = 200;
+export const MAX_UNIT_LENGTH = 60;
+export const NO_POSTAL_CODE = 'Enter the postal code';
 
-export const addressInputSchema = z.object({
+/** Where a pin came from. `street` and `postal_code` are guesses that nobody has confirmed. */
+export const pinSourceSchema = z.enum(['door', 'gps', 'hand', 'street', 'postal_code']);
+export type PinSource = z.output<typeof pinSourceSchema>;
+
+const addressFields = z.object({
   label: requiredText(MAX_LABEL_LENGTH, 'Give this address a label'),
   line: requiredText(200, 'Enter the street and number'),
-  postalCode: codeText(20).min(1, 'Enter the postal code'),
+  unit: text(MAX_UNIT_LENGTH).describe('Flat, floor or stair'),
+  postalCode: codeText(20).describe('May be empty in a country that does not require one'),
   city: requiredText(180, 'Enter the city'),
   lat: latitude,
   lng: longitude,
-  notes: text(MAX_NOTES_LENGTH).default(''),
+  pinSource: pinSourceSchema.nullable(),
+  notes: text(MAX_NOTES_LENGTH),
+  recipient: z
+    .object({
+      name: requiredText(MAX_NAME_LENGTH, "Enter the recipient's name"),
+      phone: codeText(40).min(1, "Enter the recipient's phone number"),
+    })
+    .nullable()
+    .describe('Who takes deliveries here, when that is not the customer'),
+});
+
+export const addressInputSchema = addressFields.extend({
+  unit: addressFields.shape.unit.default(''),
+  postalCode: addressFields.shape.postalCode.default(''),
+  pinSource: addressFields.shape.pinSource.default(null),
+  notes: addressFields.shape.notes.default(''),
+  recipient: addressFields.shape.recipient.default(null),
 });
 export type AddressInput = z.output<typeof addressInputSchema>;
 
-const addressChangesSchema = addressInputSchema.extend({ notes: text(MAX_NOTES_LENGTH) }).partial();
+const addressChangesSchema = addressFields.partial();
 export type AddressChanges = z.output<typeof addressChangesSchema>;
+
+/** How the region's country writes an address. */
+export const addressFormatSchema = z.object({
+  numberFirst: z.boolean(),
+  postalCode: z.enum(['required', 'optional', 'none']),
+  /** Those that a form shows, in their order. */
+  fields: z.array(z.enum(['line', 'unit', 'postalCode', 'city'])),
+});
+export type AddressFormat = z.output<typeof addressFormatSchema>;
+
+/** The input with the country's own rule for the postal code, for a form. */
+export const addressInputFor = ({ postalCode }: AddressFormat) =>
+  addressInputSchema.extend({
+    postalCode: codeText(20).min(postalCode === 'required' ? 1 : 0, NO_POSTAL_CODE),
+  });
 
 /** An address without its owner, as an order keeps it. */
 export const addressCopySchema = z.object({
   label: z.string(),
   line: z.string(),
+  unit: z.string().default(''),
   postalCode: z.string(),
   city: z.string(),
   lat: z.number(),
   lng: z.number(),
   notes: z.string(),
+  recipient: z.object({ name: z.string(), phone: z.string() }).nullable().default(null),
 });
 export type AddressCopy = z.output<typeof addressCopySchema>;
 
 /** The fields that say where a delivery goes. They only make sense together. */
-export const destinationSchema = addressCopySchema.omit({ label: true, notes: true });
+export const destinationSchema = addressCopySchema.pick({
+  line: true,
+  postalCode: true,
+  city: true,
+  lat: true,
+  lng: true,
+});
 export type Destination = z.output<typeof destinationSchema>;
 export const DESTINATION_FIELDS = destinationSchema.keyof().options;
 
 export const isSameDestination = (a: Destination, b: Destination) =>
   DESTINATION_FIELDS.every((name) => a[name] === b[name]);
 
-export const addressSchema = addressCopySchema.extend({ id: z.string(), userId: z.string() });
+export const addressSchema = addressCopySchema.extend({
+  id: z.string(),
+  userId: z.string(),
+  /** Where nobody said, it is `postal_code` for a pin on its code's middle, and otherwise null. */
+  pinSource: pinSourceSchema.nullable().default(null),
+});
 export type Address = z.output<typeof addressSchema>;
 
 export const postalPlaceSchema = z.object({
@@ -63,6 +115,19 @@ export const postalPlaceSchema = z.object({
   lng: z.number(),
 });
 export type PostalPlace = z.output<typeof postalPlaceSchema>;
+
+export const addressSuggestionSchema = z.object({
+  line: z.string(),
+  /** What followed the house number. */
+  unit: z.string(),
+  postalCode: z.string(),
+  city: z.string(),
+  lat: z.number(),
+  lng: z.number(),
+  /** `street` when the number is unknown or missing, so that the position is a guess. */
+  precision: z.enum(['door', 'street']),
+});
+export type AddressSuggestion = z.output<typeof addressSuggestionSchema>;
 
 export const MAP_FEATURE_KINDS = [
   'major',
@@ -80,7 +145,7 @@ const position = z.tuple([z.number(), z.number()]);
 
 export const mapFeatureSchema = z.object({
   type: z.literal('Feature'),
-  /** The same in every box that the feature reaches into. */
+  /** The same in every box that holds the whole feature. A clipped part has an id of its own. */
   id: z.string(),
   geometry: z.discriminatedUnion('type', [
     z.object({ type: z.literal('LineString'), coordinates: z.array(position) }),
@@ -94,6 +159,10 @@ const mapSchema = z.object({
   type: z.literal('FeatureCollection'),
   features: z.array(mapFeatureSchema),
   credits: z.array(z.string()),
+  /** Only in a box of about a kilometre or less that has some. */
+  houseNumbers: z
+    .array(z.object({ number: z.string(), lat: z.number(), lng: z.number() }))
+    .optional(),
 });
 export type MapData = z.output<typeof mapSchema>;
 
@@ -106,6 +175,12 @@ const geocodeQuery = pageQuery.extend(pointQuery.partial().shape).extend({
     .optional(),
 });
 export type GeocodeQuery = z.output<typeof geocodeQuery>;
+
+const addressQuery = pageQuery.extend(pointQuery.partial().shape).extend({
+  q: text(300).optional().describe('An address, or its first two letters or more'),
+  postalCode: codeText(40).optional(),
+});
+export type AddressQuery = z.output<typeof addressQuery>;
 
 const BOX_HINT = 'Use west,south,east,north in degrees';
 const box = text(200)
@@ -168,6 +243,15 @@ export const placeRoutes = {
     summary: 'Places by `postalCode`, or nearest to `lat` and `lng`, best first',
     query: geocodeQuery,
     reply: pageOf(postalPlaceSchema),
+  }),
+  findAddresses: route({
+    method: 'GET',
+    path: '/geocode/addresses',
+    access: 'customer',
+    summary:
+      'Addresses for `q`, best first, near `postalCode` or `lat` and `lng`. Without `q`, the doors within 100 m',
+    query: addressQuery,
+    reply: pageOf(addressSuggestionSchema),
   }),
   getMap: route({
     method: 'GET',

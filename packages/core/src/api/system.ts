@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { HANDOVER_RULES } from '../rules/fulfilment';
 import { providerSchema } from './accounts';
+import { addressFormatSchema } from './places';
 import { route } from './route';
 
 export const regionSchema = z.object({
@@ -26,6 +27,11 @@ export const configSchema = regionSchema.extend({
   notice: z.object({ text: z.string(), linkLabel: z.string(), url: z.string() }).nullable(),
   examplePhone: z.string().nullable(),
   examplePostalCode: z.string().nullable(),
+  addressFormat: addressFormatSchema.default({
+    numberFirst: true,
+    postalCode: 'required',
+    fields: ['line', 'unit', 'postalCode', 'city'],
+  }),
 });
 export type Config = z.output<typeof configSchema>;
 

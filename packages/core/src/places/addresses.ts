@@ -50,6 +50,12 @@ const plain = (line: string) =>
     .toLowerCase()
     .replace(/[\u0300-\u036f\s.,#'’-]/g, '');
 
+/** Whether a line can't be handed to an address's recipient. */
+export const isOnlyForCustomer = (line: {
+  ageRestricted: boolean;
+  prescriptionRequired: boolean;
+}) => line.ageRestricted || line.prescriptionRequired;
+
 type Door = Pick<AddressCopy, 'line' | 'postalCode'>;
 
 /** The saved address with this line, and the same postal code or nearly the same pin. */

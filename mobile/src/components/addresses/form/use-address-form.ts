@@ -1,7 +1,7 @@
 import {
   type Address,
   type AddressInput,
-  addressInputSchema,
+  addressInputFor,
   DESTINATION_FIELDS,
   strayDistanceKm,
 } from '@home-delivery/core';
@@ -13,6 +13,7 @@ import type { MapHandle } from '@/components/map/map-view';
 import { useFormChanges } from '@/hooks/use-form-changes';
 import { haptics } from '@/lib/haptics';
 import { addAddress, changeAddress, newAddressId } from '@/services/addresses';
+import { useConfig } from '@/services/config';
 import { usePin } from './use-pin';
 import { type AddressValues, blankValues } from './values';
 
@@ -25,7 +26,7 @@ interface Options {
 
 export function useAddressForm({ existing, others, map, onSaved }: Options) {
   const form = useForm<AddressValues, unknown, AddressInput>({
-    resolver: zodResolver(addressInputSchema),
+    resolver: zodResolver(addressInputFor(useConfig().addressFormat)),
     defaultValues: existing ?? blankValues(others),
   });
   const pinning = usePin(form, map, existing);

@@ -1,9 +1,9 @@
-import type { Address, AddressInput, addressInputSchema } from '@home-delivery/core';
+import type { Address, AddressInput, addressInputFor } from '@home-delivery/core';
 import type { UseFormReturn } from 'react-hook-form';
 import type { z } from 'zod';
 import { USUAL_LABELS } from '../labels';
 
-export type AddressValues = z.input<typeof addressInputSchema>;
+export type AddressValues = z.input<ReturnType<typeof addressInputFor>>;
 export type AddressFormApi = UseFormReturn<AddressValues, unknown, AddressInput>;
 
 /** A new address has no pin yet, and the first usual label that isn't taken. */
