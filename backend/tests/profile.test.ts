@@ -93,3 +93,18 @@ test('tokens are stored only as hashes', async () => {
   expect(rows).toHaveLength(1);
   expect(JSON.stringify(rows)).not.toContain(token);
 });
+
+test('diets and allergens to avoid are kept until they are sent again, and are exported', async () => {
+  const { api } = await server.customer();
+  expect(await api.getMe()).toMatchObject({ diets: [], avoidAllergens: [] });
+
+  await api.updateMe({ body: { diets: ['vegan'], avoidAllergens: ['nuts', 'soy', 'nuts'] } });
+  await api.updateMe({ body: { name: 'Changed' } });
+  const { profile } = await api.exportMe();
+  expect(profile).toMatchObject({ diets: ['vegan'], avoidAllergens: ['nuts', 'soy'] });
+
+  const unknown = api.updateMe({ body: { avoidAllergens: ['kryptonite'] } });
+  expect(await refusalOf(unknown)).toMatchObject({ status: 400 });
+  const cleared = await api.updateMe({ body: { avoidAllergens: [] } });
+  expect(cleared).toMatchObject({ diets: ['vegan'], avoidAllergens: [] });
+});

@@ -16,6 +16,9 @@ model User {
   /// When the date of birth was last changed. Entering it for the first time doesn't count.
   birthDateChangedAt DateTime?
   defaultAddressId String?
+  /// JSON lists. Only the customer ever sees them.
+  diets            String       @default("[]")
+  avoidAllergens   String       @default("[]")
   /// False between the provider's first answer and the app's first session.
   hasSignedIn      Boolean      @default(false)
   createdAt        DateTime

@@ -1,4 +1,10 @@
-import { birthDateFault, type ProfileChanges, type User } from '@home-delivery/core';
+import {
+  type Allergen,
+  birthDateFault,
+  type Diet,
+  type ProfileChanges,
+  type User,
+} from '@home-delivery/core';
 import { INVALID_PHONE, toE164 } from '@home-delivery/core/phone';
 import type { User as UserRow } from '../../generated/sqlite/client';
 import type { Reader, Transaction } from '../../lib/database/database';
@@ -19,6 +25,8 @@ export const toUser = (row: UserRow): User => ({
   phone: row.phone,
   dateOfBirth: row.dateOfBirth,
   defaultAddressId: row.defaultAddressId,
+  diets: JSON.parse(row.diets) as Diet[],
+  avoidAllergens: JSON.parse(row.avoidAllergens) as Allergen[],
   createdAt: row.createdAt.toISOString(),
 });
 
@@ -52,6 +60,8 @@ const changesBirthDate = (before: UserRow, { dateOfBirth }: ProfileChanges) =>
   dateOfBirth !== before.dateOfBirth &&
   (before.dateOfBirth !== null || before.birthDateChangedAt !== null);
 
+const toJsonSet = (items?: string[]) => items && JSON.stringify([...new Set(items)]);
+
 export function updateProfile(context: AccountContext, userId: string, changes: ProfileChanges) {
   const { settings, clock } = context;
   const phone = changes.phone && toE164(changes.phone, settings.region.country);
@@ -69,6 +79,8 @@ export function updateProfile(context: AccountContext, userId: string, changes: 
     const data = {
       ...changes,
       phone,
+      diets: toJsonSet(changes.diets),
+      avoidAllergens: toJsonSet(changes.avoidAllergens),
       defaultAddressId: id ?? undefined,
       ...(changesBirthDate(before, changes) && { birthDateChangedAt: clock() }),
     };

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { allergenSchema, dietSchema } from './catalog';
 import {
   calendarDay,
   id,
@@ -30,6 +31,9 @@ export const userSchema = z.object({
   phone: z.string(),
   dateOfBirth: z.string().nullable(),
   defaultAddressId: z.string().nullable(),
+  /** The server always sends these two. A profile that an earlier version saved lacks them. */
+  diets: z.array(dietSchema).optional(),
+  avoidAllergens: z.array(allergenSchema).optional(),
   createdAt: instant,
 });
 export type User = z.output<typeof userSchema>;
@@ -40,6 +44,8 @@ export const profileChangesSchema = z
     phone: requiredText(64, 'Enter your phone number'),
     dateOfBirth: calendarDay.nullable(),
     defaultAddressId: id.nullable(),
+    diets: z.array(dietSchema).max(30),
+    avoidAllergens: z.array(allergenSchema).max(30),
   })
   .partial();
 export type ProfileChanges = z.output<typeof profileChangesSchema>;
