@@ -22,10 +22,13 @@ test('a person plays the store on the demo page', async ({ page, world }) => {
   const card = page.getByRole('article', { name: `Counter Chemist · ${order.number}` });
 
   await test.step('a new order appears by itself, and is taken to the counter', async () => {
-    for (const name of ['Accept', 'Start preparing', 'Mark ready']) {
+    for (const name of ['Accept', 'Delay by 15 min', 'Start preparing', 'Mark ready']) {
       await card.getByRole('button', { name }).click();
     }
     await expect(card).toContainText('Waiting for pickup');
+    expect(
+      (await customer.api.listNotifications()).items.filter(({ delay }) => delay),
+    ).toHaveLength(1);
     await expect(card.getByRole('link', { name: 'Prescription photo' })).toHaveCount(2);
   });
 

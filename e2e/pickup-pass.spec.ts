@@ -213,7 +213,7 @@ test('a pickup run orders its stops, warns of a closed store, and replans', asyn
   await expect(stops).toHaveText([/^1Slow/, /^2Shut/]);
   await expect(stops.nth(0), 'the run goes on from Near, 0.6 km away').toContainText('10 min walk');
 
-  await button(page, 'How you get there: On foot').click();
+  await button(page, 'How you get there: On foot').first().click();
   await page.getByRole('radio', { name: 'By car' }).click();
   await expect(stops.nth(1)).toContainText(/Closes in \d+ min/);
 

@@ -1,6 +1,8 @@
-import type { StatusReport } from '@home-delivery/core';
+import { MINUTE, type StatusReport } from '@home-delivery/core';
 import { z } from 'zod';
 import type { CounterParts } from './parts';
+
+export const DELAY_MINUTES = 15;
 
 const number = (error: string) =>
   z
@@ -12,7 +14,7 @@ const number = (error: string) =>
 export const formSchema = z.intersection(
   z.object({ id: z.string().min(1) }),
   z.discriminatedUnion('action', [
-    z.object({ action: z.enum(['accept', 'prepare', 'set-out', 'reject']) }),
+    z.object({ action: z.enum(['accept', 'prepare', 'set-out', 'reject', 'delay']) }),
     z.object({ action: z.enum(['pick-up', 'ride', 'deliver', 'close', 'reopen']) }),
     z.object({ action: z.literal('hand-over'), code: z.string() }),
     z.object({ action: z.literal('say'), text: z.string() }),
@@ -37,7 +39,8 @@ export const CONFIRMATIONS: Record<Action, string> = {
   reject: 'The order was rejected.',
   prepare: 'The order is being prepared.',
   'set-out': 'The order is ready for pickup.',
-  revise: 'The customer has the new ready time.',
+  revise: 'The customer has the new ready time. It is never before a booked slot.',
+  delay: 'The customer was told of the delay.',
   'hand-over': 'The code is right. The order was collected.',
   'pick-up': 'The agent has the order.',
   ride: 'The agent is halfway there.',
@@ -68,6 +71,14 @@ export async function perform(
       return report({ status: 'ready' });
     case 'revise':
       return report({ status: form.status, readyInMinutes: form.minutes });
+    case 'delay': {
+      const { status, readyAt } = await storeApi.getPartnerOrder({ params });
+      const minutesLeft = Math.max(0, (Date.parse(readyAt ?? '') - Date.now()) / MINUTE);
+      return report({
+        status: status === 'accepted' ? status : 'preparing',
+        readyInMinutes: Math.round(minutesLeft) + DELAY_MINUTES,
+      });
+    }
     case 'hand-over':
       return report({ status: 'collected', pickupCode: form.code });
     case 'pick-up':

@@ -6,6 +6,7 @@ import {
   type PartnerOrder,
 } from '@home-delivery/core';
 import { html } from '../web/html';
+import { DELAY_MINUTES } from './actions';
 import { button, form } from './forms';
 
 export interface OrderView {
@@ -114,7 +115,7 @@ export function orderCard({ order, delivery }: OrderView, money: (minor: number)
     collectMinor > 0 ? `Collect ${money(collectMinor)}` : `${money(order.totalMinor)} paid`,
     order.checkId && 'Check ID',
     order.birthDateChanged && 'Date of birth recently changed',
-    pickupAt && `Pickup ${timeAt(pickupAt, store.timeZone)}`,
+    pickupAt && `Booked for ${timeAt(pickupAt, store.timeZone)}`,
     isInKitchen && readyAt && `Ready ${timeAt(readyAt, store.timeZone)}`,
   ];
   const photos = (order.prescriptionPhotoUrls ?? []).map((url, index) => {
@@ -136,6 +137,7 @@ export function orderCard({ order, delivery }: OrderView, money: (minor: number)
       ${order.lines.map(lineItem)} ${photos}
     </ul>
     ${form(id, nextStep(order))} ${isInKitchen && readyTimeForm(order)}
+    ${isInKitchen && !delivery && form(id, button('delay', `Delay by ${DELAY_MINUTES} min`))}
     ${delivery && deliverySide(order, delivery)}
   </article>`;
 }

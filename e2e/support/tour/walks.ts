@@ -3,6 +3,7 @@ import { backdateOrders } from '../backdate';
 import { fillCart } from '../cart';
 import { signIn } from '../fixtures';
 import { button } from '../locators';
+import { changedPickups, orderingAhead } from './pickups';
 import { mishaps, slowServer, unpaid } from './troubles';
 import type { Walk } from './tour';
 
@@ -172,6 +173,8 @@ export const WALKS = {
   paying,
   waiting,
   collecting,
+  orderingAhead,
+  changedPickups,
   account,
   longNames,
   mishaps,

@@ -1,9 +1,11 @@
 import { type ListedStore, type Point, pointOf } from '@home-delivery/core';
 import { useMemo } from 'react';
+import { View } from 'react-native';
 import Supercluster from 'supercluster';
 import type { CameraChange, MapMarker } from '@/components/map/map-view';
 import { MAP_LETTERING } from '@/components/map/shared/lettering';
 import { DropPin, RoundPin } from '@/components/map/shared/pins';
+import { CountBadge } from '@/components/ui/count-badge';
 import { Icon } from '@/components/ui/icon';
 import { Picture } from '@/components/ui/picture';
 import { Text } from '@/components/ui/text';
@@ -34,21 +36,39 @@ interface Choosing {
   onZoom: (point: Point, zoom: number) => void;
 }
 
-function storePin(store: ListedStore, { chosen, onChoose }: Choosing): MapMarker {
+/** With `others`, it stands for its close neighbours too, and shows their number. */
+function chosenPin(store: ListedStore, onPress: () => void, others = 0): MapMarker {
   const { id, name, category, imageUrl } = store;
+  const label = `${name}, ${CATEGORY_LOOKS[category].label}`;
+  const view = (
+    <View>
+      <DropPin color={category}>
+        <Picture essential category={category} imageUrl={imageUrl} size={30} radius={15} />
+      </DropPin>
+      {others > 0 && (
+        <View className="absolute right-0 top-0">
+          <CountBadge inverse count={others + 1} />
+        </View>
+      )}
+    </View>
+  );
+  const spoken = others > 0 ? `${label}, and ${others} more close by` : label;
+  return { ...pointOf(store), id, label: spoken, onPress, anchor: 'bottom', view };
+}
+
+function storePin(store: ListedStore, { chosen, onChoose }: Choosing): MapMarker {
+  const { id, name, category } = store;
+  const onPress = () => onChoose(store);
+  if (id === chosen?.id) return chosenPin(store, onPress);
   const { label, icon } = CATEGORY_LOOKS[category];
-  const pin = { ...pointOf(store), id, label: `${name}, ${label}`, onPress: () => onChoose(store) };
-  if (id === chosen?.id) {
-    const picture = (
-      <Picture essential category={category} imageUrl={imageUrl} size={30} radius={15} />
-    );
-    return { ...pin, anchor: 'bottom', view: <DropPin color={category}>{picture}</DropPin> };
-  }
+  const pin = { ...pointOf(store), id, label: `${name}, ${label}`, onPress };
   const glyph = <Icon icon={icon} size={15} color={inkOn(category)} />;
   return { ...pin, view: <RoundPin color={category}>{glyph}</RoundPin> };
 }
 
 function clusterPin(clusters: Clusters, id: number, count: number, at: Point, choosing: Choosing) {
+  const stores = clusters.getLeaves(id, Infinity).map((leaf) => leaf.properties.store);
+  const chosenAt = stores.findIndex((store) => store.id === choosing.chosen?.id);
   function open() {
     const apartAt = clusters.getClusterExpansionZoom(id);
     if (apartAt <= DEEPEST_ZOOM) {
@@ -56,11 +76,11 @@ function clusterPin(clusters: Clusters, id: number, count: number, at: Point, ch
       return;
     }
     // Stores in one building never come apart, so each press steps to the next of them.
-    const stores = clusters.getLeaves(id, Infinity).map((leaf) => leaf.properties.store);
-    stores.sort((a, b) => (a.id < b.id ? -1 : 1));
-    const next = stores.find((store) => store.id > (choosing.chosen?.id ?? '')) ?? stores[0];
+    const next = stores[(chosenAt + 1) % count];
     if (next) choosing.onChoose(next);
   }
+  const chosen = stores[chosenAt];
+  if (chosen) return chosenPin(chosen, open, count - 1);
   const view = (
     <RoundPin color="ink" size={count > 9 ? 40 : 34}>
       <Text {...MAP_LETTERING} weight="bold" color="card">
@@ -71,25 +91,14 @@ function clusterPin(clusters: Clusters, id: number, count: number, at: Point, ch
   return { ...at, id: `cluster-${id}`, label: `${count} stores`, onPress: open, view };
 }
 
-/**
- * A pin for each store in view, or one with a count where several are too close together. The
- * chosen store always has its own, on top.
- */
+/** A pin for each store in view, or one with a count where several are too close together. */
 export function useStorePins(
   stores: ListedStore[],
   camera: CameraChange | undefined,
   choosing: Choosing,
 ): MapMarker[] {
-  const { chosen } = choosing;
   const partZoom = (camera?.zoom ?? 0) % 1;
-  const clusters = useMemo(
-    () =>
-      clusterStores(
-        stores.filter(({ id }) => id !== chosen?.id),
-        partZoom,
-      ),
-    [stores, chosen?.id, partZoom],
-  );
+  const clusters = useMemo(() => clusterStores(stores, partZoom), [stores, partZoom]);
   if (!camera) return [];
   const zoom = Math.min(Math.floor(camera.zoom), DEEPEST_ZOOM);
   const pins = clusters.getClusters([...camera.bounds], zoom).map(({ geometry, properties }) => {
@@ -103,5 +112,6 @@ export function useStorePins(
       choosing,
     );
   });
-  return chosen ? [...pins, storePin(chosen, choosing)] : pins;
+  const isChosen = (pin: MapMarker) => Number(pin.id === choosing.chosen?.id);
+  return pins.sort((a, b) => isChosen(a) - isChosen(b));
 }
