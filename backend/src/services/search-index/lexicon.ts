@@ -18,7 +18,7 @@ import {
 } from '../vocabulary/recognise';
 import type { Vocabulary } from '../vocabulary/vocabulary';
 import { dietFlags } from './flags';
-import { withPosting } from './postings';
+import { appended } from './postings';
 
 export interface KnownWord extends Word {
   /** The texts that have it, descriptions aside. */
@@ -88,7 +88,7 @@ export class Lexicon {
       this.descriptionIds.set(digest, (id = this.texts.push(undefined) - 1));
       for (const { text } of phraseOf(value, (spelling) => this.word(spelling)).words) {
         const word = this.word(text);
-        word.descriptionIds = withPosting(word.descriptionIds, id);
+        word.descriptionIds = appended(word.descriptionIds, id);
       }
     }
     return id;
@@ -135,12 +135,12 @@ export class Lexicon {
     const id = this.texts.length;
     const { words, length, subjectLength } = phraseOf(value, (spelling) => {
       const word = this.word(spelling);
-      word.textIds = withPosting(word.textIds, id);
+      word.textIds = appended(word.textIds, id);
       return word;
     });
     const { reading, mentioned } = readName(this.vocabulary, clausesOf(value));
     for (const kind of mentioned)
-      this.textIdsByKind.set(kind, withPosting(this.textIdsByKind.get(kind) ?? NONE, id));
+      this.textIdsByKind.set(kind, appended(this.textIdsByKind.get(kind) ?? NONE, id));
     const { head, sign } = reading;
     const things = reading.things.length > 0 ? reading.things.slice() : NONE;
     const diets = dietFlags(dietsNamedIn(value));

@@ -147,7 +147,7 @@ export class StoreIndex {
       if (id === was) continue;
       if (was !== 0) this.staleCount += 1;
       const postings = column === COLUMN.kind ? this.byProducts.kind : this.byProducts.text;
-      if (id !== 0) postings.add(id, number);
+      if (id !== 0) postings.add(id, number, slot);
     }
     table.write(slot, row);
     this.productCount += table.size - sizeBefore;

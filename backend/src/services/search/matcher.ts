@@ -1,6 +1,6 @@
 import { costOf, GRADE, gradeStoreName, type Match } from '@home-delivery/core';
 import { FLAG } from '../search-index/flags';
-import { COLUMN, type ProductTable } from '../search-index/product-table';
+import { COLUMN, type ProductTable, ROW_LENGTH } from '../search-index/product-table';
 import type { IndexedStore, StoreIndex } from '../search-index/store-index';
 import { isA, type Kind } from '../vocabulary/kinds';
 import { ProductGrader } from './product-grader';
@@ -84,10 +84,15 @@ export class Matcher {
     if (!this.hasText && required === 0) return true;
     const indexed = this.mayMatch(number) && this.index.stores[number];
     if (!indexed) return false;
-    const isByProduct = this.query.head?.type !== 'store' && required === 0;
-    return (
-      (isByProduct && this.scan(indexed, 0, isMatch)) || this.grade(number, required) > GRADE.none
-    );
+    const isSettledByProduct = this.query.head?.type !== 'store' && required === 0;
+    if (!isSettledByProduct) return this.grade(number, required) > GRADE.none;
+    const { table } = indexed;
+    const hint = this.bounds.hints[number] ?? 0;
+    const isAtHint =
+      hint * ROW_LENGTH < table.rows.length &&
+      !table.has(hint, this.skipped) &&
+      this.grader.grade(table.rows, hint, 0) > GRADE.none;
+    return isAtHint || this.gradeLabels(indexed) > GRADE.none || this.scan(indexed, 0, isMatch);
   }
 
   /** A grade that the store can't exceed, known without reading its products. */

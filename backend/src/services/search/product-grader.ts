@@ -55,6 +55,7 @@ export class ProductGrader {
   ceilingOf(textId: number): number {
     const mask = this.masks.texts[textId] ?? 0;
     if ((mask & TERM_BITS) !== this.all) return GRADE.mentioned;
+    if (wholeIn(mask) === 0) return GRADE.kindBegun;
     if (this.index.lexicon.isDescription(textId)) return GRADE.description;
     const grade = this.nameGrade(textId, mask);
     if (!this.query.head || grade < GRADE.mentioned) return grade;

@@ -1,4 +1,5 @@
 import { GRADE } from '@home-delivery/core';
+import { slotHintOf, storeNumberOf } from '../search-index/postings';
 import type { StoreIndex } from '../search-index/store-index';
 import type { ProductGrader } from './product-grader';
 import type { Query } from './query';
@@ -10,6 +11,8 @@ export interface StoreBounds {
   terms: Uint16Array;
   /** A grade that it can't exceed. */
   ceilings: Uint8Array;
+  /** The slot of a product that is likely to match. */
+  hints: Uint16Array;
 }
 
 export function boundsOf(
@@ -20,13 +23,17 @@ export function boundsOf(
 ): StoreBounds {
   const terms = new Uint16Array(index.stores.length);
   const ceilings = new Uint8Array(index.stores.length);
+  const hints = new Uint16Array(index.stores.length);
 
   function spread(postings: readonly number[], mask: number, ceiling: number) {
     const bits = mask & TERM_BITS;
     for (let at = 0; at < postings.length; at += 1) {
-      const number = postings[at] ?? 0;
+      const posting = postings[at] ?? 0;
+      const number = storeNumberOf(posting);
       terms[number] = (terms[number] ?? 0) | bits;
-      if (ceiling > (ceilings[number] ?? 0)) ceilings[number] = ceiling;
+      if (ceiling <= (ceilings[number] ?? 0)) continue;
+      ceilings[number] = ceiling;
+      hints[number] = slotHintOf(posting);
     }
   }
 
@@ -43,5 +50,5 @@ export function boundsOf(
     spread(index.byProducts.kind.of(id), mask, mask & KIND.asked ? GRADE.thing : GRADE.mentioned);
     spread(index.byLabels.kind.of(id), mask, GRADE.storeName);
   }
-  return { terms, ceilings };
+  return { terms, ceilings, hints };
 }

@@ -7,6 +7,7 @@ import {
   termsOf,
 } from '@home-delivery/core';
 import { FLAG } from '../search-index/flags';
+import { storeNumberOf } from '../search-index/postings';
 import type { StoreIndex } from '../search-index/store-index';
 import type { Kind } from '../vocabulary/kinds';
 import type { SearchContext } from './history';
@@ -49,7 +50,7 @@ function storesBegunBy(scope: SearchScope, start: string) {
     for (const id of textIds) {
       const labelled = byLabels.text.of(id);
       if (labelled.length === 0 || !fold(lexicon.text(id).text).startsWith(start)) continue;
-      for (const number of labelled) if (stores[number]?.labels[0]?.id === id) numbers.add(number);
+      for (const number of labelled.map(storeNumberOf)) if (stores[number]?.labels[0]?.id === id) numbers.add(number);
     }
   }
   const nearest = byUse(
