@@ -42,6 +42,7 @@ const anyChange = fc.record({
     section: fc.constantFrom('Dairy', 'Pizzas'),
     description: fc.constantFrom(null, 'With basil'),
     inStock: fc.boolean(),
+    prescriptionRequired: fc.boolean(),
     priceMinor: fc.nat(900),
   }),
 });

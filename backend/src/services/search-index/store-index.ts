@@ -21,6 +21,8 @@ export interface IndexedStore {
   labels: Text[];
   /** What it is and is known for, the most specific first. */
   kinds: Kind[];
+  /** The flags of the diets that its labels name. */
+  diets: number;
   table: ProductTable;
 }
 
@@ -57,8 +59,10 @@ export class StoreIndex {
   readonly lexicon: Lexicon;
   /** By number. A removed store leaves a gap. */
   readonly stores: (IndexedStore | undefined)[] = [];
-  /** The stores whose products, and whose own labels, have each text and kind. */
+  /** The stores whose products, medicines or own labels have each text and kind. */
   readonly byProducts = { text: new Postings(), kind: new Postings() };
+  /** Prescription medicines are apart, since many searches leave them out. */
+  readonly byPrescriptions = { text: new Postings(), kind: new Postings() };
   readonly byLabels = { text: new Postings(), kind: new Postings() };
   /** Every change up to this version of the catalogue is in. The first version is 0. */
   version = -1;
@@ -113,10 +117,10 @@ export class StoreIndex {
     const store = factsOf(row);
     const number = before?.number ?? this.stores.length;
     const isRelabelled = !before || !hasSameLabels(before.store, store);
-    const { labels, kinds } = isRelabelled ? this.readLabels(store, number) : before;
+    const { labels, kinds, diets } = isRelabelled ? this.readLabels(store, number) : before;
     const timetable = timetableOf(store, this.region);
     const table = before?.table ?? new ProductTable();
-    const indexed = { number, store, timetable, labels, kinds, table };
+    const indexed = { number, store, timetable, labels, kinds, diets, table };
     if (before && isRelabelled) this.staleCount += 1;
     if (!before || !hasSameReach(before.store, store)) this.tree = undefined;
     this.stores[number] = indexed;
@@ -141,13 +145,15 @@ export class StoreIndex {
     const row = this.rowOf(tuple);
     const sizeBefore = table.size;
     const slot = table.slotFor(tuple[2]);
+    const needsPrescription = ((row[COLUMN.flags] ?? 0) & FLAG.prescription) !== 0;
+    const postings = needsPrescription ? this.byPrescriptions : this.byProducts;
+    const isInPostings = table.has(slot, FLAG.prescription) === needsPrescription && !table.has(slot, FLAG.removed);
     for (let column: number = COLUMN.name; column <= COLUMN.kind; column += 1) {
       const was = table.cell(slot, column);
       const id = row[column] ?? 0;
-      if (id === was) continue;
+      if (id === was && isInPostings) continue;
       if (was !== 0) this.staleCount += 1;
-      const postings = column === COLUMN.kind ? this.byProducts.kind : this.byProducts.text;
-      if (id !== 0) postings.add(id, number, slot);
+      if (id !== 0) (column === COLUMN.kind ? postings.kind : postings.text).add(id, number, slot);
     }
     table.write(slot, row);
     this.productCount += table.size - sizeBefore;
@@ -200,7 +206,7 @@ export class StoreIndex {
     const kinds = kindsOfStore(this.vocabulary, store);
     for (const { id } of labels) this.byLabels.text.add(id, number);
     for (const { id } of kinds) this.byLabels.kind.add(id, number);
-    return { labels, kinds };
+    return { labels, kinds, diets: labels.reduce((flags, { diets }) => flags | diets, 0) };
   }
 
   private positions() {

@@ -84,15 +84,20 @@ export class Matcher {
     if (!this.hasText && required === 0) return true;
     const indexed = this.mayMatch(number) && this.index.stores[number];
     if (!indexed) return false;
-    const isSettledByProduct = this.query.head?.type !== 'store' && required === 0;
-    if (!isSettledByProduct) return this.grade(number, required) > GRADE.none;
     const { table } = indexed;
+    const hasSuitable = required === 0 || (table.summary.flags & required) === required;
+    const saysDiet = (indexed.diets & required) === required;
+    if (!hasSuitable && !saysDiet) return false;
+    if (this.query.head?.type === 'store' || !this.hasText) return this.grade(number, required) > GRADE.none;
+
     const hint = this.bounds.hints[number] ?? 0;
     const isAtHint =
+      required === 0 &&
       hint * ROW_LENGTH < table.rows.length &&
       !table.has(hint, this.skipped) &&
       this.grader.grade(table.rows, hint, 0) > GRADE.none;
-    return isAtHint || this.gradeLabels(indexed) > GRADE.none || this.scan(indexed, 0, isMatch);
+    if (isAtHint || (saysDiet && this.gradeLabels(indexed) > GRADE.none)) return true;
+    return this.scan(indexed, required, isMatch);
   }
 
   /** A grade that the store can't exceed, known without reading its products. */
@@ -148,7 +153,9 @@ export class Matcher {
   }
 
   private get bounds() {
-    return (this.knownBounds ??= boundsOf(this.index, this.query, this.masks, this.grader));
+    const { index, query, masks, grader, skipped } = this;
+    const withPrescriptions = !(skipped & FLAG.prescription);
+    return (this.knownBounds ??= boundsOf(index, query, masks, grader, withPrescriptions));
   }
 
   /** Visits each matching product until `visit` returns true, and says whether it did. */
@@ -170,14 +177,13 @@ export class Matcher {
   }
 
   private gradeStore(indexed: IndexedStore, required: number): number {
-    const { labels, store, table } = indexed;
+    const { store, table } = indexed;
     const hasSuitable = required === 0 || (table.summary.flags & required) === required;
     let byProducts: number = GRADE.none;
     if (hasSuitable)
       this.scan(indexed, required, (grade) => (byProducts = Math.max(byProducts, grade)));
 
-    const saysDiet =
-      (labels.reduce((flags, { diets }) => flags | diets, 0) & required) === required;
+    const saysDiet = (indexed.diets & required) === required;
     if (!this.hasText) return byProducts || (saysDiet ? GRADE.kind : GRADE.none);
     const byLabels = saysDiet || byProducts > 0 ? this.gradeLabels(indexed) : GRADE.none;
     const isLabelled = byLabels >= GRADE.kind;

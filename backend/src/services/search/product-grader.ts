@@ -59,6 +59,7 @@ export class ProductGrader {
     if (this.index.lexicon.isDescription(textId)) return GRADE.description;
     const grade = this.nameGrade(textId, mask);
     if (!this.query.head || grade < GRADE.mentioned) return grade;
+    if (this.query.head.isBroad) return GRADE.thing;
     return grade === GRADE.mentioned ? GRADE.thing : Math.max(grade, GRADE.thingNamed);
   }
 

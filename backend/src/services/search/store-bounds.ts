@@ -20,6 +20,7 @@ export function boundsOf(
   query: Query,
   masks: TermMasks,
   grader: ProductGrader,
+  withPrescriptions: boolean,
 ): StoreBounds {
   const terms = new Uint16Array(index.stores.length);
   const ceilings = new Uint8Array(index.stores.length);
@@ -37,17 +38,21 @@ export function boundsOf(
     }
   }
 
+  const sources = withPrescriptions ? [index.byProducts, index.byPrescriptions] : [index.byProducts];
   for (const id of masks.textIds) {
     const mask = masks.texts[id] ?? 0;
-    const products = index.byProducts.text.of(id);
-    if (products.length > 0) spread(products, mask, grader.ceilingOf(id));
+    for (const { text } of sources) {
+      const postings = text.of(id);
+      if (postings.length > 0) spread(postings, mask, grader.ceilingOf(id));
+    }
     const isOnlyBegun = query.terms.length === 1 && wholeIn(mask) === 0;
     spread(index.byLabels.text.of(id), mask, isOnlyBegun ? GRADE.kindBegun : GRADE.storeName);
   }
   for (const id of masks.kindIds) {
     const mask = masks.kinds[id] ?? 0;
     if (!(mask & (TERM_BITS | KIND.asked))) continue;
-    spread(index.byProducts.kind.of(id), mask, mask & KIND.asked ? GRADE.thing : GRADE.mentioned);
+    const ceiling = mask & KIND.asked ? GRADE.thing : GRADE.mentioned;
+    for (const { kind } of sources) spread(kind.of(id), mask, ceiling);
     spread(index.byLabels.kind.of(id), mask, GRADE.storeName);
   }
   return { terms, ceilings, hints };
