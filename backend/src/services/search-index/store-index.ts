@@ -147,7 +147,8 @@ export class StoreIndex {
     const slot = table.slotFor(tuple[2]);
     const needsPrescription = ((row[COLUMN.flags] ?? 0) & FLAG.prescription) !== 0;
     const postings = needsPrescription ? this.byPrescriptions : this.byProducts;
-    const isInPostings = table.has(slot, FLAG.prescription) === needsPrescription && !table.has(slot, FLAG.removed);
+    const isInPostings =
+      table.has(slot, FLAG.prescription) === needsPrescription && !table.has(slot, FLAG.removed);
     for (let column: number = COLUMN.name; column <= COLUMN.kind; column += 1) {
       const was = table.cell(slot, column);
       const id = row[column] ?? 0;

@@ -88,7 +88,8 @@ export class Matcher {
     const hasSuitable = required === 0 || (table.summary.flags & required) === required;
     const saysDiet = (indexed.diets & required) === required;
     if (!hasSuitable && !saysDiet) return false;
-    if (this.query.head?.type === 'store' || !this.hasText) return this.grade(number, required) > GRADE.none;
+    if (this.query.head?.type === 'store' || !this.hasText)
+      return this.grade(number, required) > GRADE.none;
 
     const hint = this.bounds.hints[number] ?? 0;
     const isAtHint =

@@ -38,7 +38,9 @@ export function boundsOf(
     }
   }
 
-  const sources = withPrescriptions ? [index.byProducts, index.byPrescriptions] : [index.byProducts];
+  const sources = withPrescriptions
+    ? [index.byProducts, index.byPrescriptions]
+    : [index.byProducts];
   for (const id of masks.textIds) {
     const mask = masks.texts[id] ?? 0;
     for (const { text } of sources) {

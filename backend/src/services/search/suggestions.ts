@@ -50,7 +50,8 @@ function storesBegunBy(scope: SearchScope, start: string) {
     for (const id of textIds) {
       const labelled = byLabels.text.of(id);
       if (labelled.length === 0 || !fold(lexicon.text(id).text).startsWith(start)) continue;
-      for (const number of labelled.map(storeNumberOf)) if (stores[number]?.labels[0]?.id === id) numbers.add(number);
+      for (const number of labelled.map(storeNumberOf))
+        if (stores[number]?.labels[0]?.id === id) numbers.add(number);
     }
   }
   const nearest = byUse(

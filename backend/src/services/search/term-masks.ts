@@ -119,7 +119,8 @@ export class TermMasks {
     const { vocabulary } = this.index;
     const members = vocabulary.membersOf(head);
     this.markKinds(members, KIND.asked);
-    if (head.parent && !head.parent.isBroad && !head.isBroad) this.markKinds([head.parent], KIND.broader);
+    if (head.parent && !head.parent.isBroad && !head.isBroad)
+      this.markKinds([head.parent], KIND.broader);
 
     const headBits = this.query.named.find(({ kind }) => kind === head)?.bits ?? 0;
     if (headBits === this.query.allBits) {
