@@ -74,7 +74,7 @@ test('the takeaway map clusters crowded pins, and a pin leads to its store', asy
     await expect(page.getByRole('heading', { name: 'Medicine to pick up' })).toBeVisible();
   });
 
-  await page.goto('/?view=map');
+  await page.goto('/map');
   await expect(button(page, 'List of 3')).toBeVisible();
 });
 

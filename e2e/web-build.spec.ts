@@ -1,4 +1,5 @@
 import { gzipSync } from 'node:zlib';
+import type { Route } from '@playwright/test';
 import { expect, test, waitForOfflineShell } from './support/fixtures';
 import { button } from './support/locators';
 
@@ -20,12 +21,16 @@ test('Sign-in shows after at most 700 kB of gzipped script, all from our own ser
   expect([...origins]).toEqual([server.origin]);
 });
 
-test("a screen whose code can't be loaded shows an error, and Retry recovers", async ({
+test("while the pages' code is slow the app says so, and after a failure Retry recovers", async ({
   page,
   customer,
 }) => {
-  await page.route('**/js/web/profile-*.js', (route) => route.abort(), { times: 1 });
-  await page.goto('/profile');
+  const held = new Promise<Route>(
+    (resolve) => void page.route('**/js/web/all-pages-*.js', resolve, { times: 1 }),
+  );
+  await page.goto('/profile', { waitUntil: 'commit' });
+  await expect(page.locator('body')).toMatchAriaSnapshot('- text: Loading');
+  await (await held).abort();
   await expect(page.getByText('Something went wrong')).toBeVisible();
   await button(page, 'Retry').click();
   await expect(page.getByText((await customer.api.getMe()).name)).toBeVisible();

@@ -22,21 +22,6 @@ function exportApp() {
   });
 }
 
-/** The app loads this chunk when it first needs it: see src/chunk-loading.ts. */
-function deferSharedChunk(html) {
-  const tag = /<script src="([^"]*\/__common-[^"]*)" defer><\/script>/;
-  return html.replace(tag, '<meta name="shared-chunk" content="$1">');
-}
-
-/** Android's browsers would otherwise lay the keyboard over a form's pinned button. */
-const shrinkForKeyboard = (html) =>
-  html.replace(/name="viewport" content="[^"]*/, '$&, interactive-widget=resizes-content');
-
-async function rewritePage() {
-  const file = join(staging, 'index.html');
-  await writeFile(file, shrinkForKeyboard(deferSharedChunk(await readFile(file, 'utf8'))));
-}
-
 async function writeServiceWorker() {
   const { generateSW } = await import('workbox-build');
   await generateSW({
@@ -72,7 +57,6 @@ async function writeCompressedTwins() {
 
 const { values } = parseArgs({ options: { quick: { type: 'boolean' } } });
 exportApp();
-await rewritePage();
 if (!values.quick) {
   await writeServiceWorker();
   await writeCompressedTwins();

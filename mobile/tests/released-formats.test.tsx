@@ -11,13 +11,11 @@ jest.mock('@/stores/persisted', () => {
   return { ...actual, persistedStore: jest.fn(actual.persistedStore) };
 });
 
-/** Every saved store of today's app, by its key on the device. */
+/** Loads every page, as the router does, and gives the saved stores that they open, by key. */
 function openStores() {
-  const source = join(__dirname, '../src');
-  for (const file of readdirSync(source, { recursive: true })) {
-    const path = join(source, file);
-    if (/\.tsx?$/.test(file) && readFileSync(path, 'utf8').includes('= persistedStore('))
-      jest.requireActual(path);
+  const pages = join(__dirname, '../src/app');
+  for (const file of readdirSync(pages, { recursive: true })) {
+    if (file.endsWith('.tsx')) jest.requireActual(join(pages, file));
   }
   const { calls, results } = jest.mocked(persistedStore).mock;
   return new Map(calls.map(([{ keptFor, name }], at) => [`${keptFor}.${name}`, results[at].value]));

@@ -29,7 +29,7 @@ export const mishaps: Walk = async ({ page, town, visit, stop, sheet }) => {
   await sheet('Save address', 'wrong pin sheet', 'Save anyway');
 
   await visit('/stores/gone', 'missing store', 'This store is no longer here');
-  await page.route('**/js/web/notifications-*', (route) => route.abort());
+  await page.route('**/js/web/all-pages-*', (route) => route.abort(), { times: 1 });
   await visit('/notifications', 'crash', 'Something went wrong');
 
   await page.addInitScript(() => {

@@ -1,7 +1,7 @@
 import { Redirect } from 'expo-router';
 import { useEffect, useState } from 'react';
 import { ANCHOR_TO_TABS } from '@/components/session/page-stack';
-import { WaitForLayouts } from '@/components/session/wait-for-layouts';
+import { WaitForAccount } from '@/components/session/signed-in';
 import { SignInPage } from '@/components/sign-in/sign-in-page';
 import { useServerOrigin } from '@/stores/server';
 import { useSignedIn } from '@/stores/session';
@@ -17,9 +17,9 @@ export default function SignInScreen() {
   const hasServer = useServerOrigin() !== '';
   if (useSignedIn()) {
     return (
-      <WaitForLayouts>
+      <WaitForAccount>
         <ToWantedPage />
-      </WaitForLayouts>
+      </WaitForAccount>
     );
   }
   return hasServer ? <SignInPage /> : <Redirect href="/server" />;

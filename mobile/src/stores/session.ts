@@ -56,7 +56,8 @@ function forgetSavedSession() {
 
 /** Rejects if the token can't be read, which says nothing about whether there is one. */
 export async function restoreSession() {
-  const token = await tokenStorage.read();
+  // A browser that blocks site data has the token in memory only.
+  const token = useSession.getState().token ?? (await tokenStorage.read());
   if (!token) forgetSavedSession();
   useSession.setState({ token, lastEnding: null });
 }

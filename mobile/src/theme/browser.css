@@ -31,10 +31,8 @@ html {
   }
 }
 
-/* The app, or a page, whose code is still on its way. A quick one never shows this. */
-#root:empty::after,
-.navigator-page:empty::after,
-.awaiting-code::after {
+/* While the app's code is on its way. A quick load never shows this. */
+#root:empty::after {
   content: '';
   content: '' / 'Loading';
   margin: auto;
@@ -69,6 +67,12 @@ body textarea:focus-visible {
   outline: none;
 }
 
+/* Room for a field's hint, when a keyboard has it scrolled into view. */
+input,
+textarea {
+  scroll-margin-bottom: 2rem;
+}
+
 .pressable {
   transition: scale 220ms cubic-bezier(0.16, 1, 0.3, 1);
   user-select: none;
@@ -77,42 +81,6 @@ body textarea:focus-visible {
 .pressable:active:not([aria-disabled='true']) {
   scale: 0.97;
   opacity: 0.85;
-}
-
-.fade-up {
-  position: relative;
-  z-index: 0;
-  display: flex;
-  flex: none;
-  flex-direction: column;
-  min-width: 0;
-}
-
-@media (prefers-reduced-motion: no-preference) {
-  .fade-up {
-    animation: fade-up 320ms cubic-bezier(0.16, 1, 0.3, 1) backwards;
-  }
-
-  .pulse {
-    animation: pulse 800ms ease-in-out infinite alternate;
-  }
-
-  .tab-icon-scale {
-    transition: scale 320ms cubic-bezier(0.34, 1.56, 0.64, 1);
-  }
-}
-
-@keyframes fade-up {
-  from {
-    opacity: 0;
-    translate: 0 12px;
-  }
-}
-
-@keyframes pulse {
-  to {
-    opacity: 0.5;
-  }
 }
 
 @media (prefers-reduced-motion: reduce) {

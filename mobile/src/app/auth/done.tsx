@@ -9,10 +9,15 @@ import { finishSignIn } from '@/services/sign-in';
 /** Where the provider's pages lead back to: in a popup, in this tab, or by Android's link. */
 export default function SignInReturnScreen() {
   const [answer] = useState(useLocalSearchParams<Record<string, string>>());
+  const [isFinished, setFinished] = useState(false);
 
   useEffect(() => {
-    if (!authBrowser.handOverToOpener()) void finishSignIn(answer).then(() => goBack('/sign-in'));
+    if (!authBrowser.handOverToOpener()) void finishSignIn(answer).then(() => setFinished(true));
   }, [answer]);
+  // By an effect, since signing in replaces a browser's router, and this page with it.
+  useEffect(() => {
+    if (isFinished) goBack('/sign-in');
+  }, [isFinished]);
 
   return (
     <BarePage>

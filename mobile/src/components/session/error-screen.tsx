@@ -21,7 +21,7 @@ async function restart(href: string) {
   else await reloadAppAsync();
 }
 
-export function ErrorScreen({ error }: { error: Error }) {
+export function ErrorScreen({ error }: { error: unknown }) {
   // The router forgets the page as soon as its screens are gone.
   const [href] = useState(useUnstableGlobalHref());
   useEffect(() => reportCrash(error), [error]);

@@ -6,7 +6,7 @@ import { QueryState } from '@/components/ui/query-state';
 import { MeContext, meQuery } from '@/services/account';
 import { ConfigContext, useConfigQuery } from '@/services/config';
 import { signOut } from '@/services/sign-out';
-import { useSession } from '@/stores/session';
+import { useSession, useSignedIn } from '@/stores/session';
 import { rememberWantedPage } from '@/stores/wanted-page';
 import { BarePage } from './bare-page';
 
@@ -17,7 +17,7 @@ function ToSignIn() {
 }
 
 /** Provides the customer and the region, and says why while it can't. */
-export function WithAccount({ children }: PropsWithChildren) {
+function WithAccount({ children }: PropsWithChildren) {
   const me = useQuery(meQuery);
   const config = useConfigQuery();
 
@@ -35,6 +35,19 @@ export function WithAccount({ children }: PropsWithChildren) {
       <MeContext value={me.data}>{children}</MeContext>
     </ConfigContext>
   );
+}
+
+/**
+ * Holds a launch back until the signed-in navigators can all mount at once. The router misses one
+ * that mounts late, and then shows a wrong address and loses a step of the browser's history.
+ */
+export function WaitForAccount({ children }: PropsWithChildren) {
+  const [isOver, setOver] = useState(false);
+  const isSignedIn = useSignedIn();
+  const me = useQuery({ ...meQuery, enabled: false });
+  const config = useConfigQuery();
+  if (!isOver && (!isSignedIn || (me.data && config.data))) setOver(true);
+  return isOver ? children : <WithAccount />;
 }
 
 /** Shows its children to a signed-in customer, and sends anyone else to Sign-in and back. */

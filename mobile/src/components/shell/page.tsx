@@ -1,8 +1,9 @@
 import type { Href } from 'expo-router';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, View } from 'react-native';
+import { View } from 'react-native';
 import { IconButton } from '@/components/ui/icon-button';
+import { KeyboardAvoidingView } from '@/components/ui/keyboard';
 import { useColors } from '@/theme/use-colors';
 import { BarTitle } from './bar-title';
 import { goBack } from './go-back';
@@ -19,7 +20,6 @@ interface PageProps extends PageBodyProps {
   leading?: ReactNode;
   /** At the right of the title. */
   accessory?: ReactNode;
-  footer?: ReactNode;
   /** Where Back leads after a deep link, or `false` for a page with no way back. */
   back?: Href | false;
   offlineHint?: string;
@@ -41,7 +41,12 @@ export function Page({
   usePageFocus();
 
   return (
-    <KeyboardAvoidingView behavior="padding" style={{ flex: 1, backgroundColor: page }}>
+    <KeyboardAvoidingView
+      behavior="padding"
+      // A body that scrolls makes its own room.
+      enabled={body.scroll === false}
+      style={{ flex: 1, backgroundColor: page }}
+    >
       <TopBar offlineHint={offlineHint}>
         {back !== false && (
           <IconButton icon={ChevronLeft} label="Back" tapId="back" onPress={() => goBack(back)} />
@@ -52,8 +57,7 @@ export function Page({
           {accessory ? <View className="max-w-full">{accessory}</View> : null}
         </View>
       </TopBar>
-      <PageBody {...body} />
-      <PageFooter>{footer}</PageFooter>
+      <PageBody {...body} footer={<PageFooter>{footer}</PageFooter>} />
     </KeyboardAvoidingView>
   );
 }

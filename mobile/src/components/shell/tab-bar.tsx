@@ -8,6 +8,7 @@ import ShoppingBag from 'lucide-react-native/icons/shopping-bag';
 import User from 'lucide-react-native/icons/user-round';
 import type { ComponentProps } from 'react';
 import { View } from 'react-native';
+import Animated, { useAnimatedStyle, withSpring } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { BrandGradient } from '@/components/ui/brand-gradient';
 import { CountBadge } from '@/components/ui/count-badge';
@@ -17,7 +18,7 @@ import { Text } from '@/components/ui/text';
 import { haptics } from '@/lib/haptics';
 import { plural } from '@/lib/plural';
 import { useCartSummary } from '@/stores/cart';
-import { TabIconScale } from './tab-icon-scale';
+import { motion } from '@/theme/motion';
 
 type TabBarProps = Pick<
   Parameters<NonNullable<ComponentProps<typeof Tabs>['layout']>>[0],
@@ -48,6 +49,10 @@ interface TabProps {
 }
 
 function Tab({ label, icon, isActive, route, navigation }: TabProps) {
+  const enlarged = useAnimatedStyle(() => ({
+    transform: [{ scale: withSpring(isActive ? 1.15 : 1, motion.spring) }],
+  }));
+
   function open() {
     haptics.light();
     if (route) navigation.navigate(route.name, route.params);
@@ -60,9 +65,9 @@ function Tab({ label, icon, isActive, route, navigation }: TabProps) {
       className="h-[60px] flex-1 items-center justify-end gap-1 rounded-tile pb-2"
       onPress={open}
     >
-      <TabIconScale isActive={isActive}>
+      <Animated.View style={enlarged}>
         <Icon icon={icon} size={22} color={isActive ? 'brand' : 'muted'} strokeWidth={1.8} />
-      </TabIconScale>
+      </Animated.View>
       <TabLabel label={label} isActive={isActive} />
     </Pressable>
   );

@@ -1,8 +1,8 @@
 import type { Store } from '@home-delivery/core';
 import { useState } from 'react';
-import { KeyboardAvoidingView } from 'react-native';
 import { useDocumentTitle } from '@/components/shell/use-document-title';
 import { usePageFocus } from '@/components/shell/use-page-focus';
+import { KeyboardAvoidingView } from '@/components/ui/keyboard';
 import { useColors } from '@/theme/use-colors';
 import { StoreProducts } from './store-products';
 import { StoreSearch } from './store-search';

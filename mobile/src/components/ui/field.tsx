@@ -1,11 +1,10 @@
 import { clsx } from 'clsx';
 import type { LucideIcon } from 'lucide-react-native';
-import { type ReactNode, type Ref, use, useEffect, useId, useRef, useState } from 'react';
+import { type ReactNode, type Ref, useId, useState } from 'react';
 import { TextInput, type TextInputProps, View } from 'react-native';
 import { MAX_TEXT_SCALE } from '@/theme/text-scale';
 import { useColors } from '@/theme/use-colors';
 import { useCramped } from '@/theme/use-cramped';
-import { ReportFocus } from './form-scroll';
 import { Icon } from './icon';
 import { useControlBackground } from './surface';
 import { Text } from './text';
@@ -41,21 +40,14 @@ export function Field({
   const quietFill = useControlBackground();
   const isCramped = useCramped();
   const noteId = useId();
-  const whole = useRef<View>(null);
-  const reportFocus = use(ReportFocus);
   const [isFocused, setFocused] = useState(false);
   const length = input.value?.length ?? 0;
   const edge = error ? colors.danger : isFocused ? colors.brand : colors.outline;
   const note = error ?? hint;
   useAnnouncement(error);
-  useEffect(() => {
-    if (!isFocused) return;
-    reportFocus(whole.current);
-    return () => reportFocus(null);
-  }, [isFocused, reportFocus]);
 
   return (
-    <View ref={whole} collapsable={false} className={clsx('gap-1.5', className)}>
+    <View className={clsx('gap-1.5', className)}>
       {!hideLabel && (
         <View className="flex-row justify-between gap-3">
           <Text variant="secondary" weight="medium" className="shrink" aria-hidden>
@@ -81,8 +73,6 @@ export function Field({
           placeholderTextColor={colors.muted}
           selectionColor={colors.brand}
           textAlignVertical={input.multiline ? 'top' : 'center'}
-          // iOS lifts a multiline field above the keyboard only if it grows instead of scrolling.
-          scrollEnabled={!input.multiline || input.numberOfLines !== undefined}
           className={clsx(
             'min-w-0 flex-1 py-2.5 text-ink',
             isCramped ? 'text-input-small' : 'text-input',

@@ -1,7 +1,7 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ViewProps } from 'react-native';
 
-export interface GradientProps extends ViewProps {
+interface GradientProps extends ViewProps {
   colors: [topLeft: string, bottomRight: string];
 }
 

@@ -1,4 +1,5 @@
 import { type Category, isProductPhotoUrl } from '@home-delivery/core';
+import { Image } from 'expo-image';
 import { type ReactNode, useState } from 'react';
 import type { DimensionValue } from 'react-native';
 import { serverUrl } from '@/services/api';
@@ -7,7 +8,6 @@ import { mix } from '@/theme/palette';
 import { useColors } from '@/theme/use-colors';
 import { LARGEST_THUMBNAIL, Decoration } from './decoration';
 import { Gradient } from './gradient';
-import { PlainImage } from './plain-image';
 
 /** The server's own pictures are cut-out artwork; a store's are photographs. */
 export const isArtwork = (url: string) => url.startsWith('/') && !isProductPhotoUrl(url);
@@ -42,6 +42,7 @@ export function Picture({
   const [brokenUrl, setBrokenUrl] = useState<string | null>(null);
   const url = imageUrl && imageUrl !== brokenUrl ? imageUrl : null;
   const isPhoto = url !== null && !isArtwork(url);
+  const side = isPhoto ? '100%' : (artSize ?? size * 0.68);
 
   const picture = (
     <Gradient
@@ -57,11 +58,14 @@ export function Picture({
       }}
     >
       {!isPhoto && children}
-      <PlainImage
+      <Image
+        accessibilityLabel=""
         source={url ? serverUrl(url) : CATEGORY_LOOKS[category].art}
-        side={isPhoto ? '100%' : (artSize ?? size * 0.68)}
-        fit={isPhoto ? 'cover' : 'contain'}
+        // A recycled row must not show the picture of the row before.
+        recyclingKey={url ?? category}
+        contentFit={isPhoto ? 'cover' : 'contain'}
         onError={() => setBrokenUrl(url)}
+        style={{ width: side, height: side }}
       />
     </Gradient>
   );

@@ -30,7 +30,7 @@ function handleKey(event: KeyboardEvent<HTMLElement>) {
   peers.at((peers.indexOf(control) + step) % peers.length)?.focus();
 }
 
-/** In a browser the press is a CSS transition, which costs a long list nothing. */
+/** A browser's controls also answer to keys, and show a press by CSS, whichever made it. */
 export function Pressable({
   className,
   role = 'button',

@@ -1,6 +1,6 @@
 import X from 'lucide-react-native/icons/x';
 import { type PropsWithChildren, type ReactNode, useEffect, useState } from 'react';
-import { KeyboardAvoidingView, Modal, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Modal, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
 import Animated, {
   useAnimatedStyle,
@@ -12,8 +12,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { haptics } from '@/lib/haptics';
 import { motion } from '@/theme/motion';
 import { useColors } from '@/theme/use-colors';
-import { FormScroll } from './form-scroll';
 import { IconButton } from './icon-button';
+import { FormScroll } from './keyboard';
 import { SurfaceContext } from './surface';
 import { Text } from './text';
 import { useBrowserBack } from './use-browser-back';
@@ -90,8 +90,14 @@ function SheetPanel({ visible, title, onClose, footer, children }: SheetProps) {
     transform: [{ translateY: (1 - shown.get()) * travel + dragged.get() }],
   }));
 
+  const foot = (
+    <View className="bg-card" style={{ paddingBottom: insets.bottom }}>
+      {footer ? <View className="gap-2 border-t border-divider px-5 py-3">{footer}</View> : null}
+    </View>
+  );
+
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.stage}>
+    <View style={styles.stage}>
       <Animated.View
         style={[StyleSheet.absoluteFill, { backgroundColor: scrim }, fade]}
         onStartShouldSetResponder={() => true}
@@ -102,7 +108,6 @@ function SheetPanel({ visible, title, onClose, footer, children }: SheetProps) {
           accessibilityViewIsModal
           onAccessibilityEscape={onClose}
           className="w-full max-w-column shrink rounded-t-sheet bg-card"
-          style={{ paddingBottom: insets.bottom }}
         >
           <GestureDetector gesture={drag}>
             <View collapsable={false} className="pl-5 pr-4 pt-2">
@@ -115,15 +120,12 @@ function SheetPanel({ visible, title, onClose, footer, children }: SheetProps) {
               </View>
             </View>
           </GestureDetector>
-          <FormScroll style={styles.content}>
+          <FormScroll style={styles.content} footer={foot}>
             <View className="gap-3 px-5 pb-4 pt-1">{children}</View>
           </FormScroll>
-          {footer ? (
-            <View className="gap-2 border-t border-divider px-5 py-3">{footer}</View>
-          ) : null}
         </View>
       </Animated.View>
-    </KeyboardAvoidingView>
+    </View>
   );
 }
 

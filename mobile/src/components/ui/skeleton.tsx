@@ -1,8 +1,13 @@
 import { clsx } from 'clsx';
-import type { PropsWithChildren } from 'react';
+import { type PropsWithChildren, useEffect } from 'react';
 import { View } from 'react-native';
+import Animated, {
+  useAnimatedStyle,
+  useSharedValue,
+  withRepeat,
+  withTiming,
+} from 'react-native-reanimated';
 import { Card } from './card';
-import { Pulse } from './pulse';
 
 /** One grey shape; its size comes from the class. */
 export function SkeletonBlock({ className }: { className: string }) {
@@ -11,10 +16,13 @@ export function SkeletonBlock({ className }: { className: string }) {
 
 /** Pulses the blocks inside it, and tells a screen reader that something is loading. */
 export function Skeleton({ children }: PropsWithChildren) {
+  const opacity = useSharedValue(1);
+  useEffect(() => opacity.set(withRepeat(withTiming(0.5, { duration: 800 }), -1, true)), [opacity]);
+  const pulse = useAnimatedStyle(() => ({ opacity: opacity.get() }));
   return (
-    <Pulse accessible role="progressbar" aria-label="Loading" style={{ gap: 12 }}>
+    <Animated.View accessible role="progressbar" aria-label="Loading" style={[{ gap: 12 }, pulse]}>
       {children}
-    </Pulse>
+    </Animated.View>
   );
 }
 

@@ -1,7 +1,6 @@
 import { Greeting } from '@/components/home/greeting';
 import { PlacePrompt } from '@/components/home/place-prompt';
 import { StoreFeed } from '@/components/home/store-feed';
-import { useLinkToMap } from '@/components/home/use-link-to-map';
 import { ActiveOrderHero } from '@/components/orders/active-order-hero';
 import { OperatorNotice } from '@/components/shell/operator-notice';
 import { TabPage } from '@/components/shell/tab-page';
@@ -13,7 +12,6 @@ export default function HomeScreen() {
   const { place } = usePlace();
   const { notice } = useConfig();
   useFreshStores();
-  useLinkToMap();
 
   if (!place) {
     return (
