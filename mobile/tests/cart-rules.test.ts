@@ -1,8 +1,17 @@
 import { allowsHandover, MAX_CART_STORES, MAX_QTY, MAX_STORE_LINES } from '@home-delivery/core';
+import { readFileSync } from 'node:fs';
 import { readTip } from '@/components/checkout/tip';
-import { addLine, limitReached, lineOf, removeLines, restoreLines, setQty } from '@/lib/cart/edits';
-import { EMPTY_CART } from '@/lib/cart/model';
-import { applyPrices } from '@/lib/cart/refresh';
+import {
+  addLine,
+  limitReached,
+  removeLines,
+  restoreLines,
+  saveLine,
+  setQty,
+} from '@/lib/cart/edits';
+import { cartSchema, EMPTY_CART, linesOf } from '@/lib/cart/model';
+import { applyPrices, planReorder } from '@/lib/cart/refresh';
+import { pizzaOptions } from '../../e2e/support/menus';
 
 const HERE = { lat: 45, lng: 7 };
 const DELIVERY = { mode: 'delivery', place: HERE } as const;
@@ -40,6 +49,8 @@ function line(storeId = 's', id = 'p', storeFields = {}) {
 const cartOf = (lines, shopper = DELIVERY) =>
   lines.reduce((cart, added) => addLine(cart, added, shopper), EMPTY_CART);
 
+const idOf = (cart, productId) => linesOf(cart).find(({ product }) => product.id === productId).id;
+
 const times = (length, make) => Array.from({ length }, (_, index) => make(String(index)));
 
 test.each([
@@ -54,8 +65,8 @@ test.each([
 
 test('adding the same order twice adds it once, and never past the largest quantity', () => {
   const three = { ...line(), qty: 3 };
-  expect(lineOf(cartOf([three, three]), three.product).qty).toBe(3);
-  expect(lineOf(cartOf([{ ...three, qty: 99 }]), three.product).qty).toBe(MAX_QTY);
+  expect(linesOf(cartOf([three, three]))).toMatchObject([{ qty: 3 }]);
+  expect(linesOf(cartOf([{ ...three, qty: 99 }]))).toMatchObject([{ qty: MAX_QTY }]);
 });
 
 test('a full cart names the limit, and still takes more of what it holds', () => {
@@ -68,7 +79,7 @@ test('a full cart names the limit, and still takes more of what it holds', () =>
 
 test('a tip and an age confirmation end with the last line', () => {
   const cart = { ...cartOf([line()]), tip: { percent: 15 }, ageConfirmed: true };
-  expect(setQty(cart, 'p', 0)).toEqual(EMPTY_CART);
+  expect(setQty(cart, idOf(cart, 'p'), 0)).toEqual(EMPTY_CART);
 });
 
 test('a price that changes twice is compared with the one that the customer saw', () => {
@@ -89,12 +100,70 @@ test('where only takeaways may be paid on handover, one delivery rules it out', 
 
 test('an undone removal puts lines and stores back where they were', () => {
   const before = cartOf([line('a', 'a1'), line('b', 'b1'), line('b', 'b2'), line('b', 'b3')]);
-  for (const ids of [['a1'], ['b2'], ['a1', 'b1', 'b3'], ['a1', 'b1', 'b2', 'b3']]) {
+  for (const products of [['a1'], ['b2'], ['a1', 'b1', 'b3'], ['a1', 'b1', 'b2', 'b3']]) {
+    const ids = products.map((id) => idOf(before, id));
     expect(restoreLines(removeLines(before, ids), before, ids)).toEqual(before);
   }
 
-  const changed = setQty(removeLines(before, ['b1']), 'b2', 3);
-  expect(restoreLines(changed, before, ['b2'])).toEqual(changed);
+  const [b1, b2] = [idOf(before, 'b1'), idOf(before, 'b2')];
+  const changed = setQty(removeLines(before, [b1]), b2, 3);
+  expect(restoreLines(changed, before, [b2])).toEqual(changed);
+  const addedAgain = addLine(changed, line('b', 'b1'), DELIVERY);
+  expect(restoreLines(addedAgain, before, [b1])).toEqual(addedAgain);
+});
+
+describe('lines with choices', () => {
+  const { store, product: plain } = line();
+  const product = { ...plain, options: pizzaOptions() };
+  const pizza = (choiceIds, fields = {}) => ({ store, product, qty: 1, choiceIds, ...fields });
+
+  test('stay apart while they differ, and join once they are alike', () => {
+    const asked = [
+      pizza(['small', 'ham']),
+      pizza(['ham', 'small']),
+      pizza(['large']),
+      pizza(['large'], { note: 'Hot' }),
+    ];
+    const cart = asked.reduce((before, each) => saveLine(before, each, DELIVERY), EMPTY_CART);
+    expect(linesOf(cart)).toMatchObject([
+      { qty: 2, priceMinor: 1150 },
+      { qty: 1, priceMinor: 1300 },
+      { note: 'Hot' },
+    ]);
+
+    const { id } = linesOf(cart)[2];
+    const joined = saveLine(cart, pizza(['large'], { qty: 3 }), DELIVERY, id);
+    expect(linesOf(joined)).toMatchObject([{ qty: 2 }, { id, qty: 4, note: '' }]);
+  });
+
+  test('each take their own new price', () => {
+    const prices = [{ productId: 'p', choices: ['large', 'ham'], priceMinor: 1500 }];
+    const cart = applyPrices(cartOf([pizza(['small']), pizza(['ham', 'large'])]), prices);
+    expect(linesOf(cart)).toMatchObject([{ wasMinor: null }, { priceMinor: 1500, wasMinor: 1450 }]);
+  });
+
+  test('are reordered as one when only a choice that is gone told them apart', () => {
+    const past = linesOf(cartOf([pizza(['small']), pizza(['small', 'ham'])])).map((each) => ({
+      ...each,
+      productId: 'p',
+      name: 'Pizza',
+    }));
+    const today = { ...product, options: pizzaOptions({ ham: { inStock: false } }) };
+    expect(planReorder(past, { products: [today], stores: [store] })).toMatchObject({
+      lines: [{ qty: 2, choiceIds: ['small'], wasMinor: null }],
+      leftOut: ['Toppings: Ham (Pizza)'],
+    });
+  });
+});
+
+test("a cart that 1.0.0 saved gets line ids, and its open payment's body stays the same", () => {
+  const storage = JSON.parse(readFileSync(`${__dirname}/fixtures/1.0.0/storage.json`, 'utf8'));
+  const saved = JSON.parse(storage['customer.cart']).state;
+  const cart = cartSchema.parse(saved);
+  expect(new Set(linesOf(cart).map(({ id }) => id)).size).toBe(3);
+  expect(linesOf(cart).map(({ priceMinor }) => priceMinor)).toEqual([1100, 1250, 1000]);
+  expect(cart.payment.body).toEqual(saved.payment.body);
+  expect(cartSchema.parse(cart)).toEqual(cart);
 });
 
 test.each([

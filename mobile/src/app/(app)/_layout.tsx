@@ -6,6 +6,7 @@ import { useAccountSync } from '@/components/account/use-account-sync';
 import { PaymentWatcher } from '@/components/checkout/payment-watcher';
 import { OrderPushes } from '@/components/notifications/order-pushes';
 import { OrderEvents } from '@/components/orders/order-events';
+import { ProductSheet } from '@/components/products/product-sheet';
 import { PageStack } from '@/components/session/page-stack';
 import { useMe } from '@/services/account';
 import { eraseRemovedPhotos } from '@/services/removed-photos';
@@ -27,6 +28,7 @@ export default function SignedInLayout() {
     // Here and not at the root, so that a browser shows Sign-in without this library.
     <GestureHandlerRootView style={{ flex: 1 }}>
       <PageStack />
+      <ProductSheet />
       <OrderEvents />
       <OrderPushes />
       <PaymentWatcher />

@@ -20,6 +20,7 @@ import { ClosingFirstNotice } from './closing-first-notice';
 import { FarPickupNotice } from './far-pickup-notice';
 import { FulfilmentChooser } from './fulfilment-chooser';
 import { LineRow } from './line-row';
+import { OrderNote } from './order-note';
 import { PickupTimeRow } from './pickup-time-row';
 import { PickupTimeSheet } from './pickup-time-sheet';
 import type { CardSlice } from './slices';
@@ -44,7 +45,7 @@ export function GroupCard({ slice: { group, lines, isTop, isBottom } }: { slice:
       {isTop && <GroupHeader group={group} />}
       {isTop && <Divider className="mb-2" />}
       {lines.map((line) => (
-        <LineRow key={line.product.id} line={line} category={store.category} />
+        <LineRow key={line.id} line={line} store={store} />
       ))}
       {isBottom && <Handover group={group} />}
     </Card>
@@ -57,7 +58,7 @@ function Handover({ group }: { group: CartGroup }) {
   const isPickup = !isDelivery(group.fulfilment);
 
   return (
-    <View className={clsx('pt-2', isPickup ? 'pb-1' : 'pb-4')}>
+    <View className="pb-1 pt-2">
       <View className="gap-2">
         <FulfilmentChooser group={group} />
         {isPickup && <FarPickupNotice group={group} />}
@@ -65,6 +66,7 @@ function Handover({ group }: { group: CartGroup }) {
         <StoreProblem group={group} onChooseTime={() => setChoosingTime(true)} />
       </View>
       {isPickup && <PickupTimeRow group={group} onPress={() => setChoosingTime(true)} />}
+      <OrderNote group={group} />
       <PickupTimeSheet
         group={group}
         visible={isChoosingTime}

@@ -18,10 +18,10 @@ export function DismissButton({ onPress }: { onPress: () => void }) {
 export function PricesUpdatedNotice({ className }: Placed) {
   const groups = useCart((cart) => cart.groups);
   const { money } = useFormat();
-  const changes = linesOf({ groups }).flatMap(({ product, wasMinor }) =>
+  const changes = linesOf({ groups }).flatMap(({ product, priceMinor, wasMinor }) =>
     wasMinor === null
       ? []
-      : `${product.name} was ${money(wasMinor)} and is now ${money(product.priceMinor)}.`,
+      : `${product.name} was ${money(wasMinor)} and is now ${money(priceMinor)}.`,
   );
 
   if (changes.length === 0) return null;

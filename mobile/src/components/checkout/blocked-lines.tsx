@@ -15,14 +15,14 @@ interface BlockedLinesProps {
 /** The lines of closed stores, and those that are out of stock. */
 export function BlockedLines({ groups, problems }: BlockedLinesProps) {
   const blocked = groups.flatMap(({ store, lines }) =>
-    lines.flatMap(({ product }) => {
-      const problem = problems.find(({ code, storeId, productId }) =>
+    lines.flatMap(({ id, product }) => {
+      const problem = problems.find(({ code, storeId, productId, choices }) =>
         code === 'store_closed'
           ? storeId === store.id
-          : code === 'out_of_stock' && productId === product.id,
+          : code === 'out_of_stock' && productId === product.id && !choices,
       );
       const why = problem?.code === 'store_closed' ? 'Store closed' : 'Out of stock';
-      return problem ? { ...product, why } : [];
+      return problem ? { id, name: product.name, why } : [];
     }),
   );
 

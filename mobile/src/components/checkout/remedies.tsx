@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { PlaceSheet } from '@/components/addresses/place-sheet';
 import { PickupTimeSheet } from '@/components/cart/pickup-time-sheet';
 import { removeFromCart } from '@/components/products/cart-actions';
+import { openLine } from '@/components/products/open-product';
 import { linesOf } from '@/lib/cart/model';
 import { applyRemedy, type Remedy } from '@/lib/checkout/obstacles';
 import { refetchAll } from '@/services/query-client';
@@ -28,7 +29,10 @@ export function useRemedies() {
         router.navigate('/profile/details?for=age');
         break;
       case 'remove':
-        removeFromCart(remedy.productIds);
+        removeFromCart(remedy.lineIds);
+        break;
+      case 'edit_line':
+        openLine(remedy.line, remedy.store);
         break;
       case 'retry':
         refetchAll();

@@ -14,7 +14,9 @@ interface RequirementsCardProps {
 
 /** Prescription photos and the age check, for a cart that needs them. */
 export function RequirementsCard({ groups, problems, onRemedy }: RequirementsCardProps) {
-  const prescribed = linesOf({ groups }).filter(({ product }) => product.prescriptionRequired);
+  // A product's lines share their photos, so one stands for them all.
+  const oneEach = new Map(linesOf({ groups }).map((line) => [line.product.id, line]));
+  const prescribed = [...oneEach.values()].filter(({ product }) => product.prescriptionRequired);
   const restricted = groups.filter(({ lines }) => lines.some((line) => line.product.ageRestricted));
   if (prescribed.length === 0 && restricted.length === 0) return null;
 

@@ -7,6 +7,7 @@ import { ListRow } from '@/components/ui/list-row';
 import { Picture } from '@/components/ui/picture';
 import { Text } from '@/components/ui/text';
 import { useFormat } from '@/hooks/use-format';
+import { wishesText } from '@/lib/cart/choosing';
 import { joinFacts } from '@/lib/join-facts';
 import { isUncharged, netTotalMinor } from '@/lib/orders/amounts';
 import { itemsText } from '@/lib/orders/order-words';
@@ -61,11 +62,14 @@ export function Receipt({ order }: { order: Order }) {
             key={index}
             leading={<Picture category={order.store.category} imageUrl={line.imageUrl} size={40} />}
             title={line.name}
-            subtitle={`${line.qty} × ${money(line.priceMinor)}`}
+            subtitle={`${wishesText(line)}\n${line.qty} × ${money(line.priceMinor)}`.trim()}
             value={money(line.qty * line.priceMinor)}
           />
         ))}
       </View>
+      {order.note ? (
+        <Text variant="secondary">{`Your note for the store: “${order.note}”`}</Text>
+      ) : null}
       <Divider />
       <AmountRow label="Subtotal" minor={order.subtotalMinor} />
       {fulfilment !== 'takeaway' && (

@@ -1,16 +1,20 @@
+import { itemCount } from '@home-delivery/core';
 import Plus from 'lucide-react-native/icons/plus';
 import { useRef } from 'react';
 import type { View } from 'react-native';
+import { useShallow } from 'zustand/react/shallow';
 import { Button } from '@/components/ui/button';
 import { IconButton } from '@/components/ui/icon-button';
 import { plusTapId } from '@/components/ui/stepper';
 import { Tag } from '@/components/ui/tag';
-import { lineOf } from '@/lib/cart/edits';
+import { hasOptions } from '@/lib/cart/choosing';
+import { linesFor } from '@/lib/cart/edits';
 import type { CartProduct, CartStore } from '@/lib/cart/model';
 import { haptics } from '@/lib/haptics';
 import { useCart } from '@/stores/cart';
 import { useAddLines } from './cart-actions';
 import { LineStepper } from './line-stepper';
+import { openProduct } from './open-product';
 
 interface AddToCartProps {
   product: CartProduct;
@@ -19,9 +23,13 @@ interface AddToCartProps {
   compact?: boolean;
 }
 
-/** The Add pill, which becomes a stepper. It watches its own quantity only, so no other row renders. */
+/**
+ * The Add pill. It becomes a stepper, or opens the sheet each time if there is something to choose.
+ * It watches its own lines only, so no other row renders.
+ */
 export function AddToCart({ product, store, compact }: AddToCartProps) {
-  const qty = useCart((cart) => lineOf(cart, product)?.qty ?? 0);
+  const lines = useCart(useShallow((cart) => linesFor(cart, product)));
+  const [qty, newest] = [itemCount(lines), lines.at(-1)];
   const addLines = useAddLines();
   const wasPressed = useRef(false);
 
@@ -33,16 +41,17 @@ export function AddToCart({ product, store, compact }: AddToCartProps) {
   }
 
   function add() {
+    if (hasOptions(product)) return openProduct(product, store);
     haptics.light();
     wasPressed.current = addLines([{ product, store, qty: 1 }]);
   }
 
   if (!product.inStock) return <Tag label="Out of stock" />;
-  if (qty > 0) {
+  if (newest && !hasOptions(product)) {
     return (
       <LineStepper
-        product={product}
-        qty={qty}
+        line={newest}
+        others={qty - newest.qty}
         variant="brand"
         plusRef={takeFocus}
         onRemoved={() => (wasPressed.current = true)}
@@ -50,7 +59,8 @@ export function AddToCart({ product, store, compact }: AddToCartProps) {
     );
   }
 
-  const label = `Add ${product.name}`;
+  const inCart = qty > 0 ? `${qty} added` : null;
+  const label = inCart ? `Add ${product.name}, ${inCart}` : `Add ${product.name}`;
   const control = {
     ref: takeFocus,
     tapId: plusTapId(product.name),
@@ -61,6 +71,6 @@ export function AddToCart({ product, store, compact }: AddToCartProps) {
   return compact ? (
     <IconButton {...control} label={label} />
   ) : (
-    <Button {...control} label="Add" aria-label={label} size="small" />
+    <Button {...control} label={inCart ?? 'Add'} aria-label={label} size="small" />
   );
 }

@@ -1,18 +1,27 @@
-import type { ShoppingMode } from '@home-delivery/core';
+import { idsOf, type ShoppingMode } from '@home-delivery/core';
 import { router } from 'expo-router';
 import { usePlace } from '@/hooks/use-place';
-import { addLine, limitReached, type NewLine, removeLines, restoreLines } from '@/lib/cart/edits';
+import {
+  addLine,
+  limitReached,
+  type NewLine,
+  removeLines,
+  restoreLines,
+  saveLine,
+} from '@/lib/cart/edits';
 import { type Cart, type CartGroup, linesOf } from '@/lib/cart/model';
 import { haptics } from '@/lib/haptics';
 import { editCart, useCart } from '@/stores/cart';
 import { shoppingMode } from '@/stores/shopping-mode';
 import { showToast, showUndo } from '@/stores/toasts';
 
+export const ON_HOLD = 'Your cart is on hold until its payment is confirmed';
+
 /** Changes the cart, or tells the customer why it can't be changed just now. */
 export function editCartOrExplain(edit: (cart: Cart) => Cart) {
   const edited = editCart(edit);
   if (!edited) {
-    showToast('Your cart is on hold until its payment is confirmed', {
+    showToast(ON_HOLD, {
       action: { label: 'View', onPress: () => router.navigate('/checkout') },
     });
   }
@@ -36,24 +45,29 @@ export function useAddLines() {
   };
 }
 
+/** Adds a line to those like it, or changes the one with this id. */
+export function useSaveLine() {
+  const { place } = usePlace();
+  return (line: NewLine, lineId?: string) =>
+    editCartOrExplain((cart) => ({
+      ...saveLine(cart, line, { mode: shoppingMode(), place }, lineId),
+      outcome: null,
+    }));
+}
+
 /** Removes lines and offers Undo. Use it for every removal that the customer asks for. */
-export function removeFromCart(productIds: readonly string[], message?: string) {
+export function removeFromCart(lineIds: readonly string[], message?: string) {
   const before = useCart.getState();
-  const [first, ...others] = linesOf(before).filter(({ product }) =>
-    productIds.includes(product.id),
-  );
-  if (!first || !editCartOrExplain((cart) => removeLines(cart, productIds))) return false;
+  const [first, ...others] = linesOf(before).filter(({ id }) => lineIds.includes(id));
+  if (!first || !editCartOrExplain((cart) => removeLines(cart, lineIds))) return false;
 
   haptics.warning();
   const removed = others.length === 0 ? first.product.name : `${others.length + 1} items`;
   showUndo(message ?? `${removed} removed`, () =>
-    editCartOrExplain((cart) => restoreLines(cart, before, productIds)),
+    editCartOrExplain((cart) => restoreLines(cart, before, lineIds)),
   );
   return true;
 }
 
 export const removeGroups = (groups: readonly CartGroup[], message: string) =>
-  removeFromCart(
-    linesOf({ groups }).map((line) => line.product.id),
-    message,
-  );
+  removeFromCart(idsOf(linesOf({ groups })), message);

@@ -2,9 +2,11 @@ import { hasTerm, phraseOf, type Product, type Store, termsOf } from '@home-deli
 import { clsx } from 'clsx';
 import { View } from 'react-native';
 import { Picture } from '@/components/ui/picture';
+import { Pressable } from '@/components/ui/pressable';
 import { Text } from '@/components/ui/text';
-import { useFormat } from '@/hooks/use-format';
 import { AddToCart } from './add-to-cart';
+import { openProduct } from './open-product';
+import { ProductPrice } from './product-price';
 import { ProductTags } from './product-tags';
 
 interface ProductRowProps {
@@ -30,7 +32,6 @@ function withMatchesInBold(name: string, asked: string) {
 
 export function ProductRow({ product, store, asked }: ProductRowProps) {
   const dense = asked !== undefined;
-  const format = useFormat();
   const ink = product.inStock ? 'ink' : 'muted';
   const description = product.description ? (
     <Text variant="secondary" numberOfLines={dense ? 1 : 2} className={clsx(dense && 'flex-1')}>
@@ -39,25 +40,31 @@ export function ProductRow({ product, store, asked }: ProductRowProps) {
   ) : null;
 
   return (
-    <View className={clsx('flex-row items-center gap-3', dense ? 'py-1' : 'py-3')}>
-      <Picture category={store.category} imageUrl={product.imageUrl} size={dense ? 40 : 56} />
-      <View className="flex-1 flex-row flex-wrap items-center justify-end gap-x-2">
-        {/* Its width is in text units, so that with large text the button drops below it. */}
-        <View className="max-w-full shrink grow basis-[6rem] gap-0.5">
+    <View
+      className={clsx(
+        'flex-row flex-wrap items-center justify-end gap-x-2',
+        dense ? 'py-1' : 'py-3',
+      )}
+    >
+      {/* Its width is in text units, so that with large text the button drops below it. */}
+      <Pressable
+        className="min-h-11 max-w-full shrink grow basis-[9rem] flex-row items-center gap-3 rounded-tile"
+        onPress={() => openProduct(product, store)}
+      >
+        <Picture category={store.category} imageUrl={product.imageUrl} size={dense ? 40 : 56} />
+        <View className="flex-1 gap-0.5">
           <Text variant={dense ? 'body' : 'item'} color={ink} numberOfLines={3}>
             {dense ? withMatchesInBold(product.name, asked) : product.name}
           </Text>
           {!dense && description}
           <View className="flex-row flex-wrap items-center gap-x-1.5">
-            <Text variant={dense ? 'label' : 'body'} weight="bold" color={ink} numeric>
-              {format.money(product.priceMinor)}
-            </Text>
+            <ProductPrice product={product} variant={dense ? 'label' : 'body'} color={ink} />
             <ProductTags product={product} />
             {dense && description}
           </View>
         </View>
-        <AddToCart product={product} store={store} />
-      </View>
+      </Pressable>
+      <AddToCart product={product} store={store} />
     </View>
   );
 }

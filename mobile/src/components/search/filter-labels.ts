@@ -1,10 +1,10 @@
 import {
-  type Diet,
   type FilterName,
   OFTEN_ORDER_COUNT,
   type Sort,
   type StoreFilters,
 } from '@home-delivery/core';
+import { DIET_LABELS } from '@/lib/food-labels';
 import type { Format } from '@/lib/format';
 import { CATEGORY_LOOKS } from '@/theme/categories';
 
@@ -14,15 +14,6 @@ export const SORT_LABELS: Record<Sort, string> = {
   rating: 'Top rated',
   eta: 'Fastest',
   price: 'Cheapest',
-};
-
-export const DIET_LABELS: Record<Diet, string> = {
-  vegan: 'Vegan',
-  vegetarian: 'Vegetarian',
-  gluten_free: 'Gluten-free',
-  lactose_free: 'Lactose-free',
-  halal: 'Halal',
-  kosher: 'Kosher',
 };
 
 /** "3 km", "2 mi": round where a measured distance would say "2.0 mi". */

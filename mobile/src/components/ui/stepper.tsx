@@ -18,6 +18,8 @@ interface StepperProps {
   /** What is counted, for the buttons' labels. */
   name: string;
   value: number;
+  /** With 1, the last one can't be removed. */
+  min?: 0 | 1;
   max: number;
   /** Called with 0 when the last one is removed. */
   onChange: (value: number) => void;
@@ -26,8 +28,18 @@ interface StepperProps {
   plusRef?: Ref<View>;
 }
 
-export function Stepper({ name, value, max, onChange, variant = 'quiet', plusRef }: StepperProps) {
+export function Stepper({
+  name,
+  value,
+  min = 0,
+  max,
+  onChange,
+  variant = 'quiet',
+  plusRef,
+}: StepperProps) {
   const ink = variant === 'brand' ? 'brandInk' : 'ink';
+  const isLeast = value <= min;
+  const removes = value === 1 && !isLeast;
   const isFull = value >= max;
   const step = (by: number) => () => {
     haptics.light();
@@ -43,11 +55,12 @@ export function Stepper({ name, value, max, onChange, variant = 'quiet', plusRef
         )}
       />
       <Pressable
-        aria-label={value > 1 ? `One less ${name}` : `Remove ${name}`}
+        aria-label={removes ? `Remove ${name}` : `One less ${name}`}
         className={END}
+        disabled={isLeast}
         onPress={step(-1)}
       >
-        <Icon icon={value > 1 ? Minus : Trash} size={16} color={ink} />
+        <Icon icon={removes ? Trash : Minus} size={16} color={isLeast ? 'control' : ink} />
       </Pressable>
       <Text
         variant="item"

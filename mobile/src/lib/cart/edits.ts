@@ -2,11 +2,14 @@ import {
   distanceKm,
   deliversAt,
   type Fulfilment,
+  idsOf,
+  lineKey,
   MAX_CART_STORES,
   MAX_PHOTOS_PER_LINE,
   MAX_QTY,
   MAX_STORE_LINES,
   type Point,
+  priceChoices,
   type ShoppingMode,
 } from '@home-delivery/core';
 import {
@@ -18,12 +21,15 @@ import {
   type CartStore,
   cartStoreSchema,
   EMPTY_CART,
+  linesOf,
 } from './model';
 
 export interface NewLine {
   product: CartProduct;
   store: CartStore;
   qty: number;
+  choiceIds?: readonly string[];
+  note?: string;
   /** What it cost in the order that is being repeated, if that differs. */
   wasMinor?: number | null;
 }
@@ -37,8 +43,24 @@ interface Shopper {
 const groupOf = (cart: Cart, storeId: string) =>
   cart.groups.find((group) => group.store.id === storeId);
 
-export const lineOf = (cart: Cart, product: Pick<CartProduct, 'id' | 'storeId'>) =>
-  groupOf(cart, product.storeId)?.lines.find((line) => line.product.id === product.id);
+export const linesFor = (cart: Cart, product: Pick<CartProduct, 'id' | 'storeId'>) =>
+  groupOf(cart, product.storeId)?.lines.filter((line) => line.product.id === product.id) ?? [];
+
+type Content = Pick<CartLine, 'product' | 'choices' | 'note' | 'priceMinor'>;
+
+function contentOf({ product: listed, choiceIds = [], note = '' }: NewLine): Content {
+  const product = cartProductSchema.parse(listed);
+  const { choices, priceMinor } = priceChoices(product, choiceIds);
+  return { product, choices, note, priceMinor };
+}
+
+const keyOf = ({ product, choices, note }: Content) => lineKey(product.id, idsOf(choices), note);
+
+/** The line with the same product, choices and note. A cart never holds two. */
+const sameLine = (cart: Cart, content: Content) =>
+  linesFor(cart, content.product).find((line) => keyOf(line) === keyOf(content));
+
+const newLineId = () => Math.random().toString(36).slice(2);
 
 function withGroups(cart: Cart, changed: CartGroup[]): Cart {
   const groups = changed.filter((group) => group.lines.length > 0);
@@ -65,8 +87,8 @@ export const changeLines = (cart: Cart, change: (line: CartLine) => CartLine | n
     })),
   );
 
-const changeLine = (cart: Cart, productId: string, change: (line: CartLine) => CartLine | null) =>
-  changeLines(cart, (line) => (line.product.id === productId ? change(line) : line));
+const changeLine = (cart: Cart, lineId: string, change: (line: CartLine) => CartLine | null) =>
+  changeLines(cart, (line) => (line.id === lineId ? change(line) : line));
 
 function firstFulfilment(store: CartStore, { mode, place }: Shopper): Fulfilment {
   const outOfRange = place !== null && !deliversAt(store, distanceKm(place, store));
@@ -74,42 +96,65 @@ function firstFulfilment(store: CartStore, { mode, place }: Shopper): Fulfilment
 }
 
 /** Why the cart can't take a line, in words for the customer. Null when it can. */
-export function limitReached(cart: Cart, { product, store }: NewLine): string | null {
-  const group = groupOf(cart, store.id);
+export function limitReached(cart: Cart, added: NewLine): string | null {
+  const group = groupOf(cart, added.store.id);
   if (!group && cart.groups.length >= MAX_CART_STORES) {
     return `A cart holds items from up to ${MAX_CART_STORES} stores`;
   }
-  if (group && group.lines.length >= MAX_STORE_LINES && !lineOf(cart, product)) {
+  if (group && group.lines.length >= MAX_STORE_LINES && !sameLine(cart, contentOf(added))) {
     return `A cart holds up to ${MAX_STORE_LINES} different items from one store`;
   }
   return null;
 }
 
-/** Makes the cart hold at least `qty` of the product, so a double tap on Reorder adds it once. */
+/** Makes the cart hold at least `qty` of the line, so a double tap on Reorder adds it once. */
 export function addLine(cart: Cart, added: NewLine, shopper: Shopper): Cart {
-  const { product, store, wasMinor = null } = added;
+  const { store, wasMinor = null } = added;
   const qty = Math.min(added.qty, MAX_QTY);
-  if (lineOf(cart, product)) {
-    return changeLine(cart, product.id, (line) => ({
+  const content = contentOf(added);
+  const same = sameLine(cart, content);
+  if (same) {
+    return changeLine(cart, same.id, (line) => ({
       ...line,
       qty: Math.max(line.qty, qty),
       wasMinor: line.wasMinor ?? wasMinor,
     }));
   }
-  const line = { product: cartProductSchema.parse(product), qty, photoIds: [], wasMinor };
+  const photoIds = linesFor(cart, added.product)[0]?.photoIds ?? [];
+  const line = { ...content, id: newLineId(), qty, photoIds, wasMinor };
   const group = groupOf(cart, store.id);
   if (group) return changeGroup(cart, store.id, { lines: [...group.lines, line] });
 
   const fulfilment = firstFulfilment(store, shopper);
-  const opened = { store: cartStoreSchema.parse(store), fulfilment, pickupAt: null, lines: [line] };
+  const opened = {
+    store: cartStoreSchema.parse(store),
+    fulfilment,
+    pickupAt: null,
+    lines: [line],
+    note: '',
+  };
   return withGroups(cart, [...cart.groups, opened]);
 }
 
-export const setQty = (cart: Cart, productId: string, qty: number) =>
-  changeLine(cart, productId, (line) => (qty > 0 ? { ...line, qty } : null));
+/** Adds a line, or changes the one with this id. If the cart has its like, their quantities join. */
+export function saveLine(cart: Cart, saved: NewLine, shopper: Shopper, lineId?: string): Cart {
+  const content = contentOf(saved);
+  const edited = linesOf(cart).find(({ id }) => id === lineId);
+  const same = sameLine(cart, content);
+  const kept = edited ?? same;
+  if (!kept) return addLine(cart, saved, shopper);
 
-export const removeLines = (cart: Cart, productIds: readonly string[]) =>
-  changeLines(cart, (line) => (productIds.includes(line.product.id) ? null : line));
+  const qty = Math.min(saved.qty + (same && same !== edited ? same.qty : 0), MAX_QTY);
+  return changeLines(cart, (line) =>
+    line === kept ? { ...line, ...content, qty, wasMinor: null } : line === same ? null : line,
+  );
+}
+
+export const setQty = (cart: Cart, lineId: string, qty: number) =>
+  changeLine(cart, lineId, (line) => (qty > 0 ? { ...line, qty } : null));
+
+export const removeLines = (cart: Cart, lineIds: readonly string[]) =>
+  changeLines(cart, (line) => (lineIds.includes(line.id) ? null : line));
 
 /** Puts what `isBack` picks from an earlier list into today's, each at its old place, while there is room. */
 function putBack<Item>(now: Item[], before: Item[], isBack: (item: Item) => boolean, most: number) {
@@ -120,10 +165,9 @@ function putBack<Item>(now: Item[], before: Item[], isBack: (item: Item) => bool
   return items;
 }
 
-/** Undoes `removeLines` on the cart `before`. A product that is in the cart again stays as it is. */
-export function restoreLines(cart: Cart, before: Cart, productIds: readonly string[]) {
-  const isBack = ({ product }: CartLine) =>
-    productIds.includes(product.id) && !lineOf(cart, product);
+/** Undoes `removeLines` on the cart `before`. A line that is in the cart again stays as it is. */
+export function restoreLines(cart: Cart, before: Cart, lineIds: readonly string[]) {
+  const isBack = (line: CartLine) => lineIds.includes(line.id) && !sameLine(cart, line);
   const linesBefore = ({ id }: CartStore) => groupOf(before, id)?.lines ?? [];
   const groups = putBack(
     cart.groups,
@@ -146,13 +190,21 @@ export const setFulfilment = (cart: Cart, storeId: string, fulfilment: Fulfilmen
 export const setPickupAt = (cart: Cart, storeId: string, pickupAt: string | null) =>
   changeGroup(cart, storeId, { pickupAt });
 
-export const attachPhoto = (cart: Cart, productId: string, photoId: string) =>
-  changeLine(cart, productId, (line) => ({
-    ...line,
-    photoIds: [...new Set([...line.photoIds, photoId])].slice(0, MAX_PHOTOS_PER_LINE),
-  }));
+export const setOrderNote = (cart: Cart, storeId: string, note: string) =>
+  changeGroup(cart, storeId, { note });
 
-/** From one product's line, or from every line when no product is named. */
+/** A prescription is for a product, so each of its lines gets the photo. */
+export const attachPhoto = (cart: Cart, productId: string, photoId: string) =>
+  changeLines(cart, (line) =>
+    line.product.id === productId
+      ? {
+          ...line,
+          photoIds: [...new Set([...line.photoIds, photoId])].slice(0, MAX_PHOTOS_PER_LINE),
+        }
+      : line,
+  );
+
+/** From one product's lines, or from every line when no product is named. */
 export const detachPhoto = (cart: Cart, photoId: string, productId?: string) =>
   changeLines(cart, (line) =>
     productId === undefined || line.product.id === productId

@@ -1,7 +1,11 @@
 import {
   checkoutBodySchema,
+  chosenSchema,
   fulfilmentSchema,
+  idsOf,
+  lineKey,
   MAX_QTY,
+  priceChoices,
   productSchema,
   storeSchema,
 } from '@home-delivery/core';
@@ -36,6 +40,9 @@ export const cartProductSchema = productSchema
     prescriptionRequired: z.boolean().catch(false),
     ageRestricted: z.boolean().catch(false),
     inStock: z.boolean().catch(true),
+    diets: productSchema.shape.diets.catch([]),
+    allergens: productSchema.shape.allergens.catch(null),
+    options: productSchema.shape.options.catch([]),
     imageUrl: textOrNull,
   });
 export type CartProduct = z.output<typeof cartProductSchema>;
@@ -47,13 +54,25 @@ const readableOf = <Item>(item: z.ZodType<Item>) =>
     .transform((items) => items.filter((entry) => entry !== null))
     .catch([]);
 
-const lineSchema = z.object({
-  product: cartProductSchema,
-  qty: z.int().min(1).max(MAX_QTY).catch(1),
-  photoIds: readableOf(z.string()),
-  /** The price that the customer last saw, until they acknowledge the new one. */
-  wasMinor: z.int().nullable().catch(null),
-});
+const lineSchema = z
+  .object({
+    id: z.string().optional(),
+    product: cartProductSchema,
+    choices: readableOf(chosenSchema),
+    note: z.string().catch(''),
+    /** One unit with its choices. */
+    priceMinor: z.int().optional(),
+    qty: z.int().min(1).max(MAX_QTY).catch(1),
+    photoIds: readableOf(z.string()),
+    /** The price that the customer last saw, until they acknowledge the new one. */
+    wasMinor: z.int().nullable().catch(null),
+  })
+  // An earlier version held each product once, at its own price.
+  .transform((line) => ({
+    ...line,
+    id: line.id ?? line.product.id,
+    priceMinor: line.priceMinor ?? line.product.priceMinor,
+  }));
 export type CartLine = z.output<typeof lineSchema>;
 
 const groupSchema = z
@@ -63,6 +82,7 @@ const groupSchema = z
     /** Null for as soon as possible. */
     pickupAt: z.iso.datetime().nullable().catch(null),
     lines: readableOf(lineSchema),
+    note: z.string().catch(''),
   })
   .refine((group) => group.lines.length > 0);
 export type CartGroup = z.output<typeof groupSchema>;
@@ -100,8 +120,18 @@ export const EMPTY_CART = cartSchema.parse({});
 export const linesOf = ({ groups }: { groups: readonly CartGroup[] }) =>
   groups.flatMap((group) => group.lines);
 
+/** What is wrong with a line's choices, by the cart's copy of its product. */
+export const choicesProblemOf = ({ product, choices }: CartLine) =>
+  priceChoices(product, idsOf(choices)).problem;
+
+/** Whether a price or a problem from the server is about this product with these choices. */
+export const isAboutLine = (
+  { productId, choices = [] }: { productId?: string; choices?: string[] },
+  line: CartLine,
+) =>
+  productId === line.product.id &&
+  lineKey(productId, choices) === lineKey(productId, idsOf(line.choices));
+
 /** What would be paid for. A line that has sold out stays in the cart, and is in no total. */
 export const payableLines = (lines: readonly CartLine[]) =>
-  lines
-    .filter(({ product }) => product.inStock)
-    .map(({ product, qty }) => ({ qty, priceMinor: product.priceMinor }));
+  lines.filter(({ product }) => product.inStock);

@@ -4,11 +4,12 @@ import {
   type FeeRules,
   type Fulfilment,
   fulfilmentProblem,
+  idsOf,
   type Point,
   priceCart,
   type Tip,
 } from '@home-delivery/core';
-import { type CartGroup, type CartStore, payableLines } from './model';
+import { type CartGroup, type CartStore, choicesProblemOf, payableLines } from './model';
 
 /** Null until the customer has chosen a place. */
 export const distanceTo = (store: Point, place: Point | null) => place && distanceKm(place, store);
@@ -29,7 +30,12 @@ const basketOf = ({ store, fulfilment, pickupAt, lines }: CartGroup, place: Poin
 export const problemsOf = (group: CartGroup, place: Point | null) =>
   availabilityProblems(group.store, {
     ...basketOf(group, place),
-    lines: group.lines.map(({ product: { id, inStock } }) => ({ productId: id, inStock })),
+    lines: group.lines.map((line) => ({
+      productId: line.product.id,
+      inStock: line.product.inStock,
+      choiceIds: idsOf(line.choices),
+      choicesProblem: choicesProblemOf(line),
+    })),
   });
 
 /** A store whose lines have all sold out makes no order, and so costs no fee or tip. */

@@ -1,4 +1,15 @@
-import type { Product, Quote, Store } from '@home-delivery/core';
+import {
+  describeChoices,
+  idsOf,
+  lineKey,
+  type OrderLine,
+  priceChoices,
+  type Product,
+  type Quote,
+  type Store,
+  sum,
+} from '@home-delivery/core';
+import { availableChoices } from './choosing';
 import { changeLines, type NewLine } from './edits';
 import { type Cart, type CartLine, cartProductSchema, cartStoreSchema } from './model';
 
@@ -14,26 +25,34 @@ const byId = <Item extends { id: string }>(items: Item[]) =>
 const soldOut = (line: CartLine) => ({ ...line, product: { ...line.product, inStock: false } });
 
 function repriced(line: CartLine, priceMinor: number): CartLine {
-  if (priceMinor === line.product.priceMinor) return line;
-  const seenMinor = line.wasMinor ?? line.product.priceMinor;
-  return {
-    ...line,
-    product: { ...line.product, priceMinor },
-    wasMinor: seenMinor === priceMinor ? null : seenMinor,
-  };
+  if (priceMinor === line.priceMinor) return line;
+  const seenMinor = line.wasMinor ?? line.priceMinor;
+  return { ...line, priceMinor, wasMinor: seenMinor === priceMinor ? null : seenMinor };
 }
 
-export function applyPrices(cart: Cart, prices: { productId: string; priceMinor: number }[]) {
-  const today = new Map(prices.map((price) => [price.productId, price.priceMinor]));
+/** Choices that no longer fit stay as they were, so that the customer sees what to change. */
+function withProduct(line: CartLine, today: Product): CartLine {
+  const product = cartProductSchema.parse(today);
+  const { choices, priceMinor, problem } = priceChoices(product, idsOf(line.choices));
+  if (problem === 'invalid_choices') return { ...line, product };
+  return { ...repriced(line, priceMinor), product, choices };
+}
+
+export function applyPrices(cart: Cart, prices: Quote['prices']) {
+  const today = new Map(
+    prices.map(({ productId, choices, priceMinor }) => [lineKey(productId, choices), priceMinor]),
+  );
   return changeLines(cart, (line) =>
-    repriced(line, today.get(line.product.id) ?? line.product.priceMinor),
+    repriced(line, today.get(lineKey(line.product.id, idsOf(line.choices))) ?? line.priceMinor),
   );
 }
 
-/** Updates the cart's prices and sold-out lines from a quote. */
+/** A quote knows of prices, and of the products that have sold out. */
 export function applyQuote(cart: Cart, { prices, problems }: Quote) {
   const isSoldOut = (id: string) =>
-    problems.some(({ code, productId }) => code === 'out_of_stock' && productId === id);
+    problems.some(
+      ({ code, productId, choices }) => code === 'out_of_stock' && productId === id && !choices,
+    );
   return changeLines(applyPrices(cart, prices), (line) =>
     isSoldOut(line.product.id) ? soldOut(line) : line,
   );
@@ -52,38 +71,48 @@ export function applyCatalogue(cart: Cart, askedIds: string[], catalogue: Catalo
   return changeLines({ ...cart, groups }, (line) => {
     if (!asked.has(line.product.id)) return line;
     const product = products.get(line.product.id);
-    return product?.storeId === line.product.storeId
-      ? { ...repriced(line, product.priceMinor), product: cartProductSchema.parse(product) }
-      : soldOut(line);
+    return product?.storeId === line.product.storeId ? withProduct(line, product) : soldOut(line);
   });
 }
 
 export const acknowledgePrices = (cart: Cart) =>
   changeLines(cart, (line) => (line.wasMinor === null ? line : { ...line, wasMinor: null }));
 
-export interface PastLine {
-  productId: string;
-  name: string;
-  qty: number;
-  priceMinor: number;
-}
+export type PastLine = Pick<
+  OrderLine,
+  'productId' | 'name' | 'qty' | 'priceMinor' | 'choices' | 'note'
+>;
 
-/** A past order's lines at today's prices, and the names of those that are unavailable. */
+/** A past order's lines at today's prices, and the names of the products and choices that can't be had. */
 export function planReorder(past: readonly PastLine[], catalogue: Catalogue) {
   const products = byId(catalogue.products);
   const stores = byId(catalogue.stores);
-  const lines: NewLine[] = [];
-  const leftOut: string[] = [];
+  const lines = new Map<string, NewLine>();
+  const leftOut = new Set<string>();
 
-  for (const { productId, name, qty, priceMinor } of past) {
+  for (const { productId, name, qty, priceMinor, choices, note } of past) {
     const product = products.get(productId);
     const store = product && stores.get(product.storeId);
-    if (product?.inStock && store) {
-      const wasMinor = product.priceMinor === priceMinor ? null : priceMinor;
-      lines.push({ product, store, qty, wasMinor });
-    } else {
-      leftOut.push(name);
+    if (!product?.inStock || !store) {
+      leftOut.add(name);
+      continue;
     }
+    const choiceIds = availableChoices(product.options, idsOf(choices));
+    const gone = choices.filter(({ id }) => !choiceIds.includes(id));
+    for (const phrase of describeChoices(gone)) leftOut.add(`${phrase} (${name})`);
+
+    const thenMinor = priceMinor - sum(gone.map((choice) => choice.priceMinor));
+    const wasMinor = priceChoices(product, choiceIds).priceMinor === thenMinor ? null : thenMinor;
+    // Two lines may have differed only by a choice that is gone.
+    const key = lineKey(productId, choiceIds, note);
+    lines.set(key, {
+      product,
+      store,
+      choiceIds,
+      note,
+      wasMinor,
+      qty: qty + (lines.get(key)?.qty ?? 0),
+    });
   }
-  return { lines, leftOut };
+  return { lines: [...lines.values()], leftOut: [...leftOut] };
 }

@@ -1,12 +1,20 @@
-import type { CheckoutProblem, Fulfilment } from '@home-delivery/core';
+import { type CheckoutProblem, type Fulfilment, idsOf } from '@home-delivery/core';
 import { setFulfilment } from '../cart/edits';
-import { type Cart, type CartGroup, type CartLine, linesOf } from '../cart/model';
+import {
+  type Cart,
+  type CartGroup,
+  type CartLine,
+  type CartStore,
+  isAboutLine,
+  linesOf,
+} from '../cart/model';
 import { canOrderAhead } from '../store-texts';
 
 export type Remedy =
   | { to: 'edit_profile' | 'add_birth_date' | 'choose_address' | 'choose_method' }
   | { to: 'confirm_age' | 'drop_tip' | 'retry' }
-  | { to: 'remove'; productIds: string[] }
+  | { to: 'remove'; lineIds: string[] }
+  | { to: 'edit_line'; line: CartLine; store: CartStore }
   | { to: 'switch'; storeId: string; fulfilment: Fulfilment }
   | { to: 'choose_time'; storeId: string }
   | { to: 'add_photo'; productId: string };
@@ -30,18 +38,32 @@ interface Facts {
 
 const removal = (lines: readonly CartLine[]): Obstacle['remedy'] => ({
   to: 'remove',
-  productIds: lines.map((line) => line.product.id),
+  lineIds: idsOf(lines),
   label: lines.length === 1 ? 'Remove it' : 'Remove items',
 });
 
 /** A problem with one store of the cart. Null when what it names has left the cart since. */
 export function storeObstacle(
-  { code, productId }: CheckoutProblem,
+  problem: CheckoutProblem,
   { store, lines, fulfilment, pickupAt }: CartGroup,
   placeLabel: string,
 ): Obstacle | null {
   const storeId = store.id;
-  const line = lines.find(({ product }) => product.id === productId);
+  const { code, productId, choices } = problem;
+  const named = lines.filter((line) =>
+    choices ? isAboutLine(problem, line) : line.product.id === productId,
+  );
+  const [line] = named;
+  if (line && choices) {
+    const { name } = line.product;
+    return {
+      reason:
+        code === 'out_of_stock'
+          ? `A choice for ${name} is sold out.`
+          : `${name} needs your choices.`,
+      remedy: { to: 'edit_line', line, store, label: 'Choose' },
+    };
+  }
   switch (code) {
     case 'store_closed':
       return fulfilment === 'takeaway' && canOrderAhead(store)
@@ -52,7 +74,7 @@ export function storeObstacle(
         : { reason: `${store.name} is closed.`, remedy: removal(lines) };
     case 'out_of_stock':
       return line
-        ? { reason: `${line.product.name} is out of stock.`, remedy: removal([line]) }
+        ? { reason: `${line.product.name} is out of stock.`, remedy: removal(named) }
         : null;
     case 'out_of_range':
       return {

@@ -4,6 +4,7 @@ import {
   destinationSchema,
   HANDOVER,
   hasDelivery,
+  idsOf,
   isDelivery,
   type PaymentMethod,
   type Tip,
@@ -30,16 +31,19 @@ export function draftOf(cart: Cart, { address, paymentMethodId, tip }: Choices):
     tip: delivered ? tip : null,
     paymentMethodId,
     ageConfirmed: cart.ageConfirmed,
-    stores: cart.groups.map(({ store, fulfilment, pickupAt, lines }) => ({
+    stores: cart.groups.map(({ store, fulfilment, pickupAt, lines, note }) => ({
       storeId: store.id,
       fulfilment,
       pickupAt: isDelivery(fulfilment) ? null : pickupAt,
-      lines: lines.map(({ product, qty, photoIds }) => ({
+      lines: lines.map(({ product, qty, priceMinor, photoIds, choices, note }) => ({
         productId: product.id,
         qty,
-        priceMinor: product.priceMinor,
+        priceMinor,
         prescriptionIds: product.prescriptionRequired ? photoIds : [],
+        choices: idsOf(choices),
+        note,
       })),
+      note,
     })),
   };
 }

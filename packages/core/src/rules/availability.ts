@@ -17,8 +17,8 @@ interface StoreHours {
 interface Line {
   productId: string;
   inStock: boolean;
-  choiceIds?: string[];
-  choicesProblem?: ChoicesProblem | null;
+  choiceIds: string[];
+  choicesProblem: ChoicesProblem | null;
 }
 
 interface Basket {
