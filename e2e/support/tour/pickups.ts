@@ -27,6 +27,7 @@ export const orderingAhead: Walk = async ({ page, world, visit, stop, sheet }) =
   const order = await customer.order(closed, { ...takeaway, pickupAt: items.at(-4).at });
   await visit(`/orders/${order.id}`, 'waiting pass', 'Waiting for the store');
   await world.advance(order, 'accepted');
+  await page.reload();
   await stop('booked pass', /^Leave by /);
   await sheet("I'm here", 'early arrival sheet', 'Tell the store already?');
 };

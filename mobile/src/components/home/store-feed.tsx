@@ -105,9 +105,9 @@ export function StoreFeed({ place }: { place: Point }) {
             <SectionHeader title={`${label} to pick up`} />
           </View>
           <TravelModeChooser />
-          <Button variant="wash" size="small" icon={MapIcon} label="Map" onPress={showMap} />
-          <View className="w-full flex-row">
+          <View className="w-full flex-row flex-wrap items-center justify-between gap-x-2">
             <OrderAheadChip />
+            <Button variant="wash" size="small" icon={MapIcon} label="Map" onPress={showMap} />
           </View>
         </View>
       ) : (

@@ -22,12 +22,17 @@ export type Reminder = Push & { at: number };
 
 type Start = Omit<RunStart, 'from'> & { from: RunStart['from'] | null };
 
+/** "Ready" is a push of its own, which will do unless the order waits for its slot or its store. */
+function hasHadItsPush(order: Order, now: number) {
+  const { readyAt, dueAt } = promiseOf(order);
+  return order.status === 'ready' && dueAt <= Math.max(readyAt, now);
+}
+
 function leaveReminder(trip: OrderTrip<Order>, now: number, format: Format): Reminder | null {
   const orders = ordersOn(trip).sort((a, b) => promiseOf(a).dueAt - promiseOf(b).dueAt);
   const [first] = orders;
   const stage = tripStage(trip);
-  // An order that can be collected already has had a push of its own.
-  const isNews = orders.some((order) => order.status !== 'ready' || promiseOf(order).dueAt > now);
+  const isNews = !orders.every((order) => hasHadItsPush(order, now));
   if (!first || stage === 'under_way' || !isNews) return null;
 
   const { name, timeZone } = first.store;

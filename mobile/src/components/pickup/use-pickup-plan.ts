@@ -10,6 +10,7 @@ import { useMemo } from 'react';
 import { shallow } from 'zustand/shallow';
 import { useNow } from '@/hooks/use-now';
 import { useWaitingPickups } from '@/services/orders';
+import { onSignOut } from '@/stores/session';
 import { useTickedOff } from '@/stores/ticked-off';
 import { useTravelMode } from '@/stores/travel-mode';
 import { useTripStart } from './use-trip-start';
@@ -18,6 +19,7 @@ const TICK_MS = 5 * SECOND;
 const REPLAN_MS = 15 * SECOND;
 
 let latest: { inputs: unknown[]; trips: OrderTrip<Order>[] } | undefined;
+onSignOut(() => (latest = undefined));
 
 /** Every row of a list asks for the same plan, and a long one takes a while to work out. */
 function sharedPlan(orders: Order[], { from, now, mode }: RunStart) {

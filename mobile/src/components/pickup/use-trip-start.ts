@@ -1,4 +1,4 @@
-import { distanceKm, MINUTE, type Order, type Point, pointOf } from '@home-delivery/core';
+import { distanceKm, HOUR, MINUTE, type Order, type Point, pointOf, promiseOf } from '@home-delivery/core';
 import { useNow } from '@/hooks/use-now';
 import { useOwnPosition } from '@/hooks/use-own-position';
 import { usePlace } from '@/hooks/use-place';
@@ -28,7 +28,7 @@ function storeJustVisited(orders: Order[], tickedOff: Record<string, number>, no
 
 /**
  * Where a trip to these stores sets off from: the phone's position if it may be read, or else the
- * counter that the customer has just left, or else the chosen place or a saved one. One that is out
+ * counter that the customer is going on from, or else the chosen place or a saved one. One that is out
  * of reach of every store is passed over.
  */
 export function useTripStart(stores: Point[], options?: { watch: boolean }) {
@@ -37,11 +37,16 @@ export function useTripStart(stores: Point[], options?: { watch: boolean }) {
   const now = useNow();
   const addresses = useAddresses();
   const waiting = useWaitingPickups().data ?? [];
-  const past = usePastOrders({ enabled: stores.length > 0 && !own });
-  const counter = storeJustVisited([...waiting, ...(past.data ?? [])], useTickedOff(), now);
+  const past = usePastOrders({ enabled: waiting.length > 0 && !own });
+  const tickedOff = useTickedOff();
+  // With nothing else due soon, the customer goes home from the counter.
+  const goesOn = waiting.some(
+    (order) => !(order.id in tickedOff) && promiseOf(order).dueAt - now < HOUR,
+  );
+  const counter = goesOn && storeJustVisited([...waiting, ...(past.data ?? [])], tickedOff, now);
   const starts = [
     own && named(own, 'where you are'),
-    counter && named(counter, counter.name),
+    counter ? named(counter, counter.name) : null,
     place && named(place, place.label),
     ...(addresses.data ?? []).map((address) => named(address, address.label)),
   ];

@@ -80,7 +80,7 @@ export function ArrivalBar({ order, plan }: { order: Order; plan: PickupPlan }) 
           {statusLine(arrival, isOnline)}
         </Text>
         {arrival && (
-          <View className="-my-2 max-w-full flex-row flex-wrap justify-center gap-x-2">
+          <View className="-my-2 max-w-full flex-row flex-wrap justify-center gap-x-6">
             <Button
               variant="text"
               size="small"

@@ -95,22 +95,23 @@ export function RunPlan({ plan, waiting }: { plan: PickupPlan; waiting: Order[] 
       {unplanned.length > 0 && (
         <Rows title="Not on the run">
           {unplanned.map((order) => (
-            <ListRow
-              key={order.id}
-              title={order.store.name}
-              subtitle={stateWords(order, stateOf(order), format, now).line}
-              trailing={<PassButton order={order} />}
-            />
+            <View key={order.id} className="flex-row flex-wrap items-center gap-x-2 py-2">
+              <View className="shrink grow basis-[7rem]">
+                <Text variant="item">{order.store.name}</Text>
+                <Text variant="secondary">{stateWords(order, stateOf(order), format, now).line}</Text>
+              </View>
+              <PassButton order={order} />
+            </View>
           ))}
         </Rows>
       )}
       {ticked.length > 0 && (
         <Rows title="Ticked off">
-          {ticked.map(({ id, store }) => (
+          {ticked.map(({ id, number, store }) => (
             <ListRow
               key={id}
               title={store.name}
-              subtitle="The store has yet to confirm it"
+              subtitle={`Order ${number}`}
               trailing={
                 <Button
                   variant="text"
