@@ -36,7 +36,14 @@ const allOf = (text, pattern) => [...text.matchAll(pattern)].map(([, found]) => 
 
 assert.deepEqual(
   allOf(manifest, /<uses-permission android:name="android\.permission\.(\w+)"(?![^>]*"remove")/g),
-  ['ACCESS_COARSE_LOCATION', 'ACCESS_FINE_LOCATION', 'CAMERA', 'INTERNET', 'SCHEDULE_EXACT_ALARM', 'VIBRATE'],
+  [
+    'ACCESS_COARSE_LOCATION',
+    'ACCESS_FINE_LOCATION',
+    'CAMERA',
+    'INTERNET',
+    'SCHEDULE_EXACT_ALARM',
+    'VIBRATE',
+  ],
 );
 assert.deepEqual(allOf(plist, /<key>NS(\w+)UsageDescription</g), [
   // Only iOS 16 asks, before it shows the form for a new event.

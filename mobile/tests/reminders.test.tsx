@@ -50,7 +50,11 @@ async function takeaway(prepMinutes: number, choices = {}) {
   const world = newWorld();
   const customer = await world.customer();
   const store = await world.store({ name: 'Forno', km: 0.65, prepMinutes });
-  const order = await customer.order(store, { fulfilment: 'takeaway', until: 'accepted', ...choices });
+  const order = await customer.order(store, {
+    fulfilment: 'takeaway',
+    until: 'accepted',
+    ...choices,
+  });
   return { world, customer, store, order };
 }
 
@@ -66,7 +70,10 @@ test('reminders move with a delay, return with an arrival taken back, and end wi
   await expectHeld({ [leave]: 28, [ready]: 38 });
   const pushed = scheduling.calls.map(([{ content }]) => content);
   expect(pushed).toContainEqual(
-    expect.objectContaining({ title: 'Order delayed', body: expect.stringMatching(/Now .+, instead of /) }),
+    expect.objectContaining({
+      title: 'Order delayed',
+      body: expect.stringMatching(/Now .+, instead of /),
+    }),
   );
 
   await press("I'm on my way");
@@ -119,7 +126,9 @@ test("a booked pickup opens the calendar's own form, and Android asks once for e
   if (Platform.OS === 'android') {
     const before = scheduling.calls.length;
     await press('Allow');
-    expect(startActivityAsync.mock.calls[0][0]).toBe('android.settings.REQUEST_SCHEDULE_EXACT_ALARM');
+    expect(startActivityAsync.mock.calls[0][0]).toBe(
+      'android.settings.REQUEST_SCHEDULE_EXACT_ALARM',
+    );
     await waitFor(() => expect(scheduling.calls.length).toBeGreaterThan(before));
   }
   expect(screen.queryByRole('button', { name: 'Allow' })).toBeNull();

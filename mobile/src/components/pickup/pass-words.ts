@@ -42,7 +42,10 @@ export function stateWords(order: Order, state: PickupState, format: Format, now
     case 'waiting_for_store':
       return words('Waiting for the store', expected);
     case 'ready': {
-      const when = order.pickupAt && dueAt > now ? `Booked for ${clock(dueAt)}` : `Ready since ${clock(readyAt)}`;
+      const when =
+        order.pickupAt && dueAt > now
+          ? `Booked for ${clock(dueAt)}`
+          : `Ready since ${clock(readyAt)}`;
       return words('Ready for pickup', when, when);
     }
     case 'running_late':

@@ -1,4 +1,12 @@
-import { distanceKm, HOUR, MINUTE, type Order, type Point, pointOf, promiseOf } from '@home-delivery/core';
+import {
+  distanceKm,
+  HOUR,
+  MINUTE,
+  type Order,
+  type Point,
+  pointOf,
+  promiseOf,
+} from '@home-delivery/core';
 import { useNow } from '@/hooks/use-now';
 import { useOwnPosition } from '@/hooks/use-own-position';
 import { usePlace } from '@/hooks/use-place';

@@ -98,7 +98,9 @@ export function RunPlan({ plan, waiting }: { plan: PickupPlan; waiting: Order[] 
             <View key={order.id} className="flex-row flex-wrap items-center gap-x-2 py-2">
               <View className="shrink grow basis-[7rem]">
                 <Text variant="item">{order.store.name}</Text>
-                <Text variant="secondary">{stateWords(order, stateOf(order), format, now).line}</Text>
+                <Text variant="secondary">
+                  {stateWords(order, stateOf(order), format, now).line}
+                </Text>
               </View>
               <PassButton order={order} />
             </View>
