@@ -108,6 +108,7 @@ export async function listStores(
   // Only the stores that could make this page are graded.
   const hits = scope
     .listed(search, (number) => matcher.mayMatch(number))
+    .filter((each) => !asked.takingPickups || takesPickups(each, rankedAt))
     .filter(({ number }) => matcher.matches(number, options.required))
     .map((each) =>
       options.byPrice ? toHit(each) : toHit(each, { grade: matcher.ceiling(each.number) }),

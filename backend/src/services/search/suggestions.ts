@@ -11,7 +11,7 @@ import { storeNumberOf } from '../search-index/postings';
 import type { StoreIndex } from '../search-index/store-index';
 import type { Kind } from '../vocabulary/kinds';
 import type { SearchContext } from './history';
-import { finding, type SearchArea } from './interpret';
+import { finding } from './interpret';
 import { listRecentSearches } from './recent';
 import { type SearchScope, searchScopeOf } from './search-scope';
 
@@ -78,7 +78,7 @@ export async function listSuggestions(
   const recent = await listRecentSearches(context, userId, { limit: MAX_RECENT_SEARCHES });
   const scope = await searchScopeOf(context, userId, query);
   const start = fold(query.q ?? '').replace(/\s+/g, ' ');
-  const area: SearchArea = scope.area({}, FLAG.outOfStock);
+  const area = scope.area({}, FLAG.outOfStock);
   const history = recent.items
     .map((each) => each.query)
     .filter((text) => fold(text).startsWith(start));

@@ -89,7 +89,7 @@ export class TermMasks {
   private markSpeltOut(term: Term, bit: number) {
     const { lexicon } = this;
     const { text } = term;
-    const cuts = [...text].flatMap((_, at) => (at >= 2 && at <= text.length - 2 ? at : []));
+    const cuts = Array.from({ length: text.length - 3 }, (_, at) => at + 2);
     if (!cuts.some((cut) => lexicon.exactly(text.slice(0, cut)))) return;
     for (const last of cuts.flatMap((cut) => lexicon.formsOf(toWord(text.slice(cut))))) {
       const ids = last.textIds.filter((id) => spellsOut(lexicon.text(id).words, term));
