@@ -5,15 +5,6 @@ import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 import { launchApp, newWorld, press, socketIsOpen } from './support/app';
 
-jest.mock('expo-calendar/legacy', () => ({
-  createEventInCalendarAsync: jest.fn(async () => ({ action: 'saved' })),
-  requestCalendarPermissionsAsync: jest.fn(),
-}));
-jest.mock('expo-intent-launcher', () => ({
-  ...jest.requireActual('expo-intent-launcher'),
-  startActivityAsync: jest.fn(async () => ({ resultCode: 0 })),
-}));
-
 // The newest of each system: Android 14 is API level 34.
 jest.mock('@/services/push/exact-alarms', () => {
   const { Platform: system } = require('react-native');
@@ -21,18 +12,21 @@ jest.mock('@/services/push/exact-alarms', () => {
   return jest.requireActual('@/services/push/exact-alarms');
 });
 
-const scheduling = jest.mocked(Notifications.scheduleNotificationAsync).mock;
-const cancelling = jest.mocked(Notifications.cancelScheduledNotificationAsync).mock;
+const scheduling = jest.mocked(Notifications.scheduleNotificationAsync);
+const cancelling = jest.mocked(Notifications.cancelScheduledNotificationAsync);
 
 /** What the system would hold by now: the minutes until each reminder, by its id. */
 function held() {
   const calls = [
-    ...scheduling.calls.map(([{ identifier, trigger }], i) => ({
+    ...scheduling.mock.calls.map(([{ identifier, trigger }], i) => ({
       id: identifier,
       seconds: trigger.seconds,
-      turn: scheduling.invocationCallOrder[i],
+      turn: scheduling.mock.invocationCallOrder[i],
     })),
-    ...cancelling.calls.map(([id], i) => ({ id, turn: cancelling.invocationCallOrder[i] })),
+    ...cancelling.mock.calls.map(([id], i) => ({
+      id,
+      turn: cancelling.mock.invocationCallOrder[i],
+    })),
   ].sort((a, b) => a.turn - b.turn);
   const latest = new Map(calls.map(({ id, seconds }) => [id, seconds]));
   return Object.fromEntries([...latest].filter(([, at]) => at).map(([id, at]) => [id, at / 60]));
@@ -68,7 +62,7 @@ test('reminders move with a delay, return with an arrival taken back, and end wi
   const body = { status: 'accepted', readyInMinutes: 38 };
   await act(() => world.storeSystem.reportStatus({ params: { id: order.id }, body }));
   await expectHeld({ [leave]: 28, [ready]: 38 });
-  const pushed = scheduling.calls.map(([{ content }]) => content);
+  const pushed = scheduling.mock.calls.map(([{ content }]) => content);
   expect(pushed).toContainEqual(
     expect.objectContaining({
       title: 'Order delayed',
@@ -124,12 +118,12 @@ test("a booked pickup opens the calendar's own form, and Android asks once for e
   expect(Calendar.requestCalendarPermissionsAsync).not.toHaveBeenCalled();
 
   if (Platform.OS === 'android') {
-    const before = scheduling.calls.length;
+    const before = scheduling.mock.calls.length;
     await press('Allow');
     expect(startActivityAsync.mock.calls[0][0]).toBe(
       'android.settings.REQUEST_SCHEDULE_EXACT_ALARM',
     );
-    await waitFor(() => expect(scheduling.calls.length).toBeGreaterThan(before));
+    await waitFor(() => expect(scheduling.mock.calls.length).toBeGreaterThan(before));
   }
   expect(screen.queryByRole('button', { name: 'Allow' })).toBeNull();
 });

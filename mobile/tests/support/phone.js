@@ -70,6 +70,16 @@ jest.mock('expo-web-browser', () => ({
 
 jest.mock('expo-localization', () => ({ getLocales: () => [{ regionCode: 'US' }] }));
 
+jest.mock('expo-calendar/legacy', () => ({
+  createEventInCalendarAsync: jest.fn(async () => ({ action: 'saved' })),
+  requestCalendarPermissionsAsync: jest.fn(async () => ({ granted: true })),
+}));
+
+jest.mock('expo-intent-launcher', () => ({
+  ActivityAction: { REQUEST_SCHEDULE_EXACT_ALARM: 'android.settings.REQUEST_SCHEDULE_EXACT_ALARM' },
+  startActivityAsync: jest.fn(async () => ({ resultCode: 0 })),
+}));
+
 jest.mock('expo-notifications', () => {
   const done = () => jest.fn(async () => {});
   const listener = () => jest.fn(() => ({ remove() {} }));

@@ -6,6 +6,7 @@ import { Notice } from '@/components/ui/notice';
 import { Tag } from '@/components/ui/tag';
 import { Text } from '@/components/ui/text';
 import type { CartGroup } from '@/lib/cart/model';
+import { needsLaterTime } from '@/lib/checkout/obstacles';
 
 interface BlockedLinesProps {
   groups: CartGroup[];
@@ -14,11 +15,11 @@ interface BlockedLinesProps {
 
 /** The lines of closed stores, and those that are out of stock. */
 export function BlockedLines({ groups, problems }: BlockedLinesProps) {
-  const blocked = groups.flatMap(({ store, lines }) =>
+  const blocked = groups.flatMap(({ store, fulfilment, lines }) =>
     lines.flatMap(({ id, product }) => {
       const problem = problems.find(({ code, storeId, productId, choices }) =>
         code === 'store_closed'
-          ? storeId === store.id
+          ? storeId === store.id && !needsLaterTime({ store, fulfilment })
           : code === 'out_of_stock' && productId === product.id && !choices,
       );
       const why = problem?.code === 'store_closed' ? 'Store closed' : 'Out of stock';

@@ -42,6 +42,10 @@ const removal = (lines: readonly CartLine[]): Obstacle['remedy'] => ({
   label: lines.length === 1 ? 'Remove it' : 'Remove items',
 });
 
+/** A closed store needs no more than a later pickup time for this order. */
+export const needsLaterTime = ({ store, fulfilment }: Pick<CartGroup, 'store' | 'fulfilment'>) =>
+  fulfilment === 'takeaway' && canOrderAhead(store);
+
 /** A problem with one store of the cart. Null when what it names has left the cart since. */
 export function storeObstacle(
   problem: CheckoutProblem,
@@ -66,7 +70,7 @@ export function storeObstacle(
   }
   switch (code) {
     case 'store_closed':
-      return fulfilment === 'takeaway' && canOrderAhead(store)
+      return needsLaterTime({ store, fulfilment })
         ? {
             reason: `${store.name} is closed now, but takes orders for later.`,
             remedy: { to: 'choose_time', storeId, label: 'Choose a time' },
