@@ -2,10 +2,9 @@ import { type MapFeatureKind, text } from '@home-delivery/core';
 import type { Dependencies } from '../../lib/dependencies';
 import { type MapFeatureInput, saveMapFeatures } from '../places/map-features';
 import { MapReplacement } from '../places/map-replacement';
-import { type OsmFeature, readFeatures } from './geojson';
+import type { OsmFeature } from './geojson';
 import type { Importer } from './importer';
-
-const CREDIT = '© OpenStreetMap contributors';
+import { OSM_CREDIT, readOsm } from './osm-features';
 
 /** Each kind of shape, by the `key=value` tags that make it one. */
 type Kinds = [MapFeatureKind, RegExp][];
@@ -23,6 +22,14 @@ const AREAS: Kinds = [
   ['park', /^(leisure=(park|garden|nature_reserve)|landuse=(grass|forest|cemetery)|natural=wood)$/],
   ['building', /^building=(?!no$)/],
 ];
+
+function kindOf(tags: OsmFeature['tags'], kinds: Kinds) {
+  const pairs = Object.entries(tags).map((pair) => pair.join('='));
+  return kinds.find(([, pattern]) => pairs.some((pair) => pattern.test(pair)))?.[0];
+}
+
+const mayBeDrawn = (tags: OsmFeature['tags']) =>
+  Boolean(kindOf(tags, LINES) ?? kindOf(tags, AREAS));
 
 function shapesOf(geometry: OsmFeature['geometry']): MapFeatureInput['geometry'][] {
   switch (geometry?.type) {
@@ -43,9 +50,7 @@ const nameSchema = text(200).min(1).nullable().catch(null);
 /** The feature's shapes, or why it is left out. */
 function toMapFeatures({ id, geometry, tags }: OsmFeature): MapFeatureInput[] | string {
   const shapes = shapesOf(geometry);
-  const pairs = Object.entries(tags).map((pair) => pair.join('='));
-  const kinds = shapes[0]?.type === 'Polygon' ? AREAS : LINES;
-  const [kind] = kinds.find(([, pattern]) => pairs.some((pair) => pattern.test(pair))) ?? [];
+  const kind = kindOf(tags, shapes[0]?.type === 'Polygon' ? AREAS : LINES);
   if (!kind || shapes.length === 0) return 'not a street, water, park or building';
   if (tags.tunnel === 'yes' || tags.tunnel === 'culvert') return 'underground';
   const properties = { kind, name: nameSchema.parse(tags.name) };
@@ -53,12 +58,12 @@ function toMapFeatures({ id, geometry, tags }: OsmFeature): MapFeatureInput[] | 
 }
 
 export function mapImporter(deps: Dependencies): Importer<MapFeatureInput> {
-  const replacement = new MapReplacement(CREDIT);
+  const replacement = new MapReplacement(OSM_CREDIT);
   return {
     noun: 'map features',
 
     async *read(source) {
-      for await (const { place, item: feature } of readFeatures(source)) {
+      for await (const { place, item: feature } of readOsm(source, mayBeDrawn)) {
         const features = toMapFeatures(feature);
         if (typeof features === 'string') source.note(`skipped: ${features}`);
         else for (const item of features) yield { place, item };
@@ -66,7 +71,7 @@ export function mapImporter(deps: Dependencies): Importer<MapFeatureInput> {
     },
 
     async save(features) {
-      replacement.add(await saveMapFeatures(deps, features, CREDIT));
+      replacement.add(await saveMapFeatures(deps, features, OSM_CREDIT));
       return undefined;
     },
 

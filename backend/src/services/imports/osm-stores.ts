@@ -1,9 +1,11 @@
-import { type Category, id, storeInputSchema, sum } from '@home-delivery/core';
+import { type Category, DIETS, id, storeInputSchema } from '@home-delivery/core';
 import type { StoreChange } from '../catalog/store-writes';
 import { isSwapped, SWAPPED } from '../catalog/swapped-position';
 import { type HolidayRegion, isReadableHours } from '../hours/wall-clock';
-import { type OsmFeature, type Position, readFeatures } from './geojson';
+import { addressLayoutOf, streetLine } from '../places/address-format';
+import type { OsmFeature } from './geojson';
 import type { Entry } from './importer';
+import { middleOf, readOsm } from './osm-features';
 import type { Source } from './source';
 
 /** By tag value. An `amenity` wins over a `shop`: a café that sells tea is still a café. */
@@ -23,21 +25,11 @@ const DRINKING_PLACES = ['bar', 'pub', 'biergarten'];
 
 const storeSchema = storeInputSchema.extend({ id });
 
-function middleOf(geometry: OsmFeature['geometry']): Position | undefined {
-  if (geometry?.type === 'Point') return geometry.coordinates;
-  if (geometry?.type !== 'Polygon' && geometry?.type !== 'MultiPolygon') return undefined;
-  const rings = geometry.type === 'Polygon' ? geometry.coordinates : geometry.coordinates[0];
-  // A ring's last corner repeats its first.
-  const corners = rings?.[0]?.slice(1) ?? [];
-  const mean = (axis: 0 | 1) => sum(corners.map((corner) => corner[axis])) / corners.length;
-  return [mean(0), mean(1)];
-}
-
-const joined = (parts: (string | undefined)[], separator: string) =>
-  parts.filter(Boolean).join(separator);
+const mayBeStore = ({ amenity = '', shop = '' }: OsmFeature['tags']) =>
+  CATEGORY_OF.has(amenity) || CATEGORY_OF.has(shop) || DRINKING_PLACES.includes(amenity);
 
 /** The store's fields, or why the place is left out. */
-function describe({ geometry, tags }: OsmFeature) {
+function describe({ geometry, tags }: OsmFeature, country: string) {
   const kind = [tags.amenity, tags.shop].find((value) => value && CATEGORY_OF.has(value));
   if (!kind) {
     return DRINKING_PLACES.includes(tags.amenity ?? '')
@@ -45,21 +37,25 @@ function describe({ geometry, tags }: OsmFeature) {
       : 'not a food, medicine, grocery or alcohol store';
   }
   if (!tags.name) return 'no name';
-  const [lng, lat] = middleOf(geometry) ?? [];
+  const position = middleOf(geometry);
   // osmium writes a building twice: as an area, and as the line around it.
-  if (lat === undefined) return 'a line, where a store is a point or an area';
+  if (!position) return 'a line, where a store is a point or an area';
 
-  const street = joined([tags['addr:street'], tags['addr:housenumber']], ' ');
-  const words = [...(tags.cuisine?.split(/[;,]/) ?? []), kind].map((tag) =>
+  const street = streetLine(
+    addressLayoutOf(country),
+    tags['addr:street'] ?? '',
+    tags['addr:housenumber'],
+  );
+  const diets = DIETS.filter((diet) => /^(yes|only)$/.test(tags[`diet:${diet}`] ?? ''));
+  const words = [...(tags.cuisine?.split(/[;,]/) ?? []), kind, ...diets].map((tag) =>
     tag.trim().replaceAll('_', ' '),
   );
   return {
     name: tags.name,
     category: CATEGORY_OF.get(kind),
-    lat,
-    lng,
+    ...position,
     offersTakeaway: tags.takeaway !== 'no',
-    address: street ? joined([street, tags['addr:city']], ', ') : undefined,
+    address: street ? [street, tags['addr:city']].filter(Boolean).join(', ') : undefined,
     phone: (tags.phone ?? tags['contact:phone'])?.split(';')[0],
     tags: [...new Set(words.filter(Boolean))],
   };
@@ -70,8 +66,8 @@ export async function* readOsmStores(
   deliveryRadiusKm: number,
   region: HolidayRegion,
 ): AsyncGenerator<Entry<StoreChange>> {
-  for await (const { place, item: feature } of readFeatures(source)) {
-    const fields = describe(feature);
+  for await (const { place, item: feature } of readOsm(source, mayBeStore)) {
+    const fields = describe(feature, region.country);
     if (typeof fields === 'string') {
       source.note(`skipped: ${fields}`);
       continue;

@@ -9,8 +9,8 @@ import { isTimeZone } from '../hours/zones';
 import type { Cells } from './cells';
 import { type ColumnChoice, ColumnMap, type Columns } from './columns';
 import { readCsv } from './csv-rows';
-import { startsAsJson } from './geojson';
 import type { Importer } from './importer';
+import { isOsmFile } from './osm-features';
 import { readOsmStores } from './osm-stores';
 import type { Source } from './source';
 
@@ -79,7 +79,7 @@ export function storeImporter(
     noun: 'stores',
 
     async *read(source) {
-      isFromMap = await startsAsJson(source);
+      isFromMap = await isOsmFile(source);
       yield* isFromMap
         ? readOsmStores(source, osmRadiusKm, region)
         : readCsv(source, new ColumnMap(COLUMNS, choices), (cells) =>

@@ -11,6 +11,8 @@ import { type Door, streetId } from './street-rows';
 export interface FoundAddress extends Point {
   street: string;
   otherNames?: string[];
+  /** It gives its names to a street that is in the area, and makes none of its own. */
+  isOnlyName?: boolean;
   number: string;
   postalCode: string;
   city: string;
@@ -116,9 +118,8 @@ export function streetGatherer(deps: Pick<Dependencies, 'db' | 'settings'>) {
     const streets: StreetInput[] = [];
     for (const [id, points] of groupBy(found, ({ street }) => ids.get(street) ?? '')) {
       const numbered = points.filter(({ number }) => number);
-      const byNumber = groupBy(numbered.length > 0 ? numbered : points, (one) =>
-        numberKey(one.number),
-      );
+      const placed = numbered.length > 0 ? numbered : points.filter((point) => !point.isOnlyName);
+      const byNumber = groupBy(placed, (one) => numberKey(one.number));
       const doors: Door[] = [];
       for (const address of [...byNumber.values()].flatMap(onePerDoor)) {
         const { postalCode, city } =
@@ -128,8 +129,10 @@ export function streetGatherer(deps: Pick<Dependencies, 'db' | 'settings'>) {
         doors.push({ number: address.number, lat, lng, postalCode, city, isCodeGuessed });
       }
       const name = commonest(points.map(({ street }) => street));
-      const otherNames = [...new Set(points.flatMap((point) => point.otherNames ?? []))];
-      streets.push({ id, name, otherNames, doors });
+      const otherNames = [
+        ...new Set(points.flatMap((point) => [point.street, ...(point.otherNames ?? [])])),
+      ];
+      if (doors.length > 0) streets.push({ id, name, otherNames, doors });
     }
     return streets;
   };

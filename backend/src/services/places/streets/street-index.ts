@@ -53,7 +53,7 @@ export function plainLookups(words: Word[], origins: Point[]): Lookup[] {
       : word === last && names.length === 0;
   // Until a distinctive word is under way, the name's beginning is all there is to go by.
   const beginning = words.slice(words.findIndex(({ kind }) => kind === 'letters'));
-  const isBeginning = names.every((word) => word === last && word.key.length < 3);
+  const isBeginning = names.every((word) => word === last);
   const [origin] = origins;
   return [
     ...[...names, ...numbers].flatMap((word) => [
@@ -96,7 +96,7 @@ export function typoLookups(words: Word[]): Lookup[] {
       const variants = variantsOf(folded, folded.length < 7 ? folded.length : half);
       return [
         { anyOf: [...new Set(variants.map(keyOf))] },
-        { anyOf: beginnings.slice(folded.length > 8 ? 1 : 0).map(keyOf) },
+        { anyOf: beginnings.map(keyOf) },
         ...(folded.length > half ? [beginningWith(keyOf(folded.slice(0, half)))] : []),
       ];
     }),

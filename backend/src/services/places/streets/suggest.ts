@@ -21,7 +21,13 @@ import {
 import { localityKey, wordsOf } from './words';
 
 /** Each suggestion has a cost, and the cheapest comes first. A typo costs 1. */
-const COST = { partOfNumber: 0.3, unknownNumber: 0.6, longerNumber: 0.8, unreadWord: 0.3 };
+const COST = {
+  noNumber: 0.2,
+  partOfNumber: 0.3,
+  unknownNumber: 0.6,
+  longerNumber: 0.8,
+  unreadWord: 0.3,
+};
 /** Suggestions that cost this much more than the best are left out. */
 const COST_SPREAD = 1;
 /** At this cost or more, a street that is one typo away could be the better suggestion. */
@@ -30,8 +36,12 @@ const DOUBTFUL_COST = 0.95;
 const MAX_WORDS = 24;
 const MAX_STREETS = 12;
 const MAX_LONGER_NUMBERS = 5;
-/** Streets of one name this close together are parts of one street. */
-const SAME_STREET_KM = 5;
+const SAME_DOOR_KM = 0.001;
+
+type InCity = Point & { city: string };
+
+/** Whether two places on streets of one name are on one street. */
+const isSameStreet = (a: InCity, b: InCity) => distanceKm(a, b) < (a.city === b.city ? 5 : 1);
 
 /** About 0.35 at 10 km, and 1 at 300 km. */
 function costOfDistance(point: Point, origins: Point[]) {
@@ -81,7 +91,8 @@ function shortlist({ typed, origins }: Search, candidates: Candidate[]) {
     )
     .sort(byCost);
   const streets = new Map<string, NameMatch[]>();
-  for (const { id, match } of ranked) {
+  const limit = (ranked[0]?.cost ?? 0) + COST_SPREAD + COST.unknownNumber;
+  for (const { id, match } of ranked.filter(({ cost }) => cost < limit)) {
     if (streets.has(id) || streets.size < MAX_STREETS)
       streets.set(id, [...(streets.get(id) ?? []), match].slice(0, 3));
   }
@@ -89,7 +100,7 @@ function shortlist({ typed, origins }: Search, candidates: Candidate[]) {
 }
 
 /** The street's doors that the reading may mean, and what it costs to take each. */
-function doorsFor({ typed }: Search, { number, to }: Reading, { doors }: Street) {
+function doorsFor({ typed }: Search, { number, to }: Reading, doors: Door[]) {
   if (!number) return [];
   const key = numberKey(number);
   const digits = /[1-9]\d*/.exec(key)?.[0] ?? key;
@@ -121,7 +132,7 @@ function anchorsFor({ number }: Reading, doors: Door[]) {
   const wanted = orderOf(number).value;
   return [...new Set(doors.map(({ city }) => city))].flatMap((city) => {
     const inCity = doors.filter((door) => door.city === city);
-    const gaps = inCity.map((door) => ({
+    const gaps = (number ? inCity : []).map((door) => ({
       door,
       gap: Math.abs(orderOf(door.number).value - wanted),
     }));
@@ -152,7 +163,7 @@ function suggestionsOn(search: Search, street: Street, matches: NameMatch[], oth
 
   const readings = matches.flatMap((match) => readingsOf(typed, match));
   const atDoors = readings.flatMap((reading) =>
-    doorsFor(search, reading, street).flatMap(({ door, cost }) => score(reading, door, cost)),
+    doorsFor(search, reading, street.doors).flatMap(({ door, cost }) => score(reading, door, cost)),
   );
   const cheapest = Math.min(...atDoors.map(({ cost }) => cost));
   const wholeStreet = others
@@ -162,7 +173,11 @@ function suggestionsOn(search: Search, street: Street, matches: NameMatch[], oth
     .filter(({ needsDoor, cost }) => !needsDoor && cost + COST.unknownNumber < cheapest)
     .flatMap((reading) =>
       anchorsFor(reading, street.doors).flatMap((door) => {
-        if (!reading.number) return score(reading, door, 0, door);
+        if (!reading.number) return score(reading, door, COST.noNumber, door);
+        const isKnown = doorsFor(search, reading, wholeStreet).some(
+          (known) => known.cost === 0 && isSameStreet(known.door, door),
+        );
+        if (isKnown) return [];
         // Of a street's parts, the one whose numbers come closest is best.
         const gap = Math.abs(orderOf(door.number).value - orderOf(reading.number).value);
         const cost = COST.unknownNumber + 0.3 * (Number.isNaN(gap) ? 1 : gap / (gap + 50));
@@ -175,10 +190,8 @@ function suggestionsOn(search: Search, street: Street, matches: NameMatch[], oth
 /** Whether a better suggestion leaves nothing for this one to add. */
 function repeats({ suggestion, street }: Scored, better: Scored) {
   if (nameKeyOf(street) !== nameKeyOf(better.street)) return false;
-  const km = distanceKm(suggestion, better.suggestion);
-  if (suggestion.precision === 'door')
-    return km < 0.03 && suggestion.line === better.suggestion.line;
-  return km < 1 || (km < SAME_STREET_KM && suggestion.city === better.suggestion.city);
+  if (suggestion.precision === 'street') return isSameStreet(suggestion, better.suggestion);
+  return distanceKm(suggestion, better.suggestion) < SAME_DOOR_KM;
 }
 
 async function scoreStreets(db: Selector, search: Search, candidates: Candidate[]) {

@@ -30,7 +30,7 @@ const COST = {
   bareUnitFirst: 0.8,
   otherLocality: 0.4,
   separateWord: 0.1,
-  strayWord: 0.5,
+  strayWord: 0.8,
   contradiction: 1,
 };
 
@@ -94,8 +94,8 @@ export function readingsOf(typed: TypedAddress, match: NameMatch): Reading[] {
       cost: match.cost + cost,
       number,
       unit: isBefore ? textOf(typed, last + 1, match.from) : '',
-      // It is more likely a postal code.
-      needsDoor: (isBefore ? /^0\d{3}/ : /^(0\d{3}|\d{5})/).test(number),
+      // Otherwise it is more likely a postal code, or has taken the street's compass point.
+      needsDoor: (isBefore ? /^0\d{3}| [nesw]$/i : /^(0\d{3}|\d{5})/).test(number),
     };
     const rewritten = { ...reading, cost: reading.cost + COST.rewrittenNumber, needsDoor: true };
     return [reading, ...rewritesOf(number, isBefore).map((parts) => ({ ...rewritten, ...parts }))];
