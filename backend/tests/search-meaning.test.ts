@@ -70,6 +70,7 @@ describe('a search gives', () => {
     ['painkiller', ['Paracetamol', 'Ibuprofen 200 mg']],
     ['pain relief', ['Paracetamol', 'Ibuprofen 200 mg']],
     ['something for a headache', ['Paracetamol', 'Ibuprofen 200 mg']],
+    ['I have a headache', ['Paracetamol', 'Ibuprofen 200 mg']],
     ['gout', []],
     ['naproxen', ['Naproxen 500 mg']],
     ['cheese cake', ['Cheesecake']],
@@ -179,6 +180,11 @@ test('the cheapest is the thing itself, and not what mentions it', async () => {
     'Whole milk',
     'Milk chocolate',
   ]);
+});
+
+test('the last word of a name is not taken for the start of another', async () => {
+  const shop = await newTown(server, api, { products: ['Vitamin C', 'Vitamin D capsules'] });
+  expect(await shop.products({ q: 'vitamin c' })).toEqual(['Vitamin C']);
 });
 
 test('the fastest goes by the mode', async () => {

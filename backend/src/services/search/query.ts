@@ -54,15 +54,16 @@ export function parseQuery(vocabulary: Vocabulary, text: string, isFinished = fa
   const signs = words.filter((word) => head && vocabulary.shownBy(word.text) === head);
   if (head && signs.length > 0) named.push({ kind: head, bits: bitsOf(signs) });
 
-  const namingBits = named.reduce((all, { bits }) => all | bits, 0);
+  // "ham pizza" and "vitamin c" have no unfinished word, but "kana keitto" does mean kanakeitto.
+  const lastBit = 1 << (terms.length - 1);
+  const finished = vocabulary.language.joinsWords
+    ? []
+    : named.filter(({ bits }) => bits !== lastBit);
   for (const [at, term] of terms.entries()) {
     if (isNumber(term.text)) continue;
-    // "ham pizza" doesn't mean hamburger, but "kana keitto" does mean kanakeitto.
-    const isComplete =
-      at < terms.length - 1 && namingBits & (1 << at) && !vocabulary.language.joinsWords;
     term.isPrefix = isFinished
       ? term.text.length >= SHORTEST_ABBREVIATION && !vocabulary.knows(term.text)
-      : !isComplete;
+      : !finished.some(({ bits }) => bits & (1 << at));
   }
   return { text, words, terms, allBits: (1 << terms.length) - 1, named, head };
 }

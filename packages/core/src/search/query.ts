@@ -38,7 +38,7 @@ const PHRASES = new Map<string, Meaning | null>([
 const LONGEST_PHRASE = 3;
 
 const OPENING =
-  /^(?:[-*•·]\s*)?(?:(?:i (?:want|need|would like)|i['’]d like|looking for|where can i|can i|show me|buy|get|find|order|need|want|me|to|something for|anything for|some|any)\s+)*/i;
+  /^(?:[-*•·]\s*)?(?:(?:i (?:want|need|have|would like)|i['’](?:d like|ve got|m)|looking for|where can i|can i|show me|buy|get|find|order|need|want|me|to|something for|anything for|some|any)\s+)*/i;
 
 const NUMBER = '\\d+(?:[.,/]\\d+)?';
 const MEASURES =
