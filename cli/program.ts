@@ -50,6 +50,11 @@ program
     'read a column as one of ours, or drop it with "=ignore"; can be repeated',
     addColumnChoice,
   )
+  .option('--store <id>', "read the products as this store's own file, in its own headings")
+  .option('--sheet <name>', 'the sheet to read, where a workbook has products on several')
+  .option('--images <folder>', 'photos, named in a column or after a SKU, barcode or product')
+  .option('--replace', "remove the store's products that the file doesn't have")
+  .option('--force', 'let --replace remove more than half of them')
   .action(async (kind: ImportKind, file: string, options: ImportCommandOptions) =>
     (await import('./commands/import')).importFile(kind, file, options),
   );

@@ -1,5 +1,5 @@
 import { describe, expect, test } from 'vitest';
-import { productImporter } from '../src/services/imports/products';
+import { productImporter } from '../src/services/imports/products/importer';
 import { runImport } from '../src/services/imports/run-import';
 import { storeImporter } from '../src/services/imports/stores';
 import { addStore, storeInput } from './support/catalog';
@@ -14,7 +14,7 @@ async function importLines(lines, { category = 'grocery', choices = {} } = {}) {
   const { id } = await addStore(server, { category });
   const columns = Object.entries(choices).map(([theirs, ours]) => ({ theirs, ours }));
   const file = scratchFile('products.csv', lines.join('\n').replaceAll('@', id));
-  const summary = await runImport(await productImporter(server.context, columns), file);
+  const summary = await runImport(await productImporter(server.context, { column: columns }), file);
   const query = { where: { storeId: id }, orderBy: { id: 'asc' } };
   return { ...summary, products: await server.context.db.read.product.findMany(query) };
 }

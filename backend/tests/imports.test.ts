@@ -2,7 +2,7 @@ import { writeFileSync } from 'node:fs';
 import { describe, expect, test } from 'vitest';
 import { mapImporter } from '../src/services/imports/map';
 import { postalCodeImporter } from '../src/services/imports/postal-codes';
-import { productImporter } from '../src/services/imports/products';
+import { productImporter } from '../src/services/imports/products/importer';
 import { runImport } from '../src/services/imports/run-import';
 import { storeImporter } from '../src/services/imports/stores';
 import { addStore } from './support/catalog';

@@ -1,9 +1,12 @@
 import type { Dependencies } from '@home-delivery/backend/lib/dependencies';
-import type { ColumnChoice } from '@home-delivery/backend/services/imports/columns';
+import { OperatorError } from '@home-delivery/backend/lib/errors';
 import type { Importer } from '@home-delivery/backend/services/imports/importer';
 import { mapImporter } from '@home-delivery/backend/services/imports/map';
 import { postalCodeImporter } from '@home-delivery/backend/services/imports/postal-codes';
-import { productImporter } from '@home-delivery/backend/services/imports/products';
+import {
+  productImporter,
+  type ProductImportOptions,
+} from '@home-delivery/backend/services/imports/products/importer';
 import {
   type ImportSummary,
   runImport,
@@ -13,22 +16,23 @@ import { storeImporter } from '@home-delivery/backend/services/imports/stores';
 import { wordImporter } from '@home-delivery/backend/services/imports/words';
 import { type DataOption, withDependencies } from '../dependencies';
 
-export interface ImportCommandOptions extends DataOption {
+export interface ImportCommandOptions extends DataOption, ProductImportOptions {
   dryRun: boolean;
   radiusKm: number;
-  column?: ColumnChoice[];
 }
 
 const IMPORTERS = {
   stores: (deps: Dependencies, { radiusKm, column }: ImportCommandOptions) =>
     storeImporter(deps, radiusKm, column),
-  products: (deps: Dependencies, { column }: ImportCommandOptions) => productImporter(deps, column),
+  products: productImporter,
   'postal-codes': postalCodeImporter,
   map: mapImporter,
   words: (dependencies: Dependencies, { column }: ImportCommandOptions) =>
     wordImporter(dependencies, column),
 };
 export type ImportKind = keyof typeof IMPORTERS;
+
+const PRODUCT_OPTIONS = ['store', 'sheet', 'images', 'replace', 'force'] as const;
 
 const BAR_WIDTH = 30;
 const CLEAR_LINE = '\r\u001B[K';
@@ -41,7 +45,9 @@ function drawProgress(stage: Stage, fraction: number) {
 function describeNote(reason: string, times: number, examples: string[] = []) {
   const rest =
     examples.length > 0 && times > examples.length ? [`and ${times - examples.length} more`] : [];
-  return [`  ${times} ${reason}`, ...examples, ...rest].join('\n      ');
+  return [times > 0 ? `  ${times} ${reason}` : `  ${reason}`, ...examples, ...rest].join(
+    '\n      ',
+  );
 }
 
 function describe({ noun, count, counts, notes, examples }: ImportSummary, dryRun: boolean) {
@@ -53,11 +59,16 @@ function describe({ noun, count, counts, notes, examples }: ImportSummary, dryRu
       ? `Checked ${count} ${noun}. Nothing was changed.`
       : `Imported ${count} ${noun}${outcome}.`,
     ...[...notes].map(([reason, times]) => describeNote(reason, times, examples.get(reason))),
+    ...([...notes.keys()].some((reason) => reason.startsWith('column ignored'))
+      ? ['To read a column that was ignored, add --column "THEIRS=ours".']
+      : []),
   ].join('\n');
 }
 
 export const importFile = (kind: ImportKind, file: string, options: ImportCommandOptions) =>
   withDependencies(options, async (deps) => {
+    const misplaced = kind !== 'products' && PRODUCT_OPTIONS.find((name) => name in options);
+    if (misplaced) throw new OperatorError(`--${misplaced} is only for "import products".`);
     const { dryRun } = options;
     const onProgress = process.stderr.isTTY ? drawProgress : undefined;
     const importer: Importer<unknown> = await IMPORTERS[kind](deps, options);

@@ -4,7 +4,7 @@ import { takeNumbers } from '../../lib/database/counter';
 import type { Transaction } from '../../lib/database/database';
 import { conflict, invalid, notFound } from '../../lib/errors';
 import { groupBy } from '../../lib/group-by';
-import type { ChangeCounts } from './change-counts';
+import { type ChangeCounts, NO_CHANGES } from './change-counts';
 import {
   type CatalogWriter,
   isUnchanged,
@@ -252,6 +252,15 @@ export async function removeProducts(
   const version = await stampProducts(writer, tx, [storeId]);
   const removed = ids.map((id) => ({ storeId, id, version }));
   await upsertRows(writer.db.dialect, tx, 'RemovedProduct', removed, ['storeId', 'id']);
+}
+
+/** The same for any number of them, in short transactions. */
+export async function removeListedProducts(writer: CatalogWriter, storeId: string, ids: string[]) {
+  await writeInBatches(writer, ids, async (tx, batch) => {
+    await lockCatalog(tx);
+    await removeProducts(writer, tx, storeId, batch);
+    return NO_CHANGES;
+  });
 }
 
 export function deleteProduct(writer: CatalogWriter, id: string) {

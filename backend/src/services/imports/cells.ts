@@ -20,10 +20,14 @@ const SHORTENED_NUMBER = /^\d(?:[.,]\d+E\+?|E\+)\d+$/i;
 export class Cells<Name extends string> {
   constructor(
     private readonly texts: Partial<Record<Name, string>>,
-    private readonly decimalMark: DecimalMark,
-    /** The columns in which yes means no. */
-    private readonly opposites: readonly Name[],
+    readonly decimalMark: DecimalMark,
+    /** The file's columns, and whether yes means no in each. */
+    private readonly isOpposite: ReadonlyMap<string, boolean>,
   ) {}
+
+  hasColumn(name: Name) {
+    return this.isOpposite.has(name);
+  }
 
   text(name: Name): string | undefined {
     const text = this.texts[name];
@@ -42,7 +46,7 @@ export class Cells<Name extends string> {
   flag(name: Name, readOther?: (text: string) => boolean | undefined) {
     const text = this.texts[name];
     if (text === undefined) return undefined;
-    const isOpposite = this.opposites.includes(name);
+    const isOpposite = this.isOpposite.get(name) === true;
     const answer = yesOrNo(text) ?? (isOpposite ? undefined : readOther?.(text));
     return answer === undefined ? this.refuse(name, 'is not yes or no') : answer !== isOpposite;
   }

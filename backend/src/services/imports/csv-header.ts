@@ -2,6 +2,7 @@ import type { Options } from 'csv-parse';
 import { parse } from 'csv-parse/sync';
 import type { ColumnMap } from './columns';
 import type { Source } from './source';
+import { likeliestHeader, MOST_TITLE_ROWS } from './table';
 
 export const CSV_OPTIONS: Options = {
   bom: true,
@@ -15,30 +16,23 @@ export const CSV_OPTIONS: Options = {
 };
 
 const DELIMITERS = [',', ';', '\t', '|'];
-const MOST_TITLE_ROWS = 30;
 
-/** The row and the delimiter with which the most headings are known ones. */
-function likeliestHeader(start: Buffer, map: ColumnMap<string>) {
-  let best = { delimiter: ',', row: 0, header: [] as string[], score: 0 };
-  for (const delimiter of DELIMITERS) {
-    const options = {
+/** Finds the header under any title rows, and the delimiter with which most of it is known. */
+export async function findHeader(source: Source, map: ColumnMap<string>) {
+  const start = await source.start();
+  const readings = DELIMITERS.map((delimiter) => {
+    const rows = parse(start, {
       ...CSV_OPTIONS,
       delimiter,
       to: MOST_TITLE_ROWS,
       skip_records_with_error: true,
-    };
-    parse(start, options).forEach((header, index) => {
-      const score = map.score(header);
-      if (score > best.score) best = { delimiter, row: index + 1, header, score };
     });
-  }
-  return best;
-}
-
-/** Finds the header under any title rows. */
-export async function findHeader(source: Source, map: ColumnMap<string>) {
-  const found = likeliestHeader(await source.start(), map);
-  if (found.row === 0)
-    source.mistakes.stop(`this is not CSV with the columns ${map.required.join(', ')}.`);
-  return found;
+    return { delimiter, rows, ...likeliestHeader(rows, map) };
+  });
+  const { delimiter, row, header } = readings.reduce((best, next) =>
+    next.score > best.score ? next : best,
+  );
+  if (row === 0)
+    source.mistakes.stop(map.noHeader(readings.flatMap(({ rows }) => rows.slice(0, 3))));
+  return { delimiter, row, header };
 }

@@ -23,7 +23,13 @@ export async function* readCsv<Name extends string, Item>(
   // Spreadsheets switch to semicolons where the comma is the decimal mark.
   const table = new Table(source, map, header, delimiter === ';' ? ',' : '.');
 
+  const amounts = table.headings.flatMap(({ name }, index) =>
+    name && map.columns[name].holds === 'money' ? index : [],
+  );
+
   function readsAsRow(record: string[]) {
+    // Where every cell may be blank, any line of prose would pass without this.
+    if (amounts.length > 0 && !amounts.some((index) => record[index])) return false;
     try {
       toItem(table.cellsOf(record));
       return true;
@@ -56,13 +62,11 @@ export async function* readCsv<Name extends string, Item>(
     for await (const record of records) {
       row += 1;
       if (row <= header.row || !table.isData(record)) continue;
-      try {
+      const entry = table.entry(row, () => {
         refuseStrayQuotes(record);
-        yield { place: `row ${row}`, item: toItem(table.cellsOf(record)) };
-      } catch (error) {
-        if (!(error instanceof CellError)) throw error;
-        source.mistakes.add(`row ${row}, column ${table.label(error.column)}`, error.message);
-      }
+        return toItem(table.cellsOf(record));
+      });
+      if (entry) yield entry;
     }
   } catch (error) {
     if (!(error instanceof CsvError)) throw error;

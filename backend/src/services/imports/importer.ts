@@ -16,6 +16,10 @@ export interface Importer<Item> {
   idOf?(item: Item): string;
   /** Adds the mistakes and notes that only show beside what is in the database. */
   check?(entries: Entry<Item>[], source: Source): Promise<void>;
+  /** The same for what shows only once every item has been checked. */
+  checkWhole?(source: Source): void;
+  /** In a dry run, notes what `save` would do. */
+  preview?(items: Item[], source: Source): Promise<void>;
   save(items: Item[], source: Source): Promise<ChangeCounts | undefined>;
   /** Runs once every item is saved. */
   finish?(source: Source): Promise<void>;

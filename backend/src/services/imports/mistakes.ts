@@ -15,6 +15,8 @@ const MOST_SHOWN = 20;
 /** Collects a file's mistakes, so that one run names many of them. */
 export class ImportErrors {
   readonly #found: string[] = [];
+  /** Lines to show under the mistakes. */
+  advice: string[] = [];
 
   constructor(readonly file: string) {}
 
@@ -26,11 +28,15 @@ export class ImportErrors {
 
   /** For a mistake after which the rest of the file can't be read. */
   stop(cause: string): never {
-    throw new OperatorError([...this.#found, `${this.file}: ${cause}`].join('\n'));
+    throw new OperatorError([...this.#found, `${this.file}: ${cause}`, ...this.advice].join('\n'));
+  }
+
+  get isEmpty() {
+    return this.#found.length === 0;
   }
 
   throwIfAny() {
-    if (this.#found.length > 0) throw new OperatorError(this.#found.join('\n'));
+    if (!this.isEmpty) throw new OperatorError([...this.#found, ...this.advice].join('\n'));
   }
 }
 

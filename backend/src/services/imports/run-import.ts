@@ -1,5 +1,5 @@
 import { addCounts, type ChangeCounts, NO_CHANGES } from '../catalog/change-counts';
-import type { Importer } from './importer';
+import type { Entry, Importer } from './importer';
 import { Source } from './source';
 import { openSpool, type Spool } from './spool';
 
@@ -31,7 +31,16 @@ async function* inBatches<Item>(items: AsyncIterable<Item>) {
   if (batch.length > 0) yield batch;
 }
 
-async function checkFile<Item>(importer: Importer<Item>, source: Source, spool: Spool<Item>) {
+async function checkFile<Item>(
+  importer: Importer<Item>,
+  source: Source,
+  onChecked: (items: Item[]) => Promise<void> | undefined,
+) {
+  async function checkBatch(entries: Entry<Item>[]) {
+    await importer.check?.(entries, source);
+    if (source.mistakes.isEmpty) await onChecked(entries.map(({ item }) => item));
+  }
+
   const ids = new Set<string>();
   let count = 0;
   let checking: Promise<unknown> = Promise.resolve();
@@ -45,18 +54,18 @@ async function checkFile<Item>(importer: Importer<Item>, source: Source, spool: 
     }
     // The database and the disk work on one batch while the next is parsed.
     await checking;
-    checking = Promise.all([
-      importer.check?.(entries, source),
-      spool.add(entries.map(({ item }) => item)),
-    ]);
+    checking = checkBatch(entries);
     checking.catch(() => undefined);
   }
   await checking;
   source.mistakes.throwIfAny();
   if (count === 0) {
-    const reasons = [...source.notes].map(([reason, times]) => `\n  ${times} ${reason}`);
+    const reasons = [...source.notes].flatMap(([reason, times]) =>
+      times > 0 ? `\n  ${times} ${reason}` : [],
+    );
     source.mistakes.stop(`there are no ${importer.noun} in it.${reasons.join('')}`);
   }
+  importer.checkWhole?.(source);
   return count;
 }
 
@@ -84,12 +93,18 @@ export async function runImport<Item>(
   { dryRun, onProgress }: ImportOptions = {},
 ): Promise<ImportSummary> {
   const source = await Source.open(file, (fraction) => onProgress?.('Checking', fraction));
+  const { notes, examples } = source;
+  const summary = { noun: importer.noun, notes, examples };
+  if (dryRun) {
+    const count = await checkFile(importer, source, (items) => importer.preview?.(items, source));
+    return { ...summary, count, counts: null };
+  }
+
   const spool = await openSpool<Item>();
   try {
-    const count = await checkFile(importer, source, spool);
+    const count = await checkFile(importer, source, (items) => spool.add(items));
     const onSaved = (saved: number) => onProgress?.('Saving', saved / count);
-    const counts = dryRun ? null : await saveAll(importer, source, spool, onSaved);
-    return { noun: importer.noun, count, counts, notes: source.notes, examples: source.examples };
+    return { ...summary, count, counts: await saveAll(importer, source, spool, onSaved) };
   } finally {
     await spool.close();
   }

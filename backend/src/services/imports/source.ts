@@ -15,7 +15,7 @@ export class Source {
 
   private constructor(
     readonly file: string,
-    private readonly size: number,
+    readonly size: number,
     private readonly onProgress: (fraction: number) => void,
   ) {
     this.mistakes = new ImportErrors(file);
@@ -48,10 +48,17 @@ export class Source {
     return Buffer.alloc(0);
   }
 
-  note(reason: string, example?: string) {
+  /** A note about the whole file, which has no count. */
+  remark(text: string) {
+    this.notes.set(text, 0);
+  }
+
+  note(reason: string, example?: string | (() => string)) {
     const times = (this.notes.get(reason) ?? 0) + 1;
     this.notes.set(reason, times);
-    if (example && times <= MOST_EXAMPLES)
-      this.examples.set(reason, [...(this.examples.get(reason) ?? []), example]);
+    if (example && times <= MOST_EXAMPLES) {
+      const text = typeof example === 'string' ? example : example();
+      this.examples.set(reason, [...(this.examples.get(reason) ?? []), text]);
+    }
   }
 }

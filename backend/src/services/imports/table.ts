@@ -1,6 +1,7 @@
 import { cleanText, type DecimalMark } from '@home-delivery/core';
 import { Cells, yesOrNo } from './cells';
-import { type ColumnMap, type Heading, headingKey, mapOrIgnore } from './columns';
+import { type ColumnMap, type Heading, headingKey, listHeadings, mapOrIgnore } from './columns';
+import type { Entry } from './importer';
 import { CellError, isGarbled, NOT_UTF8, quoted } from './mistakes';
 import type { Source } from './source';
 
@@ -29,12 +30,35 @@ function checkedText(text: string, column: string, isMultiline?: boolean) {
   return isMultiline ? tidy : tidy.replace(/\s+/g, ' ');
 }
 
+export const MOST_TITLE_ROWS = 30;
+
+/** The first of the rows that have the most known headings. */
+export function likeliestHeader(rows: string[][], map: ColumnMap<string>) {
+  let best = { row: 0, header: [] as string[], score: 0 };
+  rows.forEach((header, index) => {
+    const score = map.score(header);
+    if (score > best.score) best = { row: index + 1, header, score };
+  });
+  return best;
+}
+
+/** Under a refusal, since a wrong cell is often a column that means something else. */
+function describeHeadings(headings: Heading<string>[]) {
+  const read = headings.flatMap(({ text, name }) => (name ? `${quoted(text)} as ${name}` : []));
+  const unread = headings.flatMap(({ text, name }) => (name ? [] : text));
+  return [
+    `Columns read: ${read.join(', ')}`,
+    unread.length > 0 ? `Columns not read: ${listHeadings(unread)}` : [],
+    'To read a column in another way, add --column "THEIRS=ours" or --column "THEIRS=ignore".',
+  ].flat();
+}
+
 /** The rows under a header, whatever kind of file they came from. */
 export class Table<Name extends string> {
   readonly headings: Heading<Name>[];
   readonly #place: string;
   readonly #keys: string[];
-  readonly #opposites: Name[];
+  readonly #isOpposite: Map<string, boolean>;
   /** For each unread column that has had a value, whether all of them were yes or no. */
   readonly #isYesNo = new Map<Heading<Name>, boolean>();
 
@@ -46,11 +70,13 @@ export class Table<Name extends string> {
   ) {
     const { headings, mistakes } = map.match(header);
     this.#place = `row ${row}`;
+    if (map.isFreeForm) source.mistakes.advice = describeHeadings(headings);
     for (const cause of mistakes) source.mistakes.add(this.#place, cause);
-    source.mistakes.throwIfAny();
+    // Where no cell is required, the rows can still be checked, and one run tells all.
+    if (!map.isFreeForm) source.mistakes.throwIfAny();
     this.headings = headings;
     this.#keys = header.map(headingKey);
-    this.#opposites = headings.flatMap(({ name, isOpposite }) => (name && isOpposite ? name : []));
+    this.#isOpposite = new Map(headings.map(({ name, isOpposite }) => [name ?? '', isOpposite]));
   }
 
   /** Not blank, nor the header again, as in files that were joined end to end. */
@@ -83,7 +109,18 @@ export class Table<Name extends string> {
       else if (this.#isYesNo.get(heading) !== false && !NO_ANSWER.test(text))
         this.#isYesNo.set(heading, yesOrNo(text) !== undefined || RULE_WORD.test(text));
     });
-    return new Cells(texts, this.decimalMark, this.#opposites);
+    return new Cells(texts, this.decimalMark, this.#isOpposite);
+  }
+
+  /** The row's item, unless one of its cells is refused. */
+  entry<Item>(row: number, read: () => Item): Entry<Item> | undefined {
+    try {
+      return { place: `row ${row}`, item: read() };
+    } catch (error) {
+      if (!(error instanceof CellError)) throw error;
+      this.source.mistakes.add(`row ${row}, column ${this.label(error.column)}`, error.message);
+      return undefined;
+    }
   }
 
   /** Call it after the last row. An unread column of yes and no could be a restriction on sale. */
@@ -93,14 +130,14 @@ export class Table<Name extends string> {
       const isYesNo = this.#isYesNo.get(heading);
       if (name) {
         const reading = isOpposite ? `the opposite of ${name}` : name;
-        if (this.label(name) !== name)
-          this.source.note(`column read as ${reading}: ${quoted(text)}`);
-      } else if (isYesNo && !isChosen) {
+        if (this.map.isFreeForm || this.label(name) !== name)
+          this.source.remark(`column read as ${reading}: ${quoted(text)}`);
+      } else if (isYesNo && !isChosen && !this.map.isAmount?.(heading)) {
         this.source.mistakes.add(
           this.#place,
           `the column ${quoted(text)} is unknown, and holds only yes and no. ${mapOrIgnore(text, 'OUR_COLUMN')}`,
         );
-      } else if (isYesNo !== undefined) this.source.note(`column ignored: ${quoted(text)}`);
+      } else if (isYesNo !== undefined) this.source.remark(`column ignored: ${quoted(text)}`);
     }
   }
 }

@@ -1,12 +1,12 @@
-import type { Cells } from './cells';
-import type { Columns } from './columns';
+import type { Cells } from '../cells';
+import type { Columns } from '../columns';
 
 export const PRODUCT_COLUMNS = {
-  id: { required: true },
-  storeId: { required: true },
+  id: { holds: 'code' },
+  storeId: { required: "For one store's own file, name the store with --store ID" },
   name: { required: true },
   section: { required: true },
-  price: { required: true },
+  price: { required: true, holds: 'money' },
   currency: { required: true },
   description: { multiline: true },
   prescriptionRequired: {
@@ -35,10 +35,14 @@ export const PRODUCT_COLUMNS = {
   keywords: {},
   diets: {},
   allergens: {},
+  options: { multiline: true },
+  sku: { holds: 'code' },
+  barcode: { holds: 'code' },
+  taxRatePercent: {},
 } satisfies Columns<string>;
 export type ProductColumn = keyof typeof PRODUCT_COLUMNS;
 
-const yesOrNoBy = (yes: RegExp, no: RegExp) => (text: string) =>
+export const yesOrNoBy = (yes: RegExp, no: RegExp) => (text: string) =>
   yes.test(text) || (no.test(text) ? false : undefined);
 
 const readPrescription = yesOrNoBy(
@@ -46,10 +50,10 @@ const readPrescription = yesOrNoBy(
   /^(otc|gsl)$/i,
 );
 
-/** A count of what is left will do too. */
+/** A count of what is left will do too, also as a list of `warehouse=count`. */
 const readStock = yesOrNoBy(
-  /^(in.?stock|available|0*[1-9][\d., ]*|0[.,]0*[1-9]\d*)$/i,
-  /^(out.?of.?stock|sold.?out|unavailable|not available)$/i,
+  /^(in.?stock|available|(on)?backorder|0*[1-9][\d., ]*|0[.,]0*[1-9]\d*|.*\w=[1-9].*)$/i,
+  /^(out.?of.?stock|sold.?out|unavailable|not available|-[\d.,]+|(\w+=0,?)+)$/i,
 );
 
 /** An age from 15 up. A toy's "3+" doesn't restrict its sale. */
