@@ -1,5 +1,6 @@
 import { maxHeaderSize } from 'node:http';
 import { isOpenStatus } from '@home-delivery/core';
+import compress from '@fastify/compress';
 import fastify, { type FastifyInstance, type FastifyRequest, LogController } from 'fastify';
 import { validatorCompiler } from 'fastify-type-provider-zod';
 import { LRUCache } from 'lru-cache';
@@ -117,6 +118,7 @@ export async function buildServer(parts: ServerParts): Promise<Server> {
   app.addHook('onRequest', secure);
 
   await serveDocs(app);
+  await app.register(compress, { global: false, encodings: ['gzip'] });
   serveRoutes(app, context, allHandlers(context, parts.hints ?? {}));
   serveSockets(app, context);
   await serveWebBuild(app, paths.webBuild);

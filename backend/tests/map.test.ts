@@ -107,3 +107,40 @@ test.each(['', '1,2,3', '1,2,3,4,5', 'a,b,c,d', '0,5,1,4', '0,0,181,1', ',,,'])(
     expect([status, errors[0].pointer]).toEqual([400, expect.stringMatching(/^#\/bbox/)]);
   },
 );
+
+test('a large shape is clipped to the box, with an id for each part', async () => {
+  const shore = Array.from({ length: 2001 }, (_, step) => {
+    const angle = ((step % 2000) / 1000) * Math.PI;
+    return [20 + 0.3 * Math.cos(angle), 40 + 0.3 * Math.sin(angle)];
+  });
+  const lake = {
+    geometry: { type: 'Polygon', coordinates: [shore] },
+    properties: { kind: 'water', name: 'Lake' },
+  };
+  await saveMapFeatures(server.context, [lake], '© Lake survey');
+
+  const [first] = (await mapOf('20.295,39.995,20.305,40.005')).features;
+  const [second] = (await mapOf('20.295,40.005,20.305,40.015')).features;
+  expect(first.id).not.toBe(second.id);
+  for (const [lng, lat] of first.geometry.coordinates.flat()) {
+    expect(Math.max(Math.abs(lng - 20.3), Math.abs(lat - 40))).toBeLessThan(0.0052);
+  }
+  expect(await namesIn('20.28,40.28,20.29,40.29')).toEqual([]);
+});
+
+test('a box with too many shapes is thinned all over, and comes compressed', async () => {
+  const roads = Array.from({ length: 12_000 }, (_, step) => {
+    const [lng, lat] = [30 + Math.floor(step / 100) / 200, 10 + (step % 100) / 200];
+    return line('major', null, [lng, lat], [lng + 0.004, lat]);
+  });
+  await saveMapFeatures(server.context, [...roads, square('water', 'Bay', 30, 10, 3)], '© Roads');
+
+  const { token } = await server.customer();
+  const headers = { authorization: `Bearer ${token}` };
+  const reply = await fetch(`${server.origin}/api/map?bbox=30,10,30.6,10.6`, { headers });
+  expect(reply.headers.get('content-encoding')).toBe('gzip');
+  const { features } = await reply.json();
+  const inEast = features.filter(({ geometry }) => geometry.coordinates[0][0] >= 30.3);
+  expect(features).toHaveLength(8000);
+  expect(inEast.length / features.length).toBeCloseTo(0.5, 1);
+});

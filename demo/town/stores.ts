@@ -37,7 +37,7 @@ export function plotIn(town: Point, km: number, angle: number) {
   const { x, y } = grid.gridPointOf(town);
   const blocks = km / BLOCK_KM;
   const plot = plotNear({ x: x + blocks * Math.sin(angle), y: y + blocks * Math.cos(angle) });
-  return { ...grid.pointOf(plot), address: plot.address };
+  return { ...grid.pointOf(plot), address: `${plot.number} ${plot.street}` };
 }
 
 function toStore(town: Town, listing: Listing, index: number) {

@@ -1,6 +1,8 @@
 import type { Server } from '@home-delivery/backend/app';
 import { sha256 } from '@home-delivery/backend/lib/ids';
+import { placesOfCode } from '@home-delivery/backend/services/places/geocode';
 import {
+  type AddressQuery,
   API_PREFIX,
   type Box,
   type Point,
@@ -33,8 +35,14 @@ export function seedOnDemand(
   { empty, example, isReturningCustomer }: Options,
 ) {
   const townAt = townSeeder(context);
-  const drawMap = mapDrawer(context);
-  const { listStores, countStores, getCoverage, planList, getMap, getMapStart } = routes;
+  const { drawMap, addDoorsAround } = mapDrawer(context);
+  const { listStores, countStores, getCoverage, planList, getMap, getMapStart, findAddresses } =
+    routes;
+
+  async function placeOf({ lat, lng, postalCode = '' }: AddressQuery): Promise<Point> {
+    if (lat !== undefined && lng !== undefined) return { lat, lng };
+    return (await placesOfCode(context, postalCode, context.settings.region.country))[0] ?? example;
+  }
 
   // By now the caller is known to be signed in, and the request has been checked and parsed.
   app.addHook('preHandler', async (request) => {
@@ -43,6 +51,8 @@ export function seedOnDemand(
     else if (isFor(request, planList)) await townAt(request.body as Point);
     else if (isFor(request, getMapStart)) await townAt(example);
     else if (isFor(request, getMap)) await drawMap((request.query as { bbox: Box }).bbox);
+    else if (isFor(request, findAddresses))
+      await addDoorsAround(await placeOf(request.query as AddressQuery));
   });
 
   app.addHook('preSerialization', async (request, _reply, answer) => {

@@ -78,6 +78,7 @@ export function serveRoutes(app: FastifyInstance, context: Context, handlers: Ha
       url: API_PREFIX + route.path,
       schema: routeSchema(name, route),
       ...(route.bodyLimit && { bodyLimit: route.bodyLimit }),
+      compress: route.compressed ? {} : false,
       async onRequest(request, reply) {
         request.caller = await admit(route, request, reply);
       },

@@ -78,7 +78,7 @@ function deliverySide(
       html`<li><b>${senderRole === 'agent' ? 'Agent' : 'Customer'}:</b> ${text}</li>`,
   );
   return html`<h3>The agent's side</h3>
-    ${address && html`<p>${address.line}, ${address.city} ${address.notes && html`<q>${address.notes}</q>`}</p>`}
+    ${address && html`<p>${[address.line, address.unit, address.city].filter(Boolean).join(', ')} ${address.notes && html`<q>${address.notes}</q>`}</p>`}
     ${
       lines.length > 0 &&
       html`<ul aria-label="Chat">

@@ -5,18 +5,15 @@ import {
   readMap,
   saveMapFeatures,
 } from '@home-delivery/backend/services/places/map-features';
-import type { Box } from '@home-delivery/core';
-import { DISTRICT, districtOf } from './plan';
+import { streetGatherer } from '@home-delivery/backend/services/places/streets/gather-streets';
+import { saveStreets } from '@home-delivery/backend/services/places/streets/save-streets';
+import { areaOf } from '@home-delivery/backend/services/places/streets/street-rows';
+import { type Box, boxesAround, type Point } from '@home-delivery/core';
+import { blocksOf, DISTRICT, districtOf, plotsAt } from './plan';
 import { buildingsOf, groundOf, type Shape } from './shapes';
 import { type GridPoint, type StreetGrid, streetGridAt } from './street-grid';
 
 const CREDIT = 'Made-up streets';
-
-/** Each layer is drawn once a map comes close enough to show it. */
-const LAYERS = [
-  { shapesOf: groundOf, widestDegrees: 0.18 },
-  { shapesOf: buildingsOf, widestDegrees: 0.045 },
-];
 
 /** About as far as a district can reach out of a box. */
 const OVERHANG_DEGREES = 0.03;
@@ -48,37 +45,89 @@ async function hasRealMap(deps: Dependencies, [west, south, east, north]: Box) {
   return (await readMap(deps, around)).credits.some((credit) => credit !== CREDIT);
 }
 
-/** Returns the function that fills a box with made-up streets, unless real ones were imported. */
+type Save = (deps: Dependencies, grid: StreetGrid, district: GridPoint) => Promise<unknown>;
+
+const saveShapes =
+  (shapesOf: (district: GridPoint) => Shape[]): Save =>
+  (deps, grid, district) =>
+    saveMapFeatures(
+      deps,
+      shapesOf(district).flatMap((shape) => toFeatures(grid, shape)),
+      CREDIT,
+    );
+
+const saveDoors: Save = async (deps, grid, district) => {
+  // Beside real addresses, made-up ones would be suggested too.
+  const real = { where: { credit: { not: CREDIT } }, select: { id: true } };
+  if (await deps.db.read.street.findFirst(real)) return;
+  const addresses = blocksOf(district)
+    .flatMap(plotsAt)
+    .map(({ street, number, ...plot }) => ({
+      street,
+      number,
+      postalCode: '',
+      city: '',
+      ...grid.pointOf(plot),
+    }))
+    .filter(grid.holds);
+  const gather = streetGatherer(deps);
+  for (const area of new Set(addresses.map(areaOf))) {
+    const inArea = addresses.filter((address) => areaOf(address) === area);
+    await saveStreets(deps, await gather(area, inArea), CREDIT);
+  }
+};
+
+/** Each layer is drawn once a map comes close enough to show it. */
+const LAYERS = [
+  { save: saveShapes(groundOf), widestDegrees: 0.18 },
+  { save: saveShapes(buildingsOf), widestDegrees: 0.045 },
+  { save: saveDoors, widestDegrees: 0.012 },
+];
+
+/** Far enough to hold a street of each name. */
+const LOOKUP_REACH_KM = 2;
+
+/** Returns the functions that fill a place with made-up streets, unless real ones were imported. */
 export function mapDrawer(deps: Dependencies) {
-  // Saving a shape twice is harmless, so this needn't outlive the process.
+  // Saving anything twice is harmless, so this needn't outlive the process.
   const saves = new Map<string, Promise<void>>();
 
-  return async (box: Box) => {
+  async function draw(box: Box, layers: typeof LAYERS) {
     const [west, south, east, north] = box;
-    const layers = LAYERS.filter((layer) => west <= east && spanOf(box) <= layer.widestDegrees);
     const grid = streetGridAt({ lat: (south + north) / 2, lng: (west + east) / 2 });
-    const pieces = layers.flatMap(({ shapesOf }, layer) =>
+    const pieces = layers.flatMap((layer) =>
       [...districtsIn(grid, box)].map((district) => ({
-        key: [grid.name, layer, district.x, district.y].join(),
-        shapes: () => shapesOf(district),
+        key: [grid.name, LAYERS.indexOf(layer), district.x, district.y].join(),
+        save: () => layer.save(deps, grid, district),
       })),
     );
     const missing = pieces.filter(({ key }) => !saves.has(key));
 
-    async function save() {
+    async function saveMissing() {
       if (await hasRealMap(deps, box)) return;
-      const shapes = missing.flatMap((piece) => piece.shapes());
-      await saveMapFeatures(
-        deps,
-        shapes.flatMap((shape) => toFeatures(grid, shape)),
-        CREDIT,
-      );
+      for (const piece of missing) await piece.save();
     }
     if (missing.length > 0) {
-      const saving = save();
+      const saving = saveMissing();
       for (const { key } of missing) saves.set(key, saving);
       saving.catch(() => missing.map(({ key }) => saves.delete(key)));
     }
     await Promise.all(pieces.flatMap(({ key }) => saves.get(key) ?? []));
+  }
+
+  return {
+    drawMap: (box: Box) =>
+      draw(
+        box,
+        LAYERS.filter((layer) => box[0] <= box[2] && spanOf(box) <= layer.widestDegrees),
+      ),
+    async addDoorsAround(point: Point) {
+      const [box] = boxesAround(point, LOOKUP_REACH_KM).filter((each) => spanOf(each) < 1);
+      if (box)
+        await draw(
+          box,
+          LAYERS.filter(({ save }) => save === saveDoors),
+        );
+    },
   };
 }

@@ -38,6 +38,12 @@ const cornerOf = (blocks: number) => Math.floor(blocks / DISTRICT) * DISTRICT;
 /** A district is identified by its south-west corner. */
 export const districtOf = ({ x, y }: GridPoint): GridPoint => ({ x: cornerOf(x), y: cornerOf(y) });
 
+export const blocksOf = ({ x, y }: GridPoint): GridPoint[] =>
+  Array.from({ length: DISTRICT ** 2 }, (_, block) => ({
+    x: x + (block % DISTRICT),
+    y: y + Math.floor(block / DISTRICT),
+  }));
+
 /** A park lies between main roads, so that it interrupts only side streets. */
 export function parkOf({ x, y }: GridPoint) {
   const inset = (axis: string) =>
@@ -61,11 +67,53 @@ export const isInPark = ({ x, y }: GridPoint, park: Park) =>
   x > park.west && x < park.east && y > park.south && y < park.north;
 
 const SETBACK = 0.2;
+/** Each side of a block has room for this many houses. The first and the last are at the corners. */
+const PLOTS_PER_BLOCK = 8;
+const HIGHEST_NUMBER = 960;
 
-/** The nearest place to build: beside a street, and not in a park or the river. */
-export function plotNear({ x, y }: GridPoint): GridPoint & { address: string } {
+export interface Plot extends GridPoint {
+  street: string;
+  number: string;
+}
+
+/** Numbers rise along a street, with the odd ones on one side. */
+function houseNumber(along: number, side: number) {
+  const number = 2 * Math.floor(along * PLOTS_PER_BLOCK) + (side > 0 ? 0 : 1);
+  return String(1 + number - Math.floor(number / HIGHEST_NUMBER) * HIGHEST_NUMBER);
+}
+
+/** The houses along a block's south and west edges, on both sides, outside the park and the river. */
+export function plotsAt({ x, y }: GridPoint): Plot[] {
+  // Houses across the street can be in the district to the west or the south.
+  const parks = [
+    { x, y },
+    { x: x - 1, y },
+    { x, y: y - 1 },
+  ].map((block) => parkOf(districtOf(block)));
+  const middles = (...plots: number[]) => plots.map((plot) => (plot + 0.5) / PLOTS_PER_BLOCK);
+  return [SETBACK, -SETBACK]
+    .flatMap((side) => [
+      ...middles(1, 2, 3, 4, 5, 6).map((step) => ({
+        x: x + step,
+        y: y + side,
+        street: streetName(y),
+        number: houseNumber(x + step, side),
+      })),
+      ...middles(3, 4).map((step) => ({
+        x: x + side,
+        y: y + step,
+        street: avenueName(x),
+        number: houseNumber(y + step, side),
+      })),
+    ])
+    .filter((plot) => !isByRiver(plot) && !parks.some((park) => isInPark(plot, park)));
+}
+
+/** The nearest house on the north side of a street. */
+export function plotNear({ x, y }: GridPoint): Plot {
   const street = Math.round(y);
-  const plot = { x, y: street + SETBACK };
-  if (isByRiver(plot) || isInPark(plot, parkOf(districtOf(plot)))) return plotNear({ x: x + 1, y });
-  return { ...plot, address: `${1 + (Math.floor(Math.abs(x) * 8) % 120)} ${streetName(street)}` };
+  const [nearest] = plotsAt({ x: Math.floor(x), y: street })
+    .filter((plot) => plot.y === street + SETBACK)
+    .sort((a, b) => Math.abs(a.x - x) - Math.abs(b.x - x));
+  return nearest ?? plotNear({ x: x + 1, y });
 }

@@ -3,6 +3,7 @@ import { randomFor } from '../random';
 import {
   avenueName,
   BANK_HALF_WIDTH,
+  blocksOf,
   DISTRICT,
   districtOf,
   isByRiver,
@@ -118,10 +119,7 @@ export function groundOf(district: GridPoint): Shape[] {
 
 export function buildingsOf(district: GridPoint): Shape[] {
   const park = parkOf(district);
-  return steps(DISTRICT)
-    .flatMap((row) =>
-      steps(DISTRICT).map((column) => ({ x: district.x + column, y: district.y + row })),
-    )
+  return blocksOf(district)
     .flatMap(blockOfBuildings)
     .filter((outline) => !outline.some((spot) => isByRiver(spot) || isInPark(spot, park)))
     .map((outline) => ({ kind: 'building', outline }));

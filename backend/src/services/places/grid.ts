@@ -34,7 +34,8 @@ const stepOf = (degrees: number, level: number) =>
 const cellNumber = (level: number, column: number, row: number) =>
   4 ** level + row * 2 ** level + column;
 
-export const levelOfCell = (cell: number) => (31 - Math.clz32(cell)) >> 1;
+/** A cell's level, in SQL. The numbers of level n run from 4^n to twice that. */
+export const LEVEL_OF_CELL = 'floor(ln("cell") / ln(4) + 0.25)';
 
 export function cellOf(kind: MapFeatureKind, bounds: Box): number {
   const fits = levelThatFits(bounds);

@@ -1,12 +1,19 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import type { Box, MapData, MapFeature, MapFeatureKind } from '@home-delivery/core';
-import { Prisma } from '../../generated/sqlite/client';
 import { insertRows } from '../../lib/database/bulk';
-import type { Reader } from '../../lib/database/database';
+import type { Selector } from '../../lib/database/database';
 import type { Dependencies } from '../../lib/dependencies';
 import { sha256 } from '../../lib/ids';
-import { boundsOf, type Geometry, isDrawable, mapLines, rounded, thinned } from './geometry';
-import { cellOf, cellsFor, levelOfCell, spanOf } from './grid';
+import {
+  boundsOf,
+  clipped,
+  type Geometry,
+  isDrawable,
+  mapLines,
+  rounded,
+  thinned,
+} from './geometry';
+import { cellOf, cellsFor, LEVEL_OF_CELL, spanOf } from './grid';
 
 export type MapFeatureInput = Pick<MapFeature, 'geometry' | 'properties'> & {
   /** Its id in the data that it came from. */
@@ -17,10 +24,11 @@ const BATCH_ROWS = 1000;
 const MAX_FEATURES = 8000;
 /** Detail finer than this share of the box would be under a pixel. */
 const TOLERANCE = 1 / 1024;
+/** Shapes are cut this share of the box outside it, so that no seam shows between two boxes. */
+const CLIP_MARGIN = 1 / 100;
 
 interface ShapeRow {
   id: string;
-  cell: number;
   kind: MapFeatureKind;
   name: string | null;
   geometry: string;
@@ -56,21 +64,41 @@ export async function saveMapFeatures(
 }
 export type SavedShape = Awaited<ReturnType<typeof saveMapFeatures>>[number];
 
-async function shapesIn(read: Reader, box: Box, view: Box) {
+/** Past the limit, the finest level gives way. Ids are hashes, so it thins evenly over the box. */
+function shapesIn(db: Selector, box: Box, view: Box) {
   const [west, south, east, north] = box;
-  const rows = await read.$queryRaw<ShapeRow[]>`
-    SELECT "id", "cell", "kind", "name", "geometry", "credit" FROM "MapShape"
-    WHERE "cell" IN (${Prisma.join(cellsFor(box, view))})
-      AND "west" <= ${east} AND "east" >= ${west} AND "south" <= ${north} AND "north" >= ${south}
-    ORDER BY "cell" LIMIT ${MAX_FEATURES + 1}`;
-  const firstLeftOut = rows[MAX_FEATURES];
-  if (!firstLeftOut) return rows;
-  // Dropping a whole level of detail looks better than drawing only part of it.
-  const coarser = rows.filter(({ cell }) => levelOfCell(cell) < levelOfCell(firstLeftOut.cell));
-  return coarser.length > 0 ? coarser : rows;
+  const cells = cellsFor(box, view);
+  return db.select<ShapeRow>(
+    `SELECT "id", "kind", "name", "geometry", "credit" FROM "MapShape"
+     WHERE "cell" IN (${cells.map(() => '?').join()})
+       AND "west" <= ? AND "east" >= ? AND "south" <= ? AND "north" >= ?
+     ORDER BY ${LEVEL_OF_CELL}, "id" LIMIT ${MAX_FEATURES}`,
+    ...[...cells, east, west, north, south],
+  );
 }
 
-/** What is in a box, thinned to suit its size. Its west may lie across the date line. */
+function toFeatures(rows: ShapeRow[], [west, south, east, north]: Box, span: number) {
+  const margin = span * CLIP_MARGIN;
+  const frame: Box = [west - margin, south - margin, east + margin, north + margin];
+  const frameId = sha256(frame.join()).slice(0, 6);
+  return rows.flatMap(({ id, kind, name, geometry }) => {
+    const shape = JSON.parse(geometry) as Geometry;
+    const isWhole = boundsOf(shape).every((edge, side) =>
+      side < 2 ? edge >= (frame[side] ?? 0) : edge <= (frame[side] ?? 0),
+    );
+    return (isWhole ? [shape] : clipped(shape, frame))
+      .map((part) => mapLines(part, (line) => thinned(line, span * TOLERANCE)))
+      .filter(isDrawable)
+      .map((part, index): MapFeature => ({
+        type: 'Feature',
+        id: isWhole ? id : `${id}.${frameId}.${index}`,
+        geometry: part,
+        properties: { kind, name },
+      }));
+  });
+}
+
+/** What is in a box, clipped to it and thinned to suit its size. Its west may lie across the date line. */
 export async function readMap({ db }: Pick<Dependencies, 'db'>, box: Box): Promise<MapData> {
   const [west, south, east, north] = box;
   const wraps = west > east;
@@ -81,18 +109,13 @@ export async function readMap({ db }: Pick<Dependencies, 'db'>, box: Box): Promi
         [-180, south, east, north],
       ]
     : [box];
-  const rows = (await Promise.all(parts.map((part) => shapesIn(db.read, part, view)))).flat();
-
-  const tolerance = spanOf(view) * TOLERANCE;
+  const found = await Promise.all(
+    parts.map(async (part) => ({ part, rows: await shapesIn(db, part, view) })),
+  );
   return {
     type: 'FeatureCollection',
-    features: rows.map(({ id, kind, name, geometry }) => ({
-      type: 'Feature',
-      id,
-      geometry: mapLines(JSON.parse(geometry) as Geometry, (line) => thinned(line, tolerance)),
-      properties: { kind, name },
-    })),
-    credits: [...new Set(rows.map((row) => row.credit))],
+    features: found.flatMap(({ part, rows }) => toFeatures(rows, part, spanOf(view))),
+    credits: [...new Set(found.flatMap(({ rows }) => rows.map((row) => row.credit)))],
   };
 }
 

@@ -259,6 +259,7 @@ export const placeRoutes = {
     access: 'customer',
     summary: 'Streets, water and parks in `bbox=west,south,east,north`, thinned to suit its size',
     query: z.object({ bbox: box }),
+    compressed: true,
     reply: mapSchema,
   }),
   getMapStart: route({

@@ -22,6 +22,8 @@ export interface Route {
   upload?: true;
   /** The most bytes that the body may have, where that differs from the usual limit. */
   bodyLimit?: number;
+  /** The reply is large and holds no secret, so it is compressed. */
+  compressed?: true;
   /** A route without one answers 204. */
   reply?: z.ZodType | 'file' | 'redirect';
   /** The reply at an address never changes and is the same for everyone, so any cache may keep it. */
