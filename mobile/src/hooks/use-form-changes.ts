@@ -15,7 +15,7 @@ export function useFormChanges<Values extends object>(
   return (values: Partial<Values>) => {
     const changes: Partial<Values> = {};
     for (const name of Object.keys(values) as (keyof Values)[]) {
-      if (values[name] === opened.current?.[name]) continue;
+      if (JSON.stringify(values[name]) === JSON.stringify(opened.current?.[name])) continue;
       for (const each of together.includes(name) ? together : [name]) sent.current.add(each);
     }
     for (const name of sent.current) changes[name] = values[name];

@@ -1,4 +1,5 @@
 import type { Address, Point } from '@home-delivery/core';
+import { streetAndUnit } from '@/lib/address-words';
 import { useMe } from '@/services/account';
 import { useAddresses } from '@/services/addresses';
 import { usePlaceChoice } from '@/stores/place';
@@ -23,6 +24,6 @@ export function usePlace(): { place: Place | null; loading: boolean } {
     addresses.find(({ id }) => id === defaultAddressId) ??
     addresses[0];
   if (!address) return { place: null, loading: isPending };
-  const { lat, lng, label, line } = address;
-  return { place: { lat, lng, label, line, address }, loading: false };
+  const { lat, lng, label } = address;
+  return { place: { lat, lng, label, line: streetAndUnit(address), address }, loading: false };
 }

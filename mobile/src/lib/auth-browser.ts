@@ -15,5 +15,10 @@ export const authBrowser = {
   handOverToOpener: () => false,
 
   /** What the list of signed-in devices calls this one. */
-  deviceName: () => Device.modelName ?? 'Phone',
+  deviceName() {
+    const model = Device.modelName ?? 'Phone';
+    // Android gives the name that its owner chose. iOS gives only "iPhone".
+    const given = Device.deviceName;
+    return given && !model.includes(given) ? `${given} (${model})` : model;
+  },
 };

@@ -1,4 +1,4 @@
-import { MINUTE, type Point } from '@home-delivery/core';
+import { type AddressQuery, MINUTE, type Point } from '@home-delivery/core';
 import { queryOptions } from '@tanstack/react-query';
 import { api } from './api';
 import { queryClient, SAVED_OFFLINE } from './query-client';
@@ -23,6 +23,28 @@ export const postalPlaceQuery = ({ lat, lng }: Point) =>
   });
 
 export const findPostalPlaceNear = (point: Point) => queryClient.query(postalPlaceQuery(point));
+
+const MAX_SUGGESTIONS = 5;
+
+type AddressSearch = Pick<AddressQuery, 'q' | 'postalCode' | 'lat' | 'lng'>;
+
+const addressesQuery = (query: AddressSearch & { limit: number }) =>
+  queryOptions({
+    queryKey: ['geocode', 'addresses', query],
+    queryFn: async () => (await api.findAddresses({ query })).items,
+    ...RARELY_CHANGES,
+  });
+
+/** The addresses that a text may mean, best first. */
+export const suggestionsQuery = (search: AddressSearch) =>
+  addressesQuery({ ...search, limit: MAX_SUGGESTIONS });
+
+export const findSuggestions = (search: AddressSearch) =>
+  queryClient.query(suggestionsQuery(search));
+
+/** Nearest first. */
+export const findDoorsNear = ({ lat, lng }: Point) =>
+  queryClient.query(addressesQuery({ lat, lng, limit: 30 }));
 
 export const coverageQuery = ({ lat, lng }: Point) =>
   queryOptions({

@@ -6,6 +6,8 @@ const spotSchema = point.extend({
   source: z.enum(['position', 'postalCode']),
   label: z.string(),
   line: z.string(),
+  /** From a coarse fix, which a better one replaces. */
+  isRough: z.boolean().optional(),
 });
 
 /** Somewhere to browse from that is not a saved address. */
@@ -20,8 +22,10 @@ export const usePlaceChoice = persistedStore({
     spot: spotSchema.nullable(),
     /** Where the phone was when the customer said that a far-off address is right. */
     keptFrom: point.extend({ addressId: z.string() }).nullable(),
+    /** Addresses whose guessed pin the customer was asked about, and left as it is. */
+    askedPinIds: z.array(z.string()).default([]),
   }),
-  initial: { addressId: null, spot: null, keptFrom: null },
+  initial: { addressId: null, spot: null, keptFrom: null, askedPinIds: [] },
 });
 
 export const chooseAddress = ({ id }: Address) =>

@@ -1,4 +1,4 @@
-import { ApiError, type ProfileChanges } from '@home-delivery/core';
+import type { ProfileChanges } from '@home-delivery/core';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useMutation } from '@tanstack/react-query';
 import { useForm } from 'react-hook-form';
@@ -7,19 +7,11 @@ import { now } from '@/lib/clock';
 import { calendarDate } from '@/lib/format';
 import { haptics } from '@/lib/haptics';
 import { updateMe, useMe } from '@/services/account';
-import { errorMessage } from '@/services/api';
+import { errorMessage, refusedField } from '@/services/api';
 import { useConfig } from '@/services/config';
 import { asTyped, profileFormSchema } from './profile-rules';
 
 const FIELDS = ['name', 'phone', 'dateOfBirth'] as const;
-
-/** The first of the form's fields that the server refused. */
-function fieldFault(error: unknown) {
-  const faults = error instanceof ApiError ? (error.problem.errors ?? []) : [];
-  return faults.flatMap(({ pointer, detail }) =>
-    FIELDS.filter((name) => pointer.endsWith(`/${name}`)).map((name) => ({ name, detail })),
-  )[0];
-}
 
 export function useProfileForm(needsAge: boolean) {
   const { country } = useConfig();
@@ -33,7 +25,7 @@ export function useProfileForm(needsAge: boolean) {
   const saving = useMutation({
     mutationFn: (values: ProfileChanges) => updateMe(changesIn(values)),
     onError(error) {
-      const fault = fieldFault(error);
+      const fault = refusedField(error, FIELDS);
       if (fault) form.setError(fault.name, { message: fault.detail });
     },
   });
@@ -55,6 +47,6 @@ export function useProfileForm(needsAge: boolean) {
     save,
     busy: saving.isPending,
     /** A failure that belongs to no field. */
-    error: saving.error && !fieldFault(saving.error) ? errorMessage(saving.error) : null,
+    error: saving.error && !refusedField(saving.error, FIELDS) ? errorMessage(saving.error) : null,
   };
 }

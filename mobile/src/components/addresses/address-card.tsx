@@ -14,6 +14,8 @@ import { SwipeRow } from '@/components/ui/swipe-row';
 import { Tag } from '@/components/ui/tag';
 import { Text } from '@/components/ui/text';
 import { RadioMark } from '@/components/ui/toggles';
+import { recipientWords, streetAndUnit, townOf } from '@/lib/address-words';
+import { useConfig } from '@/services/config';
 import { coverageQuery } from '@/services/places';
 import { deliveryWords } from './coverage';
 import { iconOfLabel } from './labels';
@@ -27,7 +29,9 @@ interface AddressCardProps {
 }
 
 export function AddressCard({ address, isDefault, isReadOnly, onMakeDefault }: AddressCardProps) {
-  const { id, label, line, city, postalCode, notes } = address;
+  const { id, label, notes } = address;
+  const { addressFormat } = useConfig();
+  const recipient = recipientWords(address);
   const { data: coverage } = useQuery(coverageQuery(address));
   const { mutate: remove } = useDeleteAddress();
 
@@ -42,8 +46,9 @@ export function AddressCard({ address, isDefault, isReadOnly, onMakeDefault }: A
             </Text>
             {isDefault && <Tag tone="brand" label="Default" />}
           </View>
-          <Text>{line}</Text>
-          <Text variant="secondary">{`${city} ${postalCode}`}</Text>
+          <Text>{streetAndUnit(address)}</Text>
+          <Text variant="secondary">{townOf(address, addressFormat)}</Text>
+          {recipient ? <Text variant="secondary">{recipient}</Text> : null}
           {notes ? <Text variant="secondary">{`“${notes}”`}</Text> : null}
         </View>
         <Pressable

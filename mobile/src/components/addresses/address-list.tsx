@@ -30,7 +30,7 @@ export function AddressList({ addresses }: { addresses: Address[] }) {
       <EmptyState
         icon={MapPinned}
         title="Add an address to see stores near you."
-        hint="Use your location or a postal code, then put the pin on your door."
+        hint="Type your street and number, or use your location."
         action={add}
       />
     );

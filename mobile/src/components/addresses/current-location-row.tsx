@@ -1,8 +1,10 @@
+import { skipToken, useQuery } from '@tanstack/react-query';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import { ActivityIndicator } from 'react-native';
+import { useOwnPosition } from '@/hooks/use-own-position';
 import { usePlaceChoice } from '@/stores/place';
 import { useColors } from '@/theme/use-colors';
-import { browseFrom, CURRENT_LOCATION } from './current-location';
+import { browseFrom, CURRENT_LOCATION, nameOfPosition } from './current-location';
 import { LocateFailureNotice } from './locate-failure-notice';
 import { PlaceRow } from './place-row';
 import { useLocate } from './use-locate';
@@ -15,7 +17,12 @@ export function CurrentLocationRow({ onChosen }: { onChosen: () => void }) {
     void browseFrom(position);
     onChosen();
   });
-  const idleLine = isChosen ? spot.line : 'Browse without saving anything';
+  const own = useOwnPosition();
+  const { data: ownName } = useQuery({
+    queryKey: ['position-name', own],
+    queryFn: own ? () => nameOfPosition(own) : skipToken,
+  });
+  const idleLine = isChosen ? spot.line : (ownName ?? 'Browse without saving anything');
 
   return (
     <>

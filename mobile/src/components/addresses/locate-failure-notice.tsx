@@ -7,13 +7,13 @@ import { locationPermission } from '@/services/location/permission';
 const { openSettings } = locationPermission;
 
 const WORDS: Record<LocateFailure, { title: string; message: string }> = {
-  denied: { title: "Location wasn't allowed", message: 'Enter a postal code instead.' },
+  denied: { title: "Location wasn't allowed", message: 'Type where you are instead.' },
   blocked: {
     title: 'Location is blocked for this app',
-    message: `Allow it in ${openSettings ? 'Settings' : "your browser's site settings"}, or enter a postal code.`,
+    message: `Allow it in ${openSettings ? 'Settings' : "your browser's site settings"}, or type where you are.`,
   },
-  off: { title: 'Location is switched off', message: 'Switch it on, or enter a postal code.' },
-  silent: { title: "We couldn't find you", message: 'Try again, or enter a postal code.' },
+  off: { title: 'Location is switched off', message: 'Switch it on, or type where you are.' },
+  silent: { title: "We couldn't find you", message: 'Try again, or type where you are.' },
 };
 
 export function LocateFailureNotice({ failure }: { failure: LocateFailure }) {

@@ -6,6 +6,7 @@ import { QueryState } from '@/components/ui/query-state';
 import { Sheet } from '@/components/ui/sheet';
 import { SkeletonCards } from '@/components/ui/skeleton';
 import { useAddresses } from '@/services/addresses';
+import { useConfig } from '@/services/config';
 import { useShoppingMode } from '@/stores/shopping-mode';
 import { CurrentLocationRow } from './current-location-row';
 import { FarFromAddressNotice } from './far-from-address-notice';
@@ -21,6 +22,7 @@ interface PlaceSheetProps {
 
 export function PlaceSheet({ visible, onClose, savedOnly = false }: PlaceSheetProps) {
   const addresses = useAddresses();
+  const hasCodes = useConfig().addressFormat.postalCode !== 'none';
   const [mode] = useShoppingMode();
   const leaveFor = (page: Href) => () => {
     onClose();
@@ -60,7 +62,7 @@ export function PlaceSheet({ visible, onClose, savedOnly = false }: PlaceSheetPr
         >
           {(saved) => <SavedAddressRows addresses={saved} onChosen={onClose} />}
         </QueryState>
-        {!savedOnly && <PostalCodeRow onChosen={onClose} />}
+        {!savedOnly && hasCodes && <PostalCodeRow onChosen={onClose} />}
       </View>
     </Sheet>
   );

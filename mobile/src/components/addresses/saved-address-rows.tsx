@@ -5,7 +5,9 @@ import { RadioMark } from '@/components/ui/toggles';
 import { useFormat } from '@/hooks/use-format';
 import { useOwnPosition } from '@/hooks/use-own-position';
 import { usePlace } from '@/hooks/use-place';
+import { recipientWords, streetAndUnit } from '@/lib/address-words';
 import { haptics } from '@/lib/haptics';
+import { joinFacts } from '@/lib/join-facts';
 import { chooseAddress } from '@/stores/place';
 import { iconOfLabel } from './labels';
 import { PlaceRow } from './place-row';
@@ -34,7 +36,7 @@ export function SavedAddressRows({ addresses, onChosen }: SavedAddressRowsProps)
             chosen={isChosen}
             icon={iconOfLabel(address.label)}
             title={address.label}
-            subtitle={address.line}
+            subtitle={joinFacts(streetAndUnit(address), recipientWords(address))}
             value={from ? format.distance(distanceKm(from, address)) : undefined}
             trailing={<RadioMark checked={isChosen} />}
             onPress={() => {

@@ -14,6 +14,9 @@ export type LocateFailure = 'denied' | 'blocked' | 'off' | 'silent';
 
 /** The system's call has no time limit of its own, and can hang for good. */
 const PATIENCE_MS = 8000;
+/** An iPhone takes about ten seconds over a precise fix. */
+const PRECISE_PATIENCE_MS = 30_000;
+const ROUGH = { accuracy: LocationAccuracy.Balanced, mayShowUserSettingsDialog: false };
 /** Without this, Expo accepts a browser's cached position of any age. */
 const FRESH = { maximumAge: 0 };
 /** The codes of a browser's `GeolocationPositionError`. */
@@ -29,9 +32,9 @@ async function readPosition(options: LocationOptions): Promise<GpsPosition | Loc
   }
 }
 
-function readPositionInTime(options: LocationOptions) {
+function readPositionInTime(options: LocationOptions, patienceMs = PATIENCE_MS) {
   return new Promise<GpsPosition | LocateFailure>((resolve) => {
-    const timer = setTimeout(() => resolve('silent'), PATIENCE_MS);
+    const timer = setTimeout(() => resolve('silent'), patienceMs);
     void readPosition(options)
       .then(resolve)
       .finally(() => clearTimeout(timer));
@@ -44,19 +47,33 @@ export const ownPositionQuery = queryOptions({
   async queryFn() {
     const permission = await getForegroundPermissionsAsync().catch(() => null);
     if (!permission?.granted) return null;
-    const outcome = await readPositionInTime({
-      accuracy: LocationAccuracy.Balanced,
-      mayShowUserSettingsDialog: false,
-    });
+    const outcome = await readPositionInTime(ROUGH);
     return typeof outcome === 'string' ? null : outcome;
   },
 });
 
-/** For when the customer asks to be located: gets permission if need be, then a precise position. */
-export async function locate(): Promise<GpsPosition | LocateFailure> {
+/**
+ * For when the customer asks to be located. Gets permission if need be, then reports a rough fix
+ * as soon as there is one, and a precise one if that is better. A late fix can follow `silent`.
+ */
+export async function locate(report: (outcome: GpsPosition | LocateFailure) => void) {
   const answer = await locationPermission.ask().catch(() => 'denied' as const);
-  if (answer !== 'allowed') return answer;
-  const outcome = await readPositionInTime({ accuracy: LocationAccuracy.High });
-  if (typeof outcome !== 'string') queryClient.setQueryData(ownPositionQuery.queryKey, outcome);
-  return outcome;
+  if (answer !== 'allowed') return report(answer);
+
+  const timer = setTimeout(() => report('silent'), PATIENCE_MS);
+  let bestAccuracyM = Infinity;
+  async function read(options: LocationOptions) {
+    const outcome = await readPositionInTime(options, PRECISE_PATIENCE_MS);
+    if (typeof outcome !== 'string' && outcome.accuracyM < bestAccuracyM) {
+      bestAccuracyM = outcome.accuracyM;
+      clearTimeout(timer);
+      queryClient.setQueryData(ownPositionQuery.queryKey, outcome);
+      report(outcome);
+    }
+    return outcome;
+  }
+  const outcomes = await Promise.all([read({ accuracy: LocationAccuracy.High }), read(ROUGH)]);
+  clearTimeout(timer);
+  const [failure] = outcomes;
+  if (typeof failure === 'string' && bestAccuracyM === Infinity) report(failure);
 }

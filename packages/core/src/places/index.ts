@@ -1,2 +1,3 @@
 export * from './addresses';
+export * from './pin';
 export * from './postal-code';

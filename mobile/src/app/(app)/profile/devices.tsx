@@ -17,7 +17,7 @@ export default function DevicesScreen() {
           <Card padding="rows">
             <Divided>
               {items.map((device) => (
-                <DeviceRow key={device.id} device={device} />
+                <DeviceRow key={device.id} device={device} all={items} />
               ))}
             </Divided>
           </Card>

@@ -7,19 +7,21 @@ import type { MapHandle } from '@/components/map/map-view';
 import { goBack } from '@/components/shell/go-back';
 import { Page } from '@/components/shell/page';
 import { Button } from '@/components/ui/button';
-import { ConfirmSheet } from '@/components/ui/confirm-sheet';
+import { FormField } from '@/components/ui/form-field';
 import { Notice } from '@/components/ui/notice';
 import { SurfaceContext } from '@/components/ui/surface';
 import { useUnsavedGuard } from '@/components/ui/use-unsaved-guard';
-import { useFormat } from '@/hooks/use-format';
 import { errorMessage } from '@/services/api';
 import { useDeleteAddress, useReadOnlyReason } from '../use-address-actions';
 import { AreaFields } from './area-fields';
 import { LabelField } from './label-field';
 import { LineField } from './line-field';
+import { NearbyDoors } from './nearby-doors';
 import { NotesField } from './notes-field';
 import { PinMap } from './pin-map';
 import { PinNotices } from './pin-notices';
+import { RecipientFields } from './recipient-fields';
+import { SaveQuestion } from './save-question';
 import { useAddressForm } from './use-address-form';
 
 interface AddressFormProps {
@@ -31,21 +33,20 @@ interface AddressFormProps {
 }
 
 export function AddressForm({ title, existing, others: listed, onSaved }: AddressFormProps) {
-  const format = useFormat();
   const readOnlyReason = useReadOnlyReason();
   const { mutate: remove } = useDeleteAddress();
   const map = useRef<MapHandle>(null);
   const scroller = useRef<ScrollView>(null);
-  const { form, pinning, others, submit, busy, error, doubt, saveAnyway, dropDoubt } =
-    useAddressForm({
-      existing,
-      others: listed,
-      map,
-      onSaved(address) {
-        allowLeaving();
-        onSaved(address);
-      },
-    });
+  const editor = useAddressForm({
+    existing,
+    others: listed,
+    map,
+    onSaved(address) {
+      allowLeaving();
+      onSaved(address);
+    },
+  });
+  const { form, pinning, others, submit, busy, error } = editor;
   const { isDirty, errors, submitCount } = useFormState({ control: form.control });
   const { discardSheet, allowLeaving } = useUnsavedGuard(isDirty);
   const label = useWatch({ control: form.control, name: 'label' });
@@ -75,14 +76,29 @@ export function AddressForm({ title, existing, others: listed, onSaved }: Addres
         </>
       }
     >
-      <PinMap ref={map} pinning={pinning} label={label} />
+      <SurfaceContext value="card">
+        <View className="gap-2.5 bg-card px-5 pb-3 pt-1">
+          <LineField editor={editor} />
+        </View>
+      </SurfaceContext>
+      <PinMap ref={map} pinning={pinning} guess={editor.start} label={label} />
       <SurfaceContext value="card">
         <View className="grow gap-2.5 bg-card px-5 py-3">
+          <NearbyDoors editor={editor} />
           <PinNotices pinning={pinning} isMissed={isPinMissed} />
+          <FormField
+            control={form.control}
+            name="unit"
+            label="Flat, floor or stair"
+            placeholder="If there is one"
+            autoComplete="address-line2"
+            autoCorrect={false}
+            onChangeText={() => pinning.noteTyped('unit')}
+          />
           <AreaFields form={form} pinning={pinning} />
-          <LineField form={form} pin={pinning.pin} others={others} />
           <LabelField form={form} others={others} />
           <NotesField form={form} />
+          <RecipientFields form={form} />
           {existing && (
             <Button
               variant="dangerText"
@@ -98,17 +114,7 @@ export function AddressForm({ title, existing, others: listed, onSaved }: Addres
           )}
         </View>
       </SurfaceContext>
-      {doubt && (
-        <ConfirmSheet
-          visible
-          title="Is the pin in the right place?"
-          message={`It is ${format.distance(doubt.km)} from ${doubt.input.postalCode}, and the agent goes to the pin.`}
-          confirmLabel="Save anyway"
-          cancelLabel="Check the pin"
-          onConfirm={saveAnyway}
-          onClose={dropDoubt}
-        />
-      )}
+      <SaveQuestion editor={editor} />
       {discardSheet}
     </Page>
   );

@@ -6,6 +6,7 @@ import { Button } from '@/components/ui/button';
 import { FormField } from '@/components/ui/form-field';
 import { Notice } from '@/components/ui/notice';
 import { useFormat } from '@/hooks/use-format';
+import { useConfig } from '@/services/config';
 import { PlaceChoices, usePostalCodeInput } from '../postal-code-input';
 import type { PinApi } from './use-pin';
 import type { AddressFormApi } from './values';
@@ -17,11 +18,12 @@ const CITY_AUTOFILL = Platform.select({
   default: 'postal-address-locality',
 }) as TextInputProps['autoComplete'];
 
-/** The postal code and the city, with whatever the code's lookup has to say. */
+/** The postal code and the city as the country has them, with what the code's lookup says. */
 export function AreaFields({ form, pinning }: { form: AddressFormApi; pinning: PinApi }) {
   const { control } = form;
   const { pin, lookup } = pinning;
   const format = useFormat();
+  const { addressFormat } = useConfig();
   const [code, city] = useWatch({ control, name: ['postalCode', 'city'] });
   // Half a code is not a wrong one, so a miss is reported only once the typing is over.
   const [isTyping, setTyping] = useState(false);
@@ -41,36 +43,47 @@ export function AreaFields({ form, pinning }: { form: AddressFormApi; pinning: P
   }
   const input = usePostalCodeInput(find, isFinding);
 
-  const places = lookup?.code === code.trim() ? lookup.places : undefined;
+  // A code that the app filled in needs no questions.
+  const isTyped = pinning.typed('postalCode') !== '';
+  const places = isTyped && lookup?.code === code.trim() ? lookup.places : undefined;
   const strayKm = pin && places ? strayDistanceKm(pin, places) : null;
+
+  const fields = {
+    postalCode: (
+      <FormField
+        {...input}
+        key="postalCode"
+        control={control}
+        name="postalCode"
+        label={addressFormat.postalCode === 'optional' ? `${input.label} (optional)` : input.label}
+        className="shrink grow basis-[10.5rem]"
+        onChangeText={() => {
+          pinning.noteTyped('postalCode');
+          setTyping(true);
+          clearTimeout(pause.current);
+          pause.current = setTimeout(() => void pinning.lookUp(), TYPING_PAUSE_MS);
+        }}
+        onBlur={() => isTyping && void finishTyping()}
+      />
+    ),
+    city: (
+      <FormField
+        key="city"
+        control={control}
+        name="city"
+        label="City"
+        autoComplete={CITY_AUTOFILL}
+        textContentType="addressCity"
+        className="shrink grow basis-[9rem]"
+        onChangeText={() => pinning.noteTyped('city')}
+      />
+    ),
+  };
 
   return (
     <>
       <View className="flex-row flex-wrap gap-3">
-        <FormField
-          {...input}
-          control={control}
-          name="postalCode"
-          className="shrink grow basis-[10.5rem]"
-          onChangeText={(text) => {
-            pinning.noteTyped('postalCode', text);
-            setTyping(true);
-            clearTimeout(pause.current);
-            pause.current = setTimeout(() => void pinning.lookUp(), TYPING_PAUSE_MS);
-          }}
-          onBlur={() => isTyping && void finishTyping()}
-        />
-        <FormField
-          control={control}
-          name="city"
-          label="City"
-          autoComplete={CITY_AUTOFILL}
-          textContentType="addressCity"
-          enterKeyHint="next"
-          className="shrink grow basis-[9rem]"
-          onChangeText={(text) => pinning.noteTyped('city', text)}
-          onSubmitEditing={() => form.setFocus('line')}
-        />
+        {addressFormat.fields.map((name) => name !== 'line' && name !== 'unit' && fields[name])}
       </View>
       {!isTyping && places !== undefined && !places?.length && (
         <Notice

@@ -1,39 +1,12 @@
-import { distanceKm, type GpsPosition, type Point } from '@home-delivery/core';
-import { useQuery } from '@tanstack/react-query';
-import LocateFixed from 'lucide-react-native/icons/locate-fixed';
-import { type Ref, useRef, useState } from 'react';
+import type { GpsPosition, Point } from '@home-delivery/core';
+import { type Ref, useState } from 'react';
 import { View } from 'react-native';
-import { type CameraChange, type MapHandle, MapView } from '@/components/map/map-view';
-import { MAP_LETTERING } from '@/components/map/shared/lettering';
-import { DropPin } from '@/components/map/shared/pins';
-import { Button } from '@/components/ui/button';
-import { Icon } from '@/components/ui/icon';
+import type { MapHandle } from '@/components/map/map-view';
 import { Tag } from '@/components/ui/tag';
-import { Text } from '@/components/ui/text';
 import { useFormat } from '@/hooks/use-format';
-import { useOwnPosition } from '@/hooks/use-own-position';
-import { usePlace } from '@/hooks/use-place';
-import { useConfig } from '@/services/config';
-import { mapStartQuery, postalCodeQuery } from '@/services/places';
-import { iconOfLabel } from '../labels';
-import { AREA_ZOOM, DOOR_ZOOM, type PinApi } from './use-pin';
+import { AREA_ZOOM, DOOR_ZOOM, DoorMap } from '../door-map';
+import type { PinApi } from './use-pin';
 
-/** The best guess at where a new address is, to open the map there. */
-function useMapStart(): Point | undefined {
-  const { examplePostalCode } = useConfig();
-  const { place } = usePlace();
-  const own = useOwnPosition();
-  const known = own ?? place;
-  const example = useQuery({
-    ...postalCodeQuery(examplePostalCode ?? ''),
-    enabled: !known && examplePostalCode !== null,
-  });
-  const served = useQuery({ ...mapStartQuery, enabled: !known && examplePostalCode === null });
-  return known ?? example.data?.[0] ?? served.data?.center ?? undefined;
-}
-
-/** Less than this is a zoom, which moves the middle only by rounding. */
-const LEAST_MOVE_KM = 0.0002;
 const FEET_PER_METRE = 3.281;
 
 function Accuracy({ position }: { position: GpsPosition }) {
@@ -53,6 +26,8 @@ function Accuracy({ position }: { position: GpsPosition }) {
 
 interface PinMapProps {
   pinning: PinApi;
+  /** Where to open until there is a pin. */
+  guess: Point | undefined;
   /** Chooses the pin's icon. */
   label: string;
   ref: Ref<MapHandle>;
@@ -60,59 +35,31 @@ interface PinMapProps {
 
 const isSamePoint = (a?: Point | null, b?: Point | null) => a?.lat === b?.lat && a?.lng === b?.lng;
 
-/** The pin stays in the middle, and the map moves under it. */
-export function PinMap({ pinning, label, ref }: PinMapProps) {
+export function PinMap({ pinning, guess, label, ref }: PinMapProps) {
   const { pin, position, locating } = pinning;
-  const guess = useMapStart();
   // A better guess may come late, and must not move the map once a pin is placed.
   const [start, setStart] = useState(pin ?? guess);
   if (!pin && !isSamePoint(guess, start)) setStart(guess);
   const [zoom] = useState(pin ? DOOR_ZOOM : AREA_ZOOM);
-  const lastCenter = useRef<Point | null>(null);
-
-  function noteRest({ center, byCustomer }: CameraChange) {
-    const hasMoved = !lastCenter.current || distanceKm(lastCenter.current, center) > LEAST_MOVE_KM;
-    lastCenter.current = center;
-    if (byCustomer && hasMoved) pinning.moveByHand(center);
-  }
 
   return (
-    <MapView
+    <DoorMap
       ref={ref}
       label="The pin of this address"
       className="h-[236px]"
       center={start}
       zoom={zoom}
       own={position}
-      keepsCenter
-      onCameraChange={noteRest}
+      addressLabel={label}
+      isPlaced={pin !== null}
+      locating={locating}
+      onMove={pinning.moveByHand}
     >
-      <View pointerEvents="none" className="absolute inset-x-0 bottom-1/2 items-center">
-        <DropPin color={pin ? 'brand' : 'control'}>
-          <Icon icon={iconOfLabel(label)} size={18} color="onBrand" />
-        </DropPin>
-      </View>
-      <View pointerEvents="none" className="absolute inset-x-4 top-3 items-center">
-        <View className="rounded-full bg-toast px-3 py-1">
-          <Text {...MAP_LETTERING} color="white">
-            Move the map to your door
-          </Text>
-        </View>
-      </View>
-      {position && pin?.placedBy === 'gps' && (
+      {position && pin?.source === 'gps' && (
         <View pointerEvents="none" className="absolute bottom-1/2 left-1/2 pl-9">
           <Accuracy position={position} />
         </View>
       )}
-      <Button
-        variant="outlined"
-        size="small"
-        icon={LocateFixed}
-        label="Use my location"
-        busy={locating.busy}
-        className="absolute bottom-[18px] right-3"
-        onPress={locating.start}
-      />
-    </MapView>
+    </DoorMap>
   );
 }

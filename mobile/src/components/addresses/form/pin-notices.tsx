@@ -15,11 +15,18 @@ export function PinNotices({ pinning: { pin, position, locating }, isMissed }: P
   return (
     <>
       {locating.failure && <LocateFailureNotice failure={locating.failure} />}
-      {position && isCoarse(position) && pin?.placedBy === 'gps' && (
+      {position && isCoarse(position) && pin?.source === 'gps' && (
         <Notice
           tone="warning"
           title="Check the pin"
           message="Your location is only approximate. Move the map to your door."
+        />
+      )}
+      {pin?.source === 'street' && (
+        <Notice
+          tone="warning"
+          title="Check the pin"
+          message="We know the street, but not your door. Move the map to it."
         />
       )}
       {pin ? (
@@ -29,7 +36,7 @@ export function PinNotices({ pinning: { pin, position, locating }, isMissed }: P
           tone={isMissed ? 'danger' : 'neutral'}
           icon={MapPin}
           title={isMissed ? 'Place the pin first' : 'Where is it?'}
-          message="Use a postal code, your location or the map."
+          message="Type the address, or use your location or the map."
           className="min-h-[82px] justify-center"
         />
       )}

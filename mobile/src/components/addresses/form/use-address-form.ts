@@ -2,8 +2,14 @@ import {
   type Address,
   type AddressInput,
   addressInputFor,
+  type AddressSuggestion,
+  changesSince,
   DESTINATION_FIELDS,
-  strayDistanceKm,
+  intendedAddress,
+  isSameDestination,
+  pinDoubt,
+  type PinDoubt,
+  type Point,
 } from '@home-delivery/core';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useMutation } from '@tanstack/react-query';
@@ -13,9 +19,20 @@ import type { MapHandle } from '@/components/map/map-view';
 import { useFormChanges } from '@/hooks/use-form-changes';
 import { haptics } from '@/lib/haptics';
 import { addAddress, changeAddress, newAddressId } from '@/services/addresses';
+import { refusedField } from '@/services/api';
 import { useConfig } from '@/services/config';
+import { findSuggestions } from '@/services/places';
+import { useMapStart } from './use-map-start';
 import { usePin } from './use-pin';
-import { type AddressValues, blankValues } from './values';
+import { type AddressValues, blankValues, textOf } from './values';
+
+/** Only the server has the numbering plans. */
+const CHECKED_BY_SERVER = ['recipient.phone'] as const;
+
+/** What holds up a save until the customer has answered. */
+type Question =
+  | { about: 'text'; suggestion: AddressSuggestion }
+  | { about: 'pin'; input: AddressInput; doubt: PinDoubt };
 
 interface Options {
   existing: Address | undefined;
@@ -25,22 +42,26 @@ interface Options {
 }
 
 export function useAddressForm({ existing, others, map, onSaved }: Options) {
+  const { country, addressFormat } = useConfig();
   const form = useForm<AddressValues, unknown, AddressInput>({
-    resolver: zodResolver(addressInputFor(useConfig().addressFormat)),
+    resolver: zodResolver(addressInputFor(addressFormat)),
     defaultValues: existing ?? blankValues(others),
   });
   const pinning = usePin(form, map, existing);
-  /** An address whose pin and postal code disagree, held until the customer confirms it. */
-  const [doubt, setDoubt] = useState<{ input: AddressInput; km: number } | null>(null);
+  const start = useMapStart();
+  const [question, setQuestion] = useState<Question | null>(null);
 
   const [id] = useState(() => existing?.id ?? newAddressId());
-  const changesIn = useFormChanges<AddressInput>(existing, DESTINATION_FIELDS);
+  const changesIn = useFormChanges<AddressInput>(existing, [...DESTINATION_FIELDS, 'pinSource']);
   const saving = useMutation({
     mutationFn: (input: AddressInput) =>
       existing ? changeAddress(id, changesIn(input)) : addAddress(id, input),
+    onError(error) {
+      const fault = refusedField(error, CHECKED_BY_SERVER);
+      if (fault) form.setError(fault.name, { message: fault.detail }, { shouldFocus: true });
+    },
   });
   function save(input: AddressInput) {
-    setDoubt(null);
     saving.mutate(input, {
       onSuccess(address) {
         haptics.success();
@@ -49,29 +70,75 @@ export function useAddressForm({ existing, others, map, onSaved }: Options) {
     });
   }
 
-  const checking = useMutation({
-    async mutationFn() {
-      // A quick typist reaches Save before the code has placed the pin and named the city.
-      const places = await pinning.lookUp();
-      await form.handleSubmit((input) => {
-        const isUnmoved = input.lat === existing?.lat && input.postalCode === existing.postalCode;
-        const km = isUnmoved ? null : strayDistanceKm(input, places);
-        if (km === null) save(input);
-        else setDoubt({ input, km });
-      })();
-    },
-  });
+  /** Looks in a typed postal code, or else around where the customer seems to be. */
+  function searchFor(line: string) {
+    const postalCode = pinning.typed('postalCode');
+    const near = pinning.pin?.placedAt ?? start;
+    return { q: line.trim(), ...(postalCode ? { postalCode } : { lat: near?.lat, lng: near?.lng }) };
+  }
+
+  /** The imported address that the text means, unless the pin was placed from it already. */
+  async function findIntended() {
+    const pin = await pinning.settled();
+    const text = textOf(form);
+    const isLookedUp = pin?.source === 'door' || pin?.source === 'street';
+    if (!text.line || (isLookedUp && !changesSince(pin, text, country).line)) return null;
+    const found = await findSuggestions(searchFor(text.line)).catch(() => []);
+    if (textOf(form).line !== text.line) return null;
+    const typed = { ...text, postalCode: pinning.typed('postalCode'), city: pinning.typed('city') };
+    const intended = intendedAddress(typed, found, pin, country);
+    return intended && { ...intended, isPinTrusted: pin && !pinDoubt(pin, text, { country }) };
+  }
+
+  /** Brings the text and the pin together, then saves, or asks what only the customer can know. */
+  async function check({ asTyped }: { asTyped: boolean }) {
+    setQuestion(null);
+    // A quick typist reaches Save before the code has placed the pin and named the city.
+    await pinning.settled();
+    const placesOfCode = await pinning.lookUp();
+    const isAsSaved = existing && isSameDestination(form.getValues(), existing);
+    const intended =
+      asTyped || (isAsSaved && existing.pinSource !== 'postal_code') ? null : await findIntended();
+    if (intended && !intended.isPinTrusted) {
+      if (!intended.isCertain) return setQuestion({ about: 'text', ...intended });
+      pinning.choose(intended.suggestion);
+    }
+
+    const pin = await pinning.settled();
+    const isDoor = intended?.isCertain && intended.suggestion.precision === 'door';
+    const known = isAsSaved ? {} : { placesOfCode, door: isDoor ? intended.suggestion : undefined };
+    await form.handleSubmit((values) => {
+      const input = { ...values, pinSource: pin?.source ?? null };
+      const doubt = pin && pinDoubt(pin, input, { country, ...known });
+      if (doubt) setQuestion({ about: 'pin', input, doubt });
+      else save(input);
+    })();
+  }
+  const checking = useMutation({ mutationFn: check });
 
   return {
     form,
     pinning,
+    start,
+    searchFor,
     // The list holds a new address as soon as it is saved, even if the reply was lost.
     others: others.filter((address) => address.id !== id),
-    submit: () => checking.mutate(),
+    submit: () => checking.mutate({ asTyped: false }),
     busy: checking.isPending || saving.isPending || saving.isSuccess,
-    error: saving.error,
-    doubt,
-    saveAnyway: () => doubt && save(doubt.input),
-    dropDoubt: () => setDoubt(null),
+    /** A failure that belongs to no field. */
+    error: refusedField(saving.error, CHECKED_BY_SERVER) ? null : saving.error,
+    question,
+    dropQuestion: () => setQuestion(null),
+    /** With null, the customer keeps their own text. */
+    answerText: (suggestion: AddressSuggestion | null) => {
+      if (suggestion) pinning.choose(suggestion);
+      checking.mutate({ asTyped: true });
+    },
+    answerPin: (input: AddressInput, point: Point) => {
+      setQuestion(null);
+      pinning.confirm(point);
+      save({ ...input, ...point, pinSource: 'hand' });
+    },
   };
 }
+export type AddressEditor = ReturnType<typeof useAddressForm>;
