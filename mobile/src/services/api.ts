@@ -22,16 +22,6 @@ export const serverUrl = (url: string) => (url.startsWith('/') ? serverOrigin() 
 export const errorMessage = (error: unknown) =>
   error instanceof ApiError ? error.message : 'Something went wrong. Try again.';
 
-/** The first of these fields of a form that the server refused. */
-export function refusedField<Name extends string>(error: unknown, names: readonly Name[]) {
-  const faults = error instanceof ApiError ? (error.problem.errors ?? []) : [];
-  return faults.flatMap(({ pointer, detail }) =>
-    names
-      .filter((name) => pointer.endsWith(`/${name.replaceAll('.', '/')}`))
-      .map((name) => ({ name, detail })),
-  )[0];
-}
-
 export const isMissing = (error: unknown) => error instanceof ApiError && error.status === 404;
 
 /** For an id from a link, which may name nothing, or not be an id at all. */

@@ -1,4 +1,4 @@
-import type { ProfileChanges } from '@home-delivery/core';
+import { ApiError, type ProfileChanges } from '@home-delivery/core';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useMutation } from '@tanstack/react-query';
 import { useForm } from 'react-hook-form';
@@ -7,11 +7,19 @@ import { now } from '@/lib/clock';
 import { calendarDate } from '@/lib/format';
 import { haptics } from '@/lib/haptics';
 import { updateMe, useMe } from '@/services/account';
-import { errorMessage, refusedField } from '@/services/api';
+import { errorMessage } from '@/services/api';
 import { useConfig } from '@/services/config';
 import { asTyped, profileFormSchema } from './profile-rules';
 
 const FIELDS = ['name', 'phone', 'dateOfBirth'] as const;
+
+/** The first of the form's fields that the server refused. */
+function fieldFault(error: unknown) {
+  const faults = error instanceof ApiError ? (error.problem.errors ?? []) : [];
+  return faults.flatMap(({ pointer, detail }) =>
+    FIELDS.filter((name) => pointer.endsWith(`/${name}`)).map((name) => ({ name, detail })),
+  )[0];
+}
 
 export function useProfileForm(needsAge: boolean) {
   const { country } = useConfig();
@@ -25,7 +33,7 @@ export function useProfileForm(needsAge: boolean) {
   const saving = useMutation({
     mutationFn: (values: ProfileChanges) => updateMe(changesIn(values)),
     onError(error) {
-      const fault = refusedField(error, FIELDS);
+      const fault = fieldFault(error);
       if (fault) form.setError(fault.name, { message: fault.detail });
     },
   });
@@ -47,6 +55,6 @@ export function useProfileForm(needsAge: boolean) {
     save,
     busy: saving.isPending,
     /** A failure that belongs to no field. */
-    error: saving.error && !refusedField(saving.error, FIELDS) ? errorMessage(saving.error) : null,
+    error: saving.error && !fieldFault(saving.error) ? errorMessage(saving.error) : null,
   };
 }

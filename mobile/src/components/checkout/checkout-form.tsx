@@ -2,6 +2,7 @@ import { hasDelivery, isDelivery } from '@home-delivery/core';
 import { useEffect, useRef } from 'react';
 import type { ScrollView } from 'react-native';
 import { FarFromAddressNotice } from '@/components/addresses/far-from-address-notice';
+import { GuessedPinCheck } from '@/components/addresses/guessed-pin-check';
 import { PricesUpdatedNotice } from '@/components/cart/notices';
 import { Page } from '@/components/shell/page';
 import { usePlace } from '@/hooks/use-place';
@@ -57,6 +58,7 @@ export function CheckoutForm() {
       <RequirementsCard groups={groups} problems={problems} onRemedy={onRemedy} />
       <MethodCard checkout={checkout} onRemedy={onRemedy} />
       <FeeBreakdown groups={groups} price={checkout.price} />
+      {delivered && address && !sheet.visible && <GuessedPinCheck address={address} />}
       <RemedySheet checkout={checkout} {...sheet} />
     </Page>
   );

@@ -56,18 +56,18 @@ export const isOnlyForCustomer = (line: {
   prescriptionRequired: boolean;
 }) => line.ageRestricted || line.prescriptionRequired;
 
-type Door = Pick<AddressCopy, 'line' | 'postalCode'>;
+type Door = Pick<AddressCopy, 'line' | 'unit' | 'postalCode'>;
 
-/** The saved address with this line, and the same postal code or nearly the same pin. */
+/** The saved address with this line and flat, and the same postal code or nearly the same pin. */
 export function findSameAddress(
   addresses: Address[],
-  { line, postalCode }: Door,
+  { line, unit, postalCode }: Door,
   pin: Point | null,
   country: string,
 ) {
   return addresses.find(
     (saved) =>
-      plain(saved.line) === plain(line) &&
+      plain(saved.line + saved.unit) === plain(line + unit) &&
       (isSamePostalCode(saved.postalCode, postalCode, country) ||
         (pin !== null && distanceKm(saved, pin) < SAME_DOOR_KM)),
   );

@@ -1,7 +1,6 @@
 import {
   type Address,
   type AddressInput,
-  addressInputFor,
   type AddressSuggestion,
   changesSince,
   DESTINATION_FIELDS,
@@ -19,15 +18,11 @@ import type { MapHandle } from '@/components/map/map-view';
 import { useFormChanges } from '@/hooks/use-form-changes';
 import { haptics } from '@/lib/haptics';
 import { addAddress, changeAddress, newAddressId } from '@/services/addresses';
-import { refusedField } from '@/services/api';
 import { useConfig } from '@/services/config';
 import { findSuggestions } from '@/services/places';
 import { useMapStart } from './use-map-start';
 import { usePin } from './use-pin';
-import { type AddressValues, blankValues, textOf } from './values';
-
-/** Only the server has the numbering plans. */
-const CHECKED_BY_SERVER = ['recipient.phone'] as const;
+import { addressFormSchema, type AddressValues, blankValues, textOf } from './values';
 
 /** What holds up a save until the customer has answered. */
 type Question =
@@ -44,7 +39,7 @@ interface Options {
 export function useAddressForm({ existing, others, map, onSaved }: Options) {
   const { country, addressFormat } = useConfig();
   const form = useForm<AddressValues, unknown, AddressInput>({
-    resolver: zodResolver(addressInputFor(addressFormat)),
+    resolver: zodResolver(addressFormSchema(addressFormat, country)),
     defaultValues: existing ?? blankValues(others),
   });
   const pinning = usePin(form, map, existing);
@@ -56,10 +51,6 @@ export function useAddressForm({ existing, others, map, onSaved }: Options) {
   const saving = useMutation({
     mutationFn: (input: AddressInput) =>
       existing ? changeAddress(id, changesIn(input)) : addAddress(id, input),
-    onError(error) {
-      const fault = refusedField(error, CHECKED_BY_SERVER);
-      if (fault) form.setError(fault.name, { message: fault.detail }, { shouldFocus: true });
-    },
   });
   function save(input: AddressInput) {
     saving.mutate(input, {
@@ -125,8 +116,7 @@ export function useAddressForm({ existing, others, map, onSaved }: Options) {
     others: others.filter((address) => address.id !== id),
     submit: () => checking.mutate({ asTyped: false }),
     busy: checking.isPending || saving.isPending || saving.isSuccess,
-    /** A failure that belongs to no field. */
-    error: refusedField(saving.error, CHECKED_BY_SERVER) ? null : saving.error,
+    error: saving.error,
     question,
     dropQuestion: () => setQuestion(null),
     /** With null, the customer keeps their own text. */

@@ -1,11 +1,13 @@
 import type { MapFeatureKind } from '@home-delivery/core';
 import type { Size } from '../shared/types';
-import type { Shape, Offset } from './shapes';
+import type { HouseNumber, Offset, Shape } from './shapes';
 
 export const LABEL_SIZE = 11;
 const LETTER_WIDTH = 6;
 const REPEAT_EVERY = 240;
 const MIN_GAP = 26;
+const MIN_NUMBER_GAP = 20;
+const FIRST_NUMBER_ZOOM = 15.9;
 /** How far a street may bend, in radians, and still carry a straight name. */
 const MAX_BEND = 0.2;
 
@@ -109,4 +111,17 @@ export function placeLabels(shapes: Shape[], zoom: number, { width, height }: Si
     taken.push(...footprint);
   }
   return placed;
+}
+
+/** Close up, the numbers that have room between the names and each other. */
+export function placeNumbers(numbers: HouseNumber[], names: Label[], zoom: number, size: Size) {
+  if (zoom < FIRST_NUMBER_ZOOM) return [];
+  const taken = names.flatMap(footprintOf);
+  return numbers.filter((number) => {
+    if (Math.abs(number.x) > size.width / 2 || Math.abs(number.y) > size.height / 2) return false;
+    const gap = Math.max(MIN_NUMBER_GAP, widthOf(number.text));
+    const hasRoom = taken.every((other) => distance(number, other) >= gap);
+    if (hasRoom) taken.push(number);
+    return hasRoom;
+  });
 }

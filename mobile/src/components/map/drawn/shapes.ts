@@ -28,19 +28,32 @@ function boundsOf(line: Offset[]) {
   return bounds;
 }
 
+/** Gives a function from a tile's steps to the drawing. */
+function placerOf({ level, column, row }: Tile, view: WorldCamera) {
+  const corner = offsetIn(view, { x: column / 2 ** level, y: row / 2 ** level });
+  const step = worldSize(view.zoom - level) / STEPS;
+  return (x = 0, y = 0): Offset => ({ x: corner.x + x * step, y: corner.y + y * step });
+}
+
+export interface HouseNumber extends Offset {
+  text: string;
+}
+
+export const houseNumbersIn = (tiles: Tile[], view: WorldCamera): HouseNumber[] =>
+  tiles.flatMap((tile) => {
+    const at = placerOf(tile, view);
+    return tile.houseNumbers.map(([text, x, y]) => ({ text, ...at(x, y) }));
+  });
+
 /** What reaches into the drawing, each shape once however many tiles hold it. */
 export function shapesIn(tiles: Tile[], view: WorldCamera, { width, height }: Size): Shape[] {
   const shapes = new Map<string, Shape>();
-  for (const { level, column, row, shapes: held } of tiles) {
-    const corner = offsetIn(view, { x: column / 2 ** level, y: row / 2 ** level });
-    const step = worldSize(view.zoom - level) / STEPS;
+  for (const tile of tiles) {
+    const at = placerOf(tile, view);
     const place = (line: number[]) =>
-      Array.from({ length: line.length / 2 }, (_, index) => ({
-        x: corner.x + (line[2 * index] ?? 0) * step,
-        y: corner.y + (line[2 * index + 1] ?? 0) * step,
-      }));
+      Array.from({ length: line.length / 2 }, (_, index) => at(line[2 * index], line[2 * index + 1]));
 
-    for (const [id, kind, name, steps] of held) {
+    for (const [id, kind, name, steps] of tile.shapes) {
       if (shapes.has(id)) continue;
       const lines = steps.map(place);
       const bounds = boundsOf(lines[0] ?? []);

@@ -3,14 +3,16 @@ import { G, Path, Text } from 'react-native-svg';
 import { clamp, type WorldCamera } from '../shared/camera';
 import { useMapColors } from '../shared/map-colors';
 import type { Size } from '../shared/types';
-import { type Label, LABEL_SIZE, placeLabels } from './labels';
-import { pathsByKind, shapesIn } from './shapes';
+import { type Label, LABEL_SIZE, placeLabels, placeNumbers } from './labels';
+import { houseNumbersIn, pathsByKind, shapesIn } from './shapes';
 import type { Tile } from './tiles';
 
 /** A browser would set SVG text in a serif. */
 const FONT = Platform.select({
   web: '-apple-system, BlinkMacSystemFont, Segoe UI, Roboto, Helvetica, Arial, sans-serif',
 });
+
+const NUMBER_SIZE = 10;
 
 /** Streets widen more slowly than the map grows, so they stay visible from far away. */
 const streetWidth = (zoom: number) => clamp(4.5 * 2 ** ((zoom - 14) * 0.72), 0.8, 46);
@@ -42,11 +44,13 @@ function Name({ kind, text, x, y, angle }: Label) {
   );
 }
 
-/** The base map: areas, then lines from narrow to wide, then names. */
+/** The base map: areas, then lines from narrow to wide, then names and house numbers. */
 export function Streets({ tiles, view, size }: { tiles: Tile[]; view: WorldCamera; size: Size }) {
   const colors = useMapColors();
   const shapes = shapesIn(tiles, view, size);
   const paths = pathsByKind(shapes);
+  const names = placeLabels(shapes, view.zoom, size);
+  const numbers = placeNumbers(houseNumbersIn(tiles, view), names, view.zoom, size);
   const width = streetWidth(view.zoom);
   const line = (d: string | undefined, stroke: string, strokeWidth: number) =>
     d ? <Path {...{ d, stroke, strokeWidth }} fill="none" /> : null;
@@ -63,8 +67,21 @@ export function Streets({ tiles, view, size }: { tiles: Tile[]; view: WorldCamer
       {line(paths.major, colors.casing, width * 1.7 + 2)}
       {line(paths.street, colors.street, width)}
       {line(paths.major, colors.major, width * 1.7)}
-      {placeLabels(shapes, view.zoom, size).map((label) => (
+      {names.map((label) => (
         <Name key={`${label.text} ${label.x} ${label.y}`} {...label} />
+      ))}
+      {numbers.map(({ text, x, y }) => (
+        <Text
+          key={`${x} ${y}`}
+          x={x}
+          y={y + NUMBER_SIZE * 0.35}
+          fontFamily={FONT}
+          fontSize={NUMBER_SIZE}
+          textAnchor="middle"
+          fill={colors.streetName}
+        >
+          {text}
+        </Text>
       ))}
     </G>
   );

@@ -1,4 +1,4 @@
-import { type Box, MAP_FEATURE_KINDS, type MapData } from '@home-delivery/core';
+import { type Box, MAP_FEATURE_KINDS, type MapData, type Point } from '@home-delivery/core';
 import { z } from 'zod';
 import { clamp, panned, toPoint, toWorld, type WorldCamera } from '../shared/camera';
 import type { Size } from '../shared/types';
@@ -23,6 +23,8 @@ export const tileSchema = addressSchema.extend({
       z.array(z.array(z.number())),
     ]),
   ),
+  /** Text, x and y. Only the finest tiles have them. */
+  houseNumbers: z.array(z.tuple([z.string(), z.number(), z.number()])).default([]),
 });
 export type Tile = z.output<typeof tileSchema>;
 
@@ -64,19 +66,21 @@ function wound(ring: Step[], isHole: boolean) {
   return turn < 0 === isHole ? ring : ring.reverse();
 }
 
-export function toTile(address: TileAddress, { features, credits }: MapData): Tile {
+export function toTile(address: TileAddress, map: MapData): Tile {
   const { level, column, row } = address;
-  const toSteps = (line: [number, number][]) =>
-    line.map(([lng, lat]): Step => {
-      const { x, y } = toWorld({ lat, lng });
-      return [
-        Math.round((x * 2 ** level - column) * STEPS),
-        Math.round((y * 2 ** level - row) * STEPS),
-      ];
-    });
+  const { features, credits, houseNumbers = [] } = map;
+  function toStep(point: Point): Step {
+    const { x, y } = toWorld(point);
+    return [
+      Math.round((x * 2 ** level - column) * STEPS),
+      Math.round((y * 2 ** level - row) * STEPS),
+    ];
+  }
+  const toSteps = (line: [number, number][]) => line.map(([lng, lat]) => toStep({ lat, lng }));
   return {
     ...address,
     credits,
+    houseNumbers: houseNumbers.map((door) => [door.number, ...toStep(door)]),
     shapes: features.map(({ id, geometry, properties: { kind, name } }) => [
       id,
       kind,
