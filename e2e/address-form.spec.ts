@@ -1,7 +1,7 @@
 import { fillCart } from './support/cart';
 import { expect, expectAccessible, test } from './support/fixtures';
 import { button, field, shown } from './support/locators';
-import { drag, importFile, pinMap, standAt } from './support/places';
+import { drag, importFile, pinMap, pinQuestion, saveWithPin, standAt } from './support/places';
 
 const BUTTE = { lat: 45.9979, lng: -112.5988 };
 const BOISE = { lat: 43.6322, lng: -116.2052 };
@@ -33,7 +33,7 @@ test('Check 2: postal code entry', async ({ page, world, customer }) => {
   });
 
   await field(page, 'Street and number').fill('48 Alder Street');
-  await button(page, 'Save address').click();
+  await saveWithPin(page);
   await expect(page).toHaveURL('/');
   await expect(page.getByRole('button', { name: /^\w+ Market/ })).toHaveText([/Near Market/]);
 
@@ -88,7 +88,8 @@ test('the code and city follow the pin, but never over what was typed', async ({
     await field(page, 'Postal code').fill('83702');
     await expect(shown(page, /^The pin is 339 mi from 83702/)).toBeVisible();
     await button(page, 'Save address').click();
-    await button(page, 'Check the pin').click();
+    await expect(pinQuestion(page)).toContainText('It is 339 mi from 83702');
+    await button(page, 'Close').click();
     await button(page, "Use the pin's code").click();
     await expect(field(page, 'Postal code')).toHaveValue('89501');
   });
@@ -137,7 +138,7 @@ test('a code with several places offers them, and an unknown one leaves the pin 
     await field(page, 'Delivery notes').fill('Side door');
     await button(page, 'Ring twice').click();
     await expect(shown(page, '21/200')).toBeVisible();
-    await button(page, 'Save address').click();
+    await saveWithPin(page);
     await expect(button(page, /^Deliver to Gym/)).toBeVisible();
 
     const { id } = await customer.order(store);
@@ -181,7 +182,7 @@ test('each way that locating fails has its own words, and typing always works', 
   await expect(shown(page, "We couldn't find you")).toBeVisible({ timeout: 5000 });
 
   await field(page, 'Postal code').fill('02134');
-  await button(page, 'Save address').click();
+  await saveWithPin(page);
   await expect(page).toHaveURL('/');
   expect(await savedBy(customer)).toMatchObject([{ postalCode: '02134', city: 'Allston' }]);
 });

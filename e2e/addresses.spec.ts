@@ -2,7 +2,7 @@ import { MAX_ADDRESSES } from '@home-delivery/core';
 import { fillCart, ordersOf, payButton } from './support/cart';
 import { expect, expectAccessible, test } from './support/fixtures';
 import { button, field, shown } from './support/locators';
-import { drag, standAt } from './support/places';
+import { drag, saveWithPin, standAt } from './support/places';
 
 const defaultMark = (page, label: string) =>
   page.getByRole('radio', { name: `${label} as default` });
@@ -42,7 +42,7 @@ test('addresses are made the default, edited, deleted and brought back', async (
     await expect(defaultMark(page, 'Work')).toBeChecked();
     await button(page, 'Edit Work').click();
     await field(page, 'Street and number').fill('212 Foundry Avenue');
-    await button(page, 'Save address').click();
+    await saveWithPin(page);
     await expect(shown(page, '212 Foundry Avenue')).toBeVisible();
   });
 

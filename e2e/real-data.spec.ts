@@ -1,10 +1,10 @@
 import { readFileSync } from 'node:fs';
 import { hasRealData, realData } from '@home-delivery/backend/tests/support/real-data';
-import { readAllPages } from '@home-delivery/core';
+import { distanceKm, readAllPages } from '@home-delivery/core';
 import { ordersOf } from './support/cart';
 import { expect, test } from './support/fixtures';
 import { button, field, shown } from './support/locators';
-import { importFile } from './support/places';
+import { importFile, saveWithPin, suggestions } from './support/places';
 
 test.skip(!hasRealData, 'The public data sets are not here');
 test.use({
@@ -96,7 +96,7 @@ test('in central Helsinki, one payment buys a delivery and a takeaway from real 
   await expect(field(page, 'City')).toHaveValue('Helsinki');
   await expect(shown(page, '© OpenStreetMap contributors')).toBeVisible();
   await field(page, 'Street and number').fill('Mikonkatu 18');
-  await button(page, 'Save address').click();
+  await saveWithPin(page);
   await expect(page).toHaveURL('/');
 
   // The test runs at any hour, so it shops where the door never shuts.
@@ -130,4 +130,21 @@ test('in central Helsinki, one payment buys a delivery and a takeaway from real 
     .click();
   await expect(page.getByRole('link', { name: delivering.name })).toContainText('Delivered');
   await expect(page.getByRole('link', { name: collecting.name })).toContainText('Collected');
+});
+
+test('in Helsinki, "Mikonkatu 18 A 5" is saved at its door in two taps', async ({
+  page,
+  server,
+  customer,
+}) => {
+  await server.cli('import', 'town', realData('helsinki/town.osm.pbf'));
+  await page.goto('/addresses/new');
+  await field(page, 'Street and number').pressSequentially('Mikonkatu 18 A 5');
+  await suggestions(page).first().filter({ hasText: 'Mikonkatu 18, A 5' }).click();
+  await button(page, 'Save address').click();
+  await expect(page).toHaveURL('/');
+
+  const [saved] = (await customer.api.listAddresses()).items;
+  expect(saved).toMatchObject({ line: 'Mikonkatu 18', unit: 'A 5', postalCode: '00100' });
+  expect(distanceKm(saved, { lat: 60.1721106, lng: 24.9449953 })).toBeLessThan(0.03);
 });

@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 import { feeRow, fillCart, ordersOf, payButton, payJustAfter } from './support/cart';
 import { expect, test } from './support/fixtures';
 import { button, field, shown } from './support/locators';
+import { saveWithPin } from './support/places';
 
 const CANT_REACH = /can't reach the server/;
 
@@ -42,7 +43,7 @@ test('a form leaves alone what another device changed while it was open', async 
     await field(page, 'Street and number').fill('50 Alder Street');
     const elsewhere = { label: 'Flat', notes: 'Ring twice' };
     await customer.api.updateAddress({ params: { id }, body: { ...home, ...elsewhere } });
-    await button(page, 'Save address').click();
+    await saveWithPin(page);
     await expect(page).toHaveURL('/addresses');
     const { items } = await customer.api.listAddresses();
     expect(items).toMatchObject([{ line: '50 Alder Street', ...elsewhere }]);
@@ -113,7 +114,7 @@ test('after a lost reply the error goes, and saving again does the right thing',
     await expect(field(page, 'City')).toHaveValue('Butte');
     await field(page, 'Street and number').fill('48 Alder Street');
     await loseReply(page, '**/api/addresses');
-    await button(page, 'Save address').click();
+    await saveWithPin(page);
     const relisted = page.waitForResponse('**/api/addresses?*');
     await expectErrorUntilOnline(page);
     await relisted;

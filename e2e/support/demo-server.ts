@@ -46,6 +46,7 @@ export async function startDemoServer(root: string, options: ServerOptions = {})
   const { origin } = running;
   return {
     origin,
+    root,
     data,
     /** Runs another command, such as an import, on this server's data. */
     async cli(...args: string[]) {

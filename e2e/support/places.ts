@@ -3,8 +3,21 @@ import { join } from 'node:path';
 import type { Point } from '@home-delivery/core';
 import type { BrowserContext, Locator, Page } from '@playwright/test';
 import type { DemoServer } from './demo-server';
+import { button } from './locators';
 
 export const pinMap = (page: Page) => page.getByRole('group', { name: 'The pin of this address' });
+
+export const pinQuestion = (page: Page) =>
+  page.getByRole('dialog', { name: 'Is the pin on your door?' });
+
+/** Saves an address whose pin is in doubt, and leaves the pin where it is. */
+export async function saveWithPin(page: Page) {
+  await button(page, 'Save address').click();
+  await button(page, 'Save this pin').click();
+}
+
+export const suggestions = (page: Page) =>
+  page.getByRole('group', { name: 'Suggested addresses' }).getByRole('button');
 
 export async function standAt(context: BrowserContext, { lat, lng }: Point, accuracy = 12) {
   await context.grantPermissions(['geolocation']);

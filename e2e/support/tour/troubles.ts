@@ -26,7 +26,7 @@ export const mishaps: Walk = async ({ page, town, visit, stop, sheet }) => {
   await page.goto(`/addresses/${town.home.id}`);
   await field(page, 'Postal code').fill('02134');
   await stop('pin far from its code', /^The pin is/);
-  await sheet('Save address', 'wrong pin sheet', 'Save anyway');
+  await sheet('Save address', 'wrong pin sheet', 'Save this pin');
 
   await visit('/stores/gone', 'missing store', 'This store is no longer here');
   await page.route('**/js/web/all-pages-*', (route) => route.abort(), { times: 1 });

@@ -18,6 +18,7 @@ const address = (label: string, km: number) => ({
   postalCode: '97205',
   city: 'Larkfield',
   notes: '',
+  unit: '',
 });
 const [home, work] = [address('Home', 0), address('Work', 6)];
 
@@ -52,7 +53,7 @@ test.each([
 
 describe('an address is already saved', () => {
   const find = (line: string, postalCode: string, pin = null) =>
-    findSameAddress([home], { line, postalCode }, pin, 'US');
+    findSameAddress([home], { line, unit: '', postalCode }, pin, 'US');
 
   test('whatever its case, accents and punctuation', () => {
     expect(find('7 rue de l’eglise apt. 2', '97205-1001')).toBe(home);

@@ -8,6 +8,7 @@ import { Picture } from '@/components/ui/picture';
 import { Text } from '@/components/ui/text';
 import { useFormat } from '@/hooks/use-format';
 import { wishesText } from '@/lib/cart/choosing';
+import { recipientWords, streetAndUnit } from '@/lib/address-words';
 import { joinFacts } from '@/lib/join-facts';
 import { isUncharged, netTotalMinor } from '@/lib/orders/amounts';
 import { itemsText } from '@/lib/orders/order-words';
@@ -82,7 +83,8 @@ export function Receipt({ order }: { order: Order }) {
       <Text variant="secondary">
         {joinFacts(
           paymentText(order),
-          address && `To ${address.line}, ${address.city}`,
+          address && `To ${streetAndUnit(address)}, ${address.city}`,
+          address && recipientWords(address),
           address?.notes && `“${address.notes}”`,
         )}
       </Text>

@@ -103,6 +103,8 @@ export const cartSchema = z.object({
   tip: tipChoiceSchema.catch({ percent: 0 }),
   paymentMethodId: textOrNull,
   ageConfirmed: z.boolean().catch(false),
+  /** The customer will take restricted orders themselves, at an address that has a recipient. */
+  handToCustomer: z.boolean().catch(false),
   /**
    * The idempotency key under which this cart will be paid. It exists before Pay is pressed, so
    * two windows that share the cart share the key, and the server lets only one of them pay.

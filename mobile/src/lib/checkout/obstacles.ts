@@ -12,7 +12,7 @@ import { canOrderAhead } from '../store-texts';
 
 export type Remedy =
   | { to: 'edit_profile' | 'add_birth_date' | 'choose_address' | 'choose_method' }
-  | { to: 'confirm_age' | 'drop_tip' | 'retry' }
+  | { to: 'confirm_age' | 'hand_to_customer' | 'drop_tip' | 'retry' }
   | { to: 'remove'; lineIds: string[] }
   | { to: 'edit_line'; line: CartLine; store: CartStore }
   | { to: 'switch'; storeId: string; fulfilment: Fulfilment }
@@ -140,6 +140,11 @@ export function obstacleOf(problem: CheckoutProblem, facts: Facts): Obstacle | n
         reason: `Confirm that you are ${facts.minimumAge} or older.`,
         remedy: { to: 'confirm_age', label: 'Confirm' },
       };
+    case 'recipient_not_allowed':
+      return {
+        reason: 'Age-restricted and prescription items go only to you.',
+        remedy: { to: 'hand_to_customer', label: 'Hand them to me' },
+      };
     case 'tip_too_high':
       return {
         reason: `The tip can be at most ${facts.maxTip}.`,
@@ -164,6 +169,8 @@ export function applyRemedy(cart: Cart, remedy: Remedy): Cart {
       return setFulfilment(cart, remedy.storeId, remedy.fulfilment);
     case 'confirm_age':
       return { ...cart, ageConfirmed: true };
+    case 'hand_to_customer':
+      return { ...cart, handToCustomer: true };
     case 'drop_tip':
       return { ...cart, tip: { percent: 0 } };
     default:

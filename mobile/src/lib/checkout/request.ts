@@ -31,6 +31,7 @@ export function draftOf(cart: Cart, { address, paymentMethodId, tip }: Choices):
     tip: delivered ? tip : null,
     paymentMethodId,
     ageConfirmed: cart.ageConfirmed,
+    handToCustomer: cart.handToCustomer,
     stores: cart.groups.map(({ store, fulfilment, pickupAt, lines, note }) => ({
       storeId: store.id,
       fulfilment,
