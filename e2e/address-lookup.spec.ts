@@ -31,7 +31,9 @@ test('a typed address ends at its door, whether or not a suggestion is chosen', 
 
   await test.step('a slow answer for an earlier text changes nothing', async () => {
     const { promise: released, resolve: release } = Promise.withResolvers<void>();
-    await page.route('**/api/geocode/addresses?q=10*', (route) => released.then(() => route.continue()));
+    await page.route('**/api/geocode/addresses?q=10*', (route) =>
+      released.then(() => route.continue()),
+    );
     const asked = page.waitForRequest('**/api/geocode/addresses?q=10*');
     await start('10 Heron');
     await asked;
@@ -49,7 +51,11 @@ test('a typed address ends at its door, whether or not a suggestion is chosen', 
     await expect(field(page, 'Flat, floor or stair')).toHaveValue('Apt 3B');
     await expect(pinMap(page).getByText('14', { exact: true })).toBeVisible();
     await save(page);
-    expect(await lastSaved(customer)).toMatchObject({ ...door(12), unit: 'Apt 3B', pinSource: 'door' });
+    expect(await lastSaved(customer)).toMatchObject({
+      ...door(12),
+      unit: 'Apt 3B',
+      pinSource: 'door',
+    });
     await expect(button(page, /12 Heron Walk, Apt 3B\. Change$/)).toBeVisible();
   });
 

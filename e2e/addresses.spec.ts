@@ -103,7 +103,7 @@ test('away from the chosen address, Home offers the nearer one, and the order go
   });
 
   await test.step('the current location is for browsing, and saves nothing', async () => {
-    await button(page, /^Current location.*Browse/).click();
+    await button(page, /^Current location/).click();
     await expect(switcher).toContainText('Current location');
     await expect(button(page, /^Foundry Deli/)).toBeVisible();
     expect((await customer.api.listAddresses()).items).toHaveLength(2);

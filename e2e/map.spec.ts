@@ -1,6 +1,6 @@
 import { expect, expectAccessible, test } from './support/fixtures';
 import { button, shown } from './support/locators';
-import { drag, importFile, middleOf, pinMap } from './support/places';
+import { drag, importFile, middleOf, pinMap, saveWithPin } from './support/places';
 
 test('the map draws imported streets, moves in every way, and is still there out of reach', async ({
   page,
@@ -59,7 +59,7 @@ test('the map draws imported streets, moves in every way, and is still there out
   });
 
   await test.step('the pin is saved where the map was left', async () => {
-    await button(page, 'Save address').click();
+    await saveWithPin(page);
     await expect(page).not.toHaveURL(`/addresses/${id}`);
     const [saved] = (await customer.api.listAddresses()).items;
     expect(saved.lat).toBeCloseTo(lat, 5);

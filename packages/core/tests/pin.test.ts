@@ -76,7 +76,9 @@ describe('a text that was saved without choosing', () => {
 
   test('is taken for the door that it spells out', () => {
     expect(certaintyOf({ line: 'mikonkatu 18 a 5' }, [{ ...door, unit: 'a 5' }])).toBe(true);
-    expect(certaintyOf({ line: 'Mikonkatu 18, 00100 Helsinki, Finland' }, [door, namesake])).toBe(true);
+    expect(certaintyOf({ line: 'Mikonkatu 18, 00100 Helsinki, Finland' }, [door, namesake])).toBe(
+      true,
+    );
   });
 
   test.each([

@@ -33,7 +33,11 @@ export function DeviceRow({ device, all }: { device: Device; all: Device[] }) {
       icon={MonitorSmartphone}
       tone={device.current ? 'brand' : 'neutral'}
       title={name}
-      subtitle={device.current ? signedIn : `${signedIn}\nLast used: ${format.dayAndTime(device.lastSeenAt)}`}
+      subtitle={
+        device.current
+          ? signedIn
+          : `${signedIn}\nLast used: ${format.dayAndTime(device.lastSeenAt)}`
+      }
       value={
         device.current ? (
           <Tag tone="success" label="This device" />

@@ -1,9 +1,4 @@
-import {
-  type AddressCopy,
-  type PinDoubt,
-  type Point,
-  roundDegrees,
-} from '@home-delivery/core';
+import { type AddressCopy, type PinDoubt, type Point, roundDegrees } from '@home-delivery/core';
 import { useRef, useState } from 'react';
 import type { MapHandle } from '@/components/map/map-view';
 import { Button } from '@/components/ui/button';

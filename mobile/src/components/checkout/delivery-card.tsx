@@ -1,4 +1,9 @@
-import { type Address, isDelivery, isOnlyForCustomer, isSameDestination } from '@home-delivery/core';
+import {
+  type Address,
+  isDelivery,
+  isOnlyForCustomer,
+  isSameDestination,
+} from '@home-delivery/core';
 import { useState } from 'react';
 import { iconOfLabel } from '@/components/addresses/labels';
 import { DismissButton } from '@/components/cart/notices';
@@ -21,7 +26,11 @@ export function DeliveryCard({ onRemedy }: { onRemedy: OnRemedy }) {
       <ChoiceCard
         icon={iconOfLabel(address?.label ?? '')}
         title={address?.label ?? 'Delivery address'}
-        subtitle={address ? joinFacts(streetAndUnit(address), recipientWords(address)) : 'The agent needs a door to come to'}
+        subtitle={
+          address
+            ? joinFacts(streetAndUnit(address), recipientWords(address))
+            : 'The agent needs a door to come to'
+        }
         isChosen={Boolean(address)}
         onPress={() => onRemedy({ to: 'choose_address' })}
       />

@@ -65,7 +65,10 @@ export function useAddressForm({ existing, others, map, onSaved }: Options) {
   function searchFor(line: string) {
     const postalCode = pinning.typed('postalCode');
     const near = pinning.pin?.placedAt ?? start;
-    return { q: line.trim(), ...(postalCode ? { postalCode } : { lat: near?.lat, lng: near?.lng }) };
+    return {
+      q: line.trim(),
+      ...(postalCode ? { postalCode } : { lat: near?.lat, lng: near?.lng }),
+    };
   }
 
   /** The imported address that the text means, unless the pin was placed from it already. */

@@ -167,7 +167,9 @@ export function usePin(form: AddressFormApi, map: RefObject<MapHandle | null>, s
     }
     const text = textOf(form);
     goTo(
-      keepPin && before ? pinAt(before, before.source, text) : pinAt(address, address.precision, text),
+      keepPin && before
+        ? pinAt(before, before.source, text)
+        : pinAt(address, address.precision, text),
     );
     // Imported addresses often lack a code or a city.
     if (!text.postalCode || !text.city) follow();

@@ -1,14 +1,23 @@
-import { type Address, type AddressFormat, type AddressInput, addressInputFor, type AddressText } from '@home-delivery/core';
+import {
+  type Address,
+  type AddressFormat,
+  type AddressInput,
+  addressInputFor,
+  type AddressText,
+} from '@home-delivery/core';
 import { INVALID_PHONE, toE164 } from '@home-delivery/core/phone';
 import type { UseFormReturn } from 'react-hook-form';
 import type { z } from 'zod';
 import { USUAL_LABELS } from '../labels';
 
 export const addressFormSchema = (format: AddressFormat, country: string) =>
-  addressInputFor(format).refine(({ recipient }) => !recipient || toE164(recipient.phone, country), {
-    path: ['recipient', 'phone'],
-    error: INVALID_PHONE,
-  });
+  addressInputFor(format).refine(
+    ({ recipient }) => !recipient || toE164(recipient.phone, country),
+    {
+      path: ['recipient', 'phone'],
+      error: INVALID_PHONE,
+    },
+  );
 
 export type AddressValues = z.input<ReturnType<typeof addressFormSchema>>;
 export type AddressFormApi = UseFormReturn<AddressValues, unknown, AddressInput>;

@@ -51,7 +51,9 @@ export function shapesIn(tiles: Tile[], view: WorldCamera, { width, height }: Si
   for (const tile of tiles) {
     const at = placerOf(tile, view);
     const place = (line: number[]) =>
-      Array.from({ length: line.length / 2 }, (_, index) => at(line[2 * index], line[2 * index + 1]));
+      Array.from({ length: line.length / 2 }, (_, index) =>
+        at(line[2 * index], line[2 * index + 1]),
+      );
 
     for (const [id, kind, name, steps] of tile.shapes) {
       if (shapes.has(id)) continue;
