@@ -39,7 +39,15 @@ program
   .command('import')
   .description('check a whole file, and then add or update what is in it')
   .addArgument(
-    new Argument('<kind>').choices(['stores', 'products', 'postal-codes', 'map', 'words']),
+    new Argument('<kind>').choices([
+      'town',
+      'stores',
+      'products',
+      'postal-codes',
+      'map',
+      'addresses',
+      'words',
+    ]),
   )
   .argument('<file>')
   .addOption(dataOption())

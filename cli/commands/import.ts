@@ -1,5 +1,6 @@
 import type { Dependencies } from '@home-delivery/backend/lib/dependencies';
 import { OperatorError } from '@home-delivery/backend/lib/errors';
+import { addressImporter } from '@home-delivery/backend/services/imports/addresses';
 import type { Importer } from '@home-delivery/backend/services/imports/importer';
 import { mapImporter } from '@home-delivery/backend/services/imports/map';
 import { postalCodeImporter } from '@home-delivery/backend/services/imports/postal-codes';
@@ -27,10 +28,13 @@ const IMPORTERS = {
   products: productImporter,
   'postal-codes': postalCodeImporter,
   map: mapImporter,
+  addresses: addressImporter,
   words: (dependencies: Dependencies, { column }: ImportCommandOptions) =>
     wordImporter(dependencies, column),
 };
-export type ImportKind = keyof typeof IMPORTERS;
+export type ImportKind = keyof typeof IMPORTERS | 'town';
+
+const TOWN_PARTS = ['stores', 'map', 'addresses'] as const;
 
 const PRODUCT_OPTIONS = ['store', 'sheet', 'images', 'replace', 'force'] as const;
 
@@ -71,9 +75,18 @@ export const importFile = (kind: ImportKind, file: string, options: ImportComman
     if (misplaced) throw new OperatorError(`--${misplaced} is only for "import products".`);
     const { dryRun } = options;
     const onProgress = process.stderr.isTTY ? drawProgress : undefined;
-    const importer: Importer<unknown> = await IMPORTERS[kind](deps, options);
-    const summary = await runImport(importer, file, { dryRun, onProgress }).finally(() => {
-      if (onProgress) process.stderr.write(CLEAR_LINE);
-    });
-    console.log(describe(summary, dryRun));
+    const mayBeEmpty = kind === 'town';
+    let total = 0;
+    for (const part of kind === 'town' ? TOWN_PARTS : [kind]) {
+      const importer: Importer<unknown> = await IMPORTERS[part](deps, options);
+      const summary = await runImport(importer, file, { dryRun, mayBeEmpty, onProgress }).finally(
+        () => {
+          if (onProgress) process.stderr.write(CLEAR_LINE);
+        },
+      );
+      console.log(describe(summary, dryRun));
+      total += summary.count;
+    }
+    if (total === 0)
+      throw new OperatorError(`${file}: there are no stores, streets or addresses in it.`);
   });

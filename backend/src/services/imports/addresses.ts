@@ -56,6 +56,8 @@ export function addressImporter(deps: Dependencies): Importer<StreetInput> {
       }
     },
 
+    countOf: ({ doors }) => doors.filter(({ number }) => number).length,
+
     save: (streets) => saveStreets(deps, streets, credit).then(() => undefined),
   };
 }

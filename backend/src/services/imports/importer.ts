@@ -12,6 +12,8 @@ export interface Importer<Item> {
   /** What the items are called in the summary. */
   noun: string;
   read(source: Source): AsyncIterable<Entry<Item>>;
+  /** Where one item holds several of those, as a street does its addresses. */
+  countOf?(item: Item): number;
   /** Where items have ids, none may stand in the file twice. */
   idOf?(item: Item): string;
   /** Adds the mistakes and notes that only show beside what is in the database. */

@@ -1,3 +1,4 @@
+import { sum } from '@home-delivery/core';
 import { addCounts, type ChangeCounts, NO_CHANGES } from '../catalog/change-counts';
 import type { Entry, Importer } from './importer';
 import { Source } from './source';
@@ -9,6 +10,8 @@ export type Stage = 'Checking' | 'Saving';
 
 interface ImportOptions {
   dryRun?: boolean;
+  /** A file with none of the items is no mistake. */
+  mayBeEmpty?: boolean;
   onProgress?: (stage: Stage, fraction: number) => void;
 }
 
@@ -21,12 +24,18 @@ export interface ImportSummary {
   examples: ReadonlyMap<string, string[]>;
 }
 
-async function* inBatches<Item>(items: AsyncIterable<Item>) {
-  let batch: Item[] = [];
-  for await (const item of items) {
-    if (batch.push(item) < BATCH_SIZE) continue;
+const countIn = <Item>(importer: Importer<Item>, items: Item[]) =>
+  sum(items.map((item) => importer.countOf?.(item) ?? 1));
+
+async function* batchesOf<Item>(importer: Importer<Item>, source: Source) {
+  let batch: Entry<Item>[] = [];
+  let size = 0;
+  for await (const entry of importer.read(source)) {
+    batch.push(entry);
+    size += Math.max(importer.countOf?.(entry.item) ?? 1, 1);
+    if (size < BATCH_SIZE) continue;
     yield batch;
-    batch = [];
+    [batch, size] = [[], 0];
   }
   if (batch.length > 0) yield batch;
 }
@@ -34,6 +43,7 @@ async function* inBatches<Item>(items: AsyncIterable<Item>) {
 async function checkFile<Item>(
   importer: Importer<Item>,
   source: Source,
+  mayBeEmpty: boolean,
   onChecked: (items: Item[]) => Promise<void> | undefined,
 ) {
   async function checkBatch(entries: Entry<Item>[]) {
@@ -44,8 +54,11 @@ async function checkFile<Item>(
   const ids = new Set<string>();
   let count = 0;
   let checking: Promise<unknown> = Promise.resolve();
-  for await (const entries of inBatches(importer.read(source))) {
-    count += entries.length;
+  for await (const entries of batchesOf(importer, source)) {
+    count += countIn(
+      importer,
+      entries.map(({ item }) => item),
+    );
     for (const { place, item } of entries) {
       const id = importer.idOf?.(item);
       if (id === undefined) continue;
@@ -59,7 +72,7 @@ async function checkFile<Item>(
   }
   await checking;
   source.mistakes.throwIfAny();
-  if (count === 0) {
+  if (count === 0 && !mayBeEmpty) {
     const reasons = [...source.notes].flatMap(([reason, times]) =>
       times > 0 ? `\n  ${times} ${reason}` : [],
     );
@@ -80,7 +93,7 @@ async function saveAll<Item>(
   for await (const items of spool.batches()) {
     const counts = await importer.save(items, source);
     if (counts) total = addCounts(total ?? NO_CHANGES, counts);
-    onSaved((count += items.length));
+    onSaved((count += countIn(importer, items)));
   }
   await importer.finish?.(source);
   return total;
@@ -90,20 +103,22 @@ async function saveAll<Item>(
 export async function runImport<Item>(
   importer: Importer<Item>,
   file: string,
-  { dryRun, onProgress }: ImportOptions = {},
+  { dryRun, mayBeEmpty = false, onProgress }: ImportOptions = {},
 ): Promise<ImportSummary> {
   const source = await Source.open(file, (fraction) => onProgress?.('Checking', fraction));
   const { notes, examples } = source;
   const summary = { noun: importer.noun, notes, examples };
   if (dryRun) {
-    const count = await checkFile(importer, source, (items) => importer.preview?.(items, source));
+    const count = await checkFile(importer, source, mayBeEmpty, (items) =>
+      importer.preview?.(items, source),
+    );
     return { ...summary, count, counts: null };
   }
 
   const spool = await openSpool<Item>();
   try {
-    const count = await checkFile(importer, source, (items) => spool.add(items));
-    const onSaved = (saved: number) => onProgress?.('Saving', saved / count);
+    const count = await checkFile(importer, source, mayBeEmpty, (items) => spool.add(items));
+    const onSaved = (saved: number) => onProgress?.('Saving', saved / Math.max(count, 1));
     return { ...summary, count, counts: await saveAll(importer, source, spool, onSaved) };
   } finally {
     await spool.close();
