@@ -65,6 +65,8 @@ const paying: Walk = async ({ page, town, visit, stop, sheet }) => {
   await signIn(page, maya);
   await fillCart(page, maya, { ...pizza, fulfilment: 'takeaway' }, groceries, medicine, wine);
   await visit('/cart', 'cart', 'Pickup time');
+  await sheet(/^Margherita/, 'product sheet', 'Toppings');
+  await sheet('Add a note for the store', 'order note sheet', 'Note for this order');
   await sheet(/^Pickup time/, 'pickup time sheet', 'Tomorrow');
   await button(page, /^Checkout/).click();
   await stop('checkout', /charged now/i);
@@ -136,7 +138,7 @@ const account: Walk = async ({ page, town, visit, stop, sheet }) => {
   await visit(`/addresses/${town.home.id}`, 'edit address', /stores deliver here/);
 };
 
-const longNames: Walk = async ({ page, world, visit, stop }) => {
+const longNames: Walk = async ({ page, world, visit, stop, sheet }) => {
   const name = 'Donaudampfschifffahrtsgesellschaft Delicatessen & Late Night Provisions';
   const product = 'Slow-fermented wholegrain sourdough with pumpkin seeds, sliced, 1.2 kg';
   const store = await world.store({
@@ -159,6 +161,7 @@ const longNames: Walk = async ({ page, world, visit, stop }) => {
   await button(page, /^Show pass/).click();
   await stop('long pass', /Works offline/);
   await visit(`/stores/${store.id}`, 'long store', product);
+  await sheet(/^Slow-fermented/, 'long product sheet', /Not declared/);
   await button(page, /^View cart/).click();
   await stop('long cart', 'Standard');
   await button(page, /^Checkout/).click();

@@ -1,3 +1,4 @@
+import { clsx } from 'clsx';
 import Trash from 'lucide-react-native/icons/trash-2';
 import { memo } from 'react';
 import { View } from 'react-native';
@@ -32,7 +33,10 @@ export const LineRow = memo(function LineRow({ line, store }: LineRowProps) {
   return (
     <View className="flex-row flex-wrap items-center justify-end gap-x-3 py-1.5">
       <Pressable
-        className="min-h-11 max-w-full grow basis-[8.5rem] flex-row items-center gap-3 rounded-tile"
+        className={clsx(
+          'min-h-11 max-w-full grow flex-row items-center gap-3 rounded-tile',
+          wishes ? 'basis-[11rem]' : 'basis-[8.5rem]',
+        )}
         onPress={() => openLine(line, store)}
       >
         <Picture category={store.category} imageUrl={product.imageUrl} size={40} />

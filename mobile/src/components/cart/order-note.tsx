@@ -1,11 +1,14 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import { useState } from 'react';
+import { View } from 'react-native';
 import { editCartOrExplain } from '@/components/products/cart-actions';
 import { NoteField, readNote } from '@/components/products/note-field';
 import { Button } from '@/components/ui/button';
 import { Icon } from '@/components/ui/icon';
-import { ListRow } from '@/components/ui/list-row';
+import { Pressable } from '@/components/ui/pressable';
 import { Sheet } from '@/components/ui/sheet';
+import { Text } from '@/components/ui/text';
 import { setOrderNote } from '@/lib/cart/edits';
 import type { CartGroup } from '@/lib/cart/model';
 
@@ -23,15 +26,21 @@ export function OrderNote({ group: { store, note: saved } }: { group: CartGroup 
 
   return (
     <>
-      <ListRow
-        leading={<Icon icon={MessageSquareText} color="brand" />}
-        title={saved ? 'Note for the store' : 'Add a note for the store'}
-        subtitle={saved && `“${saved}”`}
+      <Pressable
+        className="min-h-[52px] flex-row items-center gap-2.5 py-2"
         onPress={() => setOpen(true)}
-      />
+      >
+        <Icon icon={MessageSquareText} color="brand" />
+        <View className="flex-1">
+          <Text weight="medium">{saved ? 'Note for the store' : 'Add a note for the store'}</Text>
+          {saved ? <Text variant="secondary">{`“${saved}”`}</Text> : null}
+        </View>
+        <Icon icon={ChevronRight} size={16} color="muted" />
+      </Pressable>
       <Sheet
         visible={isOpen}
         title={`Note for ${store.name}`}
+        titleLines={2}
         onClose={() => setOpen(false)}
         footer={<Button size="large" label="Save note" disabled={Boolean(error)} onPress={save} />}
       >

@@ -8,6 +8,7 @@ import { Text } from '@/components/ui/text';
 import { hasOptions } from '@/lib/cart/choosing';
 import type { CartProduct, CartStore } from '@/lib/cart/model';
 import { allergensText, DIET_LABELS } from '@/lib/food-labels';
+import { useCramped } from '@/theme/use-cramped';
 import { ProductPrice } from './product-price';
 import { ProductTags } from './product-tags';
 
@@ -26,6 +27,8 @@ function allergenNote(product: CartProduct, category: Category) {
 /** The head of the product sheet: all that the store says of the product. */
 export function ProductFacts({ product, store }: { product: CartProduct; store: CartStore }) {
   const pictureHeight = Math.min(176, useWindowDimensions().height * 0.2);
+  // The sheet's title has two lines, so a name that may not fit them is given again.
+  const isNameLong = product.name.length > (useCramped() ? 18 : 44);
   const allergens = allergenNote(product, store.category);
 
   return (
@@ -39,9 +42,10 @@ export function ProductFacts({ product, store }: { product: CartProduct; store: 
         />
       </Decoration>
       <View className="gap-1.5">
+        {isNameLong && <Text variant="item">{product.name}</Text>}
         <View className="flex-row flex-wrap items-center justify-between gap-x-3">
           <ProductPrice product={product} variant="heading" />
-          <Text variant="secondary" className="shrink">
+          <Text variant="secondary" className="max-w-full">
             {store.name}
           </Text>
         </View>

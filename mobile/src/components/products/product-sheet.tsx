@@ -15,7 +15,7 @@ import { useCart } from '@/stores/cart';
 import { ON_HOLD, removeFromCart, useSaveLine } from './cart-actions';
 import { NoteField, readNote } from './note-field';
 import { changeDraft, closeProduct, type ProductDraft, useProductSheet } from './open-product';
-import { OptionGroup } from './option-group';
+import { OptionGroups } from './option-groups';
 import { ProductFacts } from './product-facts';
 
 const NOTE_EXAMPLES = {
@@ -48,6 +48,7 @@ function DraftSheet({ draft, visible }: { draft: ProductDraft; visible: boolean 
     <Sheet
       visible={visible}
       title={product.name}
+      titleLines={2}
       onClose={() => closeProduct()}
       footer={<SaveButton {...draft} product={product} choiceIds={choiceIds} />}
     >
@@ -59,14 +60,11 @@ function DraftSheet({ draft, visible }: { draft: ProductDraft; visible: boolean 
         />
       )}
       <ProductFacts product={product} store={store} />
-      {product.options.map((option) => (
-        <OptionGroup
-          key={option.id}
-          option={option}
-          choiceIds={choiceIds}
-          onChange={(changed) => changeDraft({ choiceIds: changed })}
-        />
-      ))}
+      <OptionGroups
+        options={product.options}
+        choiceIds={choiceIds}
+        onChange={(changed) => changeDraft({ choiceIds: changed })}
+      />
       <Divider />
       <NoteField
         label="Note for this item"

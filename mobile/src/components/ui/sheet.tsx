@@ -25,6 +25,8 @@ const CLOSING_SPEED = 900;
 interface SheetProps extends PropsWithChildren {
   visible: boolean;
   title: string;
+  /** For a title of any length, such as a name, which would leave the content no room. */
+  titleLines?: number;
   onClose: () => void;
   /** Pinned under the content, which scrolls. */
   footer?: ReactNode;
@@ -64,7 +66,7 @@ export function Sheet(props: SheetProps) {
   );
 }
 
-function SheetPanel({ visible, title, onClose, footer, children }: SheetProps) {
+function SheetPanel({ visible, title, titleLines, onClose, footer, children }: SheetProps) {
   const { scrim } = useColors();
   const guarded = useTapGuard();
   const insets = useSafeAreaInsets();
@@ -113,7 +115,7 @@ function SheetPanel({ visible, title, onClose, footer, children }: SheetProps) {
             <View collapsable={false} className="pl-5 pr-4 pt-2">
               <View className="h-1 w-9 self-center rounded-full bg-outline" />
               <View className="flex-row items-center gap-3 py-1">
-                <Text variant="heading" heading={2} className="flex-1">
+                <Text variant="heading" heading={2} numberOfLines={titleLines} className="flex-1">
                   {title}
                 </Text>
                 <IconButton icon={X} label="Close" onPress={onClose} />

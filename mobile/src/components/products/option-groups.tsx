@@ -1,4 +1,5 @@
-import { pickedIn, type ProductOption } from '@home-delivery/core';
+import { MAX_CHOICES, pickedIn, type ProductOption, sum } from '@home-delivery/core';
+import { useDeferredValue } from 'react';
 import { View } from 'react-native';
 import { Divider } from '@/components/ui/divider';
 import { Tag } from '@/components/ui/tag';
@@ -7,14 +8,38 @@ import { Checkbox, Radio } from '@/components/ui/toggles';
 import { useFormat } from '@/hooks/use-format';
 import { limitsText, toggleChoice } from '@/lib/cart/choosing';
 
-interface OptionGroupProps {
-  option: ProductOption;
+/** Enough to fill the sheet. The rest are drawn a moment later, so that a long menu opens at once. */
+const FIRST_CHOICES = 8;
+
+interface Choosing {
   /** Of all the product's options. */
   choiceIds: readonly string[];
   onChange: (choiceIds: readonly string[]) => void;
 }
 
-export function OptionGroup({ option, choiceIds, onChange }: OptionGroupProps) {
+export function OptionGroups({ options, ...choosing }: Choosing & { options: ProductOption[] }) {
+  const drawn = useDeferredValue(MAX_CHOICES, FIRST_CHOICES);
+  return options.map((option, index) => {
+    const room = drawn - sum(options.slice(0, index).map(({ choices }) => choices.length));
+    return (
+      room > 0 && (
+        <OptionGroup
+          key={option.id}
+          option={option}
+          drawn={Math.min(room, option.choices.length)}
+          {...choosing}
+        />
+      )
+    );
+  });
+}
+
+function OptionGroup({
+  option,
+  drawn,
+  choiceIds,
+  onChange,
+}: Choosing & { option: ProductOption; drawn: number }) {
   const { name, min, max, choices } = option;
   const { money } = useFormat();
   const count = pickedIn(option, choiceIds).length;
@@ -27,7 +52,7 @@ export function OptionGroup({ option, choiceIds, onChange }: OptionGroupProps) {
       <Divider className="mb-3" />
       <View className="flex-row flex-wrap items-center justify-between gap-x-3">
         <View className="max-w-full">
-          <Text variant="row" heading={3}>
+          <Text variant="heading" heading={3}>
             {name}
           </Text>
           <Text variant="secondary">{limitsText(option)}</Text>
@@ -38,7 +63,7 @@ export function OptionGroup({ option, choiceIds, onChange }: OptionGroupProps) {
         />
       </View>
       <View role={isOneOf ? 'radiogroup' : 'group'} aria-label={name}>
-        {choices.map((choice) => {
+        {choices.slice(0, drawn).map((choice) => {
           const checked = choiceIds.includes(choice.id);
           const price = choice.priceMinor > 0 ? `+${money(choice.priceMinor)}` : undefined;
           return (
