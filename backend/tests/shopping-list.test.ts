@@ -83,7 +83,9 @@ describe('a shopping list', () => {
   });
 
   test('that nobody can fill has one plan, without stops', async () => {
-    expect(await plan(['milk'], [])).toEqual([{ stops: [], missing: ['milk'], totalMinor: 0 }]);
+    expect(await plan(['milk'], [])).toEqual([
+      { stops: [], missing: ['milk'], guesses: [], totalMinor: 0 },
+    ]);
   });
 
   test.each([[Array(31).fill('milk')], [['m'.repeat(201)]]])(

@@ -12,9 +12,11 @@ export const FLAG = {
   removed: 32,
   /** Its section names other things than what it was recognised as. */
   outOfPlace: 64,
+  /** It can't be ordered without a choice among its options. */
+  needsChoice: 128,
 } as const;
 
-const FIRST_DIET_BIT = 7;
+const FIRST_DIET_BIT = 8;
 const FIRST_ALLERGEN_BIT = FIRST_DIET_BIT + DIETS.length;
 
 const bitsOf = <Item>(items: Item[], all: readonly Item[], first: number) =>

@@ -23,6 +23,7 @@ const COLUMNS = `"version", "position", "id", "storeId", "name", "section", "des
     + CASE WHEN "prescriptionRequired" THEN ${FLAG.prescription} ELSE 0 END
     + CASE "ageRestricted"
         WHEN true THEN ${FLAG.saidRestricted} WHEN false THEN ${FLAG.saidUnrestricted} ELSE 0 END
+    + CASE WHEN replace("options", '"min":0', '') LIKE '%"min":%' THEN ${FLAG.needsChoice} ELSE 0 END
     + CASE WHEN coalesce("sku", "description", "imageUrl", "allergens") IS NULL
         AND "keywords" = '[]' AND "diets" = '[]' AND "options" = '[]'
         THEN 0 ELSE ${FLAG.hasDetails} END,

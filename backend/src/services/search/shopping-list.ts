@@ -1,89 +1,100 @@
+import { setImmediate as yieldToRequests } from 'node:timers/promises';
 import {
   deliveryFeeMinor,
   type ListPlan,
   MAX_CART_STORES,
   type Point,
   type ShoppingMode,
-  sum,
 } from '@home-delivery/core';
-import { coverList, type Offer } from './cover';
-import type { SearchContext } from './history';
-import { type ListItem, toListItem } from './list-items';
+import { groupBy } from '../../lib/group-by';
+import { getProfile } from '../accounts/profile';
+import { allergenFlags, dietFlags } from '../search-index/flags';
+import { coverList } from './cover';
+import { purchasesOf, type SearchContext } from './history';
+import { type Choice, type ListItem, type Shopper, toListItem } from './list-items';
+import { PlanWriter } from './list-plans';
+import { linesIn } from './list-readings';
 import { ReplyBuilder } from './reply-builder';
-import { type Candidate, searchScopeOf } from './search-scope';
+import { searchScopeOf } from './search-scope';
 
-const MAX_ALTERNATIVES = 5;
+type List = Point & { wanted: string[]; mode: ShoppingMode };
 
-interface StoreOffer extends Offer {
-  candidate: Candidate;
-}
+const byPrice = ({ costMinor }: Choice) => costMinor;
+/** What was bought before counts as free, so that it isn't lost to a cheaper store. */
+const byHabit = ({ habit, costMinor }: Choice) => (habit > 0 ? 0 : costMinor);
 
-const nearestFirst = (a: StoreOffer, b: StoreOffer) =>
-  a.candidate.distanceKm - b.candidate.distanceKm;
-
-/** Each item goes to the chosen store that sells it cheapest. */
-function toStops(reply: ReplyBuilder, chosen: StoreOffer[], items: ListItem[], forPickup: boolean) {
-  const sellers = items.map((_, at) =>
-    chosen.reduce((a, b) => ((b.prices[at] ?? 0) < (a.prices[at] ?? 0) ? b : a)),
+async function shopperOf(context: SearchContext, userId: string, list: List): Promise<Shopper> {
+  const { diets = [], avoidAllergens = [] } = await getProfile(context, userId);
+  const purchases = groupBy(await purchasesOf(context, userId), ({ storeId }) => storeId);
+  const scope = await searchScopeOf(context, userId, list);
+  const forPickup = list.mode === 'takeaway';
+  const nearby = scope.listed({});
+  const stores = nearby
+    .filter(scope.testFor({ openNow: true, takeaway: forPickup, delivers: !forPickup }))
+    .sort((a, b) => a.distanceKm - b.distanceKm);
+  const bought = new Map(
+    [...purchases].map(([storeId, products]) => {
+      const table = scope.index.get(storeId)?.table;
+      return [storeId, products.flatMap(({ id }) => table?.slotOf(id) ?? [])];
+    }),
   );
-  return chosen.map((offer) => {
-    const { candidate } = offer;
-    const toLine = (item: ListItem) => {
-      const pick = item.pickAt(candidate);
-      const product = reply.product(candidate, pick);
-      const others = item.choicesAt(candidate).filter((slot) => slot !== pick);
-      const alternatives = others
-        .slice(0, MAX_ALTERNATIVES)
-        .map((slot) => reply.product(candidate, slot));
-      return { wanted: item.wanted, productId: product.id, product, alternatives };
-    };
-    return {
-      storeId: candidate.store.id,
-      store: reply.store(candidate, forPickup),
-      lines: items.filter((_, at) => sellers[at] === offer).map(toLine),
-    };
-  });
+  return {
+    scope,
+    stores,
+    nearby,
+    bought,
+    diets: dietFlags(diets),
+    avoided: allergenFlags(avoidAllergens),
+  };
 }
 
 /** The fewest open stores that cover the list, and then a cheaper plan if there is one. */
 export async function planList(
   context: SearchContext,
   userId: string,
-  list: Point & { wanted: string[]; mode: ShoppingMode },
-) {
-  const scope = await searchScopeOf(context, userId, list);
+  list: List,
+): Promise<{ plans: ListPlan[] }> {
+  const shopper = await shopperOf(context, userId, list);
+  const { index } = shopper.scope;
+  const items: ListItem[] = [];
+  for (const wanted of list.wanted) {
+    items.push(
+      ...linesIn(index.vocabulary, wanted).map((line) => toListItem(shopper, wanted, line)),
+    );
+    await yieldToRequests();
+  }
+  // A slot means nothing in an index that was rebuilt meanwhile.
+  if (index !== context.searchIndex.index) return planList(context, userId, list);
+
+  const { region } = context.settings;
   const forPickup = list.mode === 'takeaway';
-  const nearby = scope.listed({});
-  const stores = nearby.filter(
-    scope.testFor({ openNow: true, takeaway: forPickup, delivers: !forPickup }),
-  );
-
-  const items = list.wanted.map((wanted) => toListItem(scope, wanted, stores, nearby));
-  const onOffer = items.filter((item) => stores.some((store) => item.pickAt(store) >= 0));
-  const missing = items.filter((item) => !onOffer.includes(item)).map((item) => item.wanted);
-
-  const fulfilment = forPickup ? 'takeaway' : 'standard';
-  const offers = stores
-    .map((candidate): StoreOffer => ({
-      candidate,
-      feeMinor: deliveryFeeMinor(fulfilment, candidate.distanceKm, context.settings.region),
-      prices: onOffer.map((item) => {
-        const slot = item.pickAt(candidate);
-        return slot < 0 ? Infinity : candidate.table.priceMinor(slot);
+  const onOffer = items.filter(({ picks }) => picks.size > 0);
+  const sellers = shopper.stores.filter((store) => onOffer.some(({ picks }) => picks.has(store)));
+  const cover = (costOf: (pick: Choice) => number) => {
+    const offers = sellers.map((store) => ({
+      store,
+      feeMinor: deliveryFeeMinor(forPickup ? 'takeaway' : 'standard', store.distanceKm, region),
+      prices: onOffer.map(({ picks }) => {
+        const pick = picks.get(store);
+        return pick ? costOf(pick) : Infinity;
       }),
-    }))
-    .filter(({ prices }) => prices.some(Number.isFinite))
-    .sort(nearestFirst);
-
-  const reply = new ReplyBuilder(context);
-  const toPlan = (chosen: StoreOffer[]): ListPlan => {
-    const stops = toStops(reply, chosen.toSorted(nearestFirst), onOffer, forPickup);
-    const prices = stops.flatMap(({ lines }) => lines.map(({ product }) => product.priceMinor));
-    return { stops, missing, totalMinor: sum(prices) + sum(chosen.map((each) => each.feeMinor)) };
+    }));
+    const { fewest, cheapest } = coverList(offers, onOffer.length);
+    const storesOf = (chosen: typeof offers) =>
+      offers.filter((offer) => chosen.includes(offer)).map(({ store }) => store);
+    return { fewest: storesOf(fewest), cheapest: storesOf(cheapest) };
   };
-  const cover = coverList(offers, onOffer.length);
-  const [fewest, cheapest] = [toPlan(cover.fewest), toPlan(cover.cheapest)];
+  const priced = cover(byPrice);
+  const hasHabit = onOffer.some(({ picks }) => [...picks.values()].some(({ habit }) => habit > 0));
+  const { fewest } = hasHabit ? cover(byHabit) : priced;
+
+  const writer = new PlanWriter(new ReplyBuilder(context), items, forPickup);
+  const drafts = [writer.plan(fewest, byHabit), writer.plan(priced.cheapest, byPrice)];
+  const [best, cheaper] = await writer.finish(drafts, region);
   const isWorthShowing =
-    cheapest.totalMinor < fewest.totalMinor && cheapest.stops.length <= MAX_CART_STORES;
-  return reply.finish({ plans: isWorthShowing ? [fewest, cheapest] : [fewest] });
+    best &&
+    cheaper &&
+    cheaper.totalMinor < best.totalMinor &&
+    cheaper.stops.length <= MAX_CART_STORES;
+  return { plans: isWorthShowing ? [best, cheaper] : best ? [best] : [] };
 }

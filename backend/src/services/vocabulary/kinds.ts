@@ -28,6 +28,12 @@ export interface Kind {
   isAisle: boolean;
   hasAudience: boolean;
   hasChildren: boolean;
+  /** Too wide for a shopping list to pick one of its kinds. */
+  isGroup: boolean;
+  /** Not what a list means by its parent. */
+  isSpecial: boolean;
+  /** The usual weight of one, or 0 if people count it in packs. */
+  pieceGrams: number;
   shownBy: string[];
   not: Kind[];
   sells: Kind[];
@@ -67,6 +73,9 @@ export function createKind(
     isAisle: traits.has('aisle'),
     hasAudience: traits.has('audience') || Boolean(parent?.hasAudience),
     hasChildren: false,
+    isGroup: ['group', 'broad', 'aisle'].some((trait) => traits.has(trait)),
+    isSpecial: traits.has('special'),
+    pieceGrams: Number(traits.get('piece')?.[0] ?? parent?.pieceGrams ?? 0),
     shownBy: traits.get('shown-by') ?? [],
     not: [],
     sells: [],

@@ -100,23 +100,35 @@ export type Coverage = z.output<typeof coverageSchema>;
 export const SHOPPING_MODES = ['delivery', 'takeaway'] as const;
 export type ShoppingMode = (typeof SHOPPING_MODES)[number];
 
+/** A product for an item of a list, with the number of packs that give the amount asked for. */
+const listChoiceSchema = z.object({
+  product: productSchema,
+  store: listedStoreSchema,
+  qty: z.int(),
+});
+export type ListChoice = z.output<typeof listChoiceSchema>;
+
+const listLineSchema = z.object({
+  /** As it was sent. "salt and pepper" has two lines. */
+  wanted: z.string(),
+  /** What this line was searched for as. */
+  thing: z.string(),
+  productId: z.string(),
+  product: productSchema,
+  qty: z.int(),
+  /** Other products of this store for the same item, best first. */
+  alternatives: z.array(productSchema.extend({ qty: z.int() })),
+  /** The best product of a few other stores, those of the plan first. */
+  elsewhere: z.array(listChoiceSchema),
+});
+
 export const listPlanSchema = z.object({
   stops: z.array(
-    z.object({
-      storeId: z.string(),
-      store: listedStoreSchema,
-      lines: z.array(
-        z.object({
-          wanted: z.string(),
-          productId: z.string(),
-          product: productSchema,
-          /** Other products of this store for the same list item, best first. */
-          alternatives: z.array(productSchema),
-        }),
-      ),
-    }),
+    z.object({ storeId: z.string(), store: listedStoreSchema, lines: z.array(listLineSchema) }),
   ),
   missing: z.array(z.string()),
+  /** Doubtful picks for some of the missing items. They are in no stop and no total. */
+  guesses: z.array(listLineSchema.extend({ store: listedStoreSchema })),
   totalMinor: z.int(),
 });
 export type ListPlan = z.output<typeof listPlanSchema>;
