@@ -231,7 +231,8 @@ test('a flat and a recipient reach the agent, and wine goes to the customer', as
   await page.goto(`/orders/${ofGroceries.id}`);
   await expect(shown(page, /Floor 4, Larkfield · For Aino Virtanen/)).toBeVisible();
   await page.goto('/demo');
-  await expect(shown(page, /Floor 4, Larkfield.*Aino Virtanen/)).toBeVisible();
+  await expect(shown(page, '48 Alder Street, Floor 4, Larkfield')).toHaveCount(2);
+  await expect(shown(page, 'For Aino Virtanen')).toHaveCount(1);
 });
 
 test('two devices with one name can be told apart', async ({ page, world, customer }) => {

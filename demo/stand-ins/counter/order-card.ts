@@ -79,6 +79,7 @@ function deliverySide(
   );
   return html`<h3>The agent's side</h3>
     ${address && html`<p>${[address.line, address.unit, address.city].filter(Boolean).join(', ')} ${address.notes && html`<q>${address.notes}</q>`}</p>`}
+    ${address?.recipient && html`<p>For ${address.recipient.name}</p>`}
     ${
       lines.length > 0 &&
       html`<ul aria-label="Chat">

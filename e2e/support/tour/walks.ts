@@ -3,6 +3,7 @@ import { backdateOrders } from '../backdate';
 import { fillCart } from '../cart';
 import { signIn } from '../fixtures';
 import { button } from '../locators';
+import { findingTheDoor } from './addresses';
 import { changedPickups, orderingAhead } from './pickups';
 import { mishaps, slowServer, unpaid } from './troubles';
 import type { Walk } from './tour';
@@ -179,6 +180,7 @@ export const WALKS = {
   orderingAhead,
   changedPickups,
   account,
+  findingTheDoor,
   longNames,
   mishaps,
   unpaid,
