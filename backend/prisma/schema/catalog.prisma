@@ -34,8 +34,6 @@ model Store {
   mapFields        String?
   /// Stamped at every change of the store or its products; other processes follow it.
   version          BigInt
-  /// The version at which its products last changed, so that a review doesn't reload them.
-  productsVersion  BigInt
 
   products        Product[]
   removedProducts RemovedProduct[]

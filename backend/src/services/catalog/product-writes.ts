@@ -160,7 +160,7 @@ async function stampProducts(writer: CatalogWriter, tx: Transaction, storeIds: s
   const version = await nextVersion(writer, tx);
   const { count } = await tx.store.updateMany({
     where: { id: { in: storeIds } },
-    data: { version, productsVersion: version },
+    data: { version },
   });
   if (count < storeIds.length) throw notFound('store');
   return version;
@@ -234,7 +234,12 @@ export function putProducts(
     await lockCatalog(tx);
     if ((await tx.store.count({ where: { id: storeId } })) === 0) throw notFound('store');
     const changes = await withIds(tx, storeId, items);
-    const productCount = await tx.product.count({ where: { storeId }, take: items.length + 1 });
+    // Without this order, Prisma sorts all of the store's products by id to take a few.
+    const productCount = await tx.product.count({
+      where: { storeId },
+      orderBy: { storeId: 'asc' },
+      take: items.length + 1,
+    });
     await writeProducts(writer, tx, changes, productCount);
     const ids = items.every(({ id }) => id) ? undefined : changes.map(({ id }) => id);
     return { count: items.length, ids };

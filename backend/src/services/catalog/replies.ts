@@ -25,12 +25,9 @@ const commonTexts = new LRUCache<string, string>({ max: 10_000, memoMethod: (tex
 const sharedCopy = <Text extends string>(text: Text) => commonTexts.memo(text) as Text;
 
 /** A row from Prisma, or straight from a driver. */
-export type AnyStoreRow = Omit<
-  StoreRow,
-  'paused' | 'offersTakeaway' | 'preorders' | 'version' | 'productsVersion'
-> &
+export type AnyStoreRow = Omit<StoreRow, 'paused' | 'offersTakeaway' | 'preorders' | 'version'> &
   Record<'paused' | 'offersTakeaway' | 'preorders', SqlBoolean> &
-  Record<'version' | 'productsVersion', bigint | number | string>;
+  Record<'version', bigint | number | string>;
 
 export function factsOf(row: AnyStoreRow): StoreFacts {
   const { ratingAvg, ratingCount } = ratingOf(row);

@@ -23,7 +23,7 @@ export type StoreChange = Partial<StoreInput> & {
   mapFields?: string[];
 };
 
-type PartnerFields = Omit<StoreRow, 'reviewStars' | 'reviewCount' | 'version' | 'productsVersion'>;
+type PartnerFields = Omit<StoreRow, 'reviewStars' | 'reviewCount' | 'version'>;
 
 function required<Value>(field: string, value: Value | undefined): Value {
   if (value === undefined) throw invalid(field, 'A new store needs this');
@@ -98,7 +98,6 @@ export async function writeStores(writer: CatalogWriter, tx: Transaction, change
     const stamped = changed.map((row) => ({
       ...row,
       version,
-      productsVersion: Number(stored.get(row.id)?.productsVersion ?? version),
     }));
     await upsertRows(writer.db.dialect, tx, 'Store', stamped);
   }

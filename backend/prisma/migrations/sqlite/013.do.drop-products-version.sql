@@ -1,0 +1,2 @@
+-- AlterTable
+ALTER TABLE "Store" DROP COLUMN "productsVersion";
