@@ -1,11 +1,13 @@
 # The full image has the compiler that the SQLite driver needs where no prebuilt one is offered.
-FROM node:20-bookworm AS build
+# Not Node 24: compiled against 24.19 or later, that driver aborts (nodejs/node#65446).
+FROM node:22-bookworm AS build
 WORKDIR /source
 COPY . .
-RUN npm pack --pack-destination /tmp && npm install --prefix /app /tmp/home-delivery-*.tgz
+RUN npm pack --pack-destination /tmp \
+  && npm install --global --allow-scripts=better-sqlite3 --prefix /app /tmp/home-delivery-*.tgz
 
-FROM node:20-bookworm-slim
-ENV NODE_ENV=production PATH=/app/node_modules/.bin:$PATH
+FROM node:22-bookworm-slim
+ENV NODE_ENV=production PATH=/app/bin:$PATH
 COPY --from=build /app /app
 RUN install -d -o node -g node /srv/data
 WORKDIR /srv

@@ -2,7 +2,7 @@
 import assert from 'node:assert/strict';
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { mkdirSync, mkdtempSync, readdirSync, rmSync } from 'node:fs';
+import { mkdirSync, mkdtempSync, readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { pathToFileURL } from 'node:url';
@@ -38,23 +38,32 @@ async function checkServes(program, command, paths, settings) {
   }
 }
 
-async function checkInstall(name, source) {
+async function checkInstall(name, install, programs) {
   const prefix = join(scratch, name);
   mkdirSync(prefix);
-  assert(
-    await succeeds(`npm install --loglevel=error --prefix "${prefix}" "${source}"`, {
-      cwd: prefix,
-    }),
-  );
-  const program = join(prefix, 'node_modules/.bin/home-delivery');
+  // What docs/deployment.md has a project's own folder begin with.
+  const manifest = { allowScripts: { 'better-sqlite3': true } };
+  writeFileSync(join(prefix, 'package.json'), JSON.stringify(manifest));
+  const command = `npm install --loglevel=error --prefix "${prefix}" ${install}`;
+  assert(await succeeds(command, { cwd: prefix }));
+  const program = join(prefix, programs, 'home-delivery');
   await checkServes(program, 'demo', ['/demo', '/demo/art/pizza.webp']);
   await checkServes(program, 'serve', [], SETTINGS);
   console.log(`Installed from ${name}: demo and serve both run, with the web app.`);
 }
 
+// npm 12 skips the install script of any package that allowScripts doesn't name.
+const readJson = (name) => JSON.parse(readFileSync(join(ROOT, name), 'utf8'));
+const { allowScripts } = readJson('package.json');
+for (const [path, { hasInstallScript }] of Object.entries(readJson('package-lock.json').packages)) {
+  const name = path.split('node_modules/').at(-1);
+  assert(!hasInstallScript || name in allowScripts, `Add ${name} to allowScripts in package.json`);
+}
+
 assert(await succeeds(`npm pack --silent --pack-destination "${scratch}"`));
 const [tarball] = readdirSync(scratch);
+const repository = `git+${pathToFileURL(ROOT).href.replace(/\/$/, '')}`;
 await Promise.all([
-  checkInstall('tarball', join(scratch, tarball)),
-  checkInstall('git', `git+${pathToFileURL(ROOT).href.replace(/\/$/, '')}`),
+  checkInstall('tarball', `--global --allow-scripts=better-sqlite3 "${join(scratch, tarball)}"`, 'bin'),
+  checkInstall('git', `--allow-git=root "${repository}"`, 'node_modules/.bin'),
 ]);

@@ -30,6 +30,7 @@ execFileSync(
 
 const manifest = await readFile(join(scratch, 'android/app/src/main/AndroidManifest.xml'), 'utf8');
 const plist = await readFile(join(scratch, 'ios/HomeDelivery/Info.plist'), 'utf8');
+const delegate = await readFile(join(scratch, 'ios/HomeDelivery/AppDelegate.swift'), 'utf8');
 await rm(scratch, { recursive: true });
 
 const allOf = (text, pattern) => [...text.matchAll(pattern)].map(([, found]) => found).sort();
@@ -51,9 +52,13 @@ assert.deepEqual(allOf(plist, /<key>NS(\w+)UsageDescription</g), [
   'Camera',
   'LocalNetwork',
   'LocationWhenInUse',
+  // Never asked for, but the App Store refuses an upload that links it without a text.
+  'Motion',
   'PhotoLibrary',
 ]);
 assert.doesNotMatch(plist, /Allow \$\(PRODUCT_NAME\)/, 'a permission has a stock text');
+assert.match(plist, /UIApplicationSceneManifest/, 'Xcode 27 requires the scene life cycle');
+assert.match(delegate, /ExpoReactNativeFactoryProvider/, 'the scene could not start the app');
 assert.doesNotMatch(manifest, /usesCleartextTraffic="true"/);
 
 const { scheme } = require('../app.json').expo;
