@@ -29,6 +29,28 @@ test('Check 1: first sign-in', async ({ page }) => {
   ).toBeVisible();
 });
 
+test('a new customer can read the privacy policy and leave, without giving a number', async ({
+  page,
+}) => {
+  await page.route('**/api/config', async (route) => {
+    const config = await (await route.fetch()).json();
+    const privacyUrl = new URL('/demo', page.url()).href;
+    await route.fulfill({ json: { ...config, privacyUrl } });
+  });
+  await page.goto('/');
+  await signInAtProvider(page, 'Google', 'New customer');
+  await page.getByLabel('Phone number').fill('202');
+
+  const opening = page.waitForEvent('popup');
+  await page.getByRole('link', { name: 'Privacy policy' }).click();
+  await expect(await opening).toHaveURL('/demo');
+
+  await button(page, 'Delete account').click();
+  await button(page, 'Delete my account').click();
+  await expect(page).toHaveURL('/sign-in');
+  await expect(page.getByText('Your account has been deleted')).toBeVisible();
+});
+
 test('cancelling stays on Sign-in quietly, and a failure says so', async ({ page }) => {
   const failure = page.getByText('Sign-in failed, try again');
   const apple = button(page, 'Continue with Apple');

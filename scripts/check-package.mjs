@@ -64,6 +64,10 @@ assert(await succeeds(`npm pack --silent --pack-destination "${scratch}"`));
 const [tarball] = readdirSync(scratch);
 const repository = `git+${pathToFileURL(ROOT).href.replace(/\/$/, '')}`;
 await Promise.all([
-  checkInstall('tarball', `--global --allow-scripts=better-sqlite3 "${join(scratch, tarball)}"`, 'bin'),
+  checkInstall(
+    'tarball',
+    `--global --allow-scripts=better-sqlite3 "${join(scratch, tarball)}"`,
+    'bin',
+  ),
   checkInstall('git', `--allow-git=root "${repository}"`, 'node_modules/.bin'),
 ]);

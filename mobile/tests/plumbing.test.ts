@@ -2,9 +2,9 @@ import { APP_SCHEME } from '@home-delivery/core';
 import * as Sentry from '@sentry/react-native';
 import { now, setClockBy } from '@/lib/clock';
 import { calendarDate, createFormat } from '@/lib/format';
-import { startCrashReports } from '@/services/crash-reports';
+import { setCrashReportAddress } from '@/services/crash-reports';
 import { createLocalPushService } from '@/services/push/local-push';
-import { startSentry } from '@/services/sentry';
+import { reportTo } from '@/services/sentry';
 import appConfig from '../app.json';
 
 const DSN = 'https://key@127.0.0.1/1';
@@ -57,14 +57,15 @@ describe('formats', () => {
 
 describe('crash reports', () => {
   it('stay off in tests, even with a DSN', async () => {
-    startCrashReports(DSN);
+    setCrashReportAddress(DSN);
     await Promise.resolve();
     expect(Sentry.init).not.toHaveBeenCalled();
   });
 
   it('carry no coordinates, queries, tokens or what was on screen', () => {
-    startSentry(DSN);
-    const { beforeSend } = Sentry.init.mock.lastCall[0];
+    reportTo(DSN);
+    const { beforeSend, ...options } = Sentry.init.mock.lastCall[0];
+    expect(options).toMatchObject({ enableNative: false, enableAutoSessionTracking: false });
     const report = beforeSend({
       message: `No route to 60.16952, -24.93545 with Bearer abc or ${'t'.repeat(43)}`,
       request: { url: 'https://shop.test/auth/done?code=secret&state=1' },

@@ -90,6 +90,10 @@ const environmentSchema = z.object({
     .startsWith('pk.', 'must be a public token, starting with pk.')
     .optional(),
   SENTRY_DSN: secureUrl.optional(),
+  MINIMUM_APP_VERSION: z
+    .string()
+    .regex(/^\d+\.\d+\.\d+$/, 'must be a version, such as 1.2.0')
+    .optional(),
   SUPPORT_URL: secureUrl.optional(),
   PRIVACY_URL: secureUrl.optional(),
   PAY_ON_HANDOVER: z.enum(HANDOVER_RULES, 'must be all, takeaway or off').default('all'),

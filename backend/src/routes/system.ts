@@ -19,6 +19,7 @@ export function systemHandlers(context: Context, hints: Hints) {
       providers: PROVIDERS.filter((provider) => providers[provider]),
       mapboxToken: settings.MAPBOX_TOKEN ?? null,
       sentryDsn: settings.SENTRY_DSN ?? null,
+      minimumAppVersion: settings.MINIMUM_APP_VERSION ?? null,
       supportUrl: settings.SUPPORT_URL ?? null,
       privacyUrl: settings.PRIVACY_URL ?? null,
       examplePhone: examplePhone?.formatNational() ?? null,

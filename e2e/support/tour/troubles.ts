@@ -29,6 +29,11 @@ export const mishaps: Walk = async ({ page, town, visit, stop, sheet }) => {
   await sheet('Save address', 'wrong pin sheet', 'Save this pin');
 
   await visit('/stores/gone', 'missing store', 'This store is no longer here');
+  await page.route('**/api/config', async (route) => {
+    const config = await (await route.fetch()).json();
+    await route.fulfill({ json: { ...config, minimumAppVersion: '99.0.0' } });
+  });
+  await visit('/orders', 'update wanted', /^Please update the app/);
   await page.route('**/js/web/all-pages-*', (route) => route.abort(), { times: 1 });
   await visit('/notifications', 'crash', 'Something went wrong');
 

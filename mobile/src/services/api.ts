@@ -2,12 +2,14 @@ import { ApiError, createApi } from '@home-delivery/core';
 import { serverOrigin } from '@/stores/server';
 import { endRefusedSession, useSession } from '@/stores/session';
 import { markOffline } from './connectivity';
+import { withKnownValues } from './known-values';
 
 const currentToken = () => useSession.getState().token;
 
 export const api = createApi({
   origin: serverOrigin,
   token: currentToken,
+  readJson: withKnownValues,
   onSettled(error, token) {
     if (error?.unreachable) markOffline();
     // A late refusal of an earlier token says nothing about this session.

@@ -1,13 +1,15 @@
 import { type Config, MINUTE } from '@home-delivery/core';
 import { useQuery } from '@tanstack/react-query';
 import { createContext, use } from 'react';
+import { setMinimumVersion } from '@/stores/app-version';
 import { api } from './api';
-import { startCrashReports } from './crash-reports';
+import { setCrashReportAddress } from './crash-reports';
 import { SAVED_OFFLINE } from './query-client';
 
 async function fetchConfig() {
   const config = await api.getConfig();
-  startCrashReports(config.sentryDsn);
+  setCrashReportAddress(config.sentryDsn);
+  setMinimumVersion(config.minimumAppVersion);
   return config;
 }
 

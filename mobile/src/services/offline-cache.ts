@@ -1,10 +1,10 @@
 import { addressSchema, configSchema, userSchema } from '@home-delivery/core';
 import type { DehydratedState, Query } from '@tanstack/react-query';
 import type { Persister } from '@tanstack/react-query-persist-client';
-import Constants from 'expo-constants';
 import { AppState } from 'react-native';
 import { z } from 'zod';
 import { shallow } from 'zustand/shallow';
+import { APP_VERSION } from '@/stores/app-version';
 import { persistedStore } from '@/stores/persisted';
 import { useSession } from '@/stores/session';
 import { queryClient, SAVED_OFFLINE } from './query-client';
@@ -12,9 +12,6 @@ import { queryClient, SAVED_OFFLINE } from './query-client';
 /** Android reads at most 2 MB as one value, and a browser gives a site about 5 MB. */
 const MAX_CHARACTERS = 800_000;
 const SAVE_DELAY_MS = 500;
-
-/** Another version's answers may have another shape. */
-const APP_VERSION = Constants.expoConfig?.version ?? '';
 
 /**
  * No screen opens without the first two, not even a pickup pass. So after an update these are
@@ -70,6 +67,7 @@ function thoseThatFit(queries: Queries) {
 }
 
 function isUsable({ queryKey, size, state: { data } }: z.output<typeof savedQuery>) {
+  // Another version's answers may have another shape.
   const isCurrent = useOfflineCache.getState().version === APP_VERSION;
   return (
     size === sizeOf(data) &&

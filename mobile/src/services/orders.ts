@@ -17,6 +17,7 @@ import {
 import { isActive, type StatusChange, withPosition, withStatus } from '@/lib/orders/changes';
 import { useSavedActiveOrders } from '@/stores/active-orders';
 import { api, isMissing } from './api';
+import { isKnownStatus } from './known-values';
 import { PAGED, queryClient, SAVED_OFFLINE } from './query-client';
 
 // An order is cached in one place: the active list while it is open, its own query after that.
@@ -150,7 +151,7 @@ export function rememberOrders(orders: Order[]) {
 /** Returns the order if the app knows it and the status is new. */
 export function applyStatus(change: StatusChange) {
   const known = find(activeOrders(), change.id);
-  const changed = known && withStatus(known, change);
+  const changed = known && isKnownStatus(change.status) ? withStatus(known, change) : known;
   rememberOrders(changed ? [changed] : []);
   return changed === known ? undefined : changed;
 }

@@ -1,6 +1,7 @@
 import { cleanCode, configSchema, createApi } from '@home-delivery/core';
 import { chooseServer, serverOrigin } from '@/stores/server';
 import { checkServer } from './connectivity';
+import { withKnownValues } from './known-values';
 import { signOut } from './sign-out';
 
 /** Home and office networks, where a demo runs without https. */
@@ -23,7 +24,7 @@ function toOrigin(typed: string) {
 export async function testServerAddress(typed: string) {
   const origin = toOrigin(typed);
   // A client of its own, so that no token goes to an address that was only typed.
-  const answer = await createApi({ origin: () => origin })
+  const answer = await createApi({ origin: () => origin, readJson: withKnownValues })
     .getConfig()
     .catch(() => null);
   if (!configSchema.safeParse(answer).success) {

@@ -1,11 +1,16 @@
 import { router } from 'expo-router';
+import { View } from 'react-native';
+import { DeleteAccount } from '@/components/account/delete-account';
 import { ProfileForm } from '@/components/account/profile-form';
 import { ANCHOR_TO_TABS } from '@/components/session/page-stack';
 import { Button } from '@/components/ui/button';
+import { openLink } from '@/lib/open-link';
+import { useConfig } from '@/services/config';
 import { signOut } from '@/services/sign-out';
 
 /** Outside the signed-in layout, which sends everyone without a name and a phone number here. */
 export default function ProfileSetupScreen() {
+  const { privacyUrl } = useConfig();
   return (
     <ProfileForm
       title="Profile setup"
@@ -13,7 +18,18 @@ export default function ProfileSetupScreen() {
       back={false}
       onSaved={() => router.replace('/addresses', ANCHOR_TO_TABS)}
     >
-      <Button variant="text" label="Use another account" onPress={signOut} />
+      <View>
+        {privacyUrl ? (
+          <Button
+            role="link"
+            variant="text"
+            label="Privacy policy"
+            onPress={() => openLink(privacyUrl)}
+          />
+        ) : null}
+        <Button variant="text" label="Use another account" onPress={signOut} />
+        <DeleteAccount />
+      </View>
     </ProfileForm>
   );
 }

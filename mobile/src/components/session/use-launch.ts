@@ -3,6 +3,7 @@ import { useEffect, useState } from 'react';
 import { deleteCachedFiles } from '@/lib/files';
 import { ignore } from '@/lib/ignore';
 import { watchConnectivity } from '@/services/connectivity';
+import { startCrashReports } from '@/services/crash-reports';
 import { finishSignOuts } from '@/services/sign-out';
 import { loadPersistedStores } from '@/stores/persisted';
 import { restoreSession } from '@/stores/session';
@@ -16,6 +17,7 @@ SplashScreen.preventAutoHideAsync().catch(ignore);
 /** Nothing here waits for the network, so a stored session opens the app at once. */
 async function readDevice() {
   await loadPersistedStores();
+  startCrashReports();
   await restoreSession();
 }
 

@@ -1,5 +1,6 @@
 import type { Config, Provider } from '@home-delivery/core';
-import { ActivityIndicator, View } from 'react-native';
+import * as Apple from 'expo-apple-authentication';
+import { ActivityIndicator, Platform, View } from 'react-native';
 import { Button } from '@/components/ui/button';
 import { Notice } from '@/components/ui/notice';
 import { Pressable } from '@/components/ui/pressable';
@@ -9,8 +10,23 @@ import { Text } from '@/components/ui/text';
 import { errorMessage } from '@/services/api';
 import { useOnline } from '@/services/connectivity';
 import { signInWith, useSignInProgress } from '@/services/sign-in';
-import { useColors } from '@/theme/use-colors';
+import { useColors, useScheme } from '@/theme/use-colors';
 import { PROVIDER_NAMES, ProviderLogo } from './providers';
+
+/** Apple allows only its own logo. The system's button opens the same browser flow as the others. */
+function AppleButton({ disabled }: { disabled: boolean }) {
+  const { WHITE, BLACK } = Apple.AppleAuthenticationButtonStyle;
+  return (
+    <Apple.AppleAuthenticationButton
+      testID="apple-button"
+      buttonType={Apple.AppleAuthenticationButtonType.CONTINUE}
+      buttonStyle={useScheme() === 'dark' ? WHITE : BLACK}
+      cornerRadius={27}
+      style={{ height: 54, opacity: disabled ? 0.5 : 1 }}
+      onPress={() => void (disabled || signInWith('apple'))}
+    />
+  );
+}
 
 function ProviderButton({ provider }: { provider: Provider }) {
   const { brand } = useColors();
@@ -19,6 +35,8 @@ function ProviderButton({ provider }: { provider: Provider }) {
   // A second browser session, while one is open, throws on phones.
   const isOff = !useOnline() || (busyWith !== null && !isBusy);
 
+  if (provider === 'apple' && Platform.OS === 'ios')
+    return <AppleButton disabled={isOff || isBusy} />;
   return (
     <Pressable
       className="min-h-[54px] flex-row items-center gap-2 rounded-[27px] border border-outline bg-card py-2 pl-4 pr-3"

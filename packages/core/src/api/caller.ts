@@ -1,4 +1,5 @@
 import ky, { type KyResponse } from 'ky';
+import type { z } from 'zod';
 import { ApiError, problemSchema, sessionEndedError, unreachableError } from './problem';
 import { API_PREFIX, type FileBytes, type Route, type RouteInput, type RouteReply } from './route';
 import { type RouteName, type Routes, routes } from './routes';
@@ -24,6 +25,8 @@ interface ApiOptions {
   /** The server's address, without `/api`. */
   origin: () => string;
   token?: () => string | null | undefined;
+  /** Gets each JSON reply first, with the schema that it should fit. */
+  readJson?: (schema: z.ZodType, reply: unknown) => unknown;
   /** Is told how each call ended, and with which token it was made. */
   onSettled?: (error: ApiError | null, token: string | null) => void;
 }
@@ -48,11 +51,18 @@ export function routeUrl(origin: string, { path }: Route, { params, query }: Any
   return `${origin}${API_PREFIX}${filled}${search && `?${search}`}`;
 }
 
-async function readReply(route: Route, response: KyResponse): Promise<unknown> {
+async function readReply(
+  route: Route,
+  response: KyResponse,
+  readJson: ApiOptions['readJson'],
+): Promise<unknown> {
   // Anything but a problem reply came from a proxy or a captive portal, so parsing it throws.
   if (!response.ok) throw new ApiError(problemSchema.parse(await response.json()));
   if (!route.reply) return undefined;
-  if (route.reply !== 'file') return response.json();
+  if (route.reply !== 'file') {
+    const reply = await response.json();
+    return readJson && route.reply !== 'redirect' ? readJson(route.reply, reply) : reply;
+  }
   return {
     bytes: new Uint8Array(await response.arrayBuffer()),
     contentType: response.headers.get('content-type'),
@@ -68,7 +78,7 @@ function within<Reply>(timeoutMs: number, reading: Promise<Reply>) {
 }
 
 /** One typed function per route, for the app, the stand-ins and the tests. */
-export function createApi({ origin, token: currentToken, onSettled }: ApiOptions): Api {
+export function createApi({ origin, token: currentToken, readJson, onSettled }: ApiOptions): Api {
   async function call(route: Route, input: AnyInput = {}, options: CallOptions = {}) {
     const token = currentToken?.() ?? null;
     const { file } = input;
@@ -89,7 +99,7 @@ export function createApi({ origin, token: currentToken, onSettled }: ApiOptions
         retry: 0,
         throwHttpErrors: false,
       });
-      const reply = await within(timeout, readReply(route, response));
+      const reply = await within(timeout, readReply(route, response, readJson));
       // A reply that arrives after a sign-out must not reach the next customer.
       if (route.access === 'customer' && token && token !== currentToken?.())
         throw sessionEndedError();

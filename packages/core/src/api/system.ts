@@ -21,6 +21,8 @@ export const configSchema = regionSchema.extend({
   providers: z.array(providerSchema),
   mapboxToken: z.string().nullable(),
   sentryDsn: z.string().nullable(),
+  /** An app with an earlier version asks its customer to update it. */
+  minimumAppVersion: z.string().nullable().default(null),
   supportUrl: z.string().nullable(),
   privacyUrl: z.string().nullable(),
   /** Shown to every customer, with a link. The demo uses it to say that it is one. */

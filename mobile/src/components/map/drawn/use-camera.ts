@@ -16,10 +16,12 @@ function pointsApart(a: WorldCamera, b: WorldCamera) {
   return Math.max(Math.abs(x), Math.abs(y));
 }
 
-/** The live view, which moves every frame, and the drawn one, which is updated only when needed. */
+/**
+ * The live view moves every frame. The drawn one follows only at rest, since Android paints an SVG
+ * in software, which would stall a drag.
+ */
 export function useCamera({ start, onRest }: Pick<EngineProps, 'start' | 'onRest'>) {
   const [drawn, setDrawn] = useState(() => toWorldCamera(start));
-  const [resting, setResting] = useState(drawn);
   const live = useSharedValue(drawn);
   /** Where a slide under way will end, so that quick presses add up. */
   const heading = useRef<WorldCamera | null>(null);
@@ -29,18 +31,14 @@ export function useCamera({ start, onRest }: Pick<EngineProps, 'start' | 'onRest
   useEffect(() => {
     report.current = onRest;
   });
-  useEffect(() => report.current(toCamera(resting)), [resting]);
+  useEffect(() => report.current(toCamera(drawn)), [drawn]);
   useEffect(() => () => clearTimeout(restTimer.current), []);
 
   function noteMove(view: WorldCamera) {
-    setDrawn((last) =>
-      pointsApart(last, view) > OVERDRAW || Math.abs(last.zoom - view.zoom) > 0.8 ? view : last,
-    );
     clearTimeout(restTimer.current);
     restTimer.current = setTimeout(() => {
       heading.current = null;
       setDrawn(view);
-      setResting(view);
     }, REST_MS);
   }
 
@@ -59,6 +57,8 @@ export function useCamera({ start, onRest }: Pick<EngineProps, 'start' | 'onRest
       atOnce || pointsApart(from, to) > LONGEST_SLIDE || Math.abs(from.zoom - to.zoom) > 2;
     heading.current = to;
     live.set(jumps ? to : withTiming({ ...to }, motion.slow));
+    // A jump is over at once. A wheel, which asks for `atOnce`, is still turning.
+    if (jumps && !atOnce) setDrawn(to);
     noteMove(jumps ? to : live.get());
   }
 
