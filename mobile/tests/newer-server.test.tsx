@@ -7,7 +7,7 @@ import { launchApp, newWorld } from './support/app';
 const UPDATE = /^Please update the app/;
 
 /** From now on, the real server's replies arrive as a later version might word them. */
-function rewriteReplies(rewrite: (key: string, value: any) => unknown) {
+function rewriteReplies(rewrite: Parameters<typeof JSON.parse>[1]) {
   const realFetch = globalThis.fetch;
   jest.spyOn(globalThis, 'fetch').mockImplementation(async (...request) => {
     const reply = await realFetch(...request);
