@@ -21,7 +21,7 @@ test('a closed store is found, ordered from for tomorrow, and keeps the booked t
 
   await test.step('the map shows it on request, and its list has the same stores', async () => {
     await world.store({ name: 'Grocer', km: 2 });
-    await page.goto('/?view=map');
+    await page.goto('/map');
     await expect(button(page, 'List of 2')).toBeVisible();
     await page.getByRole('checkbox', { name: 'Open later' }).click();
     await button(page, 'List of 3').click();
@@ -130,7 +130,7 @@ test('the chosen store has a pin of its own among close neighbours, which leads 
   ] as const) {
     await world.store({ name, km });
   }
-  await page.goto('/?view=map');
+  await page.goto('/map');
   await button(page, 'Nearest, Grocery, and 2 more close by').click();
   await expect(page.getByRole('group', { name: /^(Second|Third)$/ })).toBeVisible();
 });

@@ -192,6 +192,55 @@ describe('with any orders', () => {
     );
   });
 
+  function* permutations<Item>(items: Item[]): Generator<Item[]> {
+    if (items.length === 0) yield [];
+    for (const [i, first] of items.entries()) {
+      for (const rest of permutations(items.toSpliced(i, 1))) yield [first, ...rest];
+    }
+  }
+
+  function score(order: Pickup[], mode, deadlines: Map<Pickup, number>) {
+    let [time, closed, cost] = [now, 0, 0];
+    for (const [i, next] of order.entries()) {
+      const way = wayMs(order[i - 1] ?? home, next, mode);
+      time = Math.max(time + way, next.dueAt);
+      if (next.urgency === 'booked' && time > deadlines.get(next)) return [Infinity, 0];
+      if (time >= (next.closesAt ?? Infinity)) closed++;
+      cost += way + { booked: 10, hot: 5, keeps: 0 }[next.urgency] * (time - next.dueAt);
+      time += 2 * MINUTE;
+    }
+    return [closed, cost + time];
+  }
+
+  test('no order of stops that keeps the slots finds more stores open, or costs less', () => {
+    const dueSoon = fc.integer({ min: -30, max: 30 }).map(inMinutes);
+    const anyStop = fc.tuple(anyStore, anyOrder, dueSoon);
+    fc.assert(
+      fc.property(fc.array(anyStop, { minLength: 1, maxLength: 7 }), anyMode, (stops, mode) => {
+        const orders = stops.map(([store, { urgency }, dueAt], i): Pickup => ({
+          ...store,
+          storeId: `${i}`,
+          urgency,
+          dueAt,
+        }));
+        const deadlines = oneAtATime(orders, mode, false);
+        const [best] = [...permutations(orders)]
+          .map((order) => score(order, mode, deadlines))
+          .filter(([closed]) => closed < Infinity)
+          .sort((a, b) => a[0] - b[0] || a[1] - b[1]);
+
+        const [trip] = planTrips(orders, { from: home, now, mode });
+        expect(
+          score(
+            trip.stops.flatMap(({ pickups }) => pickups),
+            mode,
+            deadlines,
+          ),
+        ).toEqual(best);
+      }),
+    );
+  });
+
   test('a trip calls at each store once, unless a slot or a closing time needs a second call', () => {
     fc.assert(
       fc.property(anyOrders(8), anyMode, (orders, mode) => {

@@ -43,7 +43,7 @@ export function followInOrder<Item extends Pickup>(pickups: readonly Item[], sta
 }
 
 /** Up to this many orders no promising trail is dropped, so the result is the best there is. */
-const EXACT_UP_TO = 8;
+const EXACT_UP_TO = 7;
 /** With more, only the best few trails of each length go on, which keeps 20 orders quick. */
 const TRAILS_KEPT = 48;
 
