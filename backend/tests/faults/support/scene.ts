@@ -69,10 +69,25 @@ export async function setScene(server: TestServer) {
     addressId: maya.address.id,
     paymentMethodId: 'test-ok',
     tip: { percent: 5 },
-    stores: [scene.prescribed],
+    stores: [
+      {
+        ...scene.prescribed,
+        note: 'One bag',
+        lines: scene.prescribed.lines.map((line) => ({ ...line, choices: [], note: 'Syrup' })),
+      },
+    ],
   };
   const product = {
     ...shop.products[0],
+    options: [
+      {
+        id: 'size',
+        name: 'Size',
+        min: 0,
+        max: 1,
+        choices: [{ id: 'big', name: 'Big', priceMinor: 50, inStock: true }],
+      },
+    ],
     sku: '007',
     barcode: '0012345678905',
     taxRatePercent: 14,

@@ -41,7 +41,6 @@ export function AddToCart({ product, store, compact }: AddToCartProps) {
   }
 
   function add() {
-    if (hasOptions(product)) return openProduct(product, store);
     haptics.light();
     wasPressed.current = addLines([{ product, store, qty: 1 }]);
   }
@@ -66,7 +65,7 @@ export function AddToCart({ product, store, compact }: AddToCartProps) {
     tapId: plusTapId(product.name),
     icon: Plus,
     variant: 'wash',
-    onPress: add,
+    onPress: hasOptions(product) ? () => openProduct(product, store) : add,
   } as const;
   return compact ? (
     <IconButton {...control} label={label} />

@@ -48,7 +48,10 @@ export function openLine(line: CartLine, store: CartStore) {
 export function openProduct(listed: CartProduct, store: CartStore) {
   const product = cartProductSchema.parse(listed);
   const line = linesFor(useCart.getState(), product).at(-1);
-  if (line && !hasOptions(product)) return openLine({ ...line, product }, store);
+  if (line && !hasOptions(product)) {
+    openLine({ ...line, product }, store);
+    return;
+  }
 
   // Closing the sheet by accident loses nothing.
   const { draft, isSaved } = useProductSheet.getState();

@@ -57,11 +57,11 @@ export const optionsInputSchema = z
     const optionIds = new Set<string>();
     const choiceIds = new Set<string>();
     for (const [at, option] of options.entries()) {
-      if (optionIds.has(option.id)) return refuse('Another option has this id', at, 'id');
+      if (optionIds.has(option.id)) refuse('Another option has this id', at, 'id');
       optionIds.add(option.id);
       for (const [index, choice] of option.choices.entries()) {
         if (choiceIds.has(choice.id))
-          return refuse('Another choice of this product has this id', at, 'choices', index, 'id');
+          refuse('Another choice of this product has this id', at, 'choices', index, 'id');
         choiceIds.add(choice.id);
       }
     }
