@@ -77,9 +77,12 @@ export async function selectFirstTuples<Tuple>(db: Selector, range: Range) {
   return JSON.parse(row?.json ?? '[]') as Tuple[];
 }
 
+/** Each row is an array, which SQLite reads quicker than it finds names in an object. */
 const fromJson = (columns: string[], rows: readonly object[]) => ({
-  select: `${columns.map((name) => `value ->> '${name}'`).join(', ')} FROM jsonb_each(?) WHERE true`,
-  values: [JSON.stringify(rows)],
+  select: `${columns.map((_, at) => `value ->> ${at}`).join(', ')} FROM jsonb_each(?) WHERE true`,
+  values: [
+    JSON.stringify(rows.map((row) => columns.map((name): unknown => Reflect.get(row, name)))),
+  ],
 });
 
 /** As JSON, but in braces, and with each escaped character written out after its backslash. */

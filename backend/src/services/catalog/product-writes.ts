@@ -209,7 +209,7 @@ export async function writeProducts(
     const version = await stampProducts(writer, tx, [
       ...new Set(changed.map((row) => row.storeId)),
     ]);
-    const stamp = (row: Row) => ({ ...row, version });
+    const stamp = (row: Row) => Object.assign(row, { version });
     await insertRows(writer.db.dialect, tx, 'Product', created.map(stamp));
     await upsertRows(writer.db.dialect, tx, 'Product', updated.map(stamp));
   }

@@ -13,7 +13,7 @@ import { PRODUCT_COLUMNS, type ProductColumn } from './columns';
 import { priceRules, type ProductDraft, readOwnRow } from './fields';
 import { PhotoFolder, type ProductItem } from './photo-folder';
 import { noteChanges } from './preview';
-import { shopFile, type ShopFileOptions } from './shop-file';
+import type { ShopFileOptions } from './shop-file';
 import { codeOf, StoreProducts } from './store-products';
 
 export interface ProductImportOptions extends ShopFileOptions {
@@ -33,7 +33,10 @@ export async function productImporter(
   const rules = priceRules(deps.settings.region);
   const stores = await deps.db.read.store.findMany({ select: { id: true, category: true } });
   const categories = new Map(stores.map(({ id, category }) => [id, category]));
-  const shop = options.store ? await shopFile(deps, options.store, options) : undefined;
+  // Loaded on demand, with its HTML parser.
+  const shop = options.store
+    ? await (await import('./shop-file')).shopFile(deps, options.store, options)
+    : undefined;
   const photos = options.images ? await PhotoFolder.open(deps, options.images) : undefined;
   const productsByStore = new Map<string, StoreProducts>();
   let claimed: Promise<void> | undefined;

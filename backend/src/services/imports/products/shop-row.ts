@@ -86,6 +86,10 @@ function readDescription(cells: ShopCells, size?: string) {
   return shortened(lines.join('\n').trim(), LONGEST_DESCRIPTION) || undefined;
 }
 
+const ATTRIBUTE_COLUMNS = ([1, 2, 3] as const).map(
+  (number) => [`option${number}Name`, `option${number}Value`] as const,
+);
+
 const rowSchema = compile(productInputSchema.partial().extend({ storeId: id }));
 
 /** A row of one store's own file. A blank cell says nothing, and a new product is checked later. */
@@ -100,9 +104,9 @@ export function readShopRow(cells: ShopCells, shop: Shop): ShopRow {
     handle: cells.text('handle'),
     parent: cells.text('parent'),
     variant: cells.text('variant'),
-    attributes: ([1, 2, 3] as const).map((number) => ({
-      name: cells.text(`option${number}Name`),
-      value: cells.text(`option${number}Value`),
+    attributes: ATTRIBUTE_COLUMNS.map(([name, value]) => ({
+      name: cells.text(name),
+      value: cells.text(value),
     })),
   };
 
@@ -117,8 +121,8 @@ export function readShopRow(cells: ShopCells, shop: Shop): ShopRow {
   const size = sizeOf(cells.text('size'), cells.text('unit'));
   const [photo] = (cells.text('variantImage') ?? cells.text('imageUrl'))?.split(PHOTO_LIST) ?? [];
   const paths = [cells.text('section') ?? [], cells.text('department') ?? []].flat();
-  const fields = {
-    ...common,
+  // Spreading these objects would take most of a long import's time.
+  const fields = Object.assign(common, {
     id: identity.id,
     storeId,
     name,
@@ -131,7 +135,8 @@ export function readShopRow(cells: ShopCells, shop: Shop): ShopRow {
       .list('keywords')
       ?.filter((word) => word.length <= LONGEST_KEYWORD)
       .slice(0, MOST_KEYWORDS),
-  };
+  });
   const product = cells.checked(rowSchema, fields, { priceMinor: 'price' });
-  return { ...row, isOnOffer, product: { ...product, shopId: identity.shopId, size, photo } };
+  Object.assign(product, { shopId: identity.shopId, size, photo });
+  return Object.assign(row, { isOnOffer, product });
 }

@@ -127,7 +127,7 @@ export class StoreProducts {
     );
   }
 
-  /** The row as a change to one of the products, or as a new one. */
+  /** Makes the row a change to one of the products, or as a new one. */
   identify(draft: ProductDraft, place: string) {
     const code = codeOf(draft);
     const column = draft.sku ? 'sku' : draft.barcode ? 'barcode' : code ? 'id' : 'name';
@@ -151,12 +151,11 @@ export class StoreProducts {
 
     // A price list may give the size alone, which is no reason to drop the rest of a description.
     const keepsDescription = draft.description === draft.size && stored?.description;
-    return {
-      ...draft,
+    return Object.assign(draft, {
       id,
       sku,
       section: draft.section ?? (stored ? undefined : DEFAULT_SECTION),
       description: keepsDescription ? undefined : draft.description,
-    };
+    });
   }
 }

@@ -55,10 +55,11 @@ function freeOptions(row: ShopRow, head: ShopRow) {
 const NEVER_INHERITED = new Set(['id', 'shopId', 'sku', 'barcode', 'priceMinor', 'inStock']);
 
 function toVariant({ place, item }: Row, head: ShopRow): Variant {
+  const label = labelOf(item);
+  if (item === head && !label) return { place, item: item.product, label };
   const inherited = Object.entries(head.product).filter(([field]) => !NEVER_INHERITED.has(field));
   const own = Object.entries(item.product).filter(([, value]) => value !== undefined);
   const product = Object.fromEntries([...inherited, ...own]) as unknown as ProductDraft;
-  const label = labelOf(item);
   if (label && product.name && product.name === head.product.name) product.name += `, ${label}`;
   const free = item === head ? [] : freeOptions(item, head);
   if (free.length > 0) product.options = [...free, ...(product.options ?? [])];

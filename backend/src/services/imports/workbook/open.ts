@@ -3,9 +3,9 @@ import { finished } from 'node:stream/promises';
 import { fromBufferPromise } from 'yauzl';
 import type { Source } from '../source';
 
-/** A workbook is read whole, into about ten times its unzipped size. */
+/** A workbook is read whole, into about twenty times its unzipped size. */
 const MOST_MEGABYTES = 20;
-const MOST_UNZIPPED_MEGABYTES = 50;
+const MOST_UNZIPPED_MEGABYTES = 40;
 
 const ZIP = '504b0304';
 /** Excel's old format, in which it also wraps a workbook that has a password. */

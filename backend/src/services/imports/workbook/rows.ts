@@ -13,7 +13,7 @@ type Grid = CellObject[][];
 
 /** A value that is merged down over several rows belongs to each of them. */
 function gridOf(sheet: WorkSheet) {
-  const grid = (sheet['!data'] ?? []) as Grid;
+  const grid: Grid = sheet['!data'] ?? [];
   for (const { s: first, e: last } of sheet['!merges'] ?? []) {
     const cell = grid[first.r]?.[first.c];
     if (!cell) continue;
