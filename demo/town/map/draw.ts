@@ -121,7 +121,7 @@ export function mapDrawer(deps: Dependencies) {
         box,
         LAYERS.filter((layer) => box[0] <= box[2] && spanOf(box) <= layer.widestDegrees),
       ),
-    async addDoorsAround(point: Point) {
+    addDoorsAround: async (point: Point) => {
       const [box] = boxesAround(point, LOOKUP_REACH_KM).filter((each) => spanOf(each) < 1);
       if (box)
         await draw(

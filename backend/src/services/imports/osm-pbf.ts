@@ -82,7 +82,8 @@ async function openObjectStore() {
       if (object.type === 'node') addNode.run(object.id, object.lon, object.lat);
       else if (object.type === 'way') addWay.run(object.id, JSON.stringify(object.refs));
       else if (object.type && object.tags?.type === 'associatedStreet' && object.tags.name) {
-        for (const { type, ref } of object.members) addStreet.run(type + ref, object.tags.name);
+        for (const { type, ref } of object.members)
+          addStreet.run(`${type}${ref}`, object.tags.name);
       }
     },
     wait: (object: OsmObject) => addWaiting.run(JSON.stringify(object)),

@@ -25,13 +25,14 @@ const COST = {
   noNumber: 0.2,
   partOfNumber: 0.3,
   unknownNumber: 0.6,
+  distantNumber: 0.15,
   longerNumber: 0.8,
   unreadWord: 0.3,
 };
 /** Suggestions that cost this much more than the best are left out. */
 const COST_SPREAD = 1;
 /** At this cost or more, a street that is one typo away could be the better suggestion. */
-const DOUBTFUL_COST = 0.95;
+const DOUBTFUL_COST = 1;
 
 const MAX_WORDS = 24;
 const MAX_STREETS = 12;
@@ -180,7 +181,8 @@ function suggestionsOn(search: Search, street: Street, matches: NameMatch[], oth
         if (isKnown) return [];
         // Of a street's parts, the one whose numbers come closest is best.
         const gap = Math.abs(orderOf(door.number).value - orderOf(reading.number).value);
-        const cost = COST.unknownNumber + 0.3 * (Number.isNaN(gap) ? 1 : gap / (gap + 50));
+        const cost =
+          COST.unknownNumber + COST.distantNumber * (Number.isNaN(gap) ? 1 : gap / (gap + 50));
         return score(reading, door, cost, placeNumber(reading.number, door, wholeStreet));
       }),
     );
@@ -224,7 +226,9 @@ export async function suggestAddresses(db: Selector, layout: AddressLayout, quer
   let scored = await scoreStreets(db, search, plain);
   if ((scored[0]?.cost ?? Infinity) >= DOUBTFUL_COST) {
     const misspelt = await findCandidates(db, typoLookups(words), search.origins);
-    scored = await scoreStreets(db, search, [...plain, ...misspelt]);
+    const isNew = (one: Candidate) => !plain.some(({ streetId }) => streetId === one.streetId);
+    const added = await scoreStreets(db, search, misspelt.filter(isNew));
+    scored = [...scored, ...added].sort(byCost);
   }
 
   const limit = (scored[0]?.cost ?? 0) + COST_SPREAD;
