@@ -1,4 +1,5 @@
 import { activeFilters, type Point } from '@home-delivery/core';
+import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import { type ComponentProps, useRef, useState } from 'react';
 import { type TextInput, View } from 'react-native';
@@ -7,15 +8,16 @@ import { IconButton } from '@/components/ui/icon-button';
 import { Rail } from '@/components/ui/rail';
 import { SearchField } from '@/components/ui/search-field';
 import type { Criteria } from '@/lib/search/criteria';
-import { joinList, type readSearchText } from '@/lib/search/search-text';
+import { joinList, readSearchText } from '@/lib/search/search-text';
 import { recordSearch, useRecentSearches } from '@/services/recent-searches';
 import { useNearbyStores } from '@/services/stores';
+import { keepList } from '@/stores/shopping-lists';
 import { FilterBar } from './filter-bar';
-import { ListSheet } from './list-sheet';
+import { ListSheet } from './list/list-sheet';
+import { ShoppingList } from './list/shopping-list';
+import { useListPaste } from './list/use-list-paste';
 import { SearchResults } from './search-results';
 import { SearchStart } from './search-start';
-import { ShoppingList } from './shopping-list';
-import { useListPaste } from './use-list-paste';
 import { useSearchCriteria } from './use-search-criteria';
 
 const isAsking = ({ q, filters, sort }: Required<Criteria>) =>
@@ -36,14 +38,15 @@ interface FindingsProps extends ComponentProps<typeof SearchStart> {
   asked: ReturnType<typeof readSearchText>;
   criteria: Required<Criteria>;
   onChangeText: (text: string) => void;
+  onLeaveList: (text: string) => void;
 }
 
 /** Separate from the field, so that a keystroke doesn't render it again. */
-function Findings({ asked, criteria, onChangeText, ...start }: FindingsProps) {
+function Findings({ asked, criteria, onChangeText, onLeaveList, ...start }: FindingsProps) {
   const { place, onRefine } = start;
   if (asked.kind === 'refused') return null;
   if (asked.kind === 'list') {
-    return <ShoppingList place={place} items={asked.items} onChangeText={onChangeText} />;
+    return <ShoppingList place={place} items={asked.items} onChangeText={onChangeText} onSearchFor={onLeaveList} />;
   }
   if (!isAsking(criteria)) return <SearchStart {...start} />;
   return (
@@ -62,13 +65,25 @@ export function SearchPanel({ place }: { place: Point }) {
   const recent = useRecentSearches();
   const field = useRef<TextInput>(null);
   const [isWritingList, setWritingList] = useState(false);
-  useListPaste(field, setText);
+  const [leftList, setLeftList] = useState<string>();
+  const typing = useListPaste(field, setText);
   useNearbyStores(place);
 
   const writeList = () => setWritingList(true);
   function submit(query: string) {
     setText(query);
     recordSearch(query);
+    const submitted = readSearchText(query);
+    if (submitted.kind === 'list') keepList(submitted.items);
+  }
+  function leaveList(query: string) {
+    if (asked.kind === 'list') keepList(asked.items);
+    setLeftList(text);
+    setText(query);
+  }
+  function returnToList(list: string) {
+    setLeftList(undefined);
+    setText(list);
   }
 
   return (
@@ -90,9 +105,17 @@ export function SearchPanel({ place }: { place: Point }) {
               onPress={writeList}
             />
           }
-          onChangeText={setText}
+          {...typing}
           onSubmitEditing={() => submit(text)}
         />
+        {asked.kind === 'words' && leftList !== undefined && (
+          <Chip
+            icon={ArrowLeft}
+            label="Back to your list"
+            className="self-start"
+            onPress={() => returnToList(leftList)}
+          />
+        )}
         {asked.kind === 'words' && (
           <FilterBar place={place} criteria={criteria} onRefine={refine} />
         )}
@@ -106,6 +129,7 @@ export function SearchPanel({ place }: { place: Point }) {
         onSearch={submit}
         onRefine={refine}
         onChangeText={setText}
+        onLeaveList={leaveList}
         onWriteList={writeList}
       />
       <ListSheet visible={isWritingList} onSearch={submit} onClose={() => setWritingList(false)} />

@@ -16,6 +16,7 @@ import { useBuyAgain, useOrderAgain } from '@/services/search';
 import { showUndo } from '@/stores/toasts';
 import { BuyAgain } from './buy-again';
 import { CategoryShortcuts } from './category-shortcuts';
+import { KeptLists } from './list/kept-lists';
 import { OrderAgain } from './order-again';
 
 interface SearchStartProps {
@@ -77,6 +78,7 @@ export function SearchStart({ place, recent, onSearch, onRefine, onWriteList }: 
       contentContainerStyle={{ ...PAGE_PADDING, paddingTop: 0, gap: 6 }}
     >
       <RecentSearches recent={recent} onSearch={onSearch} />
+      <KeptLists onOpen={onSearch} />
       <OrderAgain
         place={place}
         onSeeAll={() => onRefine({ filters: { previouslyOrdered: true } })}

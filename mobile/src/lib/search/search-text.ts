@@ -1,22 +1,20 @@
-import { MAX_LIST_ITEMS, MAX_QUERY_LENGTH } from '@home-delivery/core';
-
-/** Commas of several scripts, semicolons and new lines, but not the comma of "1,5 l". */
-const SEPARATOR = /[;\n，、،]|,(?!\d)/;
-const BULLET = /^(?:[-*•☐]|\d+[.)])\s+/;
-
-function splitList(text: string): string[] {
-  const items = text
-    .replace(/(\D),/g, '$1\n')
-    .split(SEPARATOR)
-    .map((item) => item.trim().replace(BULLET, ''))
-    .filter(Boolean);
-  return [...new Map(items.map((item) => [item.toLowerCase(), item])).values()];
-}
+import { MAX_LIST_ITEMS, MAX_QUERY_LENGTH, type OrderLine, splitList } from '@home-delivery/core';
 
 export const joinList = (items: readonly string[]) => items.join(', ');
 
 /** A list in any layout, as the one line that the search field holds. */
 export const toOneLine = (text: string) => joinList(splitList(text));
+
+/** An order's lines as the items of a list. A name with a comma must stay one item. */
+export function itemsOfOrder(lines: readonly Pick<OrderLine, 'name' | 'qty'>[]) {
+  const counts = new Map<string, number>();
+  for (const { name, qty } of lines) counts.set(name, qty + (counts.get(name) ?? 0));
+  return [...counts].map(([name, qty]) => {
+    const isOneItem = splitList(name)[0] === name;
+    const whole = isOneItem ? name : name.replace(/[,;:，、،]\s*/g, ' ');
+    return `${qty > 1 ? `${qty} × ` : ''}${whole}`.slice(0, MAX_QUERY_LENGTH);
+  });
+}
 
 type SearchText =
   | { kind: 'words'; words: string }

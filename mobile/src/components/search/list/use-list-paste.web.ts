@@ -19,4 +19,5 @@ export function useListPaste(field: RefObject<TextInput | null>, onChange: (text
     input.addEventListener('paste', keepItemsApart);
     return () => input.removeEventListener('paste', keepItemsApart);
   }, [field, onChange]);
+  return { onChangeText: onChange };
 }

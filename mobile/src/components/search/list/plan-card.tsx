@@ -1,4 +1,3 @@
-import type { ListPlan, ShoppingMode } from '@home-delivery/core';
 import ShoppingBag from 'lucide-react-native/icons/shopping-bag';
 import { View } from 'react-native';
 import { Button } from '@/components/ui/button';
@@ -9,28 +8,25 @@ import { Tag } from '@/components/ui/tag';
 import { Text } from '@/components/ui/text';
 import { useFormat } from '@/hooks/use-format';
 import { useColors } from '@/theme/use-colors';
-import { PlanStopRows } from './plan-stop';
-import { planCoverageText, type PlanLine, priceOf, type Swaps } from './plans';
+import { PlanStopRows, type RowActions } from './plan-stop';
+import { type EditedPlan, planCoverageText } from './plans';
 
 interface PlanProps {
-  plan: ListPlan;
+  plan: EditedPlan;
   isBest: boolean;
-  swaps: Swaps;
-  mode: ShoppingMode;
 }
 
-interface PlanCardProps extends PlanProps {
+interface PlanCardProps extends PlanProps, RowActions {
+  isPickup: boolean;
   /** True while the plan on screen is for an earlier list. */
   isStale: boolean;
-  onSwap: (line: PlanLine) => void;
   onAdd: () => void;
 }
 
-export function PlanCard({ plan, isBest, swaps, mode, isStale, onSwap, onAdd }: PlanCardProps) {
+export function PlanCard({ plan, isBest, isPickup, isStale, onAdd, ...actions }: PlanCardProps) {
   const { money } = useFormat();
-  const { itemsMinor, feesMinor, totalMinor } = priceOf(plan, swaps, mode);
+  const { itemsMinor, feesMinor, totalMinor } = plan;
   const { brand } = useColors();
-  const isPickup = mode === 'takeaway';
 
   return (
     <Card style={{ borderColor: brand }}>
@@ -42,13 +38,7 @@ export function PlanCard({ plan, isBest, swaps, mode, isStale, onSwap, onAdd }: 
       </View>
       <Divided>
         {plan.stops.map((stop) => (
-          <PlanStopRows
-            key={stop.storeId}
-            stop={stop}
-            swaps={swaps}
-            isPickup={isPickup}
-            onSwap={onSwap}
-          />
+          <PlanStopRows key={stop.store.id} stop={stop} isPickup={isPickup} {...actions} />
         ))}
         <View accessible className="flex-row flex-wrap items-center justify-between gap-x-2 py-3">
           <View className="max-w-full">
@@ -68,27 +58,26 @@ export function PlanCard({ plan, isBest, swaps, mode, isStale, onSwap, onAdd }: 
 }
 
 interface OtherPlanProps extends PlanProps {
-  chosenTotalMinor: number;
+  chosen: EditedPlan;
   onChoose: () => void;
 }
 
 export function OtherPlanCard({
   plan,
   isBest,
-  swaps,
-  mode,
-  chosenTotalMinor,
+  chosen,
   onChoose,
 }: OtherPlanProps) {
   const { money } = useFormat();
-  const { totalMinor } = priceOf(plan, swaps, mode);
-  const savingMinor = chosenTotalMinor - totalMinor;
+  const { totalMinor } = plan;
+  const savingMinor = chosen.totalMinor - totalMinor;
+  const bestTitle = plan.stops.length < chosen.stops.length ? 'Fewest stores' : 'Best match';
 
   return (
     <Card className="gap-2" onPress={onChoose}>
       <View className="flex-row flex-wrap items-center gap-x-2">
         <Text variant="row">
-          {isBest ? 'Fewest stores' : savingMinor > 0 ? 'Cheaper plan' : 'Another plan'}
+          {isBest ? bestTitle : savingMinor > 0 ? 'Cheaper plan' : 'Another plan'}
         </Text>
         {savingMinor > 0 && <Tag tone="success" label={`Save ${money(savingMinor)}`} />}
         <Text variant="row" weight="bold" numeric className="ml-auto">
