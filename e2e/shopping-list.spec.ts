@@ -46,7 +46,7 @@ test('amounts become packs, a guess is unticked, and ingredients come from the g
   };
 
   await page.goto('/search');
-  await search(page).fill(`1.${Object.keys(packs).join(', ')}, mango, wipes, flour, pepper`);
+  await search(page).fill(`- ${Object.keys(packs).join(', ')}, mango, wipes, flour, pepper`);
   await expect(heading(page, '1 store covers 9 of 13')).toBeVisible();
   for (const [line, qty] of Object.entries(packs))
     await expect(group(page, line).getByRole('group', { name: /^Quantity/ })).toHaveText(`${qty}`);
@@ -54,13 +54,13 @@ test('amounts become packs, a guess is unticked, and ingredients come from the g
   await expect(page.getByText(/^\$37\.50 items/)).toBeVisible();
   await expectAccessible(page);
 
-  const guess = page.getByRole('checkbox', { name: /^Dried mango Our guess for “mango”/ });
+  const guess = page.getByRole('checkbox', { name: /^Dried mango For “mango”/ });
   await expect(guess).not.toBeChecked();
   await guess.click();
   await button(page, 'One more Penne').click();
   await button(page, 'Remove Cheddar').click();
   await expect(page.getByText(/^\$38\.00 items/)).toBeVisible();
-  await page.getByRole('checkbox', { name: /^Cheddar Removed/ }).click();
+  await group(page, 'Removed').getByRole('checkbox', { name: /^Cheddar/ }).click();
   await expect(heading(page, '1 store covers 10 of 13')).toBeVisible();
 
   await search(page).fill('Lager, 6 cans');

@@ -7,6 +7,7 @@ test.each([
   ['Lager, 6 cans', ['Lager, 6 cans']],
   ['Whole milk, 1 L, cola 1,5 l,bread', ['Whole milk, 1 L', 'cola 1,5 l', 'bread']],
   ['butter, unsalted, 1 onion, finely chopped', ['butter, unsalted', '1 onion, finely chopped']],
+  ['12 eggs, separated, baked beans', ['12 eggs, separated', 'baked beans']],
   ['apples (red, not green), rice', ['apples (red, not green)', 'rice']],
   ['Shopping list\n# Fresh\n- [ ] milk\n\nDairy:\n☐ eggs\n1.bananas', ['milk', 'eggs', 'bananas']],
   ['Fruit: apples, pears\nmilk: 2 litres', ['apples', 'pears', 'milk: 2 litres']],

@@ -3,7 +3,7 @@ import type { Text } from '../search-index/lexicon';
 import { isA, type Kind, STRENGTH } from '../vocabulary/kinds';
 import { isEnglishWord } from '../vocabulary/language';
 import { presentIn } from '../vocabulary/recognise';
-import type { Vocabulary } from '../vocabulary/vocabulary';
+import type { Mention, Vocabulary } from '../vocabulary/vocabulary';
 import type { Query } from './query';
 
 /** How well a product that matches an item of a list would do for it. The examples are for "chicken". */
@@ -49,29 +49,24 @@ export const spellingOf = (text: string) =>
     .join(' ');
 
 /** Whether the kind is, or is a kind of, any of those with these English names. */
-export const isAmong = (vocabulary: Vocabulary, kind: Kind | undefined, names: string[]) =>
-  names.some((name) => {
-    const other = vocabulary.named(name);
-    return kind && other && isA(kind, other);
-  });
+export const isAmong = (kind: Kind | undefined, names: string[]) =>
+  [...(kind?.ancestors ?? [])].some(({ name }) => names.includes(name));
 
 /** Whether it is reached through a kind that must be asked for, as cream cheese is from cheese. */
 const isSpecialUnder = (kind: Kind, head: Kind) =>
   [...kind.ancestors].some((each) => each.isSpecial && !isA(head, each));
 
-const contents = new WeakMap<Text, Kind[]>();
+const subjects = new WeakMap<Text, Mention[]>();
 
 /** The things that a name has before any comma or "in": "tuna in water" is only tuna. */
-function contentsOf(vocabulary: Vocabulary, name: Text) {
-  let kinds = contents.get(name);
-  if (!kinds) {
+function subjectOf(vocabulary: Vocabulary, name: Text) {
+  let mentions = subjects.get(name);
+  if (!mentions) {
     const [words = []] = clausesOf(name.text.replace(/ in .*/i, ''));
-    kinds = presentIn(vocabulary, words)
-      .map(({ kind }) => kind)
-      .filter((kind) => kind.type === 'thing' && !isAmong(vocabulary, kind, BASICS));
-    contents.set(name, kinds);
+    mentions = presentIn(vocabulary, words).filter(({ kind }) => kind.type === 'thing');
+    subjects.set(name, mentions);
   }
-  return kinds;
+  return mentions;
 }
 
 const oppositeOf = (stem: string) => (stem.startsWith('un') ? stem.slice(2) : `un${stem}`);
@@ -84,7 +79,7 @@ export function fitJudge(vocabulary: Vocabulary, line: ListLine, query: Query) {
   const refused = line.refused.map(spellingOf);
   const spellings = [line.text, line.text.replace(/^\d+ × /, ''), line.thing].map(spellingOf);
   const isIngredient = head !== undefined && head.strength < STRENGTH.product;
-  const isWantedPlain = isIngredient || isAmong(vocabulary, head, STAPLES);
+  const isWantedPlain = isIngredient || isAmong(head, STAPLES);
   const isBrand = words.some(({ text }) => !isEnglishWord(text) && !isNumber(text));
 
   function isRefused({ words: own }: Text) {
@@ -100,15 +95,19 @@ export function fitJudge(vocabulary: Vocabulary, line: ListLine, query: Query) {
       name.words.some(({ text, stem }) => list.has(text) && !asked.has(stem));
     const isFlavour = (each: Kind) =>
       !each.isBroad &&
+      !isAmong(each, BASICS) &&
       !(kind && isA(kind, each)) &&
       !query.named.some((named) => isA(each, named.kind) || isA(named.kind, each));
+    const subject = subjectOf(vocabulary, name);
     const isDoubtful =
       thing.isGroup ||
       (kind && isSpecialUnder(kind, thing)) ||
       (isIngredient && has(PROCESSED)) ||
-      (isWantedPlain && contentsOf(vocabulary, name).some(isFlavour));
+      (isWantedPlain && subject.some((each) => isFlavour(each.kind)));
     if (isDoubtful) return FIT.doubtful;
-    return has(UNUSUAL) || name.things.some(isFlavour) ? FIT.variant : FIT.plain;
+    // A compound that the vocabulary lacks is some unusual sort of the thing.
+    const isNamedPlainly = subject.some((each) => !each.modifier && isA(each.kind, thing));
+    return isNamedPlainly && !has(UNUSUAL) && !name.things.some(isFlavour) ? FIT.plain : FIT.variant;
   }
 
   function judge(name: Text, kind: Kind | undefined, grade: number) {

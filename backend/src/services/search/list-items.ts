@@ -114,12 +114,12 @@ function search(shopper: Shopper, line: ListLine, reading: Reading) {
   if (isCorrected && (read.suggestedQuery !== null || namesMedicine(read.matcher, shopper.nearby)))
     return undefined;
 
-  const isMedicine = isAmong(vocabulary, head, ['health']);
+  const isMedicine = isAmong(head, ['health']);
   if (isMedicine && query.named.some(({ kind }) => kind.type === 'need')) return undefined;
   // Which painkiller is for the customer to say.
-  const isVague = isAmong(vocabulary, head, ['medicine']) && head?.hasChildren;
+  const isVague = isAmong(head, ['medicine']) && head?.hasChildren;
   const bestFit = reading.isLoose || isVague || (isCorrected && !head) ? FIT.doubtful : FIT.named;
-  const restaurantFit = !head || isAmong(vocabulary, head, READY_MADE) ? bestFit : FIT.doubtful;
+  const restaurantFit = !head || isAmong(head, READY_MADE) ? bestFit : FIT.doubtful;
 
   const { diet } = applyQueryFilters<StoreFilters>({}, read.filters).search;
   const options = { required: diet ? dietFlags([diet]) : 0 };
@@ -158,7 +158,7 @@ function search(shopper: Shopper, line: ListLine, reading: Reading) {
     if (found.length > 0) choices.set(store, found.sort(bestFirst));
   }
   const sure = [...choices.values()].flatMap(([best]) => (best && isSure(best) ? best : []));
-  const inShops = isAmong(vocabulary, head, ['dish'])
+  const inShops = isAmong(head, ['dish'])
     ? []
     : sure.filter(({ store }) => !isRestaurant(store));
   const picks = new Map((inShops.length > 0 ? inShops : sure).map((pick) => [pick.store, pick]));

@@ -7,9 +7,10 @@ import { ZoneNote } from '@/components/ui/zone-note';
 import { useFormat } from '@/hooks/use-format';
 import type { Format } from '@/lib/format';
 import { isUncharged } from '@/lib/orders/amounts';
-import { reachedAt } from '@/lib/orders/changes';
+import { isActive, reachedAt } from '@/lib/orders/changes';
 import { STATUS_LOOKS } from '@/lib/orders/order-words';
 import { CancelOrder } from './cancel-order';
+import { MakeListButton } from './make-list-button';
 import { Receipt } from './receipt';
 
 function refundText(order: Order, format: Format) {
@@ -64,6 +65,7 @@ export function OrderDetails({ order }: { order: Order }) {
       </Card>
       {order.review && <ReviewCard title="Your review" review={order.review} />}
       <Receipt order={order} />
+      {!isActive(order) && <MakeListButton order={order} />}
     </>
   );
 }

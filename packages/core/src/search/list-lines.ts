@@ -23,6 +23,7 @@ const INCIDENTAL = setOf(
   'normal regular usual ordinary loose leaves leaf clove cloves sprigs stalks bottle bottles can',
   'cans jar carton bag pack bunch head optional urgent maybe please pls thanks more some any the',
   'one ones kind brand a an of and about tuore tuoretta iso isoja pieni kypsia farsk farska stor',
+  'scant thin tiny fine sized loosely each',
   'stora verse grote kleine frisch frische grosse',
 );
 /** Words that narrow the thing before them: "butter, unsalted". */
@@ -44,12 +45,16 @@ const OPENING =
 const ARTICLE = /^(?:an?|the|of) /i;
 const REMARK_START = /\s*(?:[,(]|\s[-–—]\s|:\s)\s*/;
 
+/** How it is to be prepared: "peeled and deveined", "soaked in water", but not "baked beans". */
+const PREPARATION =
+  /^(?:\w+ly )?(?:cut|broken|torn|\w{2,}[^e\W]ed)(?: (?:and|but|in|into|on|of|across|\w+wise)\b.*)?$/i;
+
 const wordsOf = (text: string): string[] => fold(text).match(/\p{L}+/gu) ?? [];
 
 /** Whether a part between commas only says more about the part before it. */
 function continues(part: string) {
   const said = part.replace(ASIDE, '');
-  if (isAmount(said) || /^(?:or|but|not|no|ei|inte|geen) /i.test(said)) return true;
+  if (isAmount(said) || PREPARATION.test(said) || /^(?:or|but|not|no|ei|inte|geen) /i.test(said)) return true;
   const isOnlyWords = !/\p{Extended_Pictographic}/u.test(said);
   return isOnlyWords && wordsOf(said).every((word) => INCIDENTAL.has(word) || VARIETIES.has(word));
 }

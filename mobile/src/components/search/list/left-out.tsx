@@ -8,14 +8,19 @@ import { joinFacts } from '@/lib/join-facts';
 import { type RowActions, SwapButton } from './plan-stop';
 import type { PlanRow } from './plans';
 
-/** Guesses and removed rows. Ticking one puts it in the plan. */
-export function LeftOut({ rows, onEdit, onSwap }: { rows: PlanRow[] } & RowActions) {
+interface LeftOutProps extends RowActions {
+  title: string;
+  rows: PlanRow[];
+}
+
+/** Guesses or removed rows. Ticking one puts it in the plan. */
+export function LeftOut({ title, rows, onEdit, onSwap }: LeftOutProps) {
   const { money } = useFormat();
   if (rows.length === 0) return null;
   return (
-    <Card role="group" aria-label="Not in the plan" className="pb-1">
+    <Card role="group" aria-label={title} className="pb-1">
       <Text variant="row" heading={2}>
-        Not in the plan
+        {title}
       </Text>
       <Divided>
         {rows.map((row) => (
@@ -24,7 +29,7 @@ export function LeftOut({ rows, onEdit, onSwap }: { rows: PlanRow[] } & RowActio
               className="flex-1"
               title={row.product.name}
               subtitle={joinFacts(
-                row.isGuess ? `Our guess for “${row.label}”` : 'Removed',
+                `For “${row.label}”`,
                 row.store.name,
                 money(row.product.priceMinor),
               )}

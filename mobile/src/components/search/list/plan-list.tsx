@@ -59,10 +59,11 @@ export function PlanList({ items, plans, mode, isStale, onSearchFor }: PlanListP
           onSearchFor={onSearchFor}
         />
       )}
-      <LeftOut rows={plan.leftOut} {...actions} />
+      <LeftOut title="Is this what you meant?" rows={plan.leftOut.filter((row) => row.isGuess)} {...actions} />
       {plan.stops.length > 0 && (
         <PlanCard plan={plan} isBest={isBest} isPickup={isPickup} isStale={isStale} onAdd={add} {...actions} />
       )}
+      <LeftOut title="Removed" rows={plan.leftOut.filter((row) => !row.isGuess)} {...actions} />
       {shown
         .filter((other) => other !== chosen && other.plan.stops.length > 0)
         .map((other) => (
