@@ -14,7 +14,8 @@ const savedCart = (page: Page) =>
         lines.map(({ qty, product }) => `${store.name}, ${fulfilment}: ${qty} ${product.name}`),
     ),
   );
-const expectCart = (page: Page, lines: string[]) => expect.poll(() => savedCart(page)).toEqual(lines);
+const expectCart = (page: Page, lines: string[]) =>
+  expect.poll(() => savedCart(page)).toEqual(lines);
 
 test.beforeEach(({ customer }) => customer.address());
 
@@ -60,7 +61,9 @@ test('amounts become packs, a guess is unticked, and ingredients come from the g
   await button(page, 'One more Penne').click();
   await button(page, 'Remove Cheddar').click();
   await expect(page.getByText(/^\$38\.00 items/)).toBeVisible();
-  await group(page, 'Removed').getByRole('checkbox', { name: /^Cheddar/ }).click();
+  await group(page, 'Removed')
+    .getByRole('checkbox', { name: /^Cheddar/ })
+    .click();
   await expect(heading(page, '1 store covers 10 of 13')).toBeVisible();
 
   await search(page).fill('Lager, 6 cans');
@@ -136,5 +139,8 @@ test('a past order becomes a list of the same things', async ({ page, world, cus
   await page.goto(`/orders/${order.id}`);
   await button(page, 'Make a shopping list').click();
   await button(page, 'Add all to cart').click();
-  await expectCart(page, names.map((name) => `Corner Market, standard: 1 ${name}`));
+  await expectCart(
+    page,
+    names.map((name) => `Corner Market, standard: 1 ${name}`),
+  );
 });

@@ -57,6 +57,11 @@ const searching: Walk = async ({ page, town, visit, stop, sheet }) => {
   await field.fill('milk, bread, ibuprofen, lager');
   await stop('shopping list', 'Add all to cart');
   await sheet(/^Swap /, 'swap sheet', /^Swap /);
+  await field.fill('2 bananas, a dozen eggs, purple carrots, saffron');
+  await stop('shopping list with a guess', 'Is this what you meant?');
+  await page.getByRole('button', { name: 'Search for saffron' }).click();
+  await field.fill('');
+  await stop('kept lists', 'Your lists');
   await field.fill('xylophone');
   await stop('no results', /^(No|Nothing) /);
 };

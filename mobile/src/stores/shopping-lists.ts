@@ -58,7 +58,8 @@ export function keepList(items: string[], name = '', replaced?: KeptList) {
 export const deleteList = (deleted: KeptList) =>
   void useLists.setState(({ lists }) => ({ lists: lists.filter((list) => list !== deleted) }));
 
-const draftFor = (draft: Draft, items: string[]) => (isVersionOf(draft.items, items) ? draft : NO_DRAFT);
+const draftFor = (draft: Draft, items: string[]) =>
+  isVersionOf(draft.items, items) ? draft : NO_DRAFT;
 
 export const useListDraft = (items: string[]) => useLists(({ draft }) => draftFor(draft, items));
 

@@ -107,7 +107,9 @@ export function fitJudge(vocabulary: Vocabulary, line: ListLine, query: Query) {
     if (isDoubtful) return FIT.doubtful;
     // A compound that the vocabulary lacks is some unusual sort of the thing.
     const isNamedPlainly = subject.some((each) => !each.modifier && isA(each.kind, thing));
-    return isNamedPlainly && !has(UNUSUAL) && !name.things.some(isFlavour) ? FIT.plain : FIT.variant;
+    return isNamedPlainly && !has(UNUSUAL) && !name.things.some(isFlavour)
+      ? FIT.plain
+      : FIT.variant;
   }
 
   function judge(name: Text, kind: Kind | undefined, grade: number) {

@@ -158,9 +158,7 @@ function search(shopper: Shopper, line: ListLine, reading: Reading) {
     if (found.length > 0) choices.set(store, found.sort(bestFirst));
   }
   const sure = [...choices.values()].flatMap(([best]) => (best && isSure(best) ? best : []));
-  const inShops = isAmong(head, ['dish'])
-    ? []
-    : sure.filter(({ store }) => !isRestaurant(store));
+  const inShops = isAmong(head, ['dish']) ? [] : sure.filter(({ store }) => !isRestaurant(store));
   const picks = new Map((inShops.length > 0 ? inShops : sure).map((pick) => [pick.store, pick]));
   return { choices, picks, qtyOf };
 }

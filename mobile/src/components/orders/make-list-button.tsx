@@ -14,5 +14,7 @@ export function MakeListButton({ order }: { order: Order }) {
     keepList(items);
     router.navigate({ pathname: '/search', params: { q: joinList(items) } });
   }
-  return <Button variant="outlined" icon={ListChecks} label="Make a shopping list" onPress={makeList} />;
+  return (
+    <Button variant="outlined" icon={ListChecks} label="Make a shopping list" onPress={makeList} />
+  );
 }

@@ -46,7 +46,14 @@ function Findings({ asked, criteria, onChangeText, onLeaveList, ...start }: Find
   const { place, onRefine } = start;
   if (asked.kind === 'refused') return null;
   if (asked.kind === 'list') {
-    return <ShoppingList place={place} items={asked.items} onChangeText={onChangeText} onSearchFor={onLeaveList} />;
+    return (
+      <ShoppingList
+        place={place}
+        items={asked.items}
+        onChangeText={onChangeText}
+        onSearchFor={onLeaveList}
+      />
+    );
   }
   if (!isAsking(criteria)) return <SearchStart {...start} />;
   return (

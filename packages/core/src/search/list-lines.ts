@@ -54,7 +54,8 @@ const wordsOf = (text: string): string[] => fold(text).match(/\p{L}+/gu) ?? [];
 /** Whether a part between commas only says more about the part before it. */
 function continues(part: string) {
   const said = part.replace(ASIDE, '');
-  if (isAmount(said) || PREPARATION.test(said) || /^(?:or|but|not|no|ei|inte|geen) /i.test(said)) return true;
+  if (isAmount(said) || PREPARATION.test(said) || /^(?:or|but|not|no|ei|inte|geen) /i.test(said))
+    return true;
   const isOnlyWords = !/\p{Extended_Pictographic}/u.test(said);
   return isOnlyWords && wordsOf(said).every((word) => INCIDENTAL.has(word) || VARIETIES.has(word));
 }

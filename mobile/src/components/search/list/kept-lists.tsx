@@ -41,7 +41,12 @@ export function KeptLists({ onOpen }: { onOpen: (text: string) => void }) {
                   trailing={false}
                   onPress={() => onOpen(joinList(list.items))}
                 />
-                <IconButton variant="plain" icon={Trash} label={`Delete ${title}`} onPress={() => remove(list)} />
+                <IconButton
+                  variant="plain"
+                  icon={Trash}
+                  label={`Delete ${title}`}
+                  onPress={() => remove(list)}
+                />
               </View>
             );
           })}

@@ -62,12 +62,7 @@ interface OtherPlanProps extends PlanProps {
   onChoose: () => void;
 }
 
-export function OtherPlanCard({
-  plan,
-  isBest,
-  chosen,
-  onChoose,
-}: OtherPlanProps) {
+export function OtherPlanCard({ plan, isBest, chosen, onChoose }: OtherPlanProps) {
   const { money } = useFormat();
   const { totalMinor } = plan;
   const savingMinor = chosen.totalMinor - totalMinor;

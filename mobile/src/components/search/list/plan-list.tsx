@@ -26,7 +26,11 @@ export function PlanList({ items, plans, mode, isStale, onSearchFor }: PlanListP
   const addPlan = useAddPlan(items);
   const [chosenStores, setChosenStores] = useState<string>();
   const [swap, setSwap] = useState<{ row: PlanRow; isOpen: boolean }>();
-  const shown = plans.map((plan, at) => ({ id: storesOf(plan), plan: withEdits(plan, edits, mode), isBest: at === 0 }));
+  const shown = plans.map((plan, at) => ({
+    id: storesOf(plan),
+    plan: withEdits(plan, edits, mode),
+    isBest: at === 0,
+  }));
   const chosen = shown.find(({ id }) => id === chosenStores) ?? shown[0];
   if (!chosen) return null;
   const { plan, isBest } = chosen;
@@ -59,9 +63,20 @@ export function PlanList({ items, plans, mode, isStale, onSearchFor }: PlanListP
           onSearchFor={onSearchFor}
         />
       )}
-      <LeftOut title="Is this what you meant?" rows={plan.leftOut.filter((row) => row.isGuess)} {...actions} />
+      <LeftOut
+        title="Is this what you meant?"
+        rows={plan.leftOut.filter((row) => row.isGuess)}
+        {...actions}
+      />
       {plan.stops.length > 0 && (
-        <PlanCard plan={plan} isBest={isBest} isPickup={isPickup} isStale={isStale} onAdd={add} {...actions} />
+        <PlanCard
+          plan={plan}
+          isBest={isBest}
+          isPickup={isPickup}
+          isStale={isStale}
+          onAdd={add}
+          {...actions}
+        />
       )}
       <LeftOut title="Removed" rows={plan.leftOut.filter((row) => !row.isGuess)} {...actions} />
       {shown

@@ -60,7 +60,12 @@ function Row({ row, onEdit, onSwap }: { row: PlanRow } & RowActions) {
       </Pressable>
       <View className="flex-row items-center">
         <SwapButton row={row} onSwap={onSwap} />
-        <Stepper name={product.name} value={qty} max={row.maxQty} onChange={(value) => onEdit(row, { qty: value })} />
+        <Stepper
+          name={product.name}
+          value={qty}
+          max={row.maxQty}
+          onChange={(value) => onEdit(row, { qty: value })}
+        />
       </View>
     </View>
   );

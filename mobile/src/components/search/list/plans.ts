@@ -37,10 +37,13 @@ type Edits = Partial<Record<string, RowEdit>>;
 
 function rowsOf({ stops, guesses }: ListPlan, edits: Edits) {
   const lines = [
-    ...stops.flatMap(({ store, lines }) => lines.map((line) => ({ ...line, store, isGuess: false }))),
+    ...stops.flatMap(({ store, lines }) =>
+      lines.map((line) => ({ ...line, store, isGuess: false })),
+    ),
     ...guesses.map((guess) => ({ ...guess, isGuess: true })),
   ];
-  const isOneOfSeveral = ({ wanted }: PlanLine) => lines.filter((line) => line.wanted === wanted).length > 1;
+  const isOneOfSeveral = ({ wanted }: PlanLine) =>
+    lines.filter((line) => line.wanted === wanted).length > 1;
 
   return lines.map((line) => {
     const { wanted, thing, store, isGuess } = line;
@@ -51,7 +54,14 @@ function rowsOf({ stops, guesses }: ListPlan, edits: Edits) {
     const edit = edits[key];
     const chosen = choices.find(({ product }) => product.id === edit?.productId);
     const qty = isGuess && !chosen ? 0 : (edit?.qty ?? (chosen ?? own).qty);
-    return { ...(chosen ?? own), qty, key, label: isOneOfSeveral(line) ? thing : wanted, isGuess, choices };
+    return {
+      ...(chosen ?? own),
+      qty,
+      key,
+      label: isOneOfSeveral(line) ? thing : wanted,
+      isGuess,
+      choices,
+    };
   });
 }
 
@@ -73,9 +83,13 @@ export function withEdits(plan: ListPlan, edits: Edits, mode: ShoppingMode): Edi
   const ticked = rows.filter(({ qty }) => qty > 0);
   const stores = [...new Map(ticked.map(({ store }) => [store.id, store])).values()];
   const itemsMinor = subtotalOf(ticked.map(({ product, qty }) => ({ ...product, qty })));
-  const feesMinor = mode === 'delivery' ? sum(stores.map((store) => store.deliveryFeeMinor ?? 0)) : 0;
+  const feesMinor =
+    mode === 'delivery' ? sum(stores.map((store) => store.deliveryFeeMinor ?? 0)) : 0;
   return {
-    stops: stores.map((store) => ({ store, rows: ticked.filter((row) => row.store.id === store.id) })),
+    stops: stores.map((store) => ({
+      store,
+      rows: ticked.filter((row) => row.store.id === store.id),
+    })),
     leftOut: rows.filter(({ qty }) => qty === 0),
     notFound: plan.missing.filter((item) => !plan.guesses.some(({ wanted }) => wanted === item)),
     itemsMinor,

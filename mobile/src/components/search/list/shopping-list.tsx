@@ -46,7 +46,12 @@ export function ShoppingList({ place, items, onChangeText, onSearchFor }: Shoppi
       ) : (
         <QueryState query={answer}>
           {(planned) => (
-            <PlanList {...planned} items={items} isStale={answer.isPlaceholderData} onSearchFor={onSearchFor} />
+            <PlanList
+              {...planned}
+              items={items}
+              isStale={answer.isPlaceholderData}
+              onSearchFor={onSearchFor}
+            />
           )}
         </QueryState>
       )}
@@ -62,7 +67,13 @@ export function ShoppingList({ place, items, onChangeText, onSearchFor }: Shoppi
         label="Not a list? Search as one phrase"
         onPress={() => onSearchFor(items.join(' ').replaceAll(',', ''))}
       />
-      <ListSheet key={items.join()} visible={isEditing} items={items} onSearch={onChangeText} onClose={() => setEditing(false)} />
+      <ListSheet
+        key={items.join()}
+        visible={isEditing}
+        items={items}
+        onSearch={onChangeText}
+        onClose={() => setEditing(false)}
+      />
     </ScrollView>
   );
 }

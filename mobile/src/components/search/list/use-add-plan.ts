@@ -43,7 +43,9 @@ export function useAddPlan(items: string[]) {
     editCartOrExplain((cart) =>
       plan.stops.reduce((edited, { store }) => setFulfilment(edited, store.id, fulfilment), cart),
     );
-    changeListDraft(items, () => ({ cartLineIds: cartLineIds().filter((id) => !others.includes(id)) }));
+    changeListDraft(items, () => ({
+      cartLineIds: cartLineIds().filter((id) => !others.includes(id)),
+    }));
     if (!isWhole) return false;
 
     haptics.success();
