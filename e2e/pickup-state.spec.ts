@@ -1,5 +1,4 @@
 import { expect, test } from './support/fixtures';
-import { hoursFromNow } from './support/hours';
 import { button, heading, shown } from './support/locators';
 
 const takeaway = { fulfilment: 'takeaway' } as const;

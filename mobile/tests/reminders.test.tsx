@@ -7,7 +7,7 @@ import { launchApp, newWorld, press, socketIsOpen } from './support/app';
 
 // The newest of each system: Android 14 is API level 34.
 jest.mock('@/services/push/exact-alarms', () => {
-  const { Platform: system } = require('react-native');
+  const { Platform: system } = jest.requireActual('react-native');
   Object.defineProperty(system, 'Version', { value: system.OS === 'android' ? 34 : '18.0' });
   return jest.requireActual('@/services/push/exact-alarms');
 });
