@@ -30,7 +30,8 @@ test('a typed address ends at its door, whether or not a suggestion is chosen', 
   }
 
   await test.step('a slow answer for an earlier text changes nothing', async () => {
-    const { promise: released, resolve: release } = Promise.withResolvers<void>();
+    let release: () => void;
+    const released = new Promise<void>((resolve) => (release = resolve));
     await page.route('**/api/geocode/addresses?q=10*', (route) =>
       released.then(() => route.continue()),
     );

@@ -34,7 +34,7 @@ const expectCode = (code: string) =>
   waitFor(() => expect(screen.getByLabelText('Postal code')).toHaveDisplayValue(code));
 const mapboxMaps = () => screen.UNSAFE_queryAllByType('MapboxMap');
 
-beforeEach(() => gps.reset());
+afterEach(() => gps.reset());
 
 async function openAddAddress() {
   const customer = await newWorld().customer();

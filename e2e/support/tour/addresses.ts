@@ -22,7 +22,7 @@ export const findingTheDoor: Walk = async ({ page, world, town, visit, stop, she
   await fillCart(page, customer, town.wine);
 
   await page.goto('/addresses/new');
-  await line.fill('25 Alder St Apt 2');
+  await line.fill('25 Aldr Street Apt 2');
   await stop('suggested addresses', '25 Alder Street, Apt 2');
   await sheet('Save address', 'corrected address sheet', 'Keep what I typed');
   await suggestions(page).first().click();

@@ -9,7 +9,7 @@ const APPROXIMATE_M = 2000;
 type Answer = 'fine' | 'coarse' | 'denied' | 'blocked';
 
 let given: Answer | null = null;
-const waiting = new Map<number, (location: object) => void>();
+const waiting = new Map<number, (location: object | Promise<never>) => void>();
 const isGranted = () => given === 'fine' || given === 'coarse';
 
 /** The phone's side: what the customer answers, and the fixes, which come when a test says so. */
@@ -19,6 +19,7 @@ export const gps = {
   reset() {
     Object.assign(gps, { answer: 'fine', isOn: true });
     given = null;
+    for (const answer of waiting.values()) answer(Promise.reject(new Error('No fix')));
     waiting.clear();
   },
   async fix(asked: 'Balanced' | 'High', { lat, lng }: Point, accuracyM: number) {
@@ -27,6 +28,7 @@ export const gps = {
     const accuracy = given === 'coarse' ? APPROXIMATE_M : accuracyM;
     const coords = { latitude: lat, longitude: lng, accuracy };
     await act(async () => waiting.get(level)({ coords, timestamp: Date.now() }));
+    waiting.delete(level);
   },
 };
 

@@ -88,6 +88,13 @@ describe('a text that was saved without choosing', () => {
     { postalCode: '00530' },
   ])('is asked about when it differs: %o', (typed) => expect(certaintyOf(typed)).toBe(false));
 
+  test('may shorten the kind of street, but not its name', () => {
+    const found = [{ ...door, line: '5 Oakley Boulevard' }];
+    expect(certaintyOf({ line: '5 Oakley Blvd.' }, found)).toBe(true);
+    expect(certaintyOf({ line: '5 Oakley Rd' }, found)).toBe(false);
+    expect(certaintyOf({ line: '5 Oak Boulevard' }, found)).toBe(false);
+  });
+
   test('is asked about when two towns have it', () => {
     expect(certaintyOf({}, [door, namesake])).toBe(false);
   });

@@ -74,6 +74,17 @@ export function pinDoubt(pin: Pin, text: AddressText, known: Known): PinDoubt | 
   return km > SAME_BLOCK_KM ? { reason: 'far_from_door', km } : null;
 }
 
+/** Writes out the word that ends a street's name, as "St" for "Street". */
+function spelledAs(street: string, text: string) {
+  const [, ...laterWords] = wordsIn(street).filter((word) => !/\d/.test(word));
+  const last = laterWords.at(-1) ?? '';
+  const isShortForm = (word: string) =>
+    /^[a-z]{2,4}$/.test(word) && new RegExp(`^${word.split('').join('.*')}`).test(last);
+  return wordsIn(text)
+    .map((word) => (isShortForm(word) ? last : word))
+    .join(' ');
+}
+
 /**
  * The suggestion that a text means when the customer has chosen none. It is certain only if the
  * text spells it out, says nothing against it, and fits no other place as well.
@@ -95,8 +106,8 @@ export function intendedAddress(
 
   const [street = ''] = typed.line.split(',');
   const isSpelledOut =
-    covers(typed.line, best.line) &&
-    covers(`${best.line} ${best.unit} ${best.postalCode} ${best.city}`, street);
+    covers(spelledAs(best.line, typed.line), best.line) &&
+    covers(`${best.line} ${best.unit} ${best.postalCode} ${best.city}`, spelledAs(best.line, street));
   const hasOtherCode =
     typed.postalCode !== '' &&
     best.postalCode !== '' &&

@@ -77,7 +77,7 @@ export function AddressForm({ title, existing, others: listed, onSaved }: Addres
       }
     >
       <SurfaceContext value="card">
-        <View className="gap-2.5 bg-card px-5 pb-3 pt-1">
+        <View className="gap-2.5 bg-card px-5 py-3">
           <LineField editor={editor} />
         </View>
       </SurfaceContext>

@@ -43,13 +43,21 @@ export function LineField({ editor }: { editor: AddressEditor }) {
   const suggestions = settled ? data : [];
   useAnnouncement(suggestions.length > 0 ? 'Addresses are suggested below' : null);
 
-  /** The rows may be those of an earlier text, so the choice is made among this text's own. */
-  async function choose(pick: (fresh: AddressSuggestion[]) => AddressSuggestion | undefined) {
-    const chosen = pick(await findSuggestions(searchFor(line)).catch(() => suggestions));
+  /** The row may be one of an earlier text, so it is looked for among this text's own. */
+  async function choose(row: AddressSuggestion) {
+    const fresh = await findSuggestions(searchFor(line)).catch(() => suggestions);
+    const chosen = fresh.find((each) => keyOf(each) === keyOf(row));
     if (!chosen || form.getValues('line') !== line) return;
     pinning.choose(chosen);
     if (hasNumber(chosen)) Keyboard.dismiss();
     else form.setFocus('line');
+  }
+
+  /** Enter also means "next field", so it takes only an address that the text spells out. */
+  async function moveOn() {
+    form.setFocus('unit');
+    const intended = await editor.findIntended();
+    if (intended?.isCertain && !intended.isPinTrusted) pinning.choose(intended.suggestion);
   }
 
   return (
@@ -69,9 +77,7 @@ export function LineField({ editor }: { editor: AddressEditor }) {
           pinning.noteTyped('line');
           setTyping({ line: text, pin: pinning.pin });
         }}
-        onSubmitEditing={() =>
-          suggestions.length > 0 ? void choose(([first]) => first) : form.setFocus('unit')
-        }
+        onSubmitEditing={() => void moveOn()}
       />
       {suggestions.length > 0 && (
         <View role="group" aria-label="Suggested addresses" className="-mb-2">
@@ -86,9 +92,7 @@ export function LineField({ editor }: { editor: AddressEditor }) {
                   townOf(each, addressFormat),
                   each.precision === 'street' && hasNumber(each) && 'Number not on our map',
                 )}
-                onPress={() =>
-                  void choose((fresh) => fresh.find((one) => keyOf(one) === keyOf(each)))
-                }
+                onPress={() => void choose(each)}
               />
             ))}
           </Divided>

@@ -89,7 +89,7 @@ export function useAddressForm({ existing, others, map, onSaved }: Options) {
     setQuestion(null);
     // A quick typist reaches Save before the code has placed the pin and named the city.
     await pinning.settled();
-    const placesOfCode = await pinning.lookUp();
+    await pinning.lookUp();
     const isAsSaved = existing && isSameDestination(form.getValues(), existing);
     const intended =
       asTyped || (isAsSaved && existing.pinSource !== 'postal_code') ? null : await findIntended();
@@ -98,6 +98,8 @@ export function useAddressForm({ existing, others, map, onSaved }: Options) {
       pinning.choose(intended.suggestion);
     }
 
+    // A chosen address may have brought another code.
+    const placesOfCode = await pinning.lookUp();
     const pin = await pinning.settled();
     const isDoor = intended?.isCertain && intended.suggestion.precision === 'door';
     const known = isAsSaved ? {} : { placesOfCode, door: isDoor ? intended.suggestion : undefined };
@@ -115,6 +117,7 @@ export function useAddressForm({ existing, others, map, onSaved }: Options) {
     pinning,
     start,
     searchFor,
+    findIntended,
     // The list holds a new address as soon as it is saved, even if the reply was lost.
     others: others.filter((address) => address.id !== id),
     submit: () => checking.mutate({ asTyped: false }),

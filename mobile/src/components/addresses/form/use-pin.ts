@@ -28,6 +28,7 @@ import { type AddressFormApi, fill, textOf, type TextField, trackTexts } from '.
 
 /** A door further from the pin than this is offered, but not filled in. */
 const AT_DOOR_KM = 0.04;
+const isAtDoor = (pin: Point, door: Point) => distanceKm(pin, door) <= AT_DOOR_KM;
 
 /** What the server said of the code in the field. `places` is `null` when it couldn't be asked. */
 interface Lookup {
@@ -63,7 +64,7 @@ export function usePin(form: AddressFormApi, map: RefObject<MapHandle | null>, s
 
   function goTo(placed: Pin) {
     locating.cancel();
-    setDoors([]);
+    setDoors((shown) => (shown.some((door) => isAtDoor(placed, door)) ? shown : []));
     put(placed);
     map.current?.moveTo(placed, placed.source === 'postal_code' ? AREA_ZOOM : DOOR_ZOOM);
   }
@@ -93,7 +94,7 @@ export function usePin(form: AddressFormApi, map: RefObject<MapHandle | null>, s
     if (placed.source === 'gps' && isElsewhere && !isAtLine) texts.release();
 
     const found: Record<TextField, string> = {
-      line: door && distanceKm(door, placed) <= AT_DOOR_KM ? door.line : '',
+      line: door && isAtDoor(placed, door) ? door.line : '',
       unit: '',
       postalCode,
       // A typed code decides the city, since the nearest code may be a neighbour's.
@@ -157,10 +158,9 @@ export function usePin(form: AddressFormApi, map: RefObject<MapHandle | null>, s
   function choose(address: AddressSuggestion, { keepPin = false } = {}) {
     const before = latest.current;
     if (before && !isSameWording(address.line, before.placedFor.line)) texts.release(['unit']);
-    if (address.unit) texts.keep('unit', address.unit);
+    if (address.unit) texts.retype('unit', address.unit);
     else texts.offer('unit', '');
-    fill(form, 'line', address.line);
-    texts.noteTyped('line');
+    texts.retype('line', address.line);
     for (const name of ['postalCode', 'city'] as const) {
       const isAsked = addressFormat.fields.includes(name);
       if (isAsked && (address[name] || !texts.typed(name))) texts.keep(name, address[name]);

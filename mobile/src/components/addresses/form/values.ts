@@ -64,6 +64,11 @@ export function trackTexts(form: AddressFormApi, isSaved: boolean) {
     /** The field's text if the customer typed it, and otherwise nothing. */
     typed: (name: TextField) => (origins.get(name) === 'typed' ? valueOf(name) : ''),
     noteTyped: (name: TextField) => void origins.set(name, 'typed'),
+    /** Sets a tidier form of what the customer typed. */
+    retype(name: TextField, value: string) {
+      fill(form, name, value);
+      origins.set(name, 'typed');
+    },
     keep(name: TextField, value: string) {
       fill(form, name, value);
       origins.set(name, 'kept');
