@@ -58,7 +58,10 @@ export const ownPositionQuery = queryOptions({
  */
 export async function locate(report: (outcome: GpsPosition | LocateFailure) => void) {
   const answer = await locationPermission.ask().catch(() => 'denied' as const);
-  if (answer !== 'allowed') return report(answer);
+  if (answer !== 'allowed') {
+    report(answer);
+    return;
+  }
 
   const timer = setTimeout(() => report('silent'), PATIENCE_MS);
   let bestAccuracyM = Infinity;

@@ -107,7 +107,10 @@ export function intendedAddress(
   const [street = ''] = typed.line.split(',');
   const isSpelledOut =
     covers(spelledAs(best.line, typed.line), best.line) &&
-    covers(`${best.line} ${best.unit} ${best.postalCode} ${best.city}`, spelledAs(best.line, street));
+    covers(
+      `${best.line} ${best.unit} ${best.postalCode} ${best.city}`,
+      spelledAs(best.line, street),
+    );
   const hasOtherCode =
     typed.postalCode !== '' &&
     best.postalCode !== '' &&

@@ -94,7 +94,10 @@ export function useAddressForm({ existing, others, map, onSaved }: Options) {
     const intended =
       asTyped || (isAsSaved && existing.pinSource !== 'postal_code') ? null : await findIntended();
     if (intended && !intended.isPinTrusted) {
-      if (!intended.isCertain) return setQuestion({ about: 'text', ...intended });
+      if (!intended.isCertain) {
+        setQuestion({ about: 'text', suggestion: intended.suggestion });
+        return;
+      }
       pinning.choose(intended.suggestion);
     }
 

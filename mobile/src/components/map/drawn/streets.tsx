@@ -73,8 +73,7 @@ export function Streets({ tiles, view, size }: { tiles: Tile[]; view: WorldCamer
       {numbers.map(({ text, x, y }) => (
         <Text
           key={`${x} ${y}`}
-          x={x}
-          y={y + NUMBER_SIZE * 0.35}
+          transform={`translate(${x} ${y + NUMBER_SIZE * 0.35})`}
           fontFamily={FONT}
           fontSize={NUMBER_SIZE}
           textAnchor="middle"
