@@ -27,6 +27,7 @@ model User {
   signIns        SignIn[]
   addresses      Address[]
   recentSearches RecentSearch[]
+  favourites     Favourite[]
   photos         Photo[]
   groups         CheckoutGroup[]
   orders         Order[]

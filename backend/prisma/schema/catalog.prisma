@@ -115,6 +115,24 @@ model SearchWord {
   version BigInt
 }
 
+enum FavouriteKind {
+  store
+  product
+}
+
+/// It has no tie to the catalogue, so a product that is removed and sent again is still a favourite.
+model Favourite {
+  userId   String
+  user     User          @relation(fields: [userId], references: [id], onDelete: Cascade)
+  kind     FavouriteKind
+  /// The id of the store or the product.
+  targetId String
+  storeId  String
+  at       DateTime
+
+  @@id([userId, kind, targetId])
+}
+
 model RecentSearch {
   userId String
   user   User     @relation(fields: [userId], references: [id], onDelete: Cascade)

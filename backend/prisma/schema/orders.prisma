@@ -160,6 +160,7 @@ model OrderLine {
   /// One unit with its choices.
   priceMinor           Int
   imageUrl             String?
+  artworkUrl           String?
   prescriptionRequired Boolean
   ageRestricted        Boolean
   /// A JSON list.
