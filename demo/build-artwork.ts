@@ -1,9 +1,10 @@
 import { mkdir, rm } from 'node:fs/promises';
 import { join } from 'node:path';
 import { paths } from '@home-delivery/backend/lib/paths';
+import { artworkFile } from '@home-delivery/backend/services/vocabulary/artwork';
+import { builtInKinds, NEUTRAL_PICTURE } from '@home-delivery/backend/services/vocabulary/kinds';
 import { icons } from '@iconify-json/fluent-emoji';
 import sharp from 'sharp';
-import { artworkFile } from './town/artwork';
 import { ART_IN_USE } from './town/directory';
 
 /** Sharp at three times the size of a list's picture, and good enough for a store's header. */
@@ -20,7 +21,10 @@ async function render(art: string) {
     .toFile(join(paths.artwork, artworkFile(art)));
 }
 
+const chosen = builtInKinds().map(({ picture }) => picture);
+const pictures = new Set([NEUTRAL_PICTURE, ...chosen, ...ART_IN_USE]);
+
 await rm(paths.artwork, { recursive: true, force: true });
 await mkdir(paths.artwork, { recursive: true });
-await Promise.all([...ART_IN_USE].map(render));
-console.log(`Drew ${ART_IN_USE.size} pictures for the demo town.`);
+await Promise.all([...pictures].map(render));
+console.log(`Drew ${pictures.size} pictures for the vocabulary and the demo town.`);

@@ -1,10 +1,9 @@
 import { mkdir } from 'node:fs/promises';
 import type { AddressInfo } from 'node:net';
 import { join } from 'node:path';
-import fastifyStatic from '@fastify/static';
 import { buildServer } from '@home-delivery/backend/app';
 import { openDependencies } from '@home-delivery/backend/lib/dependencies';
-import { paths } from '@home-delivery/backend/lib/paths';
+import { serveArtwork } from '@home-delivery/backend/routes/web';
 import type { RawSettings } from '@home-delivery/backend/lib/settings';
 import { claimDatabase } from '@home-delivery/backend/services/database/owner';
 import { demoOrigins } from './origins';
@@ -12,7 +11,7 @@ import { standInPartners } from './partners';
 import { readDemoSettings } from './settings';
 import { isReturningCustomer, startStandInSignIn } from './sign-in';
 import { buildGateway } from './stand-ins/gateway/gateway';
-import { ARTWORK_PREFIX } from './town/artwork';
+import { DEMO_ART_PREFIX } from './town/artwork';
 import { findExamplePlace } from './town/example-place';
 import { seedOnDemand } from './town/town';
 
@@ -83,13 +82,7 @@ async function assemble(options: DemoOptions, keep: Keep) {
   await app.register(partners.pages);
   await app.register(signIn.pages);
   await app.register(gateway.page);
-  await app.register(fastifyStatic, {
-    root: paths.artwork,
-    prefix: ARTWORK_PREFIX,
-    maxAge: '7d',
-    decorateReply: false,
-    suppressWarning: true,
-  });
+  await serveArtwork(app, DEMO_ART_PREFIX);
 
   await app.listen({ host: lan ? '0.0.0.0' : '127.0.0.1', port });
   partners.start(pace).forEach(keep);

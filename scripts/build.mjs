@@ -31,8 +31,8 @@ const STEPS = {
     command: 'npm run -s db:generate',
   },
   artwork: {
-    doing: "Drawing the demo's artwork",
-    inputs: [LOCKFILE, 'demo'],
+    doing: 'Drawing the artwork',
+    inputs: [LOCKFILE, 'backend/vocabulary', 'demo'],
     output: 'dist/artwork',
     command: 'npm run -s build -w demo',
   },

@@ -47,8 +47,8 @@ async function checkInstall(name, install, programs) {
   const command = `npm install --loglevel=error --prefix "${prefix}" ${install}`;
   assert(await succeeds(command, { cwd: prefix }));
   const program = join(prefix, programs, 'home-delivery');
-  await checkServes(program, 'demo', ['/demo', '/demo/art/pizza.webp']);
-  await checkServes(program, 'serve', [], SETTINGS);
+  await checkServes(program, 'demo', ['/demo', '/artwork/pizza.webp']);
+  await checkServes(program, 'serve', ['/artwork/shopping-bags.webp'], SETTINGS);
   console.log(`Installed from ${name}: demo and serve both run, with the web app.`);
 }
 

@@ -21,7 +21,7 @@ import { allHandlers } from './routes/handlers';
 import { serveRoutes } from './routes/router';
 import { serveSockets } from './routes/socket';
 import type { Hints } from './routes/system';
-import { answerBrokenLink, serveWebBuild } from './routes/web';
+import { answerBrokenLink, serveArtwork, serveWebBuild } from './routes/web';
 import { createSessionCache } from './services/accounts/sessions';
 import { claimCurrency } from './services/database/currency';
 import { closeDeadSockets, openSockets } from './services/events/sockets';
@@ -121,6 +121,7 @@ export async function buildServer(parts: ServerParts): Promise<Server> {
   await app.register(compress, { global: false, encodings: ['gzip'] });
   serveRoutes(app, context, allHandlers(context, parts.hints ?? {}));
   serveSockets(app, context);
+  await serveArtwork(app);
   await serveWebBuild(app, paths.webBuild);
 
   const sweeping = parts.sweeps === false ? null : startSweeping(context);

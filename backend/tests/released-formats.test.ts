@@ -87,6 +87,12 @@ test('a payment that 1.0.0 left pending places its lines, and its request can be
     .checkout({ headers: { 'idempotency-key': 'key' }, body });
   expect(group).toMatchObject({ id: 'open', paymentState: 'paid', orders: [{ note: '' }] });
   expect(group.orders[0].lines).toEqual(
-    lines.map((line) => ({ ...line, id: expect.any(String), choices: [], note: '' })),
+    lines.map((line) => ({
+      ...line,
+      id: expect.any(String),
+      artworkUrl: null,
+      choices: [],
+      note: '',
+    })),
   );
 });

@@ -1,6 +1,6 @@
-export const ARTWORK_PREFIX = '/demo/art/';
+import { artworkFile } from '@home-delivery/backend/services/vocabulary/artwork';
 
-export const artworkFile = (art: string) => `${art}.webp`;
+export const DEMO_ART_PREFIX = '/demo/art/';
 
-/** Relative to the server, which a browser and a phone reach by different addresses. */
-export const artworkUrl = (art: string) => ARTWORK_PREFIX + artworkFile(art);
+/** The town's stores send these as their own pictures. */
+export const artworkUrl = (art: string) => DEMO_ART_PREFIX + artworkFile(art);

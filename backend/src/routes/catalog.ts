@@ -1,13 +1,13 @@
 import type { Context } from '../context';
-import { getStore, lookUpProducts } from '../services/catalog/lookup';
 import { readProductPhoto } from '../services/catalog/product-photos';
+import { getStoreWithArtwork, lookUpWithArtwork } from '../services/search/artwork';
 import { listProducts } from '../services/search/products';
 import type { Handlers } from './router';
 
 export const catalogHandlers = (context: Context) =>
   ({
-    getStore: ({ params }) => getStore(context, params.id),
-    listProducts: ({ params, query }) => listProducts(context, params.id, query),
+    getStore: ({ params }) => getStoreWithArtwork(context, params.id),
+    listProducts: ({ userId, params, query }) => listProducts(context, userId, params.id, query),
     getProductPhoto: ({ params }) => readProductPhoto(context, params.id),
-    lookUpProducts: ({ body }) => lookUpProducts(context, body.ids),
+    lookUpProducts: ({ body }) => lookUpWithArtwork(context, body.ids),
   }) satisfies Partial<Handlers>;

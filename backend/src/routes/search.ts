@@ -1,5 +1,6 @@
 import type { Context } from '../context';
-import { listBuyAgain, listOrderAgain } from '../services/search/again';
+import { listBuyAgain, listFavouriteProducts, listOrderAgain } from '../services/search/again';
+import { addFavourite, getFavourites, removeFavourite } from '../services/search/favourites';
 import { forgetSearches, listRecentSearches, recordSearch } from '../services/search/recent';
 import { planList } from '../services/search/shopping-list';
 import { countStores, getCoverage, listStores } from '../services/search/stores';
@@ -18,4 +19,13 @@ export const searchHandlers = (context: Context) =>
     forgetSearches: ({ userId, query }) => forgetSearches(context, userId, query.query),
     listOrderAgain: ({ userId, query }) => listOrderAgain(context, userId, query),
     listBuyAgain: ({ userId, query }) => listBuyAgain(context, userId, query),
+    getFavourites: ({ userId }) => getFavourites(context, userId),
+    listFavouriteProducts: ({ userId, query }) => listFavouriteProducts(context, userId, query),
+    addFavouriteStore: ({ userId, params }) => addFavourite(context, userId, 'store', params.id),
+    removeFavouriteStore: ({ userId, params }) =>
+      removeFavourite(context, userId, 'store', params.id),
+    addFavouriteProduct: ({ userId, params }) =>
+      addFavourite(context, userId, 'product', params.id),
+    removeFavouriteProduct: ({ userId, params }) =>
+      removeFavourite(context, userId, 'product', params.id),
   }) satisfies Partial<Handlers>;

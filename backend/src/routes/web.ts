@@ -3,7 +3,9 @@ import { extname, join, sep } from 'node:path';
 import fastifyStatic from '@fastify/static';
 import type { FastifyError, FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import { notFound } from '../lib/errors';
+import { paths } from '../lib/paths';
 import { answerWithProblem } from '../middleware/problems';
+import { ARTWORK_PREFIX } from '../services/vocabulary/artwork';
 
 const SHELL = 'index.html';
 const NOT_THE_APP = /^\/(api|docs|demo)(\/|$)/;
@@ -33,6 +35,12 @@ export const answerBrokenLink =
       .header('cache-control', 'no-store')
       .send(createReadStream(join(root, SHELL)));
   };
+
+/** Serves the pictures that `artworkUrl` names. */
+export async function serveArtwork(app: FastifyInstance, prefix = ARTWORK_PREFIX) {
+  const options = { maxAge: '7d', decorateReply: false, suppressWarning: true };
+  await app.register(fastifyStatic, { root: paths.artwork, prefix, ...options });
+}
 
 /** Serves the web build. Any other page is one of the app's own, so that deep links work. */
 export async function serveWebBuild(app: FastifyInstance, root: string) {

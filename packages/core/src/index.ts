@@ -2,6 +2,7 @@ export * from './api/accounts';
 export * from './api/caller';
 export * from './api/catalog';
 export * from './api/checkout';
+export * from './api/favourites';
 export * from './api/fields';
 export * from './api/messages';
 export * from './api/options';

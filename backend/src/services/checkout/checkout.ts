@@ -13,6 +13,7 @@ import { hasRoomForHandover, type PaymentContext } from '../payments/methods';
 import { retryOnDuplicateCode } from '../pickup/codes';
 import { hasRoom } from '../pickup/slots';
 import { assertPhotosExist, keepPhotosUntil, UNUSED_PHOTO_MS } from '../prescriptions/photos';
+import type { SearchContext } from '../search/history';
 import type { Cart } from './cart';
 import { draftOrders } from './drafts';
 import { readCheckout, toGroup } from './groups';
@@ -87,7 +88,7 @@ async function charge(context: PaymentContext, userId: string, group: CheckoutGr
  * writes the result. Whatever interrupts that, the sweep finishes from the pending group.
  */
 export async function checkOut(
-  context: PaymentContext,
+  context: PaymentContext & SearchContext,
   userId: string,
   body: CheckoutBody,
   { key, returnUrl }: { key: string; returnUrl: string },
@@ -98,7 +99,7 @@ export async function checkOut(
   if (known) return readCheckout(context, { userId, id: known.id });
 
   const { cart, quote } = await evaluateCart(context, userId, body);
-  const drafts = draftOrders(cart, quote);
+  const drafts = draftOrders(cart, quote, context.searchIndex.index);
   const isCharged = body.paymentMethodId !== HANDOVER;
   const [id, now] = [newId(), context.clock()];
   const group: CheckoutGroup = {

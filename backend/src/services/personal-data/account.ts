@@ -21,6 +21,7 @@ export async function exportAccount(context: PersonalDataContext, userId: string
       select: { deviceName: true, createdAt: true, lastSeenAt: true },
     }),
     searchHistory: await read.recentSearch.findMany({ where, select: { query: true, at: true } }),
+    favourites: await read.favourite.findMany({ where, omit: { userId: true } }),
     ...(await exportOrders(context, userId)),
   };
 }
@@ -39,7 +40,7 @@ export async function eraseAccount(context: SessionWriter, userId: string) {
     }
     await anonymiseOrders(tx, userId);
     await endSessions(context, tx, { userId });
-    // Addresses, searches and sign-ins under way go with the row.
+    // Addresses, searches, favourites and sign-ins under way go with the row.
     return oweErasures(tx, await tx.user.delete({ where: { id: userId } }), clock());
   });
   // A restore brings the account back, and this line is how the operator knows to repeat this.

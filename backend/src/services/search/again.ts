@@ -2,6 +2,7 @@ import { type PageQuery, type Point, precedes } from '@home-delivery/core';
 import { readCursor, toPage } from '../../lib/cursor';
 import { LINES, toOrderLine } from '../orders/lines';
 import { FLAG } from '../search-index/flags';
+import { favouritesOf } from './favourites';
 import { habitOf, purchasesOf, type SearchContext } from './history';
 import { firstRanked, positionOf, rankSchema } from './ranked-page';
 import { ReplyBuilder } from './reply-builder';
@@ -60,6 +61,29 @@ export async function listBuyAgain(context: SearchContext, userId: string, query
       product: reply.product(candidate, slot),
       store: reply.store(candidate),
       times,
+    })),
+  );
+}
+
+/** A favourite that is sold out stays, since the customer chose it and would look for it. */
+export async function listFavouriteProducts(context: SearchContext, userId: string, query: Query) {
+  const after = readCursor(rankSchema, query.cursor);
+  const favourites = await favouritesOf(context, userId, 'product');
+  const scope = await searchScopeOf(context, userId, query);
+  const offered = favourites.flatMap(({ targetId: id, storeId, at }) => {
+    const indexed = scope.index.get(storeId);
+    const [candidate] = indexed ? scope.listedAmong([indexed.number], { maxKm: Infinity }) : [];
+    const slot = candidate?.table.slotOf(id);
+    if (!candidate || slot === undefined) return [];
+    return { first: -at.getTime(), second: 0, id, candidate, slot };
+  });
+
+  const reply = new ReplyBuilder(context);
+  const ranked = firstRanked(offered, query.limit + 1, after);
+  return reply.finish(
+    toPage(ranked, query.limit, positionOf, ({ candidate, slot }) => ({
+      product: reply.product(candidate, slot),
+      store: reply.store(candidate),
     })),
   );
 }

@@ -4,23 +4,42 @@ import { readCursor, toPage } from '../../lib/cursor';
 import { notFound } from '../../lib/errors';
 import { dietFlags } from '../search-index/flags';
 import { COLUMN, type ProductTable } from '../search-index/product-table';
-import type { SearchContext } from './history';
+import { purchasesOf, type SearchContext } from './history';
 import { interpret, type SearchArea } from './interpret';
 import { ReplyBuilder } from './reply-builder';
 
 /** The last product's id, and its place in the list in case it is gone by the next page. */
 const cursorSchema = z.tuple([id, z.int().min(0)]);
 
-type ProductQuery = PageQuery & { q?: string; diet?: Diet; section?: string; fromSection?: string };
+interface ProductQuery extends PageQuery {
+  q?: string;
+  diet?: Diet;
+  orderedBefore?: boolean;
+  section?: string;
+  fromSection?: string;
+}
 
 function startAfter(table: ProductTable, slots: Int32Array, [lastId, place]: [string, number]) {
   const at = slots.indexOf(table.slotOf(lastId) ?? -1);
   return at < 0 ? place : at + 1;
 }
 
+/** Those of the slots that hold these products, in the products' order. */
+function slotsAmong(table: ProductTable, slots: Int32Array, products: { id: string }[]) {
+  const allowed = new Set(slots);
+  const theirs = Int32Array.from(products, ({ id }) => table.slotOf(id) ?? -1);
+  return theirs.filter((slot) => allowed.has(slot));
+}
+
 /** A store's page: its products in its own order, or those that match `q`, best first. */
-export function listProducts(context: SearchContext, storeId: string, query: ProductQuery) {
+export async function listProducts(
+  context: SearchContext,
+  userId: string,
+  storeId: string,
+  query: ProductQuery,
+) {
   const { q = '', diet, section, fromSection, limit } = query;
+  const purchases = query.orderedBefore && (await purchasesOf(context, userId));
   const { index } = context.searchIndex;
   const indexed = index.get(storeId);
   if (!indexed) throw notFound('store');
@@ -36,10 +55,17 @@ export function listProducts(context: SearchContext, storeId: string, query: Pro
   const diets = filters.flatMap(({ filter, value }) => (filter === 'diet' ? [value as Diet] : []));
   const required = dietFlags(diet ? [diet, ...diets] : diets);
   const byPrice = filters.some(({ value }) => value === 'price');
-  const found =
+  const matching =
     matcher.hasText || required || byPrice
       ? Int32Array.from(matcher.products({ table }, { required, byPrice }), ({ slot }) => slot)
       : table.order.slots;
+  const found = purchases
+    ? slotsAmong(
+        table,
+        matching,
+        purchases.filter((each) => each.storeId === storeId),
+      )
+    : matching;
 
   const textOf = (textId: number) => index.lexicon.text(textId).text;
   const isIn = (name?: string) => (slot: number) =>

@@ -11,6 +11,7 @@ import { detailsOf, isAgeRestricted } from '../catalog/replies';
 import { FLAG } from '../search-index/flags';
 import { COLUMN } from '../search-index/product-table';
 import type { IndexedStore } from '../search-index/store-index';
+import { productArtworkUrl, storeArtworkUrl } from '../vocabulary/artwork';
 import type { SearchContext } from './history';
 import type { Matcher } from './matcher';
 import type { Candidate } from './search-scope';
@@ -28,13 +29,13 @@ type Details = [
 
 /** Makes the stores and products of one reply from the index. */
 export class ReplyBuilder {
-  private readonly lexicon;
+  private readonly index;
   private readonly now;
   private readonly undetailed: Product[] = [];
 
   /** Create it with no await after the search, so that both see the same index. */
   constructor(private readonly context: SearchContext) {
-    this.lexicon = context.searchIndex.index.lexicon;
+    this.index = context.searchIndex.index;
     this.now = context.clock().getTime();
   }
 
@@ -47,6 +48,7 @@ export class ReplyBuilder {
       isOpen,
       opensAt,
       closesAt,
+      artworkUrl: storeArtworkUrl(candidate.kinds, store.category),
       distanceKm,
       etaMinutes: isOpen ? listedMinutes(store, distanceKm, forPickup) : null,
       delivers,
@@ -70,8 +72,8 @@ export class ReplyBuilder {
     const product = {
       id: table.id(slot),
       storeId: store.id,
-      name: this.lexicon.text(table.cell(slot, COLUMN.name)).text,
-      section: this.lexicon.text(table.cell(slot, COLUMN.section)).text,
+      name: this.index.lexicon.text(table.cell(slot, COLUMN.name)).text,
+      section: this.index.lexicon.text(table.cell(slot, COLUMN.section)).text,
       sku: null,
       description: null,
       priceMinor: table.priceMinor(slot),
@@ -80,6 +82,7 @@ export class ReplyBuilder {
       ageRestricted: isAgeRestricted(saidRestricted, store.category),
       inStock: !table.has(slot, FLAG.outOfStock),
       imageUrl: null,
+      artworkUrl: productArtworkUrl(this.index.kindOf(table, slot)),
       keywords: [],
       diets: [],
       allergens: null,

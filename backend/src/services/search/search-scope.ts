@@ -7,6 +7,7 @@ import {
   type StoreInView,
 } from '@home-delivery/core';
 import type { IndexedStore, StoreIndex } from '../search-index/store-index';
+import { favouritesOf } from './favourites';
 import { type KnownStore, knownStoresOf, type SearchContext } from './history';
 import type { SearchArea } from './interpret';
 
@@ -41,16 +42,19 @@ export class SearchScope {
   private readonly takeawayRadiusKm: number;
   /** By store number. */
   private readonly known: ReadonlyMap<number, KnownStore>;
+  private readonly favourites: ReadonlySet<number>;
 
   constructor(
     { searchIndex, settings }: SearchContext,
     private readonly point: Point,
     private readonly now: number,
     known: ReadonlyMap<string, KnownStore> = new Map(),
+    favouriteIds: string[] = [],
   ) {
     this.index = searchIndex.index;
     this.takeawayRadiusKm = settings.region.takeawayRadiusKm;
     this.known = byStoreNumber(known, this.index);
+    this.favourites = new Set(favouriteIds.flatMap((id) => this.index.get(id)?.number ?? []));
   }
 
   testFor(filters: StoreFilters) {
@@ -59,7 +63,7 @@ export class SearchScope {
 
   /** The stores that are listed under these filters, of those whose number is `wanted`. */
   listed(filters: StoreFilters, wanted?: (number: number) => boolean): Candidate[] {
-    const pool = needsHistory(filters) ? [...this.known.keys()] : this.within(filters.maxKm);
+    const pool = this.poolFor(filters);
     return this.listedAmong(wanted ? pool.filter(wanted) : pool, filters);
   }
 
@@ -70,7 +74,8 @@ export class SearchScope {
   /** Every wanted store that could be listed once one of the filters is added, changed or removed. */
   reachable({ maxKm = 0 }: StoreFilters, wanted: (number: number) => boolean): Candidate[] {
     const around = this.within(Math.max(maxKm, ...FILTER_CHOICES.maxKm, this.usualReachKm));
-    const pool = [...around.filter((number) => !this.known.has(number)), ...this.known.keys()];
+    const own = new Set([...this.known.keys(), ...this.favourites]);
+    const pool = [...around.filter((number) => !own.has(number)), ...own];
     return this.select(pool.filter(wanted), () => true);
   }
 
@@ -83,6 +88,11 @@ export class SearchScope {
     };
     const finds: SearchArea['finds'] = (matcher, isEnough) => matcher.findsAny(isInArea, isEnough);
     return { index: this.index, skipped, finds };
+  }
+
+  private poolFor(filters: StoreFilters) {
+    if (filters.favourite) return [...this.favourites];
+    return needsHistory(filters) ? [...this.known.keys()] : this.within(filters.maxKm);
   }
 
   private get usualReachKm() {
@@ -108,6 +118,7 @@ export class SearchScope {
       distanceKm: this.index.kmTo(this.point, number),
       isOpen: timetable.at(this.now).isOpen,
       history: this.known.get(number) ?? null,
+      isFavourite: this.favourites.has(number),
     };
   }
 
@@ -122,11 +133,15 @@ export class SearchScope {
   }
 }
 
+/** The customer's favourite stores cost a query, so they are read only with `favourite`. */
 export async function searchScopeOf(
   context: SearchContext,
   userId: string,
-  { lat, lng }: Point,
+  { lat, lng, favourite }: Point & Pick<StoreFilters, 'favourite'>,
   now = context.clock().getTime(),
 ) {
-  return new SearchScope(context, { lat, lng }, now, await knownStoresOf(context, userId));
+  const known = await knownStoresOf(context, userId);
+  const favourites = favourite ? await favouritesOf(context, userId, 'store') : [];
+  const favouriteIds = favourites.map(({ storeId }) => storeId);
+  return new SearchScope(context, { lat, lng }, now, known, favouriteIds);
 }

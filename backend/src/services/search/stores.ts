@@ -134,7 +134,7 @@ export async function listStores(
 }
 
 export async function countStores(context: SearchContext, userId: string, asked: Search) {
-  const scope = await searchScopeOf(context, userId, asked);
+  const scope = await searchScopeOf(context, userId, { ...asked, favourite: true });
   const countWith = counterFor(scope, understand(scope, asked));
   const choices = FILTER_NAMES.flatMap((name) =>
     FILTER_CHOICES[name].map(

@@ -37,6 +37,7 @@ export function filterLabel(name: FilterName, filters: StoreFilters, format: For
     minMyRating: `I rated ${minMyRating}+`,
     pickedUpBefore: 'Picked up before',
     newToMe: 'New to me',
+    favourite: 'Favourites',
     diet: DIET_LABELS[filters.diet ?? 'vegan'],
   };
   return labels[name];

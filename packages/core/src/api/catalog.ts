@@ -10,6 +10,7 @@ import {
   pageOf,
   pageQuery,
   priceMinor,
+  queryFlag,
   requiredText,
   taxRatePercent,
   text,
@@ -54,6 +55,14 @@ export type Allergen = z.output<typeof allergenSchema>;
 export const MAX_QUERY_LENGTH = 200;
 const MAX_PRODUCTS_PER_CALL = 5000;
 
+/** Missing from what was saved before it existed, and from the replies to partners' writes. */
+export const artworkUrlSchema = z
+  .string()
+  .nullish()
+  .describe(
+    'The picture that we chose for it, as a path on this server, for when it has no `imageUrl`',
+  );
+
 export const storeSchema = z.object({
   id: z.string(),
   name: z.string(),
@@ -80,6 +89,7 @@ export const storeSchema = z.object({
   phone: z.string().nullable(),
   tags: z.array(z.string()),
   imageUrl: z.string().nullable(),
+  artworkUrl: artworkUrlSchema,
 });
 export type Store = z.output<typeof storeSchema>;
 
@@ -96,6 +106,7 @@ export const productSchema = z.object({
   ageRestricted: z.boolean(),
   inStock: z.boolean(),
   imageUrl: z.string().nullable(),
+  artworkUrl: artworkUrlSchema,
   keywords: z.array(z.string()),
   /** The diets that the store says it suits. */
   diets: z.array(dietSchema),
@@ -188,6 +199,9 @@ export const catalogRoutes = {
     query: pageQuery.extend({
       q: text(MAX_QUERY_LENGTH).optional(),
       diet: dietSchema.optional(),
+      orderedBefore: queryFlag
+        .optional()
+        .describe('Only what the customer has ordered here, the most often first'),
       section: text(100).optional(),
       fromSection: text(100).optional().describe('Start at this section, and go on past it'),
     }),

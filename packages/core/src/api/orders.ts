@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { FULFILMENTS } from '../rules/fulfilment';
 import { ORDER_STATUSES } from '../rules/order-status';
-import { storeSchema } from './catalog';
+import { artworkUrlSchema, storeSchema } from './catalog';
 import { idParams, instant, pageOf, pageQuery, text } from './fields';
 import { chosenSchema } from './options';
 import { addressCopySchema } from './places';
@@ -23,6 +23,7 @@ export const orderLineSchema = z.object({
   choices: z.array(chosenSchema),
   note: z.string(),
   imageUrl: z.string().nullable(),
+  artworkUrl: artworkUrlSchema,
   prescriptionRequired: z.boolean(),
   ageRestricted: z.boolean(),
 });
@@ -63,6 +64,7 @@ export const storeCopySchema = storeSchema.pick({
   address: true,
   phone: true,
   imageUrl: true,
+  artworkUrl: true,
   timeZone: true,
 });
 export type StoreCopy = z.output<typeof storeCopySchema>;

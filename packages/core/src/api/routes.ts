@@ -1,6 +1,7 @@
 import { accountRoutes } from './accounts';
 import { catalogRoutes } from './catalog';
 import { checkoutRoutes } from './checkout';
+import { favouriteRoutes } from './favourites';
 import { messageRoutes } from './messages';
 import { orderRoutes } from './orders';
 import { partnerOrderRoutes } from './partner-orders';
@@ -16,6 +17,7 @@ export const routes = {
   ...placeRoutes,
   ...catalogRoutes,
   ...searchRoutes,
+  ...favouriteRoutes,
   ...checkoutRoutes,
   ...orderRoutes,
   ...reviewRoutes,

@@ -41,6 +41,7 @@ export const storeFiltersSchema = z
     minMyRating: queryNumber(z.number().min(1).max(5)),
     pickedUpBefore: queryFlag,
     newToMe: queryFlag,
+    favourite: queryFlag,
     diet: dietSchema,
   })
   .partial();

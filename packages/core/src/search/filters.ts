@@ -19,6 +19,8 @@ export interface StoreInView {
   distanceKm: number;
   isOpen: boolean;
   history: StoreHistory | null;
+  /** Needed only under the `favourite` filter. */
+  isFavourite?: boolean;
 }
 
 /** The average to one decimal. The margin rounds 4.45 up, however it was added up. */
@@ -41,7 +43,8 @@ export function filterTest(
   const { category, minRating, maxKm = Infinity, openNow, takeaway, delivers, newToMe } = filters;
   const { minOrders = 1, minMyRating = 0, orderedWithinDays = Infinity, pickedUpBefore } = filters;
   const onlyKnown = needsHistory(filters);
-  const takeawayKm = filters.maxKm ?? (onlyKnown ? Infinity : takeawayRadiusKm);
+  const takeawayKm =
+    filters.maxKm ?? (onlyKnown || filters.favourite ? Infinity : takeawayRadiusKm);
   const since = now - orderedWithinDays * DAY;
 
   const fitsHistory = (history: StoreHistory | null) =>
@@ -53,12 +56,13 @@ export function filterTest(
         (history.pickedUp || !pickedUpBefore)
       : !onlyKnown;
 
-  return ({ store, distanceKm, isOpen, history }: StoreInView) =>
+  return ({ store, distanceKm, isOpen, history, isFavourite = false }: StoreInView) =>
     distanceKm <= maxKm &&
     (deliversAt(store, distanceKm) ||
       (!delivers && store.offersTakeaway && distanceKm <= takeawayKm)) &&
     (category === undefined || store.category === category) &&
     (isOpen || !openNow) &&
+    (isFavourite || !filters.favourite) &&
     (store.offersTakeaway || !takeaway) &&
     (minRating === undefined ||
       (store.ratingAvg > 0 && shownRating(store.ratingAvg) >= minRating)) &&
@@ -84,6 +88,7 @@ export const FILTER_CHOICES = {
   minMyRating: [4],
   pickedUpBefore: [true],
   newToMe: [true],
+  favourite: [true],
   diet: DIETS,
 } as const satisfies { [Name in FilterName]-?: readonly StoreFilters[Name][] };
 
