@@ -7,7 +7,7 @@ import type { Importer } from './importer';
 import { isOsmFile, OSM_CREDIT } from './osm-features';
 import { openScratchDatabase } from './scratch-database';
 
-const MOST_IN_MEMORY = 20_000;
+const MOST_IN_MEMORY = 2000;
 
 /** Sorts addresses into their areas on disk, since a file may list them in any order. */
 async function* byArea(batches: AsyncIterable<FoundAddress[]>) {

@@ -3,6 +3,6 @@ export async function openScratchDatabase(schema: string) {
   // Loaded here, so that a server on PostgreSQL never loads SQLite.
   const { default: Sqlite } = await import('better-sqlite3');
   return new Sqlite('').exec(
-    `PRAGMA journal_mode = OFF; PRAGMA cache_size = -32000; ${schema}; BEGIN`,
+    `PRAGMA journal_mode = OFF; PRAGMA cache_size = -8000; ${schema}; BEGIN`,
   );
 }
