@@ -96,7 +96,7 @@ function GroupHeader({ group }: { group: CartGroup }) {
       role="link"
       title={store.name}
       subtitle={handover}
-      leading={<Picture category={store.category} imageUrl={store.imageUrl} size={40} />}
+      leading={<Picture category={store.category} of={store} size={40} />}
       onPress={() => openStore(store)}
     >
       <Text variant="row" weight="bold" numeric>

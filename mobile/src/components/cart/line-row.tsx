@@ -39,7 +39,7 @@ export const LineRow = memo(function LineRow({ line, store }: LineRowProps) {
         )}
         onPress={() => openLine(line, store)}
       >
-        <Picture category={store.category} imageUrl={product.imageUrl} size={40} />
+        <Picture category={store.category} of={product} size={40} />
         <View className="flex-1">
           <Text weight="medium" color={product.inStock ? 'ink' : 'muted'}>
             {product.name}

@@ -24,7 +24,7 @@ export function PickupPlace({ store }: { store: CartStore }) {
 
   return (
     <View className="flex-row items-center gap-3">
-      <Picture category={store.category} imageUrl={store.imageUrl} size={40} />
+      <Picture category={store.category} of={store} size={40} />
       <View className="flex-1">
         <View className="flex-row flex-wrap items-center justify-between gap-x-2">
           <Text variant="item" className="shrink">

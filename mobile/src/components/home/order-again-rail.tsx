@@ -24,7 +24,7 @@ function Favourite({ store }: { store: OrderAgainStore }) {
         className="flex-row items-center gap-2.5 rounded-card p-2 pr-1.5"
         onPress={() => openStore(store)}
       >
-        <Picture category={store.category} imageUrl={store.imageUrl} size={42} />
+        <Picture category={store.category} of={store} size={42} />
         <View className="max-w-[9rem]">
           <Text variant="label" numberOfLines={1}>
             {store.name}

@@ -38,12 +38,12 @@ interface Choosing {
 
 /** With `others`, it stands for its close neighbours too, and shows their number. */
 function chosenPin(store: ListedStore, onPress: () => void, others = 0): MapMarker {
-  const { id, name, category, imageUrl } = store;
+  const { id, name, category } = store;
   const label = `${name}, ${CATEGORY_LOOKS[category].label}`;
   const view = (
     <View>
       <DropPin color={category}>
-        <Picture essential category={category} imageUrl={imageUrl} size={30} radius={15} />
+        <Picture essential category={category} of={store} size={30} radius={15} />
       </DropPin>
       {others > 0 && (
         <View className="absolute right-0 top-0">

@@ -36,7 +36,7 @@ export function ActiveOrderHero() {
     >
       <BrandGradient radius={20} />
       <View className="flex-row items-center gap-3">
-        <Picture category={order.store.category} imageUrl={order.store.imageUrl} />
+        <Picture category={order.store.category} of={order.store} />
         <View className="flex-1">
           <Text variant="heading" color="onBrand" numeric>
             {words?.title ?? countdownText(order, now)}

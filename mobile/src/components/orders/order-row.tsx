@@ -39,7 +39,7 @@ export function OrderRow({ order, offersReorder }: { order: Order; offersReorder
     <View>
       <Pressable role="link" className="gap-3 pb-1 pt-3.5" onPress={open}>
         <View className="flex-row items-center gap-3">
-          <Picture category={store.category} imageUrl={store.imageUrl} />
+          <Picture category={store.category} of={store} />
           <View className="flex-1 gap-0.5">
             <View className="flex-row flex-wrap items-center justify-between gap-x-2">
               <Text variant="row" className="max-w-full">

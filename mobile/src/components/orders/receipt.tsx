@@ -61,7 +61,7 @@ export function Receipt({ order }: { order: Order }) {
         {order.lines.map((line, index) => (
           <ListRow
             key={index}
-            leading={<Picture category={order.store.category} imageUrl={line.imageUrl} size={40} />}
+            leading={<Picture category={order.store.category} of={line} size={40} />}
             title={line.name}
             subtitle={`${wishesText(line)}\n${line.qty} × ${money(line.priceMinor)}`.trim()}
             value={money(line.qty * line.priceMinor)}

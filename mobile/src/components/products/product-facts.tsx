@@ -34,12 +34,7 @@ export function ProductFacts({ product, store }: { product: CartProduct; store: 
   return (
     <>
       <Decoration>
-        <Picture
-          category={store.category}
-          imageUrl={product.imageUrl}
-          size={pictureHeight}
-          width="100%"
-        />
+        <Picture category={store.category} of={product} size={pictureHeight} width="100%" />
       </Decoration>
       <View className="gap-1.5">
         {isNameLong && <Text variant="item">{product.name}</Text>}

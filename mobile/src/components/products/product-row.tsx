@@ -51,7 +51,7 @@ export function ProductRow({ product, store, asked }: ProductRowProps) {
         className="min-h-11 max-w-full shrink grow basis-[9rem] flex-row items-center gap-3 rounded-tile"
         onPress={() => openProduct(product, store)}
       >
-        <Picture category={store.category} imageUrl={product.imageUrl} size={dense ? 40 : 56} />
+        <Picture category={store.category} of={product} size={dense ? 40 : 56} />
         <View className="flex-1 gap-0.5">
           <Text variant={dense ? 'body' : 'item'} color={ink} numberOfLines={3}>
             {dense ? withMatchesInBold(product.name, asked) : product.name}

@@ -20,7 +20,7 @@ function Favourite({ product, store }: { product: Product; store: ListedStore })
   return (
     <Card padding="none" className="mb-1 min-w-[7.25rem] p-1.5 pb-1">
       <Pressable className="grow rounded-tile" onPress={() => openProduct(product, store)}>
-        <Picture category={store.category} imageUrl={product.imageUrl} size={68} width="100%" />
+        <Picture category={store.category} of={product} size={68} width="100%" />
         <View className="w-[6.5rem] grow pl-1.5 pt-2">
           <Text variant="label" numberOfLines={2}>
             {product.name}

@@ -28,7 +28,7 @@ function LastOrder({ store }: { store: OrderAgainStore }) {
     <View className="flex-row flex-wrap items-center justify-end gap-x-2">
       <ListRow
         className="max-w-full shrink grow basis-[10rem]"
-        leading={<Picture category={store.category} imageUrl={store.imageUrl} />}
+        leading={<Picture category={store.category} of={store} />}
         title={store.name}
         subtitle={joinFacts(
           items,

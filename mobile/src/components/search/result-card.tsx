@@ -31,7 +31,7 @@ export function ResultCard({ store, isPickup, asked, onOpen }: ResultCardProps) 
   return (
     <Card role="group" aria-label={store.name} padding="tight" className="mb-3 gap-2">
       <Pressable className="flex-row items-center gap-3 rounded-tile" onPress={() => onOpen(store)}>
-        <Picture category={store.category} imageUrl={store.imageUrl} size={46} />
+        <Picture category={store.category} of={store} size={46} />
         <View className="flex-1 gap-0.5">
           <View className="flex-row flex-wrap items-center justify-between gap-x-2 gap-y-0.5">
             <Text variant="row" numberOfLines={2} className="max-w-full">

@@ -2,7 +2,7 @@ import type { Store } from '@home-delivery/core';
 import { Image } from 'expo-image';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { isArtwork, Picture } from '@/components/ui/picture';
+import { isArtwork, Picture, pictureUrls } from '@/components/ui/picture';
 import { serverUrl } from '@/services/api';
 import { useProducts } from '@/services/stores';
 import { StoreInfo } from './store-info';
@@ -12,9 +12,9 @@ const HEIGHT = 184;
 /** Two of the store's products, tilted on either side of its artwork. */
 function Wares({ store }: { store: Store }) {
   const products = useProducts(store.id, {}).data?.pages[0]?.items ?? [];
-  const urls = products.flatMap(({ imageUrl }) =>
-    imageUrl && imageUrl !== store.imageUrl && isArtwork(imageUrl) ? [imageUrl] : [],
-  );
+  const urls = products
+    .flatMap((product) => pictureUrls(product).slice(0, 1))
+    .filter((url) => isArtwork(url) && !pictureUrls(store).includes(url));
 
   return [...new Set(urls)].slice(0, 2).map((url, index) => {
     const side = index === 0 ? -1 : 1;
@@ -40,7 +40,7 @@ export function StoreHero({ store }: { store: Store }) {
     <View>
       <Picture
         category={store.category}
-        imageUrl={store.imageUrl}
+        of={store}
         size={HEIGHT + top}
         artSize={108}
         width="100%"

@@ -14,7 +14,7 @@ interface StoreSummaryProps extends PropsWithChildren {
 export function StoreSummary({ store, subtitle, children }: StoreSummaryProps) {
   return (
     <View className="flex-row items-center gap-3">
-      <Picture category={store.category} imageUrl={store.imageUrl} size={64} />
+      <Picture category={store.category} of={store} size={64} />
       <View className="flex-1 gap-0.5">
         <View className="flex-row flex-wrap items-center justify-between gap-x-2">
           <Text variant="row" numberOfLines={2} className="max-w-full">

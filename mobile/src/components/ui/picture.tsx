@@ -1,4 +1,4 @@
-import { type Category, isProductPhotoUrl } from '@home-delivery/core';
+import { type Category, isProductPhotoUrl, type Store } from '@home-delivery/core';
 import { Image } from 'expo-image';
 import { type ReactNode, useState } from 'react';
 import type { DimensionValue } from 'react-native';
@@ -12,10 +12,16 @@ import { Gradient } from './gradient';
 /** The server's own pictures are cut-out artwork; a store's are photographs. */
 export const isArtwork = (url: string) => url.startsWith('/') && !isProductPhotoUrl(url);
 
+type Pictured = Pick<Store, 'imageUrl' | 'artworkUrl'>;
+
+/** The store's own picture, and then the one that the server chose. */
+export const pictureUrls = ({ imageUrl, artworkUrl }: Pictured) =>
+  [imageUrl, artworkUrl].filter((url) => typeof url === 'string');
+
 interface PictureProps {
   category: Category;
-  /** A web address, or a path on the server. Without one, the category's artwork shows. */
-  imageUrl?: string | null;
+  /** A store or a product. If none of its pictures loads, the category's artwork shows. */
+  of?: Pictured;
   size?: number;
   /** For a picture that is wider than `size`, its height. */
   width?: DimensionValue;
@@ -30,7 +36,7 @@ interface PictureProps {
 /** The picture of a store or a product, on its category's colour. */
 export function Picture({
   category,
-  imageUrl,
+  of,
   size = 44,
   width,
   radius,
@@ -39,8 +45,8 @@ export function Picture({
   children,
 }: PictureProps) {
   const colors = useColors();
-  const [brokenUrl, setBrokenUrl] = useState<string | null>(null);
-  const url = imageUrl && imageUrl !== brokenUrl ? imageUrl : null;
+  const [broken, setBroken] = useState<(string | null)[]>([]);
+  const url = (of && pictureUrls(of).find((each) => !broken.includes(each))) ?? null;
   const isPhoto = url !== null && !isArtwork(url);
   const side = isPhoto ? '100%' : (artSize ?? size * 0.68);
 
@@ -64,7 +70,7 @@ export function Picture({
         // A recycled row must not show the picture of the row before.
         recyclingKey={url ?? category}
         contentFit={isPhoto ? 'cover' : 'contain'}
-        onError={() => setBrokenUrl(url)}
+        onError={() => setBroken([...broken, url])}
         style={{ width: side, height: side }}
       />
     </Gradient>

@@ -1,4 +1,5 @@
 import {
+  artworkUrlSchema,
   checkoutBodySchema,
   chosenSchema,
   fulfilmentSchema,
@@ -12,6 +13,7 @@ import {
 import { z } from 'zod';
 
 const textOrNull = z.string().nullable().catch(null);
+const artworkUrl = artworkUrlSchema.catch(null).optional();
 
 /**
  * The cart keeps its own copy of what it shows, so that it opens with no network. A detail that is
@@ -30,6 +32,7 @@ export const cartStoreSchema = storeSchema
     prepMinutes: z.int().catch(0),
     address: textOrNull,
     imageUrl: textOrNull,
+    artworkUrl,
   });
 export type CartStore = z.output<typeof cartStoreSchema>;
 
@@ -44,6 +47,7 @@ export const cartProductSchema = productSchema
     allergens: productSchema.shape.allergens.catch(null),
     options: productSchema.shape.options.catch([]),
     imageUrl: textOrNull,
+    artworkUrl,
   });
 export type CartProduct = z.output<typeof cartProductSchema>;
 

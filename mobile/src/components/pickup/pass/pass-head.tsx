@@ -35,7 +35,7 @@ export function PassHead({ order, plan }: { order: Order; plan: PickupPlan }) {
   return (
     <View className="flex-row items-center gap-3 px-4 py-3.5">
       {words && <BrandGradient />}
-      <Picture category={order.store.category} imageUrl={order.store.imageUrl} />
+      <Picture category={order.store.category} of={order.store} />
       <View className="flex-1">
         <Text variant="title" heading={2} color={ink} numeric>
           {words?.title ?? statusLook(order).label}

@@ -81,7 +81,7 @@ export function OtherPlanCard({ plan, isBest, chosen, onChoose }: OtherPlanProps
       </View>
       <View className="flex-row items-center gap-1.5">
         {plan.stops.slice(0, 3).map(({ store }) => (
-          <Picture key={store.id} category={store.category} imageUrl={store.imageUrl} size={32} />
+          <Picture key={store.id} category={store.category} of={store} size={32} />
         ))}
         <View className="flex-1 pl-1">
           <Text variant="secondary" numberOfLines={2}>

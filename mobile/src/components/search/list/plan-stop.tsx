@@ -81,7 +81,7 @@ export function PlanStopRows({ stop: { store, rows }, isPickup, ...actions }: Pl
   return (
     <View role="group" aria-label={store.name} className="pb-1 pt-3">
       <View className="flex-row items-center gap-2.5">
-        <Picture category={store.category} imageUrl={store.imageUrl} size={32} />
+        <Picture category={store.category} of={store} size={32} />
         <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-2">
           <Text variant="item" className="max-w-full">
             {store.name}
