@@ -90,9 +90,50 @@ test('a payment that 1.0.0 left pending places its lines, and its request can be
     lines.map((line) => ({
       ...line,
       id: expect.any(String),
+      ifMissing: 'refund',
+      suppliedQty: line.qty,
+      replacement: null,
       artworkUrl: null,
       choices: [],
       note: '',
     })),
   );
+});
+
+test('a refund that 1.0.0 owed keeps its reference, and is paid once', async () => {
+  const { time, calls } = answersOf('1.0.0');
+  const { token } = calls.find(({ route }) => route === 'exportMe');
+  const gateway = await startTestGateway();
+  onTestFinished(() => gateway.close());
+  let order;
+
+  const server = await upgradeFrom('1.0.0', { settings: gateway.settings }, (file) => {
+    order = file
+      .prepare(
+        `SELECT o.id, o.totalMinor, paymentRef FROM "Order" o JOIN "CheckoutGroup" g ON g.id = groupId
+         WHERE refundedMinor > 0`,
+      )
+      .get();
+    file
+      .prepare('UPDATE "Order" SET refundedMinor = 0, refundDueAt = ? WHERE id = ?')
+      .run(time.replace('Z', '+00:00'), order.id);
+  });
+  // The old server had sent it, and stopped before it heard the answer.
+  const { id, totalMinor: amountMinor, paymentRef: chargeRef } = order;
+  const charge = { amountMinor: 2 * amountMinor, methodId: 'test-ok', customer: 'c' };
+  await server.context.gateway.charge(chargeRef, {
+    ...charge,
+    currency: 'USD',
+    returnUrl: server.origin,
+  });
+  gateway.ledger.refund({ ref: `refund-${id}`, chargeRef, amountMinor });
+  const reread = () => server.apiWith(token).getOrder({ params: { id } });
+  expect(await reread()).toMatchObject({ refundedMinor: 0, refundOwedMinor: amountMinor });
+
+  await server.sweep();
+  expect(gateway.ledger.refunds()).toEqual([{ ref: `refund-${id}`, chargeRef, amountMinor }]);
+  expect(await reread()).toMatchObject({
+    refunds: [{ amountMinor, state: 'refunded' }],
+    refundedMinor: amountMinor,
+  });
 });

@@ -32,6 +32,7 @@ model User {
   groups         CheckoutGroup[]
   orders         Order[]
   reviews        Review[]
+  reviewReports  ReviewReport[]
 
   @@unique([authProvider, providerUserId])
 }

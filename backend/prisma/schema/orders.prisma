@@ -35,6 +35,25 @@ enum OrderStatus {
   cancelled
 }
 
+enum FailedHandover {
+  undecided
+  decided
+}
+
+enum IfMissing {
+  refund
+  replace
+  cancel
+}
+
+enum RefundState {
+  pending
+  refunded
+  failed
+  manual
+  deducted
+}
+
 model CheckoutGroup {
   id              String       @id
   userId          String?
@@ -103,12 +122,9 @@ model Order {
   tipMinor         Int
   totalMinor       Int
   paymentMethodId  String
-  refundedMinor    Int           @default(0)
-  /// Set while a refund is owed: when to ask the gateway next.
-  refundDueAt      DateTime?
-  /// Set when the gateway has refused the refund for good. It is still owed.
-  refundFailedAt   DateTime?
   cancelReason     String?
+  /// Set when it could not be handed over: whether the operator has decided on its money yet.
+  failedHandover   FailedHandover?
   readyAt          DateTime
   pickupAt         DateTime?
   /// Set once a takeaway's ready time has been put off: the earliest that was promised, and the
@@ -132,8 +148,10 @@ model Order {
   createdAt        DateTime
 
   lines       OrderLine[]
+  refunds     Refund[]
   events      OrderEvent[]
   messages    Message[]
+  problems    OrderProblem[]
   position    AgentPosition?
   review      Review?
   restoreHold RestoreHold?
@@ -144,7 +162,7 @@ model Order {
   @@index([status, createdAt, id])
   @@index([createdAt, id])
   @@index([groupId])
-  @@index([refundDueAt])
+  @@index([failedHandover])
 }
 
 /// A product as it was ordered. Later changes to the catalogue don't reach it.
@@ -166,8 +184,32 @@ model OrderLine {
   /// A JSON list.
   choices              String  @default("[]")
   note                 String  @default("")
+  ifMissing            IfMissing @default(refund)
+  /// Null unless the store has reported a shortage of it.
+  suppliedQty          Int?
+  /// What the store sent for the missing units, as JSON.
+  replacement          String?
 
   @@unique([orderId, position])
+}
+
+/// An order's refunds are written under its lock, and together never pass its total.
+model Refund {
+  /// Also its reference at the gateway.
+  id          String      @id
+  orderId     String
+  order       Order       @relation(fields: [orderId], references: [id])
+  /// From 1, in the order in which they came to be owed.
+  position    Int
+  amountMinor Int
+  reason      String
+  state       RefundState
+  /// Set while it is pending: when to ask the gateway next.
+  dueAt       DateTime?
+  createdAt   DateTime
+
+  @@unique([orderId, position])
+  @@index([state, dueAt])
 }
 
 /// An order or a charge that was open in a backup. It moves no money until the operator settles it.
@@ -188,7 +230,11 @@ enum EventKind {
   status
   arrival
   message
-  /// Anything else that the customer's screen shows, such as a new ready time or a refund.
+  problem
+  shortage
+  /// The store or the operator has granted one.
+  refund
+  /// Anything else that the customer's screen shows, such as a new ready time.
   change
 }
 
@@ -262,9 +308,50 @@ model Review {
   stars     Int
   text      String
   createdAt DateTime
+  /// Set when the operator took it down. The row stays, so that its author can't post it again.
+  removedAt DateTime?
+
+  reports ReviewReport[]
 
   @@index([storeId, createdAt, id])
   @@index([userId])
+}
+
+model ReviewReport {
+  reviewId  String
+  review    Review   @relation(fields: [reviewId], references: [id], onDelete: Cascade)
+  userId    String
+  user      User     @relation(fields: [userId], references: [id], onDelete: Cascade)
+  reason    String
+  createdAt DateTime
+
+  @@id([reviewId, userId])
+  @@index([userId])
+}
+
+enum ProblemKind {
+  missing
+  wrong
+  damaged
+  late
+  other
+}
+
+/// What a customer reported about an order.
+model OrderProblem {
+  id        String      @id
+  orderId   String
+  order     Order       @relation(fields: [orderId], references: [id])
+  kind      ProblemKind
+  /// A JSON list.
+  lineIds   String
+  text      String
+  createdAt DateTime
+  /// Set when a refund followed, or the operator dismissed it.
+  settledAt DateTime?
+
+  @@index([orderId])
+  @@index([settledAt])
 }
 
 model Photo {

@@ -14,14 +14,15 @@ test('the store drives a takeaway, and hands a delivery to the agent', () => {
   expect(drivers('express')).toEqual([['store'], ['store'], ['delivery'], ['delivery']]);
 });
 
-test('past placed only the operator can cancel, and nobody once it is over', () => {
+test('past placed neither the customer nor the store can cancel, and nobody once it is over', () => {
   expect(whoMay('placed', 'cancelled', 'standard')).toEqual([
     'customer',
     'store',
     'timeout',
     'operator',
   ]);
-  expect(whoMay('accepted', 'cancelled', 'standard')).toEqual(['operator']);
+  expect(whoMay('accepted', 'cancelled', 'standard')).toEqual(['overdue', 'shortage', 'operator']);
+  expect(whoMay('ready', 'cancelled', 'takeaway')).toEqual(['failed_handover', 'operator']);
   expect(whoMay('delivered', 'cancelled', 'standard')).toEqual([]);
 });
 

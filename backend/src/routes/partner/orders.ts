@@ -6,6 +6,9 @@ import {
   assignAgent,
   getPartnerOrder,
   listPartnerOrders,
+  refundAsStore,
+  reportFailedHandover,
+  reportShortages,
   reportStatus,
 } from '../../services/orders/partner-orders';
 import { reportPosition } from '../../services/orders/positions';
@@ -16,6 +19,10 @@ export const partnerOrderHandlers = (context: Context) =>
     listPartnerOrders: ({ partner, query }) => listPartnerOrders(context, partner, query),
     getPartnerOrder: ({ partner, params }) => getPartnerOrder(context, partner, params.id),
     reportStatus: ({ partner, params, body }) => reportStatus(context, partner, params.id, body),
+    reportShortages: ({ params, body }) => reportShortages(context, params.id, body),
+    putRefund: ({ params, body }) => refundAsStore(context, params, body),
+    reportFailedHandover: ({ partner, params, body }) =>
+      reportFailedHandover(context, partner, params.id, body.reason),
     getOrderPrescription: ({ params }) => readOrderPhoto(context, params.id, params.photoId),
     assignAgent: ({ params, body }) => assignAgent(context, params.id, body),
     reportPosition: ({ params, body }) => reportPosition(context, params.id, body),

@@ -16,7 +16,7 @@ import { isDrinkSection } from '../catalog/drink-sections';
 import { isAgeRestricted, optionsOf, type ProductRow, type StoreRow } from '../catalog/replies';
 import { keptAt } from '../prescriptions/photos';
 
-export interface CartLine extends Omit<OrderLine, 'id'> {
+export interface CartLine extends Omit<OrderLine, 'id' | 'suppliedQty' | 'replacement'> {
   /** As they were asked for. */
   choiceIds: string[];
   choicesProblem: ChoicesProblem | null;
@@ -81,6 +81,7 @@ function toLine(asked: AskedStore['lines'][number], store: StoreRow, found?: Pro
     priceMinor: unit && unit.problem !== 'invalid_choices' ? unit.priceMinor : asked.priceMinor,
     choices: unit?.choices ?? [],
     note: asked.note ?? '',
+    ifMissing: asked.ifMissing ?? 'refund',
     imageUrl: product?.imageUrl ?? null,
     prescriptionRequired: product?.prescriptionRequired ?? false,
     ageRestricted: product ? isAgeRestricted(product.ageRestricted, store.category) : false,

@@ -13,7 +13,12 @@ import { artworkOfProduct, artworkOfStore } from '../search/artwork';
 import type { StoreIndex } from '../search-index/store-index';
 import type { Cart, CartLine } from './cart';
 
-const lineCopySchema = orderLineSchema.omit({ id: true, choices: true });
+const lineCopySchema = orderLineSchema.omit({
+  id: true,
+  choices: true,
+  suppliedQty: true,
+  replacement: true,
+});
 
 const draftLine = (index: StoreIndex, storeId: string, line: CartLine): LineDraft => ({
   ...lineCopySchema.parse(line),

@@ -12,13 +12,19 @@ import type { EventTail } from './tail';
 /** Changed by a restore, after which the same event numbers come to mean other events. */
 const EPOCH_COUNTER = 'feed-epoch';
 
+/** These alter what is packed, or what is to be collected. */
+const CHANGES = ['shortage', 'refund'] as const;
+
 const SEEN_BY: Record<Partner, Prisma.OrderEventWhereInput> = {
-  store: { kind: { in: ['status', 'arrival'] } },
-  delivery: { kind: { in: ['status', 'message'] }, isDelivery: true },
+  store: { kind: { in: ['status', 'arrival', ...CHANGES] } },
+  delivery: { kind: { in: ['status', 'message', ...CHANGES] }, isDelivery: true },
 };
 
-const typeOf = (kind: EventKind): PartnerEvent['type'] =>
-  kind === 'message' ? 'chat:message' : kind === 'arrival' ? 'order:arrival' : 'order:status';
+const TYPES: Partial<Record<EventKind, PartnerEvent['type']>> = {
+  status: 'order:status',
+  arrival: 'order:arrival',
+  message: 'chat:message',
+};
 
 const cursorSchema = z.tuple([z.int().min(0), z.int().min(0)]);
 
@@ -60,7 +66,7 @@ export async function readFeed(
       continue;
     return {
       items: events.map(({ kind, orderId, at }) => ({
-        type: typeOf(kind),
+        type: TYPES[kind] ?? 'order:changed',
         orderId,
         at: at.toISOString(),
       })),

@@ -22,9 +22,11 @@ import {
   storeOf,
 } from './order-row';
 import type { OrderContext } from './positions';
+import { refundPartsOf, REFUNDS } from './refunds';
 
 export const ORDER_PARTS = {
   lines: LINES,
+  refunds: REFUNDS,
   events: STEPS,
   position: true,
   review: true,
@@ -80,11 +82,10 @@ export async function customerViewFor(context: OrderContext, orders: OrderWithPa
       subtotalMinor: order.subtotalMinor,
       deliveryFeeMinor: order.deliveryFeeMinor,
       tipMinor: order.tipMinor,
-      refundedMinor: order.refundedMinor,
-      refundOwedMinor: order.refundDueAt || order.refundFailedAt ? order.totalMinor : 0,
-      refundDelayed: order.refundFailedAt !== null,
+      ...refundPartsOf(order.refunds),
       paymentMethodId: order.paymentMethodId,
       cancelReason: order.cancelReason,
+      handoverFailed: order.failedHandover !== null,
       pickupCode: order.pickupCode,
       promisedAt: order.promisedAt?.toISOString() ?? null,
       ...pickupWindowOf(order),

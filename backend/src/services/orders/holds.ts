@@ -17,7 +17,7 @@ export async function holdWhatIsOpen(tx: Transaction) {
   const orders = await tx.order.findMany({
     where: {
       ...NOT_HELD,
-      OR: [{ status: { in: [...OPEN_STATUSES] } }, { refundDueAt: { not: null } }],
+      OR: [{ status: { in: [...OPEN_STATUSES] } }, { refunds: { some: { state: 'pending' } } }],
     },
     select,
   });

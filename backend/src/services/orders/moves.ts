@@ -12,9 +12,10 @@ import type { Dependencies } from '../../lib/dependencies';
 import { conflict } from '../../lib/errors';
 import { DAY, later, MINUTE } from '../../lib/time';
 import { appendEvents } from '../events/append';
-import { assertNotHeld, liftHold, NOT_HELD } from './holds';
+import { assertNotHeld, NOT_HELD } from './holds';
 import { lockOrder } from './order-row';
 import type { OrderContext } from './positions';
+import { oweRefund } from './refunds';
 import { settleGroup } from './settle-group';
 
 /** A server, or a command, which has only the dependencies. */
@@ -37,10 +38,9 @@ export const invalidTransition = (order: Order, to: OrderStatus) =>
 
 function changesOf(order: Order, { to, by, reason }: Move, now: Date): Partial<Order> {
   if (to === 'cancelled') {
-    const wasCharged = order.paymentMethodId !== HANDOVER && order.totalMinor > 0;
     return {
       cancelReason: reason || CANCEL_REASONS[by],
-      refundDueAt: wasCharged ? now : null,
+      failedHandover: by === 'failed_handover' ? 'undecided' : null,
       closedAt: now,
     };
   }
@@ -72,7 +72,13 @@ export async function recordMove(writer: OrderWriter, tx: Transaction, order: Or
   if (changes.closedAt) {
     const cancelled = move.to === 'cancelled';
     tx.afterCommit(() => writer.positions?.forget(id));
-    await liftHold(tx, id);
+    // A refund that was owed in a backup stays held, though the partners finish its order.
+    const refunds = cancelled ? {} : { none: { state: 'pending' as const } };
+    await tx.restoreHold.deleteMany({ where: { id, order: { refunds } } });
+    if (cancelled && !changes.failedHandover && order.paymentMethodId !== HANDOVER) {
+      const rest = { key: null, amountMinor: order.totalMinor, reason: 'Order cancelled' };
+      await oweRefund(tx, order, rest, changes.closedAt);
+    }
     if (isDelivery(order.fulfilment)) await tx.agentPosition.deleteMany({ where: { orderId: id } });
     if (cancelled && order.pickupAt) await tx.slotHold.deleteMany({ where: { groupId, storeId } });
     if (cancelled || order.paymentMethodId === HANDOVER) await settleGroup(tx, order);

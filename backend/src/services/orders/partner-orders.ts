@@ -1,9 +1,12 @@
 import {
   canMove,
+  isDelivery,
   mayEverSet,
   type OrderStatus,
   type PageQuery,
   type Partner,
+  type RefundRequest,
+  type ShortageReport,
   type StatusReport,
 } from '@home-delivery/core';
 import { byCreation } from '../../lib/cursor';
@@ -15,6 +18,8 @@ import { changeOrder, invalidTransition, moveOrder } from './moves';
 import { assertOpen, lockOrder, orderOrNotFound, seenBy } from './order-row';
 import { PARTNER_ORDER_PARTS, toPartnerOrder } from './partner-view';
 import type { OrderContext } from './positions';
+import { grantRefund } from './refunds';
+import { recordShortages } from './shortages';
 
 export async function listPartnerOrders(
   context: OrderContext,
@@ -70,6 +75,41 @@ export async function reportStatus(
     if (estimate) await recordEstimate(context, tx, order, estimate);
   });
   if (refusal) throw refusal;
+  return getPartnerOrder(context, by, id);
+}
+
+export async function reportShortages(context: OrderContext, id: string, report: ShortageReport) {
+  await context.db.write(async (tx) =>
+    recordShortages(context, tx, await lockOrder(tx, { id }), report),
+  );
+  return getPartnerOrder(context, 'store', id);
+}
+
+export async function refundAsStore(
+  context: OrderContext,
+  { id, ref }: { id: string; ref: string },
+  request: RefundRequest,
+) {
+  await context.db.write(async (tx) =>
+    grantRefund(context, tx, await lockOrder(tx, { id }), { ...request, key: `store:${ref}` }),
+  );
+  return getPartnerOrder(context, 'store', id);
+}
+
+export async function reportFailedHandover(
+  context: OrderContext,
+  by: Partner,
+  id: string,
+  reason: string,
+) {
+  await context.db.write(async (tx) => {
+    const order = await lockOrder(tx, { id, ...seenBy(by) });
+    if (by === 'store' && isDelivery(order.fulfilment)) throw forbidden();
+    if (order.failedHandover) return;
+    if (order.pickupAt && order.pickupAt > context.clock())
+      throw conflict('invalid_transition', 'The time that the customer booked has not come yet.');
+    await moveOrder(context, tx, order, { to: 'cancelled', by: 'failed_handover', reason });
+  });
   return getPartnerOrder(context, by, id);
 }
 

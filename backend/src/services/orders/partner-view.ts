@@ -1,7 +1,14 @@
-import { HANDOVER, type Partner, type PartnerOrder, routes, routeUrl } from '@home-delivery/core';
+import {
+  HANDOVER,
+  type Partner,
+  type PartnerOrder,
+  refundTotal,
+  routes,
+  routeUrl,
+} from '@home-delivery/core';
 import type { Prisma } from '../../generated/sqlite/client';
 import { DAY, later } from '../../lib/time';
-import { LINES, toOrderLine } from './lines';
+import { LINES, packedQty, toOrderLine } from './lines';
 import {
   addressOf,
   arrivalOf,
@@ -13,12 +20,14 @@ import {
   STEPS,
 } from './order-row';
 import type { OrderContext } from './positions';
+import { REFUNDS, toRefund } from './refunds';
 
 /** How long after changing their date of birth a customer's orders say so. */
 const BIRTH_DATE_DOUBT_MS = 30 * DAY;
 
 export const PARTNER_ORDER_PARTS = {
   lines: LINES,
+  refunds: REFUNDS,
   events: STEPS,
   position: true,
   user: { select: { name: true, phone: true, birthDateChangedAt: true } },
@@ -31,16 +40,18 @@ export function toPartnerOrder(
   order: Prisma.OrderGetPayload<{ include: typeof PARTNER_ORDER_PARTS }>,
 ): PartnerOrder {
   const personal = isPrivateNow(order, clock()) ? null : order;
-  const { lines } = order;
+  const lines = order.lines.map(toOrderLine);
+  const packed = lines.filter((line) => packedQty(line) > 0);
+  const dueMinor = order.totalMinor - refundTotal(order.refunds, ['deducted']);
   const changedAt = personal?.user?.birthDateChangedAt;
   const isBirthDateNew = changedAt
     ? order.createdAt < later(changedAt, BIRTH_DATE_DOUBT_MS)
     : false;
   const common = {
     ...commonPartsOf(order),
-    collectMinor: order.paymentMethodId === HANDOVER ? order.totalMinor : 0,
-    checkId: lines.some((line) => line.ageRestricted || line.prescriptionRequired),
-    birthDateChanged: isBirthDateNew && lines.some((line) => line.ageRestricted),
+    collectMinor: order.paymentMethodId === HANDOVER ? dueMinor : 0,
+    checkId: packed.some((line) => line.ageRestricted || line.prescriptionRequired),
+    birthDateChanged: isBirthDateNew && packed.some((line) => line.ageRestricted),
     customerName: personal?.user?.name ?? null,
   };
 
@@ -49,7 +60,7 @@ export function toPartnerOrder(
     const contact = address?.recipient ?? personal?.user;
     return {
       ...common,
-      lines: lines.map(({ qty }) => ({ qty })),
+      lines: packed.map((line) => ({ qty: packedQty(line) })),
       address,
       customerName: contact?.name ?? null,
       customerPhone: contact?.phone ?? null,
@@ -66,12 +77,14 @@ export function toPartnerOrder(
   return {
     ...common,
     lines: lines.map((line) => ({
-      ...toOrderLine(line),
+      ...line,
       note: personal ? line.note : '',
       prescriptionPhotoUrls: urlsOf(photos.filter((photo) => photo.productId === line.productId)),
     })),
     note: personal?.note ?? '',
     prescriptionPhotoUrls: urlsOf(photos),
     arrival: personal && arrivalOf(personal),
+    refunds: order.refunds.map((row) => toRefund(personal ? row : { ...row, reason: '' })),
+    refundedMinor: refundTotal(order.refunds, ['refunded']),
   };
 }

@@ -77,6 +77,7 @@ export async function placeOrders(
   return rows.map((row) => ({
     ...row,
     events: events.filter((event) => event.orderId === row.id),
+    refunds: [],
     position: null,
     review: null,
   }));

@@ -1,24 +1,25 @@
-import { HANDOVER, isHandedOver } from '@home-delivery/core';
-import type { Order, PaymentState } from '../../generated/sqlite/client';
+import { HANDOVER, isHandedOver, refundTotal } from '@home-delivery/core';
+import type { Order, PaymentState, Refund } from '../../generated/sqlite/client';
 import type { Transaction } from '../../lib/database/database';
 
-type Outcome = Pick<Order, 'status' | 'closedAt' | 'refundDueAt' | 'refundFailedAt'>;
+type Outcome = Pick<Order, 'status' | 'closedAt' | 'totalMinor'> & { refunds: Refund[] };
+
+const isRefunded = ({ status, totalMinor, refunds }: Outcome) =>
+  totalMinor === 0 ? status === 'cancelled' : refundTotal(refunds, ['refunded']) === totalMinor;
 
 function finalState(paymentMethodId: string, orders: Outcome[]): PaymentState | null {
-  if (orders.some((order) => !order.closedAt || order.refundDueAt || order.refundFailedAt))
-    return null;
-  const anyHandedOver = orders.some((order) => isHandedOver(order.status));
-  if (paymentMethodId === HANDOVER) return anyHandedOver ? 'paid' : 'failed';
-  return anyHandedOver ? null : 'refunded';
+  if (paymentMethodId !== HANDOVER) return orders.every(isRefunded) ? 'refunded' : null;
+  if (orders.some((order) => !order.closedAt)) return null;
+  return orders.some((order) => isHandedOver(order.status)) ? 'paid' : 'failed';
 }
 
-/** Sets a checkout's final payment state, once all of its orders are closed and refunded. */
+/** Sets a checkout's final payment state, once all of its orders have reached theirs. */
 export async function settleGroup(tx: Transaction, { groupId, paymentMethodId }: Order) {
   // Without the lock, two orders that end at once would each see the other as still open.
   await tx.lock(`group:${groupId}`);
   const orders = await tx.order.findMany({
     where: { groupId },
-    select: { status: true, closedAt: true, refundDueAt: true, refundFailedAt: true },
+    select: { status: true, closedAt: true, totalMinor: true, refunds: true },
   });
   const paymentState = finalState(paymentMethodId, orders);
   if (paymentState)

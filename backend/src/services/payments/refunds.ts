@@ -1,3 +1,5 @@
+import type { RefundState } from '@home-delivery/core';
+import type { Order, Prisma } from '../../generated/sqlite/client';
 import type { Transaction } from '../../lib/database/database';
 import type { Dependencies } from '../../lib/dependencies';
 import { HOUR } from '../../lib/time';
@@ -8,53 +10,56 @@ import { settleGroup } from '../orders/settle-group';
 import { backOff, leaseFrom } from './lease';
 import type { PaymentContext } from './methods';
 
+const dueAt = (now: Date) =>
+  ({ state: 'pending', dueAt: { lte: now }, order: NOT_HELD }) satisfies Prisma.RefundWhereInput;
+
 export const findOwedRefunds = ({ db, clock }: Dependencies, take: number) =>
-  db.read.order.findMany({
-    where: { refundDueAt: { lte: clock() }, ...NOT_HELD },
-    select: { id: true, totalMinor: true, group: { select: { paymentRef: true } } },
-    orderBy: { refundDueAt: 'asc' },
+  db.read.refund.findMany({
+    where: dueAt(clock()),
+    include: { order: { select: { group: { select: { paymentRef: true } } } } },
+    orderBy: { dueAt: 'asc' },
     take,
   });
 
 type OwedRefund = Awaited<ReturnType<typeof findOwedRefunds>>[number];
 
-/** Records the outcome of an order's refund, if that is still owed. */
-export async function recordRefund(
+/** Records the outcome of some of a locked order's refunds. False if there are none such. */
+export async function closeRefunds(
   writer: EventWriter,
   tx: Transaction,
-  id: string,
-  state: 'processing' | 'refunded' | 'failed',
+  order: Order,
+  which: Prisma.RefundWhereInput,
+  state: Extract<RefundState, 'refunded' | 'failed'>,
 ) {
-  const order = await lockOrder(tx, { id });
-  if (!order.refundDueAt) return;
-  const now = writer.clock();
-  const changes = {
-    processing: { refundDueAt: backOff(now, order.closedAt ?? now, HOUR) },
-    refunded: { refundDueAt: null, refundedMinor: order.totalMinor },
-    failed: { refundDueAt: null, refundFailedAt: now },
-  };
-  await tx.order.updateMany({ where: { id }, data: changes[state] });
-  if (state === 'processing') return;
+  const where = { ...which, orderId: order.id };
+  const { count } = await tx.refund.updateMany({ where, data: { state, dueAt: null } });
+  if (count === 0) return false;
   await settleGroup(tx, order);
   await appendEvents(writer, tx, [order], { kind: 'change' });
+  return true;
 }
 
-export async function sendRefund(context: PaymentContext, { id, totalMinor, group }: OwedRefund) {
+export async function sendRefund(context: PaymentContext, owed: OwedRefund) {
   const { db, clock, log, gateway } = context;
-  const claimed = await db.write((tx) =>
-    tx.order.updateMany({
-      where: { id, refundDueAt: { lte: clock() }, ...NOT_HELD },
-      data: { refundDueAt: leaseFrom(clock()) },
-    }),
-  );
+  const { id, orderId, amountMinor, createdAt } = owed;
+  const putOff = (where: Prisma.RefundWhereInput, until: Date) =>
+    db.write((tx) => tx.refund.updateMany({ where, data: { dueAt: until } }));
+  const claimed = await putOff({ id, ...dueAt(clock()) }, leaseFrom(clock()));
   if (claimed.count === 0) return;
 
-  // The reference comes from the order, so the gateway sees one refund however often it is sent.
-  const refund = { chargeRef: group.paymentRef, amountMinor: totalMinor };
-  const answer = await gateway?.refund(`refund-${id}`, refund);
-  if (!answer) return;
-  if (answer.state === 'failed') {
-    log.error({ orderId: id, ...refund }, 'a refund failed and must be repaid by hand');
+  // The reference is the row's id, so the gateway sees one refund however often it is sent.
+  const refund = { chargeRef: owed.order.group.paymentRef, amountMinor };
+  const state = (await gateway?.refund(id, refund))?.state;
+  if (!state) return;
+  const stillPending = { id, state: 'pending' } as const;
+  if (state === 'processing') {
+    await putOff(stillPending, backOff(clock(), createdAt, HOUR));
+    return;
   }
-  await db.write((tx) => recordRefund(context, tx, id, answer.state));
+  if (state === 'failed') {
+    log.error({ orderId, ...refund }, 'a refund failed and must be repaid by hand');
+  }
+  await db.write(async (tx) =>
+    closeRefunds(context, tx, await lockOrder(tx, { id: orderId }), stillPending, state),
+  );
 }

@@ -32,6 +32,8 @@ export async function anonymiseOrders(tx: Transaction, userId: string) {
     data: { paymentMethodId: 'erased' },
   };
   await tx.order.updateMany(byCard);
+  // After the line above has locked their orders, as every writer of refunds does first.
+  await tx.refund.updateMany({ where: { order: where }, data: { reason: '' } });
   await tx.order.updateMany({
     where,
     data: {

@@ -8,7 +8,7 @@ import { moveOrder, recordMove } from '../orders/moves';
 import { commonPartsOf, lockOrder, STEPS, storeOf } from '../orders/order-row';
 import type { OrderDraft } from '../orders/place';
 import { markFailed, markPaid, markVoided } from '../payments/charges';
-import { recordRefund } from '../payments/refunds';
+import { closeRefunds } from '../payments/refunds';
 import { retryOnDuplicateCode } from '../pickup/codes';
 
 /**
@@ -43,7 +43,7 @@ async function readHeld({ db }: Dependencies, after: string): Promise<Held[]> {
   });
   return holds.flatMap(({ order, group }) => {
     if (order) {
-      const state = order.refundDueAt ? 'refund owed' : order.status;
+      const state = order.closedAt ? 'refund owed' : order.status;
       const { number, store } = commonPartsOf(order);
       return { ...order, number, state, stores: [store.name], paymentRef: order.group.paymentRef };
     }
@@ -80,7 +80,7 @@ async function closeOrder(deps: Dependencies, tx: Transaction, id: string, as: S
   const reason = 'This order was cancelled.';
   if (!order.closedAt)
     await moveOrder(deps, tx, order, { to: 'cancelled', by: 'operator', reason });
-  await recordRefund(deps, tx, id, 'refunded');
+  await closeRefunds(deps, tx, order, { state: 'pending' }, 'refunded');
 }
 
 async function closeCharge(

@@ -1,4 +1,11 @@
-import { HANDOVER, isHandedOver, isOpenStatus, statusPath, sum } from '@home-delivery/core';
+import {
+  HANDOVER,
+  isHandedOver,
+  isOpenStatus,
+  refundTotal,
+  statusPath,
+  sum,
+} from '@home-delivery/core';
 import type { Ledger } from '@home-delivery/demo/stand-ins/gateway/ledger';
 import { expect } from 'vitest';
 import type { Prisma } from '../../../src/generated/sqlite/client';
@@ -13,7 +20,7 @@ export type Acknowledged = [table: Prisma.ModelName, row: Record<string, unknown
 /** How many charges, voids and refunds the server has yet to finish at the gateway. */
 const countUnsettled = async ({ read }: Database) =>
   (await read.checkoutGroup.count({ where: { gatewayDueAt: { not: null } } })) +
-  (await read.order.count({ where: { refundDueAt: { not: null } } }));
+  (await read.refund.count({ where: { state: 'pending' } }));
 
 /**
  * Waits for the servers' own sweeps to settle everything, and returns how long that took. Only the
@@ -25,9 +32,7 @@ export async function untilSettled(db: Database, { hurry = !isLongRun } = {}) {
     await db.write((tx) =>
       tx.checkoutGroup.updateMany({ where: { gatewayDueAt: isDue }, data: { gatewayDueAt: now } }),
     );
-    await db.write((tx) =>
-      tx.order.updateMany({ where: { refundDueAt: isDue }, data: { refundDueAt: now } }),
-    );
+    await db.write((tx) => tx.refund.updateMany({ where: { dueAt: isDue }, data: { dueAt: now } }));
   }
   return (await timed(() => expect.poll(() => countUnsettled(db), LONG_WAIT).toBe(0))).ms;
 }
@@ -74,7 +79,14 @@ function* faultsIn(tables, ledger: Ledger, acknowledged: Acknowledged[]) {
     return (value) => groups.get(value) ?? [];
   };
   const groupsOf = by(tables.CheckoutGroup, 'paymentRef');
-  const ordersOf = by(tables.Order, 'groupId');
+  const rowsOf = by(tables.Refund, 'orderId');
+  const ordersOf = by(
+    tables.Order.map((order) => ({
+      ...order,
+      refundedMinor: refundTotal(rowsOf(order.id), ['refunded']),
+    })),
+    'groupId',
+  );
   const [chargesOf, refundsOf] = [by(ledger.charges(), 'ref'), by(ledger.refunds(), 'chargeRef')];
   const events = tables.OrderEvent.toSorted((a, b) => a.number - b.number);
   const eventsOf = by(events, 'orderId');

@@ -42,6 +42,10 @@ async function seed(server: TestServer) {
   const order = await maya.order(prescribed, { addressId: address.id });
   const [pickup, collected] = [await maya.order(takeaway(shop)), await maya.order(takeaway(shop))];
   await advance(server, collected);
+  const short = await maya.order(basket(shop));
+  const undelivered = await maya.order(basket(shop));
+  await advance(server, short, 'accepted');
+  await advance(server, undelivered, 'picked_up_by_agent');
   await api.announceArrival({ ...at(pickup), body: { state: 'here', note: SECRET } });
   await server.deliverySystem.sendAgentMessage({ ...at(order), body: { text: SECRET } });
   await api.recordSearch({ body: { query: SECRET } });
@@ -55,7 +59,7 @@ async function seed(server: TestServer) {
   });
   const productPhoto = { id: imageUrl.split('/').at(-1), bytes: picture };
   const things = { photo, spare, address, prescribed, order, pickup, collected, pending, device };
-  return { maya, shop, closingDown, productPhoto, ...things };
+  return { maya, shop, short, undelivered, closingDown, productPhoto, ...things };
 }
 
 /** A customer with one of everything, and an example of every route, in an order that works. */
@@ -73,7 +77,12 @@ export async function setScene(server: TestServer) {
       {
         ...scene.prescribed,
         note: 'One bag',
-        lines: scene.prescribed.lines.map((line) => ({ ...line, choices: [], note: 'Syrup' })),
+        lines: scene.prescribed.lines.map((line) => ({
+          ...line,
+          choices: [],
+          note: 'Syrup',
+          ifMissing: 'cancel',
+        })),
       },
     ],
   };
@@ -175,6 +184,21 @@ export async function setScene(server: TestServer) {
     listPartnerOrders: { for: 'partners' },
     getPartnerOrder: { for: 'partners', ...at(order) },
     reportStatus: { for: 'store', ...at(pickup), body: { status: 'accepted' } },
+    reportShortages: {
+      for: 'store',
+      ...at(scene.short),
+      body: { lines: [{ lineId: scene.short.lines[0].id, suppliedQty: 0 }] },
+    },
+    putRefund: {
+      for: 'store',
+      params: { id: collected.id, ref: 'r-1' },
+      body: { amountMinor: 100, reason: 'Dented' },
+    },
+    reportFailedHandover: {
+      for: 'delivery',
+      ...at(scene.undelivered),
+      body: { reason: 'Nobody in' },
+    },
     getOrderPrescription: { for: 'store', params: { id: order.id, photoId: photo.id } },
     assignAgent: { for: 'delivery', ...at(order), body: AGENT },
     reportPosition: { for: 'delivery', ...at(order), body: CENTRE },

@@ -12,7 +12,7 @@ import {
   MAX_PHOTO_BYTES,
 } from './fields';
 import { MAX_CHOICES } from './options';
-import { fulfilmentSchema, orderSchema } from './orders';
+import { fulfilmentSchema, ifMissingSchema, orderSchema } from './orders';
 import { destinationSchema } from './places';
 import { route } from './route';
 
@@ -37,6 +37,8 @@ const checkoutLineSchema = z.object({
   prescriptionIds: z.array(id).max(MAX_PHOTOS_PER_LINE).default([]),
   choices: z.array(id).max(MAX_CHOICES).optional(),
   note,
+  /** `refund` unless it is said. */
+  ifMissing: ifMissingSchema.optional(),
 });
 
 export const checkoutBodySchema = z.object({

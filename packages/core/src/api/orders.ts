@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { FULFILMENTS } from '../rules/fulfilment';
 import { ORDER_STATUSES } from '../rules/order-status';
+import { IF_MISSING, REFUND_STATES } from '../rules/refunds';
 import { artworkUrlSchema, storeSchema } from './catalog';
 import { idParams, instant, pageOf, pageQuery, text } from './fields';
 import { chosenSchema } from './options';
@@ -12,6 +13,17 @@ export const MAX_ARRIVAL_NOTE_LENGTH = 200;
 
 export const fulfilmentSchema = z.enum(FULFILMENTS);
 export const orderStatusSchema = z.enum(ORDER_STATUSES);
+
+export const ifMissingSchema = z.enum(IF_MISSING);
+
+/** `priceMinor` is the product's own. `suppliedMinor` says what the customer pays. */
+const replacementSchema = z.object({
+  productId: z.string(),
+  name: z.string(),
+  qty: z.int(),
+  priceMinor: z.int(),
+});
+export type Replacement = z.output<typeof replacementSchema>;
 
 export const orderLineSchema = z.object({
   id: z.string(),
@@ -26,6 +38,10 @@ export const orderLineSchema = z.object({
   artworkUrl: artworkUrlSchema,
   prescriptionRequired: z.boolean(),
   ageRestricted: z.boolean(),
+  ifMissing: ifMissingSchema,
+  /** Equal to `qty`, unless the store has reported a shortage. */
+  suppliedQty: z.int(),
+  replacement: replacementSchema.nullable(),
 });
 export type OrderLine = z.output<typeof orderLineSchema>;
 
@@ -34,7 +50,18 @@ const savedLineSchema = orderLineSchema.extend({
   id: z.string().default(''),
   choices: z.array(chosenSchema).default([]),
   note: z.string().default(''),
+  ifMissing: ifMissingSchema.default('refund'),
+  suppliedQty: z.int().optional(),
+  replacement: replacementSchema.nullable().default(null),
 });
+
+export const refundSchema = z.object({
+  amountMinor: z.int(),
+  reason: z.string(),
+  state: z.enum(REFUND_STATES),
+  createdAt: instant,
+});
+export type Refund = z.output<typeof refundSchema>;
 
 export const agentPositionSchema = z.object({
   orderId: z.string(),
@@ -89,16 +116,20 @@ export const orderSchema = z.object({
   deliveryFeeMinor: z.int(),
   tipMinor: z.int(),
   totalMinor: z.int(),
-  /** What the gateway has confirmed as given back. */
+  /** Oldest first. Together they never pass the total. */
+  refunds: z.array(refundSchema).default([]),
+  /** The sum of those that are confirmed as given back. */
   refundedMinor: z.int(),
-  /** A cancelled order's refund, until it has been made. */
+  /** The sum of those that are still owed. */
   refundOwedMinor: z.int(),
-  /** The gateway refused that refund, so the operator has to repay it another way. */
+  /** The gateway refused one of them, so the operator has to repay it another way. */
   refundDelayed: z.boolean().default(false),
   paymentMethodId: z.string(),
   status: orderStatusSchema,
   timeline: z.array(z.object({ status: orderStatusSchema, at: instant })),
   cancelReason: z.string().nullable(),
+  /** Cancelled because it could not be handed over, which refunds nothing by itself. */
+  handoverFailed: z.boolean().default(false),
   pickupCode: z.string().nullable(),
   /** The booked slot, which never changes. Null for as soon as possible. */
   pickupAt: instant.nullable(),

@@ -1,5 +1,7 @@
 import { z } from 'zod';
+import { MAX_STORE_LINES } from './checkout';
 import {
+  amountMinor,
   id,
   idParams,
   instant,
@@ -18,11 +20,13 @@ import {
   orderLineSchema,
   orderSchema,
   orderStatusSchema,
+  refundSchema,
 } from './orders';
 import { addressCopySchema } from './places';
 import { route } from './route';
 
 const MAX_FEED_WAIT_SECONDS = 60;
+const MAX_REPLACEMENT_QTY = 100;
 
 export const partnerOrderSchema = orderSchema
   .pick({
@@ -41,7 +45,7 @@ export const partnerOrderSchema = orderSchema
     createdAt: true,
   })
   .extend({
-    /** The delivery system gets `qty` alone. */
+    /** The delivery system gets `qty` alone, which is then what was packed. */
     lines: z.array(
       orderLineSchema
         .extend({ prescriptionPhotoUrls: z.array(z.string()) })
@@ -57,6 +61,8 @@ export const partnerOrderSchema = orderSchema
     note: z.string().optional(),
     prescriptionPhotoUrls: z.array(z.string()).optional(),
     arrival: arrivalSchema.nullish(),
+    refunds: z.array(refundSchema).optional(),
+    refundedMinor: z.int().optional(),
     // For the delivery system only.
     address: addressCopySchema.nullish(),
     customerPhone: z.string().nullish(),
@@ -66,7 +72,7 @@ export const partnerOrderSchema = orderSchema
 export type PartnerOrder = z.output<typeof partnerOrderSchema>;
 
 export const partnerEventSchema = z.object({
-  type: z.enum(['order:status', 'order:arrival', 'chat:message']),
+  type: z.enum(['order:status', 'order:arrival', 'order:changed', 'chat:message']),
   orderId: z.string(),
   at: instant,
 });
@@ -79,6 +85,22 @@ export const statusReportSchema = z.object({
   pickupCode: text(100).optional(),
 });
 export type StatusReport = z.output<typeof statusReportSchema>;
+
+const shortLineSchema = z.object({
+  lineId: id,
+  suppliedQty: z.int().min(0),
+  replacement: z.object({ productId: id, qty: z.int().min(1).max(MAX_REPLACEMENT_QTY) }).nullish(),
+});
+const shortageReportSchema = z.object({
+  lines: z.array(shortLineSchema).min(1).max(MAX_STORE_LINES),
+});
+export type ShortageReport = z.output<typeof shortageReportSchema>;
+
+/** The customer reads it. */
+export const reasonText = requiredText(200);
+
+const refundRequestSchema = z.object({ amountMinor: amountMinor.min(1), reason: reasonText });
+export type RefundRequest = z.output<typeof refundRequestSchema>;
 
 export const partnerOrderRoutes = {
   listPartnerOrders: route({
@@ -104,6 +126,33 @@ export const partnerOrderRoutes = {
     summary: 'Move an order one step on, or reject it',
     params: idParams,
     body: statusReportSchema,
+    reply: partnerOrderSchema,
+  }),
+  reportShortages: route({
+    method: 'POST',
+    path: '/partner/orders/:id/shortages',
+    access: 'store',
+    summary: 'Say how much of some lines is supplied, and what replaces the rest',
+    params: idParams,
+    body: shortageReportSchema,
+    reply: partnerOrderSchema,
+  }),
+  putRefund: route({
+    method: 'PUT',
+    path: '/partner/orders/:id/refunds/:ref',
+    access: 'store',
+    summary: 'Refund part of an order, once for each `ref`; past its total, 422 `refund_too_high`',
+    params: z.object({ id, ref: id }),
+    body: refundRequestSchema,
+    reply: partnerOrderSchema,
+  }),
+  reportFailedHandover: route({
+    method: 'POST',
+    path: '/partner/orders/:id/failed-handover',
+    access: 'partner',
+    summary: 'Close an order that could not be handed over. The operator decides on a refund',
+    params: idParams,
+    body: z.object({ reason: reasonText }),
     reply: partnerOrderSchema,
   }),
   getOrderPrescription: route({

@@ -20,8 +20,20 @@ export const OPEN_STATUSES: readonly OrderStatus[] = [
   'picked_up_by_agent',
 ];
 
-/** `timeout` is the server itself, giving up on a store that has not answered. */
-export const ACTORS = ['customer', 'store', 'delivery', 'timeout', 'operator'] as const;
+/**
+ * Who or what moves an order. The server gives up on a store that has not answered (`timeout`), or
+ * has not made what it accepted (`overdue`). Partners report a `shortage` or a `failed_handover`.
+ */
+export const ACTORS = [
+  'customer',
+  'store',
+  'delivery',
+  'timeout',
+  'overdue',
+  'shortage',
+  'failed_handover',
+  'operator',
+] as const;
 export type Actor = (typeof ACTORS)[number];
 
 interface Move {
@@ -39,6 +51,8 @@ const MOVES: readonly Move[] = [
   { from: ['preparing'], to: 'picked_up_by_agent', by: ['delivery'], only: 'delivery' },
   { from: ['picked_up_by_agent'], to: 'delivered', by: ['delivery'], only: 'delivery' },
   { from: ['placed'], to: 'cancelled', by: ['customer', 'store', 'timeout'] },
+  { from: ['accepted', 'preparing'], to: 'cancelled', by: ['overdue', 'shortage'] },
+  { from: ['ready', 'picked_up_by_agent'], to: 'cancelled', by: ['failed_handover'] },
   { from: OPEN_STATUSES, to: 'cancelled', by: ['operator'] },
 ];
 
