@@ -19,10 +19,13 @@ import type { Candidate, SearchScope } from './search-scope';
 const NEVER_PICKED = FLAG.outOfStock | FLAG.prescription | FLAG.needsChoice;
 /** What a café or a restaurant may supply, if no shop does. The rest are ingredients. */
 const READY_MADE = ['dish', 'bakery', 'dessert', 'drink', 'snack', 'confectionery'];
+/** Each item is looked for in this many stores, and in farther ones until enough shops have it. */
+const NEAREST_STORES = 200;
+const ENOUGH_SHOPS = 20;
 
 export interface Shopper {
   scope: SearchScope;
-  /** Those that can be bought from now. */
+  /** Those that can be bought from now, nearest first. */
   stores: Candidate[];
   /** Also those that can't. */
   nearby: Candidate[];
@@ -152,10 +155,15 @@ function search(shopper: Shopper, line: ListLine, reading: Reading) {
   }
 
   const choices = new Map<Candidate, Choice[]>();
-  for (const store of matcher.hasText ? shopper.stores : []) {
-    if (!matcher.mayMatch(store.number) || matcher.ceiling(store.number) < GRADE.begun) continue;
-    const found = isCorrected && isPharmacy(store) ? [] : choicesAt(store);
-    if (found.length > 0) choices.set(store, found.sort(bestFirst));
+  let shopCount = 0;
+  for (const [at, store] of (matcher.hasText ? shopper.stores : []).entries()) {
+    const hasEnough = shopCount >= ENOUGH_SHOPS || choices.size >= NEAREST_STORES;
+    if (at >= NEAREST_STORES && hasEnough && !shopper.bought.has(store.store.id)) continue;
+    if (!matcher.mayMatch(store.number) || (isCorrected && isPharmacy(store))) continue;
+    const found = choicesAt(store).sort(bestFirst);
+    if (!found[0]) continue;
+    choices.set(store, found);
+    if (isSure(found[0]) && !isRestaurant(store)) shopCount += 1;
   }
   const sure = [...choices.values()].flatMap(([best]) => (best && isSure(best) ? best : []));
   const inShops = isAmong(head, ['dish']) ? [] : sure.filter(({ store }) => !isRestaurant(store));

@@ -6,7 +6,7 @@ import { fold } from './text';
 /** Commas of several scripts and semicolons, but not the comma of "1,5 l" or one in brackets. */
 const SEPARATOR = /(?:[;，、،]|,(?!\d)|(?<=\D),)(?![^()]{0,80}\))/;
 const BULLET =
-  /^(?:[\s*•·▪◦‣○●□☐☑☒✓✔✅⬜>+–—\uFE0F-]|\[[ x]?\]|\( ?\)|\d{1,2}[.)](?!\d)|[a-z]\) )+/iu;
+  /^(?:[\s*•·▪◦‣○●□☐☑☒✓✔✅⬜>+–—-]|\uFE0F|\[[ x]?\]|\( ?\)|\d{1,2}[.)](?!\d)|[a-z]\) )+/iu;
 const HEADING =
   /^#|:$|^(?:(?:my |weekly )?(?:shopping|grocery)(?: list)?|to buy|ostoslista|kauppalista|inköpslista|boodschappen(?:lijst)?|einkaufsliste)$/i;
 /** "Dairy: milk", but not "milk: 2 litres". */
