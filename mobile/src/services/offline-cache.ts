@@ -66,13 +66,14 @@ function thoseThatFit(queries: Queries) {
     });
 }
 
-function isUsable({ queryKey, size, state: { data } }: z.output<typeof savedQuery>) {
+/** A saved answer with the defaults of any newer fields, or nothing if it can't be used. */
+function restored(query: z.output<typeof savedQuery>) {
+  const { queryKey, size, state } = query;
+  if (size !== sizeOf(state.data)) return [];
+  const parsed = KEPT_ACROSS_VERSIONS.get(queryKey[0])?.safeParse(state.data);
+  if (parsed?.success) return { ...query, state: { ...state, data: parsed.data } };
   // Another version's answers may have another shape.
-  const isCurrent = useOfflineCache.getState().version === APP_VERSION;
-  return (
-    size === sizeOf(data) &&
-    (isCurrent || KEPT_ACROSS_VERSIONS.get(queryKey[0])?.safeParse(data).success)
-  );
+  return useOfflineCache.getState().version === APP_VERSION ? query : [];
 }
 
 let latest: Queries = [];
@@ -99,7 +100,7 @@ const persister: Persister = {
     latest = queries;
   },
   restoreClient() {
-    const queries = useOfflineCache.getState().queries.filter(isUsable) as unknown as Queries;
+    const queries = useOfflineCache.getState().queries.flatMap(restored) as unknown as Queries;
     return { timestamp: Date.now(), buster: '', clientState: { mutations: [], queries } };
   },
   removeClient: () => void useOfflineCache.setState({ queries: [] }),
