@@ -222,3 +222,13 @@ test('--images takes the photo that a row names, or that is named after it', asy
   writeFileSync(join(images, '10.jpg'), 'not a picture');
   await expect(shop.load(lines, { images })).rejects.toThrow(`row 5: its photo "10.jpg" can't`);
 });
+
+test('alcohol in a file without sections is restricted by its name', async () => {
+  const drinks = ['Lager 6 x 330 ml', 'Merlot 75 cl', 'Smirnoff vodka', 'Karhu olut 0,33 l'];
+  const others = ['Ginger beer', 'Alcohol-free lager', 'Wine gums', 'Cranberry juice cocktail'];
+  const { load } = await shopWithFiles(server);
+  const rows = [...drinks, ...others].map((name) => `"${name}",2.50`);
+  const { products, notes } = await load(['Name,Price', ...rows]);
+  expect(products.filter((each) => each.ageRestricted).map(({ name }) => name)).toEqual(drinks);
+  expect([...notes.keys()]).toContain('age-restricted by the name');
+});

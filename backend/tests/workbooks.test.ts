@@ -96,7 +96,7 @@ test('what is too large, cut short or of another kind is refused with the way on
   };
   for (const [bytes, message] of [
     [Buffer.concat([file], 20_000_001), 'up to 20 MB'],
-    [claimingSize(40_000_001), 'up to 40 MB when unzipped'],
+    [claimingSize(20_000_001), 'up to 20 MB when unzipped'],
     [claimingSize(1), 'damaged'],
     [file.subarray(0, 2000), 'damaged or cut short'],
     [workbook({ List: sheetOf(LIST) }, 'ods'), 'Save it as .xlsx'],

@@ -1,5 +1,8 @@
 import { fold } from '@home-delivery/core';
 import { LRUCache } from 'lru-cache';
+import { isA } from '../vocabulary/kinds';
+import { kindOfProduct } from '../vocabulary/recognise';
+import { Vocabulary } from '../vocabulary/vocabulary';
 
 /* Words are written as `fold` leaves them: in lower case, without accents. */
 
@@ -50,10 +53,10 @@ const WITHOUT_ALCOHOL = new RegExp(
 const NAMESAKE = new RegExp(
   `(?:^| )(?:${anyOf('ginger root birch')} ${anyOf('beers? ales?')}|ingwerbier|malzbier|gemberbier(?:en)?|cooking wines?|` +
     `inkivaari(?:olut|oluet)|${anyOf('rubbing isopropyl surgical white methylated')} \\p{L}+(?<=alcohol|spirits)|` +
-    `${anyOf('fruit prawn shrimp seafood virgin')} cocktails|vinagres? de \\p{L}+|vinaigres? de \\p{L}+|` +
+    `${anyOf('fruit juice tomato prawn shrimp seafood virgin')} cocktails?|vinagres? de \\p{L}+|vinaigres? de \\p{L}+|` +
     `\\p{L}+ ${anyOf(
       'gums? vinegars? glass(?:es)? glassware accessories openers? racks? mixers? mix(?:es)? snacks?',
-      'sauces? sausages? jams? butter beef batter(?:ed)? cakes? chocolates? eggs? bonnets? tape wipes? swabs? pads? gels? tests?',
+      'sauces? sausages? bratwursts? spreads? jams? butter beef batter(?:ed)? cakes? chocolates? eggs? bonnets? tape wipes? swabs? pads? gels? tests?',
     )})(?= |$)`,
   'gu',
 );
@@ -68,8 +71,10 @@ const ALL_WITHOUT_ALCOHOL = /^(?:alcohol.free|non.alcoholic|alkoholfrei\w*|alkoh
 const NORDIC_BEER = /(?<!\p{L})[öø]l(?!\p{L})/giu;
 const BESIDE_OIL = /essig|fett|gewürz|sauce|soße|butter|oliven| und /i;
 
+const wordsOf = (folded: string) => folded.replace(/[^\p{L}\p{N}]+/gu, ' ').trim();
+
 function namesDrinks(kind: string) {
-  const words = kind.replace(/[^\p{L}\p{N}]+/gu, ' ').trim();
+  const words = wordsOf(kind);
   if (WITHOUT_ALCOHOL.test(words)) return false;
   return DRINK.test(words.replace(NAMESAKE, ' ')) || UNSPACED_DRINK.test(words);
 }
@@ -84,3 +89,36 @@ const verdicts = new LRUCache<string, boolean>({
 
 /** Whether a section's name says that it holds alcoholic drinks, if only among other things. */
 export const isDrinkSection = (section: string) => verdicts.memo(section);
+
+const vocabularies = new LRUCache<string, Vocabulary>({
+  max: 10,
+  memoMethod: (country) => new Vocabulary(country),
+});
+
+/** Sections that say nothing of whether a product is alcohol, such as "Other" and "Drinks". */
+const VAGUE_SECTION = new RegExp(
+  `^${anyOf(
+    'others? misc(?:ellaneous)? general uncategori[sz]ed muut ovrigt overig sonstiges',
+    'drinks? beverages? juomat dryck(?:er)? dranken getranke boissons bebidas bevande',
+  )}$`,
+);
+
+function isDrinkName(name: string, country: string) {
+  const vocabulary = vocabularies.memo(country);
+  const kind = kindOfProduct(vocabulary, { name, section: '' });
+  if (!kind || !vocabulary.ofCategory('alcohol').some((each) => isA(kind, each))) return false;
+  const words = wordsOf(fold(name));
+  return !WITHOUT_ALCOHOL.test(words) && words.search(NAMESAKE) < 0;
+}
+
+const vagueness = new LRUCache<string, boolean>({
+  max: 10_000,
+  memoMethod: (section) => VAGUE_SECTION.test(fold(section)),
+});
+
+/** What says that a product is alcohol: its section or, where that says nothing, its name. */
+export function signOfAlcohol({ name, section }: { name?: string; section?: string }, country: string) {
+  if (section === undefined) return undefined;
+  if (isDrinkSection(section)) return 'section';
+  return name && vagueness.memo(section) && isDrinkName(name, country) ? 'name' : undefined;
+}

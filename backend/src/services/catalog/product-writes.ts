@@ -1,4 +1,4 @@
-import { type Category, isProductPhotoUrl, type ProductInput } from '@home-delivery/core';
+import { type Category, isProductPhotoUrl, type ProductInput, type Region } from '@home-delivery/core';
 import { insertRows, selectTuples, type SqlBoolean, upsertRows } from '../../lib/database/bulk';
 import { takeNumbers } from '../../lib/database/counter';
 import type { Transaction } from '../../lib/database/database';
@@ -13,7 +13,7 @@ import {
   sentOrStored,
   writeInBatches,
 } from './changes';
-import { isDrinkSection } from './drink-sections';
+import { signOfAlcohol } from './drink-sections';
 import type { ProductRow } from './replies';
 import { assertSkusAreFree, withIds } from './skus';
 
@@ -90,13 +90,15 @@ export const MUST_SAY_PRESCRIPTION =
 export const mustSayPrescription = (sent: ProductItem, isNew: boolean, category?: Category) =>
   isNew && category === 'medicine' && sent.prescriptionRequired === undefined;
 
-/** Whether a product is in an alcohol section and its age rule has never been set. */
-export const isRestrictedBySection = (sent: ProductItem, saidBefore: SqlBoolean | null = null) =>
-  (sent.ageRestricted ?? saidBefore) === null && isDrinkSection(sent.section ?? '');
+/** Why a product whose age rule has never been set is to be restricted, if it is. */
+export const restrictedBy = (sent: ProductItem, saidBefore: SqlBoolean | null, country: string) =>
+  (sent.ageRestricted ?? saidBefore) === null ? signOfAlcohol(sent, country) : undefined;
 
 const listText = (list: string[] | null | undefined) => list && JSON.stringify([...new Set(list)]);
 
-function merge(sent: ProductChange, stored: Row | undefined, index: number, currency: string): Row {
+function merge(sent: ProductChange, stored: Row | undefined, index: number, region: Region): Row {
+  const { currency, country } = region;
+  const saidRestricted = stored?.ageRestricted ?? null;
   const required = <Value>(field: string, value: Value | undefined) => {
     if (value === undefined) throw invalid(`items/${index}/${field}`, 'A new product needs this');
     return value;
@@ -118,8 +120,8 @@ function merge(sent: ProductChange, stored: Row | undefined, index: number, curr
     prescriptionRequired: sent.prescriptionRequired ?? stored?.prescriptionRequired ?? false,
     prescriptionSaid: sent.prescriptionRequired !== undefined || Boolean(stored?.prescriptionSaid),
     ageRestricted:
-      isRestrictedBySection(sent, stored?.ageRestricted) ||
-      (sent.ageRestricted ?? stored?.ageRestricted ?? null),
+      restrictedBy(sent, saidRestricted, country) !== undefined ||
+      (sent.ageRestricted ?? saidRestricted),
     inStock: sent.inStock ?? stored?.inStock ?? true,
     imageUrl: sentOrStored(sent.imageUrl, stored?.imageUrl ?? null),
     keywords: listText(sent.keywords) ?? stored?.keywords ?? '[]',
@@ -138,7 +140,7 @@ export async function previewProducts(writer: CatalogWriter, changes: ProductCha
   const stored = await readRows(writer, changes);
   return changes.map((sent, index) => {
     const before = stored.get(sent.id);
-    return { before, after: merge(sent, before, index, writer.settings.region.currency) };
+    return { before, after: merge(sent, before, index, writer.settings.region) };
   });
 }
 
@@ -173,14 +175,13 @@ export async function writeProducts(
   changes: ProductChange[],
   productCount?: number,
 ): Promise<ChangeCounts> {
-  const { currency } = writer.settings.region;
   await lockCatalog(tx);
   const stored = await readRows(writer, changes, tx);
   const categories = await categoriesOf(writer, tx, changes);
   const merged = new Map<string, Row>();
   changes.forEach((sent, index) => {
     const before = merged.get(sent.id) ?? stored.get(sent.id);
-    merged.set(sent.id, merge(sent, before, index, currency));
+    merged.set(sent.id, merge(sent, before, index, writer.settings.region));
     if (mustSayPrescription(sent, !before, categories.get(sent.storeId)))
       throw invalid(`items/${index}/prescriptionRequired`, MUST_SAY_PRESCRIPTION);
   });

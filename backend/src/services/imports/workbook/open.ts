@@ -1,11 +1,15 @@
+import { once } from 'node:events';
 import { readFile } from 'node:fs/promises';
 import { finished } from 'node:stream/promises';
+import { Worker } from 'node:worker_threads';
+import type { WorkBook } from 'xlsx';
 import { fromBufferPromise } from 'yauzl';
 import type { Source } from '../source';
 
-/** A workbook is read whole, into about twenty times its unzipped size. */
+/** A workbook is read whole, into about ten times its unzipped size. */
 const MOST_MEGABYTES = 20;
-const MOST_UNZIPPED_MEGABYTES = 40;
+const MOST_UNZIPPED_MEGABYTES = 20;
+const HEAP_MEGABYTES = 300;
 
 const ZIP = '504b0304';
 /** Excel's old format, in which it also wraps a workbook that has a password. */
@@ -41,19 +45,24 @@ async function archiveFault(bytes: Buffer) {
     : `this is not an .xlsx workbook, but another kind of file, such as .ods, .numbers or .zip. ${SAVE_AGAIN}`;
 }
 
+/** With a memory limit, since even a small file can describe millions of cells. */
+async function readOnThread(bytes: Buffer) {
+  const thread = new Worker(new URL('./workbook-reader.mjs', import.meta.url), {
+    workerData: bytes,
+    resourceLimits: { maxOldGenerationSizeMb: HEAP_MEGABYTES },
+    execArgv: [],
+  });
+  const [book] = (await once(thread, 'message')) as [WorkBook];
+  return book;
+}
+
 export async function openWorkbook(source: Source) {
   if (source.size > MOST_MEGABYTES * 1e6) source.mistakes.stop(tooLarge(`${MOST_MEGABYTES} MB`));
   const bytes = await readFile(source.file);
   const fault = await archiveFault(bytes).catch(() => DAMAGED);
   if (fault) source.mistakes.stop(fault);
-
-  // Loaded on first use, since most imports are of CSV.
-  const { read } = await import('xlsx');
-  try {
-    // Only `cellStyles` tells which rows are hidden, and only `WTF` reports a damaged sheet.
-    const options = { dense: true, cellNF: true, cellStyles: true, WTF: true };
-    return read(bytes, { ...options, cellText: false, cellHTML: false });
-  } catch {
-    return source.mistakes.stop(DAMAGED);
-  }
+  return readOnThread(bytes).catch((error: unknown) => {
+    const isTooLarge = (error as NodeJS.ErrnoException).code === 'ERR_WORKER_OUT_OF_MEMORY';
+    return source.mistakes.stop(isTooLarge ? tooLarge(`${HEAP_MEGABYTES} MB in memory`) : DAMAGED);
+  });
 }
