@@ -94,6 +94,7 @@ test('a payment that 1.0.0 left pending places its lines, and its request can be
       suppliedQty: line.qty,
       replacement: null,
       artworkUrl: null,
+      taxRatePercent: null,
       choices: [],
       note: '',
     })),

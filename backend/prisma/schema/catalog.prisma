@@ -25,6 +25,8 @@ model Store {
   /// A JSON list.
   tags             String   @default("[]")
   imageUrl         String?
+  /// Included in the prices of the products that have no rate of their own.
+  taxRatePercent   Float?
   priorRatingAvg   Float    @default(0)
   priorRatingCount Int      @default(0)
   /// Our own reviews, as a sum and a count so that the average stays exact.
@@ -37,8 +39,37 @@ model Store {
 
   products        Product[]
   removedProducts RemovedProduct[]
+  keys            KeyStore[]
 
   @@index([version])
+}
+
+enum KeyState {
+  active
+  /// From a restore until the operator resumes it.
+  held
+  revoked
+}
+
+/// One business's key to the partner API.
+model StoreKey {
+  id        String   @id
+  hash      String   @unique
+  state     KeyState @default(active)
+  createdAt DateTime
+
+  stores KeyStore[]
+}
+
+/// A store that a key covers. It goes with the store, whose id may later be another business's.
+model KeyStore {
+  keyId   String
+  key     StoreKey @relation(fields: [keyId], references: [id])
+  storeId String
+  store   Store    @relation(fields: [storeId], references: [id], onDelete: Cascade)
+
+  @@id([keyId, storeId])
+  @@index([storeId])
 }
 
 /// What a deleted store leaves behind, so that other processes drop it too.

@@ -161,6 +161,7 @@ model Order {
   @@index([userId, closedAt, createdAt, id])
   @@index([status, createdAt, id])
   @@index([createdAt, id])
+  @@index([storeId, createdAt, id])
   @@index([groupId])
   @@index([failedHandover])
 }
@@ -177,6 +178,8 @@ model OrderLine {
   qty                  Int
   /// One unit with its choices.
   priceMinor           Int
+  /// Included in the price: the product's rate at the time of sale, or else the store's.
+  taxRatePercent       Float?
   imageUrl             String?
   artworkUrl           String?
   prescriptionRequired Boolean
@@ -251,6 +254,8 @@ model OrderEvent {
   orderId    String
   order      Order        @relation(fields: [orderId], references: [id])
   userId     String?
+  /// The order's, so that a store's feed reads only its own rows.
+  storeId    String       @default("")
   isDelivery Boolean
   status     OrderStatus?
   messageId  String?      @unique
@@ -265,6 +270,7 @@ model OrderEvent {
   @@index([orderId, number])
   @@index([userId, number])
   @@index([userId, notice])
+  @@index([storeId, number])
 }
 
 /// The agent's last stored position, kept only while the order is open.

@@ -117,7 +117,10 @@ const vagueness = new LRUCache<string, boolean>({
 });
 
 /** What says that a product is alcohol: its section or, where that says nothing, its name. */
-export function signOfAlcohol({ name, section }: { name?: string; section?: string }, country: string) {
+export function signOfAlcohol(
+  { name, section }: { name?: string; section?: string },
+  country: string,
+) {
   if (section === undefined) return undefined;
   if (isDrinkSection(section)) return 'section';
   return name && vagueness.memo(section) && isDrinkName(name, country) ? 'name' : undefined;

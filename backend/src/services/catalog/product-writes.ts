@@ -1,4 +1,9 @@
-import { type Category, isProductPhotoUrl, type ProductInput, type Region } from '@home-delivery/core';
+import {
+  type Category,
+  isProductPhotoUrl,
+  type ProductInput,
+  type Region,
+} from '@home-delivery/core';
 import { insertRows, selectTuples, type SqlBoolean, upsertRows } from '../../lib/database/bulk';
 import { takeNumbers } from '../../lib/database/counter';
 import type { Transaction } from '../../lib/database/database';

@@ -70,6 +70,7 @@ function merge(sent: StoreChange, stored: PartnerFields | undefined): PartnerFie
     phone: sentOrStored(sent.phone, stored?.phone ?? null),
     tags: sent.tags ? JSON.stringify(sent.tags) : (stored?.tags ?? '[]'),
     imageUrl: sentOrStored(sent.imageUrl, stored?.imageUrl ?? null),
+    taxRatePercent: sentOrStored(sent.taxRatePercent, stored?.taxRatePercent ?? null),
     priorRatingAvg: rating?.avg ?? 0,
     priorRatingCount: rating?.count ?? 0,
     mapFields: mapFields ? JSON.stringify(mapFields) : null,
@@ -121,7 +122,7 @@ export async function putStore(writer: CatalogWriter, change: StoreChange) {
     await writeStores(writer, tx, [change]);
     return tx.store.findUniqueOrThrow({ where: { id } });
   });
-  return toStore(writer, row);
+  return { ...toStore(writer, row), taxRatePercent: row.taxRatePercent };
 }
 
 export function deleteStore(writer: CatalogWriter, id: string) {

@@ -79,6 +79,7 @@ function toLine(asked: AskedStore['lines'][number], store: StoreRow, found?: Pro
     qty: asked.qty,
     // What can't be priced keeps the price that was seen, so it doesn't read as repriced.
     priceMinor: unit && unit.problem !== 'invalid_choices' ? unit.priceMinor : asked.priceMinor,
+    taxRatePercent: product?.taxRatePercent ?? store.taxRatePercent,
     choices: unit?.choices ?? [],
     note: asked.note ?? '',
     ifMissing: asked.ifMissing ?? 'refund',

@@ -20,7 +20,7 @@ type NewEvent = Pick<OrderEvent, 'kind'> &
 export async function appendEvents(
   { clock, eventTail }: EventWriter,
   tx: Transaction,
-  orders: Pick<Order, 'id' | 'userId' | 'fulfilment'>[],
+  orders: Pick<Order, 'id' | 'userId' | 'storeId' | 'fulfilment'>[],
   event: NewEvent,
 ): Promise<OrderEvent[]> {
   const first = (await takeNumbers(tx, EVENT_COUNTER, orders.length)) - orders.length + 1;
@@ -29,6 +29,7 @@ export async function appendEvents(
     number: BigInt(first + index),
     orderId: order.id,
     userId: order.userId,
+    storeId: order.storeId,
     isDelivery: isDelivery(order.fulfilment),
     status: null,
     messageId: null,

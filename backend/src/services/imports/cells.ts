@@ -68,6 +68,17 @@ export class Cells<Name extends string> {
       : this.refuse(name, 'is not a whole number in plain digits');
   }
 
+  percent(name: Name) {
+    const text = this.text(name);
+    if (text === undefined) return undefined;
+    const [, figures, sign] = /^(\d+(?:[.,]\d+)?) ?(%?)$/.exec(text) ?? [];
+    if (!figures) return this.refuse(name, 'is not a percentage, such as 14 or 25.5%');
+    const rate = Number(figures.replace(',', '.'));
+    if (rate > 0 && rate < 1 && !sign)
+      this.refuse(name, 'could be a fraction or an amount. Write it as 14%');
+    return rate;
+  }
+
   price(name: Name, read: MoneyReader) {
     const reading = read(this.texts[name] ?? this.refuse(name, ''), this.decimalMark);
     return typeof reading === 'number' ? reading : this.refuse(name, reading);

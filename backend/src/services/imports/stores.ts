@@ -32,6 +32,7 @@ const COLUMNS = {
   imageUrl: {},
   prepMinutes: {},
   slotCapacity: {},
+  taxRatePercent: {},
 } satisfies Columns<string>;
 type Column = keyof typeof COLUMNS;
 
@@ -58,6 +59,7 @@ function toStore(cells: Cells<Column>, source: Source, region: HolidayRegion) {
     imageUrl: cells.text('imageUrl'),
     prepMinutes: cells.count('prepMinutes'),
     slotCapacity: cells.count('slotCapacity'),
+    taxRatePercent: cells.percent('taxRatePercent'),
   });
   if (store.timeZone && !isTimeZone(store.timeZone)) {
     cells.refuse('timeZone', 'is not an IANA time zone, such as Europe/Helsinki');

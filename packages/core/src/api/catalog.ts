@@ -143,6 +143,7 @@ export const storeInputSchema = z.object({
   imageUrl: imageUrl.nullish(),
   prepMinutes: z.int().min(0).max(1440).optional(),
   slotCapacity: z.int().min(0).max(100_000).nullish(),
+  taxRatePercent: taxRatePercent.nullish().describe('For the products without a rate of their own'),
   priorRating: z
     .object({ avg: z.number().min(0).max(5), count: z.int().min(0).max(100_000_000) })
     .nullish(),
@@ -226,7 +227,7 @@ export const catalogRoutes = {
     summary: 'Create a store, or change the fields that are sent',
     params: idParams,
     body: storeInputSchema.partial(),
-    reply: storeSchema.extend({ ignoredFields }),
+    reply: storeSchema.extend({ taxRatePercent: z.number().nullable(), ignoredFields }),
   }),
   deleteStore: route({
     method: 'DELETE',

@@ -32,6 +32,8 @@ export const orderLineSchema = z.object({
   qty: z.int(),
   /** One unit with its choices. */
   priceMinor: z.int(),
+  /** Included in the price. Null if the store has named none. */
+  taxRatePercent: z.number().nullable(),
   choices: z.array(chosenSchema),
   note: z.string(),
   imageUrl: z.string().nullable(),
@@ -51,6 +53,7 @@ const savedLineSchema = orderLineSchema.extend({
   choices: z.array(chosenSchema).default([]),
   note: z.string().default(''),
   ifMissing: ifMissingSchema.default('refund'),
+  taxRatePercent: z.number().nullable().default(null),
   suppliedQty: z.int().optional(),
   replacement: replacementSchema.nullable().default(null),
 });

@@ -34,7 +34,8 @@ export async function checkAgainstStored(
         `${place}, column prescriptionRequired`,
         `${MUST_SAY_PRESCRIPTION}. Write yes or no in this column`,
       );
-    const sign = category !== 'alcohol' && restrictedBy(item, saidRestricted, settings.region.country);
+    const sign =
+      category !== 'alcohol' && restrictedBy(item, saidRestricted, settings.region.country);
     if (!sign) continue;
     const reason = sign === 'name' ? 'name' : `section ${quoted(item.section ?? '')}`;
     source.note(`age-restricted by the ${reason}`, labelOf(item));

@@ -55,17 +55,6 @@ export function readCode(cells: Cells<ProductColumn>, name: 'sku' | 'barcode' | 
   return name === 'barcode' && GROUPED_BARCODE.test(code) ? code.replace(/\D/g, '') : code;
 }
 
-function readTaxRate(cells: Cells<ProductColumn>) {
-  const text = cells.text('taxRatePercent');
-  if (text === undefined) return undefined;
-  const [, figures, sign] = /^(\d+(?:[.,]\d+)?) ?(%?)$/.exec(text) ?? [];
-  if (!figures) return cells.refuse('taxRatePercent', 'is not a percentage, such as 14 or 25.5%');
-  const rate = Number(figures.replace(',', '.'));
-  if (rate > 0 && rate < 1 && !sign)
-    cells.refuse('taxRatePercent', 'could be a fraction or an amount. Write it as 14%');
-  return rate;
-}
-
 /** The fields that every kind of product file writes alike. */
 export function readCommonFields(cells: Cells<ProductColumn>, rules: PriceRules) {
   if (!rules.isOurCurrency(cells.text('currency') ?? rules.currency))
@@ -75,7 +64,7 @@ export function readCommonFields(cells: Cells<ProductColumn>, rules: PriceRules)
     barcode: readCode(cells, 'barcode'),
     name: cells.text('name'),
     currency: rules.currency,
-    taxRatePercent: readTaxRate(cells),
+    taxRatePercent: cells.percent('taxRatePercent'),
     ...readRules(cells, rules.minimumAge),
     diets: readTerms(cells, 'diets'),
     allergens: readTerms(cells, 'allergens'),
