@@ -98,6 +98,25 @@ orders
     (await import('./commands/settle')).settleOrders(ids, options),
   );
 
+const reviews = program.command('reviews').description("look after customers' reviews");
+
+reviews
+  .command('reported')
+  .description('list the reviews that customers have reported, with their reasons')
+  .addOption(dataOption())
+  .action(async (options: DataOption) =>
+    (await import('./commands/reviews')).showReportedReviews(options),
+  );
+
+reviews
+  .command('remove')
+  .description("take a review down, and out of its store's rating")
+  .argument('<id>')
+  .addOption(dataOption())
+  .action(async (id: string, options: DataOption) =>
+    (await import('./commands/reviews')).removeReviewCommand(id, options),
+  );
+
 program
   .command('accounts')
   .description("step in on a customer's account")

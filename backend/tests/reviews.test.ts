@@ -1,4 +1,5 @@
 import { expect, test } from 'vitest';
+import { listReportedReviews, removeReview } from '../src/services/reviews/reports';
 import {
   addShop,
   addShopper,
@@ -72,4 +73,30 @@ test('other customers see a first name at most', async () => {
     { id, createdAt, stars: 4, text: '<b>Good</b>', authorName: 'Maya' },
   ]);
   expect(await outcomeOf(api.listReviews(at({ id: 'nowhere' })))).toBe('not_found');
+});
+
+test('a reported review is hidden from its reporter alone, until the operator removes it', async () => {
+  const { store, maya, order, rating } = await setUp({ priorRating: { avg: 5, count: 3 } });
+  const review = await maya.api.addReview({ ...at(order), body: { stars: 1, text: 'Buy pills' } });
+  const [reporter, other] = [await server.customer(), await server.customer()];
+  const seenBy = async ({ api }) => (await api.listReviews(at(store))).items.length;
+  const report = (target) => outcomeOf(reporter.api.reportReview({ ...at(target), body: { reason: 'Spam' } }));
+
+  expect(await Promise.all([report(review), report(review)])).toEqual(['ok', 'ok']);
+  expect(await report({ id: 'nothing' })).toBe('not_found');
+  expect([await seenBy(reporter), await seenBy(other)]).toEqual([0, 1]);
+  expect(await listReportedReviews(server.context)).toMatchObject([
+    { id: review.id, text: 'Buy pills', reasons: ['Spam'] },
+  ]);
+  expect(await rating()).toEqual([4, 4]);
+
+  await Promise.all([1, 2].map(() => removeReview(server.context, review.id)));
+
+  expect(await rating()).toEqual([5, 3]);
+  expect(await seenBy(other)).toBe(0);
+  expect(await listReportedReviews(server.context)).toEqual([]);
+  expect((await maya.reread(order)).review).toMatchObject({ removed: true });
+  const again = { ...at(order), body: { stars: 1 } };
+  expect(await outcomeOf(maya.api.updateReview(again))).toBe('review_closed');
+  expect(await outcomeOf(maya.api.addReview(again))).toBe('already_reviewed');
 });

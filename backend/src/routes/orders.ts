@@ -6,7 +6,9 @@ import {
   cancelOrder,
   getOrder,
   listOrders,
+  reportProblem,
 } from '../services/orders/customer-orders';
+import { reportReview } from '../services/reviews/reports';
 import { addReview, listReviews, updateReview } from '../services/reviews/reviews';
 import type { Handlers } from './router';
 
@@ -15,11 +17,13 @@ export const orderHandlers = (context: Context) =>
     listOrders: ({ userId, query }) => listOrders(context, userId, query),
     getOrder: ({ userId, params }) => getOrder(context, userId, params.id),
     cancelOrder: ({ userId, params }) => cancelOrder(context, userId, params.id),
+    reportProblem: ({ userId, params, body }) => reportProblem(context, userId, params.id, body),
     announceArrival: ({ userId, params, body }) =>
       announceArrival(context, userId, params.id, body),
     addReview: ({ userId, params, body }) => addReview(context, userId, params.id, body),
     updateReview: ({ userId, params, body }) => updateReview(context, userId, params.id, body),
-    listReviews: ({ params, query }) => listReviews(context, params.id, query),
+    listReviews: ({ userId, params, query }) => listReviews(context, userId, params.id, query),
+    reportReview: ({ userId, params, body }) => reportReview(context, userId, params.id, body.reason),
     listMessages: ({ userId, params, query }) => listMessages(context, userId, params.id, query),
     listNotifications: ({ userId, query }) => listNotifications(context, userId, query),
     markNotificationsRead: ({ userId, body }) => markNotificationsRead(context, userId, body),

@@ -6,6 +6,7 @@ export * from './api/favourites';
 export * from './api/fields';
 export * from './api/messages';
 export * from './api/options';
+export * from './api/order-problems';
 export * from './api/orders';
 export * from './api/pages';
 export * from './api/partner-orders';

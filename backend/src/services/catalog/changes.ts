@@ -18,7 +18,7 @@ export function nextVersion({ searchIndex }: CatalogWriter, tx: Transaction) {
   return takeNumbers(tx, VERSION_COUNTER);
 }
 
-/** Adds a review to a store's rating, or the difference that an edit makes, with `count` 0. */
+/** Changes a store's rating by a review that is added (`count` 1), edited (0) or removed (-1). */
 export async function addToRating(
   writer: CatalogWriter,
   tx: Transaction,
@@ -27,8 +27,8 @@ export async function addToRating(
 ) {
   await lockCatalog(tx);
   await tx.store.updateMany({
-    // A store that was deleted and created again has no stars for an edit to subtract.
-    where: { id: storeId, ...(count === 0 && { reviewCount: { gt: 0 } }) },
+    // A store that was deleted and created again has no stars to subtract.
+    where: { id: storeId, ...(count <= 0 && { reviewCount: { gt: 0 } }) },
     data: {
       reviewStars: { increment: stars },
       reviewCount: { increment: count },

@@ -16,13 +16,14 @@ const EPOCH_COUNTER = 'feed-epoch';
 const CHANGES = ['shortage', 'refund'] as const;
 
 const SEEN_BY: Record<Partner, Prisma.OrderEventWhereInput> = {
-  store: { kind: { in: ['status', 'arrival', ...CHANGES] } },
+  store: { kind: { in: ['status', 'arrival', 'problem', ...CHANGES] } },
   delivery: { kind: { in: ['status', 'message', ...CHANGES] }, isDelivery: true },
 };
 
 const TYPES: Partial<Record<EventKind, PartnerEvent['type']>> = {
   status: 'order:status',
   arrival: 'order:arrival',
+  problem: 'order:problem',
   message: 'chat:message',
 };
 

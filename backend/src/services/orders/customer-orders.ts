@@ -1,21 +1,27 @@
-import { type ArrivalReport, canMove, isDelivery, type PageQuery } from '@home-delivery/core';
+import { type ArrivalReport, canMove, isDelivery, type PageQuery, type ProblemReport } from '@home-delivery/core';
 import { byCreation } from '../../lib/cursor';
 import { conflict } from '../../lib/errors';
+import { lockCustomer } from '../accounts/lock';
 import { customerViewFor, ORDER_PARTS } from './customer-view';
 import { changeOrder, moveOrder } from './moves';
 import { activeAt, assertOpen, lockOrder, orderOrNotFound, pastAt } from './order-row';
+import { findMatchingOrders } from './order-search';
 import type { OrderContext } from './positions';
+import { recordProblem } from './problems';
 
 const TABS = { active: activeAt, past: pastAt };
 
 export async function listOrders(
   context: OrderContext,
   userId: string,
-  { tab, ...query }: PageQuery & { tab?: keyof typeof TABS },
+  { tab, q, ...query }: PageQuery & { tab?: keyof typeof TABS; q?: string },
 ) {
   const paging = byCreation(query, 'desc');
-  const rows = await context.db.read.order.findMany({
-    where: { userId, AND: [paging.where, tab ? TABS[tab](context.clock()) : {}] },
+  const { read } = context.db;
+  const listed = { userId, ...(tab && TABS[tab](context.clock())) };
+  const found = q ? { id: { in: await findMatchingOrders(read, listed, q, query) } } : {};
+  const rows = await read.order.findMany({
+    where: { AND: [listed, found, paging.where] },
     include: ORDER_PARTS,
     ...paging.window,
   });
@@ -57,6 +63,15 @@ export async function announceArrival(
     const arrivalNote = state && note;
     if (order.arrivalState === state && order.arrivalNote === arrivalNote) return;
     await changeOrder(context, tx, order, { arrivalState: state, arrivalNote }, 'arrival');
+  });
+  return getOrder(context, userId, id);
+}
+
+export async function reportProblem(context: OrderContext, userId: string, id: string, report: ProblemReport) {
+  await context.db.write(async (tx) => {
+    // An erasure under way must not miss what is written here.
+    await lockCustomer(tx, userId);
+    await recordProblem(context, tx, await lockOrder(tx, { id, userId }), report);
   });
   return getOrder(context, userId, id);
 }

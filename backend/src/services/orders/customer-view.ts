@@ -22,6 +22,7 @@ import {
   storeOf,
 } from './order-row';
 import type { OrderContext } from './positions';
+import { PROBLEMS, toProblem } from './problems';
 import { refundPartsOf, REFUNDS } from './refunds';
 
 export const ORDER_PARTS = {
@@ -30,12 +31,14 @@ export const ORDER_PARTS = {
   events: STEPS,
   position: true,
   review: true,
+  problems: PROBLEMS,
 } satisfies Prisma.OrderInclude;
 
 export type OrderWithParts = Prisma.OrderGetPayload<{ include: typeof ORDER_PARTS }>;
 
-export const toReview = (row: ReviewRow): Review => ({
+export const toReview = ({ removedAt, ...row }: ReviewRow): Review => ({
   ...row,
+  removed: removedAt !== null,
   userId: row.userId ?? '',
   createdAt: row.createdAt.toISOString(),
 });
@@ -97,6 +100,7 @@ export async function customerViewFor(context: OrderContext, orders: OrderWithPa
       unreadMessages: unreadMessages.get(order.id) ?? 0,
       prescriptionPhotoUrls: photoIdsOf(photosOf(order)).map(photoUrl),
       review: order.review && toReview(order.review),
+      problems: order.problems.map(toProblem),
     };
   };
 }

@@ -23,11 +23,14 @@ export const lineRowsOf = (orderId: string, drafts: LineDraft[]): LineRow[] =>
 
 export const choicesOf = (line: LineDraft) => JSON.parse(line.choices) as Chosen[];
 
+export const replacementOf = ({ replacement }: Pick<LineRow, 'replacement'>) =>
+  JSON.parse(replacement ?? 'null') as Replacement | null;
+
 export const toOrderLine = ({ orderId, position, ...line }: LineRow): OrderLine => ({
   ...line,
   choices: choicesOf(line),
   suppliedQty: line.suppliedQty ?? line.qty,
-  replacement: JSON.parse(line.replacement ?? 'null') as Replacement | null,
+  replacement: replacementOf(line),
 });
 
 export const packedQty = (line: OrderLine) => line.suppliedQty + (line.replacement?.qty ?? 0);

@@ -20,6 +20,7 @@ import {
   STEPS,
 } from './order-row';
 import type { OrderContext } from './positions';
+import { PROBLEMS, toStoreProblem } from './problems';
 import { REFUNDS, toRefund } from './refunds';
 
 /** How long after changing their date of birth a customer's orders say so. */
@@ -28,6 +29,7 @@ const BIRTH_DATE_DOUBT_MS = 30 * DAY;
 export const PARTNER_ORDER_PARTS = {
   lines: LINES,
   refunds: REFUNDS,
+  problems: PROBLEMS,
   events: STEPS,
   position: true,
   user: { select: { name: true, phone: true, birthDateChangedAt: true } },
@@ -84,6 +86,7 @@ export function toPartnerOrder(
     note: personal?.note ?? '',
     prescriptionPhotoUrls: urlsOf(photos),
     arrival: personal && arrivalOf(personal),
+    problems: order.problems.map((row) => toStoreProblem(row, clock())),
     refunds: order.refunds.map((row) => toRefund(personal ? row : { ...row, reason: '' })),
     refundedMinor: refundTotal(order.refunds, ['refunded']),
   };

@@ -80,5 +80,6 @@ export async function placeOrders(
     refunds: [],
     position: null,
     review: null,
+    problems: [],
   }));
 }

@@ -21,6 +21,7 @@ export async function isCustomerBusy(read: Reader, userId: string, now: Date) {
 export async function anonymiseOrders(tx: Transaction, userId: string) {
   const where = { userId };
   await tx.message.deleteMany({ where: { order: where } });
+  await tx.orderProblem.updateMany({ where: { order: where }, data: { text: '' } });
   await tx.agentPosition.deleteMany({ where: { order: where } });
   await tx.photo.deleteMany({ where });
   await tx.orderLine.updateMany({ where: { order: where, note: { not: '' } }, data: { note: '' } });
@@ -104,6 +105,7 @@ export async function exportOrders(context: OrderContext, userId: string) {
     orders,
     messages: messages.map(toMessage),
     reviews: reviews.map(toReview),
+    reviewReports: await read.reviewReport.findMany({ where, select: { reviewId: true, reason: true, createdAt: true } }),
     prescriptions,
     notifications,
   };

@@ -46,6 +46,7 @@ export function updateReview(writer: Writer, userId: string, orderId: string, in
   return writer.db.write(async (tx) => {
     const { order, review } = await lockReview(tx, userId, orderId);
     if (!review) throw notFound('review');
+    if (review.removedAt) throw conflict('review_closed', 'This review has been removed.');
     if (!isReviewEditable(review, writer.clock())) {
       throw conflict('review_closed', `A review can be changed for ${REVIEW_EDIT_DAYS} days.`);
     }
@@ -56,12 +57,12 @@ export function updateReview(writer: Writer, userId: string, orderId: string, in
   });
 }
 
-export async function listReviews({ db }: Dependencies, storeId: string, query: PageQuery) {
+export async function listReviews({ db }: Dependencies, userId: string, storeId: string, query: PageQuery) {
   const paging = byCreation(query, 'desc');
   const [storeCount, rows] = await Promise.all([
     db.read.store.count({ where: { id: storeId } }),
     db.read.review.findMany({
-      where: { storeId, ...paging.where },
+      where: { storeId, removedAt: null, reports: { none: { userId } }, ...paging.where },
       include: { user: { select: { name: true } } },
       ...paging.window,
     }),

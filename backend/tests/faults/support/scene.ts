@@ -42,6 +42,9 @@ async function seed(server: TestServer) {
   const order = await maya.order(prescribed, { addressId: address.id });
   const [pickup, collected] = [await maya.order(takeaway(shop)), await maya.order(takeaway(shop))];
   await advance(server, collected);
+  const reviewed = await maya.order(takeaway(shop));
+  await advance(server, reviewed);
+  const publicReview = await api.addReview({ ...at(reviewed), body: { stars: 1 } });
   const short = await maya.order(basket(shop));
   const undelivered = await maya.order(basket(shop));
   await advance(server, short, 'accepted');
@@ -59,7 +62,7 @@ async function seed(server: TestServer) {
   });
   const productPhoto = { id: imageUrl.split('/').at(-1), bytes: picture };
   const things = { photo, spare, address, prescribed, order, pickup, collected, pending, device };
-  return { maya, shop, short, undelivered, closingDown, productPhoto, ...things };
+  return { maya, shop, short, undelivered, closingDown, productPhoto, publicReview, ...things };
 }
 
 /** A customer with one of everything, and an example of every route, in an order that works. */
@@ -170,10 +173,12 @@ export async function setScene(server: TestServer) {
     quoteCheckout: { for: 'owner', body: cart },
     checkout: { for: 'owner', headers: { 'idempotency-key': newId() }, body: cart },
 
-    listOrders: { for: 'customers' },
+    listOrders: { for: 'customers', query: { q: 'milk' } },
     getOrder: { for: 'owner', ...at(order) },
     listMessages: { for: 'owner', ...at(order) },
     announceArrival: { for: 'owner', ...at(pickup), body: { state: 'on_my_way' } },
+    reportProblem: { for: 'owner', ...at(collected), body: { kind: 'damaged', lineIds: [collected.lines[0].id], text: 'Leaking' } },
+    reportReview: { for: 'customers', ...at(scene.publicReview), body: { reason: 'Spam' } },
     addReview: review,
     updateReview: review,
     listReviews: { for: 'customers', ...at(shop) },

@@ -2,9 +2,10 @@ import { z } from 'zod';
 import { FULFILMENTS } from '../rules/fulfilment';
 import { ORDER_STATUSES } from '../rules/order-status';
 import { IF_MISSING, REFUND_STATES } from '../rules/refunds';
-import { artworkUrlSchema, storeSchema } from './catalog';
+import { artworkUrlSchema, MAX_QUERY_LENGTH, storeSchema } from './catalog';
 import { idParams, instant, pageOf, pageQuery, text } from './fields';
 import { chosenSchema } from './options';
+import { orderProblemSchema, PROBLEM_REPORT_DAYS, problemReportSchema } from './order-problems';
 import { addressCopySchema } from './places';
 import { reviewSchema } from './reviews';
 import { route } from './route';
@@ -159,6 +160,8 @@ export const orderSchema = z.object({
   unreadMessages: z.int().default(0),
   prescriptionPhotoUrls: z.array(z.string()),
   review: reviewSchema.nullable(),
+  /** What the customer has reported, oldest first. */
+  problems: z.array(orderProblemSchema).default([]),
   createdAt: instant,
 });
 export type Order = z.output<typeof orderSchema>;
@@ -168,8 +171,8 @@ export const orderRoutes = {
     method: 'GET',
     path: '/orders',
     access: 'customer',
-    summary: "The customer's orders, newest first",
-    query: pageQuery.extend({ tab: z.enum(['active', 'past']).optional() }),
+    summary: "The customer's orders, newest first. `q` finds them by store, item or number",
+    query: pageQuery.extend({ tab: z.enum(['active', 'past']).optional(), q: text(MAX_QUERY_LENGTH).optional() }),
     reply: pageOf(orderSchema),
   }),
   getOrder: route({
@@ -186,6 +189,15 @@ export const orderRoutes = {
     access: 'customer',
     summary: 'Cancel and refund an order that is still placed; else 409 `not_cancellable`',
     params: idParams,
+    reply: orderSchema,
+  }),
+  reportProblem: route({
+    method: 'POST',
+    path: '/orders/:id/problems',
+    access: 'customer',
+    summary: `Report a problem, until ${PROBLEM_REPORT_DAYS} days after the order ends. A repeat changes nothing`,
+    params: idParams,
+    body: problemReportSchema,
     reply: orderSchema,
   }),
   announceArrival: route({

@@ -14,6 +14,7 @@ import {
   text,
 } from './fields';
 import { messageSchema, messageText } from './messages';
+import { orderProblemSchema } from './order-problems';
 import {
   agentPositionSchema,
   arrivalSchema,
@@ -61,6 +62,7 @@ export const partnerOrderSchema = orderSchema
     note: z.string().optional(),
     prescriptionPhotoUrls: z.array(z.string()).optional(),
     arrival: arrivalSchema.nullish(),
+    problems: z.array(orderProblemSchema).optional(),
     refunds: z.array(refundSchema).optional(),
     refundedMinor: z.int().optional(),
     // For the delivery system only.
@@ -72,7 +74,7 @@ export const partnerOrderSchema = orderSchema
 export type PartnerOrder = z.output<typeof partnerOrderSchema>;
 
 export const partnerEventSchema = z.object({
-  type: z.enum(['order:status', 'order:arrival', 'order:changed', 'chat:message']),
+  type: z.enum(['order:status', 'order:arrival', 'order:problem', 'order:changed', 'chat:message']),
   orderId: z.string(),
   at: instant,
 });

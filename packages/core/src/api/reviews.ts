@@ -1,6 +1,6 @@
 import dayjs from 'dayjs';
 import { z } from 'zod';
-import { idParams, instant, pageOf, pageQuery, text } from './fields';
+import { idParams, instant, pageOf, pageQuery, requiredText, text } from './fields';
 import { route } from './route';
 
 export const MAX_REVIEW_LENGTH = 500;
@@ -23,6 +23,8 @@ export const reviewSchema = z.object({
   userId: z.string(),
   storeId: z.string(),
   orderId: z.string(),
+  /** The operator took it down. Only its author still sees it, and can't change it. */
+  removed: z.boolean().default(false),
 });
 export type Review = z.output<typeof reviewSchema>;
 
@@ -53,9 +55,17 @@ export const reviewRoutes = {
     method: 'GET',
     path: '/stores/:id/reviews',
     access: 'customer',
-    summary: "A store's reviews, newest first",
+    summary: "A store's reviews, newest first, without those that this customer has reported",
     params: idParams,
     query: pageQuery,
     reply: pageOf(publicReviewSchema),
+  }),
+  reportReview: route({
+    method: 'POST',
+    path: '/reviews/:id/report',
+    access: 'customer',
+    summary: 'Hide a review from this customer, and put it before the operator',
+    params: idParams,
+    body: z.object({ reason: requiredText(MAX_REVIEW_LENGTH) }),
   }),
 };
