@@ -4,6 +4,7 @@ import { toProduct, toStore } from '@home-delivery/backend/services/catalog/repl
 import type { StoreRecords } from './stand-ins/counter/parts';
 
 const MOST_SHOWN = 100;
+const MOST_PROBLEMS = 10;
 
 function named<Row extends { name: string }>(rows: Row[], name: string) {
   const found = rows.filter((row) => row.name.toLowerCase().includes(name.toLowerCase()));
@@ -13,6 +14,12 @@ function named<Row extends { name: string }>(rows: Row[], name: string) {
 /** The stand-in store system has no records of its own, so it reads the server's. */
 export const storeRecords = (deps: Dependencies): StoreRecords => ({
   getStore: (id) => getStore(deps, id),
+
+  async findReportedOrders() {
+    const query = { orderBy: { createdAt: 'desc' }, take: MOST_PROBLEMS } as const;
+    const problems = await deps.db.read.orderProblem.findMany(query);
+    return [...new Set(problems.map(({ orderId }) => orderId))];
+  },
 
   async findStores(name) {
     const rows = await deps.db.read.store.findMany({ orderBy: { name: 'asc' } });

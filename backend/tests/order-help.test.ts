@@ -94,5 +94,6 @@ test("a customer's own orders are found by store, item or number, a page at a ti
     expect(await found(q), q).toEqual([first.id, last.id].toSorted());
   for (const q of ['joes', 'cheeses', cheese.number, `#${cheese.number}`, `Order ${cheese.number}`])
     expect(await found(q), q).toEqual([cheese.id]);
-  for (const q of ['oat', 'cafe cheese', '%', foreign.number]) expect(await found(q), q).toEqual([]);
+  for (const q of ['oat', 'cafe cheese', '%', foreign.number])
+    expect(await found(q), q).toEqual([]);
 });

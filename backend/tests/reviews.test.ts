@@ -80,7 +80,8 @@ test('a reported review is hidden from its reporter alone, until the operator re
   const review = await maya.api.addReview({ ...at(order), body: { stars: 1, text: 'Buy pills' } });
   const [reporter, other] = [await server.customer(), await server.customer()];
   const seenBy = async ({ api }) => (await api.listReviews(at(store))).items.length;
-  const report = (target) => outcomeOf(reporter.api.reportReview({ ...at(target), body: { reason: 'Spam' } }));
+  const report = (target) =>
+    outcomeOf(reporter.api.reportReview({ ...at(target), body: { reason: 'Spam' } }));
 
   expect(await Promise.all([report(review), report(review)])).toEqual(['ok', 'ok']);
   expect(await report({ id: 'nothing' })).toBe('not_found');

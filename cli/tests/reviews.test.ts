@@ -1,5 +1,12 @@
 import { scratchFolder } from '@home-delivery/backend/tests/support/files';
-import { addShop, addShopper, advance, at, shopForFile, takeaway } from '@home-delivery/backend/tests/support/orders';
+import {
+  addShop,
+  addShopper,
+  advance,
+  at,
+  shopForFile,
+  takeaway,
+} from '@home-delivery/backend/tests/support/orders';
 import { expect, test } from 'vitest';
 import { PRODUCTION, runCommand } from './support/command';
 

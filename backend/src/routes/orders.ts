@@ -23,7 +23,8 @@ export const orderHandlers = (context: Context) =>
     addReview: ({ userId, params, body }) => addReview(context, userId, params.id, body),
     updateReview: ({ userId, params, body }) => updateReview(context, userId, params.id, body),
     listReviews: ({ userId, params, query }) => listReviews(context, userId, params.id, query),
-    reportReview: ({ userId, params, body }) => reportReview(context, userId, params.id, body.reason),
+    reportReview: ({ userId, params, body }) =>
+      reportReview(context, userId, params.id, body.reason),
     listMessages: ({ userId, params, query }) => listMessages(context, userId, params.id, query),
     listNotifications: ({ userId, query }) => listNotifications(context, userId, query),
     markNotificationsRead: ({ userId, body }) => markNotificationsRead(context, userId, body),

@@ -44,9 +44,15 @@ export async function addCustomerWithHistory(server: TestServer) {
   });
   await advance(server, delivery);
   await advance(server, pickup);
-  const review = await api.addReview({ ...at(delivery), body: { stars: 4, text: 'Quick, even in the snow' } });
+  const review = await api.addReview({
+    ...at(delivery),
+    body: { stars: 4, text: 'Quick, even in the snow' },
+  });
   await api.reportReview({ ...at(review), body: { reason: 'It names my street' } });
-  await api.reportProblem({ ...at(delivery), body: { kind: 'other', text: 'Left with Mr Abernathy' } });
+  await api.reportProblem({
+    ...at(delivery),
+    body: { kind: 'other', text: 'Left with Mr Abernathy' },
+  });
   await api.recordSearch({ body: { query: 'eczema cream' } });
 
   const { line, notes, lat } = customer.address;

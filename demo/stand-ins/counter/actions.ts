@@ -10,6 +10,8 @@ const number = (error: string) =>
     .regex(/^\d{1,9}(\.\d{1,4})?$/, error)
     .transform(Number);
 
+const count = number('Enter how many as a number.');
+
 /** Every form on the pages, by what it does. `id` is an order's, or else a store's. */
 export const formSchema = z.intersection(
   z.object({ id: z.string().min(1) }),
@@ -23,6 +25,20 @@ export const formSchema = z.intersection(
       status: z.enum(['accepted', 'preparing']),
       minutes: number('Enter the minutes as a number.'),
     }),
+    z.object({
+      action: z.literal('short'),
+      lineId: z.string(),
+      supplied: count,
+      replacementId: z.string().optional(),
+      replacementQty: count.default(1),
+    }),
+    z.object({
+      action: z.literal('refund'),
+      ref: z.string(),
+      amount: number('Enter the amount as a number, such as 4.50.'),
+      reason: z.string(),
+    }),
+    z.object({ action: z.enum(['not-delivered', 'not-collected']), reason: z.string() }),
     z.object({
       action: z.literal('save-product'),
       productId: z.string(),
@@ -46,6 +62,10 @@ export const CONFIRMATIONS: Record<Action, string> = {
   ride: 'The agent is halfway there.',
   deliver: 'The order was delivered.',
   say: 'The message was sent.',
+  short: 'The customer was told of the shortage.',
+  refund: 'The refund was recorded.',
+  'not-delivered': 'The order was closed as not delivered.',
+  'not-collected': 'The order was closed as not collected.',
   close: 'The store is closed.',
   reopen: 'The store keeps its usual hours again.',
   'save-product': 'The product was saved.',
@@ -58,6 +78,7 @@ export async function perform(
 ) {
   const params = { id: form.id };
   const report = (body: StatusReport) => storeApi.reportStatus({ params, body });
+  const toMinor = (amount: number) => Math.round(amount * 10 ** currency.currencyDigits);
   const delivery = () => deliveryApi.getPartnerOrder({ params });
 
   switch (form.action) {
@@ -89,11 +110,29 @@ export async function perform(
       return agent.deliver(await delivery());
     case 'say':
       return agent.say(await delivery(), form.text);
+    case 'short': {
+      const { lineId, supplied, replacementId: productId, replacementQty: qty } = form;
+      const line = {
+        lineId,
+        suppliedQty: supplied,
+        replacement: productId ? { productId, qty } : null,
+      };
+      return storeApi.reportShortages({ params, body: { lines: [line] } });
+    }
+    case 'refund':
+      return storeApi.putRefund({
+        params: { ...params, ref: form.ref },
+        body: { amountMinor: toMinor(form.amount), reason: form.reason },
+      });
+    case 'not-delivered':
+      return deliveryApi.reportFailedHandover({ params, body: { reason: form.reason } });
+    case 'not-collected':
+      return storeApi.reportFailedHandover({ params, body: { reason: form.reason } });
     case 'close':
     case 'reopen':
       return storeApi.putStore({ params, body: { paused: form.action === 'close' } });
     case 'save-product': {
-      const priceMinor = Math.round(form.price * 10 ** currency.currencyDigits);
+      const priceMinor = toMinor(form.price);
       const item = { id: form.productId, priceMinor, inStock: form.inStock !== undefined };
       return storeApi.putProducts({ params, body: { items: [item] } });
     }

@@ -10,6 +10,7 @@ import { LIVE_SCRIPT, LIVE_SCRIPT_PATH } from './live-script';
 import { ordersPage } from './orders-page';
 import type { CounterParts } from './parts';
 import { storePage, storesPage } from './store-pages';
+import { troublePage } from './trouble-page';
 
 interface Page {
   title: string;
@@ -93,6 +94,7 @@ export const counterPages =
     }
 
     serve('/demo', () => ordersPage(parts));
+    serve('/demo/orders/:id', (_query, id) => troublePage(parts, id));
     serve('/demo/stores', (query) => storesPage(parts, query));
     serve('/demo/stores/:id', (query, id) => storePage(parts, id, query));
 

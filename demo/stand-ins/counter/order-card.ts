@@ -100,8 +100,14 @@ function deliverySide(
     )}`;
 }
 
-function lineItem({ qty, name, choices = [], note }: PartnerOrder['lines'][number]) {
-  const wishes = [...describeChoices(choices), ...(note ? [`Note: ${note}`] : [])];
+export function lineItem(line: PartnerOrder['lines'][number]) {
+  const { qty, name, choices = [], note, suppliedQty = qty, replacement } = line;
+  const wishes = [
+    ...describeChoices(choices),
+    note && `Note: ${note}`,
+    suppliedQty < qty && `${suppliedQty} supplied`,
+    replacement && `Replaced by ${replacement.qty} × ${replacement.name}`,
+  ].filter(Boolean);
   return html`<li>
     ${qty} × ${name} ${wishes.map((wish) => html`<p class="secondary">${wish}</p>`)}
   </li>`;
@@ -139,6 +145,7 @@ export function orderCard({ order, delivery }: OrderView, money: (minor: number)
     </ul>
     ${form(id, nextStep(order))} ${isInKitchen && readyTimeForm(order)}
     ${isInKitchen && !delivery && form(id, button('delay', `Delay by ${DELAY_MINUTES} min`))}
+    <a class="button" href="/demo/orders/${id}">Shortage, refund or failed handover</a>
     ${delivery && deliverySide(order, delivery)}
   </article>`;
 }

@@ -4,6 +4,7 @@ import { html } from '../web/html';
 import { LIVE_SCRIPT_PATH } from './live-script';
 import { orderCard, type OrderView } from './order-card';
 import type { CounterParts } from './parts';
+import { reportedOrders } from './trouble-page';
 
 const MOST_PER_STATUS = 50;
 
@@ -39,6 +40,7 @@ export async function ordersPage(parts: CounterParts) {
       </p>
       <div id="orders" class="stack">
         ${views.length > 0 ? views.map((view) => orderCard(view, money)) : empty}
+        ${await reportedOrders(parts)}
       </div>
       <script src="${LIVE_SCRIPT_PATH}" type="module"></script>`,
   };

@@ -6,6 +6,8 @@ export interface StoreRecords {
   findStores(name: string): Promise<{ stores: Store[]; total: number }>;
   getStore(id: string): Promise<Store>;
   findProducts(storeId: string, name: string): Promise<{ products: Product[]; total: number }>;
+  /** The ids of the orders that customers have last reported problems with. */
+  findReportedOrders(): Promise<string[]>;
 }
 
 /** What the pages at `/demo` are made from. */

@@ -43,7 +43,7 @@ button.danger { color: var(--danger); }
 .button[aria-current] { background: var(--wash); border-color: #f97015; color: var(--brand); }
 label { display: grid; gap: 4px; }
 label.check { display: flex; align-items: center; gap: 8px; min-height: 44px; }
-input { min-height: 44px; width: 100%; padding: 0 14px; border: 1px solid var(--outline); border-radius: 14px; background: var(--quiet); color: var(--text); font: 1rem system-ui, sans-serif; }
+input, select { min-height: 44px; width: 100%; padding: 0 14px; border: 1px solid var(--outline); border-radius: 14px; background: var(--quiet); color: var(--text); font: 1rem system-ui, sans-serif; }
 input[type='search'] { background: var(--card); }
 input[type='checkbox'] { width: 24px; min-height: 24px; accent-color: #f97015; }
 `;

@@ -1,4 +1,10 @@
-import { type ArrivalReport, canMove, isDelivery, type PageQuery, type ProblemReport } from '@home-delivery/core';
+import {
+  type ArrivalReport,
+  canMove,
+  isDelivery,
+  type PageQuery,
+  type ProblemReport,
+} from '@home-delivery/core';
 import { byCreation } from '../../lib/cursor';
 import { conflict } from '../../lib/errors';
 import { lockCustomer } from '../accounts/lock';
@@ -67,7 +73,12 @@ export async function announceArrival(
   return getOrder(context, userId, id);
 }
 
-export async function reportProblem(context: OrderContext, userId: string, id: string, report: ProblemReport) {
+export async function reportProblem(
+  context: OrderContext,
+  userId: string,
+  id: string,
+  report: ProblemReport,
+) {
   await context.db.write(async (tx) => {
     // An erasure under way must not miss what is written here.
     await lockCustomer(tx, userId);

@@ -72,7 +72,8 @@ type Step = Pick<OrderEvent, 'number' | 'status' | 'at'>;
 const FIRST_NUMBER = 1000n;
 
 /** Its first event's number is short and unique, and costs no second counter. */
-export const numberOf = ({ events }: { events: Step[] }) => String(FIRST_NUMBER + (events[0]?.number ?? 0n));
+export const numberOf = ({ events }: { events: Step[] }) =>
+  String(FIRST_NUMBER + (events[0]?.number ?? 0n));
 
 /** What an order shows alike to its customer and to the partners. */
 export function commonPartsOf(order: Order & { events: Step[] }) {

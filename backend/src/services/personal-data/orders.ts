@@ -105,7 +105,10 @@ export async function exportOrders(context: OrderContext, userId: string) {
     orders,
     messages: messages.map(toMessage),
     reviews: reviews.map(toReview),
-    reviewReports: await read.reviewReport.findMany({ where, select: { reviewId: true, reason: true, createdAt: true } }),
+    reviewReports: await read.reviewReport.findMany({
+      where,
+      select: { reviewId: true, reason: true, createdAt: true },
+    }),
     prescriptions,
     notifications,
   };

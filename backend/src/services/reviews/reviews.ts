@@ -57,7 +57,12 @@ export function updateReview(writer: Writer, userId: string, orderId: string, in
   });
 }
 
-export async function listReviews({ db }: Dependencies, userId: string, storeId: string, query: PageQuery) {
+export async function listReviews(
+  { db }: Dependencies,
+  userId: string,
+  storeId: string,
+  query: PageQuery,
+) {
   const paging = byCreation(query, 'desc');
   const [storeCount, rows] = await Promise.all([
     db.read.store.count({ where: { id: storeId } }),

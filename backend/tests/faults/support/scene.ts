@@ -177,7 +177,11 @@ export async function setScene(server: TestServer) {
     getOrder: { for: 'owner', ...at(order) },
     listMessages: { for: 'owner', ...at(order) },
     announceArrival: { for: 'owner', ...at(pickup), body: { state: 'on_my_way' } },
-    reportProblem: { for: 'owner', ...at(collected), body: { kind: 'damaged', lineIds: [collected.lines[0].id], text: 'Leaking' } },
+    reportProblem: {
+      for: 'owner',
+      ...at(collected),
+      body: { kind: 'damaged', lineIds: [collected.lines[0].id], text: 'Leaking' },
+    },
     reportReview: { for: 'customers', ...at(scene.publicReview), body: { reason: 'Spam' } },
     addReview: review,
     updateReview: review,

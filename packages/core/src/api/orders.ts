@@ -172,7 +172,10 @@ export const orderRoutes = {
     path: '/orders',
     access: 'customer',
     summary: "The customer's orders, newest first. `q` finds them by store, item or number",
-    query: pageQuery.extend({ tab: z.enum(['active', 'past']).optional(), q: text(MAX_QUERY_LENGTH).optional() }),
+    query: pageQuery.extend({
+      tab: z.enum(['active', 'past']).optional(),
+      q: text(MAX_QUERY_LENGTH).optional(),
+    }),
     reply: pageOf(orderSchema),
   }),
   getOrder: route({
