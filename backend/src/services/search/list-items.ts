@@ -14,6 +14,7 @@ import { interpret } from './interpret';
 import { FIT, fitJudge, isAmong, spellingOf } from './list-fit';
 import { type Reading, readingsOf } from './list-readings';
 import { Matcher } from './matcher';
+import { parseQuery } from './query';
 import type { Candidate, SearchScope } from './search-scope';
 
 const NEVER_PICKED = FLAG.outOfStock | FLAG.prescription | FLAG.needsChoice;
@@ -109,10 +110,13 @@ function packCounter(line: ListLine, head: Kind | undefined): ListItem['qtyOf'] 
 function search(shopper: Shopper, line: ListLine, reading: Reading) {
   const { index } = shopper.scope;
   const { vocabulary } = index;
-  const read = interpret({ ...shopper.scope.area({}, 0), isFinished: true }, reading.text);
-  const { query } = read.matcher;
+  // The name of a kind is no typo, and interpreting a text reads the whole city's postings.
+  const read = vocabulary.named(reading.text)
+    ? undefined
+    : interpret({ ...shopper.scope.area({}, 0), isFinished: true }, reading.text);
+  const query = read?.matcher.query ?? parseQuery(vocabulary, reading.text, true);
   const { head } = query;
-  const isCorrected = read.correctedQuery !== null;
+  const isCorrected = read !== undefined && read.correctedQuery !== null;
   if (head && head.type !== 'thing') return undefined;
   if (isCorrected && (read.suggestedQuery !== null || namesMedicine(read.matcher, shopper.nearby)))
     return undefined;
@@ -124,7 +128,7 @@ function search(shopper: Shopper, line: ListLine, reading: Reading) {
   const bestFit = reading.isLoose || isVague || (isCorrected && !head) ? FIT.doubtful : FIT.named;
   const restaurantFit = !head || isAmong(head, READY_MADE) ? bestFit : FIT.doubtful;
 
-  const { diet } = applyQueryFilters<StoreFilters>({}, read.filters).search;
+  const { diet } = applyQueryFilters<StoreFilters>({}, read?.filters ?? []).search;
   const options = { required: diet ? dietFlags([diet]) : 0 };
   const matcher = new Matcher(index, query, NEVER_PICKED | shopper.avoided);
   const qtyOf = packCounter(line, head);
@@ -158,8 +162,9 @@ function search(shopper: Shopper, line: ListLine, reading: Reading) {
   let shopCount = 0;
   for (const [at, store] of (matcher.hasText ? shopper.stores : []).entries()) {
     const hasEnough = shopCount >= ENOUGH_SHOPS || choices.size >= NEAREST_STORES;
-    if (at >= NEAREST_STORES && hasEnough && !shopper.bought.has(store.store.id)) continue;
-    if (!matcher.mayMatch(store.number) || (isCorrected && isPharmacy(store))) continue;
+    const isFar = at >= NEAREST_STORES && !shopper.bought.has(store.store.id);
+    if (isFar && (hasEnough || !(read?.matcher ?? matcher).mayMatch(store.number))) continue;
+    if (isCorrected && isPharmacy(store)) continue;
     const found = choicesAt(store).sort(bestFirst);
     if (!found[0]) continue;
     choices.set(store, found);
