@@ -61,6 +61,7 @@ const LABELS: [names: string[], allergens: Allergen[], diets: Diet[]][] = [
     ['vegan'],
   ],
   [['Falafel', 'Baba ganoush'], ['sesame'], ['vegan', 'gluten_free']],
+  [['Peanut butter'], ['peanuts'], ['vegan', 'gluten_free']],
   [['Baklava'], ['gluten', 'milk', 'nuts'], ['vegetarian']],
   [['Lamb kofta plate', 'Lamb rogan josh'], ['milk'], ['halal', 'gluten_free']],
   [['Butter chicken'], ['milk', 'nuts'], ['halal', 'gluten_free']],

@@ -65,6 +65,13 @@ function toStore(town: Town, listing: Listing, index: number) {
 const markedUp = (priceMinor: number, percent?: number) =>
   percent ? Math.round((priceMinor * (100 + percent)) / 1000) * 10 - 1 : priceMinor;
 
+/** What shopkeepers add so that search finds an item by words that are not in its name. */
+const KEYWORDS: Partial<Record<string, string[]>> = {
+  'Instant cold pack': ['sprain', 'sports injury'],
+  'Salted popcorn': ['movie night'],
+  'Dark chocolate': ['movie night'],
+};
+
 /** The same number of minor units in any currency, as with the default fees. */
 function productsOf(storeId: string, listing: Listing, index: number, currency: string) {
   return Object.entries(listing.type.menu).flatMap(([section, items]) =>
@@ -83,6 +90,7 @@ function productsOf(storeId: string, listing: Listing, index: number, currency: 
           inStock: index < FULLY_STOCKED || randomFor(listing.name, name) > 0.05,
           imageUrl: artworkUrl(art),
           options: listing.type.category === 'food' ? optionsFor(name) : undefined,
+          keywords: KEYWORDS[name],
           ...foodLabelsOf(name),
         }) satisfies ProductChange,
     ),

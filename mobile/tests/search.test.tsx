@@ -34,6 +34,27 @@ test('a customer searches with a typo, filters by history, adds, and goes on off
   expect(await screen.findByRole('button', { name: /^View cart · 1 item/ })).toBeOnTheScreen();
 });
 
+test('a customer types a filter, marks a favourite and is warned of an allergen', async () => {
+  const world = newWorld();
+  const products = [{ name: 'Satay skewers', allergens: ['peanuts' as const] }];
+  const store = await world.store({ name: 'Night Market', products });
+  const customer = await world.customer({ avoidAllergens: ['peanuts'] });
+  await customer.address();
+
+  await launchApp('/search', customer);
+  const field = await screen.findByLabelText('Search stores, products or a list');
+  fireEvent.changeText(field, 'cheap sat');
+  await press('Remove Cheapest first');
+  await press('Search for satay');
+  await press('Add Satay skewers');
+  await screen.findByText('Satay skewers contains peanuts, which you avoid');
+
+  await press('Favourite: Night Market', 'checkbox');
+  await press('Home', 'tab');
+  await screen.findByRole('button', { name: 'See all favourite stores' });
+  expect((await customer.api.getFavourites()).storeIds).toEqual([store.id]);
+});
+
 test.each([
   ['milk, bread', ['milk', 'bread']],
   ['milk,2 eggs;Milk', ['Milk', '2 eggs']],

@@ -47,6 +47,7 @@ const CUPBOARD: Item[] = [
   ['Chopped tomatoes', '400 g tin', 109, 'canned-food'],
   ['Olive oil', 'Extra virgin, 500 ml', 749, 'olive'],
   ['Ground coffee', 'Medium roast, 250 g', 599, 'hot-beverage'],
+  ['Peanut butter', 'Crunchy, 340 g', 329, 'peanuts'],
   ['Wildflower honey', '340 g', 489, 'honey-pot'],
 ];
 
@@ -55,6 +56,7 @@ const SNACKS: Item[] = [
   ['Salted popcorn', '90 g', 179, 'popcorn'],
   ['Instant ramen', 'Miso flavour, pack of 3', 299, 'steaming-bowl'],
   ['Orange juice', 'Not from concentrate, 1 L', 339, 'tangerine'],
+  ['Cola', '1.5 L', 219, 'cup-with-straw'],
   ['Still water', '6 bottles of 1.5 L', 349, 'droplet'],
 ];
 
@@ -63,6 +65,12 @@ const HOUSEHOLD: Item[] = [
   ['Washing-up liquid', 'Lemon, 500 ml', 219, 'bubbles'],
   ['Kitchen sponges', 'Pack of 6', 169, 'sponge'],
   ['AA batteries', 'Pack of 4', 449, 'battery'],
+];
+
+const BABY_AND_PETS: Item[] = [
+  ['Nappies, size 4', 'Pack of 44', 899, 'baby'],
+  ['Baby wipes', 'Unscented, pack of 64', 189, 'baby-bottle'],
+  ['Cat food, tuna', '12 pouches', 549, 'cat-face'],
 ];
 
 const BEER_AND_WINE: Item[] = [
@@ -84,6 +92,7 @@ export const supermarket: StoreType = {
     Cupboard: CUPBOARD,
     'Snacks and drinks': SNACKS,
     Household: HOUSEHOLD,
+    'Baby and pets': BABY_AND_PETS,
     'Beer and wine': BEER_AND_WINE,
   },
 };

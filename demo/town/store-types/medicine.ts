@@ -18,6 +18,7 @@ const OVER_THE_COUNTER: StoreType['menu'] = {
     ['Gentle soap', 'Two bars', 320, 'soap'],
     ['Soft toothbrush', 'Pack of 2', 390, 'toothbrush'],
   ],
+  'Sexual health': [['Condoms', 'Pack of 12', 890, 'shield']],
   Vitamins: [
     ['Vitamin D3', '90 capsules', 790, 'pill_260'],
     ['Vitamin C', '20 effervescent tablets', 450, 'tangerine'],

@@ -1,4 +1,4 @@
-import type { Allergen, Diet } from '@home-delivery/core';
+import type { Allergen, Diet, Product, User } from '@home-delivery/core';
 
 export const DIET_LABELS: Record<Diet, string> = {
   vegan: 'Vegan',
@@ -28,3 +28,9 @@ export const ALLERGEN_LABELS: Record<Allergen, string> = {
 
 export const allergensText = (allergens: readonly Allergen[]) =>
   allergens.map((allergen) => ALLERGEN_LABELS[allergen].toLowerCase()).join(', ');
+
+/** The allergens that a product declares and the customer avoids. None never means that it is safe. */
+export const avoidedIn = (
+  { allergens }: Pick<Product, 'allergens'>,
+  { avoidAllergens = [] }: Pick<User, 'avoidAllergens'>,
+) => (allergens ?? []).filter((allergen) => avoidAllergens.includes(allergen));

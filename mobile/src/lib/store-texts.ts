@@ -1,4 +1,10 @@
-import { DAY, type ListedStore, type Store, takesPreorders } from '@home-delivery/core';
+import {
+  DAY,
+  type ListedStore,
+  type ShoppingMode,
+  type Store,
+  takesPreorders,
+} from '@home-delivery/core';
 import { CATEGORY_LOOKS } from '@/theme/categories';
 import { now } from './clock';
 import { dayNumber, type Format } from './format';
@@ -73,6 +79,12 @@ export function arrivalText(store: ListedStore, isPickup: boolean, format: Forma
   if (store.etaMinutes === null) return 'Closed';
   if (isPickup || store.deliveryFeeMinor === null) return `Ready in ${store.prepMinutes} min`;
   return joinFacts(`${store.etaMinutes} min`, feeText(store.deliveryFeeMinor, format));
+}
+
+/** Warns of a store that can't deliver here, or that would deliver to someone shopping for takeaway. */
+export function otherModeText({ delivers, offersTakeaway }: ListedStore, mode: ShoppingMode) {
+  if (!delivers) return 'Takeaway only';
+  return mode === 'takeaway' && !offersTakeaway ? 'Delivery only' : null;
 }
 
 export const orderedText = (count: number) =>

@@ -15,6 +15,17 @@ export function useFilterCounts(place: Point | null, { q, filters }: Criteria) {
   });
 }
 
+export function useSuggestions(place: Point, q: string) {
+  const query = { ...pointOf(place), q };
+  return useQuery({
+    queryKey: ['suggestions', query],
+    queryFn: q ? ({ signal }) => api.listSuggestions({ query }, { signal }) : skipToken,
+    placeholderData: keepPreviousData,
+    // The customer's own searches are among them, and change with each search.
+    staleTime: 0,
+  });
+}
+
 export function useListPlans(place: Point, wanted: string[], mode: ShoppingMode) {
   const body = { ...pointOf(place), wanted, mode };
   return useQuery({

@@ -1,10 +1,11 @@
-import { ApiError, type Point, pointOf, type Store } from '@home-delivery/core';
+import { ApiError, type Point, pointOf, type ShoppingMode, type Store } from '@home-delivery/core';
 import { keepPreviousData, skipToken, useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import type { Criteria } from '@/lib/search/criteria';
 import { searchProductsOffline, searchStoresOffline } from '@/lib/search/offline';
 import { api } from './api';
 import { useConfig } from './config';
 import { isOnline } from './connectivity';
+import { favouriteStoreIds } from './favourites';
 import { PAGED, SAVED_OFFLINE } from './query-client';
 import { newestById, savedCatalog, savedProducts, savedStores, storeKeys } from './saved-catalog';
 
@@ -23,6 +24,8 @@ async function orOffline<Reply>(ask: () => Promise<Reply>, offline: () => Reply 
 
 interface ListingOptions {
   limit?: number;
+  /** Whose times to give and sort by. */
+  mode?: ShoppingMode;
   /** Leaves out the closed stores that take no pickup for later. */
   takingPickups?: boolean;
   /** Keeps the answer across a relaunch. Otherwise the last answer stays until the next is there. */
@@ -33,23 +36,39 @@ interface ListingOptions {
 export function useStoreListing(
   place: Point | null,
   criteria: Criteria,
-  { limit = 20, saved, takingPickups }: ListingOptions = {},
+  { limit = 20, mode, saved, takingPickups }: ListingOptions = {},
 ) {
   const config = useConfig();
   const point = place && pointOf(place);
   const { q, sort, filters } = criteria;
-  const query = point && { ...point, ...filters, ...(q && { q }), sort, limit, takingPickups };
+  const query = point && {
+    ...point,
+    ...filters,
+    ...(q && { q }),
+    sort,
+    limit,
+    mode,
+    takingPickups,
+  };
+
+  function searchSaved(from: Point) {
+    const catalog = { ...savedCatalog(), favouriteIds: favouriteStoreIds() };
+    return searchStoresOffline(catalog, from, { ...criteria, mode }, config);
+  }
 
   return useInfiniteQuery({
     ...PAGED,
     ...(saved && SAVED_OFFLINE),
     queryKey: [...storeKeys.listings, query],
     queryFn: query
-      ? ({ pageParam: cursor, signal }) =>
-          orOffline(
+      ? async ({ pageParam: cursor, signal }) => ({
+          ...(await orOffline(
             () => api.listStores({ query: { ...query, cursor: cursor || undefined } }, { signal }),
-            () => (cursor ? null : searchStoresOffline(savedCatalog(), query, criteria, config)),
-          )
+            () => (cursor ? null : searchSaved(query)),
+          )),
+          // An answer stays on screen until the next is there, so it says what it answers.
+          q: q ?? '',
+        })
       : skipToken,
     placeholderData: saved ? undefined : keepPreviousData,
   });
@@ -89,6 +108,15 @@ export function useProducts(id: string, view: { q?: string; fromSection?: string
   });
 }
 export type ProductListing = ReturnType<typeof useProducts>;
+
+export function useOrderedHere(id: string) {
+  const query = { orderedBefore: true, limit: 12 };
+  return useQuery({
+    ...SAVED_OFFLINE,
+    queryKey: [...storeKeys.all, 'ordered-here', id],
+    queryFn: ({ signal }) => api.listProducts({ params: { id }, query }, { signal }),
+  });
+}
 
 /** Every loaded page as one list. A row that moved between two requests is listed once. */
 export function itemsOf<Item extends { id: string }>(data?: { pages: { items: Item[] }[] }) {

@@ -10,6 +10,7 @@ import { Sheet } from '@/components/ui/sheet';
 import { Radio } from '@/components/ui/toggles';
 import { useAddresses } from '@/services/addresses';
 import { APPEARANCES, chooseAppearance, useAppearance } from '@/stores/appearance';
+import { DietRow } from './diet-row';
 import { RowGroup } from './row-group';
 
 const APPEARANCE_NAMES = { system: 'System', light: 'Light', dark: 'Dark' };
@@ -59,6 +60,7 @@ export function AccountRows() {
         value={addresses && `${addresses.length} saved`}
         onPress={() => router.push('/addresses')}
       />
+      <DietRow />
       <AppearanceRow />
     </RowGroup>
   );

@@ -3,35 +3,26 @@ import { router } from 'expo-router';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import { View } from 'react-native';
 import { useReorder } from '@/components/orders/use-reorder';
+import { useCaveat } from '@/components/search/use-caveat';
 import { openStore } from '@/components/stores/open-store';
-import { Card } from '@/components/ui/card';
 import { IconButton } from '@/components/ui/icon-button';
 import { Picture } from '@/components/ui/picture';
-import { Pressable } from '@/components/ui/pressable';
 import { Rail } from '@/components/ui/rail';
 import { SectionHeader } from '@/components/ui/section-header';
-import { Text } from '@/components/ui/text';
-import { useFarAway } from '@/hooks/use-far-away';
 import { orderedText } from '@/lib/store-texts';
 import { useOrderAgain } from '@/services/search';
+import { RailCard } from './rail-card';
 
-function Favourite({ store }: { store: OrderAgainStore }) {
+function PastStore({ store }: { store: OrderAgainStore }) {
   const { reorder, busy } = useReorder();
-  const farAway = useFarAway(store);
+  const caveat = useCaveat(store);
   return (
-    <Card padding="none" className="mb-1 flex-row items-center pr-1">
-      <Pressable
-        className="flex-row items-center gap-2.5 rounded-card p-2 pr-1.5"
-        onPress={() => openStore(store)}
-      >
-        <Picture category={store.category} of={store} size={42} />
-        <View className="max-w-[9rem]">
-          <Text variant="label" numberOfLines={1}>
-            {store.name}
-          </Text>
-          <Text variant="secondary">{farAway ?? orderedText(store.history?.orderCount ?? 1)}</Text>
-        </View>
-      </Pressable>
+    <RailCard
+      picture={<Picture category={store.category} of={store} size={42} />}
+      title={store.name}
+      subtitle={caveat ?? orderedText(store.history?.orderCount ?? 1)}
+      onPress={() => openStore(store)}
+    >
       <IconButton
         variant="wash"
         icon={RotateCcw}
@@ -39,7 +30,7 @@ function Favourite({ store }: { store: OrderAgainStore }) {
         disabled={busy}
         onPress={() => reorder(store.lastOrder.lines)}
       />
-    </Card>
+    </RailCard>
   );
 }
 
@@ -53,7 +44,7 @@ export function OrderAgainRail({ place }: { place: Point }) {
       <SectionHeader title="Order again" action={{ label: 'See all', onPress: seeAll }} />
       <Rail>
         {stores.map((store) => (
-          <Favourite key={store.id} store={store} />
+          <PastStore key={store.id} store={store} />
         ))}
       </Rail>
     </View>

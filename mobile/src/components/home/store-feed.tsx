@@ -34,6 +34,7 @@ import { itemsOf, useNearbyStores, useStoreListing } from '@/services/stores';
 import { useShoppingMode } from '@/stores/shopping-mode';
 import { CATEGORY_LOOKS } from '@/theme/categories';
 import { CategoryTabs } from './category-tabs';
+import { FavouritesRail, useFavouritesAt } from './favourites-rail';
 import { Greeting } from './greeting';
 import { OrderAgainRail } from './order-again-rail';
 import { OrderAheadChip } from './order-ahead-chip';
@@ -93,12 +94,15 @@ export function StoreFeed({ place }: { place: Point }) {
     router.navigate({ pathname: '/map', params: { category: chosen, ...closedParam } });
 
   // Orders and favourites lie above the stores, and would push them down by coming later.
-  const isSettling = [useActiveOrders(), useOrderAgain(place)].some(isFirstLoad);
+  const favourites = useFavouritesAt(place);
+  const isSettling =
+    [useActiveOrders(), useOrderAgain(place)].some(isFirstLoad) || favourites.isLoading;
 
   const aboveStores = (
     <>
       <ActiveOrderHero />
       <OrderAgainRail place={place} />
+      <FavouritesRail {...favourites} />
       {isPickup ? (
         <View className="flex-row flex-wrap items-center gap-x-2 pb-2">
           <View className="max-w-full grow">

@@ -21,13 +21,15 @@ interface AddToCartProps {
   store: CartStore;
   /** A round plus in place of the pill, for a narrow card. */
   compact?: boolean;
+  /** Called first, when Add is pressed. */
+  onChoose?: () => void;
 }
 
 /**
  * The Add pill. It becomes a stepper, or opens the sheet each time if there is something to choose.
  * It watches its own lines only, so no other row renders.
  */
-export function AddToCart({ product, store, compact }: AddToCartProps) {
+export function AddToCart({ product, store, compact, onChoose }: AddToCartProps) {
   const lines = useCart(useShallow((cart) => linesFor(cart, product)));
   const [qty, newest] = [itemCount(lines), lines.at(-1)];
   const addLines = useAddLines();
@@ -41,6 +43,11 @@ export function AddToCart({ product, store, compact }: AddToCartProps) {
   }
 
   function add() {
+    onChoose?.();
+    if (hasOptions(product)) {
+      openProduct(product, store);
+      return;
+    }
     haptics.light();
     wasPressed.current = addLines([{ product, store, qty: 1 }]);
   }
@@ -65,7 +72,7 @@ export function AddToCart({ product, store, compact }: AddToCartProps) {
     tapId: plusTapId(product.name),
     icon: Plus,
     variant: 'wash',
-    onPress: hasOptions(product) ? () => openProduct(product, store) : add,
+    onPress: add,
   } as const;
   return compact ? (
     <IconButton {...control} label={label} />

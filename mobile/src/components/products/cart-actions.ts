@@ -1,5 +1,6 @@
-import { idsOf, type ShoppingMode } from '@home-delivery/core';
+import { idsOf, type ShoppingMode, type User } from '@home-delivery/core';
 import { router } from 'expo-router';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { usePlace } from '@/hooks/use-place';
 import {
   addLine,
@@ -9,8 +10,10 @@ import {
   restoreLines,
   saveLine,
 } from '@/lib/cart/edits';
-import { type Cart, type CartGroup, linesOf } from '@/lib/cart/model';
+import { type Cart, type CartGroup, type CartLine, linesOf } from '@/lib/cart/model';
+import { allergensText, avoidedIn } from '@/lib/food-labels';
 import { haptics } from '@/lib/haptics';
+import { useMe } from '@/services/account';
 import { editCart, useCart } from '@/stores/cart';
 import { shoppingMode } from '@/stores/shopping-mode';
 import { showToast, showUndo } from '@/stores/toasts';
@@ -28,20 +31,43 @@ export function editCartOrExplain(edit: (cart: Cart) => Cart) {
   return edited;
 }
 
+/** One tap skips the product sheet, where the warning would have been. */
+function warnOfAllergens(added: readonly CartLine[], me: User) {
+  const risky = added.filter(({ product }) => avoidedIn(product, me).length > 0);
+  const [first, ...others] = risky;
+  if (!first) return;
+  const allergens = [...new Set(risky.flatMap(({ product }) => avoidedIn(product, me)))];
+  const subject =
+    others.length === 0 ? `${first.product.name} contains` : `${risky.length} items contain`;
+  haptics.warning();
+  showToast(`${subject} ${allergensText(allergens)}, which you avoid`, {
+    icon: TriangleAlert,
+    action: { label: 'Remove', onPress: () => removeFromCart(idsOf(risky)) },
+  });
+}
+
 /** Adds every line that fits, and says which limit stopped the rest. Answers whether all did. */
 export function useAddLines() {
   const { place } = usePlace();
+  const me = useMe();
 
   return (lines: readonly NewLine[], mode: ShoppingMode = shoppingMode()) => {
     let cart = useCart.getState();
+    const before = new Set(idsOf(linesOf(cart)));
     let firstLimit: string | null = null;
     for (const line of lines) {
       const limit = limitReached(cart, line);
       if (limit) firstLimit = firstLimit ?? limit;
       else cart = addLine(cart, line, { mode, place });
     }
+    if (!editCartOrExplain(() => ({ ...cart, outcome: null }))) return false;
     if (firstLimit) showToast(firstLimit);
-    return editCartOrExplain(() => ({ ...cart, outcome: null })) && !firstLimit;
+    else
+      warnOfAllergens(
+        linesOf(cart).filter(({ id }) => !before.has(id)),
+        me,
+      );
+    return !firstLimit;
   };
 }
 

@@ -1,4 +1,4 @@
-import { hasTerm, phraseOf, type Product, type Store, termsOf } from '@home-delivery/core';
+import { type FoundProduct, hasTerm, phraseOf, type Store, termsOf } from '@home-delivery/core';
 import { clsx } from 'clsx';
 import { View } from 'react-native';
 import { Picture } from '@/components/ui/picture';
@@ -10,11 +10,21 @@ import { ProductPrice } from './product-price';
 import { ProductTags } from './product-tags';
 
 interface ProductRowProps {
-  product: Product;
+  product: FoundProduct;
   store: Store;
   /** Makes it the smaller row of a search result, with the words that were asked for in bold. */
   asked?: string;
+  /** Called first, when the product is opened or added. */
+  onChoose?: () => void;
 }
+
+const REASON_LABELS = {
+  kind: 'Counts as',
+  need: 'For',
+  section: 'In',
+  keyword: 'Listed as',
+  description: 'Description mentions',
+};
 
 function withMatchesInBold(name: string, asked: string) {
   const terms = termsOf(asked);
@@ -30,14 +40,24 @@ function withMatchesInBold(name: string, asked: string) {
   );
 }
 
-export function ProductRow({ product, store, asked }: ProductRowProps) {
+export function ProductRow({ product, store, asked, onChoose }: ProductRowProps) {
   const dense = asked !== undefined;
   const ink = product.inStock ? 'ink' : 'muted';
   const description = product.description ? (
-    <Text variant="secondary" numberOfLines={dense ? 1 : 2} className={clsx(dense && 'flex-1')}>
+    <Text
+      variant="secondary"
+      numberOfLines={dense ? 1 : 2}
+      className={clsx(dense && 'min-w-[4rem] flex-1')}
+    >
       {product.description}
     </Text>
   ) : null;
+  const { reason } = product;
+
+  function open() {
+    onChoose?.();
+    openProduct(product, store);
+  }
 
   return (
     <View
@@ -49,22 +69,30 @@ export function ProductRow({ product, store, asked }: ProductRowProps) {
       {/* Its width is in text units, so that with large text the button drops below it. */}
       <Pressable
         className="min-h-11 max-w-full shrink grow basis-[9rem] flex-row items-center gap-3 rounded-tile"
-        onPress={() => openProduct(product, store)}
+        onPress={open}
       >
         <Picture category={store.category} of={product} size={dense ? 40 : 56} />
         <View className="flex-1 gap-0.5">
           <Text variant={dense ? 'body' : 'item'} color={ink} numberOfLines={3}>
             {dense ? withMatchesInBold(product.name, asked) : product.name}
           </Text>
+          {reason && (
+            <Text variant="secondary" numberOfLines={2}>
+              {`${REASON_LABELS[reason.by]} `}
+              <Text variant="secondary" weight="semibold" color={ink}>
+                {reason.text}
+              </Text>
+            </Text>
+          )}
           {!dense && description}
           <View className="flex-row flex-wrap items-center gap-x-1.5">
             <ProductPrice product={product} variant={dense ? 'label' : 'body'} color={ink} />
-            <ProductTags product={product} />
-            {dense && description}
+            <ProductTags product={product} category={store.category} />
+            {dense && !reason && description}
           </View>
         </View>
       </Pressable>
-      <AddToCart product={product} store={store} />
+      <AddToCart product={product} store={store} onChoose={onChoose} />
     </View>
   );
 }

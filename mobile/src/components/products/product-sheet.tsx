@@ -9,10 +9,13 @@ import { Text } from '@/components/ui/text';
 import { useFormat } from '@/hooks/use-format';
 import { availableChoices, unmetText } from '@/lib/cart/choosing';
 import { limitReached, type NewLine } from '@/lib/cart/edits';
+import { allergensText, avoidedIn } from '@/lib/food-labels';
 import { haptics } from '@/lib/haptics';
+import { useMe } from '@/services/account';
 import { useFreshProduct } from '@/services/products';
 import { useCart } from '@/stores/cart';
 import { ON_HOLD, removeFromCart, useSaveLine } from './cart-actions';
+import { FavouriteButton } from './favourite-button';
 import { NoteField, readNote } from './note-field';
 import { changeDraft, closeProduct, type ProductDraft, useProductSheet } from './open-product';
 import { OptionGroups } from './option-groups';
@@ -38,6 +41,7 @@ function DraftSheet({ draft, visible }: { draft: ProductDraft; visible: boolean 
   const gone = (line?.choices ?? []).filter(
     ({ id }) => !availableChoices(product.options, [id]).includes(id),
   );
+  const avoided = avoidedIn(product, useMe());
 
   function remove() {
     closeProduct();
@@ -49,6 +53,7 @@ function DraftSheet({ draft, visible }: { draft: ProductDraft; visible: boolean 
       visible={visible}
       title={product.name}
       titleLines={2}
+      action={<FavouriteButton kind="product" of={product} />}
       onClose={() => closeProduct()}
       footer={<SaveButton {...draft} product={product} choiceIds={choiceIds} />}
     >
@@ -58,6 +63,9 @@ function DraftSheet({ draft, visible }: { draft: ProductDraft; visible: boolean 
           title="No longer available"
           message={describeChoices(gone).join('\n')}
         />
+      )}
+      {avoided.length > 0 && (
+        <Notice tone="danger" title={`Contains ${allergensText(avoided)}, which you avoid`} />
       )}
       <ProductFacts product={product} store={store} />
       <OptionGroups

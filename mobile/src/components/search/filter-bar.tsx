@@ -12,34 +12,52 @@ import { Chip } from '@/components/ui/chip';
 import { CountBadge } from '@/components/ui/count-badge';
 import { Rail } from '@/components/ui/rail';
 import { useFormat } from '@/hooks/use-format';
-import type { Criteria } from '@/lib/search/criteria';
-import { filterLabel, SORT_LABELS } from './filter-labels';
+import { changeFilters, type Criteria, isNarrowed } from '@/lib/search/criteria';
+import { useMe } from '@/services/account';
+import { useFavourites } from '@/services/favourites';
+import { filterLabel, sortLabel, typedFilterLabel } from './filter-labels';
 import { FilterSheet } from './filter-sheet';
+import { useSearchListing } from './use-search-listing';
 
-const QUICK: StoreFilters = {
-  previouslyOrdered: true,
-  minOrders: OFTEN_ORDER_COUNT,
-  openNow: true,
-  newToMe: true,
-};
+/** The filters that are most often wanted, with this customer's diet and favourites if they have any. */
+function useQuickFilters(): StoreFilters {
+  const { diets } = useMe();
+  const favourite = Boolean(useFavourites().data?.storeIds.length);
+  return {
+    previouslyOrdered: true,
+    favourite,
+    diet: diets?.[0],
+    minOrders: OFTEN_ORDER_COUNT,
+    openNow: true,
+    newToMe: true,
+  };
+}
 
 const nextPaint = () => new Promise((resolve) => requestAnimationFrame(() => setTimeout(resolve)));
 
-type Refinement = Omit<Required<Criteria>, 'q'>;
+type Refinement = Required<Pick<Criteria, 'filters' | 'sort'>>;
 
 interface FilterBarProps {
   place: Point;
   criteria: Required<Criteria>;
   onRefine: (criteria: Criteria) => void;
+  onChangeText: (text: string) => void;
 }
 
-/** The filters that are on, each removable, and then the ones that are most often wanted. */
-export function FilterBar({ place, criteria, onRefine }: FilterBarProps) {
+/** The filters that were typed or chosen, each removable, and then the quick ones. */
+export function FilterBar({ place, criteria, onRefine, onChangeText }: FilterBarProps) {
   const format = useFormat();
   const [sheet, setSheet] = useState({ isOpen: false, opening: 0 });
   const [{ filters, sort }, showAtOnce] = useOptimistic<Refinement>(criteria);
   const active = activeFilters(filters);
-  const offered = (Object.keys(QUICK) as FilterName[]).filter((name) => !active.includes(name));
+  const { typed } = useSearchListing(criteria.q ? place : null, criteria);
+  const typedOnly = typed.filter(
+    ({ filter, value }) => filter === 'sort' || filters[filter] !== value,
+  );
+  const quick = useQuickFilters();
+  const offered = (Object.keys(quick) as FilterName[]).filter(
+    (name) => quick[name] && !active.includes(name) && !typed.some(({ filter }) => filter === name),
+  );
 
   // The chip is drawn first, since a new URL renders every navigator above it.
   function refine(next: Refinement) {
@@ -49,7 +67,8 @@ export function FilterBar({ place, criteria, onRefine }: FilterBarProps) {
       onRefine(next);
     });
   }
-  const change = (changes: StoreFilters) => refine({ filters: { ...filters, ...changes }, sort });
+  const change = (changes: StoreFilters) =>
+    refine({ filters: changeFilters(filters, changes), sort });
 
   function openSheet() {
     Keyboard.dismiss();
@@ -66,10 +85,21 @@ export function FilterBar({ place, criteria, onRefine }: FilterBarProps) {
           trailing={active.length > 0 && <CountBadge count={active.length} />}
           onPress={openSheet}
         />
+        {criteria.showsAll && !isNarrowed({ q: criteria.q, filters, sort }) && (
+          <Chip selected label="All stores" onRemove={() => refine({ filters, sort })} />
+        )}
+        {typedOnly.map((each) => (
+          <Chip
+            key={each.words}
+            selected
+            label={typedFilterLabel(each, format)}
+            onRemove={() => onChangeText(each.queryWithout)}
+          />
+        ))}
         {sort !== 'best' && (
           <Chip
             selected
-            label={`${SORT_LABELS[sort]} first`}
+            label={sortLabel(sort)}
             onRemove={() => refine({ filters, sort: 'best' })}
           />
         )}
@@ -84,8 +114,8 @@ export function FilterBar({ place, criteria, onRefine }: FilterBarProps) {
           ) : (
             <Chip
               key={name}
-              label={filterLabel(name, QUICK, format)}
-              onPress={() => change({ [name]: QUICK[name] })}
+              label={filterLabel(name, quick, format)}
+              onPress={() => change({ [name]: quick[name] })}
             />
           ),
         )}

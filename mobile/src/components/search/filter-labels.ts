@@ -1,6 +1,7 @@
 import {
   type FilterName,
   OFTEN_ORDER_COUNT,
+  type QueryFilter,
   type Sort,
   type StoreFilters,
 } from '@home-delivery/core';
@@ -15,6 +16,8 @@ export const SORT_LABELS: Record<Sort, string> = {
   eta: 'Fastest',
   price: 'Cheapest',
 };
+
+export const sortLabel = (sort: Sort) => `${SORT_LABELS[sort]} first`;
 
 /** "3 km", "2 mi": round where a measured distance would say "2.0 mi". */
 export const limitText = (km: number, { unit }: Format) =>
@@ -42,3 +45,6 @@ export function filterLabel(name: FilterName, filters: StoreFilters, format: For
   };
   return labels[name];
 }
+
+export const typedFilterLabel = ({ filter, value }: QueryFilter, format: Format) =>
+  filter === 'sort' ? sortLabel(value as Sort) : filterLabel(filter, { [filter]: value }, format);

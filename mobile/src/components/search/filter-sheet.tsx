@@ -1,6 +1,7 @@
 import {
   CATEGORIES,
   choiceKey,
+  DIETS,
   DISTANCE_CHOICES,
   FILTER_CHOICES,
   type FilterName,
@@ -10,32 +11,20 @@ import {
   type StoreFilters,
 } from '@home-delivery/core';
 import Star from 'lucide-react-native/icons/star';
-import { type PropsWithChildren, type ReactNode, useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 import { Button } from '@/components/ui/button';
 import { Chip } from '@/components/ui/chip';
+import { ChipGroup } from '@/components/ui/chip-group';
 import { Divided } from '@/components/ui/divider';
 import { Icon } from '@/components/ui/icon';
-import { SegmentedControl } from '@/components/ui/segmented-control';
 import { Sheet } from '@/components/ui/sheet';
-import { Text } from '@/components/ui/text';
 import { Switch } from '@/components/ui/toggles';
 import { useFormat } from '@/hooks/use-format';
 import { plural } from '@/lib/plural';
-import type { Criteria } from '@/lib/search/criteria';
+import { changeFilters, contradicts, type Criteria, isNarrowed } from '@/lib/search/criteria';
 import { useFilterCounts } from '@/services/search';
 import { filterLabel, limitText, SORT_LABELS } from './filter-labels';
-
-function Group({ title, children }: PropsWithChildren<{ title: string }>) {
-  return (
-    <View role="group" aria-label={title} className="gap-1">
-      <Text variant="caption" heading={3}>
-        {title}
-      </Text>
-      <View className="flex-row flex-wrap gap-x-1.5">{children}</View>
-    </View>
-  );
-}
 
 interface FilterSheetProps {
   visible: boolean;
@@ -56,8 +45,10 @@ export function FilterSheet({ visible, place, criteria, onApply, onClose }: Filt
     const key = choiceKey(name, value);
     const isOn = filters[name] === value;
     const label = filterLabel(name, { [name]: value }, format);
-    const toggle = () => setFilters({ ...filters, [name]: isOn ? undefined : value });
-    return { key, isOn, label, toggle, count: counts?.choices[key] };
+    const toggle = () => setFilters(changeFilters(filters, { [name]: isOn ? undefined : value }));
+    // Counts keep the other filters on, which this choice would not.
+    const count = contradicts(filters, { [name]: value }) ? undefined : counts?.choices[key];
+    return { key, isOn, label, toggle, count };
   }
 
   function chip(option: ReturnType<typeof choice>, shortLabel?: string, leading?: ReactNode) {
@@ -98,7 +89,7 @@ export function FilterSheet({ visible, place, criteria, onApply, onClose }: Filt
         label={counts ? `Show ${plural(counts.total, 'store')}` : 'Show stores'}
         className="grow-[2]"
         onPress={() => {
-          onApply({ filters, sort });
+          onApply({ filters, sort, showsAll: !isNarrowed({ q: criteria.q, filters, sort }) });
           onClose();
         }}
       />
@@ -108,45 +99,50 @@ export function FilterSheet({ visible, place, criteria, onApply, onClose }: Filt
 
   return (
     <Sheet visible={visible} title="Filters" onClose={onClose} footer={footer}>
-      <Group title="Category">
+      <ChipGroup title="Category">
         {CATEGORIES.map((category) => (
           // Two by two, so that none is left alone on a row.
           <View key={category} className="min-w-[5.5rem] grow basis-2/5">
             {chip(choice('category', category))}
           </View>
         ))}
-      </Group>
-      <Group title="Rating">
+      </ChipGroup>
+      <ChipGroup title="Rating">
         {FILTER_CHOICES.minRating.map((stars) =>
           chip(choice('minRating', stars), `${stars}+`, star),
         )}
-      </Group>
-      <Group title="Distance">
+      </ChipGroup>
+      <ChipGroup title="Distance">
         {distances.map((km) => chip(choice('maxKm', km), limitText(km, format)))}
-      </Group>
+      </ChipGroup>
       <View className="-my-2">
         <Divided>
           {switchRow(choice('openNow', true))}
           {switchRow(choice('takeaway', true))}
         </Divided>
       </View>
-      <Group title="Your history">
+      <ChipGroup title="Your history">
         {chip(choice('previouslyOrdered', true))}
         {chip(choice('minOrders', OFTEN_ORDER_COUNT))}
         {FILTER_CHOICES.orderedWithinDays.map((days) => chip(choice('orderedWithinDays', days)))}
         {chip(choice('minMyRating', 4))}
         {chip(choice('pickedUpBefore', true))}
         {chip(choice('newToMe', true))}
-      </Group>
-      <Group title="Sort">
-        <SegmentedControl
-          label="Sort by"
-          className="mt-1 flex-1"
-          options={SORTS.map((value) => ({ value, label: SORT_LABELS[value] }))}
-          value={sort}
-          onChange={setSort}
-        />
-      </Group>
+        {chip(choice('favourite', true))}
+      </ChipGroup>
+      <ChipGroup title="Diet">{DIETS.map((diet) => chip(choice('diet', diet)))}</ChipGroup>
+      <ChipGroup title="Sort by" role="radiogroup">
+        {SORTS.map((value) => (
+          <Chip
+            key={value}
+            role="radio"
+            className="grow"
+            label={SORT_LABELS[value]}
+            selected={value === sort}
+            onPress={() => setSort(value)}
+          />
+        ))}
+      </ChipGroup>
     </Sheet>
   );
 }

@@ -9,18 +9,18 @@ import { Divided } from '@/components/ui/divider';
 import { ListRow } from '@/components/ui/list-row';
 import { Picture } from '@/components/ui/picture';
 import { SectionHeader } from '@/components/ui/section-header';
-import { useFarAway } from '@/hooks/use-far-away';
 import { useFormat } from '@/hooks/use-format';
 import { joinFacts } from '@/lib/join-facts';
 import { plural } from '@/lib/plural';
 import { useOrderAgain } from '@/services/search';
+import { useCaveat } from './use-caveat';
 
 const SHOWN = 3;
 
 function LastOrder({ store }: { store: OrderAgainStore }) {
   const format = useFormat();
   const { reorder, busy } = useReorder();
-  const farAway = useFarAway(store);
+  const caveat = useCaveat(store);
   const { lines, subtotalMinor, createdAt } = store.lastOrder;
   const items = plural(itemCount(lines), 'item');
 
@@ -33,7 +33,7 @@ function LastOrder({ store }: { store: OrderAgainStore }) {
         subtitle={joinFacts(
           items,
           format.money(subtotalMinor),
-          farAway ?? format.day(createdAt, store.timeZone),
+          caveat ?? format.day(createdAt, store.timeZone),
         )}
         trailing={false}
         onPress={() => openStore(store)}

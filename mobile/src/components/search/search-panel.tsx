@@ -1,4 +1,4 @@
-import { activeFilters, type Point } from '@home-delivery/core';
+import { type Point } from '@home-delivery/core';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import { type ComponentProps, useRef, useState } from 'react';
@@ -7,7 +7,7 @@ import { Chip } from '@/components/ui/chip';
 import { IconButton } from '@/components/ui/icon-button';
 import { Rail } from '@/components/ui/rail';
 import { SearchField } from '@/components/ui/search-field';
-import type { Criteria } from '@/lib/search/criteria';
+import { type Criteria, isNarrowed } from '@/lib/search/criteria';
 import { joinList, readSearchText } from '@/lib/search/search-text';
 import { recordSearch, useRecentSearches } from '@/services/recent-searches';
 import { useNearbyStores } from '@/services/stores';
@@ -19,9 +19,6 @@ import { useListPaste } from './list/use-list-paste';
 import { SearchResults } from './search-results';
 import { SearchStart } from './search-start';
 import { useSearchCriteria } from './use-search-criteria';
-
-const isAsking = ({ q, filters, sort }: Required<Criteria>) =>
-  q !== '' || sort !== 'best' || activeFilters(filters).length > 0;
 
 function ListItems({ items, onChange }: { items: string[]; onChange: (text: string) => void }) {
   const without = (item: string) => joinList(items.filter((other) => other !== item));
@@ -43,7 +40,7 @@ interface FindingsProps extends ComponentProps<typeof SearchStart> {
 
 /** Separate from the field, so that a keystroke doesn't render it again. */
 function Findings({ asked, criteria, onChangeText, onLeaveList, ...start }: FindingsProps) {
-  const { place, onRefine } = start;
+  const { place, onRefine, onSearch } = start;
   if (asked.kind === 'refused') return null;
   if (asked.kind === 'list') {
     return (
@@ -55,12 +52,13 @@ function Findings({ asked, criteria, onChangeText, onLeaveList, ...start }: Find
       />
     );
   }
-  if (!isAsking(criteria)) return <SearchStart {...start} />;
+  if (!isNarrowed(criteria) && !criteria.showsAll) return <SearchStart {...start} />;
   return (
     <SearchResults
       place={place}
       criteria={criteria}
       onRefine={onRefine}
+      onSearch={onSearch}
       onChangeText={onChangeText}
     />
   );
@@ -124,7 +122,7 @@ export function SearchPanel({ place }: { place: Point }) {
           />
         )}
         {asked.kind === 'words' && (
-          <FilterBar place={place} criteria={criteria} onRefine={refine} />
+          <FilterBar place={place} criteria={criteria} onRefine={refine} onChangeText={setText} />
         )}
         {asked.kind === 'list' && <ListItems items={asked.items} onChange={setText} />}
       </View>

@@ -18,6 +18,7 @@ export function useSearchCriteria() {
     q: urlText,
     filters,
     sort,
+    showsAll,
   } = useMemo(() => criteriaFromUrl(JSON.parse(params) as UrlParams), [params]);
   const setParams = useSetUrlParams();
   const [text, setText] = useState(urlText);
@@ -40,7 +41,7 @@ export function useSearchCriteria() {
     text,
     setText,
     asked,
-    criteria: { q: asked.kind === 'words' ? asked.words : '', filters, sort },
+    criteria: { q: asked.kind === 'words' ? asked.words : '', filters, sort, showsAll },
     refine: (criteria: Criteria) => setParams(filtersToUrl(criteria)),
   };
 }

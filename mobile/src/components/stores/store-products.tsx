@@ -8,6 +8,7 @@ import Search from 'lucide-react-native/icons/search';
 import { useRef, useState } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { FavouriteButton } from '@/components/products/favourite-button';
 import { goBack } from '@/components/shell/go-back';
 import { OfflineBanner } from '@/components/shell/offline-banner';
 import { Button } from '@/components/ui/button';
@@ -16,6 +17,7 @@ import { IconButton } from '@/components/ui/icon-button';
 import { QueryState } from '@/components/ui/query-state';
 import { Text } from '@/components/ui/text';
 import { useOnline } from '@/services/connectivity';
+import { OrderedHere } from './ordered-here';
 import { ProductList, type ProductListRow } from './product-list';
 import { SectionChips } from './section-chips';
 import { StoreHero } from './store-hero';
@@ -67,12 +69,15 @@ export function StoreProducts({ store, onSearch }: { store: Store; onSearch: () 
               {store.name}
             </Text>
           )}
-          <IconButton
-            variant={buttons}
-            icon={Search}
-            label="Search this store"
-            onPress={onSearch}
-          />
+          <View className="flex-row">
+            <FavouriteButton kind="store" of={store} variant={buttons} />
+            <IconButton
+              variant={buttons}
+              icon={Search}
+              label="Search this store"
+              onPress={onSearch}
+            />
+          </View>
         </View>
         {isPinned && chips}
       </View>
@@ -89,6 +94,7 @@ export function StoreProducts({ store, onSearch }: { store: Store; onSearch: () 
           <View>
             <View onLayout={({ nativeEvent }) => (heroHeight.current = nativeEvent.layout.height)}>
               <StoreHero store={store} />
+              <OrderedHere store={store} />
             </View>
             {sections.length > 1 && <View className="min-h-12">{!isPinned && chips}</View>}
             {earlier ? (

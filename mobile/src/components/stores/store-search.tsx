@@ -7,6 +7,7 @@ import { BarTitle } from '@/components/shell/bar-title';
 import { TopBar } from '@/components/shell/top-bar';
 import { EmptyState } from '@/components/ui/empty-state';
 import { IconButton } from '@/components/ui/icon-button';
+import { Outdated } from '@/components/ui/outdated';
 import { QueryState } from '@/components/ui/query-state';
 import { SearchField } from '@/components/ui/search-field';
 import { useDebounced } from '@/hooks/use-debounced';
@@ -44,25 +45,27 @@ export function StoreSearch({ store, onClose }: { store: Store; onClose: () => v
         {answer && <SpellingNote answer={answer} onAccept={setText} />}
       </View>
       {!refusal && (
-        <ProductList
-          store={store}
-          data={toListRows(itemsOf(products.data), { bySection: false })}
-          paging={products}
-          topKey={products.isPlaceholderData ? undefined : words}
-          ListEmptyComponent={
-            <View className="px-5">
-              <QueryState query={products}>
-                {() => (
-                  <EmptyState
-                    icon={SearchX}
-                    title="No products match"
-                    hint="Try another word, or fewer of them."
-                  />
-                )}
-              </QueryState>
-            </View>
-          }
-        />
+        <Outdated when={products.isPlaceholderData}>
+          <ProductList
+            store={store}
+            data={toListRows(itemsOf(products.data), { bySection: false })}
+            paging={products}
+            topKey={products.isPlaceholderData ? undefined : words}
+            ListEmptyComponent={
+              <View className="px-5">
+                <QueryState query={products}>
+                  {() => (
+                    <EmptyState
+                      icon={SearchX}
+                      title="No products match"
+                      hint="Try another word, or fewer of them."
+                    />
+                  )}
+                </QueryState>
+              </View>
+            }
+          />
+        </Outdated>
       )}
     </View>
   );

@@ -20,6 +20,7 @@ interface IconButtonProps extends Omit<PressableProps, 'children'> {
   label: string;
   variant?: keyof typeof VARIANTS;
   color?: ColorRole;
+  filled?: boolean;
   /** Shows a dot at the corner; the label should say what it means. */
   dot?: boolean;
 }
@@ -29,6 +30,7 @@ export function IconButton({
   label,
   variant = 'quiet',
   color,
+  filled,
   dot,
   className,
   ...props
@@ -47,7 +49,7 @@ export function IconButton({
           opacity: props.disabled ? 0.45 : 1,
         }}
       >
-        <Icon icon={icon} color={color ?? ink} />
+        <Icon icon={icon} color={color ?? ink} filled={filled} />
         {dot && (
           <View className="absolute right-1 top-1 h-3 w-3 rounded-full border-2 border-quiet bg-brand" />
         )}

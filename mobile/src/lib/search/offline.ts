@@ -9,6 +9,7 @@ import {
   filterTest,
   gradeProduct,
   gradeStore,
+  isForPickup,
   listedMinutes,
   type ListedStore,
   phraseOf,
@@ -17,6 +18,7 @@ import {
   rankStore,
   readQuery,
   type Region,
+  type ShoppingMode,
   type StoreFilters,
   suitsDiet,
   type Term,
@@ -28,6 +30,7 @@ import type { Criteria } from './criteria';
 interface SavedCatalog {
   stores: ListedStore[];
   productsOf: Map<string, Product[]>;
+  favouriteIds: string[];
 }
 
 const SHOWN_MATCHES = 3;
@@ -46,7 +49,7 @@ function withoutServer(filters: StoreFilters): StoreFilters {
 function seenFrom(
   point: Point,
   store: ListedStore,
-  isPickup: boolean,
+  mode: ShoppingMode | undefined,
   region: Region,
 ): ListedStore {
   const km = distanceKm(point, store);
@@ -59,7 +62,7 @@ function seenFrom(
     distanceKm: km,
     delivers,
     deliveryFeeMinor: delivers ? deliveryFeeMinor('standard', km, region) : null,
-    etaMinutes: isOpen ? listedMinutes(store, km, isPickup) : null,
+    etaMinutes: isOpen ? listedMinutes(store, km, isForPickup(store, mode)) : null,
   };
 }
 
@@ -82,9 +85,9 @@ function graded(store: ListedStore, products: Product[], terms: Term[]) {
 
 /** The server's filters and ranking, over what is saved. Words match only by their spelling. */
 export function searchStoresOffline(
-  { stores, productsOf }: SavedCatalog,
+  { stores, productsOf, favouriteIds }: SavedCatalog,
   point: Point,
-  criteria: Criteria,
+  criteria: Criteria & { mode?: ShoppingMode },
   region: Region,
 ) {
   if (stores.length === 0) return null;
@@ -93,7 +96,7 @@ export function searchStoresOffline(
   const { search: filters, queryFilters } = applyQueryFilters(asked, query.filters);
   const { sort = 'best', diet } = filters;
   const terms = termsOf(query.text);
-  const isPickup = filters.takeaway === true;
+  const mode = filters.takeaway ? 'takeaway' : criteria.mode;
   const suitableAt = ({ id }: ListedStore) =>
     (productsOf.get(id) ?? []).filter((product) => !diet || suitsDiet(product, diet));
   const passes = filterTest(withoutServer(filters), { ...region, now: now() });
@@ -104,18 +107,17 @@ export function searchStoresOffline(
       pickedUp: false,
       myRating: null,
     };
-    return passes({ ...store, store, history });
+    return passes({ ...store, store, history, isFavourite: favouriteIds.includes(store.id) });
   };
 
   const items: ListedStore[] = stores
-    .map((store) => seenFrom(point, store, isPickup, region))
+    .map((store) => seenFrom(point, store, mode, region))
     .filter(isListed)
     .filter((store) => !diet || suitableAt(store).length > 0)
     .map((store) => graded(store, suitableAt(store), terms))
     .filter(({ grade }) => grade > 0)
     .map(({ store, grade }) => {
       const match = { grade, priceMinor: store.matches[0]?.priceMinor };
-      const mode = isPickup ? 'takeaway' : undefined;
       return { store, ...rankStore({ ...store, store }, match, sort, mode) };
     })
     .sort(byRank)
