@@ -228,7 +228,7 @@ describe('the feed', () => {
 
   test('refuses a cursor that is not its own, or is from before a restore', async () => {
     const after = await endOfFeed(server.storeSystem);
-    await server.context.write(resetFeedCursors);
+    await server.context.db.write(resetFeedCursors);
 
     expect(await refusalOf(server.storeSystem.listEvents({ query: { after } }))).toMatchObject({
       status: 409,

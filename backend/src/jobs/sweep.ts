@@ -1,9 +1,10 @@
+import { setMaxListeners } from 'node:events';
 import { setTimeout as sleep } from 'node:timers/promises';
 import type { Context } from '../context';
 import { MINUTE, SECOND } from '../lib/time';
 import { forgetExpiredSessions } from '../services/accounts/sessions';
 import { closeDeadSockets } from '../services/events/sockets';
-import { cancelUnansweredOrder, findUnansweredOrders } from '../services/orders/moves';
+import { cancelOverdueOrder, cancelUnansweredOrder, findOverdueOrders, findUnansweredOrders } from '../services/orders/timeouts';
 import { findDueCharges, finishCharge } from '../services/payments/charges';
 import { findOwedRefunds, sendRefund } from '../services/payments/refunds';
 import { findDueErasures, sendErasure } from '../services/personal-data/owed-erasures';
@@ -35,6 +36,7 @@ const TASKS: Record<string, [everyMs: number, work: Work]> = {
   restores: [SECOND / 2, ({ restoreWatch }) => restoreWatch.check()],
   positions: [SECOND / 2, ({ positions }) => positions.save()],
   'unanswered orders': [SECOND, forEachDue(findUnansweredOrders, cancelUnansweredOrder)],
+  'overdue orders': [10 * SECOND, forEachDue(findOverdueOrders, cancelOverdueOrder)],
   charges: [SECOND, forEachDue(findDueCharges, finishCharge)],
   refunds: [SECOND, forEachDue(findOwedRefunds, sendRefund)],
   erasures: [10 * SECOND, forEachDue(findDueErasures, sendErasure)],
@@ -53,6 +55,7 @@ export async function sweep(context: Context) {
 export function startSweeping(context: Context) {
   const stopper = new AbortController();
   const { signal } = stopper;
+  setMaxListeners(Object.keys(TASKS).length, signal);
 
   const running = Object.entries(TASKS).map(async ([task, [everyMs, work]]) => {
     let wasFailing = false;

@@ -1,4 +1,4 @@
-import { FULFILMENTS, HANDOVER, isOpenStatus } from '@home-delivery/core';
+import { FULFILMENTS, HANDOVER, IF_MISSING, isOpenStatus } from '@home-delivery/core';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import {
@@ -12,7 +12,7 @@ import {
   shopForFile,
 } from '../support/orders';
 import { checkLedger } from './support/ledger';
-import { JOBS, model, nextStatus, owedMinor } from './support/model';
+import { JOBS, model, nextStatus, owedMinor, PRICES, QTY } from './support/model';
 import { showFigures, sized } from './support/run';
 
 const { server, gateway } = shopForFile({ STORE_ANSWER_MINUTES: '30' });
@@ -24,10 +24,12 @@ async function same(what: string, call: Promise<unknown>, expected: string) {
   seen.add(`${what}: ${expected}`);
 }
 
+const partner = (by) => (by === 'store' ? server.storeSystem : server.deliverySystem);
+
 const reportAs = (by, order, status) =>
   same(
     status,
-    report(by === 'store' ? server.storeSystem : server.deliverySystem, order, {
+    report(partner(by), order, {
       status,
       pickupCode: order.pickupCode ?? undefined,
     }),
@@ -57,6 +59,28 @@ const ACTIONS = {
       server.deliverySystem.sendAgentMessage({ ...at(order), body: { text: 'Hi' } }),
       model.message(order),
     ),
+  shortage(_, order, { supply: { suppliedQty, instead } }) {
+    const product = order.shop.products.find(({ name }) => name === instead);
+    const replacement = product && { productId: product.id, qty: QTY - suppliedQty };
+    const body = { lines: [{ lineId: order.lineId, suppliedQty, replacement }] };
+    return same(
+      instead ? 'replacement' : 'shortage',
+      server.storeSystem.reportShortages({ ...at(order), body }),
+      model.shortage(order, { suppliedQty, instead }),
+    );
+  },
+  refund: (_, order, { ref, amountMinor }) =>
+    same(
+      'refund',
+      server.storeSystem.putRefund({ params: { id: order.id, ref }, body: { amountMinor, reason: 'Sorry' } }),
+      model.refund(order, ref, amountMinor),
+    ),
+  failHandover: (_, order, { by }) =>
+    same(
+      'failed handover',
+      partner(by).reportFailedHandover({ ...at(order), body: { reason: 'Nobody came' } }),
+      model.failHandover(order, by),
+    ),
   anyReport: (_, order, { by, status }) => reportAs(by, order, status),
   nextReport(_, order) {
     const status = nextStatus(order);
@@ -65,9 +89,14 @@ const ACTIONS = {
 };
 
 function takePlaced(world, { id: groupId, orders, paymentMethodId }) {
-  for (const { id, fulfilment, totalMinor, pickupCode } of orders) {
+  for (const { id, fulfilment, totalMinor, pickupCode, storeId, etaAt, lines } of orders) {
     const kind = { isTakeaway: fulfilment === 'takeaway', byCard: paymentMethodId !== HANDOVER };
-    world.orders.push({ id, groupId, totalMinor, pickupCode, ...kind, steps: ['placed'] });
+    world.orders.push({
+      ...{ id, groupId, totalMinor, pickupCode, ...kind, steps: ['placed'] },
+      ...{ lineId: lines[0].id, ifMissing: lines[0].ifMissing, promisedAt: Date.parse(etaAt) },
+      ...{ supply: { suppliedQty: QTY, instead: null }, refs: {}, givenMinor: 0 },
+      shop: world.shops.find((shop) => shop.id === storeId),
+    });
   }
 }
 
@@ -78,8 +107,11 @@ function refusalFor({ pending, orders }, paymentMethodId) {
   return paymentMethodId === HANDOVER && isAtLimit ? 'method_unavailable' : null;
 }
 
-async function pay(world, { fulfilments, paymentMethodId, isReplyLost }) {
-  const cart = fulfilments.map((fulfilment, index) => basket(world.shops[index], { fulfilment }));
+async function pay(world, { fulfilments, paymentMethodId, isReplyLost, ifMissing }) {
+  const cart = fulfilments.map((fulfilment, index) => {
+    const shop = world.shops[index];
+    return basket(shop, { fulfilment, lines: [{ ...basket(shop).lines[0], qty: QTY, ifMissing }] });
+  });
   if (isReplyLost) gateway.misbehave('drop-reply');
   const paying = world.maya.pay(cart, { paymentMethodId });
   const refusal = refusalFor(world, paymentMethodId);
@@ -99,11 +131,12 @@ async function giveUp(world) {
   world.pending = null;
 }
 
-/** Long enough for a payment to settle, or for it and every unanswered order to lapse. */
+/** Long enough for a payment to settle, or for it and every unanswered order to lapse. Two long waits make an order overdue. */
 async function wait(world, { isLong }) {
-  server.passMinutes(isLong ? 31 : 0.2);
+  server.passMinutes(isLong ? 110 : 0.2);
   await server.sweep();
   if (isLong) world.orders.forEach(model.cancel);
+  for (const order of world.orders) model.giveUpIfOverdue(order, server.context.clock().getTime());
   if (!world.pending) return;
   const group = await world.maya.rereadGroup(world.pending);
   expect(group.paymentState).toBe(
@@ -129,23 +162,29 @@ const actOn = (weight, action) =>
     which: fc.nat(1),
     by: fc.constantFrom('store', 'delivery'),
     status: fc.constantFrom(...JOBS.store, ...JOBS.delivery),
+    supply: fc.record({ suppliedQty: fc.nat(QTY - 1), instead: fc.constantFrom(null, null, 'cheap', 'dear') }),
+    ref: fc.constantFrom('a', 'b', 'c'),
+    amountMinor: fc.constantFrom(1, 499, 2500),
   });
 const anyStep = fc.oneof(
   stepOf('pay', 4, {
     fulfilments: fc.array(fc.constantFrom(...FULFILMENTS), { minLength: 1, maxLength: 2 }),
     paymentMethodId: fc.constantFrom('test-ok', 'test-ok', 'test-declined', HANDOVER),
     isReplyLost: fc.constantFrom(false, false, true),
+    ifMissing: fc.constantFrom(...IF_MISSING, 'replace'),
   }),
   stepOf('giveUp', 1),
   stepOf('wait', 2, { isLong: fc.boolean() }),
   actOn(16, fc.constantFrom(...Object.keys(ACTIONS))),
-  actOn(12, fc.constant('nextReport')),
+  actOn(20, fc.constant('nextReport')),
+  actOn(7, fc.constantFrom('shortage', 'shortage', 'failHandover')),
   actOn(3, fc.constant('assignAgent')),
 );
 
 test('random steps by a customer, a store and an agent end as the model says', async () => {
-  const shops = [await addShop(server), await addShop(server)];
-  const story = fc.array(anyStep, { maxLength: 80, size: 'max' });
+  const products = Object.entries(PRICES).map(([name, priceMinor]) => ({ name, priceMinor }));
+  const shops = [await addShop(server, { products }), await addShop(server, { products })];
+  const story = fc.array(anyStep, { maxLength: 100, size: 'max' });
 
   const property = fc.asyncProperty(story, async (steps) => {
     const world = { shops, maya: await addShopper(server), orders: [], pending: null };
@@ -164,10 +203,12 @@ test('random steps by a customer, a store and an agent end as the model says', a
   });
   await fc.assert(property, { numRuns: sized(12, 100) });
 
+  // A payment that lapsed in the last wait is voided by the sweep after it.
+  await server.sweep();
   await checkLedger(server.context.db, gateway.ledger);
   // The stories got far enough to mean something.
   expect([...seen]).toEqual(
-    expect.arrayContaining(['delivered: ok', 'collected: ok', 'cancel: ok']),
+    expect.arrayContaining(['delivered', 'collected', 'cancel', 'shortage', 'replacement', 'refund', 'failed handover'].map((what) => `${what}: ok`)),
   );
   showFigures({ stepCount, kindsOfOutcome: seen.size });
 });

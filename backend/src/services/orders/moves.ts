@@ -10,9 +10,9 @@ import type { Order } from '../../generated/sqlite/client';
 import type { Transaction } from '../../lib/database/database';
 import type { Dependencies } from '../../lib/dependencies';
 import { conflict } from '../../lib/errors';
-import { DAY, later, MINUTE } from '../../lib/time';
+import { DAY, later } from '../../lib/time';
 import { appendEvents } from '../events/append';
-import { assertNotHeld, NOT_HELD } from './holds';
+import { assertNotHeld } from './holds';
 import { lockOrder } from './order-row';
 import type { OrderContext } from './positions';
 import { oweRefund } from './refunds';
@@ -25,6 +25,7 @@ const CANCEL_REASONS: Partial<Record<Actor, string>> = {
   customer: 'You cancelled this order.',
   store: 'The store could not take this order.',
   timeout: 'The store did not answer in time.',
+  overdue: 'The store did not finish this order in time.',
 };
 
 interface Move {
@@ -103,29 +104,5 @@ export function cancelAsOperator(writer: OrderWriter, id: string, reason: string
   return writer.db.write(async (tx) => {
     const order = await lockOrder(tx, { id });
     await moveOrder(writer, tx, order, { to: 'cancelled', by: 'operator', reason });
-  });
-}
-
-export function findUnansweredOrders({ db, clock, settings }: Dependencies, take: number) {
-  const placedBy = later(clock(), -settings.STORE_ANSWER_MINUTES * MINUTE);
-  return db.read.order.findMany({
-    where: {
-      status: 'placed',
-      createdAt: { lte: placedBy },
-      OR: [{ answerFrom: null }, { answerFrom: { lte: placedBy } }],
-      ...NOT_HELD,
-    },
-    select: { id: true },
-    orderBy: { createdAt: 'asc' },
-    take,
-  });
-}
-
-export function cancelUnansweredOrder(writer: OrderWriter, { id }: { id: string }) {
-  return writer.db.write(async (tx) => {
-    const order = await lockOrder(tx, { id });
-    // The store, or another server's sweep, may have come first.
-    if (order.status !== 'placed') return;
-    await moveOrder(writer, tx, order, { to: 'cancelled', by: 'timeout' });
   });
 }

@@ -2,7 +2,6 @@ import {
   HANDOVER,
   isHandedOver,
   isOpenStatus,
-  refundTotal,
   statusPath,
   sum,
 } from '@home-delivery/core';
@@ -39,6 +38,24 @@ export async function untilSettled(db: Database, { hurry = !isLongRun } = {}) {
 
 const totalOf = (rows, field = 'totalMinor') => sum(rows.map((row) => row[field]));
 const stands = (order) => order.status !== 'cancelled';
+/** What stays of a card order's money. A failed handover refunds nothing by itself. */
+const keptMinor = (order) =>
+  stands(order) || order.failedHandover ? order.totalMinor - totalOf(order.refunds, 'amountMinor') : 0;
+
+function shortfallOf({ qty, priceMinor, suppliedQty, replacement }) {
+  const missingMinor = (qty - (suppliedQty ?? qty)) * priceMinor;
+  const instead = JSON.parse(replacement) ?? { qty: 0, priceMinor: 0 };
+  return Math.max(0, missingMinor - instead.qty * Math.min(instead.priceMinor, priceMinor));
+}
+
+function* refundFaults(order, lines) {
+  const allMinor = totalOf(order.refunds, 'amountMinor');
+  if (allMinor > order.totalMinor) yield 'has refunds past its total';
+  const forShortages = order.refunds.filter(({ reason }) => reason.startsWith('Missing'));
+  const unpaidMinor = sum(lines.map(shortfallOf)) - totalOf(forShortages, 'amountMinor');
+  const couldGiveMore = stands(order) && allMinor < order.totalMinor;
+  if (unpaidMinor < 0 || (unpaidMinor > 0 && couldGiveMore)) yield 'gave back other than is missing';
+}
 
 function* moneyFaults(group, orders, charge, refunds) {
   const isPaid = charge?.state === 'paid';
@@ -52,14 +69,16 @@ function* moneyFaults(group, orders, charge, refunds) {
   if (charge?.state === 'action_required') yield 'left a charge open';
   const takenMinor = isPaid ? charge.amountMinor : 0;
   const refundedMinor = totalOf(refunds, 'amountMinor');
-  if (takenMinor - refundedMinor !== totalOf(orders.filter(stands))) yield 'does not balance';
-  if (refundedMinor !== totalOf(orders, 'refundedMinor'))
+  if (takenMinor - refundedMinor !== sum(orders.map(keptMinor))) yield 'does not balance';
+  const shown = orders.flatMap((order) => order.refunds).filter(({ state }) => state === 'refunded');
+  const listOf = (some) => some.map(({ id, ref, amountMinor }) => `${ref ?? id} ${amountMinor}`);
+  if (listOf(shown).sort().join() !== listOf(refunds).sort().join())
     yield 'shows other refunds than were made';
 }
 
 function dueState({ paymentMethodId }, orders) {
   if (paymentMethodId !== HANDOVER) {
-    return orders.length === 0 ? 'failed' : orders.some(stands) ? 'paid' : 'refunded';
+    return orders.length === 0 ? 'failed' : orders.some(keptMinor) ? 'paid' : 'refunded';
   }
   if (orders.some(({ status }) => isOpenStatus(status))) return 'pending';
   return orders.some(({ status }) => isHandedOver(status)) ? 'paid' : 'failed';
@@ -79,14 +98,9 @@ function* faultsIn(tables, ledger: Ledger, acknowledged: Acknowledged[]) {
     return (value) => groups.get(value) ?? [];
   };
   const groupsOf = by(tables.CheckoutGroup, 'paymentRef');
-  const rowsOf = by(tables.Refund, 'orderId');
-  const ordersOf = by(
-    tables.Order.map((order) => ({
-      ...order,
-      refundedMinor: refundTotal(rowsOf(order.id), ['refunded']),
-    })),
-    'groupId',
-  );
+  const [rowsOf, linesOf] = [by(tables.Refund, 'orderId'), by(tables.OrderLine, 'orderId')];
+  const orders = tables.Order.map((order) => ({ ...order, refunds: rowsOf(order.id) }));
+  const ordersOf = by(orders, 'groupId');
   const [chargesOf, refundsOf] = [by(ledger.charges(), 'ref'), by(ledger.refunds(), 'chargeRef')];
   const events = tables.OrderEvent.toSorted((a, b) => a.number - b.number);
   const eventsOf = by(events, 'orderId');
@@ -105,7 +119,8 @@ function* faultsIn(tables, ledger: Ledger, acknowledged: Acknowledged[]) {
     for (const fault of faults) yield `group ${id} ${fault}`;
     if (paymentState !== dueState(group, ordersOf(id))) yield `group ${id} is ${paymentState}`;
   }
-  for (const order of tables.Order) {
+  for (const order of orders) {
+    for (const fault of refundFaults(order, linesOf(order.id))) yield `order ${order.id} ${fault}`;
     if (!tookEachStepOnce(order, eventsOf(order.id))) yield `order ${order.id} skipped or repeated`;
   }
   for (const [table, fields] of acknowledged) {
@@ -117,7 +132,8 @@ function* faultsIn(tables, ledger: Ledger, acknowledged: Acknowledged[]) {
 
 /**
  * Holds our tables against the gateway's own books, once nothing is unsettled. Every charge has one
- * group; what was taken and not given back is what the standing card orders cost; no unpaid card
+ * group; what was taken and not given back is what the standing card orders cost after their
+ * refunds; each refund was made once, and shortages gave back what is missing; no unpaid card
  * order exists; no order skipped or repeated a step; and no acknowledged write is missing.
  */
 export async function checkLedger(db: Database, ledger: Ledger, acknowledged: Acknowledged[] = []) {

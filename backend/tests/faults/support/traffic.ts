@@ -1,5 +1,5 @@
 import { setTimeout as sleep } from 'node:timers/promises';
-import { type Api, ApiError, FULFILMENTS, HANDOVER, statusPath } from '@home-delivery/core';
+import { type Api, ApiError, FULFILMENTS, HANDOVER, IF_MISSING, isHandedOver, statusPath } from '@home-delivery/core';
 import type { Ledger } from '@home-delivery/demo/stand-ins/gateway/ledger';
 import { expect } from 'vitest';
 import type { Database } from '../../../src/lib/database/database';
@@ -18,7 +18,7 @@ const SHOPPERS = 24;
 
 async function openShop({ storeSystem }: Reachable, priceMinor: number) {
   const milk = { id: newId(), name: 'Milk', section: 'Dairy', priceMinor, currency: 'USD' };
-  const shop = { id: newId(), products: [milk] };
+  const shop = { id: newId(), products: [milk, { ...milk, id: newId(), priceMinor: 900 }] };
   await storeSystem.putStore({ ...at(shop), body: storeInput() });
   await storeSystem.putProducts({ ...at(shop), body: { items: shop.products } });
   return shop;
@@ -47,7 +47,10 @@ export async function openTraffic(db: Database, ledger: Ledger, first: Reachable
       addressId,
       paymentMethodId: pick(METHODS),
       tip: { percent: pick([0, 5, 15]) },
-      stores: shops.slice(below(3)).map((shop) => basket(shop, { fulfilment: pick(FULFILMENTS) })),
+      stores: shops.slice(below(3)).map((shop) => {
+        const lines = [{ ...basket(shop).lines[0], qty: 2, ifMissing: pick(IF_MISSING) }];
+        return basket(shop, { fulfilment: pick(FULFILMENTS), lines });
+      }),
     },
   });
 
@@ -71,12 +74,31 @@ export async function openTraffic(db: Database, ledger: Ledger, first: Reachable
     }
   }
 
+  /** Returns false if that has cancelled the order. */
+  async function runShort(storeSystem: Api, { id, storeId, lines: [line] }) {
+    const instead = shops.find((shop) => shop.id === storeId).products[1];
+    const replacement = line.ifMissing === 'replace' ? { productId: instead.id, qty: 1 } : null;
+    // Fixed for each order, since two callers may have picked the same one.
+    const suppliedQty = parseInt(id.at(-1), 16) % 2;
+    const body = { lines: [{ lineId: line.id, suppliedQty, replacement }] };
+    const { status } = await storeSystem.reportShortages({ ...at({ id }), body });
+    acknowledged.push(['OrderLine', { id: line.id, suppliedQty }]);
+    return status !== 'cancelled';
+  }
+
+  async function refund(storeSystem: Api, { id }) {
+    const body = { amountMinor: pick([1, 99, 700]), reason: newId() };
+    await storeSystem.putRefund({ params: { id, ref: newId() }, body });
+    acknowledged.push(['Refund', { orderId: id, ...body }]);
+  }
+
   async function fulfil({ storeSystem, deliverySystem }: Reachable) {
     const { items } = await storeSystem.listPartnerOrders({
       query: { status: 'placed', limit: 3 },
     });
     if (items.length === 0) return sleep(20);
-    const { id, fulfilment, collectMinor } = pick(items);
+    const order = pick(items);
+    const { id, fulfilment, collectMinor } = order;
     if (collectMinor === 0 && !chargesAtSight.has(id))
       chargesAtSight.set(id, ledger.charges().length);
 
@@ -88,9 +110,15 @@ export async function openTraffic(db: Database, ledger: Ledger, first: Reachable
         const message = await deliverySystem.sendAgentMessage({ ...at({ id }), body: { text } });
         acknowledged.push(['Message', { id: message.id, text }]);
       }
-      const body = { status, pickupCode: pickupCodes.get(id) };
-      await report(byAgent ? deliverySystem : storeSystem, { id }, body);
+      const partner = byAgent ? deliverySystem : storeSystem;
+      if (isHandedOver(status) && below(5) === 0) {
+        const body = { reason: 'Nobody came' };
+        return tookStep(await partner.reportFailedHandover({ ...at({ id }), body }));
+      }
+      await report(partner, { id }, { status, pickupCode: pickupCodes.get(id) });
       tookStep({ id, status });
+      if (below(10) === 0) await refund(storeSystem, order);
+      if (status === 'accepted' && below(3) === 0 && !(await runShort(storeSystem, order))) return;
     }
   }
 
