@@ -51,6 +51,7 @@ const LAYERS = {
     'jobs',
     'middleware',
     'context.ts',
+    'services/operator',
     'services/restores',
     'services/personal-data',
     'services/imports',

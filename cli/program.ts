@@ -2,7 +2,7 @@ import { Argument, Command } from 'commander';
 import type { BackupOptions } from './commands/backup';
 import type { DemoOptions } from './commands/demo';
 import type { ImportCommandOptions, ImportKind } from './commands/import';
-import type { CancelOptions } from './commands/orders';
+import type { CancelOptions, RefundOptions } from './commands/orders';
 import type { ServeOptions } from './commands/serve';
 import type { SettleOptions } from './commands/settle';
 import type { DataOption } from './dependencies';
@@ -74,24 +74,55 @@ program
   .action(async (options: DataOption) => (await import('./commands/review')).review(options));
 
 const orders = program.command('orders').description('step in on an order');
+const ORDER = ['<order>', 'its short number or its id'] as const;
+
+orders
+  .command('attention')
+  .description('list late orders, failed handovers, problems, refunds to repay and holds')
+  .addOption(dataOption())
+  .action(async (options: DataOption) =>
+    (await import('./commands/attention')).showAttention(options),
+  );
+
+orders
+  .command('show')
+  .description('show an order with its steps, lines, refunds and reported problems')
+  .argument(...ORDER)
+  .addOption(dataOption())
+  .action(async (order: string, options: DataOption) =>
+    (await import('./commands/show-order')).showOrder(order, options),
+  );
+
+orders
+  .command('refund')
+  .description('refund part of an order, at any status')
+  .argument(...ORDER)
+  .requiredOption('--amount <money>', 'such as 4.99')
+  .requiredOption('--reason <text>', 'why, as the customer will read it', parseReason)
+  .addOption(dataOption())
+  .action(async (order: string, options: RefundOptions) =>
+    (await import('./commands/orders')).refundOrder(order, options),
+  );
 
 orders
   .command('cancel')
   .description('cancel and refund an order at any open status')
-  .argument('<id>')
+  .argument(...ORDER)
   .requiredOption('--reason <text>', 'why, as the customer will read it', parseReason)
   .addOption(dataOption())
-  .action(async (id: string, options: CancelOptions) =>
-    (await import('./commands/orders')).cancelOrder(id, options),
+  .action(async (order: string, options: CancelOptions) =>
+    (await import('./commands/orders')).cancelOrder(order, options),
   );
 
 orders
   .command('settle')
-  .description('list the orders and charges that a restore put on hold, or say what became of them')
-  .argument('[id...]')
-  .option('--delivered', 'it was paid and handed over: close it, and keep the money')
-  .option('--refunded', 'it was cancelled and paid back: close it, and send nothing more')
-  .option('--release', 'let it carry on, with its time-outs, void or refund')
+  .description('say what became of orders that need attention, or list what a restore put on hold')
+  .argument('[order...]', "short numbers or ids, or a held charge's id")
+  .option('--delivered', 'held or with an agent, it was handed over: close it, and keep the money')
+  .option('--refunded', 'held, it was cancelled and paid back: close it, and send nothing more')
+  .option('--release', 'held, it may carry on, with its time-outs, void or refund')
+  .option('--repaid', 'you have paid back by hand the refunds that the gateway could not make')
+  .option('--dismiss', 'its failed handover and reported problems need no refund')
   .option('--all', 'everything that is held')
   .addOption(dataOption())
   .action(async (ids: string[], options: SettleOptions) =>

@@ -114,7 +114,7 @@ test('the operator cancels an order that is under way, and the customer hears wh
     run(
       'orders',
       'cancel',
-      order.id,
+      order.number,
       '--reason',
       'The ID check failed',
       '--data',
@@ -134,6 +134,36 @@ test('the operator cancels an order that is under way, and the customer hears wh
   expect((await cancel()).code).toBe(1);
 });
 
+test('the operator follows a complaint from the list to its refund, by the short number', async () => {
+  const { run } = inScratchFolder();
+  const orders = (...args) => run('orders', ...args, '--data', server.place.dataDir);
+  const customer = await addShopper(server);
+  const order = await customer.order(basket(await addShop(server)));
+  await advance(server, order);
+  const body = { kind: 'damaged', lineIds: [order.lines[0].id], text: 'It leaked' } as const;
+  await customer.api.reportProblem({ ...at(order), body });
+  expect((await orders('attention')).stdout).toMatch(
+    new RegExp(`${order.number}.*problem.*damaged`),
+  );
+
+  const refund = (amount, typed = order.number) =>
+    orders('refund', typed, '--amount', amount, '--reason', 'Leaking carton');
+  const refused = await Promise.all([
+    ...['-1', '0', '4.999', '13'].map((each) => refund(each)),
+    refund('1', '999999'),
+  ]);
+  expect(refused).toMatchObject(
+    ['not a price', 'more than nothing', 'decimal', '$12.90 is left', 'not found'].map(refusal),
+  );
+  expect((await refund('4,99')).stdout).toContain('recorded a refund of $4.99');
+  await server.sweep();
+  expect((await customer.reread(order)).refundedMinor).toBe(499);
+  expect((await orders('show', `#${order.number}`)).stdout).toMatch(
+    /delivered[^]*\$4\.99.*refunded.*Leaking carton[^]*damaged.*Whole milk.*It leaked/,
+  );
+  expect((await orders('attention')).stdout).toBe('Nothing needs attention.\n');
+});
+
 test('after a restore the operator settles what is held, and repeats a deletion', async () => {
   const { run, backUp } = inScratchFolder();
   const customer = await addShopper(server);
@@ -151,9 +181,9 @@ test('after a restore the operator settles what is held, and repeats a deletion'
   );
   expect(await deletion()).toMatchObject(refusal('Settle or cancel that first'));
   expect(await settle(first.id)).toMatchObject(refusal('Add one of'));
-  expect(await settle('typo', first.id, '--delivered')).toMatchObject({
+  expect(await settle('typo', first.number, '--delivered')).toMatchObject({
     ...refusal('typo: Nothing with that id is held'),
-    stdout: expect.stringContaining(`${first.id}: recorded as paid`),
+    stdout: expect.stringContaining(`${first.number}: recorded as paid`),
   });
   expect((await run('restored')).stdout).toContain('on hold: 1');
   expect((await settle('--all', '--refunded')).stdout).toBe(

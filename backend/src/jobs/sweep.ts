@@ -4,7 +4,12 @@ import type { Context } from '../context';
 import { MINUTE, SECOND } from '../lib/time';
 import { forgetExpiredSessions } from '../services/accounts/sessions';
 import { closeDeadSockets } from '../services/events/sockets';
-import { cancelOverdueOrder, cancelUnansweredOrder, findOverdueOrders, findUnansweredOrders } from '../services/orders/timeouts';
+import {
+  cancelOverdueOrder,
+  cancelUnansweredOrder,
+  findOverdueOrders,
+  findUnansweredOrders,
+} from '../services/orders/timeouts';
 import { findDueCharges, finishCharge } from '../services/payments/charges';
 import { findOwedRefunds, sendRefund } from '../services/payments/refunds';
 import { findDueErasures, sendErasure } from '../services/personal-data/owed-erasures';

@@ -112,9 +112,17 @@ raceTest('two refunds and a shortage never pass the charge', async (maya, cart) 
   const order = await maya.order(cart[0]);
   await advance(server, order, 'accepted');
   const refund = (ref) => () =>
-    server.storeSystem.putRefund({ params: { id: order.id, ref }, body: { amountMinor: 700, reason: 'Sorry' } });
+    server.storeSystem.putRefund({
+      params: { id: order.id, ref },
+      body: { amountMinor: 700, reason: 'Sorry' },
+    });
   const body = { lines: [{ lineId: order.lines[0].id, suppliedQty: 0 }] };
-  await race(refund('a'), refund('b'), () => server.storeSystem.reportShortages({ ...at(order), body }), server.sweep);
+  await race(
+    refund('a'),
+    refund('b'),
+    () => server.storeSystem.reportShortages({ ...at(order), body }),
+    server.sweep,
+  );
   const { refundedMinor, refundOwedMinor } = await maya.reread(order);
   expect(refundedMinor + refundOwedMinor).toBe(order.totalMinor);
 });

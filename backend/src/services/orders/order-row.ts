@@ -75,6 +75,12 @@ const FIRST_NUMBER = 1000n;
 export const numberOf = ({ events }: { events: Step[] }) =>
   String(FIRST_NUMBER + (events[0]?.number ?? 0n));
 
+/** The order with this short number, which is all digits. */
+export const numbered = (number: string) =>
+  ({
+    events: { some: { number: BigInt(number) - FIRST_NUMBER, status: 'placed' } },
+  }) satisfies Prisma.OrderWhereInput;
+
 /** What an order shows alike to its customer and to the partners. */
 export function commonPartsOf(order: Order & { events: Step[] }) {
   return {

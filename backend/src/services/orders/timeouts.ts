@@ -1,5 +1,5 @@
 import { distanceKm, estimatedMinutes } from '@home-delivery/core';
-import type { Order, Prisma } from '../../generated/sqlite/client';
+import type { Order, OrderEvent, Prisma } from '../../generated/sqlite/client';
 import type { Reader } from '../../lib/database/database';
 import type { Dependencies } from '../../lib/dependencies';
 import { HOUR, later, MINUTE } from '../../lib/time';
@@ -34,13 +34,11 @@ export function cancelUnansweredOrder(context: OrderContext, { id }: { id: strin
   });
 }
 
-type Timed = Order & { events: { status: string | null; at: Date; delayTo: Date | null }[] };
-
 /**
  * When the customer was told to expect it: at the door, at the counter, or at the opening to which
  * a delay put it off. `readyAt` is never before a booked slot. Nothing is due before it is accepted.
  */
-function promiseOf(order: Timed) {
+function promiseOf(order: Order & { events: OrderEvent[] }) {
   const address = addressOf(order);
   const km = address ? distanceKm(storeOf(order), address) : 0;
   const eta = later(order.readyAt, estimatedMinutes(order.fulfilment, 0, km) * MINUTE);
@@ -53,13 +51,15 @@ function promiseOf(order: Timed) {
 export async function findPromisedBy(read: Reader, where: Prisma.OrderWhereInput, moment: Date) {
   const orders = await read.order.findMany({
     where: { ...where, readyAt: { lte: moment }, ...NOT_HELD },
-    include: { events: { where: { kind: { not: 'message' } }, orderBy: { number: 'asc' } } },
+    include: {
+      events: { where: { kind: { in: ['status', 'change'] } }, orderBy: { number: 'asc' } },
+    },
     orderBy: { readyAt: 'asc' },
     // SQLite can't join more than a thousand rows to their parts.
     take: 500,
   });
   return orders
-    .map((order) => ({ id: order.id, status: order.status, promisedAt: promiseOf(order) }))
+    .map((order) => ({ order, promisedAt: promiseOf(order) }))
     .filter(({ promisedAt }) => promisedAt <= moment);
 }
 
@@ -71,7 +71,7 @@ const findOverdue = (read: Reader, now: Date, id?: string) =>
   );
 
 export const findOverdueOrders = async ({ db, clock }: Dependencies, take: number) =>
-  (await findOverdue(db.read, clock())).slice(0, take);
+  (await findOverdue(db.read, clock())).slice(0, take).map(({ order }) => order);
 
 export function cancelOverdueOrder(context: OrderContext, { id }: { id: string }) {
   return context.db.write(async (tx) => {

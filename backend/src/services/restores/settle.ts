@@ -64,8 +64,7 @@ export async function listHeld(deps: Dependencies) {
   }
 }
 
-const endedAlready = () =>
-  conflict('invalid_transition', 'It had been cancelled before the backup was made.');
+const endedAlready = () => conflict('invalid_transition', 'It has ended already.');
 
 /** Skips the status table's check: the steps between did happen, and the restore lost them. */
 function recordHandover(deps: Dependencies, tx: Transaction, order: Order) {

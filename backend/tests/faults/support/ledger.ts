@@ -1,10 +1,4 @@
-import {
-  HANDOVER,
-  isHandedOver,
-  isOpenStatus,
-  statusPath,
-  sum,
-} from '@home-delivery/core';
+import { HANDOVER, isHandedOver, isOpenStatus, statusPath, sum } from '@home-delivery/core';
 import type { Ledger } from '@home-delivery/demo/stand-ins/gateway/ledger';
 import { expect } from 'vitest';
 import type { Prisma } from '../../../src/generated/sqlite/client';
@@ -40,7 +34,9 @@ const totalOf = (rows, field = 'totalMinor') => sum(rows.map((row) => row[field]
 const stands = (order) => order.status !== 'cancelled';
 /** What stays of a card order's money. A failed handover refunds nothing by itself. */
 const keptMinor = (order) =>
-  stands(order) || order.failedHandover ? order.totalMinor - totalOf(order.refunds, 'amountMinor') : 0;
+  stands(order) || order.failedHandover
+    ? order.totalMinor - totalOf(order.refunds, 'amountMinor')
+    : 0;
 
 function shortfallOf({ qty, priceMinor, suppliedQty, replacement }) {
   const missingMinor = (qty - (suppliedQty ?? qty)) * priceMinor;
@@ -54,7 +50,8 @@ function* refundFaults(order, lines) {
   const forShortages = order.refunds.filter(({ reason }) => reason.startsWith('Missing'));
   const unpaidMinor = sum(lines.map(shortfallOf)) - totalOf(forShortages, 'amountMinor');
   const couldGiveMore = stands(order) && allMinor < order.totalMinor;
-  if (unpaidMinor < 0 || (unpaidMinor > 0 && couldGiveMore)) yield 'gave back other than is missing';
+  if (unpaidMinor < 0 || (unpaidMinor > 0 && couldGiveMore))
+    yield 'gave back other than is missing';
 }
 
 function* moneyFaults(group, orders, charge, refunds) {
@@ -70,7 +67,9 @@ function* moneyFaults(group, orders, charge, refunds) {
   const takenMinor = isPaid ? charge.amountMinor : 0;
   const refundedMinor = totalOf(refunds, 'amountMinor');
   if (takenMinor - refundedMinor !== sum(orders.map(keptMinor))) yield 'does not balance';
-  const shown = orders.flatMap((order) => order.refunds).filter(({ state }) => state === 'refunded');
+  const shown = orders
+    .flatMap((order) => order.refunds)
+    .filter(({ state }) => state === 'refunded');
   const listOf = (some) => some.map(({ id, ref, amountMinor }) => `${ref ?? id} ${amountMinor}`);
   if (listOf(shown).sort().join() !== listOf(refunds).sort().join())
     yield 'shows other refunds than were made';

@@ -55,7 +55,8 @@ function leftMinor(order: ModelOrder) {
 }
 
 const costOf = ({ suppliedQty, instead }: Supply) =>
-  suppliedQty * PRICES.milk + (instead ? (QTY - suppliedQty) * Math.min(PRICES[instead], PRICES.milk) : 0);
+  suppliedQty * PRICES.milk +
+  (instead ? (QTY - suppliedQty) * Math.min(PRICES[instead], PRICES.milk) : 0);
 
 function step(order: ModelOrder, status: string) {
   order.steps.push(status);

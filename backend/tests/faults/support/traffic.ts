@@ -1,5 +1,13 @@
 import { setTimeout as sleep } from 'node:timers/promises';
-import { type Api, ApiError, FULFILMENTS, HANDOVER, IF_MISSING, isHandedOver, statusPath } from '@home-delivery/core';
+import {
+  type Api,
+  ApiError,
+  FULFILMENTS,
+  HANDOVER,
+  IF_MISSING,
+  isHandedOver,
+  statusPath,
+} from '@home-delivery/core';
 import type { Ledger } from '@home-delivery/demo/stand-ins/gateway/ledger';
 import { expect } from 'vitest';
 import type { Database } from '../../../src/lib/database/database';
