@@ -272,7 +272,7 @@ test('Check 11: review', async ({ page, context, world, customer }) => {
 
     await page.goto(`/stores/${store.id}`);
     await page.getByRole('link', { name: '2 ratings' }).click();
-    await expect(page.getByRole('article')).toHaveText('MayaTodayQuick and friendly');
+    await expect(page.getByRole('article')).toHaveText('MayaTodayQuick and friendlyReport');
     await expect(page.getByText('2 ratings', { exact: true })).toBeVisible();
   });
 

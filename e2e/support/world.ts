@@ -30,7 +30,10 @@ function claimSpot(data: string) {
 
 type StoreOptions = Partial<StoreInput> & { km?: number; products?: Partial<ProductInput>[] };
 type TestStore = Store & { products: Product[] };
-type OrderOptions = Partial<CheckoutRequest['stores'][number]> & { until?: Order['status'] };
+type OrderOptions = Partial<CheckoutRequest['stores'][number]> & {
+  until?: Order['status'];
+  paymentMethodId?: string;
+};
 
 /** One test's own corner of the map, filled through the public API. */
 export function createWorld({ origin, data }: { origin: string; data: string }) {
@@ -93,7 +96,10 @@ export function createWorld({ origin, data }: { origin: string; data: string }) 
     };
 
     /** One of each of the store's products, paid by card and sent to the default address. */
-    async function order(from: TestStore, { until, ...choices }: OrderOptions = {}) {
+    async function order(
+      from: TestStore,
+      { until, paymentMethodId = 'test-ok', ...choices }: OrderOptions = {},
+    ) {
       const lines = from.products.map(({ id, priceMinor, options }) => ({
         productId: id,
         choices: usualChoices({ options }),
@@ -105,7 +111,7 @@ export function createWorld({ origin, data }: { origin: string; data: string }) 
         headers: { 'idempotency-key': randomUUID() },
         body: {
           addressId,
-          paymentMethodId: 'test-ok',
+          paymentMethodId,
           ageConfirmed: true,
           stores: [{ storeId: from.id, fulfilment: 'standard', lines, ...choices }],
         },

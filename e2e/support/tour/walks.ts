@@ -5,6 +5,7 @@ import { signIn } from '../fixtures';
 import { button } from '../locators';
 import { findingTheDoor } from './addresses';
 import { changedPickups, orderingAhead } from './pickups';
+import { goingWrong } from './shortages';
 import { mishaps, slowServer, unpaid } from './troubles';
 import type { Walk } from './tour';
 
@@ -44,6 +45,7 @@ const browsing: Walk = async ({ page, town, visit, stop, sheet }) => {
   await page.reload();
   await page.getByRole('link', { name: /reviews|ratings/i }).click();
   await stop('reviews', /\d+ ratings/);
+  await sheet(/^Report the review/, 'report review sheet', 'Spam or advertising');
 };
 
 const searching: Walk = async ({ page, town, visit, stop, sheet }) => {
@@ -73,6 +75,7 @@ const paying: Walk = async ({ page, town, visit, stop, sheet }) => {
   await visit('/cart', 'cart', 'Pickup time');
   await sheet(/^Margherita/, 'product sheet', 'Toppings');
   await sheet('Add a note for the store', 'order note sheet', 'Note for this order');
+  await sheet(/^If an item is missing/, 'missing item sheet', 'Replace it');
   await sheet(/^Pickup time/, 'pickup time sheet', 'Tomorrow');
   await button(page, /^Checkout/).click();
   await stop('checkout', /charged now/i);
@@ -184,6 +187,7 @@ export const WALKS = {
   collecting,
   orderingAhead,
   changedPickups,
+  goingWrong,
   account,
   findingTheDoor,
   longNames,

@@ -16,6 +16,7 @@ const FALLBACKS: Fields = {
   paymentState: 'pending',
   reversal: 'pending',
   failure: 'cancelled',
+  ifMissing: 'refund',
 };
 
 function replace(holder: Fields, field: PropertyKey) {

@@ -3,12 +3,14 @@ import {
   type ArrivalReport,
   isDelivery,
   type Order,
+  type ProblemReport,
   readAllPages,
   SECOND,
 } from '@home-delivery/core';
 import {
   hashKey,
   infiniteQueryOptions,
+  keepPreviousData,
   queryOptions,
   useInfiniteQuery,
   useMutation,
@@ -16,6 +18,7 @@ import {
 } from '@tanstack/react-query';
 import { isActive, type StatusChange, withPosition, withStatus } from '@/lib/orders/changes';
 import { useSavedActiveOrders } from '@/stores/active-orders';
+import { setProblemDraft } from '@/stores/outbox';
 import { api, isMissing } from './api';
 import { isKnownStatus } from './known-values';
 import { PAGED, queryClient, SAVED_OFFLINE } from './query-client';
@@ -25,6 +28,7 @@ const orderKeys = {
   all: ['orders'],
   active: ['orders', 'active'],
   past: ['orders', 'past'],
+  found: (q: string) => ['orders', 'found', q],
   one: (id: string) => ['orders', 'one', id],
 };
 
@@ -83,6 +87,18 @@ export const usePastOrders = ({ enabled = true } = {}) =>
   useInfiniteQuery({
     ...pastQuery,
     enabled,
+    select: ({ pages }) => pages.flatMap((page) => page.items),
+  });
+
+/** Past orders by store, item or number. The last answer stays until the next one arrives. */
+export const useFoundOrders = (q: string) =>
+  useInfiniteQuery({
+    queryKey: orderKeys.found(q),
+    queryFn: ({ pageParam: cursor, signal }) =>
+      api.listOrders({ query: { tab: 'past', q, cursor: cursor || undefined } }, { signal }),
+    ...PAGED,
+    enabled: q !== '',
+    placeholderData: keepPreviousData,
     select: ({ pages }) => pages.flatMap((page) => page.items),
   });
 
@@ -174,4 +190,14 @@ export const useAnnounceArrival = (id: string) =>
   useMutation({
     mutationFn: (body: ArrivalReport) => api.announceArrival({ params: { id }, body }),
     ...CHANGES_AN_ORDER,
+  });
+
+export const useReportProblem = (id: string) =>
+  useMutation({
+    mutationFn: (body: ProblemReport) => api.reportProblem({ params: { id }, body }),
+    ...CHANGES_AN_ORDER,
+    onSuccess(order) {
+      setProblemDraft(id, null);
+      rememberOrders([order]);
+    },
   });

@@ -1,18 +1,45 @@
 import type { Order, ReviewInput } from '@home-delivery/core';
-import { useInfiniteQuery, useMutation } from '@tanstack/react-query';
+import { infiniteQueryOptions, useInfiniteQuery, useMutation } from '@tanstack/react-query';
 import { setReviewDraft, useOutbox } from '@/stores/outbox';
 import { api } from './api';
 import { refreshOrders, rememberOrders } from './orders';
-import { refetchAll, PAGED, SAVED_OFFLINE } from './query-client';
+import { PAGED, queryClient, refetchAll, SAVED_OFFLINE } from './query-client';
 
-export const useStoreReviews = (id: string) =>
-  useInfiniteQuery({
+const reviewsQuery = (id: string) =>
+  infiniteQueryOptions({
     queryKey: ['reviews', id],
     queryFn: ({ pageParam: cursor, signal }) =>
       api.listReviews({ params: { id }, query: { cursor: cursor || undefined } }, { signal }),
     ...PAGED,
-    select: ({ pages }) => pages.flatMap((page) => page.items),
     ...SAVED_OFFLINE,
+  });
+
+export const useStoreReviews = (id: string) =>
+  useInfiniteQuery({
+    ...reviewsQuery(id),
+    select: ({ pages }) => pages.flatMap((page) => page.items),
+  });
+
+export const useReportReview = (storeId: string) =>
+  useMutation({
+    mutationFn: ({ id, reason }: { id: string; reason: string }) =>
+      api.reportReview({ params: { id }, body: { reason } }),
+    async onSuccess(_, { id }) {
+      const { queryKey } = reviewsQuery(storeId);
+      // An answer that is under way may still have the review.
+      await queryClient.cancelQueries({ queryKey });
+      queryClient.setQueryData(
+        queryKey,
+        (reviews) =>
+          reviews && {
+            ...reviews,
+            pages: reviews.pages.map((page) => ({
+              ...page,
+              items: page.items.filter((review) => review.id !== id),
+            })),
+          },
+      );
+    },
   });
 
 export const isSameReview = (one: ReviewInput | null, other: ReviewInput | null) =>

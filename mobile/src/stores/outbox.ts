@@ -1,4 +1,4 @@
-import { type ChatSend, chatSendSchema } from '@home-delivery/core';
+import { type ChatSend, chatSendSchema, PROBLEM_KINDS } from '@home-delivery/core';
 import { z } from 'zod';
 import { persistedStore } from './persisted';
 
@@ -9,6 +9,13 @@ const reviewDraftSchema = ratingSchema.extend({
 });
 type ReviewDraft = z.output<typeof reviewDraftSchema>;
 
+const problemDraftSchema = z.object({
+  kind: z.enum(PROBLEM_KINDS).nullable(),
+  lineIds: z.array(z.string()),
+  text: z.string(),
+});
+export type ProblemDraft = z.output<typeof problemDraftSchema>;
+
 /** What the customer has written and the server hasn't confirmed. A relaunch loses none of it. */
 export const useOutbox = persistedStore({
   name: 'outbox',
@@ -17,8 +24,9 @@ export const useOutbox = persistedStore({
     unsent: z.array(chatSendSchema),
     drafts: z.record(z.string(), z.string()),
     reviews: z.record(z.string(), reviewDraftSchema),
+    problems: z.record(z.string(), problemDraftSchema),
   }),
-  initial: { unsent: [], drafts: {}, reviews: {} },
+  initial: { unsent: [], drafts: {}, reviews: {}, problems: {} },
 });
 
 export const addUnsent = (message: ChatSend) =>
@@ -37,4 +45,9 @@ export const setDraft = (orderId: string, text: string) =>
 export const setReviewDraft = (orderId: string, draft: ReviewDraft | null) =>
   void useOutbox.setState(({ reviews: { [orderId]: _replaced, ...others } }) => ({
     reviews: draft ? { ...others, [orderId]: draft } : others,
+  }));
+
+export const setProblemDraft = (orderId: string, draft: ProblemDraft | null) =>
+  void useOutbox.setState(({ problems: { [orderId]: _replaced, ...others } }) => ({
+    problems: draft ? { ...others, [orderId]: draft } : others,
   }));

@@ -16,6 +16,7 @@ import { useConfig } from '@/services/config';
 import { useCart, useCartFrozen, useCartSummary } from '@/stores/cart';
 import { EmptyCart } from './empty-cart';
 import { GroupCard } from './group-card';
+import { IfMissingRow } from './if-missing-row';
 import { LeftOutNotice, OnHoldNotice, PricesUpdatedNotice } from './notices';
 import { type CardSlice, slicesOf } from './slices';
 
@@ -52,7 +53,7 @@ export function CartScreen() {
         windowSize={5}
         contentContainerStyle={PAGE_PADDING}
         ListHeaderComponent={Notices}
-        ListFooterComponent={EmptyCartButton}
+        ListFooterComponent={WholeCartRows}
       />
     </Page>
   );
@@ -68,16 +69,19 @@ function Notices() {
   );
 }
 
-function EmptyCartButton() {
+function WholeCartRows() {
   const empty = () => removeGroups(useCart.getState().groups, 'Cart emptied');
   return (
-    <Button
-      variant="dangerText"
-      size="small"
-      label="Empty cart"
-      className="self-center"
-      onPress={empty}
-    />
+    <>
+      <IfMissingRow />
+      <Button
+        variant="dangerText"
+        size="small"
+        label="Empty cart"
+        className="self-center"
+        onPress={empty}
+      />
+    </>
   );
 }
 

@@ -4,6 +4,7 @@ import { Button } from '@/components/ui/button';
 import { ConfirmSheet } from '@/components/ui/confirm-sheet';
 import { useFormat } from '@/hooks/use-format';
 import { haptics } from '@/lib/haptics';
+import { netTotalMinor } from '@/lib/orders/amounts';
 import { errorMessage } from '@/services/api';
 import { useOnline } from '@/services/connectivity';
 import { useActiveOrders, useCancelOrder } from '@/services/orders';
@@ -19,7 +20,7 @@ export function CancelOrder({ order }: { order: Order }) {
   const money =
     order.paymentMethodId === HANDOVER
       ? 'Nothing has been charged.'
-      : `You get ${format.money(order.totalMinor)} back.`;
+      : `You get ${format.money(netTotalMinor(order))} back.`;
 
   const others = (useActiveOrders().data ?? []).filter(
     ({ id, groupId }) => groupId === order.groupId && id !== order.id,

@@ -10,7 +10,7 @@ import { useHasUnsentReview } from '@/services/reviews';
 import { ReorderButton } from './reorder-button';
 
 const mayReview = ({ status, review }: Order, now: number) =>
-  review ? isReviewEditable(review, now) : isHandedOver(status);
+  review ? !review.removed && isReviewEditable(review, now) : isHandedOver(status);
 
 export function ClosedOrderActions({ order }: { order: Order }) {
   const [isReviewing, setReviewing] = useState(false);

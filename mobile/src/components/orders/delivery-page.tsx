@@ -6,6 +6,7 @@ import { AgentCard } from './agent-card';
 import { ClosedOrderActions } from './closed-order-actions';
 import { DeliveryHero } from './delivery-hero';
 import { OrderDetails } from './order-details';
+import { ShortageNotice } from './order-notices';
 import { TrackingMap } from './tracking-map';
 
 export function DeliveryPage({ order }: { order: Order }) {
@@ -20,6 +21,7 @@ export function DeliveryPage({ order }: { order: Order }) {
       <FadeUp>
         <DeliveryHero order={order} />
       </FadeUp>
+      {isOpen && <ShortageNotice order={order} />}
       {isOpen && order.address && <TrackingMap order={order} destination={order.address} />}
       {(isOpen || order.agentId !== null) && <AgentCard order={order} />}
       <OrderDetails order={order} />

@@ -1,13 +1,11 @@
 import { canMove, type Order } from '@home-delivery/core';
 import { router } from 'expo-router';
-import LifeBuoy from 'lucide-react-native/icons/life-buoy';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import { View } from 'react-native';
 import { Button } from '@/components/ui/button';
 import { CallButton } from '@/components/ui/call-button';
 import { Notice } from '@/components/ui/notice';
-import { openLink } from '@/lib/open-link';
-import { useConfig } from '@/services/config';
+import { SupportButton } from './help/support-button';
 
 function whereItIs(order: Order) {
   const { store, status, agentName } = order;
@@ -19,7 +17,6 @@ function whereItIs(order: Order) {
 
 /** Where an overdue delivery is, and whom to ask about it. */
 export function LateNotice({ order }: { order: Order }) {
-  const { supportUrl } = useConfig();
   const { phone } = order.store;
   return (
     <Notice tone="warning" title={whereItIs(order)} className="mt-2">
@@ -32,15 +29,7 @@ export function LateNotice({ order }: { order: Order }) {
           onPress={() => router.push(`/orders/${order.id}/chat`)}
         />
         {phone ? <CallButton phone={phone} variant="outlined" label="Call the store" /> : null}
-        {supportUrl ? (
-          <Button
-            variant="outlined"
-            size="small"
-            icon={LifeBuoy}
-            label="Get help"
-            onPress={() => openLink(supportUrl)}
-          />
-        ) : null}
+        <SupportButton />
       </View>
     </Notice>
   );

@@ -1,37 +1,17 @@
 import { isHandedOver, type Order, statusPath } from '@home-delivery/core';
 import { ReviewCard } from '@/components/reviews/review-card';
 import { Card } from '@/components/ui/card';
-import { Notice } from '@/components/ui/notice';
 import { Timeline, type TimelineStep } from '@/components/ui/timeline';
 import { ZoneNote } from '@/components/ui/zone-note';
 import { useFormat } from '@/hooks/use-format';
 import type { Format } from '@/lib/format';
-import { isUncharged } from '@/lib/orders/amounts';
 import { isActive, reachedAt } from '@/lib/orders/changes';
 import { STATUS_LOOKS } from '@/lib/orders/order-words';
 import { CancelOrder } from './cancel-order';
+import { HelpCard } from './help/help-card';
 import { MakeListButton } from './make-list-button';
+import { CancellationNotice } from './order-notices';
 import { Receipt } from './receipt';
-
-function refundText(order: Order, format: Format) {
-  const { refundedMinor, totalMinor } = order;
-  if (isUncharged(order)) return 'Nothing was charged.';
-  if (order.refundDelayed)
-    return `Your refund of ${format.money(totalMinor)} is delayed: we have to repay it another way.`;
-  return refundedMinor > 0
-    ? `${format.money(refundedMinor)} has been refunded.`
-    : `Your refund of ${format.money(totalMinor)} is on its way.`;
-}
-
-function CancellationNotice({ order }: { order: Order }) {
-  return (
-    <Notice
-      tone="warning"
-      title={order.cancelReason ?? 'This order was cancelled'}
-      message={refundText(order, useFormat())}
-    />
-  );
-}
 
 function timelineSteps(order: Order, format: Format) {
   const path =
@@ -63,7 +43,15 @@ export function OrderDetails({ order }: { order: Order }) {
         <Timeline steps={timelineSteps(order, format)} />
         <ZoneNote at={order.createdAt} timeZone={order.store.timeZone} />
       </Card>
-      {order.review && <ReviewCard title="Your review" review={order.review} />}
+      <HelpCard order={order} />
+      {order.review && (
+        <ReviewCard
+          title={
+            order.review.removed ? 'Your review was removed, and only you see it' : 'Your review'
+          }
+          review={order.review}
+        />
+      )}
       <Receipt order={order} />
       {!isActive(order) && <MakeListButton order={order} />}
     </>

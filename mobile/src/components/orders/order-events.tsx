@@ -28,7 +28,12 @@ export function OrderEvents() {
   useSocketEvent('chat:message', receiveMessage);
 
   return (
-    <Text role="status" aria-live="polite" className="absolute h-px w-px overflow-hidden opacity-0">
+    <Text
+      role="status"
+      aria-live="polite"
+      numberOfLines={1}
+      className="absolute h-px w-px overflow-hidden opacity-0"
+    >
       {news}
     </Text>
   );

@@ -33,6 +33,7 @@ export function OrderRow({ order, offersReorder }: { order: Order; offersReorder
   const { store, pickupCode } = order;
   const open = () => router.push(`/orders/${order.id}`);
   const contents = joinFacts(itemsText(order), amountText(order, format));
+  const number = !isActive(order) && `Order ${order.number}`;
   const showsCode = isActive(order) && pickupCode;
 
   return (
@@ -51,7 +52,7 @@ export function OrderRow({ order, offersReorder }: { order: Order; offersReorder
               {isActive(order) && !isDelivery(order.fulfilment) ? (
                 <PickupFacts order={order} rest={contents} />
               ) : (
-                joinFacts(whenText(order, format, now()), contents)
+                joinFacts(number, whenText(order, format, now()), contents)
               )}
             </Text>
             {isActive(order) && <UnsentTag orderId={order.id} />}

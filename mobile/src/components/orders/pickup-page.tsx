@@ -13,6 +13,7 @@ import { Notice } from '@/components/ui/notice';
 import { isActive } from '@/lib/orders/changes';
 import { ClosedOrderActions } from './closed-order-actions';
 import { OrderDetails } from './order-details';
+import { ShortageNotice } from './order-notices';
 
 export function PickupPage({ order }: { order: Order }) {
   const isWaiting = isActive(order);
@@ -32,6 +33,7 @@ export function PickupPage({ order }: { order: Order }) {
       }
     >
       {isWaiting && <PassWarnings order={order} state={state} />}
+      {isWaiting && <ShortageNotice order={order} />}
       {order.notCollected && (
         <Notice
           tone="warning"

@@ -1,4 +1,4 @@
-import { HANDOVER, type Order, isDelivery } from '@home-delivery/core';
+import { HANDOVER, type Order, isDelivery, suppliedMinor } from '@home-delivery/core';
 import { View } from 'react-native';
 import { AmountRow } from '@/components/ui/amount-row';
 import { Card } from '@/components/ui/card';
@@ -9,9 +9,11 @@ import { Text } from '@/components/ui/text';
 import { useFormat } from '@/hooks/use-format';
 import { wishesText } from '@/lib/cart/choosing';
 import { recipientWords, streetAndUnit } from '@/lib/address-words';
+import type { Format } from '@/lib/format';
 import { joinFacts } from '@/lib/join-facts';
-import { isUncharged, netTotalMinor } from '@/lib/orders/amounts';
+import { deductedMinor, isUncharged, netTotalMinor } from '@/lib/orders/amounts';
 import { itemsText } from '@/lib/orders/order-words';
+import { supplyText } from './supply-words';
 
 const FEE_LABELS = { standard: 'Standard delivery', express: 'Express delivery' };
 
@@ -24,10 +26,21 @@ function paymentText(order: Order) {
     : 'Paid in the app';
 }
 
+/** What was ordered, and under it what the store supplied, if that differs. */
+function lineText(order: Order, line: Order['lines'][number], { money }: Format) {
+  const lessMinor =
+    order.status === 'cancelled' ? 0 : line.qty * line.priceMinor - suppliedMinor(line);
+  const supply = joinFacts(supplyText(line), lessMinor > 0 && `${money(lessMinor)} less`);
+  return [wishesText(line), `${line.qty} × ${money(line.priceMinor)}`, supply]
+    .filter(Boolean)
+    .join('\n');
+}
+
 /** The total, and then whatever was taken off it. */
 function Totals({ order }: { order: Order }) {
   const deductions = [
     { label: 'Not charged', minor: isUncharged(order) ? order.totalMinor : 0 },
+    { label: 'Taken off', minor: isUncharged(order) ? 0 : deductedMinor(order) },
     { label: 'Refunded', minor: order.refundedMinor },
     { label: 'To be refunded', minor: order.refundOwedMinor },
   ].filter(({ minor }) => minor > 0);
@@ -46,7 +59,7 @@ function Totals({ order }: { order: Order }) {
 }
 
 export function Receipt({ order }: { order: Order }) {
-  const { money } = useFormat();
+  const format = useFormat();
   const { address, fulfilment } = order;
 
   return (
@@ -63,8 +76,8 @@ export function Receipt({ order }: { order: Order }) {
             key={index}
             leading={<Picture category={order.store.category} of={line} size={40} />}
             title={line.name}
-            subtitle={`${wishesText(line)}\n${line.qty} × ${money(line.priceMinor)}`.trim()}
-            value={money(line.qty * line.priceMinor)}
+            subtitle={lineText(order, line, format)}
+            value={format.money(line.qty * line.priceMinor)}
           />
         ))}
       </View>

@@ -2,14 +2,15 @@ import { HANDOVER, type Order, type PickupState, promiseOf } from '@home-deliver
 import { durationText, minutesUntil } from '@/lib/duration';
 import type { Format } from '@/lib/format';
 import { joinFacts } from '@/lib/join-facts';
+import { netTotalMinor } from '@/lib/orders/amounts';
 import { clockText } from '@/lib/orders/order-words';
 
 export const isPaidAtCounter = ({ paymentMethodId, status }: Order) =>
   paymentMethodId === HANDOVER && status !== 'collected';
 
 export function paymentText(order: Order, format: Format) {
-  const amount = format.money(order.totalMinor);
-  if (order.status === 'cancelled') return amount;
+  if (order.status === 'cancelled') return format.money(order.totalMinor);
+  const amount = format.money(netTotalMinor(order));
   return isPaidAtCounter(order) ? `${amount} to pay at the counter` : `${amount} paid`;
 }
 

@@ -1,5 +1,6 @@
 import type { PublicReview } from '@home-delivery/core';
 import { View } from 'react-native';
+import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { Stars } from '@/components/ui/stars';
 import { Text } from '@/components/ui/text';
@@ -8,9 +9,10 @@ import { useFormat } from '@/hooks/use-format';
 interface ReviewCardProps {
   title: string;
   review: Omit<PublicReview, 'authorName'>;
+  onReport?: () => void;
 }
 
-export function ReviewCard({ title, review }: ReviewCardProps) {
+export function ReviewCard({ title, review, onReport }: ReviewCardProps) {
   const format = useFormat();
   return (
     <Card role="article" className="items-start gap-1.5">
@@ -22,6 +24,16 @@ export function ReviewCard({ title, review }: ReviewCardProps) {
       </View>
       <Stars value={review.stars} />
       {review.text ? <Text className="max-w-full">{review.text}</Text> : null}
+      {onReport && (
+        <Button
+          variant="text"
+          size="small"
+          label="Report"
+          aria-label={`Report the review by ${title}`}
+          className="-my-2.5 self-end"
+          onPress={onReport}
+        />
+      )}
     </Card>
   );
 }

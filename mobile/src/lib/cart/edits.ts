@@ -66,7 +66,8 @@ function withGroups(cart: Cart, changed: CartGroup[]): Cart {
   const groups = changed.filter((group) => group.lines.length > 0);
   if (groups.length > 0) return { ...cart, groups };
   // A tip or an age confirmation must not carry over to the next cart unseen.
-  return { ...EMPTY_CART, paymentMethodId: cart.paymentMethodId, paymentKey: cart.paymentKey };
+  const { paymentMethodId, ifMissing, paymentKey } = cart;
+  return { ...EMPTY_CART, paymentMethodId, ifMissing, paymentKey };
 }
 
 export const emptied = (cart: Cart) => withGroups(cart, []);

@@ -4,6 +4,7 @@ import {
   chosenSchema,
   fulfilmentSchema,
   idsOf,
+  ifMissingSchema,
   lineKey,
   MAX_QTY,
   priceChoices,
@@ -106,6 +107,7 @@ export const cartSchema = z.object({
   leftOut: readableOf(z.string()),
   tip: tipChoiceSchema.catch({ percent: 0 }),
   paymentMethodId: textOrNull,
+  ifMissing: ifMissingSchema.catch('refund'),
   ageConfirmed: z.boolean().catch(false),
   /** The customer will take restricted orders themselves, at an address that has a recipient. */
   handToCustomer: z.boolean().catch(false),

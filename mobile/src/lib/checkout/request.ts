@@ -43,6 +43,7 @@ export function draftOf(cart: Cart, { address, paymentMethodId, tip }: Choices):
         prescriptionIds: product.prescriptionRequired ? photoIds : [],
         choices: idsOf(choices),
         note,
+        ifMissing: cart.ifMissing,
       })),
       note,
     })),

@@ -3,7 +3,7 @@ import type { Tone } from '@/theme/tones';
 import { durationText, minutesUntil } from '../duration';
 import { dayNumber, type Format } from '../format';
 import { plural } from '../plural';
-import { isUncharged } from './amounts';
+import { isUncharged, netTotalMinor } from './amounts';
 import { isActive } from './changes';
 import { arrivalTime, isLate, lastStepTime } from './times';
 
@@ -42,12 +42,14 @@ export function clockText(
   return `${time} ${daysApart === 1 ? day.toLowerCase() : `on ${day}`}`;
 }
 
-/** "$12.90", "$12.90 refunded", "Not charged" */
+/** "$12.90", "$12.90 refunded", "$8.40 after refunds", "Not charged" */
 export function amountText(order: Order, { money }: Format) {
   if (isUncharged(order)) return 'Not charged';
+  const netMinor = netTotalMinor(order);
+  if (netMinor > 0 && netMinor < order.totalMinor) return `${money(netMinor)} after refunds`;
   if (order.refundOwedMinor > 0) return `${money(order.refundOwedMinor)} to be refunded`;
   if (order.refundedMinor > 0) return `${money(order.refundedMinor)} refunded`;
-  return money(order.totalMinor);
+  return money(netMinor);
 }
 
 /** For a delivery, or any order that has ended. A waiting takeaway has `stateWords`. */

@@ -16,6 +16,7 @@ import { Tag } from '@/components/ui/tag';
 import { useFormat } from '@/hooks/use-format';
 import { durationText, minutesUntil } from '@/lib/duration';
 import { joinFacts } from '@/lib/join-facts';
+import { netTotalMinor } from '@/lib/orders/amounts';
 import type { Tone } from '@/theme/tones';
 import { isPaidAtCounter, opensOrClosesText, stateWords } from '../pass-words';
 import { needsId } from '../pickups';
@@ -40,7 +41,7 @@ export function StopTags({ stop, plan: { now, stateOf } }: StopProps) {
   const orders = stop.pickups.map(({ order }) => order);
   const { order: first, closesAt } = stop.pickups[0];
   const isTight = closesAt !== null && closesAt - stop.arriveAt <= CLOSING_SOON_MS;
-  const toPay = sum(orders.filter(isPaidAtCounter).map(({ totalMinor }) => totalMinor));
+  const toPay = sum(orders.filter(isPaidAtCounter).map(netTotalMinor));
 
   return (
     <View className="flex-row flex-wrap gap-1.5">

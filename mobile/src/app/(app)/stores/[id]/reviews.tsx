@@ -1,7 +1,9 @@
 import { useLocalSearchParams } from 'expo-router';
 import Star from 'lucide-react-native/icons/star';
+import { useState } from 'react';
 import { View } from 'react-native';
 import { RatingSummary } from '@/components/reviews/rating-summary';
+import { ReportReviewSheet } from '@/components/reviews/report-review-sheet';
 import { ReviewCard } from '@/components/reviews/review-card';
 import { Page } from '@/components/shell/page';
 import { PAGE_PADDING } from '@/components/shell/page-body';
@@ -17,6 +19,7 @@ export default function ReviewsScreen() {
   const { id } = useLocalSearchParams<{ id: string }>();
   const store = useStore(id).data;
   const reviews = useStoreReviews(id);
+  const [reportedId, setReportedId] = useState<string | null>(null);
 
   if (isDeadLink(reviews.error)) {
     return (
@@ -33,7 +36,11 @@ export default function ReviewsScreen() {
         keyExtractor={(review) => review.id}
         renderItem={({ item }) => (
           <View className="pb-3">
-            <ReviewCard title={item.authorName ?? 'A customer'} review={item} />
+            <ReviewCard
+              title={item.authorName ?? 'A customer'}
+              review={item}
+              onReport={() => setReportedId(item.id)}
+            />
           </View>
         )}
         tabIndex={0}
@@ -51,6 +58,7 @@ export default function ReviewsScreen() {
           </QueryState>
         }
       />
+      <ReportReviewSheet storeId={id} reviewId={reportedId} onClose={() => setReportedId(null)} />
     </Page>
   );
 }
