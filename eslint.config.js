@@ -52,6 +52,7 @@ const LAYERS = {
     'middleware',
     'context.ts',
     'services/operator',
+    'services/monitoring',
     'services/restores',
     'services/personal-data',
     'services/imports',

@@ -1,4 +1,5 @@
 import type { ColumnChoice } from '@home-delivery/backend/services/imports/columns';
+import { calendarDay } from '@home-delivery/core';
 import { InvalidArgumentError, Option } from 'commander';
 
 function parsePort(text: string) {
@@ -18,6 +19,13 @@ export function addColumnChoice(text: string, earlier: ColumnChoice[] = []) {
   throw new InvalidArgumentError(
     'Write it as "Their heading=ourColumn" or "Their heading=ignore".',
   );
+}
+
+export const addValue = (text: string, earlier: string[] = []) => [...earlier, text];
+
+export function parseDay(text: string) {
+  if (calendarDay.safeParse(text).data === text) return text;
+  throw new InvalidArgumentError('Use a day that exists, written as 2027-01-31.');
 }
 
 export function parseReason(text: string) {

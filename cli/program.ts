@@ -3,10 +3,20 @@ import type { BackupOptions } from './commands/backup';
 import type { DemoOptions } from './commands/demo';
 import type { ImportCommandOptions, ImportKind } from './commands/import';
 import type { CancelOptions, RefundOptions } from './commands/orders';
+import type { CreateKeyOptions, ResumeKeysOptions } from './commands/keys';
+import type { ReportOptions } from './commands/report';
 import type { ServeOptions } from './commands/serve';
 import type { SettleOptions } from './commands/settle';
 import type { DataOption } from './dependencies';
-import { addColumnChoice, dataOption, parseRadius, parseReason, portOption } from './options';
+import {
+  addColumnChoice,
+  addValue,
+  dataOption,
+  parseDay,
+  parseRadius,
+  parseReason,
+  portOption,
+} from './options';
 
 export const program = new Command('home-delivery')
   .description('The backend and web app of Home Delivery. Settings come from the environment.')
@@ -72,6 +82,52 @@ program
   .description('list the stored hours, positions and products that deserve a second look')
   .addOption(dataOption())
   .action(async (options: DataOption) => (await import('./commands/review')).review(options));
+
+program
+  .command('report')
+  .description('print the orders of some days as CSV, and what each store is owed')
+  .requiredOption('--from <day>', "the first day, in each store's own time zone", parseDay)
+  .requiredOption('--to <day>', 'the last day, which is included', parseDay)
+  .option('--store <id>', 'this store alone')
+  .option('--summary', 'a row for each store, in place of one for each order')
+  .addOption(dataOption())
+  .action(async (options: ReportOptions) => (await import('./commands/report')).report(options));
+
+const keys = program.command('keys').description("manage stores' own keys to the partner API");
+
+keys
+  .command('create')
+  .description('print a new key for one business')
+  .requiredOption('--store <id>', 'a store that it covers; can be repeated', addValue)
+  .addOption(dataOption())
+  .action(async (options: CreateKeyOptions) =>
+    (await import('./commands/keys')).createKey(options),
+  );
+
+keys
+  .command('list')
+  .description("list each key's id, state, time of making and stores")
+  .addOption(dataOption())
+  .action(async (options: DataOption) => (await import('./commands/keys')).listKeys(options));
+
+keys
+  .command('revoke')
+  .description('stop a key for good, on every server')
+  .argument('<id>', "the key's id, or the key itself")
+  .addOption(dataOption())
+  .action(async (id: string, options: DataOption) =>
+    (await import('./commands/keys')).revokeKey(id, options),
+  );
+
+keys
+  .command('resume')
+  .description('let keys that a restore put on hold work again')
+  .argument('[id...]')
+  .option('--all', 'every key that is held')
+  .addOption(dataOption())
+  .action(async (ids: string[], options: ResumeKeysOptions) =>
+    (await import('./commands/keys')).resumeKeys(ids, options),
+  );
 
 const orders = program.command('orders').description('step in on an order');
 const ORDER = ['<order>', 'its short number or its id'] as const;

@@ -18,12 +18,14 @@ import { securityHeaders } from './middleware/security-headers';
 import { ARRIVAL_LIMITS, hangUpOnEndlessBody } from './middleware/slow-senders';
 import { serveDocs } from './routes/docs';
 import { allHandlers } from './routes/handlers';
+import { serveMetrics } from './routes/metrics';
 import { serveRoutes } from './routes/router';
 import { serveSockets } from './routes/socket';
 import type { Hints } from './routes/system';
 import { answerBrokenLink, serveArtwork, serveWebBuild } from './routes/web';
 import { createSessionCache } from './services/accounts/sessions';
 import { claimCurrency } from './services/database/currency';
+import { createFeedReaders } from './services/events/feed-readers';
 import { closeDeadSockets, openSockets } from './services/events/sockets';
 import { openEventTail } from './services/events/tail';
 import { emitToCustomers } from './services/notifications/socket-events';
@@ -57,11 +59,13 @@ async function openContext({ db, settings, clock, log, providers }: ServerParts)
   await claimCurrency(deps);
   const sessions = createSessionCache();
   const histories = createHistoryCache();
+  const feedReaders = createFeedReaders(deps);
   // Opened first, so that a restore during the rest of the start is noticed.
   const restoreWatch = await openRestoreWatch(deps, async () => {
     sessions.byTokenHash.clear();
     histories.clear();
     positions.clear();
+    feedReaders.clear();
     await closeDeadSockets(deps, sockets);
     await eventTail.restart();
     await searchIndex.rebuild();
@@ -77,7 +81,7 @@ async function openContext({ db, settings, clock, log, providers }: ServerParts)
   });
   const gateway = createGateway(deps);
   const paymentMethods: Context['paymentMethods'] = new LRUCache({ max: 10_000, ttl: 10 * MINUTE });
-  const caches = { sessions, histories, paymentMethods, positions, searchIndex };
+  const caches = { sessions, histories, paymentMethods, positions, feedReaders, searchIndex };
   return { ...deps, ...caches, providers, gateway, sockets, eventTail, restoreWatch };
 }
 
@@ -117,6 +121,7 @@ export async function buildServer(parts: ServerParts): Promise<Server> {
   app.addHook('onResponse', hangUpOnEndlessBody);
   app.addHook('onRequest', secure);
 
+  await serveMetrics(app, context);
   await serveDocs(app);
   await app.register(compress, { global: false, encodings: ['gzip'] });
   serveRoutes(app, context, allHandlers(context, parts.hints ?? {}));

@@ -23,6 +23,9 @@ function sayWhatIsLeft(held: number) {
   console.log("Every session has ended, and the partners' feed cursors are reset.");
   if (held > 0)
     console.log(`Orders and charges on hold: ${held}. See them with \`orders settle\`.`);
+  console.log(
+    "Stores' own keys are on hold until `keys resume`, since some may have been revoked.",
+  );
   console.log('Accounts deleted since the backup are back. Remove them with `accounts delete`.');
 }
 

@@ -44,6 +44,7 @@ const TASKS: Record<string, [everyMs: number, work: Work]> = {
   'overdue orders': [10 * SECOND, forEachDue(findOverdueOrders, cancelOverdueOrder)],
   charges: [SECOND, forEachDue(findDueCharges, finishCharge)],
   refunds: [SECOND, forEachDue(findOwedRefunds, sendRefund)],
+  'feed positions': [5 * SECOND, ({ feedReaders }) => feedReaders.save()],
   erasures: [10 * SECOND, forEachDue(findDueErasures, sendErasure)],
   'write-ahead log': [10 * SECOND, async ({ db }) => db.emptyLog?.()],
   sockets: [30 * SECOND, (context) => closeDeadSockets(context, context.sockets)],

@@ -75,6 +75,7 @@ const environmentSchema = z.object({
   TRUST_PROXY: proxies.default(false),
   STORE_SYSTEM_KEY: partnerKey,
   DELIVERY_SYSTEM_KEY: partnerKey,
+  METRICS_KEY: z.string().min(16, 'must have 16 characters or more').optional(),
   PAYMENT_GATEWAY_URL: secureUrl.optional(),
   PAYMENT_GATEWAY_KEY: optional,
   GOOGLE_CLIENT_ID: optional,

@@ -13,20 +13,20 @@ const UNLIMITED: readonly Route[] = [routes.getHealth, routes.getLiveness];
 const UPLOADS_AT_ONCE = 4;
 
 /**
- * Queues each customer's uploads. An upload keeps its place until the reply ends. A body that
- * waits stays unread, so one customer can't fill the server's memory with photos.
+ * Queues each caller's uploads. An upload keeps its place until the reply ends. A body that
+ * waits stays unread, so one caller can't fill the server's memory with photos.
  */
 function uploadQueue() {
   const queues = new Map<string, LimitFunction>();
 
-  return (userId: string, reply: ServerResponse) =>
+  return (callerId: string, reply: ServerResponse) =>
     new Promise<void>((begin) => {
-      const queue = queues.get(userId) ?? pLimit(UPLOADS_AT_ONCE);
-      queues.set(userId, queue);
+      const queue = queues.get(callerId) ?? pLimit(UPLOADS_AT_ONCE);
+      queues.set(callerId, queue);
       void queue(async () => {
         begin();
         await finished(reply).catch(() => null);
-        if (queue.activeCount + queue.pendingCount === 1) queues.delete(userId);
+        if (queue.activeCount + queue.pendingCount === 1) queues.delete(callerId);
       });
     });
 }
@@ -36,6 +36,7 @@ export function admission(context: Context) {
   const identify = callerCheck(context);
   const limitCustomer = rateLimit(context.settings, 'customer');
   const limitUploads = rateLimit(context.settings, 'upload');
+  const limitStoreKey = rateLimit(context.settings, 'storeKey');
   const limitAddress = rateLimit(context.settings, 'address');
   // Counted separately, so that a device with a bad token can't block sign-in from its IP address.
   const limitBadTokens = rateLimit(context.settings, 'address');
@@ -55,6 +56,10 @@ export function admission(context: Context) {
       },
     );
     if (route.access === 'anyone' && !UNLIMITED.includes(route)) await admitAnyone(request);
+    if ('storeKey' in caller && caller.storeKey) {
+      await limitStoreKey(caller.storeKey.id);
+      if (route.upload) await turnToUpload(caller.storeKey.id, reply.raw);
+    }
     if (!('userId' in caller)) return caller;
 
     await limitCustomer(caller.userId);

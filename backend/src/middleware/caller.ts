@@ -3,15 +3,18 @@ import type { Context } from '../context';
 import { forbidden, unauthorized } from '../lib/errors';
 import { sha256 } from '../lib/ids';
 import { requireSession, type Session } from '../services/accounts/sessions';
+import { requireStoreKey, type StoreKey } from '../services/accounts/store-keys';
 
 export interface Callers {
   anyone: object;
   customer: { userId: string; session: Session };
-  store: { partner: 'store' };
+  store: { partner: 'store'; storeKey?: StoreKey };
   delivery: { partner: 'delivery' };
-  partner: { partner: Partner };
+  partner: { partner: Partner; storeKey?: StoreKey };
 }
 export type Caller = Callers[Access];
+
+export const bearerOf = (authorization = '') => /^Bearer +(\S+)$/i.exec(authorization)?.[1] ?? '';
 
 /** Returns the check that says who is calling a route, or refuses them. */
 export function callerCheck(context: Context) {
@@ -21,9 +24,9 @@ export function callerCheck(context: Context) {
   if (STORE_SYSTEM_KEY) partners.set(sha256(STORE_SYSTEM_KEY), 'store');
   if (DELIVERY_SYSTEM_KEY) partners.set(sha256(DELIVERY_SYSTEM_KEY), 'delivery');
 
-  return async (access: Access, authorization = ''): Promise<Caller> => {
+  return async (access: Access, authorization?: string): Promise<Caller> => {
     if (access === 'anyone') return {};
-    const token = /^Bearer +(\S+)$/i.exec(authorization)?.[1];
+    const token = bearerOf(authorization);
 
     if (access === 'customer') {
       if (!token) throw unauthorized();
@@ -31,9 +34,10 @@ export function callerCheck(context: Context) {
       return { userId: session.userId, session };
     }
 
-    const partner = token && partners.get(sha256(token));
-    if (!partner) throw unauthorized("Send the partner system's key as a bearer token.");
+    const system = partners.get(sha256(token));
+    const storeKey = system ? undefined : await requireStoreKey(context, token);
+    const partner = system ?? 'store';
     if (access !== 'partner' && access !== partner) throw forbidden();
-    return { partner };
+    return { partner, storeKey };
   };
 }

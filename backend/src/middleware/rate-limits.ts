@@ -7,6 +7,8 @@ const SHARES = {
   customer: 1,
   /** Callers without a session, by address. Many customers can share one. */
   address: 5,
+  /** A store's own key. The two systems' keys have no limit. */
+  storeKey: 10,
   chat: 1 / 10,
   upload: 1 / 20,
   export: 1 / 60,

@@ -33,7 +33,7 @@ export async function serveDocs(app: FastifyInstance) {
       components: {
         securitySchemes: {
           customer: bearer("A customer's session token"),
-          store: bearer('STORE_SYSTEM_KEY'),
+          store: bearer("STORE_SYSTEM_KEY, or a store's own key"),
           delivery: bearer('DELIVERY_SYSTEM_KEY'),
         },
       },

@@ -13,6 +13,7 @@ import type { Context } from '../context';
 import { admission } from '../middleware/admission';
 import type { Caller, Callers } from '../middleware/caller';
 import { refuseLostRace } from '../middleware/problems';
+import { assertInScope } from '../middleware/store-scope';
 import { routeSchema } from './route-schema';
 
 declare module 'fastify' {
@@ -89,6 +90,8 @@ export function serveRoutes(app: FastifyInstance, context: Context, handlers: Ha
       async handler(request, reply) {
         const { params, query, headers, caller } = request;
         const body = route.upload ? (request.body ?? Buffer.alloc(0)) : request.body;
+        if (caller && 'storeKey' in caller && caller.storeKey)
+          await assertInScope(context, route, caller.storeKey, params);
         let result: unknown;
         try {
           result = await handle({ params, query, headers, body, request, ...caller });

@@ -1,5 +1,7 @@
+import { type Route, routes } from '@home-delivery/core';
 import { startStandInSignIn } from '@home-delivery/demo/sign-in';
 import { afterAll, expect, onTestFinished, test } from 'vitest';
+import { createStoreKey } from '../../src/services/accounts/store-keys';
 import {
   addShop,
   addShopper,
@@ -27,6 +29,13 @@ const ANSWERS = {
   delivery: { delivery: 'ok', store: 403 },
   partners: { store: 'ok', delivery: 'ok' },
 };
+
+/** What another store's key gets. It may ask for a list, which must show it no secret. */
+function answerToOtherStore({ access, params }: Route) {
+  if (access === 'customer') return 401;
+  if (access === 'delivery') return 403;
+  return params ? 404 : 'ok';
+}
 
 async function deadTokens() {
   const [signedOut, deleted] = [await server.customer(), await server.customer()];
@@ -58,13 +67,15 @@ test('every route answers its own callers, and tells nobody else anything', asyn
   expect(Object.keys(examples).sort(), 'every route has an example').toEqual(
     Object.keys(operations).sort(),
   );
-  const tokens = { ...(await deadTokens()), store: STORE_KEY, delivery: DELIVERY_KEY };
+  const otherStore = (await createStoreKey(server.context, [(await addShop(server)).id])).secret;
+  const tokens = { ...(await deadTokens()), otherStore, store: STORE_KEY, delivery: DELIVERY_KEY };
   const secrets = new RegExp([SECRET, maya.id, pickup.id, pickup.pickupCode].join('|'));
 
   const faults = [];
   async function visit(name: string, caller: string, token: string) {
     const example = examples[name];
-    const expected = example.for === 'anyone' ? 'ok' : (ANSWERS[example.for][caller] ?? 401);
+    const answers = { ...ANSWERS[example.for], otherStore: answerToOtherStore(routes[name]) };
+    const expected = example.for === 'anyone' ? 'ok' : (answers[caller] ?? 401);
     const { status, text, problem } = await perform(server, operations[name], example, token);
     // Two examples can only be refused: a made-up sign-in code, and a deletion with orders open.
     const isOk = status < 400 || name === 'finishSignIn' || problem.code === 'account_busy';

@@ -2,7 +2,10 @@ import { MINUTE } from '@home-delivery/core';
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 
-const EXPORT_NAME = 'home-delivery-data.json';
+const EXPORTS = {
+  data: { name: 'home-delivery-data.json', mimeType: 'application/json', UTI: 'public.json' },
+  receipt: { name: 'receipt.txt', mimeType: 'text/plain', UTI: 'public.plain-text' },
+};
 
 /** Where in the app's cache Expo's modules put the pictures that they take, pick and shrink. */
 const PHOTO_FOLDERS = ['Camera', 'ImagePicker', 'ImageManipulator'];
@@ -11,7 +14,7 @@ let exportTimer: ReturnType<typeof setTimeout> | undefined;
 
 function deleteExport() {
   clearTimeout(exportTimer);
-  remove(new File(Paths.cache, EXPORT_NAME));
+  for (const { name } of Object.values(EXPORTS)) remove(new File(Paths.cache, name));
 }
 
 function remove(entry: File | Directory) {
@@ -33,16 +36,19 @@ export function deleteCachedFiles() {
   deleteExport();
 }
 
-/** Offers the customer's data to keep: by the share sheet on a phone, as a download in a browser. */
-export async function saveExport(json: string) {
+/** Offers a file to keep: by the share sheet on a phone, as a download in a browser. */
+async function share({ name, ...type }: typeof EXPORTS.data, text: string) {
   deleteExport();
-  const file = new File(Paths.cache, EXPORT_NAME);
+  const file = new File(Paths.cache, name);
   file.create({ overwrite: true });
-  file.write(json);
+  file.write(text);
   try {
-    await shareAsync(file.uri, { mimeType: 'application/json', UTI: 'public.json' });
+    await shareAsync(file.uri, type);
   } finally {
     // The app that was picked may read the file after the sheet has closed.
     exportTimer = setTimeout(deleteExport, MINUTE);
   }
 }
+
+export const saveExport = (json: string) => share(EXPORTS.data, json);
+export const saveReceipt = (text: string) => share(EXPORTS.receipt, text);

@@ -12,6 +12,7 @@ export function download(name: string, type: string, text: string) {
 
 export const saveExport = (json: string) =>
   download('home-delivery-data.json', 'application/json', json);
+export const saveReceipt = (text: string) => download('receipt.txt', 'text/plain', text);
 
 // In a browser a picture is held in memory, and a download is the customer's own file.
 export const deleteCachedFile = () => undefined;

@@ -30,6 +30,7 @@ export * from './rules/pasted-text';
 export * from './rules/pickup-code';
 export * from './rules/pricing';
 export * from './rules/refunds';
+export * from './rules/tax';
 export * from './rules/time';
 export * from './rules/typed-money';
 export * from './pickup';

@@ -1,4 +1,5 @@
 import type { Context } from '../../context';
+import { Refusal } from '../../lib/errors';
 import { putProductPhoto } from '../../services/catalog/product-photos';
 import { deleteProduct, putProducts } from '../../services/catalog/product-writes';
 import { deleteStore, putStore } from '../../services/catalog/store-writes';
@@ -25,17 +26,27 @@ function ignoredFields(sentBody: unknown, parsedBody: unknown) {
   return [...names];
 }
 
+/** To a store's key, another store's product is a 404 here as on every other route. */
+function hideOwner(error: unknown): never {
+  if (!(error instanceof Refusal) || error.code !== 'product_id_taken') throw error;
+  const detail = 'The store has no product with that id. To add it, send a sku in place of the id.';
+  throw new Refusal(404, 'not_found', detail, error.members);
+}
+
 export const partnerCatalogHandlers = (context: Context) =>
   ({
-    putStore: async ({ params, body, request }) => ({
-      ...(await putStore(context, { ...body, id: params.id })),
-      ignoredFields: ignoredFields(request.sentBody, body),
-    }),
+    putStore: async ({ params, body, request, storeKey }) => {
+      if (storeKey && body.priorRating !== undefined)
+        throw new Refusal(403, 'forbidden', "A store's own key can't set priorRating.");
+      const store = await putStore(context, { ...body, id: params.id });
+      return { ...store, ignoredFields: ignoredFields(request.sentBody, body) };
+    },
     deleteStore: ({ params }) => deleteStore(context, params.id),
-    putProducts: async ({ params, body, request }) => ({
-      ...(await putProducts(context, params.id, body.items)),
-      ignoredFields: ignoredFields(request.sentBody, body),
-    }),
+    putProducts: async ({ params, body, request, storeKey }) => {
+      const saving = putProducts(context, params.id, body.items);
+      const saved = await (storeKey ? saving.catch(hideOwner) : saving);
+      return { ...saved, ignoredFields: ignoredFields(request.sentBody, body) };
+    },
     putProductPhoto: ({ params, body }) => putProductPhoto(context, params.id, body),
     deleteProduct: ({ params }) => deleteProduct(context, params.id),
   }) satisfies Partial<Handlers>;

@@ -1,4 +1,5 @@
 import type { Context } from '../../context';
+import { refreshStoreKey } from '../../services/accounts/store-keys';
 import { listAgentMessages, sendToCustomer } from '../../services/chat/messages';
 import { readFeed } from '../../services/events/feed';
 import { readOrderPhoto } from '../../services/orders/order-photos';
@@ -16,7 +17,8 @@ import type { Handlers } from '../router';
 
 export const partnerOrderHandlers = (context: Context) =>
   ({
-    listPartnerOrders: ({ partner, query }) => listPartnerOrders(context, partner, query),
+    listPartnerOrders: ({ partner, storeKey, query }) =>
+      listPartnerOrders(context, partner, query, storeKey?.storeIds),
     getPartnerOrder: ({ partner, params }) => getPartnerOrder(context, partner, params.id),
     reportStatus: ({ partner, params, body }) => reportStatus(context, partner, params.id, body),
     reportShortages: ({ params, body }) => reportShortages(context, params.id, body),
@@ -28,5 +30,14 @@ export const partnerOrderHandlers = (context: Context) =>
     reportPosition: ({ params, body }) => reportPosition(context, params.id, body),
     listAgentMessages: ({ params, query }) => listAgentMessages(context, params.id, query),
     sendAgentMessage: ({ params, body }) => sendToCustomer(context, params.id, body.text),
-    listEvents: ({ partner, query }) => readFeed(context, partner, query),
+    listEvents: ({ partner, storeKey, query }) =>
+      readFeed(
+        context,
+        partner,
+        query,
+        storeKey && {
+          id: storeKey.id,
+          readStoreIds: async () => (await refreshStoreKey(context, storeKey)).storeIds,
+        },
+      ),
   }) satisfies Partial<Handlers>;

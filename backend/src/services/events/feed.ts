@@ -1,3 +1,4 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import type { Partner, PartnerEvent } from '@home-delivery/core';
 import { z } from 'zod';
 import type { EventKind, Prisma } from '../../generated/sqlite/client';
@@ -7,6 +8,7 @@ import type { Dependencies } from '../../lib/dependencies';
 import { conflict } from '../../lib/errors';
 import { SECOND } from '../../lib/time';
 import { EVENT_COUNTER } from './append';
+import type { FeedReaders } from './feed-readers';
 import type { EventTail } from './tail';
 
 /** Changed by a restore, after which the same event numbers come to mean other events. */
@@ -19,6 +21,12 @@ const SEEN_BY: Record<Partner, Prisma.OrderEventWhereInput> = {
   store: { kind: { in: ['status', 'arrival', 'problem', ...CHANGES] } },
   delivery: { kind: { in: ['status', 'message', ...CHANGES] }, isDelivery: true },
 };
+
+export const eventsFor = (partner: Partner, after: number | bigint, storeIds?: string[]) => ({
+  number: { gt: after },
+  storeId: storeIds && { in: storeIds },
+  ...SEEN_BY[partner],
+});
 
 const TYPES: Partial<Record<EventKind, PartnerEvent['type']>> = {
   status: 'order:status',
@@ -47,24 +55,43 @@ async function startingPoint(read: Reader, cursor: string | undefined) {
   return { epoch, after };
 }
 
+/** Narrows the stores' feed to those of one key. */
+interface KeyScope {
+  id: string;
+  /** Throws once the key no longer works. */
+  readStoreIds(): Promise<string[]>;
+}
+
+/** How long a waiting request can outlive its key. */
+const KEY_CHECK_MS = 500;
+
 export async function readFeed(
-  { db, eventTail }: Dependencies & { eventTail: EventTail },
+  { db, eventTail, feedReaders }: Dependencies & { eventTail: EventTail; feedReaders: FeedReaders },
   partner: Partner,
   query: { after?: string; limit: number; wait: number },
+  key?: KeyScope,
 ) {
   const giveUpAt = performance.now() + query.wait * SECOND;
   const { epoch, after } = await startingPoint(db.read, query.after);
+  feedReaders.note(key?.id ?? partner, after);
+
+  async function movesPast(from: bigint) {
+    const hasMoved = eventTail.movesPast(from, giveUpAt - performance.now());
+    const pause = () => sleep(KEY_CHECK_MS, null, { ref: false });
+    while (key && (await Promise.race([hasMoved, pause()])) === null) await key.readStoreIds();
+    return hasMoved;
+  }
 
   for (;;) {
     const from = eventTail.position();
+    const storeIds = await key?.readStoreIds();
     const events = await db.read.orderEvent.findMany({
-      where: { number: { gt: after }, ...SEEN_BY[partner] },
+      where: eventsFor(partner, after, storeIds),
       select: { number: true, kind: true, orderId: true, at: true },
       orderBy: { number: 'asc' },
       take: query.limit,
     });
-    if (events.length === 0 && (await eventTail.movesPast(from, giveUpAt - performance.now())))
-      continue;
+    if (events.length === 0 && (await movesPast(from))) continue;
     return {
       items: events.map(({ kind, orderId, at }) => ({
         type: TYPES[kind] ?? 'order:changed',

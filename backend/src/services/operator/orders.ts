@@ -7,7 +7,13 @@ import { newId } from '../../lib/ids';
 import { NOT_HELD } from '../orders/holds';
 import { LINES, toOrderLine } from '../orders/lines';
 import { recordMove } from '../orders/moves';
-import { commonPartsOf, lockOrder, numbered, orderOrNotFound, STEPS } from '../orders/order-row';
+import {
+  commonPartsOf,
+  lockOrder,
+  orderIdOfNumber,
+  orderOrNotFound,
+  STEPS,
+} from '../orders/order-row';
 import { grantRefund, REFUNDS, settleProblems } from '../orders/refunds';
 import { closeRefunds } from '../payments/refunds';
 import { settleHeld, SETTLEMENTS } from '../restores/settle';
@@ -17,8 +23,7 @@ import { owedByHand } from './attention';
 export async function idOf({ db }: Dependencies, typed: string) {
   const [, number] = /^#?(\d{1,15})$/.exec(typed.trim()) ?? [];
   if (!number) return typed.trim();
-  const order = await db.read.order.findFirst({ where: numbered(number), select: { id: true } });
-  return orderOrNotFound(order).id;
+  return orderOrNotFound((await orderIdOfNumber(db.read, number)) ?? null);
 }
 
 export async function readOrderInFull({ db }: Dependencies, id: string) {

@@ -75,11 +75,11 @@ const FIRST_NUMBER = 1000n;
 export const numberOf = ({ events }: { events: Step[] }) =>
   String(FIRST_NUMBER + (events[0]?.number ?? 0n));
 
-/** The order with this short number, which is all digits. */
-export const numbered = (number: string) =>
-  ({
-    events: { some: { number: BigInt(number) - FIRST_NUMBER, status: 'placed' } },
-  }) satisfies Prisma.OrderWhereInput;
+/** The id of the order that has this short number, if any has. */
+export async function orderIdOfNumber(read: Reader, number: string) {
+  const where = { number: BigInt(number) - FIRST_NUMBER, status: 'placed' } as const;
+  return (await read.orderEvent.findUnique({ where, select: { orderId: true } }))?.orderId;
+}
 
 /** What an order shows alike to its customer and to the partners. */
 export function commonPartsOf(order: Order & { events: Step[] }) {

@@ -2,33 +2,43 @@ import {
   canMove,
   isDelivery,
   mayEverSet,
-  type OrderStatus,
-  type PageQuery,
+  type ParsedRequest,
   type Partner,
   type RefundRequest,
+  type Routes,
   type ShortageReport,
   type StatusReport,
 } from '@home-delivery/core';
 import { byCreation } from '../../lib/cursor';
-import { conflict, forbidden } from '../../lib/errors';
+import { conflict, forbidden, notFound } from '../../lib/errors';
 import { later, MINUTE } from '../../lib/time';
 import { checkPickupCode } from '../pickup/codes';
 import { recordEstimate } from './estimates';
 import { changeOrder, invalidTransition, moveOrder } from './moves';
-import { assertOpen, lockOrder, orderOrNotFound, seenBy } from './order-row';
+import { assertOpen, lockOrder, orderIdOfNumber, orderOrNotFound, seenBy } from './order-row';
 import { PARTNER_ORDER_PARTS, toPartnerOrder } from './partner-view';
 import type { OrderContext } from './positions';
 import { grantRefund } from './refunds';
 import { recordShortages } from './shortages';
 
+/** `keyStoreIds` is given for a store's own key. */
 export async function listPartnerOrders(
   context: OrderContext,
   partner: Partner,
-  { status, ...query }: PageQuery & { status?: OrderStatus },
+  { status, storeId, number, ...query }: ParsedRequest<Routes['listPartnerOrders']>['query'],
+  keyStoreIds?: string[],
 ) {
+  if (storeId && keyStoreIds?.includes(storeId) === false) throw notFound('store');
+  const id = number && ((await orderIdOfNumber(context.db.read, number)) ?? { in: [] });
   const paging = byCreation(query, 'desc');
   const rows = await context.db.read.order.findMany({
-    where: { status, ...seenBy(partner), ...paging.where },
+    where: {
+      id,
+      status,
+      storeId: storeId ?? (keyStoreIds && { in: keyStoreIds }),
+      ...seenBy(partner),
+      ...paging.where,
+    },
     include: PARTNER_ORDER_PARTS,
     ...paging.window,
   });

@@ -1,6 +1,7 @@
 import { distanceKm, estimatedMinutes } from '@home-delivery/core';
 import type { Order, OrderEvent, Prisma } from '../../generated/sqlite/client';
 import type { Reader } from '../../lib/database/database';
+import { takeNumbers } from '../../lib/database/counter';
 import type { Dependencies } from '../../lib/dependencies';
 import { HOUR, later, MINUTE } from '../../lib/time';
 import { NOT_HELD } from './holds';
@@ -25,12 +26,18 @@ export function findUnansweredOrders({ db, clock, settings }: Dependencies, take
   });
 }
 
+export const TIMEOUT_COUNTER = 'order-timeouts';
+
 export function cancelUnansweredOrder(context: OrderContext, { id }: { id: string }) {
   return context.db.write(async (tx) => {
     const order = await lockOrder(tx, { id });
     // The store, or another server's sweep, may have come first.
     if (order.status !== 'placed') return;
     await moveOrder(context, tx, order, { to: 'cancelled', by: 'timeout' });
+    await takeNumbers(tx, TIMEOUT_COUNTER);
+    tx.afterCommit(() => {
+      context.log.warn({ storeId: order.storeId, orderId: id }, 'a store did not answer an order');
+    });
   });
 }
 

@@ -1,18 +1,20 @@
 import pLimit from 'p-limit';
 import type { Database } from '../../lib/database/database';
 import type { Dependencies } from '../../lib/dependencies';
+import { holdStoreKeys } from '../accounts/store-keys';
 import { readFeedHead, resetFeedCursors } from '../events/feed';
 import { holdWhatIsOpen } from '../orders/holds';
 
 /**
  * Makes a restored database safe to serve. It knows nothing of what happened after its backup: who
- * signed out, which events the partners have read, or which orders were delivered or refunded.
- * Returns how many orders and charges are held.
+ * signed out, which keys were revoked, which events the partners have read, or which orders were
+ * delivered or refunded. Returns how many orders and charges are held.
  */
 export function markRestored(db: Database) {
   return db.write(async (tx) => {
     await tx.session.deleteMany();
     await tx.signIn.deleteMany();
+    await holdStoreKeys(tx);
     await holdWhatIsOpen(tx);
     await resetFeedCursors(tx);
     return tx.restoreHold.count();

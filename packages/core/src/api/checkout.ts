@@ -22,8 +22,6 @@ export const MAX_STORE_LINES = 100;
 export const MAX_ORDER_NOTE_LENGTH = 200;
 export const MAX_PHOTOS_PER_LINE = 10;
 
-/** Paying the agent or the counter: the one method that needs no gateway. */
-export const HANDOVER = 'handover';
 export const MAX_OPEN_HANDOVERS = 3;
 
 // A key is tied to a hash of the parsed body, so a new field of it must have no default.

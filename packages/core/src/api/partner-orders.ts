@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { MAX_STORE_LINES } from './checkout';
 import {
   amountMinor,
+  codeText,
   id,
   idParams,
   instant,
@@ -110,7 +111,11 @@ export const partnerOrderRoutes = {
     path: '/partner/orders',
     access: 'partner',
     summary: 'Orders, newest first. The delivery system sees delivery orders only',
-    query: pageQuery.extend({ status: orderStatusSchema.optional() }),
+    query: pageQuery.extend({
+      status: orderStatusSchema.optional(),
+      storeId: id.optional(),
+      number: codeText(15).regex(/^\d+$/, 'Use the digits of the number').optional(),
+    }),
     reply: pageOf(partnerOrderSchema),
   }),
   getPartnerOrder: route({

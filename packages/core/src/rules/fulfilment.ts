@@ -9,6 +9,9 @@ export const hasDelivery = (baskets: readonly { fulfilment: Fulfilment }[]) =>
 export const deliversAt = (store: { deliveryRadiusKm: number }, distanceKm: number) =>
   distanceKm <= store.deliveryRadiusKm;
 
+/** Paying the agent or the counter: the one method that needs no gateway. */
+export const HANDOVER = 'handover';
+
 export const HANDOVER_RULES = ['all', 'takeaway', 'off'] as const;
 
 /** Whether a cart may be paid to the agent or at the counter, under the region's rule. */
