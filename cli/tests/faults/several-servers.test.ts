@@ -139,7 +139,7 @@ describe.runIf(postgresUrl)('two servers on one PostgreSQL', () => {
 
     await expect.poll(() => readOn(other), LONG_WAIT).toBe(0);
     const events = await db.read.orderEvent.findMany({
-      where: { kind: 'status' },
+      where: { kind: { in: ['status', 'shortage', 'refund'] } },
       orderBy: { number: 'asc' },
     });
     expect(feed.items).toEqual(events.map(({ orderId }) => orderId));
