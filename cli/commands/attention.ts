@@ -18,7 +18,10 @@ const WHAT_TO_DO: Record<Concern, string> = {
 export const showAttention = (options: DataOption) =>
   withExistingData(options, async (deps) => {
     const items = await listAttention(deps);
-    if (items.length === 0) return console.log('Nothing needs attention.');
+    if (items.length === 0) {
+      console.log('Nothing needs attention.');
+      return;
+    }
     const money = moneyFormatter(deps.settings.region, 'en');
     console.table(
       items.map(({ order, concern, detail, amountMinor, since, store }) => ({
