@@ -41,6 +41,7 @@ test('a customer calls the store, reports an item and a review, and chooses repl
   await press('Report the review by Rex');
   await press('Spam or advertising', 'radio');
   await press('Report and hide');
-  await waitFor(() => expect(screen.queryByText('Buy my pills')).toBeNull());
+  expect(await screen.findByText('No reviews yet')).toBeOnTheScreen();
+  expect(screen.queryByText('Buy my pills')).not.toBeOnTheScreen();
   expect((await act(() => customer.api.listReviews({ params: store }))).items).toEqual([]);
 });

@@ -25,7 +25,7 @@ function wordingOf(event: NotifyingEvent): [title: string, body: string] {
   if (delayTo) return ['Order delayed', `${store} needs more time.`];
   if (event.kind === 'shortage')
     return ['Your order has changed', `${store} is short of something. See what you will get.`];
-  if (event.kind === 'refund') return ['Refund', `You have a refund on your order from ${store}.`];
+  if (event.kind === 'refund') return ['You have a refund', `It is for your order from ${store}.`];
   if (!status) return [`${agent} sent a message`, message?.text ?? ''];
   const wordings: Record<OrderStatus, [string, string]> = {
     placed: ['Order placed', `We sent your order to ${store}.`],
