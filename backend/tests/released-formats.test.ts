@@ -138,3 +138,33 @@ test('a refund that 1.0.0 owed keeps its reference, and is paid once', async () 
     refundedMinor: amountMinor,
   });
 });
+
+test('a void that 1.0.0 owed is sent, and the customer is told when the money is back', async () => {
+  const { time, calls } = answersOf('1.0.0');
+  const { token, answer: me } = calls.find(({ route }) => route === 'exportMe');
+  const customer = me.orders[0].userId;
+  const gateway = await startTestGateway();
+  onTestFinished(() => gateway.close());
+
+  const server = await upgradeFrom('1.0.0', { settings: gateway.settings }, (file) => {
+    const at = time.replace('Z', '+00:00');
+    const addFailed = file.prepare(
+      `INSERT INTO "CheckoutGroup" (id, userId, paymentMethodId, paymentRef, paymentState,
+         totalMinor, returnUrl, gatewayDueAt, createdAt)
+       VALUES (@id, @customer, 'test-ok', 'charge-' || @id, 'failed', 1500, '', @voidDueAt, @at)`,
+    );
+    addFailed.run({ id: 'given-up', customer, voidDueAt: at, at });
+    addFailed.run({ id: 'declined', customer, voidDueAt: null, at });
+  });
+  // The gateway took the money after the old server had given up on it.
+  const charge = { customer, methodId: 'test-ok', amountMinor: 1500, currency: 'USD' };
+  gateway.ledger.charge('charge-given-up', { ...charge, returnUrl: server.origin });
+  const open = async () => (await server.apiWith(token).listOpenCheckouts()).items;
+  expect(await open()).toMatchObject([{ id: 'given-up', reversal: 'pending', untold: false }]);
+  expect(gateway.ledger.balanceMinor()).toBe(1500);
+
+  await server.sweep();
+  expect(gateway.calls).toEqual([{ method: 'DELETE', url: expect.stringContaining('given-up') }]);
+  expect(gateway.ledger.balanceMinor()).toBe(0);
+  expect(await open()).toMatchObject([{ id: 'given-up', reversal: 'done', untold: true }]);
+});

@@ -145,6 +145,25 @@ test('the partners can finish a held order, which ends its hold', async () => {
   expect(await settle(placed, 'release')).toBe('not_held');
 });
 
+test('a refund that was owed stays held when its order is delivered', async () => {
+  const [shop, maya] = [await addShop(server), await addShopper(server)];
+  const order = await maya.order(basket(shop));
+  const body = { amountMinor: 100, reason: 'Bruised' };
+  await server.storeSystem.putRefund({ params: { id: order.id, ref: 'bruised' }, body });
+  await markRestored(server.context.db);
+  await advance(server, order);
+  const balance = gateway.ledger.balanceMinor();
+
+  expect(await settle(order, 'delivered')).toBe('invalid_transition');
+  await server.sweep();
+  expect(await heldStates()).toEqual(['refund owed']);
+  expect(gateway.ledger.balanceMinor()).toBe(balance);
+
+  await settle(order, 'release');
+  await server.sweep();
+  expect(gateway.ledger.balanceMinor()).toBe(balance - 100);
+});
+
 test.runIf(postgresUrl && findProgram(['pg_restore']))(
   'a server left running through pg_restore moves no money, and then starts afresh',
   async () => {
