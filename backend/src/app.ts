@@ -13,6 +13,8 @@ import type { Dependencies } from './lib/dependencies';
 import { logRequest } from './lib/log';
 import { paths } from './lib/paths';
 import { MINUTE } from './lib/time';
+import { queueLargeBodies } from './middleware/large-bodies';
+import { queueRequests } from './middleware/overload';
 import { answerBrokenRequest, answerWithProblem } from './middleware/problems';
 import { securityHeaders } from './middleware/security-headers';
 import { ARRIVAL_LIMITS, hangUpOnEndlessBody } from './middleware/slow-senders';
@@ -120,6 +122,8 @@ export async function buildServer(parts: ServerParts): Promise<Server> {
   app.addHook('onResponse', logRequest);
   app.addHook('onResponse', hangUpOnEndlessBody);
   app.addHook('onRequest', secure);
+  queueRequests(app, context);
+  app.addHook('preValidation', queueLargeBodies());
 
   await serveMetrics(app, context);
   await serveDocs(app);

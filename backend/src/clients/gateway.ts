@@ -77,8 +77,15 @@ export function createGateway({ settings, log }: Dependencies) {
     throwHttpErrors: false,
   });
 
-  async function ask<Answer>(method: string, path: string, read: Read<Answer>, body?: object) {
-    const signal = AbortSignal.timeout(method === 'GET' ? METHODS_TIMEOUT_MS : GATEWAY_TIMEOUT_MS);
+  async function ask<Answer>(
+    method: string,
+    path: string,
+    read: Read<Answer>,
+    body?: object,
+    withinMs = Infinity,
+  ) {
+    const limitMs = method === 'GET' ? METHODS_TIMEOUT_MS : GATEWAY_TIMEOUT_MS;
+    const signal = AbortSignal.timeout(Math.floor(Math.min(limitMs, withinMs)));
     try {
       const response = await http(path, { method, json: body, signal });
       return read(response, await readText(response, signal));
@@ -92,8 +99,8 @@ export function createGateway({ settings, log }: Dependencies) {
   return {
     methods: async (customer: string): Promise<PaymentMethod[] | null> =>
       (await ask('GET', `methods?customer=${customer}`, json(methodsAnswer)))?.items ?? null,
-    charge: (ref: string, charge: Charge) =>
-      ask('PUT', `charges/${ref}`, json(chargeAnswer), charge),
+    charge: (ref: string, charge: Charge, withinMs?: number) =>
+      ask('PUT', `charges/${ref}`, json(chargeAnswer), charge, withinMs),
     void: (ref: string) => ask('DELETE', `charges/${ref}`, json(voidAnswer)),
     refund: (ref: string, refund: { chargeRef: string; amountMinor: number }) =>
       ask('PUT', `refunds/${ref}`, json(refundAnswer), refund),

@@ -1,3 +1,5 @@
+import { OVERLOADED } from '@home-delivery/core';
+
 /** An intended error reply. `detail` is fit to show to a customer. */
 export class Refusal extends Error {
   override name = 'Refusal';
@@ -35,6 +37,12 @@ export const unprocessable = (code: string, detail: string, members?: Members) =
 
 export const unavailable = () =>
   new Refusal(503, 'unavailable', "We can't do that just now. Try again in a moment.", {
+    retryAfterSeconds: 2,
+  });
+
+/** Unlike `unavailable`, it promises that nothing was done. */
+export const overloaded = () =>
+  new Refusal(503, OVERLOADED, "We're very busy just now. Try again in a moment.", {
     retryAfterSeconds: 2,
   });
 

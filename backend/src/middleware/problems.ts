@@ -1,6 +1,6 @@
 import { STATUS_CODES } from 'node:http';
 import type { Socket } from 'node:net';
-import type { Problem } from '@home-delivery/core';
+import { OVERLOADED, type Problem } from '@home-delivery/core';
 import type { ConnectionError, FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { isOutage, isRowGone } from '../lib/database/error-codes';
 import type { Dependencies } from '../lib/dependencies';
@@ -60,8 +60,8 @@ export function answerWithProblem(
   reply: FastifyReply,
 ) {
   const refusal = toRefusal(error);
-  const { status, members } = refusal;
-  if (status >= 500) request.log.error({ err: error }, 'request failed');
+  const { status, code, members } = refusal;
+  if (status >= 500 && code !== OVERLOADED) request.log.error({ err: error }, 'request failed');
   if (status === 401) reply.header('www-authenticate', 'Bearer');
   if (members.retryAfterSeconds) reply.header('retry-after', members.retryAfterSeconds);
   // If we closed the connection now, a client that is still sending would miss this answer.

@@ -27,7 +27,7 @@ export const checkoutHandlers = (context: Context) =>
       const home =
         body.returnTo === 'app' ? `${APP_SCHEME}://` : `${request.server.originOf(request)}/`;
       const attempt = { key: headers['idempotency-key'], returnUrl: home + PAYMENT_RETURN_PATH };
-      return checkOut(context, userId, body, attempt);
+      return checkOut(context, userId, body, { ...attempt, timeLeftMs: request.timeLeftMs });
     },
     listOpenCheckouts: ({ userId }) => listOpenCheckouts(context, userId),
     acknowledgeCheckout: ({ userId, params, body }) =>

@@ -10,6 +10,7 @@ import {
 } from '@home-delivery/core';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import type { Context } from '../context';
+import { jsonStream } from '../lib/json-stream';
 import { admission } from '../middleware/admission';
 import type { Caller, Callers } from '../middleware/caller';
 import { refuseLostRace } from '../middleware/problems';
@@ -62,7 +63,11 @@ function send(route: Route, reply: FastifyReply, result: unknown) {
   );
   if (!route.reply) return reply.status(204).send();
   if (route.reply === 'redirect') return reply.redirect((result as { location: string }).location);
-  if (route.reply !== 'file') return reply.send(result);
+  if (route.reply !== 'file') {
+    if (!route.streamed) return reply.send(result);
+    const json = jsonStream(route.reply.parse(result) as object);
+    return reply.type('application/json; charset=utf-8').send(json);
+  }
   const { bytes, contentType } = result as FileBytes;
   return reply.type(contentType).send(bytes);
 }

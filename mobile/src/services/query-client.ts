@@ -1,10 +1,22 @@
-import { ApiError, type Page } from '@home-delivery/core';
+import { ApiError, OVERLOADED, type Page, SECOND } from '@home-delivery/core';
 import { focusManager, QueryClient } from '@tanstack/react-query';
 import { AppState } from 'react-native';
 import { onSignOut } from '@/stores/session';
 import { useConnectivity } from './connectivity';
 
-const isPassingFault = (error: unknown) => error instanceof ApiError && error.status >= 500;
+function retriesFor(error: unknown) {
+  if (!(error instanceof ApiError) || error.status < 500) return 0;
+  return error.code === OVERLOADED ? 3 : 2;
+}
+
+const LONGEST_BACK_OFF_MS = 15 * SECOND;
+
+/** No sooner than the server asked, and spread out, so that refused apps don't return together. */
+export function backOffMs(failures: number, error: unknown) {
+  const asked = error instanceof ApiError ? Number(error.problem.retryAfterSeconds) : 0;
+  const leastMs = asked > 0 ? asked * SECOND : SECOND / 2;
+  return Math.min(leastMs * 2 ** failures, LONGEST_BACK_OFF_MS) * (1 + Math.random());
+}
 
 // With `always`, a call made offline fails at once. By default it would wait behind a spinner.
 export const queryClient = new QueryClient({
@@ -12,7 +24,8 @@ export const queryClient = new QueryClient({
     queries: {
       networkMode: 'always',
       staleTime: 15_000,
-      retry: (failures, error) => failures < 2 && isPassingFault(error),
+      retry: (failures, error) => failures < retriesFor(error),
+      retryDelay: backOffMs,
     },
     mutations: { networkMode: 'always' },
   },

@@ -1,3 +1,4 @@
+import { setImmediate as yieldToRequests } from 'node:timers/promises';
 import type { Selector, Transaction } from './database';
 
 /*
@@ -103,6 +104,17 @@ function fromArrays(table: string, columns: string[], rows: readonly object[]) {
   };
 }
 
+/** Few enough that one statement never keeps a request waiting. */
+export const ROWS_A_STATEMENT = 1000;
+
+/** Splits a long list for several statements, and lets other requests run between them. */
+export async function* inSlices<Item>(items: readonly Item[]) {
+  for (let start = 0; start < items.length; start += ROWS_A_STATEMENT) {
+    if (start > 0) await yieldToRequests();
+    yield items.slice(start, start + ROWS_A_STATEMENT);
+  }
+}
+
 /** Every row has the columns of the first, and holds only text, numbers, booleans and null. */
 export async function insertRows(
   dialect: Dialect,
@@ -113,12 +125,14 @@ export async function insertRows(
 ) {
   if (!rows[0]) return;
   const columns = Object.keys(rows[0]);
-  const { select, values } =
-    dialect === 'sqlite' ? fromJson(columns, rows) : fromArrays(table, columns, rows);
-  await tx.$executeRawUnsafe(
-    `INSERT INTO "${table}" (${quoted(columns)}) SELECT ${select} ${onConflict}`,
-    ...values,
-  );
+  for await (const slice of inSlices(rows)) {
+    const { select, values } =
+      dialect === 'sqlite' ? fromJson(columns, slice) : fromArrays(table, columns, slice);
+    await tx.$executeRawUnsafe(
+      `INSERT INTO "${table}" (${quoted(columns)}) SELECT ${select} ${onConflict}`,
+      ...values,
+    );
+  }
 }
 
 /** Inserts rows, or overwrites those with the same key. For new rows, `insertRows` is quicker. */

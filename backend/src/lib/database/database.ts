@@ -34,6 +34,8 @@ export interface Database extends Selector {
    * `afterCommit`. Never wait on the network in it, and never call `write` from it.
    */
   write<Result>(work: (tx: Transaction) => Promise<Result>): Promise<Result>;
+  /** How many queries and transactions are waiting for a connection. */
+  backlog(): number;
   /**
    * SQLite only: empties the write-ahead log, in which deleted rows stay readable. While another
    * process is in a transaction, that is left to the next call.

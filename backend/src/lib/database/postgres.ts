@@ -110,6 +110,7 @@ export async function openPostgres(url: string): Promise<Database> {
         if (committed) return runEffects(committed);
       }
     },
+    backlog: () => writers.waitingCount + readers.waitingCount,
     pool,
     async close() {
       await Promise.all([writers, readers, pool].map((each) => each.end()));

@@ -1,6 +1,6 @@
 import { mkdirSync } from 'node:fs';
 import { join } from 'node:path';
-import { setTimeout as sleep } from 'node:timers/promises';
+import { setImmediate as yieldToRequests, setTimeout as sleep } from 'node:timers/promises';
 import { PrismaBetterSqlite3 } from '@prisma/adapter-better-sqlite3';
 import Sqlite from 'better-sqlite3';
 import { LRUCache } from 'lru-cache';
@@ -66,6 +66,8 @@ export async function openSqlite(dataDir: string): Promise<Database> {
     work: (tx: Transaction) => Promise<Result>,
     giveUpAt: number,
   ) {
+    // The driver is synchronous, so a queue of writes would otherwise run as one task.
+    await yieldToRequests();
     for (;;) {
       try {
         return await transact(writer, holdsEveryLock, async (tx) => {
@@ -90,6 +92,7 @@ export async function openSqlite(dataDir: string): Promise<Database> {
       const giveUpAt = performance.now() + LOCK_WAIT_MS;
       return runEffects(await oneAtATime(() => transactWhenFree(work, giveUpAt)));
     },
+    backlog: () => oneAtATime.pendingCount,
     async emptyLog() {
       await oneAtATime(() => writer.$queryRaw`PRAGMA wal_checkpoint(TRUNCATE)`);
     },

@@ -1,6 +1,7 @@
 import { setTimeout as sleep } from 'node:timers/promises';
+import pLimit, { type LimitFunction } from 'p-limit';
 import { takeNumbers } from '../../lib/database/counter';
-import type { Transaction } from '../../lib/database/database';
+import type { Database, Transaction } from '../../lib/database/database';
 import type { Dependencies } from '../../lib/dependencies';
 import { addCounts, type ChangeCounts, NO_CHANGES } from './change-counts';
 
@@ -11,6 +12,21 @@ export const VERSION_COUNTER = 'catalog';
 
 /** Catalogue writes run one at a time, so each can read a row, merge into it and write it back. */
 export const lockCatalog = (tx: Transaction) => tx.lock(VERSION_COUNTER);
+
+const queues = new WeakMap<Database, LimitFunction>();
+
+/**
+ * A transaction that holds the catalogue's lock. It waits for its turn without a connection, so a
+ * checkout or a review is never behind more than one catalogue write of this process.
+ */
+export function writeCatalog<Result>(
+  { db }: Dependencies,
+  work: (tx: Transaction) => Promise<Result>,
+) {
+  const queue = queues.get(db) ?? pLimit(1);
+  queues.set(db, queue);
+  return queue(() => db.write((tx) => lockCatalog(tx).then(() => work(tx))));
+}
 
 /** The version to stamp on what this transaction changes. */
 export function nextVersion({ searchIndex }: CatalogWriter, tx: Transaction) {
@@ -43,15 +59,17 @@ const PAUSE_MS = 5;
 
 /** Writes in short transactions. SQLite has one writer, so a pause after each lets orders in. */
 export async function writeInBatches<Item>(
-  { db }: Dependencies,
+  deps: Dependencies,
   items: readonly Item[],
   write: (tx: Transaction, batch: Item[]) => Promise<ChangeCounts>,
 ): Promise<ChangeCounts> {
   let total = NO_CHANGES;
   for (let start = 0; start < items.length; start += BATCH_SIZE) {
-    const counts = await db.write((tx) => write(tx, items.slice(start, start + BATCH_SIZE)));
+    const counts = await writeCatalog(deps, (tx) =>
+      write(tx, items.slice(start, start + BATCH_SIZE)),
+    );
     total = addCounts(total, counts);
-    if (db.dialect === 'sqlite') await sleep(PAUSE_MS);
+    if (deps.db.dialect === 'sqlite') await sleep(PAUSE_MS);
   }
   return total;
 }

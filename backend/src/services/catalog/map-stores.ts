@@ -1,5 +1,5 @@
 import type { StoreInput } from '@home-delivery/core';
-import { type CatalogWriter, lockCatalog, writeInBatches } from './changes';
+import { type CatalogWriter, writeInBatches } from './changes';
 import type { StoreRow } from './replies';
 import { mapFieldsOf, type StoreChange, writeStores } from './store-writes';
 
@@ -32,7 +32,6 @@ export const upsertMapStores = (
   note: (reason: string, storeId: string) => void,
 ) =>
   writeInBatches(writer, places, async (tx, batch) => {
-    await lockCatalog(tx);
     const where = { id: { in: batch.map(({ id }) => id) } };
     const rows = new Map((await tx.store.findMany({ where })).map((row) => [row.id, row]));
     const removed = new Set((await tx.removedStore.findMany({ where })).map(({ id }) => id));

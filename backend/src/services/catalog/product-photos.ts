@@ -3,7 +3,7 @@ import { type FileBytes, productPhotoUrl } from '@home-delivery/core';
 import { toCleanJpeg } from '../../lib/clean-jpeg';
 import type { Dependencies } from '../../lib/dependencies';
 import { notFound } from '../../lib/errors';
-import { type CatalogWriter, lockCatalog } from './changes';
+import { type CatalogWriter, writeCatalog } from './changes';
 import { writeProducts } from './product-writes';
 
 /** The width of a phone's screen, in its own pixels. */
@@ -21,8 +21,7 @@ export const hasProductPhoto = async ({ db }: Dependencies, id: string) =>
 export async function putProductPhoto(writer: CatalogWriter, productId: string, file: Buffer) {
   const photo = { id: photoIdOf(productId, file), bytes: await toProductJpeg(file) };
   const imageUrl = productPhotoUrl(photo.id);
-  await writer.db.write(async (tx) => {
-    await lockCatalog(tx);
+  await writeCatalog(writer, async (tx) => {
     const select = { id: true, storeId: true };
     const product = await tx.product.findUnique({ where: { id: productId }, select });
     if (!product) throw notFound('product');

@@ -4,7 +4,13 @@ import {
   type ProductInput,
   type Region,
 } from '@home-delivery/core';
-import { insertRows, selectTuples, type SqlBoolean, upsertRows } from '../../lib/database/bulk';
+import {
+  insertRows,
+  inSlices,
+  selectTuples,
+  type SqlBoolean,
+  upsertRows,
+} from '../../lib/database/bulk';
 import { takeNumbers } from '../../lib/database/counter';
 import type { Transaction } from '../../lib/database/database';
 import { conflict, invalid, notFound } from '../../lib/errors';
@@ -16,6 +22,7 @@ import {
   lockCatalog,
   nextVersion,
   sentOrStored,
+  writeCatalog,
   writeInBatches,
 } from './changes';
 import { signOfAlcohol } from './drink-sections';
@@ -76,10 +83,13 @@ const toRow = (tuple: Tuple): Row => ({
 });
 
 async function readRows({ db }: CatalogWriter, changes: ProductChange[], tx?: Transaction) {
-  const values = changes.map(({ id }) => id);
-  const selection = { table: 'Product', columns: COLUMNS, key: 'id', values };
-  const tuples = await selectTuples<Tuple>(db, selection, tx);
-  return new Map(tuples.map((tuple) => [tuple[0], toRow(tuple)]));
+  const rows = new Map<string, Row>();
+  for await (const values of inSlices(changes.map(({ id }) => id))) {
+    const selection = { table: 'Product', columns: COLUMNS, key: 'id', values };
+    for (const tuple of await selectTuples<Tuple>(db, selection, tx))
+      rows.set(tuple[0], toRow(tuple));
+  }
+  return rows;
 }
 
 async function categoriesOf({ db }: CatalogWriter, tx: Transaction, changes: ProductChange[]) {
@@ -236,8 +246,7 @@ export function putProducts(
   storeId: string,
   items: Partial<ProductInput>[],
 ) {
-  return writer.db.write(async (tx) => {
-    await lockCatalog(tx);
+  return writeCatalog(writer, async (tx) => {
     if ((await tx.store.count({ where: { id: storeId } })) === 0) throw notFound('store');
     const changes = await withIds(tx, storeId, items);
     // Without this order, Prisma sorts all of the store's products by id to take a few.
@@ -268,15 +277,13 @@ export async function removeProducts(
 /** The same for any number of them, in short transactions. */
 export async function removeListedProducts(writer: CatalogWriter, storeId: string, ids: string[]) {
   await writeInBatches(writer, ids, async (tx, batch) => {
-    await lockCatalog(tx);
     await removeProducts(writer, tx, storeId, batch);
     return NO_CHANGES;
   });
 }
 
 export function deleteProduct(writer: CatalogWriter, id: string) {
-  return writer.db.write(async (tx) => {
-    await lockCatalog(tx);
+  return writeCatalog(writer, async (tx) => {
     const product = await tx.product.findUnique({ where: { id }, select: { storeId: true } });
     if (!product) throw notFound('product');
     await removeProducts(writer, tx, product.storeId, [id]);

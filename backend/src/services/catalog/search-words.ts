@@ -1,11 +1,5 @@
 import { upsertRows } from '../../lib/database/bulk';
-import {
-  type CatalogWriter,
-  isUnchanged,
-  lockCatalog,
-  nextVersion,
-  writeInBatches,
-} from './changes';
+import { type CatalogWriter, isUnchanged, nextVersion, writeInBatches } from './changes';
 
 /** An operator's own word for a thing. Its id is the word without case or accents. */
 export interface SearchWord {
@@ -17,7 +11,6 @@ export interface SearchWord {
 /** Any change makes each server rebuild its search index, so unchanged words are left alone. */
 export const upsertSearchWords = (writer: CatalogWriter, words: readonly SearchWord[]) =>
   writeInBatches(writer, words, async (tx, batch) => {
-    await lockCatalog(tx);
     const rows = await tx.searchWord.findMany({ where: { id: { in: batch.map(({ id }) => id) } } });
     const stored = new Map<string, SearchWord>(rows.map((row) => [row.id, row]));
     const changed = batch.filter((word) => {

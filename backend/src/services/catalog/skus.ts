@@ -1,13 +1,17 @@
+import { inSlices } from '../../lib/database/bulk';
 import type { Transaction } from '../../lib/database/database';
 import { conflict, invalid } from '../../lib/errors';
 import { groupBy } from '../../lib/group-by';
 import { newId } from '../../lib/ids';
 
 async function idsBySku(tx: Transaction, storeId: string, skus: string[]) {
-  if (skus.length === 0) return new Map<string | null, string>();
-  const where = { storeId, sku: { in: skus } };
-  const rows = await tx.product.findMany({ where, select: { id: true, sku: true } });
-  return new Map(rows.map(({ id, sku }) => [sku, id]));
+  const ids = new Map<string | null, string>();
+  for await (const slice of inSlices(skus)) {
+    const where = { storeId, sku: { in: slice } };
+    const rows = await tx.product.findMany({ where, select: { id: true, sku: true } });
+    for (const { id, sku } of rows) ids.set(sku, id);
+  }
+  return ids;
 }
 
 /** Gives an item without an id that of the store's product with its SKU, or a new one. */

@@ -1,6 +1,7 @@
+import { setImmediate as yieldToRequests } from 'node:timers/promises';
 import type { Point, StoreInput } from '@home-delivery/core';
 import zoneAt from '@photostructure/tz-lookup';
-import { upsertRows } from '../../lib/database/bulk';
+import { ROWS_A_STATEMENT, upsertRows } from '../../lib/database/bulk';
 import type { Transaction } from '../../lib/database/database';
 import { invalid, notFound } from '../../lib/errors';
 import { hoursWarning } from '../hours/warnings';
@@ -12,6 +13,7 @@ import {
   lockCatalog,
   nextVersion,
   sentOrStored,
+  writeCatalog,
   writeInBatches,
 } from './changes';
 import { type StoreRow, toStore } from './replies';
@@ -118,16 +120,23 @@ export async function putStore(writer: CatalogWriter, change: StoreChange) {
   const warning = hours !== undefined && hoursWarning(hours, writer.settings.region);
   if (warning) throw invalid('hours', warning);
   if (isSwapped(change, writer.settings.region.country)) throw invalid('lat', SWAPPED);
-  const row = await writer.db.write(async (tx) => {
+  const row = await writeCatalog(writer, async (tx) => {
     await writeStores(writer, tx, [change]);
     return tx.store.findUniqueOrThrow({ where: { id } });
   });
   return { ...toStore(writer, row), taxRatePercent: row.taxRatePercent };
 }
 
+/** Deleting the store would delete them too, but in one long statement. */
+async function deleteProductsOf(tx: Transaction, storeId: string) {
+  const deleteSome = () => tx.$executeRaw`DELETE FROM "Product" WHERE "id" IN
+    (SELECT "id" FROM "Product" WHERE "storeId" = ${storeId} LIMIT ${ROWS_A_STATEMENT})`;
+  while ((await deleteSome()) === ROWS_A_STATEMENT) await yieldToRequests();
+}
+
 export function deleteStore(writer: CatalogWriter, id: string) {
-  return writer.db.write(async (tx) => {
-    await lockCatalog(tx);
+  return writeCatalog(writer, async (tx) => {
+    await deleteProductsOf(tx, id);
     const { count } = await tx.store.deleteMany({ where: { id } });
     if (count === 0) throw notFound('store');
     const version = await nextVersion(writer, tx);

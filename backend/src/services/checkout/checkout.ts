@@ -2,9 +2,9 @@ import { type CheckoutBody, HANDOVER, isSameDestination, type Quote } from '@hom
 import type { CheckoutGroup } from '../../generated/sqlite/client';
 import type { Reader, Transaction } from '../../lib/database/database';
 import { isOutage } from '../../lib/database/error-codes';
-import { conflict, unprocessable } from '../../lib/errors';
+import { conflict, overloaded, unprocessable } from '../../lib/errors';
 import { newId, sha256 } from '../../lib/ids';
-import { later } from '../../lib/time';
+import { later, SECOND } from '../../lib/time';
 import { lockCustomer } from '../accounts/lock';
 import { photoIdsIn, placeOrders } from '../orders/place';
 import { attemptCharge, UNRESOLVED } from '../payments/charges';
@@ -21,6 +21,17 @@ import { assertNoProblems } from './problems';
 import { evaluateCart, linesIn } from './quote';
 
 type Attempt = Pick<CheckoutGroup, 'requestHash'> & { userId: string; idempotencyKey: string };
+
+/** A checkout goes ahead only if its client will wait at least this much longer. */
+const TIME_TO_PAY_MS = 4 * SECOND;
+/** Of that, this much is kept for recording the gateway's answer and sending the reply. */
+const TIME_TO_REPLY_MS = SECOND;
+
+interface Sending {
+  key: string;
+  returnUrl: string;
+  timeLeftMs?: () => number;
+}
 
 /** The group that was made under this key, if any. */
 async function findEarlier(read: Reader, { requestHash, ...key }: Attempt) {
@@ -70,9 +81,16 @@ async function holdSlots(tx: Transaction, groupId: string, { baskets }: Cart) {
 }
 
 /** If the database fails here the card may already be charged, so the answer is `pending`. */
-async function charge(context: PaymentContext, userId: string, group: CheckoutGroup) {
+async function charge(
+  context: PaymentContext,
+  userId: string,
+  group: CheckoutGroup,
+  timeLeftMs: number,
+) {
+  // A client that has gone meanwhile is no reason to leave the outcome unknown.
+  const withinMs = Math.max(timeLeftMs, TIME_TO_PAY_MS) - TIME_TO_REPLY_MS;
   try {
-    const placed = await attemptCharge(context, group, { isNew: true });
+    const placed = await attemptCharge(context, group, { isNew: true, withinMs });
     return await (placed
       ? toGroup(context, placed)
       : readCheckout(context, { userId, id: group.id }));
@@ -91,7 +109,7 @@ export async function checkOut(
   context: PaymentContext & SearchContext,
   userId: string,
   body: CheckoutBody,
-  { key, returnUrl }: { key: string; returnUrl: string },
+  { key, returnUrl, timeLeftMs = () => Infinity }: Sending,
 ) {
   const attempt = { userId, idempotencyKey: key, requestHash: sha256(JSON.stringify(body)) };
   // Before the cart is read, since its address or store may have been deleted after it was paid.
@@ -133,6 +151,7 @@ export async function checkOut(
         assertNoProblems([{ code: 'method_unavailable' }]);
       }
       await assertPhotosExist(tx, photoIdsIn(drafts));
+      if (timeLeftMs() < TIME_TO_PAY_MS) throw overloaded();
 
       await tx.checkoutGroup.create({ data: group, select: { id: true } });
       await holdSlots(tx, id, cart);
@@ -142,5 +161,7 @@ export async function checkOut(
     }),
   );
   if (earlier) return readCheckout(context, { userId, id: earlier.id });
-  return orders ? toGroup(context, { ...group, orders }) : charge(context, userId, group);
+  return orders
+    ? toGroup(context, { ...group, orders })
+    : charge(context, userId, group, timeLeftMs());
 }

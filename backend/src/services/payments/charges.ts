@@ -114,7 +114,7 @@ async function findObstacle({ db, clock, settings }: Dependencies, drafts: Order
 export async function attemptCharge(
   context: PaymentContext,
   group: CheckoutGroup,
-  { isNew = false } = {},
+  { isNew = false, withinMs = Infinity } = {},
 ) {
   const { db, clock, settings, gateway } = context;
   const { id, userId, totalMinor } = group;
@@ -126,13 +126,14 @@ export async function attemptCharge(
     return null;
   }
 
-  const answer = await gateway?.charge(group.paymentRef, {
+  const charge = {
     customer: userId,
     methodId: group.paymentMethodId,
     amountMinor: totalMinor,
     currency: settings.region.currency,
     returnUrl: group.returnUrl,
-  });
+  };
+  const answer = await gateway?.charge(group.paymentRef, charge, withinMs);
   if (answer?.state === 'paid') {
     const obstacle = isNew ? null : await findObstacle(context, drafts);
     if (!obstacle) return recordPaid(context, group, drafts);

@@ -1,5 +1,6 @@
 import { setImmediate as yieldToRequests } from 'node:timers/promises';
 import { HANDOVER, readAllPages } from '@home-delivery/core';
+import { byCreation } from '../../lib/cursor';
 import type { Reader, Transaction } from '../../lib/database/database';
 import { toMessage } from '../chat/messages';
 import { listNotifications } from '../notifications/notifications';
@@ -73,32 +74,48 @@ async function exportPhotos(read: Reader, userId: string) {
   return exported;
 }
 
+/** Lets other requests run between the pages. */
+const readInPages: typeof readAllPages = (readPage) =>
+  readAllPages((query) => yieldToRequests().then(() => readPage(query)));
+
+const oldestFirst = <Row extends { id: string; createdAt: Date }>(
+  find: (paging: ReturnType<typeof byCreation>) => Promise<Row[]>,
+) =>
+  readInPages(async (query) => {
+    const paging = byCreation(query, 'asc');
+    return paging.toPage(await find(paging), (row) => row);
+  });
+
 /** A customer's orders, payments and all that belongs to them. */
 export async function exportOrders(context: OrderContext, userId: string) {
   const { read } = context.db;
   const where = { userId };
-  const orderBy = [{ createdAt: 'asc' as const }, { id: 'asc' as const }];
   const [checkouts, orders, messages, reviews, prescriptions, notifications] = await Promise.all([
-    read.checkoutGroup.findMany({
-      where,
-      orderBy,
-      select: {
-        id: true,
-        paymentRef: true,
-        paymentMethodId: true,
-        paymentState: true,
-        failure: true,
-        reversal: true,
-        totalMinor: true,
-        createdAt: true,
-      },
-    }),
-    // In pages, since SQLite can't join more than a thousand rows to their parts at once.
-    readAllPages((query) => listOrders(context, userId, query)),
-    read.message.findMany({ where: { order: where }, orderBy }),
-    read.review.findMany({ where, orderBy }),
+    oldestFirst((page) =>
+      read.checkoutGroup.findMany({
+        where: { ...where, ...page.where },
+        ...page.window,
+        select: {
+          id: true,
+          paymentRef: true,
+          paymentMethodId: true,
+          paymentState: true,
+          failure: true,
+          reversal: true,
+          totalMinor: true,
+          createdAt: true,
+        },
+      }),
+    ),
+    readInPages((query) => listOrders(context, userId, query)),
+    oldestFirst((page) =>
+      read.message.findMany({ where: { order: where, ...page.where }, ...page.window }),
+    ),
+    oldestFirst((page) =>
+      read.review.findMany({ where: { ...where, ...page.where }, ...page.window }),
+    ),
     exportPhotos(read, userId),
-    readAllPages((query) => listNotifications(context, userId, query)),
+    readInPages((query) => listNotifications(context, userId, query)),
   ]);
   return {
     checkouts,

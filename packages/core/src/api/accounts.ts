@@ -140,6 +140,7 @@ export const accountRoutes = {
     path: '/me/export',
     access: 'customer',
     summary: 'Everything held about the customer',
+    streamed: true,
     reply: z.looseObject({ exportedAt: instant, profile: userSchema }),
   }),
   listDevices: route({

@@ -13,6 +13,9 @@ export const problemSchema = z.looseObject({
 });
 export type Problem = z.output<typeof problemSchema>;
 
+/** The code of a 503 from a server that is past its capacity. */
+export const OVERLOADED = 'overloaded';
+
 /** The one error that a call to the API throws. `detail` is fit to show to a customer. */
 export class ApiError extends Error {
   override name = 'ApiError';

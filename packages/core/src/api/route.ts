@@ -24,6 +24,8 @@ export interface Route {
   bodyLimit?: number;
   /** The reply is large and holds no secret, so it is compressed. */
   compressed?: true;
+  /** The reply's lists have no limit, so it is written a piece at a time. */
+  streamed?: true;
   /** A route without one answers 204. */
   reply?: z.ZodType | 'file' | 'redirect';
   /** The reply at an address never changes and is the same for everyone, so any cache may keep it. */
