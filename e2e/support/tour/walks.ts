@@ -68,6 +68,28 @@ const searching: Walk = async ({ page, town, visit, stop, sheet }) => {
   await stop('no results', /^(No|Nothing) /);
 };
 
+const choosing: Walk = async ({ page, world, visit, stop, sheet }) => {
+  const products = [
+    { name: 'Chicken satay', section: 'Starters', allergens: ['peanuts' as const] },
+    { name: 'Spring rolls', section: 'Starters' },
+  ];
+  const store = await world.store({ name: 'Basil Boat', category: 'food', products });
+  const customer = await world.customer({ diets: ['halal'], avoidAllergens: ['peanuts'] });
+  await customer.order(store, { until: 'delivered' });
+  await customer.api.addFavouriteStore({ params: { id: store.id } });
+  await customer.api.addFavouriteProduct({ params: { id: store.products[0].id } });
+  await signIn(page, customer);
+
+  await visit('/', 'home with favourites', 'Favourites');
+  await visit('/search?q=cheap+starters', 'filter words and reasons', 'Cheapest first');
+  await page.getByRole('searchbox').fill('sat');
+  await stop('suggestions', /^satay$/);
+  await visit(`/stores/${store.id}`, 'store with past orders', 'You ordered here');
+  await sheet(/^Chicken satay/, 'allergen warning', 'which you avoid');
+  await page.goto('/profile');
+  await sheet(/^Diets and allergens/, 'diets sheet', 'Allergens to avoid');
+};
+
 const paying: Walk = async ({ page, town, visit, stop, sheet }) => {
   const { maya, groceries, pizza, medicine, wine } = town;
   await signIn(page, maya);
@@ -182,6 +204,7 @@ export const WALKS = {
   arriving,
   browsing,
   searching,
+  choosing,
   paying,
   waiting,
   collecting,

@@ -42,7 +42,7 @@ export function DeleteAccount() {
             icon={Trash}
             tone="danger"
             title="What goes"
-            subtitle="Your profile, addresses, search history, chats, notifications, prescription photos and the text of your reviews."
+            subtitle="Your profile, addresses, search history, favourites, chats, notifications, prescription photos and the text of your reviews."
           />
           <ListRow
             icon={Archive}

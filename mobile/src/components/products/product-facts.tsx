@@ -9,6 +9,7 @@ import { hasOptions } from '@/lib/cart/choosing';
 import type { CartProduct, CartStore } from '@/lib/cart/model';
 import { allergensText, DIET_LABELS } from '@/lib/food-labels';
 import { useCramped } from '@/theme/use-cramped';
+import { FavouriteButton } from './favourite-button';
 import { ProductPrice } from './product-price';
 import { ProductTags } from './product-tags';
 
@@ -40,9 +41,12 @@ export function ProductFacts({ product, store }: { product: CartProduct; store: 
         {isNameLong && <Text variant="item">{product.name}</Text>}
         <View className="flex-row flex-wrap items-center justify-between gap-x-3">
           <ProductPrice product={product} variant="heading" />
-          <Text variant="secondary" className="max-w-full">
-            {store.name}
-          </Text>
+          <View className="-my-1.5 max-w-full flex-row items-center gap-1">
+            <Text variant="secondary" className="shrink">
+              {store.name}
+            </Text>
+            <FavouriteButton kind="product" of={product} />
+          </View>
         </View>
         {product.description ? <Text selectable>{product.description}</Text> : null}
         <View className="flex-row flex-wrap gap-1.5">

@@ -15,7 +15,6 @@ import { useMe } from '@/services/account';
 import { useFreshProduct } from '@/services/products';
 import { useCart } from '@/stores/cart';
 import { ON_HOLD, removeFromCart, useSaveLine } from './cart-actions';
-import { FavouriteButton } from './favourite-button';
 import { NoteField, readNote } from './note-field';
 import { changeDraft, closeProduct, type ProductDraft, useProductSheet } from './open-product';
 import { OptionGroups } from './option-groups';
@@ -53,7 +52,6 @@ function DraftSheet({ draft, visible }: { draft: ProductDraft; visible: boolean 
       visible={visible}
       title={product.name}
       titleLines={2}
-      action={<FavouriteButton kind="product" of={product} />}
       onClose={() => closeProduct()}
       footer={<SaveButton {...draft} product={product} choiceIds={choiceIds} />}
     >

@@ -119,6 +119,7 @@ export function FilterSheet({ visible, place, criteria, onApply, onClose }: Filt
         <Divided>
           {switchRow(choice('openNow', true))}
           {switchRow(choice('takeaway', true))}
+          {switchRow(choice('favourite', true))}
         </Divided>
       </View>
       <ChipGroup title="Your history">
@@ -128,7 +129,6 @@ export function FilterSheet({ visible, place, criteria, onApply, onClose }: Filt
         {chip(choice('minMyRating', 4))}
         {chip(choice('pickedUpBefore', true))}
         {chip(choice('newToMe', true))}
-        {chip(choice('favourite', true))}
       </ChipGroup>
       <ChipGroup title="Diet">{DIETS.map((diet) => chip(choice('diet', diet)))}</ChipGroup>
       <ChipGroup title="Sort by" role="radiogroup">
@@ -136,7 +136,7 @@ export function FilterSheet({ visible, place, criteria, onApply, onClose }: Filt
           <Chip
             key={value}
             role="radio"
-            className="grow"
+            className="min-w-[5.5rem] grow"
             label={SORT_LABELS[value]}
             selected={value === sort}
             onPress={() => setSort(value)}

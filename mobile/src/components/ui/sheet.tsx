@@ -27,8 +27,6 @@ interface SheetProps extends PropsWithChildren {
   title: string;
   /** For a title of any length, such as a name, which would leave the content no room. */
   titleLines?: number;
-  /** A small control beside the close button. */
-  action?: ReactNode;
   onClose: () => void;
   /** Pinned under the content, which scrolls. */
   footer?: ReactNode;
@@ -68,7 +66,7 @@ export function Sheet(props: SheetProps) {
   );
 }
 
-function SheetPanel({ visible, title, titleLines, action, onClose, footer, children }: SheetProps) {
+function SheetPanel({ visible, title, titleLines, onClose, footer, children }: SheetProps) {
   const { scrim } = useColors();
   const guarded = useTapGuard();
   const insets = useSafeAreaInsets();
@@ -120,10 +118,7 @@ function SheetPanel({ visible, title, titleLines, action, onClose, footer, child
                 <Text variant="heading" heading={2} numberOfLines={titleLines} className="flex-1">
                   {title}
                 </Text>
-                <View className="flex-row">
-                  {action}
-                  <IconButton icon={X} label="Close" onPress={onClose} />
-                </View>
+                <IconButton icon={X} label="Close" onPress={onClose} />
               </View>
             </View>
           </GestureDetector>
