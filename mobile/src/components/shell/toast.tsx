@@ -73,40 +73,42 @@ function ToastBar({ toast, isInView }: { toast: Toast; isInView: boolean }) {
 
   if (!isInView) return null;
   return (
-    <FadeUp>
-      <View
-        role="group"
-        aria-label={toast.message}
-        className="min-h-12 flex-row items-center gap-2.5 rounded-sheet bg-toast px-4"
-        style={shadows.floating}
-      >
-        {toast.icon && !isCramped && <Icon icon={toast.icon} size={16} color="white" />}
-        <View className="shrink py-2">
-          <Text variant={isCramped ? 'secondary' : 'body'} color="white">
-            {toast.message}
-          </Text>
-          {toast.detail && !isCramped ? (
-            <Text variant="secondary" color="white" numberOfLines={2}>
-              {toast.detail}
+    <View className="max-w-full">
+      <FadeUp>
+        <View
+          role="group"
+          aria-label={toast.message}
+          className="min-h-12 flex-row items-center gap-2.5 rounded-sheet bg-toast px-4"
+          style={shadows.floating}
+        >
+          {toast.icon && !isCramped && <Icon icon={toast.icon} size={16} color="white" />}
+          <View className="shrink py-2">
+            <Text variant={isCramped ? 'secondary' : 'body'} color="white">
+              {toast.message}
             </Text>
-          ) : null}
+            {toast.detail && !isCramped ? (
+              <Text variant="secondary" color="white" numberOfLines={2}>
+                {toast.detail}
+              </Text>
+            ) : null}
+          </View>
+          {toast.action && (
+            <Pressable
+              className="min-h-11 min-w-11 items-end justify-center"
+              onFocus={() => setFocus(true)}
+              onBlur={() => setFocus(false)}
+              onPress={() => {
+                dismissToast(toast);
+                toast.action?.onPress();
+              }}
+            >
+              <Text variant={isCramped ? 'secondary' : 'body'} color="brandLight" weight="semibold">
+                {toast.action.label}
+              </Text>
+            </Pressable>
+          )}
         </View>
-        {toast.action && (
-          <Pressable
-            className="min-h-11 min-w-11 items-end justify-center"
-            onFocus={() => setFocus(true)}
-            onBlur={() => setFocus(false)}
-            onPress={() => {
-              dismissToast(toast);
-              toast.action?.onPress();
-            }}
-          >
-            <Text variant={isCramped ? 'secondary' : 'body'} color="brandLight" weight="semibold">
-              {toast.action.label}
-            </Text>
-          </Pressable>
-        )}
-      </View>
-    </FadeUp>
+      </FadeUp>
+    </View>
   );
 }
