@@ -115,7 +115,8 @@ test('a store of 5,000 products jumps to a section and searches without loading 
   expect(await page.getByRole('button', { name: /^Add / }).count()).toBeLessThan(30);
 
   await page.getByRole('tab', { name: 'Wine and beer' }).click();
-  await expect(page.getByText(/^\d\d\+$/)).toBeVisible();
+  // Porter is age-restricted by its section alone.
+  await expect(page.getByText(/^\d\d\+$/)).toHaveCount(2);
   await expect(page.getByText('Out of stock')).toBeVisible();
   await button(page, 'Add Lager').click();
   await button(page, 'One more Lager').click();
