@@ -104,13 +104,13 @@ export function StoreFeed({ place }: { place: Point }) {
       <OrderAgainRail place={place} />
       <FavouritesRail {...favourites} />
       {isPickup ? (
-        <View className="flex-row flex-wrap items-center gap-x-2 pb-2">
-          <View className="max-w-full grow">
-            <SectionHeader title={`${label} to pick up`} />
-          </View>
-          <TravelModeChooser />
-          <View className="w-full flex-row flex-wrap items-center justify-between gap-x-2">
-            <OrderAheadChip />
+        <View className="pb-2">
+          <SectionHeader title={`${label} to pick up`} />
+          <View className="flex-row flex-wrap items-center gap-x-2">
+            <View className="grow items-start">
+              <OrderAheadChip />
+            </View>
+            <TravelModeChooser />
             <Button variant="wash" size="small" icon={MapIcon} label="Map" onPress={showMap} />
           </View>
         </View>

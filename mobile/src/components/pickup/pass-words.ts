@@ -57,7 +57,7 @@ export function stateWords(order: Order, state: PickupState, format: Format, now
       );
     case 'delayed': {
       const times = `${clock(delayedFrom ?? dueAt)} to ${clock(dueAt)}`;
-      return words('Delayed', `From ${times}`, `Delayed from ${times}`);
+      return words('Delayed', `Moved from ${times}`, `Delayed from ${times}`);
     }
     default: {
       const minutes = minutesUntil(dueAt, now);

@@ -54,7 +54,7 @@ export function useTripStart(stores: Point[], options?: { watch: boolean }) {
   const counter = goesOn && storeJustVisited([...waiting, ...(past.data ?? [])], tickedOff, now);
   const starts = [
     own && named(own, 'where you are'),
-    counter ? named(counter, counter.name) : null,
+    counter ? named(counter, 'your last pickup') : null,
     place && named(place, place.label),
     ...(addresses.data ?? []).map((address) => named(address, address.label)),
   ];

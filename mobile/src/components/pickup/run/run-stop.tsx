@@ -22,7 +22,7 @@ export function PassButton({ order }: { order: Order }) {
   return (
     <Pressable
       aria-label={`${spellCode(code)}. Show pass for ${order.store.name}`}
-      className="min-h-11 justify-center rounded-tile"
+      className="ml-auto min-h-11 justify-center rounded-tile"
       onPress={() => router.push(`/orders/${order.id}`)}
     >
       <View className="flex-row items-center gap-2 rounded-tile border border-outline bg-quiet px-2.5 py-1.5">
@@ -88,7 +88,7 @@ export function RunStop({ stop, number, isLast, plan }: RunStopProps) {
             icon={Check}
             label="Tick off"
             aria-label={`Tick off ${order.store.name}`}
-            className="-my-1"
+            className="-my-1 ml-auto"
             onPress={() => tickOff(orders.map(({ id }) => id))}
           />
         </View>
