@@ -51,7 +51,7 @@ test('after any changes, an index that followed them answers like one built afre
   const other = await startTestServer({ place: server.place });
   const answers = (api) =>
     Promise.all([
-      ...['', 'milk', 'pizza', 'dairy', 'basil', 'vegan'].map((q) =>
+      ...['', 'milk', 'pizza', 'dairy', 'basil', 'vegan', 'cheap milk', 'm'].map((q) =>
         api.listStores({ query: { ...CENTRE, q } }),
       ),
       ...['a', 'b'].map((id) => api.listProducts({ params: { id }, query: {} })),
@@ -79,6 +79,19 @@ test('after any changes, an index that followed them answers like one built afre
   } finally {
     await other.stop();
   }
+});
+
+test('a renamed store is found by its new name and tags, and no longer by the old', async () => {
+  const found = async (q: string) =>
+    (await customer.api.listStores({ query: { ...CENTRE, q } })).items.map(({ id }) => id);
+  await addStore(server, { id: 'renamed', name: 'Heron Stores', tags: ['Pizzeria'] });
+  await addProducts(server, 'renamed', [{ id: 'renamed-1', name: 'Matches' }]);
+  expect(await found('heron pizzeria')).toEqual(['renamed']);
+
+  await addStore(server, { id: 'renamed', name: 'Otter Stores', tags: ['Butcher'] });
+  expect(await found('otter butcher')).toEqual(['renamed']);
+  expect(await found('heron')).toEqual([]);
+  expect(await found('pizzeria')).not.toContain('renamed');
 });
 
 test("an operator's words find things, and say what products are", async () => {

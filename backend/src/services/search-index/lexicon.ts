@@ -1,10 +1,10 @@
-import { createHash } from 'node:crypto';
+import { hash } from 'node:crypto';
 import {
   clausesOf,
   dietsNamedIn,
   isNumber,
   type Phrase,
-  phraseOf,
+  phraseFrom,
   toWord,
   type Word,
 } from '@home-delivery/core';
@@ -18,16 +18,16 @@ import {
 } from '../vocabulary/recognise';
 import type { Vocabulary } from '../vocabulary/vocabulary';
 import { dietFlags } from './flags';
-import { appended } from './postings';
+import { IntLists } from './int-lists';
 
 export interface KnownWord extends Word {
-  /** The texts that have it, descriptions aside. */
+  id: number;
+  /** The texts that have it, descriptions aside, in rising order. */
   textIds: number[];
-  descriptionIds: number[];
 }
 
 /** A name, section, tag or list of keywords. */
-export interface Text extends Phrase, NameReading {
+export interface Text extends Phrase<KnownWord>, NameReading {
   id: number;
   text: string;
   /** The flags of the diets that it names. */
@@ -42,13 +42,26 @@ export function letterBits(text: string) {
 }
 
 const NONE: never[] = [];
+const NO_WORD = 0;
+
+/** Returns the list with the number at its end, unless it is there already. */
+function appended(list: number[], number: number) {
+  // Most lists have one entry, and a first push would make room for seventeen.
+  if (list.length === 0) return [number];
+  if (list[list.length - 1] !== number) list.push(number);
+  return list;
+}
 
 /** Every distinct text of the catalogue, held and read once, and the words that they are made of. */
 export class Lexicon {
   /** The words that a typo can be corrected to, by length, beside their `letterBits`. */
   readonly spellings: ({ words: KnownWord[]; bits: number[] } | undefined)[] = [];
+  /** The ids of the descriptions that have each word. */
+  readonly descriptionsByWord = new IntLists();
   /** By id, which is 0 for the empty text. A description has none, since only its words are kept. */
   private readonly texts: (Text | undefined)[] = [];
+  /** By text id. Apart from the texts, since a single letter has a search read thousands. */
+  private readonly endingWordIds: number[] = [];
   private readonly textsByValue = new Map<string, Text>();
   private readonly descriptionIds = new Map<string, number>();
   private readonly sections = new Map<Text, SectionReading>();
@@ -73,8 +86,14 @@ export class Lexicon {
     return text;
   }
 
-  isDescription(id: number) {
-    return this.texts[id] === undefined;
+  /** Words' ids are below this. */
+  get wordCount() {
+    return this.wordByText.size + 1;
+  }
+
+  /** The id of the last word of a text's subject. */
+  endingOf(textId: number) {
+    return this.endingWordIds[textId] ?? NO_WORD;
   }
 
   intern(value: string): Text {
@@ -82,15 +101,14 @@ export class Lexicon {
   }
 
   internDescription(value: string) {
-    const digest = createHash('md5').update(value).digest().toString('latin1', 0, 10);
-    let id = this.descriptionIds.get(digest);
-    if (id === undefined) {
-      this.descriptionIds.set(digest, (id = this.texts.push(undefined) - 1));
-      for (const { text } of phraseOf(value, (spelling) => this.word(spelling)).words) {
-        const word = this.word(text);
-        word.descriptionIds = appended(word.descriptionIds, id);
-      }
-    }
+    const digest = hash('md5', value, 'binary');
+    const known = this.descriptionIds.get(digest);
+    if (known !== undefined) return known;
+    const id = this.texts.push(undefined) - 1;
+    this.endingWordIds.push(NO_WORD);
+    this.descriptionIds.set(digest, id);
+    for (const word of new Set(phraseFrom(value, (spelling) => this.word(spelling)).words))
+      this.descriptionsByWord.add(word.id, id);
     return id;
   }
 
@@ -133,7 +151,7 @@ export class Lexicon {
 
   private addText(value: string) {
     const id = this.texts.length;
-    const { words, length, subjectLength } = phraseOf(value, (spelling) => {
+    const { words, length, subjectLength } = phraseFrom(value, (spelling) => {
       const word = this.word(spelling);
       word.textIds = appended(word.textIds, id);
       return word;
@@ -146,6 +164,7 @@ export class Lexicon {
     const diets = dietFlags(dietsNamedIn(value));
     const text = { id, text: value, words, length, subjectLength, head, things, sign, diets };
     this.texts.push(text);
+    this.endingWordIds.push(words[subjectLength - 1]?.id ?? NO_WORD);
     this.textsByValue.set(value, text);
     return text;
   }
@@ -153,7 +172,7 @@ export class Lexicon {
   private word(text: string) {
     const known = this.wordByText.get(text);
     if (known) return known;
-    const word: KnownWord = { text, stem: toWord(text).stem, textIds: NONE, descriptionIds: NONE };
+    const word: KnownWord = { id: this.wordCount, text, stem: toWord(text).stem, textIds: NONE };
     this.wordByText.set(text, word);
     for (const key of this.keysOf(word))
       this.wordsByForm.set(key, (this.wordsByForm.get(key) ?? []).concat(word));

@@ -81,7 +81,9 @@ async function applyRemovals(db: Selector, index: StoreIndex) {
 
 async function emptyIndex({ db, settings }: Dependencies) {
   const words = await changedAfter<LocalWord>(db, 'SearchWord', '"word", "means"', -1);
-  return new StoreIndex(settings.region, new Vocabulary(settings.region.country, words));
+  const vocabulary = new Vocabulary(settings.region.country, words);
+  await yieldToRequests();
+  return new StoreIndex(settings.region, vocabulary);
 }
 
 /**
@@ -110,6 +112,7 @@ async function bringUpToDate(deps: Dependencies, current: StoreIndex | undefined
     await loadProducts(selector, index);
   };
   await (ids.length < STORES_WORTH_A_SCAN ? loadFrom(db) : db.scan(loadFrom));
+  if (!isUsable) index.listings.trim();
   index.version = newest;
   return index;
 }

@@ -7,10 +7,11 @@ import type { Kind } from '../vocabulary/kinds';
 import { isOutOfPlace, kindsOfStore, recognise } from '../vocabulary/recognise';
 import type { Vocabulary } from '../vocabulary/vocabulary';
 import { allergenFlags, dietFlags, FLAG } from './flags';
+import { IntLists } from './int-lists';
 import { Lexicon, type Text } from './lexicon';
-import { Postings } from './postings';
+import { COLUMN, Listings } from './listings';
 import type { ProductTuple } from './product-feed';
-import { COLUMN, ProductTable } from './product-table';
+import { ProductTable } from './product-table';
 
 export interface IndexedStore {
   /** Its place in the index, by which a search keeps what it knows in plain arrays. */
@@ -59,17 +60,17 @@ export class StoreIndex {
   readonly lexicon: Lexicon;
   /** By number. A removed store leaves a gap. */
   readonly stores: (IndexedStore | undefined)[] = [];
-  /** The stores whose products, medicines or own labels have each text and kind. */
-  readonly byProducts = { text: new Postings(), kind: new Postings() };
-  /** Prescription medicines are apart, since many searches leave them out. */
-  readonly byPrescriptions = { text: new Postings(), kind: new Postings() };
-  readonly byLabels = { text: new Postings(), kind: new Postings() };
+  readonly listings = new Listings();
+  /** The numbers of the stores whose own labels have each text and kind. */
+  readonly byLabels = { text: new IntLists(), kind: new IntLists() };
   /** Every change up to this version of the catalogue is in. The first version is 0. */
   version = -1;
   private readonly byId = new Map<string, IndexedStore>();
   private readonly unpacked = new Set<ProductTable>();
+  /** By kind id: about how many stores have had it, and the one that was counted last. */
+  private readonly sellers: { count: number; last: number }[];
   private productCount = 0;
-  /** How many products, texts and labels were removed or replaced. Their memory stays taken. */
+  /** How many products, listings and labels were removed or replaced. Their memory stays taken. */
   private staleCount = 0;
   /** The tree can't be changed, so a change discards it and the next search rebuilds it. */
   private tree: ReturnType<typeof buildTree> | undefined;
@@ -79,6 +80,7 @@ export class StoreIndex {
     readonly vocabulary: Vocabulary,
   ) {
     this.lexicon = new Lexicon(vocabulary);
+    this.sellers = Array.from({ length: vocabulary.kinds.length + 1 }, () => ({ count: 0, last: -1 }));
   }
 
   get(id: string) {
@@ -92,6 +94,12 @@ export class StoreIndex {
   /** What the product in a slot was recognised as. */
   kindOf(table: ProductTable, slot: number) {
     return this.vocabulary.kind(table.cell(slot, COLUMN.kind));
+  }
+
+  /** About how many stores sell this kind without a prescription, or are of it. */
+  commonnessOf({ id }: Kind) {
+    const { kind } = this.byLabels;
+    return (this.sellers[id]?.count ?? 0) + kind.end(id) - kind.start(id);
   }
 
   /** The largest delivery radius of any store. */
@@ -117,21 +125,23 @@ export class StoreIndex {
     const store = factsOf(row);
     const number = before?.number ?? this.stores.length;
     const isRelabelled = !before || !hasSameLabels(before.store, store);
+    if (before && isRelabelled) this.forgetLabels(before);
     const { labels, kinds, diets } = isRelabelled ? this.readLabels(store, number) : before;
     const timetable = timetableOf(store, this.region);
-    const table = before?.table ?? new ProductTable();
+    const table = before?.table ?? new ProductTable(this.listings, number);
     const indexed = { number, store, timetable, labels, kinds, diets, table };
-    if (before && isRelabelled) this.staleCount += 1;
     if (!before || !hasSameReach(before.store, store)) this.tree = undefined;
     this.stores[number] = indexed;
     this.byId.set(row.id, indexed);
   }
 
+  /** Its offers stay, but its number is never used again. */
   removeStore(id: string) {
     const indexed = this.byId.get(id);
     if (!indexed) return;
     this.productCount -= indexed.table.size;
-    this.staleCount += indexed.table.size + 1;
+    this.staleCount += indexed.table.size;
+    this.forgetLabels(indexed);
     this.stores[indexed.number] = undefined;
     this.byId.delete(id);
     this.tree = undefined;
@@ -142,23 +152,14 @@ export class StoreIndex {
     const indexed = this.byId.get(tuple[3]);
     if (!indexed) return;
     const { number, table } = indexed;
-    const row = this.rowOf(tuple);
-    const sizeBefore = table.size;
-    const slot = table.slotFor(tuple[2]);
-    const needsPrescription = ((row[COLUMN.flags] ?? 0) & FLAG.prescription) !== 0;
-    const postings = needsPrescription ? this.byPrescriptions : this.byProducts;
-    const isInPostings =
-      table.has(slot, FLAG.prescription) === needsPrescription && !table.has(slot, FLAG.removed);
-    for (let column: number = COLUMN.name; column <= COLUMN.kind; column += 1) {
-      const was = table.cell(slot, column);
-      const id = row[column] ?? 0;
-      if (id === was && isInPostings) continue;
-      if (was !== 0) this.staleCount += 1;
-      if (id !== 0) (column === COLUMN.kind ? postings.kind : postings.text).add(id, number, slot);
-    }
-    table.write(slot, row);
-    this.productCount += table.size - sizeBefore;
+    const { listings } = this;
+    const [productsBefore, listingsBefore] = [table.size, listings.size];
+    const listing = listings.intern(this.rowOf(tuple));
+    table.put(tuple[2], listing, tuple[7], tuple[1]);
+    if (table.size > productsBefore) this.countProduct(number, listing);
+    else if (listings.size > listingsBefore) this.staleCount += 1;
     this.unpacked.add(table);
+
   }
 
   removeProduct(storeId: string, id: string) {
@@ -177,7 +178,7 @@ export class StoreIndex {
 
   /** In the order of `COLUMN`. */
   private rowOf(tuple: ProductTuple) {
-    const { 1: position, 4: nameText, 5: sectionText, 6: description, 7: price, 8: flags } = tuple;
+    const { 4: nameText, 5: sectionText, 6: description, 8: flags } = tuple;
     const { 9: keywordList, 10: diets, 11: allergens } = tuple;
     const { lexicon } = this;
     const name = lexicon.intern(nameText);
@@ -197,8 +198,6 @@ export class StoreIndex {
       description ? lexicon.internDescription(description) : 0,
       kind?.id ?? 0,
       flags | named | declared | (kind && isOutOfPlace(kind, reading) ? FLAG.outOfPlace : 0),
-      price,
-      position,
     ];
   }
 
@@ -208,6 +207,21 @@ export class StoreIndex {
     for (const { id } of labels) this.byLabels.text.add(id, number);
     for (const { id } of kinds) this.byLabels.kind.add(id, number);
     return { labels, kinds, diets: labels.reduce((flags, { diets }) => flags | diets, 0) };
+  }
+
+  private countProduct(number: number, listing: number) {
+    this.productCount += 1;
+    const sellers = this.sellers[this.listings.cell(listing, COLUMN.kind)];
+    const needsPrescription = this.listings.cell(listing, COLUMN.flags) & FLAG.prescription;
+    if (!sellers || sellers.last === number || needsPrescription) return;
+    sellers.count += 1;
+    sellers.last = number;
+  }
+
+  private forgetLabels({ number, labels, kinds }: IndexedStore) {
+    for (const { id } of labels) this.byLabels.text.remove(id, number);
+    for (const { id } of kinds) this.byLabels.kind.remove(id, number);
+    this.staleCount += 1;
   }
 
   private positions() {

@@ -8,7 +8,7 @@ import {
   type StoreFilters,
 } from '@home-delivery/core';
 import { dietFlags, FLAG } from '../search-index/flags';
-import { COLUMN } from '../search-index/product-table';
+import { COLUMN } from '../search-index/listings';
 import type { Kind } from '../vocabulary/kinds';
 import { interpret } from './interpret';
 import { FIT, fitJudge, isAmong, spellingOf } from './list-fit';
@@ -75,9 +75,10 @@ const bestFirst = (a: Choice, b: Choice) =>
 
 /** A word is taken for a medicine's name if no other store has a better match than a pharmacy. */
 function namesMedicine(matcher: Matcher, nearby: Candidate[]) {
+  const grades = matcher.productGrades();
   const bestAmong = (stores: Candidate[]) =>
     stores.reduce((best, { number, table }) => {
-      const grade = matcher.mayMatch(number) ? (matcher.best({ table })?.grade ?? 0) : 0;
+      const grade = grades[number] ? (matcher.products({ table })[0]?.grade ?? 0) : 0;
       return Math.max(best, Math.min(grade, GRADE.thing));
     }, 0);
   const inPharmacies = bestAmong(nearby.filter(isPharmacy));
@@ -110,7 +111,7 @@ function packCounter(line: ListLine, head: Kind | undefined): ListItem['qtyOf'] 
 function search(shopper: Shopper, line: ListLine, reading: Reading) {
   const { index } = shopper.scope;
   const { vocabulary } = index;
-  // The name of a kind is no typo, and interpreting a text reads the whole city's postings.
+  // The name of a kind is no typo, so it needs no interpreting.
   const read = vocabulary.named(reading.text)
     ? undefined
     : interpret({ ...shopper.scope.area({}, 0), isFinished: true }, reading.text);
@@ -163,7 +164,7 @@ function search(shopper: Shopper, line: ListLine, reading: Reading) {
   for (const [at, store] of (matcher.hasText ? shopper.stores : []).entries()) {
     const hasEnough = shopCount >= ENOUGH_SHOPS || choices.size >= NEAREST_STORES;
     const isFar = at >= NEAREST_STORES && !shopper.bought.has(store.store.id);
-    if (isFar && (hasEnough || !(read?.matcher ?? matcher).mayMatch(store.number))) continue;
+    if (isFar && (hasEnough || !matcher.productGrades(options.required)[store.number])) continue;
     if (isCorrected && isPharmacy(store)) continue;
     const found = choicesAt(store).sort(bestFirst);
     if (!found[0]) continue;

@@ -1,12 +1,13 @@
-import { costOf, GRADE, gradeStoreName, type Match } from '@home-delivery/core';
+import { costOf, GRADE, type Match } from '@home-delivery/core';
 import { FLAG } from '../search-index/flags';
-import { COLUMN, type ProductTable, ROW_LENGTH } from '../search-index/product-table';
+import { COLUMN } from '../search-index/listings';
+import type { ProductTable } from '../search-index/product-table';
 import type { IndexedStore, StoreIndex } from '../search-index/store-index';
-import { isA, type Kind } from '../vocabulary/kinds';
+import { isA } from '../vocabulary/kinds';
+import { LabelGrader } from './label-grader';
 import { ProductGrader } from './product-grader';
 import type { Query } from './query';
-import { boundsOf, type StoreBounds } from './store-bounds';
-import { TERM_BITS, TermMasks, wholeIn } from './term-masks';
+import { TermMasks } from './term-masks';
 
 export interface ProductMatch extends Match {
   slot: number;
@@ -19,26 +20,23 @@ export interface ProductOptions {
   byPrice?: boolean;
 }
 
-/** A store's products, and with its labels, the words that they may share with it. */
-type Searched = Pick<IndexedStore, 'table'> & Partial<Pick<IndexedStore, 'labels' | 'kinds'>>;
+/** A store's products. With its number, they may share the query's words with its labels. */
+type Searched = Pick<IndexedStore, 'table'> & Partial<Pick<IndexedStore, 'number'>>;
 
-const isMatch = () => true;
-
-const categoryOf = (kind: Kind | undefined): Kind['category'] =>
-  kind && (kind.category ?? categoryOf(kind.parent));
+type Visit = (storeNumber: number, grade: number, priceMinor: number) => void;
 
 /**
- * Grades stores and products for one query, each when it is first needed. Make it, use it and drop
- * it without awaiting anything, since the index can change during an await.
+ * Grades stores and products for one query. Make it, use it and drop it without awaiting anything,
+ * since the index can change during an await.
  */
 export class Matcher {
   private readonly masks: TermMasks;
   private readonly grader: ProductGrader;
   private readonly skipped: number;
   private readonly asksForDish: boolean;
-  private knownBounds: StoreBounds | undefined;
-  /** By required flags, and then by store number: its grade plus one, once it is known. */
-  private readonly storeGrades = new Map<number, Uint8Array>();
+  private labelGrader: LabelGrader | undefined;
+  /** By required flags, and then by store number: the grade of its best product. */
+  private readonly bestGrades = new Map<number, Uint8Array>();
 
   /** Products with any of the `skipped` flags don't count. */
   constructor(
@@ -57,68 +55,68 @@ export class Matcher {
     return this.query.allBits !== 0;
   }
 
-  /** Whether a product of this grade is surely what was asked for, and not a guess. */
-  isSure(grade: number) {
-    return grade >= (this.query.head ? GRADE.likelyThing : GRADE.kind);
-  }
-
   /** Whether any store that passes the test has a grade that is enough. Stops at the first. */
   findsAny(passes: (number: number) => boolean, isEnough: (grade: number) => boolean) {
-    const { allBits } = this.query;
-    return this.bounds.terms.some(
-      (bits, number) => bits === allBits && passes(number) && isEnough(this.grade(number)),
-    );
+    if (this.masks.isEmpty) return false;
+    const likely = this.firstSeller(passes);
+    if (likely && isEnough(this.gradeByScan(likely))) return true;
+    const gradeOf = this.storeGrader();
+    for (let number = 0; number < this.index.stores.length; number += 1) {
+      const grade = gradeOf(number);
+      if (grade !== GRADE.none && isEnough(grade) && passes(number)) return true;
+    }
+    return false;
   }
 
   hasAny(searched: Searched, isEnough: (grade: number) => boolean) {
     return this.scan(searched, 0, isEnough);
   }
 
-  /** False rules the store out, far quicker than grading it. */
-  mayMatch(number: number) {
-    return !this.hasText || this.bounds.terms[number] === this.query.allBits;
+  /** Returns what gives a store's grade, by its own name, tags and category or by its best product. */
+  storeGrader(required = 0): (number: number) => number {
+    if (!this.hasText && required === 0) return () => GRADE.thing;
+    const bestGrades = this.productGrades(required);
+    const { labels, hasText, index } = this;
+    return (number) => {
+      const byProducts = bestGrades[number] ?? GRADE.none;
+      if (byProducts !== GRADE.none)
+        return hasText ? this.combine(number, byProducts, labels.grade(number)) : byProducts;
+      const byLabels = hasText ? labels.grade(number) : GRADE.kind;
+      if (byLabels === GRADE.none) return GRADE.none;
+      const saysDiet = ((index.stores[number]?.diets ?? 0) & required) === required;
+      return saysDiet ? this.combine(number, GRADE.none, byLabels) : GRADE.none;
+    };
   }
 
-  /** Whether the store has any grade. Its first matching product settles that. */
-  matches(number: number, required = 0) {
-    if (!this.hasText && required === 0) return true;
-    const indexed = this.mayMatch(number) && this.index.stores[number];
-    if (!indexed) return false;
-    const { table } = indexed;
-    const hasSuitable = required === 0 || (table.summary.flags & required) === required;
-    const saysDiet = (indexed.diets & required) === required;
-    if (!hasSuitable && !saysDiet) return false;
-    if (this.query.head?.type === 'store' || !this.hasText)
-      return this.grade(number, required) > GRADE.none;
-
-    const hint = this.bounds.hints[number] ?? 0;
-    const isAtHint =
-      required === 0 &&
-      hint * ROW_LENGTH < table.rows.length &&
-      !table.has(hint, this.skipped) &&
-      this.grader.grade(table.rows, hint, 0) > GRADE.none;
-    if (isAtHint || (saysDiet && this.gradeLabels(indexed) > GRADE.none)) return true;
-    return this.scan(indexed, required, isMatch);
+  /** By store number: the grade of its best product. */
+  productGrades(required = 0) {
+    const known = this.bestGrades.get(required);
+    if (known) return known;
+    const grades = new Uint8Array(this.index.stores.length);
+    const { listings } = this.index;
+    const raise = (number: number, grade: number) => {
+      if (grade > (grades[number] ?? 0)) grades[number] = grade;
+    };
+    this.forEachListing(required, (listing, grade) => {
+      if (grade === GRADE.none) this.forEachSharing(listing, raise);
+      else listings.raiseScores(listing, grades, grade);
+    });
+    this.bestGrades.set(required, grades);
+    return grades;
   }
 
-  /** A grade that the store can't exceed, known without reading its products. */
-  ceiling(number: number): number {
-    if (!this.hasText) return GRADE.thing;
-    const ceiling = this.bounds.ceilings[number] ?? 0;
-    return this.asksForDish && ceiling >= GRADE.sharedThing
-      ? Math.max(ceiling, GRADE.specialist)
-      : ceiling;
-  }
-
-  /** The store's grade, by its own name, tags and category or by its best product. */
-  grade(number: number, required = 0): number {
-    if (!this.hasText && required === 0) return GRADE.thing;
-    if (!this.mayMatch(number)) return GRADE.none;
-    let grades = this.storeGrades.get(required);
-    if (!grades)
-      this.storeGrades.set(required, (grades = new Uint8Array(this.index.stores.length)));
-    const indexed = this.index.stores[number];
-    return (grades[number] ||= 1 + (indexed ? this.gradeStore(indexed, required) : GRADE.none)) - 1;
+  /** By store number: its matching product with the lowest `costOf`. */
+  cheapest(required: number) {
+    const cheapest = new Array<Match | undefined>(this.index.stores.length);
+    const offer: Visit = (number, grade, priceMinor) => {
+      const [match, best] = [{ grade, priceMinor }, cheapest[number]];
+      if (!best || costOf(match) < costOf(best)) cheapest[number] = match;
+    };
+    this.forEachListing(required, (listing, grade) => {
+      if (grade === GRADE.none) this.forEachSharing(listing, offer);
+      else this.index.listings.forEachOffer(listing, (number, price) => offer(number, grade, price));
+    });
+    return cheapest;
   }
 
   /** The store's matching products, best first: by grade and then the shorter name, or by price. */
@@ -138,92 +136,100 @@ export class Matcher {
     );
   }
 
-  /** The best product and of equal ones the cheapest, without sorting the others. */
-  best(searched: Searched, { required = 0, byPrice }: ProductOptions = {}) {
-    let best: ProductMatch | undefined;
-    this.scan(searched, required, (grade, slot) => {
-      const match = { slot, grade, priceMinor: searched.table.priceMinor(slot) };
-      const gain = !best ? 1 : byPrice ? costOf(best) - costOf(match) : grade - best.grade;
-      if ((gain || (best?.priceMinor ?? 0) - match.priceMinor) > 0) best = match;
-    });
-    return best;
-  }
-
   reason(table: ProductTable, slot: number) {
     return this.hasText ? this.grader.reason(table, slot) : undefined;
   }
 
-  private get bounds() {
-    const { index, query, masks, grader, skipped } = this;
-    const withPrescriptions = !(skipped & FLAG.prescription);
-    return (this.knownBounds ??= boundsOf(index, query, masks, grader, withPrescriptions));
+  private get labels() {
+    return (this.labelGrader ??= new LabelGrader(this.index, this.query, this.masks));
   }
 
-  /** Visits each matching product until `visit` returns true, and says whether it did. */
+  /** With one term, there is nothing to share between a store and a product. */
+  private get sharesTerms() {
+    return this.query.terms.length > 1 && this.labels.matchesAny;
+  }
+
+  private counts(listing: number, required: number) {
+    const flags = this.index.listings.cell(listing, COLUMN.flags);
+    return (flags & (required | this.skipped)) === required;
+  }
+
+  /** Visits each listing that matches, or may with a store's labels. It needs a text or a diet. */
+  private forEachListing(required: number, visit: (listing: number, grade: number) => void) {
+    const { grader, sharesTerms } = this;
+    const consider = (listing: number) => {
+      if (!this.counts(listing, required)) return;
+      const grade = grader.grade(listing, 0);
+      if (grade !== GRADE.none || sharesTerms) visit(listing, grade);
+    };
+    if (required !== 0) {
+      for (const listing of this.index.listings.withDiets) if (grader.mayMatch(listing)) consider(listing);
+      return;
+    }
+    for (let listing = grader.nextAfter(0); listing; listing = grader.nextAfter(listing)) consider(listing);
+  }
+
+  /** Visits the offers of the stores whose labels have the terms that the listing lacks. */
+  private forEachSharing(listing: number, visit: Visit) {
+    const { grader, labels } = this;
+    this.index.listings.forEachOffer(listing, (number, priceMinor) => {
+      const grade = labels.bits(number) && grader.grade(listing, labels.bits(number));
+      if (grade !== GRADE.none) visit(number, grade, priceMinor);
+    });
+  }
+
+  /** Visits one store's matching products until `visit` returns true, and says whether it did. */
   private scan(
-    searched: Searched,
+    { table, number }: Searched,
     required: number,
     visit: (grade: number, slot: number) => unknown,
   ) {
-    const { grader, skipped } = this;
-    const { table } = searched;
-    // With one term, there is nothing to share between a store and a product.
-    const storeBits = this.query.terms.length > 1 ? this.labelMask(searched) & TERM_BITS : 0;
-    let slot = -1;
-    while ((slot = grader.next(table, slot + 1, required, skipped)) >= 0) {
-      const grade = grader.grade(table.rows, slot, storeBits);
+    const { grader } = this;
+    const storeBits = number !== undefined && this.sharesTerms ? this.labels.bits(number) : 0;
+    for (let slot = 0, end = table.slotCount; slot < end; slot += 1) {
+      const listing = table.listing(slot);
+      if (!grader.mayMatch(listing) || !this.counts(listing, required)) continue;
+      const grade = grader.grade(listing, storeBits);
       if (grade !== GRADE.none && visit(grade, slot) === true) return true;
     }
     return false;
   }
 
-  private gradeStore(indexed: IndexedStore, required: number): number {
-    const { store, table } = indexed;
-    const hasSuitable = required === 0 || (table.summary.flags & required) === required;
-    let byProducts: number = GRADE.none;
-    if (hasSuitable)
-      this.scan(indexed, required, (grade) => (byProducts = Math.max(byProducts, grade)));
+  /** The store of an early match, which mostly settles `findsAny` without grading the others. */
+  private firstSeller(passes: (number: number) => boolean) {
+    const { grader, index } = this;
+    let seller: IndexedStore | undefined;
+    for (let listing = grader.nextAfter(0); listing && !seller; listing = grader.nextAfter(listing)) {
+      if (!this.counts(listing, 0) || grader.grade(listing, 0) === GRADE.none) continue;
+      index.listings.forEachOffer(listing, (number) => {
+        if (!seller && passes(number)) seller = index.stores[number];
+      });
+    }
+    return seller;
+  }
 
-    const saysDiet = (indexed.diets & required) === required;
-    if (!this.hasText) return byProducts || (saysDiet ? GRADE.kind : GRADE.none);
-    const byLabels = saysDiet || byProducts > 0 ? this.gradeLabels(indexed) : GRADE.none;
+  private gradeByScan(indexed: IndexedStore) {
+    const byProducts = this.products(indexed)[0]?.grade ?? GRADE.none;
+    return this.combine(indexed.number, byProducts, this.labels.grade(indexed.number));
+  }
+
+  private combine(number: number, byProducts: number, byLabels: number): number {
+    const { head } = this.query;
     const isLabelled = byLabels >= GRADE.kind;
-
-    if (this.query.head?.type === 'store') {
+    if (head?.type === 'store') {
       if (isLabelled) return Math.max(byLabels, GRADE.specialist);
       // Any restaurant with pizzas will do as a pizzeria, but a grocer with meat is no butcher.
-      if (store.category === 'food') return Math.max(byLabels, Math.min(byProducts, GRADE.kind));
+      if (this.isRestaurant(number)) return Math.max(byLabels, Math.min(byProducts, GRADE.kind));
       const isByKindAlone = byProducts >= GRADE.sharedThing && byProducts <= GRADE.thing;
       return Math.max(byLabels, isByKindAlone ? GRADE.none : Math.min(byProducts, GRADE.mentioned));
     }
-    const isKnownForIt = isLabelled || (this.asksForDish && store.category === 'food');
-    const hasThing = this.query.head !== undefined && byProducts >= GRADE.sharedThing;
-    return Math.max(byLabels, isKnownForIt && hasThing ? GRADE.specialist : byProducts);
+    const hasThing = head !== undefined && byProducts >= GRADE.sharedThing;
+    const isSpecialist =
+      hasThing && (isLabelled || (this.asksForDish && this.isRestaurant(number)));
+    return Math.max(byLabels, isSpecialist ? GRADE.specialist : byProducts);
   }
 
-  private gradeLabels(indexed: IndexedStore): number {
-    const { allBits, head, words } = this.query;
-    const { labels, kinds, store } = indexed;
-    const mask = this.labelMask(indexed);
-    if ((mask & TERM_BITS) !== allBits) return GRADE.none;
-    const byName = labels[0] ? gradeStoreName(labels[0], words) : GRADE.none;
-    if (byName) return byName;
-
-    const counts = (kind: Kind) =>
-      kind.type === 'store' ||
-      (!kind.category &&
-        (head?.type !== 'store' || (categoryOf(head) ?? store.category) === store.category));
-    const whole = wholeIn(mask) | (this.labelMask({ kinds: kinds.filter(counts) }) & TERM_BITS);
-    if (whole === allBits) return GRADE.kind;
-    if ((this.labelMask({ labels }) & TERM_BITS) === allBits) return GRADE.kindBegun;
-    return head?.type === 'store' ? GRADE.none : GRADE.category;
-  }
-
-  private labelMask({ labels = [], kinds = [] }: Partial<Searched>) {
-    if (!this.hasText) return 0;
-    let mask = 0;
-    for (const { id } of labels) mask |= this.masks.texts[id] ?? 0;
-    for (const { id } of kinds) mask |= (this.masks.kinds[id] ?? 0) & TERM_BITS;
-    return mask;
+  private isRestaurant(number: number) {
+    return this.index.stores[number]?.store.category === 'food';
   }
 }

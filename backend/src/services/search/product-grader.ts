@@ -1,84 +1,69 @@
-import { type FoundProduct, GRADE, gradeName, isStopWord, type Word } from '@home-delivery/core';
+import { type FoundProduct, GRADE, gradeByEnding, gradeName, isStopWord } from '@home-delivery/core';
 import { FLAG } from '../search-index/flags';
-import { COLUMN, type ProductTable, ROW_LENGTH } from '../search-index/product-table';
+import type { KnownWord } from '../search-index/lexicon';
+import { COLUMN, NO_LISTING } from '../search-index/listings';
+import type { ProductTable } from '../search-index/product-table';
 import type { StoreIndex } from '../search-index/store-index';
 import { isA } from '../vocabulary/kinds';
 import type { Query } from './query';
 import { KIND, TERM_BITS, type TermMasks, wholeIn } from './term-masks';
 
-/** Grades one product at a time for a query. It runs for up to a million, so it allocates nothing. */
+/** Grades one listing at a time for a query. It can run for most of them, so it allocates nothing. */
 export class ProductGrader {
+  /** By listing: 1 if it has any of the terms. */
+  private readonly marks: Uint8Array;
   /** By text id: the grade of a name that has every term, once it has been needed. */
   private readonly nameGrades: Uint8Array;
   private readonly all: number;
   /** The bits of the terms that name a kind. */
   private readonly namingBits: number;
   private readonly namesNeed: boolean;
-  private readonly isAsked = (word: Word) => this.masks.words.has(word);
+  private readonly isAsked = (word: KnownWord) => this.masks.words[word.id] === 1;
 
   constructor(
     private readonly index: StoreIndex,
     private readonly query: Query,
     private readonly masks: TermMasks,
   ) {
-    this.nameGrades = new Uint8Array(masks.texts.length);
+    const { byText, byKind, size } = index.listings;
+    this.marks = new Uint8Array(masks.isEmpty ? 0 : size);
+    for (const id of masks.textIds) byText.markIn(this.marks, id);
+    for (const id of masks.kindIds) if ((masks.kinds[id] ?? 0) & TERM_BITS) byKind.markIn(this.marks, id);
+    this.nameGrades = new Uint8Array(masks.isEmpty ? 0 : masks.texts.length);
     this.all = query.allBits;
     this.namingBits = query.named.reduce((all, { bits }) => all | bits, 0);
     this.namesNeed =
       query.head?.type === 'need' || query.named.some(({ kind }) => kind.type === 'need');
   }
 
-  /**
-   * The first slot from `start` that has any of the terms, the `required` flags and none of the
-   * `skipped`, or -1. Most of a search's time is spent in this loop.
-   */
-  next({ rows, slotCount }: ProductTable, start: number, required: number, skipped: number) {
-    const { texts, kinds } = this.masks;
-    const isAny = this.all === 0;
-    const end = slotCount * ROW_LENGTH;
-    const { name, section, keywords, description, kind, flags } = COLUMN;
-    for (let row = start * ROW_LENGTH; row < end; row += ROW_LENGTH) {
-      const mask = isAny
-        ? 1
-        : (texts[rows[row + name] ?? 0] ?? 0) |
-          (texts[rows[row + section] ?? 0] ?? 0) |
-          (texts[rows[row + keywords] ?? 0] ?? 0) |
-          (texts[rows[row + description] ?? 0] ?? 0) |
-          (kinds[rows[row + kind] ?? 0] ?? 0);
-      if (mask !== 0 && ((rows[row + flags] ?? 0) & (required | skipped)) === required)
-        return row / ROW_LENGTH;
-    }
-    return -1;
+  /** False rules the listing out, far quicker than grading it. */
+  mayMatch(listing: number) {
+    return this.all === 0 || this.marks[listing] === 1;
   }
 
-  /** The best grade that a text can give a product, whichever of its fields it is. */
-  ceilingOf(textId: number): number {
-    const mask = this.masks.texts[textId] ?? 0;
-    if ((mask & TERM_BITS) !== this.all) return GRADE.mentioned;
-    if (wholeIn(mask) === 0) return GRADE.kindBegun;
-    if (this.index.lexicon.isDescription(textId)) return GRADE.description;
-    const grade = this.nameGrade(textId, mask);
-    if (!this.query.head || grade < GRADE.mentioned) return grade;
-    if (this.query.head.isBroad) return GRADE.thing;
-    return grade === GRADE.mentioned ? GRADE.thing : Math.max(grade, GRADE.thingNamed);
+  /** The first listing after this one that has any of the terms, or 0. */
+  nextAfter(listing: number) {
+    const { marks } = this;
+    for (let next = listing + 1; next < marks.length; next += 1) if (marks[next] === 1) return next;
+    return NO_LISTING;
   }
 
   /** `storeBits` are the terms that the store's own name, tags and category match. */
-  grade(rows: Int32Array, slot: number, storeBits: number): number {
+  grade(listing: number, storeBits: number): number {
     const { all } = this;
     if (all === 0) return GRADE.thing;
     const { texts, kinds } = this.masks;
-    const row = slot * ROW_LENGTH;
-    const nameId = rows[row + COLUMN.name] ?? 0;
-    const kindId = rows[row + COLUMN.kind] ?? 0;
+    const { listings } = this.index;
+    const nameId = listings.cell(listing, COLUMN.name);
+    const kindId = listings.cell(listing, COLUMN.kind);
     let name = texts[nameId] ?? 0;
     let kind = kinds[kindId] ?? 0;
-    let section = texts[rows[row + COLUMN.section] ?? 0] ?? 0;
-    let keywords = texts[rows[row + COLUMN.keywords] ?? 0] ?? 0;
-    let description = texts[rows[row + COLUMN.description] ?? 0] ?? 0;
+    let section = texts[listings.cell(listing, COLUMN.section)] ?? 0;
+    let keywords = texts[listings.cell(listing, COLUMN.keywords)] ?? 0;
+    let description = texts[listings.cell(listing, COLUMN.description)] ?? 0;
     if (kind & KIND.falseFriend) return GRADE.none;
 
-    const flags = rows[row + COLUMN.flags] ?? 0;
+    const flags = listings.cell(listing, COLUMN.flags);
     // A prescription medicine is found only by its own name, and never for a need.
     if (flags & FLAG.prescription) {
       if (this.namesNeed) return GRADE.none;
@@ -87,7 +72,7 @@ export class ProductGrader {
       section = keywords = description = 0;
     }
     const isThing = (kind & KIND.asked) !== 0;
-    if (section && !isThing && this.isShelvedBeside(rows[row + COLUMN.section] ?? 0, kindId))
+    if (section && !isThing && this.isShelvedBeside(listings.cell(listing, COLUMN.section), kindId))
       section = 0;
 
     const own = (name | kind | section | keywords | description) & TERM_BITS;
@@ -104,7 +89,7 @@ export class ProductGrader {
       if (grade >= GRADE.mentioned || !isThing) return grade;
     }
     if (isThing) {
-      const isByKeyword = keywords !== 0 && !this.isNamedOrShelved(rows, row);
+      const isByKeyword = keywords !== 0 && !this.isNamedOrShelved(listing);
       return isByKeyword ? GRADE.likelyThing : GRADE.thing;
     }
     return this.gradeByFields(name | (kind & TERM_BITS), section, keywords);
@@ -146,7 +131,10 @@ export class ProductGrader {
 
   private nameGrade(id: number, mask: number) {
     const isWhole = wholeIn(mask) === this.all;
-    return (this.nameGrades[id] ||= gradeName(this.index.lexicon.text(id), isWhole, this.isAsked));
+    const { lexicon } = this.index;
+    const grade = gradeByEnding(isWhole, this.masks.words[lexicon.endingOf(id)] === 1);
+    if (grade !== GRADE.kind) return grade;
+    return (this.nameGrades[id] ||= gradeName(lexicon.text(id), isWhole, this.isAsked));
   }
 
   private gradeByName(nameId: number, name: number, kind: number, kindId: number) {
@@ -169,10 +157,10 @@ export class ProductGrader {
   }
 
   /** Whether its name or section says what the product is. */
-  private isNamedOrShelved(rows: Int32Array, row: number) {
-    const { lexicon } = this.index;
-    const { things } = lexicon.text(rows[row + COLUMN.name] ?? 0);
-    const { kind } = lexicon.asSection(lexicon.text(rows[row + COLUMN.section] ?? 0));
+  private isNamedOrShelved(listing: number) {
+    const { lexicon, listings } = this.index;
+    const { things } = lexicon.text(listings.cell(listing, COLUMN.name));
+    const { kind } = lexicon.asSection(lexicon.text(listings.cell(listing, COLUMN.section)));
     const isAsked = ({ id }: { id: number }) => (this.masks.kinds[id] ?? 0) & KIND.asked;
     return things.some(isAsked) || Boolean(kind && isAsked(kind));
   }

@@ -5,21 +5,11 @@ export const rankSchema = z.object({ first: z.number(), second: z.number(), id }
 
 export const positionOf = ({ first, second, id }: Rank): Rank => ({ first, second, id });
 
-/**
- * The first `count` items that come after a place, in order, without sorting the others. With
- * `settle`, an item's rank is only the best that it could have, and `settle` gives the true one.
- */
-export function firstRanked<Item extends Rank>(
-  items: Item[],
-  count: number,
-  after?: Rank,
-  settle = (item: Item) => item,
-) {
+/** The first `count` items that come after a place, in order, without sorting the others. */
+export function firstRanked<Item extends Rank>(items: Item[], count: number, after?: Rank) {
   const first: Item[] = [];
-  for (const unsettled of items) {
+  for (const item of items) {
     const last = first[count - 1];
-    if (last && !precedes(unsettled, last)) continue;
-    const item = settle(unsettled);
     if ((last && !precedes(item, last)) || (after && !precedes(after, item))) continue;
     const at = first.findLastIndex((other) => precedes(other, item)) + 1;
     first.splice(at, 0, item);

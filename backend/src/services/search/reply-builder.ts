@@ -9,7 +9,7 @@ import {
 import { selectTuples } from '../../lib/database/bulk';
 import { detailsOf, isAgeRestricted } from '../catalog/replies';
 import { FLAG } from '../search-index/flags';
-import { COLUMN } from '../search-index/product-table';
+import { COLUMN } from '../search-index/listings';
 import type { IndexedStore } from '../search-index/store-index';
 import { productArtworkUrl, storeArtworkUrl } from '../vocabulary/artwork';
 import type { SearchContext } from './history';

@@ -12,7 +12,7 @@ import { type KnownStore, knownStoresOf, type SearchContext } from './history';
 import type { SearchArea } from './interpret';
 
 export interface Candidate
-  extends StoreInView, Pick<IndexedStore, 'number' | 'labels' | 'kinds' | 'table' | 'timetable'> {
+  extends StoreInView, Pick<IndexedStore, 'number' | 'kinds' | 'table' | 'timetable'> {
   store: IndexedStore['store'];
   history: KnownStore | null;
 }
@@ -107,11 +107,10 @@ export class SearchScope {
   private candidateOf(number: number): Candidate | undefined {
     const indexed = this.index.stores[number];
     if (!indexed || indexed.table.size === 0) return undefined;
-    const { store, labels, kinds, table, timetable } = indexed;
+    const { store, kinds, table, timetable } = indexed;
     return {
       number,
       store,
-      labels,
       kinds,
       table,
       timetable,

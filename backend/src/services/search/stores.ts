@@ -6,6 +6,7 @@ import {
   type Diet,
   FILTER_CHOICES,
   FILTER_NAMES,
+  GRADE,
   isForPickup,
   type Match,
   type PageQuery,
@@ -48,13 +49,15 @@ type Understood = ReturnType<typeof understand>;
 
 /** Returns a count of what the search would find with some of its filters changed. */
 function counterFor(scope: SearchScope, { search, matcher, requiredBy }: Understood) {
-  const found = scope.reachable(search, (number) => matcher.matches(number));
+  const anyGradeOf = matcher.storeGrader();
+  const found = scope.reachable(search, (number) => anyGradeOf(number) !== GRADE.none);
   return (change: StoreFilters) => {
     const filters = { ...search, ...change };
     const [passes, required] = [scope.testFor(filters), requiredBy(filters)];
+    const gradeOf = matcher.storeGrader(required);
     let count = 0;
     for (const each of found) {
-      if (passes(each) && (required === 0 || matcher.matches(each.number, required))) count += 1;
+      if ((required === 0 || gradeOf(each.number) !== GRADE.none) && passes(each)) count += 1;
     }
     return count;
   };
@@ -95,27 +98,22 @@ export async function listStores(
   const options = { required: understood.requiredBy(search), byPrice: sort === 'price' };
   const showsProducts = matcher.hasText || options.required !== 0;
 
-  function matchOf(candidate: Candidate): Match {
-    const grade = matcher.grade(candidate.number, options.required);
+  const gradeOf = matcher.storeGrader(options.required);
+  const cheapest = options.byPrice && showsProducts ? matcher.cheapest(options.required) : [];
+
+  function matchOf({ number, table }: Candidate): Match {
+    const grade = gradeOf(number);
     if (!options.byPrice) return { grade };
-    if (showsProducts) return matcher.best(candidate, options) ?? { grade };
-    return { grade, priceMinor: candidate.table.summary.meanPriceMinor };
+    return showsProducts ? (cheapest[number] ?? { grade }) : { grade, priceMinor: table.meanPriceMinor };
   }
-  function toHit(candidate: Candidate, match = matchOf(candidate)) {
-    const { first, second, id } = rankStore(candidate, match, sort, mode);
-    return { first, second, id, candidate };
-  }
-  // Only the stores that could make this page are graded.
   const hits = scope
-    .listed(search, (number) => matcher.mayMatch(number))
+    .listed(search, (number) => gradeOf(number) !== GRADE.none)
     .filter((each) => !asked.takingPickups || takesPickups(each, rankedAt))
-    .filter(({ number }) => matcher.matches(number, options.required))
-    .map((each) =>
-      options.byPrice ? toHit(each) : toHit(each, { grade: matcher.ceiling(each.number) }),
-    );
-  const ranked = firstRanked(hits, asked.limit + 1, after, (hit) =>
-    sort === 'best' ? toHit(hit.candidate) : hit,
-  );
+    .map((candidate) => {
+      const { first, second, id } = rankStore(candidate, matchOf(candidate), sort, mode);
+      return { first, second, id, candidate };
+    });
+  const ranked = firstRanked(hits, asked.limit + 1, after);
 
   const reply = new ReplyBuilder(context);
   const toListed = ({ candidate }: { candidate: Candidate }) => {

@@ -7,7 +7,6 @@ import {
   termsOf,
 } from '@home-delivery/core';
 import { FLAG } from '../search-index/flags';
-import { storeNumberOf } from '../search-index/postings';
 import type { StoreIndex } from '../search-index/store-index';
 import type { Kind } from '../vocabulary/kinds';
 import type { SearchContext } from './history';
@@ -28,18 +27,14 @@ const byUse = <Item>(items: Item[], useOf: (item: Item) => number, count: number
     .map(({ item }) => item);
 
 /** One name for each kind, and first the kinds that most stores have. */
-function kindsBegunBy({ vocabulary, byProducts, byLabels }: StoreIndex, start: string) {
+function kindsBegunBy(index: StoreIndex, start: string) {
+  const { vocabulary } = index;
   const nameOf = new Map<Kind, string>();
   for (const { name, folded, kind } of vocabulary.names) {
     if (folded.startsWith(start) && !nameOf.has(kind)) nameOf.set(kind, name);
   }
   const useOf = (kind: Kind) =>
-    vocabulary
-      .membersOf(kind)
-      .reduce(
-        (count, { id }) => count + byProducts.kind.of(id).length + byLabels.kind.of(id).length,
-        0,
-      );
+    vocabulary.membersOf(kind).reduce((count, each) => count + index.commonnessOf(each), 0);
   return byUse([...nameOf], ([kind]) => useOf(kind), TRIED.kinds).map(([, name]) => name);
 }
 
@@ -48,10 +43,10 @@ function storesBegunBy(scope: SearchScope, start: string) {
   const numbers = new Set<number>();
   for (const { textIds } of lexicon.wordsBegunBy(termsOf(start)[0]?.text ?? start)) {
     for (const id of textIds) {
-      const labelled = byLabels.text.of(id);
-      if (labelled.length === 0 || !fold(lexicon.text(id).text).startsWith(start)) continue;
-      for (const number of labelled.map(storeNumberOf))
-        if (stores[number]?.labels[0]?.id === id) numbers.add(number);
+      byLabels.text.forEach(id, (number) => {
+        const name = stores[number]?.labels[0];
+        if (name?.id === id && fold(name.text).startsWith(start)) numbers.add(number);
+      });
     }
   }
   const nearest = byUse(

@@ -43,14 +43,24 @@ function spellsOut(words: Word[], term: Term) {
   });
 }
 
+function isAmongSorted(id: number, ids: number[]) {
+  let [low, high] = [0, ids.length];
+  while (low < high) {
+    const middle = (low + high) >> 1;
+    if ((ids[middle] ?? 0) < id) low = middle + 1;
+    else high = middle;
+  }
+  return low < ids.length && ids[low] === id;
+}
+
 /** Which of a query's terms each text and each kind matches. */
 export class TermMasks {
   /** By text id. */
   readonly texts: Int32Array;
   /** By kind id. */
   readonly kinds: Int32Array;
-  /** The catalogue's words that match a term. */
-  readonly words = new Set<Word>();
+  /** By word id: 1 if it matches a term. */
+  readonly words: Uint8Array;
   /** The ids whose masks are not 0. */
   readonly textIds: number[] = [];
   readonly kindIds: number[] = [];
@@ -61,12 +71,18 @@ export class TermMasks {
     private readonly query: Query,
   ) {
     this.lexicon = index.lexicon;
-    const isEmpty = query.terms.length === 0;
-    this.texts = new Int32Array(isEmpty ? 0 : index.lexicon.size);
-    this.kinds = new Int32Array(isEmpty ? 0 : index.vocabulary.kinds.length + 1);
+    const hasText = query.terms.length > 0;
+    this.texts = new Int32Array(hasText ? index.lexicon.size : 0);
+    this.words = new Uint8Array(hasText ? index.lexicon.wordCount : 0);
+    this.kinds = new Int32Array(hasText ? index.vocabulary.kinds.length + 1 : 0);
     query.terms.forEach((term, at) => this.markTerm(term, at));
     for (const { kind, bits } of query.named) this.markNamedKind(kind, bits);
     if (query.head) this.markHead(query.head);
+  }
+
+  /** Whether nothing matches any term. */
+  get isEmpty() {
+    return this.textIds.length === 0 && this.kindIds.length === 0;
   }
 
   private markTerm(term: Term, at: number) {
@@ -91,8 +107,10 @@ export class TermMasks {
     const { text } = term;
     const cuts = Array.from({ length: text.length - 3 }, (_, at) => at + 2);
     if (!cuts.some((cut) => lexicon.exactly(text.slice(0, cut)))) return;
+    const firsts = [1, ...cuts].flatMap((cut) => lexicon.exactly(text.slice(0, cut)) ?? []);
+    const hasFirst = (id: number) => firsts.some(({ textIds }) => isAmongSorted(id, textIds));
     for (const last of cuts.flatMap((cut) => lexicon.formsOf(toWord(text.slice(cut))))) {
-      const ids = last.textIds.filter((id) => spellsOut(lexicon.text(id).words, term));
+      const ids = last.textIds.filter((id) => hasFirst(id) && spellsOut(lexicon.text(id).words, term));
       this.markTexts(ids, asWhole(bit));
     }
   }
@@ -123,12 +141,7 @@ export class TermMasks {
       this.markKinds([head.parent], KIND.broader);
 
     const headBits = this.query.named.find(({ kind }) => kind === head)?.bits ?? 0;
-    if (headBits === this.query.allBits) {
-      const falseFriends = vocabulary.kinds.filter(
-        ({ not }) => not.length > 0 && not.includes(head),
-      );
-      this.markKinds(falseFriends, KIND.falseFriend);
-    }
+    if (headBits === this.query.allBits) this.markKinds(vocabulary.falseFriendsOf(head), KIND.falseFriend);
     // A pizzeria is known by its pizzas. A whole category, such as restaurants, needs no such help.
     const sold =
       head.type === 'store' && !head.category ? members.flatMap(({ sells }) => sells) : [];
@@ -137,19 +150,19 @@ export class TermMasks {
 
   /** Descriptions are long, so only a whole word counts there. */
   private markWord(word: KnownWord, mask: number) {
-    this.words.add(word);
+    this.words[word.id] = 1;
     this.markTexts(word.textIds, mask);
-    if (wholeIn(mask)) this.markTexts(word.descriptionIds, mask);
+    if (wholeIn(mask)) this.lexicon.descriptionsByWord.forEach(word.id, (id) => this.markText(id, mask));
   }
 
   private markTexts(ids: readonly number[], mask: number) {
-    const { texts, textIds } = this;
-    if (mask === 0) return;
-    for (const id of ids) {
-      const before = texts[id] ?? 0;
-      if (before === 0) textIds.push(id);
-      texts[id] = before | mask;
-    }
+    if (mask !== 0) for (const id of ids) this.markText(id, mask);
+  }
+
+  private markText(id: number, mask: number) {
+    const before = this.texts[id] ?? 0;
+    if (before === 0) this.textIds.push(id);
+    this.texts[id] = before | mask;
   }
 
   private markKinds(kinds: Kind[], mask: number) {

@@ -1,6 +1,6 @@
 import { type Category, clausesOf, toWord } from '@home-delivery/core';
 import { typosBetween } from './edit-distance';
-import { builtInKinds, createKind, isA, type Kind, type Language, LANGUAGES } from './kinds';
+import { builtInKinds, createKind, type Kind, type Language, LANGUAGES } from './kinds';
 import { isCommonEnglish, isEnglishWord, RegionLanguage } from './language';
 
 /** An operator's own word for a thing. */
@@ -38,6 +38,13 @@ function setIfNew<Value>(map: Map<string, Value>, key: string | undefined, value
   if (key && !map.has(key)) map.set(key, value);
 }
 
+/** For each kind, those that link to it. */
+function inverted(kinds: Kind[], linksOf: (kind: Kind) => Iterable<Kind>) {
+  const sources = new Map(kinds.map((kind) => [kind, [] as Kind[]]));
+  for (const kind of kinds) for (const target of linksOf(kind)) sources.get(target)?.push(kind);
+  return sources;
+}
+
 /** The kinds of goods, needs and stores, by the names that they have in one region. */
 export class Vocabulary {
   /** In the order of their ids, which start at 1. */
@@ -48,7 +55,8 @@ export class Vocabulary {
   /** The words of those names. */
   readonly words = new Set<string>();
   private readonly categoryKinds = this.kinds.filter((kind) => kind.category);
-  private readonly members = new Map<Kind, Kind[]>();
+  private readonly members: Map<Kind, Kind[]>;
+  private readonly falseFriends: Map<Kind, Kind[]>;
   private readonly byName = new Map<string, Kind>();
   private readonly byEnglishStem = new Map<string, Kind>();
   private readonly byRegionStem = new Map<string, Kind>();
@@ -77,6 +85,8 @@ export class Vocabulary {
       for (const sign of kind.shownBy) this.bySign.set(toWord(keyOf(wordsOf(sign))).stem, kind);
     }
     for (const localWord of localWords) this.addLocalWord(localWord);
+    this.members = inverted(this.kinds, ({ ancestors }) => ancestors);
+    this.falseFriends = inverted(this.kinds, ({ not }) => not);
   }
 
   kind(id: number): Kind | undefined {
@@ -93,9 +103,12 @@ export class Vocabulary {
 
   /** The kind itself, its kinds, and for a need whatever answers it. */
   membersOf(kind: Kind) {
-    let members = this.members.get(kind);
-    if (!members) this.members.set(kind, (members = this.kinds.filter((each) => isA(each, kind))));
-    return members;
+    return this.members.get(kind) ?? [];
+  }
+
+  /** The kinds that have this one's word but are something else: ginger beer, for beer. */
+  falseFriendsOf(kind: Kind) {
+    return this.falseFriends.get(kind) ?? [];
   }
 
   /** What every store of a category is and sells. */

@@ -45,15 +45,17 @@ export const isBegun = (grade: number) =>
 export const tierOf = (grade: number) =>
   Number(grade >= GRADE.sharedThing) + Number(grade >= GRADE.mentioned);
 
-/**
- * Grades a name that has all of a query's words, by where they stand. The last word of its subject
- * usually says what it is: milk chocolate is chocolate.
- */
-export function gradeName(name: Phrase, isWhole: boolean, isAsked: (word: Word) => boolean) {
+/** The last word of a name's subject usually says what it is: milk chocolate is chocolate. */
+export function gradeByEnding(isWhole: boolean, endsInAsked: boolean): number {
+  if (isWhole) return endsInAsked ? GRADE.kind : GRADE.mentioned;
+  return endsInAsked ? GRADE.kindBegun : GRADE.begun;
+}
+
+/** Grades a name that has all of a query's words, by where they stand. */
+export function gradeName<Each extends Word>(name: Phrase<Each>, isWhole: boolean, isAsked: (word: Each) => boolean) {
   const last = name.words[name.subjectLength - 1];
-  const namesKind = last !== undefined && isAsked(last);
-  if (!isWhole) return namesKind ? GRADE.kindBegun : GRADE.begun;
-  if (!namesKind) return GRADE.mentioned;
+  const grade = gradeByEnding(isWhole, last !== undefined && isAsked(last));
+  if (grade !== GRADE.kind) return grade;
   const isAllAsked = name.words.every(
     (word, at) =>
       at >= name.subjectLength || isAsked(word) || isNumber(word.text) || isStopWord(word.text),

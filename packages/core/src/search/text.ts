@@ -97,9 +97,9 @@ export const termsOf = (query: string): Term[] =>
   split(tidy(query)).map((text) => ({ text, stem: stemOf(text), isPrefix: !isNumber(text) }));
 
 /** A name, ready to be matched. */
-export interface Phrase {
+export interface Phrase<Each extends Word = Word> {
   /** Its own words in order, and then other ways to type parts of it. */
-  words: Word[];
+  words: Each[];
   /** How many of the words are its own. */
   length: number;
   /** How many of them say what it is: two in "Whole milk, 1 L" and in "Green tea with mint". */
@@ -118,7 +118,7 @@ const tailsOf = (run: string) =>
   Array.from({ length: run.length - 1 }, (_, skip) => run.slice(skip + 1, skip + 1 + LONGEST_TAIL));
 
 /** `wordFor` lets an index share one object between all uses of a word. */
-export function phraseOf(name: string, wordFor = toWord): Phrase {
+export function phraseFrom<Each extends Word>(name: string, wordFor: (text: string) => Each): Phrase<Each> {
   const tidied = tidy(name);
   const own = split(tidied);
   const joined = (tidied.match(COMPOUND) ?? []).map((parts) => parts.replace(/[^a-z]/g, ''));
@@ -129,3 +129,5 @@ export function phraseOf(name: string, wordFor = toWord): Phrase {
     subjectLength: Math.min(own.length, subjectLengthOf(tidied)),
   };
 }
+
+export const phraseOf = (name: string) => phraseFrom(name, toWord);
