@@ -37,7 +37,8 @@ export class IntLists {
   /** Sets `marks[value]` to 1 for each value of the list. */
   markIn(marks: Uint8Array, list: number) {
     const { values } = this;
-    for (let at = this.start(list), end = this.end(list); at < end; at += 1) marks[values[at] ?? 0] = 1;
+    for (let at = this.start(list), end = this.end(list); at < end; at += 1)
+      marks[values[at] ?? 0] = 1;
   }
 
   add(list: number, value: number) {

@@ -80,7 +80,10 @@ export class StoreIndex {
     readonly vocabulary: Vocabulary,
   ) {
     this.lexicon = new Lexicon(vocabulary);
-    this.sellers = Array.from({ length: vocabulary.kinds.length + 1 }, () => ({ count: 0, last: -1 }));
+    this.sellers = Array.from({ length: vocabulary.kinds.length + 1 }, () => ({
+      count: 0,
+      last: -1,
+    }));
   }
 
   get(id: string) {
@@ -159,7 +162,6 @@ export class StoreIndex {
     if (table.size > productsBefore) this.countProduct(number, listing);
     else if (listings.size > listingsBefore) this.staleCount += 1;
     this.unpacked.add(table);
-
   }
 
   removeProduct(storeId: string, id: string) {

@@ -114,7 +114,8 @@ export class Matcher {
     };
     this.forEachListing(required, (listing, grade) => {
       if (grade === GRADE.none) this.forEachSharing(listing, offer);
-      else this.index.listings.forEachOffer(listing, (number, price) => offer(number, grade, price));
+      else
+        this.index.listings.forEachOffer(listing, (number, price) => offer(number, grade, price));
     });
     return cheapest;
   }
@@ -163,10 +164,12 @@ export class Matcher {
       if (grade !== GRADE.none || sharesTerms) visit(listing, grade);
     };
     if (required !== 0) {
-      for (const listing of this.index.listings.withDiets) if (grader.mayMatch(listing)) consider(listing);
+      for (const listing of this.index.listings.withDiets)
+        if (grader.mayMatch(listing)) consider(listing);
       return;
     }
-    for (let listing = grader.nextAfter(0); listing; listing = grader.nextAfter(listing)) consider(listing);
+    for (let listing = grader.nextAfter(0); listing; listing = grader.nextAfter(listing))
+      consider(listing);
   }
 
   /** Visits the offers of the stores whose labels have the terms that the listing lacks. */
@@ -199,7 +202,11 @@ export class Matcher {
   private firstSeller(passes: (number: number) => boolean) {
     const { grader, index } = this;
     let seller: IndexedStore | undefined;
-    for (let listing = grader.nextAfter(0); listing && !seller; listing = grader.nextAfter(listing)) {
+    for (
+      let listing = grader.nextAfter(0);
+      listing && !seller;
+      listing = grader.nextAfter(listing)
+    ) {
       if (!this.counts(listing, 0) || grader.grade(listing, 0) === GRADE.none) continue;
       index.listings.forEachOffer(listing, (number) => {
         if (!seller && passes(number)) seller = index.stores[number];

@@ -1,4 +1,10 @@
-import { type FoundProduct, GRADE, gradeByEnding, gradeName, isStopWord } from '@home-delivery/core';
+import {
+  type FoundProduct,
+  GRADE,
+  gradeByEnding,
+  gradeName,
+  isStopWord,
+} from '@home-delivery/core';
 import { FLAG } from '../search-index/flags';
 import type { KnownWord } from '../search-index/lexicon';
 import { COLUMN, NO_LISTING } from '../search-index/listings';
@@ -28,7 +34,8 @@ export class ProductGrader {
     const { byText, byKind, size } = index.listings;
     this.marks = new Uint8Array(masks.isEmpty ? 0 : size);
     for (const id of masks.textIds) byText.markIn(this.marks, id);
-    for (const id of masks.kindIds) if ((masks.kinds[id] ?? 0) & TERM_BITS) byKind.markIn(this.marks, id);
+    for (const id of masks.kindIds)
+      if ((masks.kinds[id] ?? 0) & TERM_BITS) byKind.markIn(this.marks, id);
     this.nameGrades = new Uint8Array(masks.isEmpty ? 0 : masks.texts.length);
     this.all = query.allBits;
     this.namingBits = query.named.reduce((all, { bits }) => all | bits, 0);

@@ -99,12 +99,13 @@ function areOpposites(vocabulary: Vocabulary, typed: string, word: string) {
 function doubtOf(vocabulary: Vocabulary, typed: string, { text, textIds }: KnownWord) {
   const isShuffled = typed.length === text.length && letterBits(typed) === letterBits(text);
   const isAlike = isShuffled || soundsAlike(typed, text);
+  // Catalogues have typos of their own, above all in descriptions.
+  const asTypo = textIds.length > 0 ? 3 : 6;
   return (
     (isAlike ? 0 : 2) +
     (text[0] === typed[0] ? 0 : 2) +
     (text.length < typed.length ? 1 : 0) +
-    // Catalogues have typos of their own.
-    (vocabulary.words.has(text) ? 0 : vocabulary.knows(text) ? 0.5 : 3) -
+    (vocabulary.words.has(text) ? 0 : vocabulary.knows(text) ? 0.5 : asTypo) -
     Math.log10(textIds.length + 1)
   );
 }

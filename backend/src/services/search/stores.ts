@@ -104,7 +104,9 @@ export async function listStores(
   function matchOf({ number, table }: Candidate): Match {
     const grade = gradeOf(number);
     if (!options.byPrice) return { grade };
-    return showsProducts ? (cheapest[number] ?? { grade }) : { grade, priceMinor: table.meanPriceMinor };
+    return showsProducts
+      ? (cheapest[number] ?? { grade })
+      : { grade, priceMinor: table.meanPriceMinor };
   }
   const hits = scope
     .listed(search, (number) => gradeOf(number) !== GRADE.none)

@@ -110,7 +110,9 @@ export class TermMasks {
     const firsts = [1, ...cuts].flatMap((cut) => lexicon.exactly(text.slice(0, cut)) ?? []);
     const hasFirst = (id: number) => firsts.some(({ textIds }) => isAmongSorted(id, textIds));
     for (const last of cuts.flatMap((cut) => lexicon.formsOf(toWord(text.slice(cut))))) {
-      const ids = last.textIds.filter((id) => hasFirst(id) && spellsOut(lexicon.text(id).words, term));
+      const ids = last.textIds.filter(
+        (id) => hasFirst(id) && spellsOut(lexicon.text(id).words, term),
+      );
       this.markTexts(ids, asWhole(bit));
     }
   }
@@ -141,7 +143,8 @@ export class TermMasks {
       this.markKinds([head.parent], KIND.broader);
 
     const headBits = this.query.named.find(({ kind }) => kind === head)?.bits ?? 0;
-    if (headBits === this.query.allBits) this.markKinds(vocabulary.falseFriendsOf(head), KIND.falseFriend);
+    if (headBits === this.query.allBits)
+      this.markKinds(vocabulary.falseFriendsOf(head), KIND.falseFriend);
     // A pizzeria is known by its pizzas. A whole category, such as restaurants, needs no such help.
     const sold =
       head.type === 'store' && !head.category ? members.flatMap(({ sells }) => sells) : [];
@@ -152,7 +155,8 @@ export class TermMasks {
   private markWord(word: KnownWord, mask: number) {
     this.words[word.id] = 1;
     this.markTexts(word.textIds, mask);
-    if (wholeIn(mask)) this.lexicon.descriptionsByWord.forEach(word.id, (id) => this.markText(id, mask));
+    if (wholeIn(mask))
+      this.lexicon.descriptionsByWord.forEach(word.id, (id) => this.markText(id, mask));
   }
 
   private markTexts(ids: readonly number[], mask: number) {

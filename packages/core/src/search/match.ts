@@ -52,7 +52,11 @@ export function gradeByEnding(isWhole: boolean, endsInAsked: boolean): number {
 }
 
 /** Grades a name that has all of a query's words, by where they stand. */
-export function gradeName<Each extends Word>(name: Phrase<Each>, isWhole: boolean, isAsked: (word: Each) => boolean) {
+export function gradeName<Each extends Word>(
+  name: Phrase<Each>,
+  isWhole: boolean,
+  isAsked: (word: Each) => boolean,
+) {
   const last = name.words[name.subjectLength - 1];
   const grade = gradeByEnding(isWhole, last !== undefined && isAsked(last));
   if (grade !== GRADE.kind) return grade;

@@ -118,7 +118,10 @@ const tailsOf = (run: string) =>
   Array.from({ length: run.length - 1 }, (_, skip) => run.slice(skip + 1, skip + 1 + LONGEST_TAIL));
 
 /** `wordFor` lets an index share one object between all uses of a word. */
-export function phraseFrom<Each extends Word>(name: string, wordFor: (text: string) => Each): Phrase<Each> {
+export function phraseFrom<Each extends Word>(
+  name: string,
+  wordFor: (text: string) => Each,
+): Phrase<Each> {
   const tidied = tidy(name);
   const own = split(tidied);
   const joined = (tidied.match(COMPOUND) ?? []).map((parts) => parts.replace(/[^a-z]/g, ''));
