@@ -100,8 +100,8 @@ test('Profile keeps the appearance, signs out another device and downloads the d
 
   await button(page, 'Signed-in devices 2').click();
   await expect(page.getByText('This device')).toBeVisible();
-  await button(page, 'Sign out Unnamed device').click();
-  await expect(page.getByText('Unnamed device is signed out')).toBeVisible();
+  await button(page, /^Sign out Unnamed device · \w{4}$/).click();
+  await expect(page.getByText(/^Unnamed device · \w{4} is signed out$/)).toBeVisible();
   await expect(otherDevice.api.getMe()).rejects.toMatchObject({ status: 401 });
 });
 

@@ -48,6 +48,8 @@ test('a long list keeps its order when it is scrolled, and Tab goes through it r
   await adds.first().focus();
   for (let number = 11; number < 45; number++) {
     await page.keyboard.press('Tab');
+    await expect(page.getByRole('button', { name: `Item ${number} $10.00` })).toBeFocused();
+    await page.keyboard.press('Tab');
     await expect(page.getByRole('button', { name: `Add Item ${number}` })).toBeFocused();
   }
   await expectTopToBottom(adds);
