@@ -87,6 +87,8 @@ export function createFormat(
 
   return {
     money: moneyFormatter(region, digits),
+    /** "25.5%" */
+    percent: (value: number) => `${value.toLocaleString(digits)}%`,
     /** What distances are shown in, and how many kilometres one of it is. */
     unit,
     /** "0.4 mi", "14 km" */
