@@ -2,7 +2,11 @@ import { readFile } from 'node:fs/promises';
 import { expect, test } from './support/fixtures';
 import { shown } from './support/locators';
 
-test('a receipt names the seller and the tax, and can be saved', async ({ page, world, customer }) => {
+test('a receipt names the seller and the tax, and can be saved', async ({
+  page,
+  world,
+  customer,
+}) => {
   const products = [{ priceMinor: 1140 }, { name: 'Soap', priceMinor: 1255, taxRatePercent: 25.5 }];
   const store = await world.store({ taxRatePercent: 14, products });
   const order = await customer.order(store, { until: 'delivered' });

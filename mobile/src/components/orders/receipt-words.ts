@@ -1,4 +1,10 @@
-import { HANDOVER, includedTaxes, isDelivery, type Order, suppliedMinor } from '@home-delivery/core';
+import {
+  HANDOVER,
+  includedTaxes,
+  isDelivery,
+  type Order,
+  suppliedMinor,
+} from '@home-delivery/core';
 import { wishesText } from '@/lib/cart/choosing';
 import type { Format } from '@/lib/format';
 import { joinFacts } from '@/lib/join-facts';
@@ -29,10 +35,13 @@ export function lineText(order: Order, line: Order['lines'][number], { money }: 
 /** The parts of the total, the total, whatever was taken off it, and the tax in what is left. */
 export function amountsOf(order: Order, { percent }: Format) {
   const { fulfilment } = order;
-  const delivery = fulfilment === 'takeaway' ? [] : [
-    { label: FEE_LABELS[fulfilment], minor: order.deliveryFeeMinor },
-    { label: 'Tip', minor: order.tipMinor },
-  ];
+  const delivery =
+    fulfilment === 'takeaway'
+      ? []
+      : [
+          { label: FEE_LABELS[fulfilment], minor: order.deliveryFeeMinor },
+          { label: 'Tip', minor: order.tipMinor },
+        ];
   const deductions = [
     { label: 'Not charged', minor: isUncharged(order) ? -order.totalMinor : 0 },
     { label: 'Taken off', minor: isUncharged(order) ? 0 : -deductedMinor(order) },
@@ -73,5 +82,8 @@ export function receiptText(order: Order, format: Format) {
     amountsOf(order, format).map(({ label, minor }) => `${label}: ${money(minor)}`),
     [paymentText(order) ?? ''],
   ];
-  return `${paragraphs.map((lines) => lines.join('\n')).join('\n\n').trim()}\n`;
+  return `${paragraphs
+    .map((lines) => lines.join('\n'))
+    .join('\n\n')
+    .trim()}\n`;
 }
