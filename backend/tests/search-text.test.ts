@@ -136,6 +136,10 @@ describe('typos', () => {
     const town = await newTown(server, api, { products: ['Omlettes', 'Cheese omelet'] });
     expect(await town.products({ q: 'omlet' })).toEqual(['Cheese omelet']);
     expect(await town.products({ q: 'omlettes' })).toEqual(['Omlettes']);
+
+    const other = await newTown(server, api, { products: ['Stawberry bar', 'Strawberries'] });
+    expect(await other.products({ q: 'stawberries' })).toEqual(['Strawberries']);
+    expect(await other.products({ q: 'stawberry' })).toEqual(['Stawberry bar']);
   });
 
   test('give only the results of the correction that is named', async () => {

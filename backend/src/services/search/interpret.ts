@@ -13,7 +13,7 @@ import type { StoreIndex } from '../search-index/store-index';
 import { isA, type Kind } from '../vocabulary/kinds';
 import { Matcher } from './matcher';
 import { parseQuery, withCompoundsSplit } from './query';
-import { beginsOnlyTypos, byLikelihood, correctionsOf } from './spelling';
+import { byLikelihood, correctionsOf, findsOnlyTypos } from './spelling';
 
 export interface Interpretation {
   matcher: Matcher;
@@ -153,8 +153,7 @@ export function interpret(area: SearchArea, q: string): Interpretation {
   const typed = termsOf(text);
   const matcher = typed.length === 0 ? matcherFor(area, '') : findingLoosely(area, text);
   if (matcher) {
-    const isDoubtful =
-      typed.length === 1 && typed.some((term) => beginsOnlyTypos(area.index, term));
+    const isDoubtful = typed.length === 1 && typed.some((term) => findsOnlyTypos(area.index, term));
     const correction = isDoubtful ? correct(area, typed) : undefined;
     return { matcher, filters, ...asTyped, ...(correction?.matcher && correction) };
   }

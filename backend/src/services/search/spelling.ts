@@ -117,16 +117,17 @@ export const byLikelihood = (a: Omit<Correction, 'text'>, b: Omit<Correction, 't
   (a.typos - b.typos) * DOUBT_PER_TYPO + a.doubt - b.doubt;
 
 /**
- * Catalogues have typos too. "omlet" begins a product's "omlettes", but it is one typo from a
- * thing's name and the start of no real word, so that product shouldn't hide the omelettes.
+ * Catalogues have typos too. "omlet" begins a product's "omlettes", and "stawberries" is the plural
+ * of another's "stawberry". Each is one typo from a thing's name and leads to no real word, so those
+ * products shouldn't hide the thing. A word that a product has exactly is kept.
  */
-export function beginsOnlyTypos({ lexicon, vocabulary }: StoreIndex, term: Term) {
+export function findsOnlyTypos({ lexicon, vocabulary }: StoreIndex, term: Term) {
   const { text } = term;
   if (text.length < SHORTEST_UNFINISHED || vocabulary.knows(text)) return false;
-  if (lexicon.formsOf(term).length > 0) return false;
+  if (lexicon.exactly(text)) return false;
   const isTypo = (word: KnownWord) => word.textIds.length <= 2 && !vocabulary.knows(word.text);
   return (
-    [...lexicon.wordsBegunBy(text)].every(isTypo) &&
+    [...lexicon.formsOf(term), ...lexicon.wordsBegunBy(text)].every(isTypo) &&
     wordsNear(lexicon, text).some(([word, typos]) => typos === 1 && vocabulary.named(word.text))
   );
 }
