@@ -45,10 +45,10 @@ function productFile(stores) {
   const rows = stores.flatMap(({ id, category }, at) =>
     Array.from({ length: 10 }, (_, n) => {
       const name = namesOf[category][(at * 10 + n) % 999].replaceAll('"', '""');
-      return `${id}-${n};${id};"${name}";Valikoima;${n + 2},50 €;EUR`;
+      return `${id}-${n};${id};"${name}";Valikoima;${n + 2},50 €;EUR;no`;
     }),
   );
-  return ['id;storeId;name;section;price;currency', ...rows].join('\r\n');
+  return ['id;storeId;name;section;price;currency;prescriptionRequired', ...rows].join('\r\n');
 }
 
 /** For the simplest hours, whether the door is open in Helsinki now, worked out apart from the server. */
