@@ -29,7 +29,7 @@ export async function serveDocs(app: FastifyInstance) {
   await app.register(swagger, {
     openapi: {
       openapi: '3.1.0',
-      info: { title: 'Home Delivery API', version: '1.0.0' },
+      info: { title: 'Home Delivery API', version: '2.0.0' },
       components: {
         securitySchemes: {
           customer: bearer("A customer's session token"),
