@@ -22,7 +22,10 @@ const hasManyItems = (body: unknown) =>
 export function queueLargeBodies(): preValidationHookHandler {
   const oneAtATime = pLimit(1);
   return (request, reply, done) => {
-    if (!hasManyItems(request.body)) return done();
+    if (!hasManyItems(request.body)) {
+      done();
+      return;
+    }
     void oneAtATime(async () => {
       await sleep(0);
       done();

@@ -87,8 +87,10 @@ export function queueRequests(app: FastifyInstance, { db, log }: Dependencies) {
   app.decorateRequest('timeLeftMs');
   app.addHook('onRequest', (request, reply, done) => {
     const name = routeNameOf(request);
-    if (!name || name === 'getLiveness') return done();
-    if (name === 'getHealth') return queue.isOverloaded ? done(refusal) : done();
+    if (!name || name === 'getLiveness' || name === 'getHealth') {
+      done(name === 'getHealth' && queue.isOverloaded ? refusal : undefined);
+      return;
+    }
     request.timeLeftMs = () => (reply.raw.destroyed ? 0 : REQUEST_TIMEOUT_MS - reply.elapsedTime);
     queue.add(priorityOf(name), done);
     if (!isTurning) void keepTurning();
