@@ -165,6 +165,19 @@ export default defineConfig(
   },
   Object.entries(MAY_IMPORT).map(importRule),
   {
+    files: ['mobile/src/**/*.{ts,tsx}'],
+    rules: {
+      '@typescript-eslint/no-restricted-imports': [
+        'error',
+        {
+          name: 'lucide-react-native',
+          allowTypeImports: true,
+          message: 'This loads every icon. Import one from lucide-react-native/icons/.',
+        },
+      ],
+    },
+  },
+  {
     files: Object.keys(LAYERS).map((root) => `${root}/**/*.{ts,tsx}`),
     plugins: importPlugin.flatConfigs.recommended.plugins,
     settings: {

@@ -4,19 +4,16 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { loadPersistedStores, persistedStore } from '@/stores/persisted';
-import { launchApp } from './support/app';
+import { launchApp, loadPages } from './support/app';
 
 jest.mock('@/stores/persisted', () => {
   const actual = jest.requireActual('@/stores/persisted');
   return { ...actual, persistedStore: jest.fn(actual.persistedStore) };
 });
 
-/** Loads every page, as the router does, and gives the saved stores that they open, by key. */
+/** The saved stores that the app's pages open, by key. */
 function openStores() {
-  const pages = join(__dirname, '../src/app');
-  for (const file of readdirSync(pages, { recursive: true })) {
-    if (file.endsWith('.tsx')) jest.requireActual(join(pages, file));
-  }
+  loadPages();
   const { calls, results } = jest.mocked(persistedStore).mock;
   return new Map(calls.map(([{ keptFor, name }], at) => [`${keptFor}.${name}`, results[at].value]));
 }

@@ -1,3 +1,4 @@
+import { readdirSync } from 'node:fs';
 import { join } from 'node:path';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import NetInfo from '@react-native-community/netinfo';
@@ -16,13 +17,24 @@ export const newWorld = () => createWorld(server);
 
 configure({ asyncUtilTimeout: 20_000 });
 
+const PAGES = join(__dirname, '../../src/app');
+
+/** Loads every page, which the router would do only on its first visit. */
+export function loadPages() {
+  for (const file of readdirSync(PAGES, { recursive: true })) {
+    if (file.endsWith('.tsx')) jest.requireActual(join(PAGES, file));
+  }
+}
+
 /** Launches the real app at a page, signed in as the customer if one is given. */
 export async function launchApp(initialUrl = '/', customer?: { token: string }) {
+  // Compiling a page blocks the process, so it must not happen while a request or a wait is timed.
+  loadPages();
   if (customer) {
     await AsyncStorage.setItem('device.installed', 'yes');
     await SecureStore.setItemAsync('session-token', customer.token);
   }
-  const app = renderRouter(join(__dirname, '../../src/app'), { initialUrl });
+  const app = renderRouter(PAGES, { initialUrl });
   await act(async () => {});
   // A real server answers when it likes, so React can't be told of each update beforehand.
   globalThis.IS_REACT_ACT_ENVIRONMENT = false;

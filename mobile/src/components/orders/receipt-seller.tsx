@@ -1,6 +1,6 @@
 import type { Order } from '@home-delivery/core';
 import { useMutation } from '@tanstack/react-query';
-import { Download } from 'lucide-react-native';
+import Download from 'lucide-react-native/icons/download';
 import { Button } from '@/components/ui/button';
 import { Text } from '@/components/ui/text';
 import { useFormat } from '@/hooks/use-format';
