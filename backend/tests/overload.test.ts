@@ -35,6 +35,10 @@ describe('the request queue', () => {
       'a burst that clears within a second',
       [{ ms: 0, arrive: browsing(400) }, ...many(400, { ms: 2 })],
     ],
+    [
+      'fifty requests on a slow machine',
+      [{ ms: 0, arrive: browsing(50) }, ...many(50, { ms: 90 })],
+    ],
     ['one long pause', [{ ms: 0, arrive: browsing(100) }, { ms: 30_000 }, ...many(100, { ms: 2 })]],
     [
       'a few slow clients',
@@ -98,7 +102,7 @@ describe('a server', () => {
     const backlog = vi.spyOn(server.context.db, 'backlog').mockReturnValue(Infinity);
     const browse = () => server.app.inject(`/api/stores/${shop.id}`);
 
-    for (const reply of await Promise.all(Array.from({ length: 40 }, browse))) {
+    for (const reply of await Promise.all(Array.from({ length: 120 }, browse))) {
       expect([reply.statusCode, reply.headers['retry-after']]).toEqual([503, '2']);
     }
     expect(await outcomeOf(server.stranger.getHealth())).toBe('overloaded');

@@ -42,7 +42,7 @@ export function ProductFacts({ product, store }: { product: CartProduct; store: 
         <View className="flex-row flex-wrap items-center justify-between gap-x-3">
           <ProductPrice product={product} variant="heading" />
           <View className="-my-1.5 max-w-full flex-row items-center gap-1">
-            <Text variant="secondary" className="shrink">
+            <Text variant="secondary" className="min-w-0 shrink">
               {store.name}
             </Text>
             <FavouriteButton kind="product" of={product} />
