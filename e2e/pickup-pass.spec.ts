@@ -70,7 +70,7 @@ test('the pass takes a takeaway from its countdown to the counter', async ({
     const spelled = `Pickup code ${[...order.pickupCode].join(', ')}`;
     await expect(page.getByRole('img', { name: spelled })).toHaveText(order.pickupCode);
     await expect(page.getByText(`Order ${order.number} · Works offline`)).toBeVisible();
-    await expect(page.getByText('12 Market Street')).toBeVisible();
+    await expect(page.getByText('12 Market Street', { exact: true })).toBeVisible();
     await expect(page.getByText(/^23 min walk from Home · Closes /)).toBeVisible();
     await expect(button(page, 'Call +1 202 555 0199')).toBeVisible();
     await expect(page.getByText('1 × $10.00')).toBeVisible();
