@@ -26,10 +26,14 @@ const allStores = ({ api }) =>
 /** A store is in no list until it has products, so each is looked up by its id in the map. */
 async function importedStores({ api }) {
   const { features } = JSON.parse(readFileSync(realData('helsinki/places.geojson'), 'utf8'));
-  const found = await Promise.allSettled(
-    features.map(({ id }) => api.getStore({ params: { id } })),
-  );
-  return found.flatMap((each) => (each.status === 'fulfilled' ? [each.value] : []));
+  const stores = [];
+  for (const { id } of features) {
+    await api.getStore({ params: { id } }).then(
+      (store) => stores.push(store),
+      (error) => expect(error.status).toBe(404),
+    );
+  }
+  return stores;
 }
 
 /** Ten real names for each store, saved as a Finnish spreadsheet would. */

@@ -5,7 +5,7 @@ const PRIORITIES = ['essential', 'checkout', 'ordinary', 'browsing'] as const;
 export type Priority = (typeof PRIORITIES)[number];
 
 /** Overload begins when this many requests are waiting, and one of them has waited this long. */
-const OVERLOAD = { waiting: 100, waitMs: 2 * SECOND };
+const OVERLOAD = { waiting: 100, waitMs: 3 * SECOND };
 /** It ends when nothing has had to be refused for this long. */
 const CALM_MS = 2 * SECOND;
 

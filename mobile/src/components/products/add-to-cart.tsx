@@ -21,6 +21,8 @@ interface AddToCartProps {
   store: CartStore;
   /** A round plus in place of the pill, for a narrow card. */
   compact?: boolean;
+  /** In a row of past purchases. A screen reader can then tell it from the product's own row. */
+  again?: boolean;
   /** Called first, when Add is pressed. */
   onChoose?: () => void;
 }
@@ -29,7 +31,7 @@ interface AddToCartProps {
  * The Add pill. It becomes a stepper, or opens the sheet each time if there is something to choose.
  * It watches its own lines only, so no other row renders.
  */
-export function AddToCart({ product, store, compact, onChoose }: AddToCartProps) {
+export function AddToCart({ product, store, compact, again, onChoose }: AddToCartProps) {
   const lines = useCart(useShallow((cart) => linesFor(cart, product)));
   const [qty, newest] = [itemCount(lines), lines.at(-1)];
   const addLines = useAddLines();
@@ -66,7 +68,8 @@ export function AddToCart({ product, store, compact, onChoose }: AddToCartProps)
   }
 
   const inCart = qty > 0 ? `${qty} added` : null;
-  const label = inCart ? `Add ${product.name}, ${inCart}` : `Add ${product.name}`;
+  const action = again ? `Add ${product.name} again` : `Add ${product.name}`;
+  const label = inCart ? `${action}, ${inCart}` : action;
   const control = {
     ref: takeFocus,
     tapId: plusTapId(product.name),

@@ -30,7 +30,7 @@ export function ProductCard({
       </Pressable>
       <View className="min-h-11 flex-row items-center justify-between gap-1.5 pl-1.5">
         <ProductPrice product={product} />
-        <AddToCart product={product} store={store} compact />
+        <AddToCart product={product} store={store} compact again />
       </View>
     </Card>
   );
