@@ -1,6 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import * as Location from 'expo-location';
-import { Linking, NativeModules } from 'react-native';
+import { Linking, NativeModules, Platform } from 'react-native';
 import { api } from '@/services/api';
 import { importDoors } from '../../e2e/support/doors';
 import { launchApp, newWorld, press, server } from './support/app';
@@ -88,14 +88,16 @@ test('location is asked for only on a press, and each refusal has its own words'
 
 test('with location refused, a suggestion puts the pin on the door', async () => {
   const world = newWorld();
-  const door = await importDoors(server, world, 'Heron Walk');
+  // Both presets share one server, and with no location a street is told only by its name.
+  const street = Platform.OS === 'ios' ? 'Heron Walk' : 'Curlew Walk';
+  const door = await importDoors(server, world, street);
   const customer = await openAddAddress();
   gps.answer = 'denied';
   await press('Use my location');
   await screen.findByText("Location wasn't allowed");
 
-  type('Street and number', '12 Heron Walk Apt 3B');
-  await press(/^12 Heron Walk, Apt 3B/);
+  type('Street and number', `12 ${street} Apt 3B`);
+  await press(new RegExp(`^12 ${street}, Apt 3B`));
   await expectCode(door(12).postalCode);
   await press('Save address');
   await expectSaved(customer, { ...door(12), unit: 'Apt 3B', pinSource: 'door' });
